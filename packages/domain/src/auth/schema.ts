@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { computeAge, type LocalDate, localDateSchema, normalizeDigits } from '../common/index.ts';
+
+export const MIN_AGE = 18;
+export const SIGN_IN_CODE_LIFETIME_MIN = 10;
+export const UNDERAGE_MESSAGE = `Fettle is for adults. You need to be ${MIN_AGE} or older.`;
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, 'Use at most 254 characters')
+  .pipe(z.email('Enter an email address like you@example.com'));
+
+export const signInCodeSchema = z
+  .string()
+  .overwrite((text) => normalizeDigits(text).replace(/[\s-]/g, ''))
+  .regex(/^\d{6}$/, 'Enter the 6 digits from the email');
+
+export const codeRequestSchema = z.object({ email: emailSchema });
+
+export const codeVerificationSchema = z.object({
+  email: emailSchema,
+  code: signInCodeSchema,
+  /** Required when `email` has no account. */
+  birthDate: localDateSchema.optional(),
+});
+export type CodeVerification = z.infer<typeof codeVerificationSchema>;
+
+/** The fields of a user that sync cannot change. */
+export interface Account {
+  id: string;
+  email: string;
+  birthDate: LocalDate;
+}
+
+export interface Credentials {
+  token: string;
+  account: Account;
+}
+
+export function isAdult(birthDate: LocalDate, today: LocalDate): boolean {
+  return computeAge(birthDate, today) >= MIN_AGE;
+}

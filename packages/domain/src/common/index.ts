@@ -1,0 +1,6 @@
+export * from './calendar.ts';
+export * from './collections.ts';
+export * from './format.ts';
+export * from './number-input.ts';
+export * from './schemas.ts';
+export * from './units.ts';

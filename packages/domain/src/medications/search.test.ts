@@ -1,0 +1,29 @@
+import { expect, test } from 'vitest';
+import { medicationSchema } from '../profile/index.ts';
+import medicationTable from './medications.table.json' with { type: 'json' };
+import { createTypedMedication, searchMedications } from './search.ts';
+
+test.each([
+  ['semaglutide', 'semaglutide'],
+  ['OZEM', 'Ozempic (semaglutide)'],
+  ['monjaro', 'Mounjaro (tirzepatide)'],
+  ['metoprolol 50mg', 'metoprolol'],
+])('the query %j finds %s first', (query, expected) => {
+  expect(searchMedications(query)[0]?.name).toBe(expected);
+});
+
+test.each([
+  ['wegovy 0.5mg weekly', ['glp1']],
+  ['Bisoprolol5mg', ['betaBlocker']],
+  ['fish oil', []],
+])('the free text %j has the classes %j', (text, expected) => {
+  expect(createTypedMedication(text).classes).toEqual(expected);
+});
+
+test('every search result is a valid profile entry', () => {
+  const names = medicationTable.flatMap((row) => [row.name, ...row.brandNames]);
+
+  const results = names.flatMap((name) => searchMedications(name));
+
+  expect(results.filter((result) => !medicationSchema.safeParse(result).success)).toEqual([]);
+});

@@ -1,0 +1,4 @@
+export * from './options.ts';
+export * from './schema.ts';
+export * from './screening.ts';
+export * from './weekdays.ts';
