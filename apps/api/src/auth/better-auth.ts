@@ -1,0 +1,53 @@
+import { authAccounts, authSessions, users, verifications } from '@fettle/db';
+import { SIGN_IN_CODE_LIFETIME_MIN } from '@fettle/domain/auth';
+import { betterAuth } from 'better-auth';
+import { drizzleAdapter } from 'better-auth/adapters/drizzle';
+import { bearer, emailOTP } from 'better-auth/plugins';
+import { secondsInDay } from 'date-fns/constants';
+import type { AppDependencies } from '../dependencies.ts';
+import { computeHmac } from './hmac.ts';
+
+const MAX_CODE_ATTEMPT_COUNT = 5;
+const SESSION_LIFETIME_DAYS = 180;
+
+export type Auth = ReturnType<typeof createAuth>;
+
+// oxlint-disable-next-line typescript/explicit-function-return-type -- inferred from the plugins
+export function createAuth({ database, authSecret, publicUrl }: AppDependencies) {
+  return betterAuth({
+    appName: 'Fettle',
+    baseURL: publicUrl,
+    secret: authSecret,
+    database: drizzleAdapter(database, {
+      provider: 'pg',
+      schema: {
+        user: users,
+        account: authAccounts,
+        session: authSessions,
+        verification: verifications,
+      },
+    }),
+    advanced: { database: { generateId: 'uuid' }, ipAddress: { disableIpTracking: true } },
+    // Better Auth's own log lines can contain query parameters.
+    logger: { disabled: true },
+    telemetry: { enabled: false },
+    session: { expiresIn: SESSION_LIFETIME_DAYS * secondsInDay, updateAge: secondsInDay },
+    user: {
+      additionalFields: {
+        birthDate: { type: 'string', required: true },
+        deletedRequestedAt: { type: 'date', required: false, input: false },
+      },
+    },
+    plugins: [
+      // Without the signature, a token read from the database would be a valid credential.
+      bearer({ requireSignature: true }),
+      emailOTP({
+        expiresIn: SIGN_IN_CODE_LIFETIME_MIN * 60,
+        allowedAttempts: MAX_CODE_ATTEMPT_COUNT,
+        storeOTP: { hash: async (code) => computeHmac(authSecret, code) },
+        // Better Auth ignores a failure of this callback, so `sign-in-codes.ts` sends the mail.
+        sendVerificationOTP: async () => {},
+      }),
+    ],
+  });
+}

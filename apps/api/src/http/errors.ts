@@ -1,0 +1,39 @@
+import type { ErrorResponse } from '@fettle/domain/auth';
+import type { ErrorHandler } from 'hono';
+import { HTTPException } from 'hono/http-exception';
+import type { ContentfulStatusCode } from 'hono/utils/http-status';
+import type { Logger } from 'pino';
+
+/** An expected failure, sent to the client as `{ code, message }`. */
+export class RequestError extends Error {
+  readonly status: ContentfulStatusCode;
+  readonly code: string;
+
+  constructor(status: ContentfulStatusCode, code: string, message: string) {
+    super(message);
+    this.status = status;
+    this.code = code;
+  }
+}
+
+export function createErrorHandler(logger: Pick<Logger, 'error'>): ErrorHandler {
+  return (error, context) => {
+    if (error instanceof RequestError) {
+      return context.json<ErrorResponse>(
+        { code: error.code, message: error.message },
+        error.status,
+      );
+    }
+    if (error instanceof HTTPException && error.status < 500) {
+      return context.json<ErrorResponse>(
+        { code: 'invalid_request', message: error.message },
+        error.status,
+      );
+    }
+    logger.error({ error, method: context.req.method }, 'request failed');
+    return context.json<ErrorResponse>(
+      { code: 'internal_error', message: 'Something went wrong on our side. Try again.' },
+      500,
+    );
+  };
+}

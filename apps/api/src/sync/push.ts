@@ -1,0 +1,78 @@
+import { type Database, RECORD_TABLES, syncCounters, tombstones } from '@fettle/db';
+import { groupByKey } from '@fettle/domain/common';
+import {
+  type Change,
+  DELETABLE_COLLECTIONS,
+  getParentSessionId,
+  getRecordId,
+  getRecordKey,
+  mergeBatch,
+  type PushResponse,
+  type RecordChange,
+  type SyncState,
+} from '@fettle/domain/sync';
+import { inArray, sql } from 'drizzle-orm';
+import { selectProfile, selectRecords, selectTombstones, type UserTransaction } from './queries.ts';
+import { writeState } from './writes.ts';
+
+/**
+ * Reserves `versionCount` versions and returns the first. The row lock is held until commit, so
+ * versions become visible in ascending order and a pull cannot skip one.
+ */
+async function reserveVersions(
+  { transaction, userId }: UserTransaction,
+  versionCount: number,
+): Promise<number> {
+  const [counter] = await transaction
+    .insert(syncCounters)
+    .values({ userId, version: versionCount })
+    .onConflictDoUpdate({
+      target: syncCounters.userId,
+      set: { version: sql`${syncCounters.version} + ${versionCount}` },
+    })
+    .returning();
+  if (!counter) throw new Error('The upsert into sync_counters returned no row');
+  return counter.version - versionCount + 1;
+}
+
+/** Returns the ids whose tombstone would cancel `change`. */
+function listTombstoneIds(change: RecordChange): string[] {
+  if (!DELETABLE_COLLECTIONS.some((collection) => collection === change.collection)) return [];
+  const sessionId = change.type === 'upsert' ? getParentSessionId(change.record) : null;
+  return sessionId ? [getRecordId(change), sessionId] : [getRecordId(change)];
+}
+
+/** Loads the rows that `changes` can conflict with. */
+async function loadState(scope: UserTransaction, changes: Change[]): Promise<SyncState> {
+  const recordChanges = changes.filter((change) => change.type !== 'profile');
+  const tombstoneIds = recordChanges.flatMap(listTombstoneIds);
+  const stored: RecordChange[] = await selectTombstones(
+    scope,
+    inArray(tombstones.id, tombstoneIds),
+  );
+  for (const [collection, group] of groupByKey(recordChanges, (change) => change.collection)) {
+    const condition = inArray(RECORD_TABLES[collection].id, group.map(getRecordId));
+    stored.push(...(await selectRecords(scope, collection, condition)));
+  }
+
+  const hasProfileChange = changes.some((change) => change.type === 'profile');
+  return {
+    profile: hasProfileChange ? await selectProfile(scope) : null,
+    records: new Map(stored.map((change) => [getRecordKey(change), change])),
+  };
+}
+
+/** Applies the valid changes among `inputs` in one transaction. */
+export function pushChanges(
+  database: Database,
+  userId: string,
+  inputs: unknown[],
+): Promise<PushResponse> {
+  return database.transaction(async (transaction) => {
+    const scope = { transaction, userId };
+    const firstVersion = await reserveVersions(scope, inputs.length);
+    const { writes, rejections } = await mergeBatch(inputs, (changes) => loadState(scope, changes));
+    await writeState(scope, writes, firstVersion);
+    return { rejections };
+  });
+}

@@ -1,0 +1,83 @@
+import { profiles, RECORD_TABLES, setLogs, tombstones } from '@fettle/db';
+import { groupByKey } from '@fettle/domain/common';
+import type { CollectionName, Deletion, SyncState, Upsert } from '@fettle/domain/sync';
+import { and, eq, getTableColumns, inArray, type SQL, sql, type Table } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { UserTransaction } from './queries.ts';
+
+type Versioned<Value> = Value & { version: number };
+
+/** Builds the `SET` clause that replaces every column of `table` with the inserted value. */
+function buildReplacement(table: Table): Record<string, SQL> {
+  return Object.fromEntries(
+    Object.keys(getTableColumns(table)).map((fieldName) => [
+      fieldName,
+      sql`excluded.${sql.identifier(toSnakeCase(fieldName))}`,
+    ]),
+  );
+}
+
+async function upsertRecords(
+  { transaction, userId }: UserTransaction,
+  collection: CollectionName,
+  upserts: Versioned<Upsert>[],
+): Promise<void> {
+  const table = RECORD_TABLES[collection];
+  await transaction
+    .insert(table)
+    .values(upserts.map(({ record, version }) => ({ ...record, userId, version })))
+    .onConflictDoUpdate({ target: [table.userId, table.id], set: buildReplacement(table) });
+}
+
+async function deleteRecords(
+  { transaction, userId }: UserTransaction,
+  collection: CollectionName,
+  deletions: Versioned<Deletion>[],
+): Promise<void> {
+  const table = RECORD_TABLES[collection];
+  const ids = deletions.map((deletion) => deletion.id);
+  await transaction.delete(table).where(and(eq(table.userId, userId), inArray(table.id, ids)));
+  if (collection === 'trainingSessions') {
+    await transaction
+      .delete(setLogs)
+      .where(and(eq(setLogs.userId, userId), inArray(setLogs.sessionId, ids)));
+  }
+  await transaction
+    .insert(tombstones)
+    .values(deletions.map((deletion) => ({ ...deletion, userId })))
+    .onConflictDoUpdate({
+      target: [tombstones.userId, tombstones.id, tombstones.collection],
+      set: buildReplacement(tombstones),
+    });
+}
+
+/** Stores `writes` under consecutive versions, beginning with `firstVersion`. */
+export async function writeState(
+  scope: UserTransaction,
+  writes: SyncState,
+  firstVersion: number,
+): Promise<void> {
+  const changes = [...writes.records.values()].map((change, index) => ({
+    ...change,
+    version: firstVersion + index,
+  }));
+
+  const upserts = changes.filter((change) => change.type === 'upsert');
+  for (const [collection, group] of groupByKey(upserts, (change) => change.collection)) {
+    await upsertRecords(scope, collection, group);
+  }
+  // Deletions run last, so that deleting a session also removes set logs from the same batch.
+  const deletions = changes.filter((change) => change.type === 'delete');
+  for (const [collection, group] of groupByKey(deletions, (change) => change.collection)) {
+    await deleteRecords(scope, collection, group);
+  }
+
+  if (writes.profile) {
+    const { fields, fieldUpdatedAt } = writes.profile;
+    const version = firstVersion + changes.length;
+    await scope.transaction
+      .insert(profiles)
+      .values({ ...fields, fieldUpdatedAt, userId: scope.userId, version })
+      .onConflictDoUpdate({ target: profiles.userId, set: buildReplacement(profiles) });
+  }
+}

@@ -1,0 +1,3 @@
+export * from './connection.ts';
+export * from './record-tables.ts';
+export * from './schema/index.ts';

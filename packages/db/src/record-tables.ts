@@ -1,0 +1,15 @@
+import type { CollectionName, RecordOf } from '@fettle/domain/sync';
+import * as schema from './schema/index.ts';
+
+/** The table of each synced collection. `satisfies` checks its columns against the zod schema. */
+export const RECORD_TABLES = {
+  assessmentResults: schema.assessmentResults,
+  bodyScans: schema.bodyScans,
+  calibrations: schema.calibrations,
+  exerciseSettings: schema.exerciseSettings,
+  plans: schema.plans,
+  trainingSessions: schema.trainingSessions,
+  setLogs: schema.setLogs,
+  nutritionPlans: schema.nutritionPlans,
+  foodLogs: schema.foodLogs,
+} satisfies { [Name in CollectionName]: { $inferSelect: RecordOf<Name> } };
