@@ -1,0 +1,13 @@
+/** The part of the AsyncStorage API that the app uses. */
+export interface KeyValueStore {
+  getAllKeys: () => Promise<readonly string[]>;
+  multiGet: (keys: readonly string[]) => Promise<readonly (readonly [string, string | null])[]>;
+  setItem: (key: string, value: string) => Promise<void>;
+  multiRemove: (keys: readonly string[]) => Promise<void>;
+}
+
+/** The start of every key. `v1` is the version of the storage format. */
+export const KEY_PREFIX = 'fettle:v1:';
+
+/** Holds the signed-in `Account`. Every other key continues with a user id. */
+export const ACCOUNT_KEY = `${KEY_PREFIX}account`;

@@ -1,0 +1,164 @@
+import { type Clock, type Instant, listKeys } from '@fettle/domain/common';
+import { type Profile, profileSchema } from '@fettle/domain/profile';
+import {
+  type Change,
+  type CollectionName,
+  createDeletion,
+  type DatedCollection,
+  type DeletableCollection,
+  type Deletion,
+  type Draft,
+  getRecordDate,
+  getRecordMonth,
+  parseOrReject,
+  RECORD_SCHEMAS,
+  type RecordOf,
+  shouldReplaceRecord,
+  type SyncedRecord,
+  type UndatedCollection,
+} from '@fettle/domain/sync';
+import { buildPartitionKey, type DateRange } from './partition-cache.ts';
+import type { Replica } from './replica.ts';
+
+interface Save {
+  type: 'save';
+  collection: CollectionName;
+  draft: object;
+}
+
+/** One element of an atomic write, from `createSave` or `createDeletion`. */
+export type Mutation = Save | Deletion;
+
+export function createSave<Name extends CollectionName>(
+  collection: Name,
+  draft: Draft<RecordOf<Name>>,
+): Mutation {
+  return { type: 'save', collection, draft };
+}
+
+export function filterByDate<Item extends SyncedRecord>(
+  records: readonly Item[],
+  { from, to }: DateRange,
+): Item[] {
+  return records.filter((record) => {
+    const date = getRecordDate(record) ?? '';
+    return (!from || date >= from) && (!to || date <= to);
+  });
+}
+
+/** Reads and writes the user's synced records. Records are returned in no defined order. */
+export class RecordStore {
+  readonly subscribe: Replica['subscribe'];
+  private readonly replica: Replica;
+  private readonly clock: Clock;
+
+  constructor(replica: Replica, clock: Clock) {
+    this.replica = replica;
+    this.clock = clock;
+    this.subscribe = replica.subscribe;
+  }
+
+  /** Returns `null` until onboarding is complete. */
+  getProfile(): Profile | null {
+    return this.replica.profile?.fields ?? null;
+  }
+
+  getRecords<Name extends UndatedCollection>(collection: Name): readonly RecordOf<Name>[] {
+    return this.getPartition(collection, null) ?? [];
+  }
+
+  /** Returns the months of `collection` that overlap `range`, oldest first. */
+  listMonths(collection: DatedCollection, range?: DateRange): string[] {
+    return this.replica.partitions.listMonths(collection, range);
+  }
+
+  /** Returns `undefined` if the partition is not in memory. */
+  getPartition<Name extends CollectionName>(
+    collection: Name,
+    month: string | null,
+  ): readonly RecordOf<Name>[] | undefined {
+    const { partitions } = this.replica;
+    const key = buildPartitionKey(collection, month);
+    return partitions.isLoaded(key) ? (partitions.getRecords(key) as RecordOf<Name>[]) : undefined;
+  }
+
+  /** Returns the records in `range` after earlier writes have settled, reading storage if needed. */
+  loadRecords<Name extends DatedCollection>(
+    collection: Name,
+    range: DateRange = {},
+  ): Promise<RecordOf<Name>[]> {
+    return this.replica.runExclusively(async () => {
+      const months = this.listMonths(collection, range);
+      await this.replica.loadPartitions(
+        months.map((month) => buildPartitionKey(collection, month)),
+      );
+      return filterByDate(
+        months.flatMap((month) => this.getPartition(collection, month) ?? []),
+        range,
+      );
+    });
+  }
+
+  saveRecord<Name extends CollectionName>(
+    collection: Name,
+    draft: Draft<RecordOf<Name>>,
+  ): Promise<void> {
+    return this.commitMutations([createSave(collection, draft)]);
+  }
+
+  /** A deletion is final: to restore `record`, save it under a new id. */
+  deleteRecord<Name extends DeletableCollection>(
+    collection: Name,
+    record: RecordOf<Name>,
+  ): Promise<void> {
+    return this.commitMutations([createDeletion(collection, record)]);
+  }
+
+  /** Stores all `mutations` or none. Rejects with `InvalidChangeError` or `StorageWriteError`. */
+  commitMutations(mutations: readonly Mutation[]): Promise<void> {
+    return this.replica.runExclusively(async () => {
+      const changes: Change[] = [];
+      for (const mutation of mutations) {
+        const change = mutation.type === 'save' ? await this.prepareUpsert(mutation) : mutation;
+        if (change) changes.push(change);
+      }
+      await this.replica.commitChanges(changes);
+    });
+  }
+
+  /** Queues those of `fields` that differ from the stored profile. */
+  updateProfile(fields: Partial<Profile>): Promise<void> {
+    return this.replica.runExclusively(async () => {
+      const stored = this.replica.profile;
+      const profile = parseOrReject(profileSchema, { ...stored?.fields, ...fields });
+      const changedEntries = listKeys(fields)
+        .filter((name) => JSON.stringify(profile[name]) !== JSON.stringify(stored?.fields[name]))
+        .map((name) => [name, profile[name]]);
+      if (changedEntries.length === 0) return;
+
+      const updatedAt = this.getTimeAfter(stored?.updatedAt);
+      await this.replica.commitChanges([
+        { type: 'profile', fields: Object.fromEntries(changedEntries), updatedAt },
+      ]);
+    });
+  }
+
+  /** Returns `null` if the stored version takes precedence over `draft`. */
+  private async prepareUpsert({ collection, draft }: Save): Promise<Change | null> {
+    const input = { ...draft, updatedAt: this.clock.getCurrentTime().toISOString() };
+    const parsed = parseOrReject<SyncedRecord>(RECORD_SCHEMAS[collection], input);
+    const key = buildPartitionKey(collection, getRecordMonth(parsed));
+    await this.replica.loadPartitions([key]);
+
+    const stored = this.replica.partitions.findRecord(key, parsed.id);
+    const record = { ...parsed, updatedAt: this.getTimeAfter(stored?.updatedAt) };
+    if (stored && !shouldReplaceRecord(stored, record)) return null;
+    return { type: 'upsert', collection, record };
+  }
+
+  /** Returns the current time, or 1 ms after `previousTime` if this phone's clock is behind it. */
+  private getTimeAfter(previousTime: Instant | undefined): Instant {
+    const earliestMs = previousTime ? Date.parse(previousTime) + 1 : 0;
+    return new Date(Math.max(this.clock.getCurrentTime().getTime(), earliestMs)).toISOString();
+  }
+}

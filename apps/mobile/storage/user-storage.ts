@@ -1,0 +1,77 @@
+import { KEY_PREFIX, type KeyValueStore } from './key-value-store.ts';
+
+export class StorageWriteError extends Error {
+  override name = 'StorageWriteError';
+}
+
+/** JSON values under the key prefix of one user. */
+export class UserStorage {
+  private readonly keyValueStore: KeyValueStore;
+  private readonly prefix: string;
+  private isClosed = false;
+
+  constructor(keyValueStore: KeyValueStore, userId: string) {
+    this.keyValueStore = keyValueStore;
+    this.prefix = `${KEY_PREFIX}${userId}:`;
+  }
+
+  async listKeys(): Promise<string[]> {
+    const keys = await this.keyValueStore.getAllKeys();
+    return keys
+      .filter((key) => key.startsWith(this.prefix))
+      .map((key) => key.slice(this.prefix.length));
+  }
+
+  /**
+   * Returns the values of the `keys` that exist. For text that is not valid JSON it awaits
+   * `onUnreadable`, then moves the text to `unreadable:<key>`, so that no write replaces it.
+   */
+  async readValues<Value>(
+    keys: readonly string[],
+    onUnreadable?: () => Promise<void>,
+  ): Promise<Map<string, Value>> {
+    const values = new Map<string, Value>();
+    if (keys.length === 0) return values;
+
+    const entries = await this.keyValueStore.multiGet(keys.map((key) => this.prefix + key));
+    for (const [prefixedKey, text] of entries) {
+      if (text === null) continue;
+      const key = prefixedKey.slice(this.prefix.length);
+      try {
+        values.set(key, JSON.parse(text));
+      } catch {
+        await onUnreadable?.();
+        await this.writeValue(`unreadable:${key}`, text);
+        await this.removeKeys([key]);
+      }
+    }
+    return values;
+  }
+
+  async readValue<Value>(
+    key: string,
+    onUnreadable?: () => Promise<void>,
+  ): Promise<Value | undefined> {
+    return (await this.readValues<Value>([key], onUnreadable)).get(key);
+  }
+
+  async writeValue(key: string, value: unknown): Promise<void> {
+    if (this.isClosed) throw new StorageWriteError(`Cannot write key ${key}: storage is closed`);
+    try {
+      await this.keyValueStore.setItem(this.prefix + key, JSON.stringify(value));
+    } catch (cause) {
+      throw new StorageWriteError(`Cannot write key ${key}`, { cause });
+    }
+  }
+
+  async removeKeys(keys: readonly string[]): Promise<void> {
+    // AsyncStorage on Android rejects an empty key list.
+    if (keys.length === 0) return;
+    await this.keyValueStore.multiRemove(keys.map((key) => this.prefix + key));
+  }
+
+  /** Rejects later writes, so that a request in flight cannot store data after sign-out. */
+  close(): void {
+    this.isClosed = true;
+  }
+}
