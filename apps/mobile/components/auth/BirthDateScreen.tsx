@@ -1,0 +1,54 @@
+import { MIN_AGE } from '@fettle/domain/auth';
+import type { LocalDate } from '@fettle/domain/common';
+import { type ReactNode, useState } from 'react';
+import type { CodeSignIn } from '../../hooks/auth/useCodeSignIn.ts';
+import { useToday } from '../../hooks/useClock.ts';
+import { useServices } from '../../providers/services-context.ts';
+import { Button, DetailScreen, FieldFrame, PageTitle, Text } from '../ui/index.ts';
+
+const INITIAL_PICKER_DATE = '1990-01-01';
+
+interface BirthDateScreenProps {
+  signIn: CodeSignIn;
+  code: string;
+}
+
+export function BirthDateScreen({ signIn, code }: BirthDateScreenProps): ReactNode {
+  const { DatePicker } = useServices();
+  const today = useToday();
+  const [birthDate, setBirthDate] = useState<LocalDate | null>(null);
+
+  async function createAccount(): Promise<void> {
+    if (birthDate) await signIn.verifyCode({ email: signIn.step.email, code, birthDate });
+  }
+
+  const footer = (
+    <>
+      <Text variant="caption" align="center">
+        By continuing you confirm that you are {MIN_AGE} or older.
+      </Text>
+      <Button label="Create my account" isDisabled={birthDate === null} onPress={createAccount} />
+    </>
+  );
+  return (
+    <DetailScreen title="New account" onBack={signIn.restartSignIn} footer={footer}>
+      <PageTitle
+        title="When were you born?"
+        description="Your results are compared with people of your age."
+      />
+      <FieldFrame
+        label="Date of birth"
+        hint="Check it carefully: it can’t be changed later."
+        error={signIn.error?.message}
+      >
+        <DatePicker
+          label="Date of birth"
+          value={birthDate}
+          initialDate={INITIAL_PICKER_DATE}
+          maxDate={today}
+          onChange={setBirthDate}
+        />
+      </FieldFrame>
+    </DetailScreen>
+  );
+}

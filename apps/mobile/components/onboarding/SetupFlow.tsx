@@ -1,0 +1,41 @@
+import type { Profile } from '@fettle/domain/profile';
+import { Redirect } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useIsSetupComplete } from '../../hooks/auth/useIsSetupComplete.ts';
+import { useSyncStatus } from '../../hooks/sync/useSyncStatus.ts';
+import { useUserSession } from '../../providers/auth-context.ts';
+import { FailureScreen } from '../shell/FailureScreen.tsx';
+import { Column, LoadingState, Logo, Screen } from '../ui/index.ts';
+import { OnboardingScreen } from './OnboardingScreen.tsx';
+
+/** Waits for the first sync, which determines whether the account needs onboarding. */
+export function SetupFlow(): ReactNode {
+  const userSession = useUserSession();
+  const { lastSyncedAt, phase } = useSyncStatus();
+  const isSetupComplete = useIsSetupComplete(userSession);
+  const [destination, setDestination] = useState('/');
+
+  function saveProfile(profile: Profile): Promise<void> {
+    setDestination('/assess');
+    return userSession.store.updateProfile(profile);
+  }
+
+  if (isSetupComplete) return <Redirect href={destination} />;
+  if (lastSyncedAt !== null) return <OnboardingScreen onComplete={saveProfile} />;
+  if (phase === 'failed') {
+    return (
+      <FailureScreen
+        message="We couldn’t load your account. Check your connection."
+        onRetry={() => userSession.syncClient.runSync()}
+      />
+    );
+  }
+  return (
+    <Screen>
+      <Column flex={1} align="center" justify="center">
+        <Logo size={72} />
+        <LoadingState label="Loading your account" />
+      </Column>
+    </Screen>
+  );
+}

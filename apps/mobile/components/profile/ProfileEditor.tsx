@@ -1,0 +1,86 @@
+import { listKeys } from '@fettle/domain/common';
+import { listScreeningFlags, type Profile, profileSchema } from '@fettle/domain/profile';
+import { useStore } from '@tanstack/react-form';
+import { Fragment, type ReactNode, useState } from 'react';
+import { useProfile } from '../../hooks/useProfile.ts';
+import { useUserSession } from '../../providers/auth-context.ts';
+import { useToasts } from '../../providers/toast-context.ts';
+import { useAppForm, useUnsavedChangesGuard } from '../form/index.ts';
+import { Button, DetailScreen, navigateBack, SectionHeader } from '../ui/index.ts';
+import { AdviceSheet } from './AdviceNotice.tsx';
+import type { ProfileFormValues } from './profile-form.ts';
+import { PROFILE_SECTIONS, type ProfileSectionName } from './sections.ts';
+
+/** Leaves out unedited fields, so that a change synced while the form was open is preserved. */
+function pickEditedFields(initial: Profile, edited: Profile): Partial<Profile> {
+  const names = listKeys(edited).filter(
+    (name) => JSON.stringify(edited[name]) !== JSON.stringify(initial[name]),
+  );
+  return Object.fromEntries(names.map((name) => [name, edited[name]]));
+}
+
+interface ProfileEditorProps {
+  title: string;
+  sectionNames: readonly ProfileSectionName[];
+  /** Content above the fields. */
+  children?: ReactNode;
+}
+
+/** A screen that edits the given sections of the profile. */
+export function ProfileEditor({ title, sectionNames, children }: ProfileEditorProps): ReactNode {
+  const { store } = useUserSession();
+  const { showToast } = useToasts();
+  const [initialProfile] = useState(useProfile());
+  const [isAdviceOpen, setIsAdviceOpen] = useState(false);
+  const form = useAppForm({
+    defaultValues: initialProfile as ProfileFormValues,
+    canSubmitWhenInvalid: true,
+    onSubmit: submitProfile,
+  });
+  const hasUnsavedChanges = useStore(form.store, (state) => !state.isDefaultValue);
+  const { discardDialog, leaveScreen } = useUnsavedChangesGuard(hasUnsavedChanges);
+
+  async function submitProfile({ value }: { value: ProfileFormValues }): Promise<void> {
+    const initialFlags = listScreeningFlags(initialProfile);
+    const hasNewFlag = listScreeningFlags(value).some((flag) => !initialFlags.includes(flag));
+    if (hasNewFlag) setIsAdviceOpen(true);
+    else await saveProfile();
+  }
+
+  async function saveProfile(): Promise<void> {
+    await store.updateProfile(
+      pickEditedFields(initialProfile, profileSchema.parse(form.state.values)),
+    );
+    setIsAdviceOpen(false);
+    showToast({ message: 'Saved.' });
+    leaveScreen(navigateBack);
+  }
+
+  return (
+    <DetailScreen
+      title={title}
+      footer={
+        <Button label="Save" isDisabled={!hasUnsavedChanges} onPress={() => form.handleSubmit()} />
+      }
+    >
+      {children}
+      {sectionNames.map((sectionName) => {
+        const { name, Fields } = PROFILE_SECTIONS[sectionName];
+        return (
+          <Fragment key={sectionName}>
+            {sectionNames.length > 1 && <SectionHeader title={name} />}
+            <Fields form={form} />
+          </Fragment>
+        );
+      })}
+      {isAdviceOpen && (
+        <AdviceSheet
+          flags={listScreeningFlags(form.state.values)}
+          onAcknowledge={saveProfile}
+          onClose={() => setIsAdviceOpen(false)}
+        />
+      )}
+      {discardDialog}
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,3 @@
+export function SocialBackgroundTasks(): null {
+  return null;
+}

@@ -1,0 +1,118 @@
+import { type ReactNode, useState } from 'react';
+import {
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeTextInputProps,
+  StyleSheet,
+} from 'react-native';
+import { colors, fonts, radii, spacing } from '../../theme.ts';
+import { Icon, type IconName } from './Icon.tsx';
+import { Column, Row } from './Layout.tsx';
+import { Text } from './Text.tsx';
+
+export interface FieldFrameProps {
+  label: string;
+  /** Hides the visible label. The control still uses `label` as its accessible name. */
+  isLabelHidden?: boolean;
+  hint?: string;
+  error?: string;
+}
+
+/** The label above a control, and its error or hint below. */
+export function FieldFrame({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  children,
+}: FieldFrameProps & { children: ReactNode }): ReactNode {
+  return (
+    <Column gap={6}>
+      {!isLabelHidden && <Text variant="overline">{label}</Text>}
+      {children}
+      {error !== undefined && (
+        <Text variant="caption" color={colors.red} role="alert" aria-live="polite">
+          {error}
+        </Text>
+      )}
+      {error === undefined && hint !== undefined && <Text variant="caption">{hint}</Text>}
+    </Column>
+  );
+}
+
+export interface TextInputProps
+  extends FieldFrameProps, Omit<NativeTextInputProps, 'onBlur' | 'onFocus'> {
+  icon?: IconName;
+  suffix?: string;
+  onBlur?: () => void;
+}
+
+export function TextInput({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  icon,
+  suffix,
+  onBlur,
+  style,
+  ...props
+}: TextInputProps): ReactNode {
+  const [isFocused, setIsFocused] = useState(false);
+
+  function handleBlur(): void {
+    setIsFocused(false);
+    onBlur?.();
+  }
+
+  return (
+    <FieldFrame label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
+      <Row
+        gap={10}
+        style={[styles.frame, isFocused && styles.focused, error !== undefined && styles.invalid]}
+      >
+        {icon && <Icon name={icon} color={colors.mutedText} />}
+        <NativeTextInput
+          aria-label={label}
+          keyboardAppearance="dark"
+          maxFontSizeMultiplier={1.6}
+          placeholderTextColor={colors.mutedText}
+          selectionColor={colors.action}
+          {...props}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          style={[styles.input, style]}
+        />
+        {suffix !== undefined && (
+          <Text color={colors.mutedText} style={styles.suffix}>
+            {suffix}
+          </Text>
+        )}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    paddingHorizontal: spacing.lg - 2,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.action },
+  invalid: { borderColor: colors.red },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 54,
+    padding: 0,
+    // The frame's border is the focus indicator.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    color: colors.text,
+    fontFamily: fonts.regular,
+    fontSize: 17,
+  },
+  suffix: { flexShrink: 0 },
+});

@@ -1,0 +1,38 @@
+import { formatDate, toLocalDate } from '@fettle/domain/common';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { parseISO } from 'date-fns';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { Button } from '../components/ui/index.ts';
+import type { DatePickerProps } from '../providers/services/app-services.ts';
+
+/** Inline wheels on iOS. On Android, a button that opens the system dialog. */
+export function DatePicker({
+  label,
+  value,
+  initialDate,
+  maxDate,
+  onChange,
+}: DatePickerProps): ReactNode {
+  const pickerProps = {
+    mode: 'date',
+    display: 'spinner',
+    // At noon, a historical UTC offset that Hermes and the system disagree on cannot change the day.
+    value: parseISO(`${value ?? initialDate}T12:00`),
+    maximumDate: parseISO(`${maxDate}T23:59`),
+    onValueChange: (_event: unknown, date: Date) => onChange(toLocalDate(date)),
+  } as const;
+
+  if (Platform.OS === 'ios') {
+    return <DateTimePicker {...pickerProps} accessibilityLabel={label} themeVariant="dark" />;
+  }
+  return (
+    <Button
+      label={value ? formatDate(value, 'd MMMM yyyy') : 'Choose a date'}
+      accessibilityHint={label}
+      icon="calendar-outline"
+      variant="outlined"
+      onPress={() => DateTimePickerAndroid.open(pickerProps)}
+    />
+  );
+}

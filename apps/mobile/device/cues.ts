@@ -1,0 +1,25 @@
+import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { Vibration } from 'react-native';
+import finishSound from '../assets/sounds/finish.wav';
+import startSound from '../assets/sounds/start.wav';
+import tickSound from '../assets/sounds/tick.wav';
+import type { SoundCue } from '../providers/services/app-services.ts';
+
+const SOUNDS = { tick: tickSound, start: startSound, finish: finishSound };
+
+export function createCuePlayer(): (cue: SoundCue) => void {
+  const players: Partial<Record<SoundCue, AudioPlayer>> = {};
+  // Set once, at launch: a later call would replace the speech recognizer's audio category.
+  void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+
+  return (cue) => {
+    // Deactivating the audio session after a tone would stop speech recognition.
+    const player = (players[cue] ??= createAudioPlayer(SOUNDS[cue], {
+      keepAudioSessionActive: true,
+    }));
+    void player.seekTo(0).then(() => player.play());
+    if (cue === 'tick') void impactAsync(ImpactFeedbackStyle.Light);
+    else Vibration.vibrate();
+  };
+}

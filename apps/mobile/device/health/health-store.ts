@@ -1,0 +1,5 @@
+import type { HealthStore } from '../../providers/services/health-store.ts';
+
+export function createHealthStore(): HealthStore {
+  return {};
+}

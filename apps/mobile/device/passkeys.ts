@@ -1,0 +1,5 @@
+import type { Passkeys } from '../providers/services/passkeys.ts';
+
+export function createPasskeys(): Passkeys {
+  return {};
+}

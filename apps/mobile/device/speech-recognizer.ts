@@ -1,0 +1,5 @@
+import type { SpeechRecognizer } from '../providers/services/speech-recognizer.ts';
+
+export function createSpeechRecognizer(): SpeechRecognizer {
+  return {};
+}
