@@ -1,0 +1,15 @@
+import type { Change } from '@fettle/domain/sync';
+import { buildAssessmentHistory } from './assessments.ts';
+import { buildBodyScanHistory } from './body-scans.ts';
+import type { DemoMember } from './member.ts';
+import { buildNutritionHistory } from './nutrition.ts';
+import { buildTrainingHistory } from './training.ts';
+
+export function buildDemoHistory(member: DemoMember): Change[] {
+  return [
+    ...buildAssessmentHistory(member),
+    ...buildBodyScanHistory(member),
+    ...buildTrainingHistory(member),
+    ...buildNutritionHistory(member),
+  ];
+}

@@ -1,0 +1,6 @@
+import type { Change } from '@fettle/domain/sync';
+import type { DemoMember } from './member.ts';
+
+export function buildTrainingHistory(_member: DemoMember): Change[] {
+  return [];
+}

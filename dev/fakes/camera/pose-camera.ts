@@ -1,0 +1,3 @@
+import type { PoseCamera } from '@fettle/mobile/providers/services/pose-camera.ts';
+
+export class FakePoseCamera implements PoseCamera {}

@@ -1,0 +1,3 @@
+import type { HealthStore } from '@fettle/mobile/providers/services/health-store.ts';
+
+export class FakeHealthStore implements HealthStore {}

@@ -1,0 +1,3 @@
+import type { Passkeys } from '@fettle/mobile/providers/services/passkeys.ts';
+
+export class FakePasskeys implements Passkeys {}

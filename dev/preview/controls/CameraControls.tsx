@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import type { FakeServices } from '../../fakes/services.ts';
+
+export function CameraControls(_props: { services: FakeServices }): ReactNode {
+  return null;
+}

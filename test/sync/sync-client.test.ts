@@ -1,0 +1,132 @@
+import { createUpsert } from '@fettle/domain/sync';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
+import { TEST_INSTANT } from '../support/records/common.ts';
+import { buildFoodLog } from '../support/records/nutrition.ts';
+import { buildSetLog, buildTrainingSession } from '../support/records/workout.ts';
+import { buildProfile } from '../support/users.ts';
+import { createClientPair, NETWORK_FAULTS } from './support/client.ts';
+
+afterEach(() => vi.useRealTimers());
+
+/** The server rejects a change to the date of a stored record. */
+async function createClientWithRejection() {
+  const setLog = buildSetLog({ date: '2027-01-07' });
+  const [client] = await createClientPair({ changes: [createUpsert('setLogs', setLog)] });
+  await client.store.saveRecord('setLogs', { ...setLog, date: '2027-01-08' });
+  await client.syncClient.runSync();
+  return client;
+}
+
+test.each(NETWORK_FAULTS)('the queue is kept after the fault %s', async (fault) => {
+  const [client] = await createClientPair();
+  await client.store.saveRecord('setLogs', buildSetLog());
+  client.network.fault = fault;
+
+  await client.syncClient.runSync();
+
+  expect(client.syncStore.countPendingChanges()).toBe(1);
+});
+
+test('a week offline with 4 workouts and 28 meals syncs in two requests', async () => {
+  const [{ store, syncClient, network }] = await createClientPair();
+  for (let index = 0; index < 4; index++)
+    await store.saveRecord('trainingSessions', buildTrainingSession());
+  for (let index = 0; index < 80; index++) await store.saveRecord('setLogs', buildSetLog());
+  for (let index = 0; index < 28; index++) await store.saveRecord('foodLogs', buildFoodLog());
+
+  await syncClient.runSync();
+
+  expect(network.requestCount).toBe(2);
+});
+
+test('the sets of two offline phones are all kept', async () => {
+  const [first, second] = await createClientPair();
+  for (const client of [first, first, first, second, second])
+    await client.store.saveRecord('setLogs', buildSetLog());
+
+  await first.syncClient.runSync();
+  await second.syncClient.runSync();
+
+  expect(await second.store.loadRecords('setLogs')).toHaveLength(5);
+});
+
+test('a stale phone’s edit does not restore a deleted session', async () => {
+  const session = buildTrainingSession();
+  const [first, stale] = await createClientPair({
+    changes: [createUpsert('trainingSessions', session)],
+  });
+  await first.store.deleteRecord('trainingSessions', session);
+  await first.syncClient.runSync();
+  await stale.store.saveRecord('trainingSessions', { ...session, name: 'Renamed' });
+
+  await stale.syncClient.runSync();
+
+  expect(await stale.store.loadRecords('trainingSessions')).toEqual([]);
+});
+
+test('a pull does not overwrite a pending record', async () => {
+  const [{ store, syncStore }] = await createClientPair();
+  const setLog = buildSetLog({ reps: 10 });
+  await store.saveRecord('setLogs', setLog);
+  const changes = [createUpsert('setLogs', { ...setLog, reps: 5 })];
+
+  await syncStore.applyPage(1, { changes, cursor: 2, hasMore: false }, TEST_INSTANT);
+
+  expect(await store.loadRecords('setLogs')).toMatchObject([{ reps: 10 }]);
+});
+
+test('a pull changes only the profile fields that are not pending', async () => {
+  const [{ store, syncStore }] = await createClientPair();
+  await store.updateProfile({ weightKg: 75 });
+  const fields = buildProfile({ weightKg: 90, goalPath: 'sport' });
+
+  await syncStore.applyPage(
+    1,
+    { changes: [{ type: 'profile', fields, updatedAt: TEST_INSTANT }], cursor: 2, hasMore: false },
+    TEST_INSTANT,
+  );
+
+  expect(store.getProfile()).toMatchObject({ weightKg: 75, goalPath: 'sport' });
+});
+
+test('a rejected change is listed with its reason after a restart', async () => {
+  const client = await createClientWithRejection();
+
+  await client.restartApp();
+
+  expect(client.syncStore.getCheckpoint().rejectedChanges).toMatchObject([
+    { reason: 'date: The date of a stored record cannot change' },
+  ]);
+});
+
+test('discarding a rejected change restores the server’s version', async () => {
+  const { store, syncStore, syncClient } = await createClientWithRejection();
+
+  await syncStore.discardRejectedChange(syncStore.getCheckpoint().rejectedChanges[0]!);
+  await syncClient.runSync();
+
+  expect(await store.loadRecords('setLogs')).toMatchObject([{ date: '2027-01-07' }]);
+});
+
+test('a write starts a sync after one second', async () => {
+  const [{ store, syncStore, syncClient }] = await createClientPair();
+  vi.useFakeTimers();
+  onTestFinished(syncClient.startScheduling());
+  await syncClient.runSync();
+
+  await store.saveRecord('setLogs', buildSetLog());
+  await vi.advanceTimersByTimeAsync(1000);
+
+  expect(syncStore.countPendingChanges()).toBe(0);
+});
+
+test('a failed sync is retried after 2, 4 and 8 seconds', async () => {
+  const [{ syncClient, network }] = await createClientPair();
+  vi.useFakeTimers();
+  network.fault = 500;
+  onTestFinished(syncClient.startScheduling());
+
+  await vi.advanceTimersByTimeAsync(14_000);
+
+  expect(network.requestCount).toBe(4);
+});
