@@ -1,1 +1,1 @@
-export {};
+export { CAMERA_MOVEMENTS, type CameraMovement } from './movements.ts';
