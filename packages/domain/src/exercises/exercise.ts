@@ -15,17 +15,19 @@ export type MovementPattern =
   | 'balance'
   | 'mobility';
 
-export type Muscle =
-  | 'quadriceps'
-  | 'hamstrings'
-  | 'glutes'
-  | 'calves'
-  | 'chest'
-  | 'back'
-  | 'shoulders'
-  | 'biceps'
-  | 'triceps'
-  | 'core';
+export const MUSCLE_LABELS = {
+  quadriceps: 'Quads',
+  hamstrings: 'Hamstrings',
+  glutes: 'Glutes',
+  calves: 'Calves',
+  chest: 'Chest',
+  back: 'Back',
+  shoulders: 'Shoulders',
+  biceps: 'Biceps',
+  triceps: 'Triceps',
+  core: 'Core',
+};
+export type Muscle = keyof typeof MUSCLE_LABELS;
 
 /** The external load. Dumbbell loads are per hand. `none` includes resistance bands. */
 export type LoadType = 'barbell' | 'twoDumbbells' | 'oneDumbbell' | 'kettlebell' | 'cable' | 'none';
@@ -38,7 +40,7 @@ export interface Exercise {
   pluralName: string;
   pattern: MovementPattern;
   /** The primary muscle first. */
-  muscles: readonly Muscle[];
+  muscles: readonly [Muscle, ...Muscle[]];
   /** Every listed item is required. */
   equipment: readonly Equipment[];
   loadType: LoadType;
@@ -50,7 +52,10 @@ export interface Exercise {
   /** True when the target applies to each side. */
   isPerSide: boolean;
   isSupine: boolean;
+  /** True when both feet leave the ground, which includes running. */
   isJumping: boolean;
+  /** True when a loss of balance or grip would cause a fall. */
+  hasFallRisk: boolean;
   cues: readonly string[];
   easierCode?: string;
   harderCode?: string;

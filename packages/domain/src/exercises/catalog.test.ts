@@ -1,0 +1,38 @@
+import { expect, test } from 'vitest';
+import { EXERCISES, findExercise, getExercise } from './catalog.ts';
+
+test('has a unique code for each exercise', () => {
+  const codes = EXERCISES.map((exercise) => exercise.code);
+
+  expect(new Set(codes).size).toBe(codes.length);
+});
+
+test('has a target range exactly for the exercises without an external load', () => {
+  const mismatches = EXERCISES.filter(
+    (exercise) => (exercise.loadType === 'none') !== (exercise.targetRange !== undefined),
+  );
+
+  expect(mismatches).toEqual([]);
+});
+
+test.each(['easierCode', 'harderCode'] as const)('ends every %s chain without a cycle', (link) => {
+  for (const exercise of EXERCISES) {
+    const visitedCodes = [exercise.code];
+    for (let code = exercise[link]; code; code = getExercise(code)[link]) {
+      expect(visitedCodes).not.toContain(code);
+      visitedCodes.push(code);
+    }
+  }
+});
+
+test('gives every barbell lift a dumbbell lift as its easier variant', () => {
+  const barbellLifts = EXERCISES.filter((exercise) => exercise.loadType === 'barbell');
+
+  for (const lift of barbellLifts) {
+    expect(findExercise(lift.easierCode ?? '')?.equipment).toContain('dumbbells');
+  }
+});
+
+test('names an unknown code in the error', () => {
+  expect(() => getExercise('moonWalk')).toThrow('got "moonWalk"');
+});

@@ -1,0 +1,68 @@
+import { defineExercises } from '../define-exercises.ts';
+
+export const BODYWEIGHT_CORE_EXERCISES = defineExercises({}, [
+  {
+    code: 'birdDog',
+    name: 'Bird dog',
+    pluralName: 'bird dogs',
+    pattern: 'core',
+    muscles: ['core', 'back', 'glutes'],
+    targetRange: { min: 6, max: 12 },
+    isPerSide: true,
+    cues: [
+      'Start on your hands and knees.',
+      'Reach one arm forward and the opposite leg back.',
+      'Keep your hips level, then change sides.',
+    ],
+    harderCode: 'deadBug',
+  },
+  {
+    code: 'deadBug',
+    name: 'Dead bug',
+    pluralName: 'dead bugs',
+    pattern: 'core',
+    muscles: ['core'],
+    targetRange: { min: 6, max: 14 },
+    isPerSide: true,
+    isSupine: true,
+    cues: [
+      'Lie on your back, arms up and knees over your hips.',
+      'Lower one arm and the opposite leg.',
+      'Keep your lower back on the floor, then change sides.',
+    ],
+    easierCode: 'birdDog',
+    harderCode: 'plank',
+  },
+  {
+    code: 'plank',
+    name: 'Plank',
+    pluralName: 'planks',
+    pattern: 'core',
+    muscles: ['core', 'shoulders'],
+    measure: 'seconds',
+    targetRange: { min: 20, max: 60 },
+    cues: [
+      'Rest on your forearms and toes, elbows under your shoulders.',
+      'Hold a straight line from head to heels.',
+      'Keep breathing.',
+    ],
+    easierCode: 'birdDog',
+    harderCode: 'sidePlank',
+  },
+  {
+    code: 'sidePlank',
+    name: 'Side plank',
+    pluralName: 'side planks',
+    pattern: 'core',
+    muscles: ['core', 'glutes'],
+    measure: 'seconds',
+    targetRange: { min: 15, max: 45 },
+    isPerSide: true,
+    cues: [
+      'Lie on your side with your elbow under your shoulder.',
+      'Lift your hips into a straight line.',
+      'Rest your lower knee on the floor to make it easier.',
+    ],
+    easierCode: 'plank',
+  },
+]);

@@ -1,0 +1,77 @@
+import { defineExercises } from '../define-exercises.ts';
+
+export const CARDIO_EXERCISES = defineExercises({ measure: 'seconds' }, [
+  {
+    code: 'briskWalk',
+    name: 'Brisk walk',
+    pluralName: 'brisk walking',
+    pattern: 'cardio',
+    muscles: ['calves', 'glutes'],
+    targetRange: { min: 180, max: 2400 },
+    cues: [
+      'Walk outside or on a treadmill.',
+      'Go fast enough that you can talk but not sing.',
+      'Stand tall and swing your arms.',
+    ],
+  },
+  {
+    code: 'easyRun',
+    name: 'Easy run',
+    pluralName: 'easy running',
+    pattern: 'cardio',
+    muscles: ['calves', 'quadriceps', 'glutes'],
+    targetRange: { min: 180, max: 1800 },
+    isJumping: true,
+    cues: [
+      'Run at a pace where you can speak in sentences.',
+      'Take short, light steps.',
+      'Walk for a minute whenever you need to.',
+    ],
+    easierCode: 'briskWalk',
+  },
+  {
+    code: 'marchInPlace',
+    name: 'March on the spot',
+    pluralName: 'marching',
+    pattern: 'cardio',
+    muscles: ['quadriceps', 'core'],
+    targetRange: { min: 30, max: 60 },
+    cues: [
+      'Stand tall and lift one knee, then the other.',
+      'Swing your arms in time.',
+      'Keep a pace that warms you up.',
+    ],
+    harderCode: 'jumpingJack',
+  },
+  {
+    code: 'jumpingJack',
+    name: 'Jumping jacks',
+    pluralName: 'jumping jacks',
+    pattern: 'cardio',
+    muscles: ['calves', 'shoulders'],
+    targetRange: { min: 30, max: 60 },
+    isJumping: true,
+    cues: [
+      'Jump your feet wide and swing your arms overhead.',
+      'Jump back to the start.',
+      'Land softly and keep a steady rhythm.',
+    ],
+    easierCode: 'marchInPlace',
+    harderCode: 'highKnees',
+  },
+  {
+    code: 'highKnees',
+    name: 'High knees',
+    pluralName: 'high knees',
+    pattern: 'cardio',
+    muscles: ['quadriceps', 'calves', 'core'],
+    targetRange: { min: 20, max: 45 },
+    isJumping: true,
+    cues: [
+      'Run on the spot, lifting your knees to hip height.',
+      'Drive with your arms.',
+      'Stay on the balls of your feet.',
+    ],
+    easierCode: 'jumpingJack',
+  },
+]);
