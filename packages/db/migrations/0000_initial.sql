@@ -5,11 +5,17 @@ CREATE TABLE "assessment_results" (
 	"updated_at" timestamp(3) with time zone NOT NULL,
 	"domain" text NOT NULL,
 	"test_code" text NOT NULL,
+	"variant" text,
+	"measurements" jsonb NOT NULL,
 	"raw_value" double precision NOT NULL,
 	"unit" text NOT NULL,
 	"camera_verified" boolean NOT NULL,
 	"score" integer,
+	"unscored_reason" text,
+	"age" integer NOT NULL,
+	"sex" text NOT NULL,
 	"taken_at" timestamp(3) with time zone NOT NULL,
+	"taken_on" date NOT NULL,
 	CONSTRAINT "assessment_results_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint

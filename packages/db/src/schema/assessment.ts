@@ -1,5 +1,12 @@
-import type { FitnessDomain } from '@fettle/domain/assessment';
-import { boolean, doublePrecision, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import type {
+  FitnessDomain,
+  TestCode,
+  TestMeasurements,
+  TestVariant,
+  UnscoredReason,
+} from '@fettle/domain/assessment';
+import type { Sex } from '@fettle/domain/profile';
+import { boolean, date, doublePrecision, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { buildRecordIndexes, instant, recordColumns } from './columns.ts';
 
 export const assessmentResults = pgTable(
@@ -7,12 +14,18 @@ export const assessmentResults = pgTable(
   {
     ...recordColumns,
     domain: text().$type<FitnessDomain>().notNull(),
-    testCode: text().notNull(),
+    testCode: text().$type<TestCode>().notNull(),
+    variant: text().$type<TestVariant>(),
+    measurements: jsonb().$type<TestMeasurements>().notNull(),
     rawValue: doublePrecision().notNull(),
     unit: text().notNull(),
     cameraVerified: boolean().notNull(),
     score: integer(),
+    unscoredReason: text().$type<UnscoredReason>(),
+    age: integer().notNull(),
+    sex: text().$type<Sex>().notNull(),
     takenAt: instant().notNull(),
+    takenOn: date().notNull(),
   },
   (table) => buildRecordIndexes('assessment_results', table),
 );

@@ -1,0 +1,51 @@
+import type { FitnessTest, TestCode, TestProtocol, TestVariant } from '../fitness-test.ts';
+import { BALANCE_TESTS } from './balance.ts';
+import { BODY_COMPOSITION_TESTS } from './body-composition.ts';
+import { CARDIO_TESTS } from './cardio.ts';
+import { FLEXIBILITY_TESTS } from './flexibility.ts';
+import { FUNCTIONAL_TESTS } from './functional.ts';
+import { STRENGTH_TESTS } from './strength.ts';
+
+/** Within a domain, tests are in order of preference, and those without equipment come first. */
+export const FITNESS_TESTS: readonly FitnessTest[] = [
+  ...STRENGTH_TESTS,
+  ...CARDIO_TESTS,
+  ...FLEXIBILITY_TESTS,
+  ...BALANCE_TESTS,
+  ...BODY_COMPOSITION_TESTS,
+  ...FUNCTIONAL_TESTS,
+];
+
+export function findFitnessTest(testCode: string): FitnessTest | undefined {
+  return FITNESS_TESTS.find((test) => test.code === testCode);
+}
+
+export function getFitnessTest(testCode: TestCode): FitnessTest {
+  const test = findFitnessTest(testCode);
+  if (!test) throw new RangeError(`FITNESS_TESTS has no test with code ${testCode}`);
+  return test;
+}
+
+/** Returns an empty list for a test that has a single protocol. */
+export function listTestVariants(testCode: TestCode): TestVariant[] {
+  return getFitnessTest(testCode).protocols.flatMap((protocol) => protocol.variant ?? []);
+}
+
+/** Returns `undefined` if `variant` is not valid for the test. */
+export function findTestProtocol(
+  testCode: TestCode,
+  variant: TestVariant | null,
+): TestProtocol | undefined {
+  return findFitnessTest(testCode)?.protocols.find((protocol) => protocol.variant === variant);
+}
+
+export function getTestProtocol(testCode: TestCode, variant: TestVariant | null): TestProtocol {
+  const protocol = findTestProtocol(testCode, variant);
+  if (!protocol) throw new RangeError(`Test ${testCode} has no variant ${variant}`);
+  return protocol;
+}
+
+export function isPlausibleTestValue(testCode: TestCode, rawValue: number): boolean {
+  const { min, max, isInteger } = getFitnessTest(testCode).plausibleRange;
+  return rawValue >= min && rawValue <= max && (!isInteger || Number.isInteger(rawValue));
+}

@@ -1,0 +1,37 @@
+import { formatNumber, toDisplayValue, type UnitSystem } from '../common/index.ts';
+import { getFitnessTest } from './catalog/index.ts';
+import type { TestCode } from './fitness-test.ts';
+
+/** Formats a raw value without its unit: `22`, `−3.5`. */
+export function formatTestNumber(
+  testCode: TestCode,
+  rawValue: number,
+  unitSystem: UnitSystem,
+): string {
+  const unit = getFitnessTest(testCode).displayUnits[unitSystem];
+  return formatNumber(toDisplayValue(rawValue, unit), unit.decimalCount).replace('-', '−');
+}
+
+/** Formats the absolute value of `rawAmount` with its unit: `1 push-up`, `3.5 cm`. */
+export function formatTestAmount(
+  testCode: TestCode,
+  rawAmount: number,
+  unitSystem: UnitSystem,
+): string {
+  const { displayUnits, singularSymbol } = getFitnessTest(testCode);
+  const { symbol } = displayUnits[unitSystem];
+  const numeral = formatTestNumber(testCode, Math.abs(rawAmount), unitSystem);
+  return `${numeral} ${numeral === '1' ? (singularSymbol ?? symbol) : symbol}`;
+}
+
+/** Formats a raw value: `22 push-ups`, `62 bpm`, `3.5 cm short`. */
+export function formatTestValue(
+  testCode: TestCode,
+  rawValue: number,
+  unitSystem: UnitSystem,
+): string {
+  const { signSuffixes } = getFitnessTest(testCode);
+  const amount = formatTestAmount(testCode, rawValue, unitSystem);
+  if (!signSuffixes || rawValue === 0) return amount;
+  return `${amount} ${rawValue < 0 ? signSuffixes.negative : signSuffixes.positive}`;
+}

@@ -1,0 +1,29 @@
+import { type AssessmentResult, FITNESS_TESTS } from '@fettle/domain/assessment';
+import { clampToRange } from '@fettle/domain/common';
+import { buildRecordFields, TEST_INSTANT } from './common.ts';
+
+/** Builds a result of `testCode`, or of the first test of `domain`. The default is 22 push-ups. */
+export function buildAssessmentResult(overrides: Partial<AssessmentResult> = {}): AssessmentResult {
+  const { testCode, domain = 'strength', takenOn } = overrides;
+  const test = FITNESS_TESTS.find((candidate) =>
+    testCode ? candidate.code === testCode : candidate.domain === domain,
+  )!;
+  const takenAt = overrides.takenAt ?? (takenOn ? `${takenOn}T08:00:00.000Z` : TEST_INSTANT);
+  return {
+    ...buildRecordFields(),
+    domain: test.domain,
+    testCode: test.code,
+    variant: test.protocols[0].variant,
+    measurements: {},
+    rawValue: clampToRange(22, test.plausibleRange),
+    unit: test.unit,
+    cameraVerified: false,
+    score: 73,
+    unscoredReason: overrides.score === null ? 'noNorms' : null,
+    age: 40,
+    sex: 'male',
+    takenAt,
+    takenOn: takenAt.slice(0, 10),
+    ...overrides,
+  };
+}
