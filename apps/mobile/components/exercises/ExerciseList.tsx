@@ -1,0 +1,61 @@
+import { MAX_EXERCISE_QUERY_LENGTH, searchExercises } from '@fettle/domain/exercise-search';
+import type { Exercise } from '@fettle/domain/exercises';
+import { type ReactNode, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme.ts';
+import { Column, Divider, EmptyState, TextInput } from '../ui/index.ts';
+import { ExerciseRow } from './ExerciseRow.tsx';
+
+interface ExerciseListProps {
+  exercises: readonly Exercise[];
+  onSelect: (exercise: Exercise) => unknown;
+  /** Controls between the search field and the list. */
+  filters?: ReactNode;
+}
+
+/** A searchable list that fills a screen or a sheet with `isScrollable={false}`. */
+export function ExerciseList({ exercises, onSelect, filters }: ExerciseListProps): ReactNode {
+  const [query, setQuery] = useState('');
+
+  return (
+    <Column flex={1} gap={spacing.sm}>
+      <View style={styles.search}>
+        <TextInput
+          label="Search exercises"
+          isLabelHidden
+          icon="search"
+          placeholder="Name, muscle or equipment"
+          value={query}
+          onChangeText={setQuery}
+          maxLength={MAX_EXERCISE_QUERY_LENGTH}
+          autoCapitalize="none"
+          autoCorrect={false}
+          clearButtonMode="while-editing"
+          enterKeyHint="search"
+        />
+      </View>
+      {filters}
+      <FlatList
+        data={searchExercises(exercises, query)}
+        keyExtractor={(exercise) => exercise.code}
+        renderItem={({ item }) => <ExerciseRow exercise={item} onSelect={onSelect} />}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search"
+            title="No exercises found"
+            message={filters ? 'Try fewer words, or clear a filter.' : 'Try fewer words.'}
+          />
+        }
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.rows}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+  rows: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+});
