@@ -161,6 +161,76 @@ CREATE TABLE "profiles" (
 	CONSTRAINT "profiles_user_id_pk" PRIMARY KEY("user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "challenge_entries" (
+	"id" uuid NOT NULL,
+	"challenge_id" uuid NOT NULL,
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"value" double precision NOT NULL,
+	"camera_verified" boolean NOT NULL,
+	"shared" boolean NOT NULL,
+	"submitted_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "challenge_entries_challenge_id_user_id_id_pk" PRIMARY KEY("challenge_id","user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "challenges" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"group_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"test_code" text NOT NULL,
+	"variant" text,
+	"start_at" timestamp(3) with time zone NOT NULL,
+	"end_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "duels" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"test_code" text NOT NULL,
+	"variant" text,
+	"status" text NOT NULL,
+	"challenger_id" uuid,
+	"opponent_id" uuid,
+	"challenger_result" jsonb,
+	"opponent_result" jsonb,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "friend_codes" (
+	"user_id" uuid NOT NULL,
+	"code" text NOT NULL,
+	CONSTRAINT "friend_codes_user_id_pk" PRIMARY KEY("user_id"),
+	CONSTRAINT "friend_codes_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "friendships" (
+	"user_id" uuid NOT NULL,
+	"friend_id" uuid NOT NULL,
+	CONSTRAINT "friendships_user_id_friend_id_pk" PRIMARY KEY("user_id","friend_id")
+);
+--> statement-breakpoint
+CREATE TABLE "group_members" (
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"joined_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "group_members_group_id_user_id_pk" PRIMARY KEY("group_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "groups" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"invite_code" text NOT NULL,
+	CONSTRAINT "groups_invite_code_unique" UNIQUE("invite_code")
+);
+--> statement-breakpoint
+CREATE TABLE "result_shares" (
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"result_id" uuid NOT NULL,
+	CONSTRAINT "result_shares_group_id_user_id_result_id_pk" PRIMARY KEY("group_id","user_id","result_id")
+);
+--> statement-breakpoint
 CREATE TABLE "sync_counters" (
 	"user_id" uuid NOT NULL,
 	"version" bigint NOT NULL,
@@ -242,6 +312,19 @@ ALTER TABLE "food_logs" ADD CONSTRAINT "food_logs_user_id_users_id_fk" FOREIGN K
 ALTER TABLE "nutrition_plans" ADD CONSTRAINT "nutrition_plans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plans" ADD CONSTRAINT "plans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenge_entries" ADD CONSTRAINT "challenge_entries_challenge_id_challenges_id_fk" FOREIGN KEY ("challenge_id") REFERENCES "public"."challenges"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenge_entries" ADD CONSTRAINT "challenge_entries_member_fk" FOREIGN KEY ("group_id","user_id") REFERENCES "public"."group_members"("group_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "challenges" ADD CONSTRAINT "challenges_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "duels" ADD CONSTRAINT "duels_challenger_id_users_id_fk" FOREIGN KEY ("challenger_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "duels" ADD CONSTRAINT "duels_opponent_id_users_id_fk" FOREIGN KEY ("opponent_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friend_codes" ADD CONSTRAINT "friend_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friendships" ADD CONSTRAINT "friendships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "friendships" ADD CONSTRAINT "friendships_friend_id_users_id_fk" FOREIGN KEY ("friend_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_members" ADD CONSTRAINT "group_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "groups" ADD CONSTRAINT "groups_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "result_shares" ADD CONSTRAINT "result_shares_member_fk" FOREIGN KEY ("group_id","user_id") REFERENCES "public"."group_members"("group_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "result_shares" ADD CONSTRAINT "result_shares_result_fk" FOREIGN KEY ("user_id","result_id") REFERENCES "public"."assessment_results"("user_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_counters" ADD CONSTRAINT "sync_counters_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calibrations" ADD CONSTRAINT "calibrations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -255,6 +338,15 @@ CREATE INDEX "body_scans_version_index" ON "body_scans" USING btree ("user_id","
 CREATE INDEX "food_logs_version_index" ON "food_logs" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "nutrition_plans_version_index" ON "nutrition_plans" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "plans_version_index" ON "plans" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "challenge_entries_member_index" ON "challenge_entries" USING btree ("user_id","group_id");--> statement-breakpoint
+CREATE INDEX "challenges_group_index" ON "challenges" USING btree ("group_id","end_at");--> statement-breakpoint
+CREATE INDEX "duels_challenger_index" ON "duels" USING btree ("challenger_id");--> statement-breakpoint
+CREATE INDEX "duels_opponent_index" ON "duels" USING btree ("opponent_id");--> statement-breakpoint
+CREATE INDEX "duels_expiry_index" ON "duels" USING btree ("status","expires_at");--> statement-breakpoint
+CREATE INDEX "friendships_friend_index" ON "friendships" USING btree ("friend_id");--> statement-breakpoint
+CREATE INDEX "group_members_user_index" ON "group_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "groups_owner_index" ON "groups" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "result_shares_result_index" ON "result_shares" USING btree ("user_id","result_id");--> statement-breakpoint
 CREATE INDEX "tombstones_version_index" ON "tombstones" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "calibrations_version_index" ON "calibrations" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "exercise_settings_version_index" ON "exercise_settings" USING btree ("user_id","version");--> statement-breakpoint

@@ -1,1 +1,12 @@
-export {};
+export * from './challenges.ts';
+export * from './codes.ts';
+export * from './competition-tests.ts';
+export * from './duel-reminders.ts';
+export * from './duel-transitions.ts';
+export * from './duels.ts';
+export * from './export.ts';
+export * from './groups.ts';
+export * from './pagination.ts';
+export * from './people.ts';
+export * from './rankings.ts';
+export * from './shared-results.ts';

@@ -1,0 +1,91 @@
+import { addDays, differenceInDays, endOfDay, parseISO } from 'date-fns';
+import { z } from 'zod';
+import {
+  buildTextSchema,
+  formatDate,
+  idSchema,
+  type Instant,
+  instantSchema,
+  type LocalDate,
+  toLocalDate,
+} from '../common/index.ts';
+import {
+  buildCompetitionTestSchema,
+  competitionResultSchema,
+  isChallengeTest,
+} from './competition-tests.ts';
+
+/** Counts the upcoming and live challenges of one group. */
+export const MAX_OPEN_CHALLENGE_COUNT = 10;
+/** Counts the entries of one member in one challenge. */
+export const MAX_CHALLENGE_ENTRY_COUNT = 30;
+const MAX_CHALLENGE_DAY_COUNT = 90;
+
+export const challengeNameSchema = buildTextSchema(40, 'Give your challenge a name');
+
+export const challengeRequestSchema = buildCompetitionTestSchema(
+  isChallengeTest,
+  'Must be a performance test',
+)
+  .safeExtend({
+    groupId: idSchema,
+    name: challengeNameSchema,
+    startAt: instantSchema,
+    endAt: instantSchema,
+  })
+  .refine(
+    ({ startAt, endAt }) =>
+      endAt > startAt && differenceInDays(endAt, startAt) <= MAX_CHALLENGE_DAY_COUNT,
+    { path: ['endAt'], error: `Must be after startAt, by at most ${MAX_CHALLENGE_DAY_COUNT} days` },
+  );
+export type ChallengeRequest = z.infer<typeof challengeRequestSchema>;
+
+export interface Challenge extends ChallengeRequest {
+  id: string;
+}
+
+export interface ChallengeView extends Challenge {
+  groupName: string;
+  groupOwnerId: string;
+}
+
+/** The phone generates `id`, so a repeated request stores one entry. */
+export const challengeEntryRequestSchema = competitionResultSchema.extend({
+  id: idSchema,
+  shared: z.boolean().default(false),
+});
+export type ChallengeEntryRequest = z.infer<typeof challengeEntryRequestSchema>;
+
+export const entrySharingRequestSchema = z.object({ shared: z.boolean() });
+
+export interface ChallengeEntry extends ChallengeEntryRequest {
+  challengeId: string;
+  groupId: string;
+  userId: string;
+  submittedAt: Instant;
+}
+
+type ChallengePeriod = Pick<Challenge, 'startAt' | 'endAt'>;
+export type ChallengePhase = 'upcoming' | 'live' | 'ended';
+
+export function getChallengePhase(period: ChallengePeriod, currentTime: Instant): ChallengePhase {
+  if (currentTime < period.startAt) return 'upcoming';
+  return currentTime < period.endAt ? 'live' : 'ended';
+}
+
+/** Covers `dayCount` whole days in the process's time zone, beginning with `startDate`. */
+export function buildChallengePeriod(startDate: LocalDate, dayCount: number): ChallengePeriod {
+  const startTime = parseISO(startDate);
+  return {
+    startAt: startTime.toISOString(),
+    endAt: endOfDay(addDays(startTime, dayCount - 1)).toISOString(),
+  };
+}
+
+/** Formats `starts 11 Jan`, `ends 31 Jan` or `ended 31 Jan`. */
+export function formatChallengeTiming(period: ChallengePeriod, currentTime: Instant): string {
+  const phase = getChallengePhase(period, currentTime);
+  const verb = { upcoming: 'starts', live: 'ends', ended: 'ended' }[phase];
+  const date = toLocalDate(phase === 'upcoming' ? period.startAt : period.endAt);
+  return `${verb} ${formatDate(date, 'd MMM')}`;
+}

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import {
+  findTestProtocol,
+  type FitnessTest,
+  getFitnessTest,
+  TEST_CODES,
+  TEST_VARIANT_LABELS,
+  TEST_VARIANTS,
+} from '../assessment/index.ts';
+
+const competitionTestSchema = z.object({
+  testCode: z.enum(TEST_CODES, 'Choose a test'),
+  variant: z.enum(TEST_VARIANTS).nullable().default(null),
+});
+
+/** The test of a challenge or a duel, with the variant that every participant performs. */
+export type CompetitionTest = z.infer<typeof competitionTestSchema>;
+
+export const competitionResultSchema = z.object({ value: z.number(), cameraVerified: z.boolean() });
+export type CompetitionResult = z.infer<typeof competitionResultSchema>;
+
+export function isChallengeTest(test: FitnessTest): boolean {
+  return test.isPerformanceTest;
+}
+
+export function isDuelTest(test: FitnessTest): boolean {
+  return test.camera !== null;
+}
+
+export function buildCompetitionTestSchema(
+  isTestAllowed: (test: FitnessTest) => boolean,
+  disallowedMessage: string,
+): typeof competitionTestSchema {
+  return competitionTestSchema
+    .refine(({ testCode }) => isTestAllowed(getFitnessTest(testCode)), {
+      path: ['testCode'],
+      error: disallowedMessage,
+    })
+    .refine(({ testCode, variant }) => findTestProtocol(testCode, variant) !== undefined, {
+      path: ['variant'],
+      error: 'Must be a variant of testCode',
+    });
+}
+
+/** Formats `Grip strength`, `Push-ups on toes`, `30-second arm curl 2.3 kg (5 lb)`. */
+export function formatCompetitionTest({ testCode, variant }: CompetitionTest): string {
+  const { name } = getFitnessTest(testCode);
+  return variant === null ? name : `${name} ${TEST_VARIANT_LABELS[variant].toLowerCase()}`;
+}
+
+/** Positive if `left` is better than `right`, negative if it is worse, and zero if equal. */
+export function compareTestValues(left: number, right: number, higherIsBetter: boolean): number {
+  return higherIsBetter ? left - right : right - left;
+}

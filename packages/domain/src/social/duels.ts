@@ -1,0 +1,115 @@
+import type { z } from 'zod';
+import { getFitnessTest } from '../assessment/index.ts';
+import { formatCount, idSchema, type Instant } from '../common/index.ts';
+import {
+  buildCompetitionTestSchema,
+  compareTestValues,
+  type CompetitionResult,
+  type CompetitionTest,
+  isDuelTest,
+} from './competition-tests.ts';
+import type { Person } from './people.ts';
+
+export const DUEL_DAY_COUNT = 7;
+/** Counts the open duels of one user, sent and received. */
+export const MAX_OPEN_DUEL_COUNT = 20;
+export const OPEN_DUEL_STATUSES: readonly DuelStatus[] = ['pending', 'accepted'];
+
+export type DuelStatus = 'pending' | 'accepted' | 'completed' | 'expired' | 'declined';
+export type DuelOutcome = 'won' | 'lost' | 'draw';
+
+export const duelRequestSchema = buildCompetitionTestSchema(
+  isDuelTest,
+  'Must be a test that the camera counts',
+).safeExtend({ opponentId: idSchema });
+export type DuelRequest = z.infer<typeof duelRequestSchema>;
+
+/** A participant's id and result are `null` after their account is deleted. */
+export interface Duel extends CompetitionTest {
+  id: string;
+  status: DuelStatus;
+  challengerId: string | null;
+  opponentId: string | null;
+  challengerResult: CompetitionResult | null;
+  opponentResult: CompetitionResult | null;
+  createdAt: Instant;
+  expiresAt: Instant;
+}
+
+export interface DuelWithNames extends Duel {
+  challengerName: string | null;
+  opponentName: string | null;
+}
+
+/** A duel as one participant reads it. The rival is the other participant. */
+export interface DuelView
+  extends CompetitionTest, Pick<Duel, 'id' | 'status' | 'createdAt' | 'expiresAt'> {
+  isChallenger: boolean;
+  /** `null` if the rival's account is deleted. */
+  rival: Person | null;
+  ownResult: CompetitionResult | null;
+  hasRivalSubmitted: boolean;
+  /** `null` until both participants have submitted. */
+  rivalResult: CompetitionResult | null;
+}
+
+/** What a duel requires next, from the perspective of one participant. */
+export type DuelStep = 'respond' | 'record' | 'wait' | 'closed';
+
+/** An open duel is expired from `expiresAt`, even if the stored status has not been updated. */
+export function getDuelStatus(
+  { status, expiresAt }: Pick<Duel, 'status' | 'expiresAt'>,
+  currentTime: Instant,
+): DuelStatus {
+  return OPEN_DUEL_STATUSES.includes(status) && currentTime >= expiresAt ? 'expired' : status;
+}
+
+/** `viewerId` must be a participant of `duel`. */
+export function toDuelView(duel: DuelWithNames, viewerId: string, currentTime: Instant): DuelView {
+  const { id, testCode, variant, createdAt, expiresAt } = duel;
+  const isChallenger = duel.challengerId === viewerId;
+  const ownResult = isChallenger ? duel.challengerResult : duel.opponentResult;
+  const rivalResult = isChallenger ? duel.opponentResult : duel.challengerResult;
+  const rivalId = isChallenger ? duel.opponentId : duel.challengerId;
+  const rivalName = isChallenger ? duel.opponentName : duel.challengerName;
+  return {
+    id,
+    testCode,
+    variant,
+    createdAt,
+    expiresAt,
+    status: getDuelStatus(duel, currentTime),
+    isChallenger,
+    rival: rivalId && rivalName ? { userId: rivalId, displayName: rivalName } : null,
+    ownResult,
+    hasRivalSubmitted: rivalResult !== null,
+    rivalResult: ownResult === null ? null : rivalResult,
+  };
+}
+
+export function getDuelStep({ status, isChallenger, ownResult }: DuelView): DuelStep {
+  if (!OPEN_DUEL_STATUSES.includes(status)) return 'closed';
+  if (status === 'pending' && !isChallenger) return 'respond';
+  return ownResult === null ? 'record' : 'wait';
+}
+
+/** Returns `null` until both participants have submitted. */
+export function getDuelOutcome({ testCode, ownResult, rivalResult }: DuelView): DuelOutcome | null {
+  if (ownResult === null || rivalResult === null) return null;
+  const { higherIsBetter } = getFitnessTest(testCode);
+  const margin = compareTestValues(ownResult.value, rivalResult.value, higherIsBetter);
+  if (margin === 0) return 'draw';
+  return margin > 0 ? 'won' : 'lost';
+}
+
+export function getRivalName({ rival }: DuelView): string {
+  return rival?.displayName ?? 'Former member';
+}
+
+/** Formats `5 days left`, `3 hours left` or `Under an hour left`. */
+export function formatTimeLeft(expiresAt: Instant, currentTime: Instant): string {
+  const hourCount = Math.floor((Date.parse(expiresAt) - Date.parse(currentTime)) / 3_600_000);
+  if (hourCount < 1) return 'Under an hour left';
+  if (hourCount < 48) return `${formatCount(hourCount, 'hour')} left`;
+  return `${formatCount(Math.round(hourCount / 24), 'day')} left`;
+}

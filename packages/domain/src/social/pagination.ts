@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+export const SOCIAL_PAGE_SIZE = 50;
+const MAX_OFFSET = 1_000_000;
+
+export const pageQuerySchema = z.object({
+  offset: z.coerce.number().int().min(0).max(MAX_OFFSET).default(0),
+});
+
+export interface RowRange {
+  offset: number;
+  limit: number;
+}
+
+export interface ListPage<Item> {
+  items: Item[];
+  /** `null` on the last page. */
+  nextOffset: number | null;
+}
+
+/** The range includes one extra row, from which `buildListPage` detects a next page. */
+export function getPageRange(offset: number): RowRange {
+  return { offset, limit: SOCIAL_PAGE_SIZE + 1 };
+}
+
+/** `rows` are those of `getPageRange(offset)`. */
+export function buildListPage<Item>(rows: Item[], offset: number): ListPage<Item> {
+  return {
+    items: rows.slice(0, SOCIAL_PAGE_SIZE),
+    nextOffset: rows.length > SOCIAL_PAGE_SIZE ? offset + SOCIAL_PAGE_SIZE : null,
+  };
+}

@@ -1,0 +1,25 @@
+import { buildTextSchema } from '../common/index.ts';
+import { pageQuerySchema } from './pagination.ts';
+
+/** Applies to friends added by code. */
+export const MAX_FRIEND_COUNT = 200;
+export const MAX_NAME_SEARCH_LENGTH = 40;
+
+/** All that one user can read about another's account. */
+export interface Person {
+  userId: string;
+  displayName: string;
+}
+
+export interface Friend extends Person {
+  /** `false` for someone who is a friend only through a common group. */
+  isAddedByCode: boolean;
+}
+
+export const peopleQuerySchema = pageQuerySchema.extend({
+  search: buildTextSchema(MAX_NAME_SEARCH_LENGTH).default(''),
+});
+
+export interface FriendCodeResponse {
+  code: string;
+}

@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { sortByKey } from '../common/index.ts';
+import type { ChallengeEntry } from './challenges.ts';
+import { compareTestValues, type CompetitionResult } from './competition-tests.ts';
+import { type ListPage, pageQuerySchema } from './pagination.ts';
+import type { Person } from './people.ts';
+
+export const rankingsQuerySchema = pageQuerySchema.extend({
+  board: z.enum(['all', 'verified']).default('all'),
+});
+export type RankingBoard = z.infer<typeof rankingsQuerySchema>['board'];
+
+export interface RankingCriteria {
+  board: RankingBoard;
+  higherIsBetter: boolean;
+}
+
+export interface RankingRow extends Person, CompetitionResult {
+  rank: number;
+}
+
+export interface RankingsPage extends ListPage<RankingRow> {
+  /** The number of rows on all pages. */
+  rowCount: number;
+  /** The requesting user's row, on every page. `null` if they are not on this board. */
+  ownRow: RankingRow | null;
+}
+
+/**
+ * Ranks each member by their best shared entry. Equal values have equal rank (1, 2, 2, 4) and are
+ * ordered by camera verification, then by submission time.
+ */
+export function rankChallengeEntries(
+  entries: readonly ChallengeEntry[],
+  { board, higherIsBetter }: RankingCriteria,
+): Omit<RankingRow, 'displayName'>[] {
+  const eligibleEntries = entries.filter(
+    (entry) => entry.shared && (board === 'all' || entry.cameraVerified),
+  );
+  const orderedEntries = sortByKey(
+    eligibleEntries,
+    (entry) => entry.submittedAt + entry.userId,
+  ).sort(
+    (left, right) =>
+      compareTestValues(right.value, left.value, higherIsBetter) ||
+      Number(right.cameraVerified) - Number(left.cameraVerified),
+  );
+
+  const rows: Omit<RankingRow, 'displayName'>[] = [];
+  const rankedUserIds = new Set<string>();
+  for (const { userId, value, cameraVerified } of orderedEntries) {
+    if (rankedUserIds.has(userId)) continue;
+    rankedUserIds.add(userId);
+    const previousRow = rows.at(-1);
+    const rank = previousRow?.value === value ? previousRow.rank : rows.length + 1;
+    rows.push({ userId, value, cameraVerified, rank });
+  }
+  return rows;
+}
+
+/** Returns the first `rowCount` rows. If `ownRow` is not among them, it replaces the last. */
+export function selectPreviewRows({ items, ownRow }: RankingsPage, rowCount: number): RankingRow[] {
+  const topRows = items.slice(0, rowCount);
+  if (ownRow === null || topRows.some((row) => row.userId === ownRow.userId)) return topRows;
+  return [...topRows.slice(0, -1), ownRow];
+}

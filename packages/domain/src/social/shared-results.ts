@@ -1,0 +1,50 @@
+import { differenceInMinutes } from 'date-fns';
+import type { AssessmentResult } from '../assessment/index.ts';
+import type { Instant } from '../common/index.ts';
+import type { Group } from './groups.ts';
+import type { Person } from './people.ts';
+
+const NEW_RESULT_MAX_AGE_MIN = 5;
+
+export interface ResultShare {
+  groupId: string;
+  userId: string;
+  resultId: string;
+}
+
+/** The fields of an assessment result that sharing discloses. */
+export interface SharedResult
+  extends
+    Person,
+    Pick<
+      AssessmentResult,
+      'testCode' | 'variant' | 'rawValue' | 'score' | 'cameraVerified' | 'takenAt'
+    > {
+  resultId: string;
+  /** The member's preceding value of this test and variant that is shared with the same group. */
+  previousValue: number | null;
+}
+
+export interface SharedResultFilter {
+  groupId: string;
+  /** `null` selects every member. */
+  userId: string | null;
+}
+
+/** The owner reads every result shared with `group`. A member reads only their own. */
+export function getSharedResultFilter(group: Group, viewerId: string): SharedResultFilter {
+  return { groupId: group.id, userId: group.ownerId === viewerId ? null : viewerId };
+}
+
+/**
+ * The share default applies once, to a result that was just saved. `latestHandledTakenAt` is
+ * `takenAt` of the last result to which it was applied.
+ */
+export function isShareDefaultDue(
+  takenAt: Instant,
+  latestHandledTakenAt: Instant | null,
+  currentTime: Instant,
+): boolean {
+  const isUnhandled = latestHandledTakenAt === null || takenAt > latestHandledTakenAt;
+  return isUnhandled && differenceInMinutes(currentTime, takenAt) < NEW_RESULT_MAX_AGE_MIN;
+}
