@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { LineChart } from 'react-native-gifted-charts';
+import { colors } from '../../theme.ts';
+import { computeTrendAxis } from './axis.ts';
+import { ChartFrame, type ChartPoint } from './ChartFrame.tsx';
+
+const EDGE_MARGIN = 18;
+const MAX_MARKED_POINT_COUNT = 16;
+
+interface TrendChartProps {
+  /** The accessible name. */
+  label: string;
+  /** At least one point, oldest first. The points are equally spaced. */
+  points: readonly ChartPoint[];
+  color?: string;
+}
+
+export function TrendChart({ label, points, color = colors.action }: TrendChartProps): ReactNode {
+  const values = points.map((point) => point.value);
+  const axis = computeTrendAxis(values);
+  const lastIndex = points.length - 1;
+  const data = values.map((value, index) => ({
+    value: value - axis.min,
+    dataPointRadius: index === lastIndex ? 6 : 3.5,
+    hideDataPoint: index < lastIndex && points.length > MAX_MARKED_POINT_COUNT,
+  }));
+
+  function getPointX(index: number, plotWidth: number): number {
+    if (lastIndex === 0) return plotWidth / 2;
+    return EDGE_MARGIN + (index * (plotWidth - 2 * EDGE_MARGIN)) / lastIndex;
+  }
+
+  return (
+    <ChartFrame
+      label={label}
+      points={points}
+      axis={axis}
+      maxLabelCount={4}
+      highlightedIndex={lastIndex}
+      getPointX={getPointX}
+      renderPlot={(plotProps) => (
+        <LineChart
+          {...plotProps}
+          data={data}
+          initialSpacing={getPointX(0, plotProps.width)}
+          spacing={lastIndex === 0 ? EDGE_MARGIN : getPointX(1, plotProps.width) - EDGE_MARGIN}
+          endSpacing={EDGE_MARGIN}
+          color={color}
+          thickness={2.5}
+          dataPointsColor={color}
+          areaChart
+          startFillColor={color}
+          endFillColor={color}
+          startOpacity={0.2}
+          endOpacity={0.06}
+        />
+      )}
+    />
+  );
+}
