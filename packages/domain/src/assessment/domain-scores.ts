@@ -1,22 +1,43 @@
-import { sortByKey } from '../common/index.ts';
+import { groupByKey, sortByKey } from '../common/index.ts';
 import { FITNESS_DOMAINS, type FitnessDomain } from './fitness-test.ts';
 import { type AssessmentResult, isScoredResult, type ScoredResult } from './schema.ts';
 
-/** Returns `results` oldest first. The id breaks ties, so that every phone gets the same order. */
+/** The id breaks ties, so that every phone gets the same order. */
+function isEarlier(left: AssessmentResult, right: AssessmentResult): boolean {
+  return left.takenAt === right.takenAt ? left.id < right.id : left.takenAt < right.takenAt;
+}
+
+/** Returns a copy of `results`, oldest first. */
 export function sortResultsByTime<Result extends AssessmentResult>(
   results: readonly Result[],
 ): Result[] {
-  return [...results].sort((left, right) => {
-    if (left.takenAt !== right.takenAt) return left.takenAt < right.takenAt ? -1 : 1;
-    return left.id < right.id ? -1 : 1;
-  });
+  return [...results].sort((left, right) => (isEarlier(left, right) ? -1 : 1));
+}
+
+/** Returns those of `results` that precede `reference`, oldest first. */
+export function listResultsBefore(
+  reference: AssessmentResult,
+  results: readonly AssessmentResult[],
+): AssessmentResult[] {
+  return sortResultsByTime(results.filter((result) => isEarlier(result, reference)));
+}
+
+export function findLatestResult<Result extends AssessmentResult>(
+  results: readonly Result[],
+): Result | undefined {
+  let latest: Result | undefined;
+  for (const result of results) {
+    if (!latest || isEarlier(latest, result)) latest = result;
+  }
+  return latest;
 }
 
 /** Returns the latest scored result of each domain that has one, in domain order. */
 export function listDomainScores(results: readonly AssessmentResult[]): ScoredResult[] {
-  const scoredResults = sortResultsByTime(results.filter(isScoredResult));
-  const latestByDomain = new Map(scoredResults.map((result) => [result.domain, result]));
-  return FITNESS_DOMAINS.flatMap((domain) => latestByDomain.get(domain) ?? []);
+  const resultsByDomain = groupByKey(results.filter(isScoredResult), (result) => result.domain);
+  return FITNESS_DOMAINS.flatMap(
+    (domain) => findLatestResult(resultsByDomain.get(domain) ?? []) ?? [],
+  );
 }
 
 /** Returns the domain with the lowest score, or `null` if no result is scored. */

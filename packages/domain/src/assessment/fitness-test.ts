@@ -1,7 +1,8 @@
 import { type DisplayUnit, listKeys, type NumberRange, type UnitSystem } from '../common/index.ts';
+import type { CameraMovement } from '../pose/index.ts';
 import type { ScreeningFlag, Sex } from '../profile/index.ts';
 
-/** The key order is the order of the radar's spokes and of a check-up. */
+/** The key order is the order of the radar's spokes, clockwise from the top. */
 export const FITNESS_DOMAIN_LABELS = {
   strength: 'Strength',
   cardio: 'Cardio',
@@ -102,6 +103,8 @@ export interface TimerPhase {
   leadInInstruction: string | null;
   /** For a stopwatch, the time at which it stops automatically. */
   durationSeconds: number;
+  /** Makes the whole screen the stop button, for a user who cannot look at it. */
+  isStoppedByAnyTap?: boolean;
   /** Returns the inputs that a stopwatch reading fills, given the `current` ones. */
   recordTime?: (elapsedSeconds: number, current: TestMeasurements) => TestMeasurements;
 }
@@ -144,7 +147,7 @@ export interface FitnessTest {
   /** False for body composition and heart-rate tests, which challenges must not use. */
   isPerformanceTest: boolean;
   /** `null` if the camera cannot count this test. `durationSeconds` is `null` without a limit. */
-  camera: { movement: 'pushUp' | 'squat' | 'sitToStand'; durationSeconds: number | null } | null;
+  camera: { movement: CameraMovement; durationSeconds: number | null } | null;
   /** The test is not offered above `maxAge`, although norms exist. */
   ageLimit?: { maxAge: number; explanation: string };
   protocols: [TestProtocol, ...TestProtocol[]];

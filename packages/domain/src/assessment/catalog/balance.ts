@@ -36,7 +36,7 @@ function buildStanceProtocol(instruction: string, stopRule: string): TestProtoco
     equipment: [],
     steps: [
       { title: 'Stand barefoot, arms crossed', detail: 'Hold your phone against your chest.' },
-      { title: instruction, detail: 'Start on the long tone. Keep your legs apart.' },
+      { title: instruction, detail: 'Start after three ticks. Don’t let your legs touch.' },
       { title: 'Tap the screen to stop', detail: stopRule },
     ],
     safetyNote: 'Stand on a firm floor beside a wall or worktop that you can grab.',
@@ -46,6 +46,7 @@ function buildStanceProtocol(instruction: string, stopRule: string): TestProtoco
         instruction,
         leadInInstruction: 'Cross your arms',
         durationSeconds: MAX_STANCE_SECONDS,
+        isStoppedByAnyTap: true,
         recordTime: recordStanceTime,
       },
     ],

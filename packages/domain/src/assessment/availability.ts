@@ -1,0 +1,104 @@
+import {
+  describeScreeningFlags,
+  listScreeningFlags,
+  type Profile,
+  type ScreeningFlag,
+} from '../profile/index.ts';
+import { FITNESS_TESTS } from './catalog/index.ts';
+import {
+  type FitnessDomain,
+  type FitnessTest,
+  TEST_VARIANT_LABELS,
+  type TestProtocol,
+  type TestSubject,
+  type TestVariant,
+} from './fitness-test.ts';
+import { findNormSource } from './norm-sources.ts';
+import { listNormTables } from './norms.ts';
+import type { UnscoredReason } from './schema.ts';
+
+export interface TestParticipant extends TestSubject {
+  weightKg: number;
+  flags: ScreeningFlag[];
+}
+
+export interface TestOffer {
+  test: FitnessTest;
+  /** The protocols that the user can choose from. Empty if the test is not offered. */
+  protocols: TestProtocol[];
+  /** The sentence that tells the user why the test, or one of its protocols, is not offered. */
+  exclusion: string | null;
+}
+
+export function buildTestParticipant(profile: Profile, age: number): TestParticipant {
+  const { sex, heightCm, weightKg } = profile;
+  return { sex, age, heightCm, weightKg, flags: listScreeningFlags(profile) };
+}
+
+function listExcludingFlags({ excludedBy }: TestProtocol, flags: ScreeningFlag[]): ScreeningFlag[] {
+  return flags.filter((flag) => excludedBy === 'anyFlag' || excludedBy === flag);
+}
+
+function describeExclusion(protocol: TestProtocol, flags: ScreeningFlag[]): string {
+  const subject = protocol.variant ? `the ${TEST_VARIANT_LABELS[protocol.variant]}` : 'this test';
+  const cause = describeScreeningFlags(listExcludingFlags(protocol, flags));
+  return `For your safety we’ve left out ${subject}, because you told us about ${cause}.`;
+}
+
+/** Selects protocols by `fixedVariant` or else by sex, and then by screening. Ignores age. */
+export function selectTestProtocols(
+  test: FitnessTest,
+  { sex, flags }: TestParticipant,
+  fixedVariant: TestVariant | null = null,
+): TestOffer {
+  const candidates = test.protocols.filter(({ variant, normSex }) => {
+    if (fixedVariant !== null) return variant === fixedVariant;
+    return normSex === undefined || sex === 'unspecified' || normSex === sex;
+  });
+  const protocols = candidates.filter(
+    (protocol) => listExcludingFlags(protocol, flags).length === 0,
+  );
+  const excluded = candidates.find((protocol) => !protocols.includes(protocol));
+  return { test, protocols, exclusion: excluded ? describeExclusion(excluded, flags) : null };
+}
+
+/** Applies the age, sex and screening rules of an assessment to `test`. */
+export function resolveTestOffer(test: FitnessTest, participant: TestParticipant): TestOffer {
+  if (listNormTables(test.code, participant.age).length === 0) {
+    return { test, protocols: [], exclusion: 'There are no published results for your age.' };
+  }
+  if (test.ageLimit && participant.age > test.ageLimit.maxAge) {
+    return { test, protocols: [], exclusion: test.ageLimit.explanation };
+  }
+  return selectTestProtocols(test, participant);
+}
+
+/** Returns an offer for each test of `domain` that has norms at any age. */
+export function listTestOffers(domain: FitnessDomain, participant: TestParticipant): TestOffer[] {
+  return FITNESS_TESTS.filter((test) => test.domain === domain)
+    .filter((test) => findNormSource(test.code, participant.age) !== undefined)
+    .map((test) => resolveTestOffer(test, participant));
+}
+
+/** Returns the screening flag that leaves every result of `protocol` unscored, if any. */
+export function findScreeningReason(
+  test: FitnessTest,
+  protocol: TestProtocol,
+  flags: ScreeningFlag[],
+): UnscoredReason | null {
+  if (test.domain === 'bodyComposition' && flags.includes('pregnancy')) return 'pregnancy';
+  if (protocol.usesHeartRate && flags.includes('betaBlocker')) return 'betaBlocker';
+  return null;
+}
+
+/** Returns the offered tests of `domain` that can give a score, in order of preference. */
+export function listScorableTests(
+  domain: FitnessDomain,
+  participant: TestParticipant,
+): FitnessTest[] {
+  return listTestOffers(domain, participant)
+    .filter(({ test, protocols }) =>
+      protocols.some((protocol) => findScreeningReason(test, protocol, participant.flags) === null),
+    )
+    .map((offer) => offer.test);
+}

@@ -1,0 +1,51 @@
+import { type Instant, sortByKey } from '../common/index.ts';
+import { selectTestProtocols, type TestParticipant } from './availability.ts';
+import type { FitnessDomain, FitnessTest } from './fitness-test.ts';
+import type { DomainStatus } from './overview.ts';
+import type { AssessmentResult } from './schema.ts';
+
+/** A check-up in progress. Any result since `startedAt` completes the step of its domain. */
+export interface CheckUp {
+  startedAt: Instant;
+  skippedDomains: FitnessDomain[];
+}
+
+export type CheckUpStep =
+  | { state: 'done'; domain: FitnessDomain; result: AssessmentResult }
+  | { state: 'pending'; domain: FitnessDomain; test: FitnessTest }
+  | { state: 'skipped' | 'unavailable'; domain: FitnessDomain };
+
+function buildStep(status: DomainStatus, checkUp: CheckUp | null): CheckUpStep {
+  const { domain, latestResult, preferredTest } = status;
+  if (checkUp && latestResult && latestResult.takenAt >= checkUp.startedAt) {
+    return { state: 'done', domain, result: latestResult };
+  }
+  if (!preferredTest) return { state: 'unavailable', domain };
+  if (checkUp?.skippedDomains.includes(domain)) return { state: 'skipped', domain };
+  return { state: 'pending', domain, test: preferredTest };
+}
+
+/** Returns a step for each domain. Maximal tests come last, as they would raise a resting pulse. */
+export function listCheckUpSteps(
+  statuses: readonly DomainStatus[],
+  checkUp: CheckUp | null,
+): CheckUpStep[] {
+  return sortByKey(statuses, (status) =>
+    status.preferredTest?.protocols[0].isMaximal ? 1 : 0,
+  ).map((status) => buildStep(status, checkUp));
+}
+
+export function listPendingTests(steps: readonly CheckUpStep[]): FitnessTest[] {
+  return steps.flatMap((step) => (step.state === 'pending' ? step.test : []));
+}
+
+/** Returns the equipment of the first protocol of each of `tests`, without duplicates. */
+export function listTestEquipment(
+  tests: readonly FitnessTest[],
+  participant: TestParticipant,
+): string[] {
+  const protocols = tests.flatMap(
+    (test) => selectTestProtocols(test, participant).protocols[0] ?? [],
+  );
+  return [...new Set(protocols.flatMap((protocol) => protocol.equipment))];
+}

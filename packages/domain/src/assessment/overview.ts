@@ -1,0 +1,73 @@
+import { addCalendarDays, groupByKey, type LocalDate, sortByKey } from '../common/index.ts';
+import { listScorableTests, type TestParticipant } from './availability.ts';
+import { findLatestResult } from './domain-scores.ts';
+import { FITNESS_DOMAINS, type FitnessDomain, type FitnessTest } from './fitness-test.ts';
+import { type AssessmentResult, isScoredResult, type ScoredResult } from './schema.ts';
+import { deriveWellnessAge } from './wellness-age.ts';
+
+const RETEST_INTERVAL_DAYS = 8 * 7;
+
+export interface DomainStatus {
+  domain: FitnessDomain;
+  latestResult: AssessmentResult | undefined;
+  /** The result that gives the domain its score. */
+  scoredResult: ScoredResult | undefined;
+  /** `undefined` if screening leaves every test of the domain unscored. */
+  preferredTest: FitnessTest | undefined;
+  /** `null` if the domain is untested or has no `preferredTest`. */
+  retestOn: LocalDate | null;
+  isRetestDue: boolean;
+}
+
+export interface AssessmentOverview {
+  statuses: DomainStatus[];
+  domainScores: ScoredResult[];
+  wellnessAge: number | null;
+  /** The first untested domain's test, or else the most overdue retest. */
+  suggestedTest: FitnessTest | undefined;
+}
+
+/** `domainResults` are the results of `domain`, in any order. */
+export function computeDomainStatus(
+  domain: FitnessDomain,
+  domainResults: readonly AssessmentResult[],
+  participant: TestParticipant,
+  today: LocalDate,
+): DomainStatus {
+  const latestResult = findLatestResult(domainResults);
+  const scoredResult = findLatestResult(domainResults.filter(isScoredResult));
+  const tests = listScorableTests(domain, participant);
+  // Repeating the last test keeps the domain's scores comparable over time.
+  const preferredTest = tests.find((test) => test.code === latestResult?.testCode) ?? tests[0];
+  const retestOn =
+    latestResult && preferredTest
+      ? addCalendarDays(latestResult.takenOn, RETEST_INTERVAL_DAYS)
+      : null;
+  const isRetestDue = retestOn !== null && retestOn <= today;
+  return { domain, latestResult, scoredResult, preferredTest, retestOn, isRetestDue };
+}
+
+function suggestTest(statuses: readonly DomainStatus[]): FitnessTest | undefined {
+  const untested = statuses.find((status) => !status.latestResult && status.preferredTest);
+  const dueStatuses = statuses.filter((status) => status.isRetestDue);
+  const [mostOverdue] = sortByKey(dueStatuses, (status) => status.retestOn ?? '');
+  return (untested ?? mostOverdue)?.preferredTest;
+}
+
+export function computeAssessmentOverview(
+  results: readonly AssessmentResult[],
+  participant: TestParticipant,
+  today: LocalDate,
+): AssessmentOverview {
+  const resultsByDomain = groupByKey(results, (result) => result.domain);
+  const statuses = FITNESS_DOMAINS.map((domain) =>
+    computeDomainStatus(domain, resultsByDomain.get(domain) ?? [], participant, today),
+  );
+  const domainScores = statuses.flatMap((status) => status.scoredResult ?? []);
+  return {
+    statuses,
+    domainScores,
+    wellnessAge: deriveWellnessAge(domainScores, participant.age),
+    suggestedTest: suggestTest(statuses),
+  };
+}

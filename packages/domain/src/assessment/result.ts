@@ -1,0 +1,56 @@
+import { toLocalDate } from '../common/index.ts';
+import { computeBmi } from '../profile/index.ts';
+import { findScreeningReason, type TestParticipant } from './availability.ts';
+import { getFitnessTest, getTestProtocol } from './catalog/index.ts';
+import type { TestOutcome } from './entry.ts';
+import type { FitnessTest, TestCode } from './fitness-test.ts';
+import { computePercentile } from './percentile.ts';
+import type { AssessmentResult } from './schema.ts';
+import { findGuardReason } from './scoring-limits.ts';
+
+interface CompletedTest {
+  id: string;
+  testCode: TestCode;
+  outcome: TestOutcome;
+  participant: TestParticipant;
+  time: Date;
+}
+
+function scoreOutcome(
+  test: FitnessTest,
+  { rawValue, variant }: TestOutcome,
+  participant: TestParticipant,
+): Pick<AssessmentResult, 'score' | 'unscoredReason'> {
+  const { sex, age, flags } = participant;
+  const unscoredReason =
+    findScreeningReason(test, getTestProtocol(test.code, variant), flags) ??
+    findGuardReason(test.code, rawValue, computeBmi(participant));
+  if (unscoredReason !== null) return { score: null, unscoredReason };
+
+  const score = computePercentile({ testCode: test.code, rawValue, sex, age, variant });
+  return { score, unscoredReason: score === null ? 'noNorms' : null };
+}
+
+/** Scores a completed test. The score is stored, so later profile changes do not affect it. */
+export function createAssessmentResult({
+  id,
+  testCode,
+  outcome,
+  participant,
+  time,
+}: CompletedTest): AssessmentResult {
+  const test = getFitnessTest(testCode);
+  return {
+    ...outcome,
+    ...scoreOutcome(test, outcome, participant),
+    id,
+    testCode,
+    domain: test.domain,
+    unit: test.unit,
+    age: participant.age,
+    sex: participant.sex,
+    takenAt: time.toISOString(),
+    takenOn: toLocalDate(time),
+    updatedAt: time.toISOString(),
+  };
+}

@@ -1,0 +1,29 @@
+import type { TimerPhase } from './fitness-test.ts';
+
+const LEAD_IN_SECONDS = 5;
+
+export interface TimerReading {
+  stage: 'leadIn' | 'running' | 'finished';
+  /** The time since the lead-in ended, from 0 to the phase's duration. */
+  elapsedSeconds: number;
+  /** The whole seconds left in the stage, rounded up. */
+  remainingSeconds: number;
+}
+
+export function getLeadInSeconds(phase: TimerPhase): number {
+  return phase.leadInInstruction === null ? 0 : LEAD_IN_SECONDS;
+}
+
+/** Returns the state of `phase` at `timeMs` after its lead-in began. */
+export function readTestTimer(phase: TimerPhase, timeMs: number): TimerReading {
+  const { durationSeconds } = phase;
+  const elapsedSeconds = timeMs / 1000 - getLeadInSeconds(phase);
+  if (elapsedSeconds < 0) {
+    return { stage: 'leadIn', elapsedSeconds: 0, remainingSeconds: Math.ceil(-elapsedSeconds) };
+  }
+  if (elapsedSeconds >= durationSeconds) {
+    return { stage: 'finished', elapsedSeconds: durationSeconds, remainingSeconds: 0 };
+  }
+  const remainingSeconds = Math.ceil(durationSeconds - elapsedSeconds);
+  return { stage: 'running', elapsedSeconds, remainingSeconds };
+}
