@@ -1,22 +1,21 @@
+import { requireAdult } from '@fettle/api/auth/age-gate';
 import { RequestError } from '@fettle/api/http/errors';
-import {
-  codeRequestSchema,
-  codeVerificationSchema,
-  isAdult,
-  UNDERAGE_MESSAGE,
-} from '@fettle/domain/auth';
-import { type LocalDate, toLocalDate } from '@fettle/domain/common';
+import { codeRequestSchema, codeVerificationSchema } from '@fettle/domain/auth';
+import type { LocalDate } from '@fettle/domain/common';
 import { Hono } from 'hono';
-import { type FakeApiState, type FakeUser, getBearerToken, rejectDeletedUser } from './state.ts';
+import {
+  authenticateUser,
+  type FakeApiState,
+  type FakeUser,
+  getBearerToken,
+  issueCredentials,
+} from './state.ts';
 import { FakeSyncLog } from './sync-log.ts';
 
 function findOrCreateUser(state: FakeApiState, email: string, birthDate?: LocalDate): FakeUser {
   const existingUser = [...state.usersById.values()].find((user) => user.account.email === email);
   if (existingUser) return existingUser;
-  if (!birthDate) throw new RequestError(422, 'birth_date_required', 'Enter your date of birth.');
-  if (!isAdult(birthDate, toLocalDate(state.clock.getCurrentTime()))) {
-    throw new RequestError(403, 'underage', UNDERAGE_MESSAGE);
-  }
+  requireAdult(birthDate, state.clock);
   const account = { id: crypto.randomUUID(), email, birthDate };
   const user = { account, isDeleted: false, syncLog: new FakeSyncLog() };
   state.usersById.set(account.id, user);
@@ -38,15 +37,16 @@ export function createFakeAccountRouter(state: FakeApiState): Hono {
     if (code !== state.mailer.findLatestCode(email)) {
       throw new RequestError(400, 'invalid_code', 'That code isn’t right. Check the latest email.');
     }
-    const user = findOrCreateUser(state, email, birthDate);
-    rejectDeletedUser(user);
-    const token = crypto.randomUUID();
-    state.usersByToken.set(token, user);
-    return context.json({ token, account: user.account });
+    return context.json(issueCredentials(state, findOrCreateUser(state, email, birthDate)));
   });
 
   router.post('/auth/sign-out', (context) => {
     state.usersByToken.delete(getBearerToken(context));
+    return context.json({});
+  });
+
+  router.delete('/account', (context) => {
+    authenticateUser(state, context).isDeleted = true;
     return context.json({});
   });
 

@@ -1,5 +1,5 @@
-import { RequestError } from '@fettle/api/http/errors';
-import type { Account } from '@fettle/domain/auth';
+import { createAccountDeletedError, createUnauthorizedError } from '@fettle/api/http/errors';
+import type { Account, Credentials } from '@fettle/domain/auth';
 import type { Clock } from '@fettle/domain/common';
 import type { Context } from 'hono';
 import type { FakeMailer } from '../fakes/mailer.ts';
@@ -18,9 +18,11 @@ export interface FakeApiState {
   usersByToken: Map<string, FakeUser>;
 }
 
-export function rejectDeletedUser(user: FakeUser): void {
-  if (user.isDeleted)
-    throw new RequestError(410, 'account_deleted', 'This account has been deleted.');
+export function issueCredentials(state: FakeApiState, user: FakeUser): Credentials {
+  if (user.isDeleted) throw createAccountDeletedError();
+  const token = crypto.randomUUID();
+  state.usersByToken.set(token, user);
+  return { token, account: user.account };
 }
 
 export function getBearerToken(context: Context): string {
@@ -29,7 +31,7 @@ export function getBearerToken(context: Context): string {
 
 export function authenticateUser(state: FakeApiState, context: Context): FakeUser {
   const user = state.usersByToken.get(getBearerToken(context));
-  if (!user) throw new RequestError(401, 'unauthorized', 'Sign in again to continue.');
-  rejectDeletedUser(user);
+  if (!user) throw createUnauthorizedError();
+  if (user.isDeleted) throw createAccountDeletedError();
   return user;
 }

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 import { createFakeServices, type FakeServices } from '../fakes/services.ts';
+import { browserPasskeys } from './browser-passkeys.ts';
 import { PreviewPage } from './PreviewPage.tsx';
 
 declare global {
@@ -20,12 +21,14 @@ window.fakeServices = createFakeServices({
   keyValueStore: AsyncStorage,
 });
 
+const services = { ...window.fakeServices, passkeys: browserPasskeys };
+
 /** A wide window shows the controls beside an iframe, in which this entry renders the app. */
 function Root(): ReactNode {
   return window.innerWidth >= MIN_WIDTH_FOR_CONTROLS ? (
     <PreviewPage />
   ) : (
-    <App services={window.fakeServices} />
+    <App services={services} />
   );
 }
 

@@ -15,6 +15,15 @@ export interface Mailer {
   sendMail: (mail: Mail) => Promise<void>;
 }
 
+/** The builds of the phone app that may use this server's passkeys. */
+export interface AppIdentity {
+  /** The iOS bundle identifier, which is also the Android package name. */
+  appId: string;
+  appleTeamId?: string;
+  /** SHA-256 fingerprints of the signing certificates, as colon-separated hexadecimal. */
+  androidCertificateFingerprints: string[];
+}
+
 /** Everything that differs between production, development and tests. */
 export interface AppDependencies {
   database: Database;
@@ -27,6 +36,7 @@ export interface AppDependencies {
   authSecret: string;
   /** The URL at which clients reach the API. */
   publicUrl: string;
+  appIdentity: AppIdentity;
   /** Returns the network address that rate limits are counted against. */
   getClientAddress: (context: Context) => string;
 }

@@ -1,4 +1,5 @@
 import { PgBoss } from 'pg-boss';
+import { eraseDeletedAccounts } from './account/deletion.ts';
 import type { AppDependencies } from './dependencies.ts';
 import { expireDuels } from './social/expiry.ts';
 
@@ -10,6 +11,7 @@ interface ScheduledJob {
 
 const JOBS: ScheduledJob[] = [
   { name: 'expire-duels', cronExpression: '*/10 * * * *', runJob: expireDuels },
+  { name: 'erase-deleted-accounts', cronExpression: '0 3 * * *', runJob: eraseDeletedAccounts },
 ];
 
 /** Starts the scheduler. pg-boss runs each job on one of the instances that share the database. */
@@ -23,7 +25,13 @@ export async function startJobs(
   for (const { name, cronExpression, runJob } of JOBS) {
     await scheduler.createQueue(name);
     await scheduler.schedule(name, cronExpression);
-    await scheduler.work(name, () => runJob(dependencies));
+    await scheduler.work(name, () =>
+      runJob(dependencies).catch((error: unknown) => {
+        dependencies.logger.error({ error, job: name }, 'job failed');
+        // pg-boss stores the thrown error, and a query error contains its parameters.
+        throw new Error(`Job ${name} failed`);
+      }),
+    );
   }
   return scheduler;
 }

@@ -1,8 +1,24 @@
 import { createTransport } from 'nodemailer';
+import { isLoopbackUrl } from './config.ts';
 import type { Mailer } from './dependencies.ts';
 
+/** Shorter than the app's 15 s request timeout, so that the user is told about the mail failure. */
+const SMTP_TIMEOUT_MS = 10_000;
+
+/** Requires TLS, except for a relay on the same machine. */
 export function createSmtpMailer(smtpUrl: string, senderAddress: string): Mailer {
-  const transport = createTransport(smtpUrl, { from: senderAddress });
+  const isLocalRelay = isLoopbackUrl(smtpUrl);
+  const transport = createTransport(
+    {
+      url: smtpUrl,
+      requireTLS: !isLocalRelay,
+      ignoreTLS: isLocalRelay,
+      connectionTimeout: SMTP_TIMEOUT_MS,
+      greetingTimeout: SMTP_TIMEOUT_MS,
+      socketTimeout: SMTP_TIMEOUT_MS,
+    },
+    { from: senderAddress },
+  );
   return {
     async sendMail(mail) {
       await transport.sendMail(mail);

@@ -51,11 +51,13 @@ export class AuthController extends Observable {
 
   async signOut(reason: SignOutReason): Promise<void> {
     if (this.state.status !== 'signedIn') return;
-    const { storage } = this.state.userSession;
+    const { api, storage } = this.state.userSession;
     const { keyValueStore, notifications, tokenStore } = this.services;
     storage.close();
     this.setState({ status: 'signedOut', reason });
 
+    // Sign-out works offline. A token that is not revoked here expires unused.
+    if (reason === 'requested') api.sendRequest('POST', '/auth/sign-out').catch(() => undefined);
     if (reason !== 'expired') {
       // Without its checkpoint, a partly erased replica is downloaded again in full.
       await storage.removeKeys([CHECKPOINT_KEY]);

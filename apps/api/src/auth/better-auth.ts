@@ -1,11 +1,13 @@
-import { authAccounts, authSessions, users, verifications } from '@fettle/db';
+import { passkey } from '@better-auth/passkey';
+import { authAccounts, authSessions, passkeys, users, verifications } from '@fettle/db';
 import { SIGN_IN_CODE_LIFETIME_MIN } from '@fettle/domain/auth';
 import { betterAuth } from 'better-auth';
 import { drizzleAdapter } from 'better-auth/adapters/drizzle';
 import { bearer, emailOTP } from 'better-auth/plugins';
 import { secondsInDay } from 'date-fns/constants';
 import type { AppDependencies } from '../dependencies.ts';
-import { computeHmac } from './hmac.ts';
+import { listPasskeyOrigins } from './app-association.ts';
+import { computeHmac } from './hashes.ts';
 
 const MAX_CODE_ATTEMPT_COUNT = 5;
 const SESSION_LIFETIME_DAYS = 180;
@@ -13,7 +15,7 @@ const SESSION_LIFETIME_DAYS = 180;
 export type Auth = ReturnType<typeof createAuth>;
 
 // oxlint-disable-next-line typescript/explicit-function-return-type -- inferred from the plugins
-export function createAuth({ database, authSecret, publicUrl }: AppDependencies) {
+export function createAuth({ database, authSecret, publicUrl, appIdentity }: AppDependencies) {
   return betterAuth({
     appName: 'Fettle',
     baseURL: publicUrl,
@@ -22,6 +24,7 @@ export function createAuth({ database, authSecret, publicUrl }: AppDependencies)
       provider: 'pg',
       schema: {
         user: users,
+        passkey: passkeys,
         account: authAccounts,
         session: authSessions,
         verification: verifications,
@@ -31,7 +34,12 @@ export function createAuth({ database, authSecret, publicUrl }: AppDependencies)
     // Better Auth's own log lines can contain query parameters.
     logger: { disabled: true },
     telemetry: { enabled: false },
-    session: { expiresIn: SESSION_LIFETIME_DAYS * secondsInDay, updateAge: secondsInDay },
+    session: {
+      expiresIn: SESSION_LIFETIME_DAYS * secondsInDay,
+      updateAge: secondsInDay,
+      // Allows adding a passkey at any time, not only on the day of sign-in.
+      freshAge: 0,
+    },
     user: {
       additionalFields: {
         birthDate: { type: 'string', required: true },
@@ -45,8 +53,13 @@ export function createAuth({ database, authSecret, publicUrl }: AppDependencies)
         expiresIn: SIGN_IN_CODE_LIFETIME_MIN * 60,
         allowedAttempts: MAX_CODE_ATTEMPT_COUNT,
         storeOTP: { hash: async (code) => computeHmac(authSecret, code) },
-        // Better Auth ignores a failure of this callback, so `sign-in-codes.ts` sends the mail.
+        // Better Auth ignores a failure of this callback, so `codes.ts` sends the mail.
         sendVerificationOTP: async () => {},
+      }),
+      passkey({
+        rpID: new URL(publicUrl).hostname,
+        origin: listPasskeyOrigins(publicUrl, appIdentity),
+        authenticatorSelection: { residentKey: 'required', userVerification: 'required' },
       }),
     ],
   });

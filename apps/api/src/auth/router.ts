@@ -2,34 +2,21 @@ import { codeRequestSchema, codeVerificationSchema } from '@fettle/domain/auth';
 import { zValidator } from '@hono/zod-validator';
 import { Hono } from 'hono';
 import type { AppDependencies } from '../dependencies.ts';
-import { createRateLimiter, type RateLimiter } from '../http/rate-limit.ts';
 import { rejectInvalidInput } from '../http/validation.ts';
+import { requireAdult } from './age-gate.ts';
 import type { Auth } from './better-auth.ts';
-import { sendSignInCode, signInWithCode } from './sign-in-codes.ts';
-
-const RATE_LIMIT_WINDOW_SECONDS = 15 * 60;
+import { createMailedCodes, throwCodeError } from './codes.ts';
+import { readCredentials } from './credentials.ts';
 
 export function createAuthRouter(dependencies: AppDependencies, auth: Auth): Hono {
-  function createLimiter(name: string, maxRequestCount: number): RateLimiter {
-    const windowSeconds = RATE_LIMIT_WINDOW_SECONDS;
-    return createRateLimiter(dependencies, { name, maxRequestCount, windowSeconds });
-  }
-  // The address limits are higher because the members of a gym share one address.
-  const limitRequestsByEmail = createLimiter('code-request-email', 5);
-  const limitRequestsByAddress = createLimiter('code-request-address', 60);
-  const limitAttemptsByEmail = createLimiter('code-attempt-email', 15);
-  const limitAttemptsByAddress = createLimiter('code-attempt-address', 180);
-
+  const codes = createMailedCodes(dependencies, auth, 'signIn');
   const router = new Hono();
 
   router.post(
     '/code/request',
     zValidator('json', codeRequestSchema, rejectInvalidInput),
     async (context) => {
-      const { email } = context.req.valid('json');
-      await limitRequestsByAddress(dependencies.getClientAddress(context));
-      await limitRequestsByEmail(email);
-      await sendSignInCode(dependencies, auth, email);
+      await codes.sendCode(context, context.req.valid('json').email);
       return context.json({});
     },
   );
@@ -38,10 +25,15 @@ export function createAuthRouter(dependencies: AppDependencies, auth: Auth): Hon
     '/code/verify',
     zValidator('json', codeVerificationSchema, rejectInvalidInput),
     async (context) => {
-      const verification = context.req.valid('json');
-      await limitAttemptsByAddress(dependencies.getClientAddress(context));
-      await limitAttemptsByEmail(verification.email);
-      return context.json(await signInWithCode(dependencies, auth, verification));
+      const { email, code, birthDate } = context.req.valid('json');
+      // A sign-up that is refused here leaves the code valid for the next attempt.
+      const { hasAccount } = await codes.checkCode(context, email, code);
+      if (!hasAccount) requireAdult(birthDate, dependencies.clock);
+
+      const { headers } = await auth.api
+        .signInEmailOTP({ body: { email, otp: code, birthDate }, returnHeaders: true })
+        .catch(throwCodeError);
+      return context.json(await readCredentials(auth, headers));
     },
   );
 

@@ -16,6 +16,14 @@ export class RequestError extends Error {
   }
 }
 
+export function createUnauthorizedError(): RequestError {
+  return new RequestError(401, 'unauthorized', 'Sign in again to continue.');
+}
+
+export function createAccountDeletedError(): RequestError {
+  return new RequestError(410, 'account_deleted', 'This account has been deleted.');
+}
+
 export function createErrorHandler(logger: Pick<Logger, 'error'>): ErrorHandler {
   return (error, context) => {
     if (error instanceof RequestError) {

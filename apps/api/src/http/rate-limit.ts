@@ -1,6 +1,6 @@
 import { formatCount } from '@fettle/domain/common';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import { computeHmac } from '../auth/hmac.ts';
+import { computeHmac } from '../auth/hashes.ts';
 import type { AppDependencies } from '../dependencies.ts';
 import { RequestError } from './errors.ts';
 

@@ -7,6 +7,7 @@ import { useAuthState } from '../../providers/auth-context.ts';
 import { colors, spacing } from '../../theme.ts';
 import { useAppForm } from '../form/index.ts';
 import { Column, Notice, Screen, Text } from '../ui/index.ts';
+import { PasskeySignInButton } from './PasskeySignInButton.tsx';
 import { WelcomeArtwork } from './WelcomeArtwork.tsx';
 
 /** The height of everything on the screen except the artwork. */
@@ -63,6 +64,7 @@ export function WelcomeScreen({ signIn }: { signIn: CodeSignIn }): ReactNode {
           label={signIn.error?.status === null ? 'Try again' : 'Email me a code'}
         />
       </form.AppForm>
+      <PasskeySignInButton />
       <Text variant="caption" align="center">
         For adults 18 and over. Your data is never sold.
       </Text>

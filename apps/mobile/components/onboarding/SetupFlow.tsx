@@ -3,16 +3,23 @@ import { Redirect } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useIsSetupComplete } from '../../hooks/auth/useIsSetupComplete.ts';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus.ts';
+import { useLocalValue } from '../../hooks/useLocalValue.ts';
 import { useUserSession } from '../../providers/auth-context.ts';
+import { useServices } from '../../providers/services-context.ts';
 import { FailureScreen } from '../shell/FailureScreen.tsx';
 import { Column, LoadingState, Logo, Screen } from '../ui/index.ts';
 import { OnboardingScreen } from './OnboardingScreen.tsx';
+import { PasskeyOfferScreen } from './PasskeyOfferScreen.tsx';
+
+const WAS_PASSKEY_OFFERED = { key: 'was-passkey-offered', defaultValue: false };
 
 /** Waits for the first sync, which determines whether the account needs onboarding. */
 export function SetupFlow(): ReactNode {
   const userSession = useUserSession();
   const { lastSyncedAt, phase } = useSyncStatus();
   const isSetupComplete = useIsSetupComplete(userSession);
+  const { passkeys } = useServices();
+  const [wasPasskeyOffered, setWasPasskeyOffered] = useLocalValue(WAS_PASSKEY_OFFERED);
   const [destination, setDestination] = useState('/');
 
   function saveProfile(profile: Profile): Promise<void> {
@@ -21,7 +28,11 @@ export function SetupFlow(): ReactNode {
   }
 
   if (isSetupComplete) return <Redirect href={destination} />;
-  if (lastSyncedAt !== null) return <OnboardingScreen onComplete={saveProfile} />;
+  if (lastSyncedAt !== null) {
+    if (wasPasskeyOffered || !passkeys.isSupported())
+      return <OnboardingScreen onComplete={saveProfile} />;
+    return <PasskeyOfferScreen onDone={() => setWasPasskeyOffered(true)} />;
+  }
   if (phase === 'failed') {
     return (
       <FailureScreen

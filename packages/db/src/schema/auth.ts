@@ -11,7 +11,7 @@ import {
   varchar,
 } from 'drizzle-orm/pg-core';
 
-// Better Auth defines the columns of all tables in this file except `rateLimits`.
+// Better Auth defines the columns of these tables, except `deletedSessions` and `rateLimits`.
 
 const baseColumns = {
   id: uuid().primaryKey().defaultRandom(),
@@ -74,6 +74,32 @@ export const verifications = pgTable(
   },
   (table) => [index('verifications_identifier_index').on(table.identifier)],
 );
+
+export const passkeys = pgTable(
+  'passkeys',
+  {
+    ...baseColumns,
+    ...userIdColumns,
+    name: text(),
+    publicKey: text().notNull(),
+    credentialID: text('credential_id').notNull().unique(),
+    counter: bigint({ mode: 'number' }).notNull(),
+    deviceType: text().notNull(),
+    backedUp: boolean().notNull(),
+    transports: text(),
+    aaguid: text(),
+  },
+  (table) => [index('passkeys_user_index').on(table.userId)],
+);
+
+/**
+ * The sessions of erased accounts, with no reference to a person. A phone that was offline until
+ * after the erasure is recognized by its token, and is told to clear its data.
+ */
+export const deletedSessions = pgTable('deleted_sessions', {
+  tokenHash: text().primaryKey(),
+  expiresAt: timestamp({ withTimezone: true }).notNull(),
+});
 
 /** rate-limiter-flexible defines these columns and their order. */
 export const rateLimits = pgTable('rate_limits', {

@@ -1,2 +1,5 @@
+export * from './deletion.ts';
 export * from './errors.ts';
+export * from './passkeys.ts';
+export * from './privacy-notice.ts';
 export * from './schema.ts';

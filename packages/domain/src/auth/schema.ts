@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { computeAge, type LocalDate, localDateSchema, normalizeDigits } from '../common/index.ts';
+import { type LocalDate, localDateSchema, normalizeDigits } from '../common/index.ts';
 
 export const MIN_AGE = 18;
 export const SIGN_IN_CODE_LIFETIME_MIN = 10;
-export const UNDERAGE_MESSAGE = `Fettle is for adults. You need to be ${MIN_AGE} or older.`;
 
 export const emailSchema = z
   .string()
@@ -37,8 +36,4 @@ export interface Account {
 export interface Credentials {
   token: string;
   account: Account;
-}
-
-export function isAdult(birthDate: LocalDate, today: LocalDate): boolean {
-  return computeAge(birthDate, today) >= MIN_AGE;
 }

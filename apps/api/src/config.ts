@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
+
+export function isLoopbackUrl(url: string): boolean {
+  return LOOPBACK_HOSTNAMES.includes(URL.parse(url)?.hostname ?? '');
+}
+
+const fingerprintSchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(
+    /^([\dA-F]{2}:){31}[\dA-F]{2}$/,
+    'Expected a SHA-256 fingerprint: 32 bytes in the form AB:CD:…',
+  );
+
+export const databaseConfigSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
+});
+
+export const serverConfigSchema = databaseConfigSchema
+  .extend({
+    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    HOST: z.string().optional(),
+    PUBLIC_URL: z
+      .url({ protocol: /^https?$/ })
+      .refine(
+        (url) => url.startsWith('https://') || isLoopbackUrl(url),
+        'Expected an https:// URL',
+      ),
+    AUTH_SECRET: z.string().min(32),
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+    MAIL_FROM: z.string().includes('@'),
+    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).max(10).default(0),
+    APP_ID: z.string().default('app.fettle'),
+    APPLE_TEAM_ID: z
+      .string()
+      .regex(/^[A-Z\d]{10}$/)
+      .optional(),
+    ANDROID_CERTIFICATE_FINGERPRINTS: z
+      .string()
+      .transform((text) => text.split(','))
+      .pipe(z.array(fingerprintSchema))
+      .default([]),
+    AI_BASE_URL: z.url({ protocol: /^https?$/ }).optional(),
+    AI_MODEL_ID: z.string().optional(),
+    AI_API_KEY: z.string().optional(),
+  })
+  .refine(
+    (config) => Boolean(config.AI_BASE_URL) === Boolean(config.AI_MODEL_ID),
+    'Set both AI_BASE_URL and AI_MODEL_ID, or neither',
+  );
+
+/** Parses `process.env`, in which an empty value counts as unset. Exits if it is invalid. */
+export function readConfig<Config>(schema: z.ZodType<Config>): Config {
+  const entries = Object.entries(process.env).filter(([, value]) => value !== '');
+  const result = schema.safeParse(Object.fromEntries(entries));
+  if (result.success) return result.data;
+  console.error(`Invalid environment variables:\n${z.prettifyError(result.error)}`);
+  return process.exit(1);
+}

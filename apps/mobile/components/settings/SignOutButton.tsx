@@ -1,0 +1,53 @@
+import { formatCount } from '@fettle/domain/common';
+import { type ReactNode, useState } from 'react';
+import { useSyncStatus } from '../../hooks/sync/useSyncStatus.ts';
+import { useAuthController, useUserSession } from '../../providers/auth-context.ts';
+import { Button, ConfirmDialog } from '../ui/index.ts';
+
+export function SignOutButton(): ReactNode {
+  const authController = useAuthController();
+  const { syncClient } = useUserSession();
+  const { pendingChangeCount, rejectedChanges } = useSyncStatus();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const unsyncedCount = pendingChangeCount + rejectedChanges.length;
+
+  function openDialog(): void {
+    void syncClient.runSync();
+    setIsConfirming(true);
+  }
+
+  const texts =
+    unsyncedCount > 0
+      ? {
+          title: `${formatCount(unsyncedCount, 'change')} not synced`,
+          message:
+            'If you sign out now, whatever hasn’t synced is lost. Go online first to keep it.',
+          confirmLabel: 'Discard and sign out',
+          cancelLabel: 'Stay signed in',
+        }
+      : {
+          title: 'Sign out?',
+          message:
+            'Everything is synced. Your data is removed from this phone and comes back when you sign in.',
+          confirmLabel: 'Yes, sign out',
+        };
+  return (
+    <>
+      <Button
+        label="Sign out"
+        icon="log-out-outline"
+        variant="outlined"
+        size="medium"
+        onPress={openDialog}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          {...texts}
+          isDestructive={unsyncedCount > 0}
+          onConfirm={() => authController.signOut('requested')}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { formatTimestamp } from '@fettle/domain/common';
+import type { ReactNode } from 'react';
+import { useSyncStatus } from '../../hooks/sync/useSyncStatus.ts';
+import { useSyncSummary } from '../../hooks/sync/useSyncSummary.ts';
+import { useToday } from '../../hooks/useClock.ts';
+import { useUserSession } from '../../providers/auth-context.ts';
+import { DetailScreen, EmptyState, Notice, SectionHeader } from '../ui/index.ts';
+import { RejectedChangeCard } from './RejectedChangeCard.tsx';
+
+export function SyncScreen(): ReactNode {
+  const { syncClient } = useUserSession();
+  const { phase, lastSyncedAt, rejectedChanges } = useSyncStatus();
+  const summary = useSyncSummary();
+  const today = useToday();
+  return (
+    <DetailScreen title="Sync">
+      <EmptyState
+        {...summary}
+        message={
+          lastSyncedAt ? `Last synced ${formatTimestamp(lastSyncedAt, today)}` : 'Not synced yet'
+        }
+        action={{ label: 'Sync now', icon: 'sync', onPress: () => syncClient.runSync() }}
+      />
+      {phase === 'failed' && (
+        <Notice
+          tone="warning"
+          message="We can’t reach Fettle right now. What you log is saved on this phone, and we keep trying."
+        />
+      )}
+      {rejectedChanges.length > 0 && <SectionHeader title="Couldn’t sync" />}
+      {rejectedChanges.map((rejected, index) => (
+        <RejectedChangeCard key={index} rejected={rejected} />
+      ))}
+    </DetailScreen>
+  );
+}

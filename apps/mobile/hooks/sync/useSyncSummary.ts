@@ -1,0 +1,29 @@
+import { formatCount } from '@fettle/domain/common';
+import type { IconName } from '../../components/ui/index.ts';
+import { colors } from '../../theme.ts';
+import { useIsOnline } from '../useIsOnline.ts';
+import { useSyncStatus } from './useSyncStatus.ts';
+
+export function useSyncSummary(): { title: string; icon: IconName; color: string } {
+  const { phase, pendingChangeCount, rejectedChanges } = useSyncStatus();
+  const isOnline = useIsOnline();
+
+  if (rejectedChanges.length > 0) {
+    return {
+      title: `Couldn’t sync ${formatCount(rejectedChanges.length, 'change')}`,
+      icon: 'alert',
+      color: colors.red,
+    };
+  }
+  if (pendingChangeCount > 0) {
+    return {
+      title: `${formatCount(pendingChangeCount, 'change')} waiting`,
+      icon: 'cloud-upload',
+      color: colors.amber,
+    };
+  }
+  if (!isOnline || phase === 'failed') {
+    return { title: 'Not connected, nothing waiting', icon: 'cloud-offline', color: colors.amber };
+  }
+  return { title: 'Everything is synced', icon: 'cloud-done', color: colors.green };
+}
