@@ -1,0 +1,50 @@
+import { formatTimestamp } from '@fettle/domain/common';
+import type { ReactNode } from 'react';
+import type { RecoveryStatus } from '../../hooks/recovery/useRecovery.ts';
+import { useToday } from '../../hooks/useClock.ts';
+import { useServices } from '../../providers/services-context.ts';
+import { colors } from '../../theme.ts';
+import { EmptyState, ErrorState, LoadingState, Notice, SectionHeader, Text } from '../ui/index.ts';
+import { RecoveryPartCard } from './RecoveryPartCard.tsx';
+import { RecoveryScoreCard } from './RecoveryScoreCard.tsx';
+
+export function RecoveryDetails({ status }: { status: RecoveryStatus }): ReactNode {
+  const { name, openSettings } = useServices().healthStore;
+  const today = useToday();
+  const { recovery, parts, readAt, hasReadFailed, refreshRecovery } = status;
+
+  if (hasReadFailed && !recovery) {
+    return <ErrorState message={`Fettle couldn’t read ${name}.`} onRetry={refreshRecovery} />;
+  }
+  if (readAt === null) return <LoadingState label={`Reading ${name}`} />;
+
+  return (
+    <>
+      {hasReadFailed && (
+        <Notice
+          tone="warning"
+          message={`Fettle couldn’t read ${name} just now. Pull down to try again.`}
+        />
+      )}
+      {recovery ? (
+        <RecoveryScoreCard score={recovery.score} intensity={recovery.intensity} />
+      ) : (
+        <EmptyState
+          icon="moon"
+          color={colors.violet}
+          title="No recovery score today"
+          message={`Wear your watch or tracker overnight, and check that ${name} lets Fettle read it. Until then, your last workout’s effort sets the intensity.`}
+          action={{ label: `Open ${name}`, onPress: openSettings }}
+        />
+      )}
+      <SectionHeader title="Your readings" hint={`Updated ${formatTimestamp(readAt, today)}`} />
+      {parts.map((part) => (
+        <RecoveryPartCard key={part.metric} part={part} />
+      ))}
+      <Text variant="caption">
+        Sleep makes up 40% of the score, and each heart reading 30%. A missing reading is left out.
+        “Usual” is your average over the last 14 days. This is a wellness estimate, not a diagnosis.
+      </Text>
+    </>
+  );
+}
