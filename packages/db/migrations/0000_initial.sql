@@ -148,6 +148,7 @@ CREATE TABLE "plans" (
 	"week_start" date NOT NULL,
 	"days" jsonb NOT NULL,
 	"source" text NOT NULL,
+	"input_key" text NOT NULL,
 	"is_automatic" boolean NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "plans_user_id_id_pk" PRIMARY KEY("user_id","id")

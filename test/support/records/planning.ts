@@ -10,6 +10,7 @@ export function buildPlan(overrides: Partial<Plan> = {}): Plan {
     weekStart,
     days: listWeekDates(weekStart).map((date) => ({ date, workout: null, checkIns: [] })),
     source: 'rules',
+    inputKey: '[]',
     isAutomatic: true,
     createdAt: TEST_INSTANT,
     ...overrides,

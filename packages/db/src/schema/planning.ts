@@ -10,6 +10,7 @@ export const plans = pgTable(
     weekStart: date().notNull(),
     days: jsonb().$type<Plan['days']>().notNull(),
     source: text().$type<Plan['source']>().notNull(),
+    inputKey: text().notNull(),
     isAutomatic: boolean().notNull(),
     createdAt: instant().notNull(),
   },

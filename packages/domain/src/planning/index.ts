@@ -1,1 +1,10 @@
+export * from './check-ins.ts';
+export { estimateWorkoutSeconds, fitToSessionLength } from './duration.ts';
+export * from './eligibility.ts';
+export * from './extra-workout.ts';
+export * from './intensity.ts';
+export { buildWeekSchedule } from './schedule.ts';
+export type { DayStatus, OfferedWorkout, ScheduledDay, WeekSchedule } from './schedule.ts';
 export * from './schema.ts';
+export type { Trainee } from './trainee.ts';
+export { isPlanCurrent, planWeek, type WeekPlanInput } from './week-plan.ts';

@@ -22,9 +22,12 @@ export const planSchema = z
     weekStart: localDateSchema,
     days: z.array(planDaySchema).length(7),
     source: z.enum(['ai', 'rules']),
+    /** Identifies the preferences and results that the plan was built from. */
+    inputKey: buildTextSchema(2000),
     /** True for a plan generated without a user action. It never replaces a stored plan. */
     isAutomatic: z.boolean(),
     createdAt: instantSchema,
   })
   .refine((plan) => plan.id === plan.weekStart, 'id must equal weekStart');
 export type Plan = z.infer<typeof planSchema>;
+export type PlanDraft = Omit<Plan, 'updatedAt'>;

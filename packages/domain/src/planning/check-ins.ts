@@ -1,0 +1,124 @@
+import type { LocalDate } from '../common/index.ts';
+import { type Exercise, getExercise } from '../exercises/index.ts';
+import type { CheckIn, Intensity, PlannedExercise } from '../workout/schema.ts';
+import { planConditioningExercise } from './conditioning.ts';
+import { isExerciseAllowed } from './eligibility.ts';
+import { isLift, isSameMovement } from './movements.ts';
+import type { PlanDraft } from './schema.ts';
+import { fillSlots, selectClosestExercise } from './selection.ts';
+import type { Slot } from './slots.ts';
+import { planExercise } from './targets.ts';
+import type { Trainee } from './trainee.ts';
+
+const MOBILITY_SET_COUNT = 2;
+const UPPER_MOBILITY_SLOTS: Slot[] = ['shoulderMobility', 'spineMobility'];
+const MOBILITY_SLOTS: Slot[] = [...UPPER_MOBILITY_SLOTS, 'hipMobility', 'hamstringMobility'];
+const UPPER_BODY_SLOTS: Slot[] = [
+  'row',
+  'chestPress',
+  'overheadPress',
+  'pulldown',
+  'deepCore',
+  'biceps',
+  'triceps',
+];
+
+interface Replacement {
+  shouldReplace: (exercise: Exercise) => boolean;
+  /** Returning `undefined` removes the exercise. */
+  findReplacement: (exercise: Exercise, selected: readonly Exercise[]) => Exercise | undefined;
+}
+
+function replaceExercises(
+  exercises: readonly PlannedExercise[],
+  { shouldReplace, findReplacement }: Replacement,
+  trainee: Trainee,
+  completed: readonly Exercise[],
+): PlannedExercise[] {
+  const kept = exercises
+    .map(({ code }) => getExercise(code))
+    .filter((exercise) => !shouldReplace(exercise));
+  const selected = [...completed, ...kept];
+  return exercises.flatMap((planned) => {
+    const exercise = getExercise(planned.code);
+    if (!shouldReplace(exercise)) return [planned];
+    const replacement = findReplacement(exercise, selected);
+    if (!replacement) return [];
+    selected.push(replacement);
+    return isLift(replacement)
+      ? [planExercise(replacement, planned, trainee)]
+      : [planConditioningExercise(replacement, trainee)];
+  });
+}
+
+function createSoreLegsReplacement(trainee: Trainee): Replacement {
+  return {
+    shouldReplace: (exercise) => exercise.isLowerBody,
+    findReplacement: (exercise, selected) => {
+      const lifts = isLift(exercise) ? fillSlots(UPPER_BODY_SLOTS, trainee, selected) : [];
+      const newLift = lifts.find((lift) => !selected.some((other) => isSameMovement(lift, other)));
+      return newLift ?? fillSlots(UPPER_MOBILITY_SLOTS, trainee, selected)[0];
+    },
+  };
+}
+
+function createEquipmentReplacement(trainee: Trainee): Replacement {
+  return {
+    shouldReplace: (exercise) => !isExerciseAllowed(exercise, trainee),
+    findReplacement: (exercise, selected) => selectClosestExercise(exercise, trainee, selected),
+  };
+}
+
+/**
+ * Adapts `exercises` to all of a day's `checkIns`. An unaffected entry keeps its identity.
+ * No replacement has one of `completedCodes`.
+ */
+export function applyCheckInsToExercises(
+  exercises: readonly PlannedExercise[],
+  checkIns: readonly CheckIn[],
+  member: Trainee,
+  completedCodes: readonly string[] = [],
+): PlannedExercise[] {
+  const isAtHome = checkIns.includes('atHome');
+  const trainee = isAtHome ? { ...member, equipment: member.homeEquipment } : member;
+  const completed = completedCodes.map(getExercise);
+
+  let adapted = [...exercises];
+  if (checkIns.includes('cold')) {
+    adapted = fillSlots(MOBILITY_SLOTS, trainee, completed).map((exercise) =>
+      planExercise(exercise, { role: 'conditioning', targetSets: MOBILITY_SET_COUNT }, trainee),
+    );
+  }
+  if (checkIns.includes('soreLegs')) {
+    adapted = replaceExercises(adapted, createSoreLegsReplacement(trainee), trainee, completed);
+  }
+  if (isAtHome) {
+    adapted = replaceExercises(adapted, createEquipmentReplacement(trainee), trainee, completed);
+  }
+  return adapted;
+}
+
+/** `intensity` must not already include the effect of `checkIns`. */
+export function applyCheckInsToIntensity(
+  intensity: Intensity,
+  checkIns: readonly CheckIn[],
+): Intensity {
+  if (checkIns.includes('cold')) return 'low';
+  if (!checkIns.includes('tired')) return intensity;
+  return intensity === 'high' ? 'moderate' : 'low';
+}
+
+export function getDayCheckIns(plan: PlanDraft, date: LocalDate): CheckIn[] {
+  return plan.days.find((day) => day.date === date)?.checkIns ?? [];
+}
+
+export function setDayCheckIns(
+  plan: PlanDraft,
+  date: LocalDate,
+  checkIns: readonly CheckIn[],
+): PlanDraft {
+  const days = plan.days.map((day) =>
+    day.date === date ? { ...day, checkIns: [...new Set(checkIns)] } : day,
+  );
+  return { ...plan, days, isAutomatic: false };
+}

@@ -1,0 +1,39 @@
+import { sortByKey } from '../common/index.ts';
+import { type Exercise, EXERCISES } from '../exercises/index.ts';
+import { hasScreeningFlag } from '../profile/index.ts';
+import { getMovementGroup, isSameMovement } from './movements.ts';
+import { isOlderAdult, isPregnantTrainee, type Trainee } from './trainee.ts';
+
+export type ExerciseLimits = Pick<Trainee, 'equipment' | 'screeningFlags'>;
+
+/** True when a member may choose `exercise`: they have its equipment, and pregnancy permits it. */
+export function isExerciseAllowed(exercise: Exercise, limits: ExerciseLimits): boolean {
+  if (!exercise.equipment.every((item) => limits.equipment.includes(item))) return false;
+  if (!isPregnantTrainee(limits)) return true;
+  return !exercise.isSupine && !exercise.isJumping && !exercise.hasFallRisk;
+}
+
+/**
+ * True when the app may prescribe `exercise` unasked. In addition to `isExerciseAllowed`, an older
+ * adult or a member with a screening flag gets no jumping and no exercise with a fall risk.
+ */
+export function isExerciseSuitable(
+  exercise: Exercise,
+  limits: ExerciseLimits & Pick<Trainee, 'medications' | 'age'>,
+): boolean {
+  if (!isExerciseAllowed(exercise, limits)) return false;
+  if (!exercise.isJumping && !exercise.hasFallRisk) return true;
+  return !isOlderAdult(limits) && !hasScreeningFlag(limits);
+}
+
+/** Returns the allowed replacements for `exercise`, those of the same movement pattern first. */
+export function listAlternatives(exercise: Exercise, limits: ExerciseLimits): Exercise[] {
+  const group = getMovementGroup(exercise);
+  const alternatives = EXERCISES.filter(
+    (candidate) =>
+      candidate.code !== exercise.code &&
+      isExerciseAllowed(candidate, limits) &&
+      (group ? getMovementGroup(candidate) === group : isSameMovement(candidate, exercise)),
+  );
+  return sortByKey(alternatives, (candidate) => (candidate.pattern === exercise.pattern ? 0 : 1));
+}

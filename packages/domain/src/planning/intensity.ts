@@ -1,0 +1,70 @@
+import { type Instant, sortByKey, sumValues } from '../common/index.ts';
+import type { CheckIn, Intensity, SetLog, TrainingSession } from '../workout/schema.ts';
+import { applyCheckInsToIntensity } from './check-ins.ts';
+
+const MS_PER_HOUR = 3_600_000;
+export const EFFORT_WINDOW_DAYS = 7;
+const HARD_SESSION_RECOVERY_HOURS = 48;
+const MAX_EASY_RPE = 7;
+const MIN_HARD_RPE = 9;
+
+export interface SessionEffort {
+  /** `null` when no set was rated. */
+  meanRpe: number | null;
+  elapsedHours: number;
+}
+
+/** Returns the effort of the last finished session within 7 days of `now`, without warm-ups. */
+export function findLastEffort(
+  sessions: readonly TrainingSession[],
+  setLogs: readonly SetLog[],
+  now: Instant,
+): SessionEffort | null {
+  const finishedSessions = sessions.filter(({ status }) => status === 'done');
+  const session = sortByKey(finishedSessions, ({ startedAt }) => startedAt).at(-1);
+  if (!session) return null;
+
+  const sets = setLogs.filter(
+    ({ sessionId, kind }) => sessionId === session.id && kind !== 'warmUp',
+  );
+  // `finishedAt` can be days after the training, if the session was left open.
+  const trainedAt = sortByKey(sets, ({ at }) => at).at(-1)?.at ?? session.startedAt;
+  const elapsedHours = (Date.parse(now) - Date.parse(trainedAt)) / MS_PER_HOUR;
+  if (elapsedHours > EFFORT_WINDOW_DAYS * 24) return null;
+
+  const ratings = sets.flatMap(({ rpe }) => rpe ?? []);
+  const meanRpe = ratings.length > 0 ? sumValues(ratings, (rpe) => rpe) / ratings.length : null;
+  return { meanRpe, elapsedHours };
+}
+
+export interface IntensityInput {
+  /** `null` without health data. */
+  recoveryIntensity: Intensity | null;
+  lastEffort: SessionEffort | null;
+  hasScreeningFlag: boolean;
+  checkIns: readonly CheckIn[];
+}
+
+export interface IntensityDecision {
+  intensity: Intensity;
+  /** The intensity from recovery or effort alone. */
+  baseIntensity: Intensity;
+  /** True when a screening flag lowered `baseIntensity`. */
+  isCapped: boolean;
+}
+
+function getEffortIntensity(effort: SessionEffort | null): Intensity {
+  if (!effort || effort.meanRpe === null) return 'moderate';
+  if (effort.meanRpe <= MAX_EASY_RPE) return 'high';
+  const isRecovering =
+    effort.meanRpe >= MIN_HARD_RPE && effort.elapsedHours <= HARD_SESSION_RECOVERY_HOURS;
+  return isRecovering ? 'low' : 'moderate';
+}
+
+/** Applies recovery or effort, then the screening cap, then the check-ins. */
+export function decideIntensity(input: IntensityInput): IntensityDecision {
+  const baseIntensity = input.recoveryIntensity ?? getEffortIntensity(input.lastEffort);
+  const isCapped = input.hasScreeningFlag && baseIntensity === 'high';
+  const intensity = applyCheckInsToIntensity(isCapped ? 'moderate' : baseIntensity, input.checkIns);
+  return { intensity, baseIntensity, isCapped };
+}

@@ -1,0 +1,122 @@
+import { sortByKey, sumValues } from '../common/index.ts';
+import { type Exercise, getExercise, type Muscle } from '../exercises/index.ts';
+import type { PlannedExercise } from '../workout/schema.ts';
+import { estimateExerciseSeconds } from './duration.ts';
+import { GOAL_RULES } from './goals.ts';
+import { getMovementGroup } from './movements.ts';
+import { planExercise } from './targets.ts';
+import type { Trainee } from './trainee.ts';
+
+const MIN_SET_COUNT = 2;
+const MAX_ACCESSORY_REST_SECONDS = 90;
+
+interface LiftLimits {
+  availableSeconds: number;
+  maxLiftCount: number;
+  /** The most sets in this workout for the lifts with one primary muscle. */
+  getMaxSetCount: (muscle: Muscle) => number;
+}
+
+/** A bodyweight target grows from week to week, so the middle of its range is budgeted. */
+function estimateBudgetSeconds(planned: PlannedExercise): number {
+  const { targetRange } = getExercise(planned.code);
+  const targetReps = targetRange ? (targetRange.min + targetRange.max) / 2 : planned.targetReps;
+  return estimateExerciseSeconds({ ...planned, targetReps });
+}
+
+/** The first lift of each movement group is a main lift. */
+function isMainLift(lift: Exercise, lifts: readonly Exercise[]): boolean {
+  const group = getMovementGroup(lift);
+  return group !== undefined && lifts.find((other) => getMovementGroup(other) === group) === lift;
+}
+
+/** Gives every lift its goal's full number of sets. */
+function planFullLifts(
+  lifts: readonly Exercise[],
+  mainRestSeconds: number,
+  trainee: Trainee,
+): PlannedExercise[] {
+  const { mainSetCount, accessorySetCount } = GOAL_RULES[trainee.goalPath];
+  const accessoryRestSeconds = Math.min(mainRestSeconds, MAX_ACCESSORY_REST_SECONDS);
+  return lifts.map((lift) => {
+    const isMain = isMainLift(lift, lifts);
+    const planned = isMain
+      ? planExercise(lift, { role: 'main', targetSets: mainSetCount }, trainee)
+      : planExercise(lift, { role: 'accessory', targetSets: accessorySetCount }, trainee);
+    if (lift.loadType === 'none' || !getMovementGroup(lift)) return planned;
+    return { ...planned, restSeconds: isMain ? mainRestSeconds : accessoryRestSeconds };
+  });
+}
+
+function reduceToMinimumSets(planned: PlannedExercise): PlannedExercise {
+  return { ...planned, targetSets: MIN_SET_COUNT };
+}
+
+/** Returns the goal's longest rest at which the main lifts fit in full, or else its shortest. */
+function chooseRestSeconds(
+  lifts: readonly Exercise[],
+  availableSeconds: number,
+  trainee: Trainee,
+): number {
+  const { restSecondsOptions } = GOAL_RULES[trainee.goalPath];
+  const mainLifts = lifts.filter((lift) => isMainLift(lift, lifts));
+  const longestFitting = restSecondsOptions.find(
+    (restSeconds) =>
+      sumValues(planFullLifts(mainLifts, restSeconds, trainee), estimateBudgetSeconds) <=
+      availableSeconds,
+  );
+  return longestFitting ?? Math.min(...restSecondsOptions);
+}
+
+/** Adds each candidate that stays within `limits`, replacing the entry with the same code. */
+function addWithinLimits(
+  allocated: readonly PlannedExercise[],
+  candidates: readonly PlannedExercise[],
+  limits: LiftLimits,
+): PlannedExercise[] {
+  let accepted = [...allocated];
+  for (const candidate of candidates) {
+    const proposed = [...accepted.filter(({ code }) => code !== candidate.code), candidate];
+    if (proposed.length > limits.maxLiftCount) continue;
+    const [muscle] = getExercise(candidate.code).muscles;
+    const sameMuscleLifts = proposed.filter(({ code }) => getExercise(code).muscles[0] === muscle);
+    if (sumValues(sameMuscleLifts, (lift) => lift.targetSets) > limits.getMaxSetCount(muscle))
+      continue;
+    if (sumValues(proposed, estimateBudgetSeconds) <= limits.availableSeconds) accepted = proposed;
+  }
+  return accepted;
+}
+
+/** Multi-joint lifts come first and core work last. */
+function getOrderRank(lift: Exercise): number {
+  if (getMovementGroup(lift)) return 0;
+  return lift.pattern === 'core' ? 2 : 1;
+}
+
+/** Distributes sets over `lifts`, which are in order of priority. Omits those that do not fit. */
+export function allocateSets(
+  lifts: readonly Exercise[],
+  limits: LiftLimits,
+  trainee: Trainee,
+): PlannedExercise[] {
+  const conditioningSeconds =
+    trainee.sessionMin * 60 * GOAL_RULES[trainee.goalPath].conditioningFraction;
+  const liftingSeconds = limits.availableSeconds - conditioningSeconds;
+  const fullLifts = planFullLifts(
+    lifts,
+    chooseRestSeconds(lifts, liftingSeconds, trainee),
+    trainee,
+  );
+  const mainLifts = fullLifts.filter((lift) => lift.role === 'main');
+  const accessories = fullLifts.filter((lift) => lift.role === 'accessory');
+
+  const minimum = addWithinLimits([], mainLifts.map(reduceToMinimumSets), limits);
+  const additions = [...mainLifts, ...accessories.map(reduceToMinimumSets), ...accessories];
+  const allocated = addWithinLimits(minimum, additions, {
+    ...limits,
+    availableSeconds: liftingSeconds,
+  });
+  return sortByKey(lifts, getOrderRank).flatMap((lift) =>
+    allocated.filter(({ code }) => code === lift.code),
+  );
+}

@@ -1,0 +1,42 @@
+import type { Exercise } from '../exercises/index.ts';
+import { hasScreeningFlag } from '../profile/index.ts';
+import type { PlannedExercise } from '../workout/schema.ts';
+import { GOAL_RULES } from './goals.ts';
+import { isLift, isSteadyCardio } from './movements.ts';
+import type { Trainee } from './trainee.ts';
+
+const ISOLATION_REPS = 15;
+const SCREENED_REPS = 12;
+const LIFT_REST_SECONDS = 60;
+const INTERVAL_REST_SECONDS = 30;
+const HOLD_REST_SECONDS = 15;
+
+/** Independent of the role, because each change of a lift's rep target converts its load. */
+function getTargetReps(exercise: Exercise, trainee: Trainee): number {
+  if (exercise.targetRange) return exercise.targetRange.min;
+  if (exercise.pattern === 'isolation') return ISOLATION_REPS;
+  if (hasScreeningFlag(trainee)) return SCREENED_REPS;
+  const rules = GOAL_RULES[trainee.goalPath];
+  return exercise.loadType === 'barbell' ? rules.barbellReps : rules.otherLoadedReps;
+}
+
+function getDefaultRestSeconds(exercise: Exercise): number {
+  if (isLift(exercise)) return LIFT_REST_SECONDS;
+  if (isSteadyCardio(exercise)) return 0;
+  return exercise.pattern === 'cardio' ? INTERVAL_REST_SECONDS : HOLD_REST_SECONDS;
+}
+
+/** Adds the rep target and the default rest that `exercise` has for `trainee`. */
+export function planExercise(
+  exercise: Exercise,
+  { role, targetSets }: Pick<PlannedExercise, 'role' | 'targetSets'>,
+  trainee: Trainee,
+): PlannedExercise {
+  return {
+    code: exercise.code,
+    role,
+    targetSets,
+    targetReps: getTargetReps(exercise, trainee),
+    restSeconds: getDefaultRestSeconds(exercise),
+  };
+}

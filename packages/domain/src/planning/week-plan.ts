@@ -1,0 +1,122 @@
+import { getWeekStart, type Instant, listWeekDates, type LocalDate } from '../common/index.ts';
+import { hasScreeningFlag, WEEKDAYS } from '../profile/index.ts';
+import type { TrainingSession } from '../workout/schema.ts';
+import { GOAL_RULES } from './goals.ts';
+import { listPendingWorkouts } from './schedule.ts';
+import type { PlanDraft, PlannedWorkout } from './schema.ts';
+import { fillSlots } from './selection.ts';
+import { countLiftingDays, listSplitTemplates } from './splits.ts';
+import { isOlderAdult, isPregnantTrainee, type Trainee } from './trainee.ts';
+import { buildConditioningWorkout, buildLiftingWorkouts, type LiftSelection } from './workouts.ts';
+
+export interface WeekPlanInput {
+  trainee: Trainee;
+  today: LocalDate;
+  createdAt: Instant;
+  /** This week's plan, or else last week's. With `null`, the days before `today` are rest days. */
+  latestPlan: PlanDraft | null;
+  /** At least the sessions since the start of `latestPlan`. */
+  sessions: readonly TrainingSession[];
+}
+
+type DayKind = 'lifting' | 'conditioning' | 'rest';
+
+/** Serializes the inputs whose change makes a stored plan outdated. */
+function buildPlanInputKey(trainee: Trainee): string {
+  return JSON.stringify([
+    trainee.goalPath,
+    trainee.sessionMin,
+    [...trainee.trainingWeekdays].sort(),
+    [...trainee.equipment].sort(),
+    [...new Set(trainee.calibratedCodes)].sort(),
+    trainee.weakestDomain ?? null,
+    hasScreeningFlag(trainee),
+    isPregnantTrainee(trainee),
+    isOlderAdult(trainee),
+  ]);
+}
+
+/** Returns the kind of each weekday, with the lifting days spread over the training days. */
+function listDayKinds(trainee: Trainee): DayKind[] {
+  const trainingWeekdays = WEEKDAYS.filter((weekday) => trainee.trainingWeekdays.includes(weekday));
+  const liftingDayCount = countLiftingDays(trainee);
+  const liftingWeekdays = Array.from(
+    { length: liftingDayCount },
+    (_, index) => trainingWeekdays[Math.ceil((index * trainingWeekdays.length) / liftingDayCount)],
+  );
+  return WEEKDAYS.map((weekday) => {
+    if (liftingWeekdays.includes(weekday)) return 'lifting';
+    return trainingWeekdays.includes(weekday) ? 'conditioning' : 'rest';
+  });
+}
+
+/** Returns a function that cycles through `workouts`, from the first that is still pending. */
+function createRotation(
+  workouts: readonly PlannedWorkout[],
+  { latestPlan, sessions }: WeekPlanInput,
+): () => PlannedWorkout | null {
+  const names = workouts.map(({ name }) => name);
+  const pendingWorkouts = latestPlan ? listPendingWorkouts(latestPlan, sessions) : [];
+  const firstPending = pendingWorkouts.find(({ name }) => names.includes(name));
+  let nextIndex = firstPending ? names.indexOf(firstPending.name) : 0;
+  return () => workouts[nextIndex++ % workouts.length] ?? null;
+}
+
+/** Plans the week of `input.today` around `selections`. Started days and check-ins are kept. */
+export function planWeekFromSelections(
+  input: WeekPlanInput,
+  selections: readonly LiftSelection[],
+  source: PlanDraft['source'],
+): PlanDraft {
+  const { trainee, today, latestPlan, sessions } = input;
+  const weekStart = getWeekStart(today);
+  const storedPlan = latestPlan?.weekStart === weekStart ? latestPlan : null;
+  const dayKinds = listDayKinds(trainee);
+  const conditioningWorkouts = GOAL_RULES[trainee.goalPath].conditioningDays.map((template) =>
+    buildConditioningWorkout(template, trainee),
+  );
+  const takeConditioningWorkout = createRotation(conditioningWorkouts, input);
+  const takeLiftingWorkout = createRotation(buildLiftingWorkouts(selections, trainee), input);
+
+  function isTrainingDay(date: LocalDate, dayIndex: number): boolean {
+    const isClosed = date < today || sessions.some((session) => session.date === date);
+    if (isClosed && storedPlan) return Boolean(storedPlan.days[dayIndex]?.workout);
+    if (isClosed && !latestPlan) return false;
+    return dayKinds[dayIndex] !== 'rest';
+  }
+
+  function planDayWorkout(date: LocalDate, dayIndex: number): PlannedWorkout | null {
+    const isStarted = sessions.some((session) => session.plannedDate === date);
+    if (isStarted && storedPlan) return storedPlan.days[dayIndex]?.workout ?? null;
+    if (!isTrainingDay(date, dayIndex)) return null;
+    return dayKinds[dayIndex] === 'conditioning' ? takeConditioningWorkout() : takeLiftingWorkout();
+  }
+
+  return {
+    id: weekStart,
+    weekStart,
+    days: listWeekDates(weekStart).map((date, dayIndex) => ({
+      date,
+      workout: planDayWorkout(date, dayIndex),
+      checkIns: storedPlan?.days[dayIndex]?.checkIns ?? [],
+    })),
+    source,
+    inputKey: buildPlanInputKey(trainee),
+    isAutomatic: storedPlan === null,
+    createdAt: input.createdAt,
+  };
+}
+
+/** Plans the week of `input.today` from the templates. */
+export function planWeek(input: WeekPlanInput): PlanDraft {
+  const selections = listSplitTemplates(countLiftingDays(input.trainee)).map(({ name, slots }) => ({
+    name,
+    lifts: fillSlots(slots, input.trainee),
+  }));
+  return planWeekFromSelections(input, selections, 'rules');
+}
+
+/** True when `plan` is for the week of `today` and for the current inputs of `trainee`. */
+export function isPlanCurrent(plan: PlanDraft, trainee: Trainee, today: LocalDate): boolean {
+  return plan.weekStart === getWeekStart(today) && plan.inputKey === buildPlanInputKey(trainee);
+}

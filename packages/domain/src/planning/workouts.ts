@@ -1,0 +1,98 @@
+import type { FitnessDomain } from '../assessment/index.ts';
+import type { Exercise, Muscle } from '../exercises/index.ts';
+import type { PlannedExercise } from '../workout/schema.ts';
+import { planConditioning } from './conditioning.ts';
+import { estimateWorkoutSeconds } from './duration.ts';
+import { GOAL_RULES, type WorkoutTemplate } from './goals.ts';
+import { getMovementGroup } from './movements.ts';
+import type { PlannedWorkout } from './schema.ts';
+import { fillSlots } from './selection.ts';
+import { allocateSets } from './set-allocation.ts';
+import type { Slot } from './slots.ts';
+import { planExercise } from './targets.ts';
+import type { Trainee } from './trainee.ts';
+
+const SHORT_SESSION_MIN = 30;
+
+const FOCUS_SLOTS: Record<FitnessDomain, Slot> = {
+  strength: 'strengthFocus',
+  cardio: 'sprints',
+  flexibility: 'hamstringMobility',
+  balance: 'balance',
+  bodyComposition: 'intervals',
+  functional: 'movementFocus',
+};
+
+/** The lifts chosen for one workout, in order of priority. */
+export interface LiftSelection {
+  name: string;
+  lifts: readonly Exercise[];
+}
+
+/** Returns `Upper body`, `Lower body` or `Full body`. */
+export function nameBodyRegion(lifts: readonly Exercise[]): string {
+  const multiJointLifts = lifts.filter(getMovementGroup);
+  if (multiJointLifts.every((lift) => !lift.isLowerBody)) return 'Upper body';
+  return multiJointLifts.every((lift) => lift.isLowerBody) ? 'Lower body' : 'Full body';
+}
+
+function planFocusBlock(selected: readonly Exercise[], trainee: Trainee): PlannedExercise[] {
+  if (!trainee.weakestDomain) return [];
+  const targetSets = trainee.sessionMin < SHORT_SESSION_MIN ? 1 : 2;
+  return fillSlots([FOCUS_SLOTS[trainee.weakestDomain]], trainee, selected).map((exercise) =>
+    planExercise(exercise, { role: 'focus', targetSets }, trainee),
+  );
+}
+
+function selectPowerWork(
+  lifts: readonly Exercise[],
+  workoutIndex: number,
+  trainee: Trainee,
+): Exercise[] {
+  if (!GOAL_RULES[trainee.goalPath].hasPowerWork) return [];
+  return fillSlots([workoutIndex % 2 === 0 ? 'verticalPower' : 'horizontalPower'], trainee, lifts);
+}
+
+/** Builds a week's lifting workouts: power work, lifts, the focus block, then conditioning. */
+export function buildLiftingWorkouts(
+  selections: readonly LiftSelection[],
+  trainee: Trainee,
+): PlannedWorkout[] {
+  const { maxWeeklySetsPerMuscle, maxLiftCount, finisherSlots } = GOAL_RULES[trainee.goalPath];
+  const powerSetCount = trainee.sessionMin <= SHORT_SESSION_MIN ? 2 : 3;
+
+  function getMaxSetCount(muscle: Muscle): number {
+    const workouts = selections.filter(({ lifts }) =>
+      lifts.some((lift) => lift.muscles[0] === muscle),
+    );
+    return Math.floor(maxWeeklySetsPerMuscle / workouts.length);
+  }
+
+  return selections.map(({ name, lifts }, workoutIndex) => {
+    const powerWork = selectPowerWork(lifts, workoutIndex, trainee);
+    const powerBlock = powerWork.map((exercise) =>
+      planExercise(exercise, { role: 'accessory', targetSets: powerSetCount }, trainee),
+    );
+    const focusBlock = planFocusBlock([...powerWork, ...lifts], trainee);
+    const availableSeconds =
+      trainee.sessionMin * 60 - estimateWorkoutSeconds([...powerBlock, ...focusBlock]);
+    const liftBlock = allocateSets(
+      lifts,
+      { availableSeconds, maxLiftCount, getMaxSetCount },
+      trainee,
+    );
+    const exercises = [...powerBlock, ...liftBlock, ...focusBlock];
+    return {
+      name,
+      exercises: [...exercises, ...planConditioning(finisherSlots, exercises, trainee)],
+    };
+  });
+}
+
+export function buildConditioningWorkout(
+  { name, slots }: WorkoutTemplate,
+  trainee: Trainee,
+): PlannedWorkout {
+  const focusBlock = planFocusBlock([], trainee);
+  return { name, exercises: [...planConditioning(slots, focusBlock, trainee), ...focusBlock] };
+}
