@@ -1,1 +1,4 @@
-export {};
+export * from './plan-request.ts';
+export * from './plan-validation.ts';
+export * from './schema.ts';
+export * from './week-plan.ts';

@@ -1,7 +1,6 @@
-import { sortByKey } from '../common/index.ts';
 import { type Exercise, EXERCISES } from '../exercises/index.ts';
 import { hasScreeningFlag } from '../profile/index.ts';
-import { getMovementGroup, isSameMovement } from './movements.ts';
+import { filterSimilarExercises } from './movements.ts';
 import { isOlderAdult, isPregnantTrainee, type Trainee } from './trainee.ts';
 
 export type ExerciseLimits = Pick<Trainee, 'equipment' | 'screeningFlags'>;
@@ -28,12 +27,7 @@ export function isExerciseSuitable(
 
 /** Returns the allowed replacements for `exercise`, those of the same movement pattern first. */
 export function listAlternatives(exercise: Exercise, limits: ExerciseLimits): Exercise[] {
-  const group = getMovementGroup(exercise);
-  const alternatives = EXERCISES.filter(
-    (candidate) =>
-      candidate.code !== exercise.code &&
-      isExerciseAllowed(candidate, limits) &&
-      (group ? getMovementGroup(candidate) === group : isSameMovement(candidate, exercise)),
+  return filterSimilarExercises(EXERCISES, exercise).filter((candidate) =>
+    isExerciseAllowed(candidate, limits),
   );
-  return sortByKey(alternatives, (candidate) => (candidate.pattern === exercise.pattern ? 0 : 1));
 }

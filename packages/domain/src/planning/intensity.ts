@@ -1,4 +1,5 @@
 import { type Instant, sortByKey, sumValues } from '../common/index.ts';
+import { hasScreeningFlag, type ScreeningAnswers } from '../profile/index.ts';
 import type { CheckIn, Intensity, SetLog, TrainingSession } from '../workout/schema.ts';
 import { applyCheckInsToIntensity } from './check-ins.ts';
 
@@ -12,6 +13,12 @@ export interface SessionEffort {
   /** `null` when no set was rated. */
   meanRpe: number | null;
   elapsedHours: number;
+}
+
+/** Returns `null` when none of `sets` is rated. */
+export function computeMeanRpe(sets: readonly SetLog[]): number | null {
+  const ratings = sets.flatMap(({ rpe }) => rpe ?? []);
+  return ratings.length > 0 ? sumValues(ratings, (rpe) => rpe) / ratings.length : null;
 }
 
 /** Returns the effort of the last finished session within 7 days of `now`, without warm-ups. */
@@ -31,17 +38,14 @@ export function findLastEffort(
   const trainedAt = sortByKey(sets, ({ at }) => at).at(-1)?.at ?? session.startedAt;
   const elapsedHours = (Date.parse(now) - Date.parse(trainedAt)) / MS_PER_HOUR;
   if (elapsedHours > EFFORT_WINDOW_DAYS * 24) return null;
-
-  const ratings = sets.flatMap(({ rpe }) => rpe ?? []);
-  const meanRpe = ratings.length > 0 ? sumValues(ratings, (rpe) => rpe) / ratings.length : null;
-  return { meanRpe, elapsedHours };
+  return { meanRpe: computeMeanRpe(sets), elapsedHours };
 }
 
 export interface IntensityInput {
   /** `null` without health data. */
   recoveryIntensity: Intensity | null;
   lastEffort: SessionEffort | null;
-  hasScreeningFlag: boolean;
+  screening: ScreeningAnswers;
   checkIns: readonly CheckIn[];
 }
 
@@ -61,10 +65,17 @@ function getEffortIntensity(effort: SessionEffort | null): Intensity {
   return isRecovering ? 'low' : 'moderate';
 }
 
+export function capIntensity(intensity: Intensity, screening: ScreeningAnswers): Intensity {
+  return intensity === 'high' && hasScreeningFlag(screening) ? 'moderate' : intensity;
+}
+
 /** Applies recovery or effort, then the screening cap, then the check-ins. */
 export function decideIntensity(input: IntensityInput): IntensityDecision {
   const baseIntensity = input.recoveryIntensity ?? getEffortIntensity(input.lastEffort);
-  const isCapped = input.hasScreeningFlag && baseIntensity === 'high';
-  const intensity = applyCheckInsToIntensity(isCapped ? 'moderate' : baseIntensity, input.checkIns);
-  return { intensity, baseIntensity, isCapped };
+  const cappedIntensity = capIntensity(baseIntensity, input.screening);
+  return {
+    intensity: applyCheckInsToIntensity(cappedIntensity, input.checkIns),
+    baseIntensity,
+    isCapped: cappedIntensity !== baseIntensity,
+  };
 }

@@ -1,3 +1,4 @@
+import { sortByKey } from '../common/index.ts';
 import type { Exercise, MovementPattern } from '../exercises/index.ts';
 
 export type MovementGroup = 'knee' | 'hip' | 'push' | 'pull';
@@ -29,8 +30,24 @@ export function isSteadyCardio(exercise: Exercise): boolean {
   return exercise.pattern === 'cardio' && (exercise.targetRange?.min ?? 0) > 60;
 }
 
-/** True when either exercise can replace the other in a workout. */
+/** Isolation lifts are the same movement only if they have the same primary muscle. */
 export function isSameMovement(left: Exercise, right: Exercise): boolean {
   if (left.pattern !== right.pattern) return false;
   return left.pattern !== 'isolation' || left.muscles[0] === right.muscles[0];
+}
+
+/** Returns the `candidates` that can replace `exercise`, those of the same pattern first. */
+export function filterSimilarExercises(
+  candidates: readonly Exercise[],
+  exercise: Exercise,
+): Exercise[] {
+  const group = getMovementGroup(exercise);
+  const similarExercises = candidates
+    .filter((candidate) => candidate.code !== exercise.code)
+    .filter((candidate) =>
+      group ? getMovementGroup(candidate) === group : isSameMovement(candidate, exercise),
+    );
+  return sortByKey(similarExercises, (candidate) =>
+    candidate.pattern === exercise.pattern ? 0 : 1,
+  );
 }

@@ -1,7 +1,7 @@
 import { type Exercise, findExercise, getExercise } from '../exercises/index.ts';
 import { hasScreeningFlag } from '../profile/index.ts';
 import { isExerciseSuitable } from './eligibility.ts';
-import { getMovementGroup, isSameMovement } from './movements.ts';
+import { filterSimilarExercises, getMovementGroup } from './movements.ts';
 import { type Slot, SLOT_CANDIDATES } from './slots.ts';
 import { isOlderAdult, isPregnantTrainee, type Trainee } from './trainee.ts';
 
@@ -78,15 +78,16 @@ export function fillSlots(
   return exercises;
 }
 
-/** Returns `exercise` if it suits `trainee`, otherwise the best one with the same movement. */
+/** Returns `exercise` if it suits `trainee`, otherwise the best similar exercise. */
 export function selectClosestExercise(
   exercise: Exercise,
   trainee: Trainee,
   selected: readonly Exercise[],
 ): Exercise | undefined {
-  const substitutes = Object.values(SLOT_CANDIDATES)
-    .flat()
-    .map(getExercise)
-    .filter((candidate) => isSameMovement(candidate, exercise));
-  return selectCandidate([exercise, ...substitutes], trainee, selected);
+  const rankedExercises = Object.values(SLOT_CANDIDATES).flat().map(getExercise);
+  return selectCandidate(
+    [exercise, ...filterSimilarExercises(rankedExercises, exercise)],
+    trainee,
+    selected,
+  );
 }

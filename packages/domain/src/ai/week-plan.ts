@@ -1,0 +1,32 @@
+import { type Exercise, getExercise } from '../exercises/index.ts';
+import type { PlanDraft } from '../planning/schema.ts';
+import { selectClosestExercise } from '../planning/selection.ts';
+import type { Trainee } from '../planning/trainee.ts';
+import { planWeekFromSelections, type WeekPlanInput } from '../planning/week-plan.ts';
+import { nameBodyRegion } from '../planning/workouts.ts';
+import type { AiPlan } from './schema.ts';
+
+const WORKOUT_LETTERS = 'ABCDEF';
+
+/** The model knows neither age nor screening, so a lift that does not suit them is replaced. */
+function selectSuitableLifts(codes: readonly string[], trainee: Trainee): Exercise[] {
+  const lifts: Exercise[] = [];
+  for (const code of codes) {
+    const lift = selectClosestExercise(getExercise(code), trainee, lifts);
+    if (lift) lifts.push(lift);
+  }
+  return lifts;
+}
+
+/** Plans the week of `input.today` around the lifts of a validated `aiPlan`. */
+export function planWeekWithAi(input: WeekPlanInput, aiPlan: AiPlan): PlanDraft {
+  const workoutCounts = new Map<string, number>();
+  const selections = aiPlan.workouts.map(({ exerciseCodes }) => {
+    const lifts = selectSuitableLifts(exerciseCodes, input.trainee);
+    const region = nameBodyRegion(lifts);
+    const letterIndex = workoutCounts.get(region) ?? 0;
+    workoutCounts.set(region, letterIndex + 1);
+    return { name: `${region} ${WORKOUT_LETTERS.charAt(letterIndex)}`, lifts };
+  });
+  return planWeekFromSelections(input, selections, 'ai');
+}
