@@ -1,6 +1,100 @@
-import type { Change } from '@fettle/domain/sync';
+import {
+  buildTestParticipant,
+  createAssessmentResult,
+  evaluateTestEntry,
+  getFitnessTest,
+  selectTestProtocols,
+  type TestCode,
+  type TestEntry,
+} from '@fettle/domain/assessment';
+import {
+  addCalendarDays,
+  computeAge,
+  type LocalDate,
+  roundToDecimals,
+} from '@fettle/domain/common';
+import { type Change, createUpsert } from '@fettle/domain/sync';
 import type { DemoMember } from './member.ts';
 
-export function buildAssessmentHistory(_member: DemoMember): Change[] {
-  return [];
+const TEST_INTERVAL_DAYS = 21;
+
+interface DemoTest {
+  testCode: TestCode;
+  daysSinceLatest: number;
+  /** `progress` is 0 for the first result and 1 for the latest. */
+  buildEntry: (progress: number) => TestEntry;
+}
+
+const DEMO_TESTS: DemoTest[] = [
+  {
+    testCode: 'pushUp',
+    daysSinceLatest: 1,
+    buildEntry: (progress) => ({ count: Math.round(13 + 9 * progress) }),
+  },
+  {
+    testCode: 'restingHeartRate',
+    daysSinceLatest: 4,
+    buildEntry: (progress) => ({ beatCount: Math.round(36 - 5 * progress) }),
+  },
+  {
+    testCode: 'sitAndReach',
+    daysSinceLatest: 5,
+    buildEntry: (progress) => ({ reachCm: Math.round(-11 + 7 * progress) }),
+  },
+  {
+    testCode: 'singleLegStanceEyesClosed',
+    daysSinceLatest: 5,
+    buildEntry: (progress) => ({ attempt1: roundToDecimals(6.2 + 6.1 * progress, 1) }),
+  },
+  {
+    testCode: 'waistToHeightRatio',
+    daysSinceLatest: 4,
+    buildEntry: (progress) => ({ waistCm: Math.round(92 - 4 * progress) }),
+  },
+  {
+    testCode: 'sitToStand1Min',
+    daysSinceLatest: 1,
+    buildEntry: (progress) => ({ count: Math.round(39 + 10 * progress) }),
+  },
+];
+
+function buildResult(
+  member: DemoMember,
+  testCode: TestCode,
+  entry: TestEntry,
+  date: LocalDate,
+): Change {
+  const test = getFitnessTest(testCode);
+  const participant = buildTestParticipant(member.profile, computeAge(member.birthDate, date));
+  const [protocol] = selectTestProtocols(test, participant).protocols;
+  const outcome =
+    protocol &&
+    evaluateTestEntry(entry, { test, protocol, subject: participant, unitSystem: 'metric' })
+      .outcome;
+  if (!outcome)
+    throw new Error(`The demo entry for ${testCode} on ${date} is not valid for member`);
+
+  const result = createAssessmentResult({
+    id: crypto.randomUUID(),
+    testCode,
+    outcome: { ...outcome, cameraVerified: test.camera !== null },
+    participant,
+    time: new Date(`${date}T07:30`),
+  });
+  return createUpsert('assessmentResults', result);
+}
+
+/** Builds an improving result in each domain every three weeks, scored by the domain rules. */
+export function buildAssessmentHistory(member: DemoMember): Change[] {
+  const resultCount = Math.ceil((member.weekCount * 7) / TEST_INTERVAL_DAYS);
+  return DEMO_TESTS.flatMap(({ testCode, daysSinceLatest, buildEntry }) =>
+    Array.from({ length: resultCount }, (_, intervalsAgo) => {
+      const date = addCalendarDays(
+        member.today,
+        -daysSinceLatest - intervalsAgo * TEST_INTERVAL_DAYS,
+      );
+      const progress = 1 - intervalsAgo / Math.max(resultCount - 1, 1);
+      return buildResult(member, testCode, buildEntry(progress), date);
+    }),
+  );
 }

@@ -1,20 +1,38 @@
-import { getFitnessTest, type TestCode, type TestVariant } from '@fettle/domain/assessment';
-import type { ReactNode } from 'react';
-import { DetailScreen } from '../ui/index.ts';
+import {
+  getFitnessTest,
+  selectTestProtocols,
+  type TestCode,
+  type TestVariant,
+} from '@fettle/domain/assessment';
+import { type ReactNode, useState } from 'react';
+import { useTestParticipant } from '../../hooks/assessment/useTestParticipant.ts';
+import { ExcludedTestScreen } from './runner/ExcludedTestScreen.tsx';
+import { ProtocolRunner, type RunnerOptions } from './runner/ProtocolRunner.tsx';
+import { VariantChoice } from './runner/VariantChoice.tsx';
 
-interface TestRunnerProps {
+interface TestRunnerProps extends RunnerOptions {
   testCode: TestCode;
   /** Fixes the variant. By default the user gets those that suit their profile. */
   variant?: TestVariant | null;
-  isCameraOnly?: boolean;
-  /** A rejection is shown to the user, and the entered values are kept. */
-  onComplete: (outcome: {
-    rawValue: number;
-    variant: TestVariant | null;
-    cameraVerified: boolean;
-  }) => unknown;
 }
 
-export function TestRunner({ testCode }: TestRunnerProps): ReactNode {
-  return <DetailScreen title={getFitnessTest(testCode).name}>{null}</DetailScreen>;
+/** A screen that guides the user through one test. It stores nothing. */
+export function TestRunner({ testCode, variant, ...options }: TestRunnerProps): ReactNode {
+  const offer = selectTestProtocols(getFitnessTest(testCode), useTestParticipant(), variant);
+  const [chosenVariant, setChosenVariant] = useState<TestVariant | null>(null);
+  const { protocols } = offer;
+  if (protocols.length === 0) return <ExcludedTestScreen offer={offer} />;
+
+  const hasChoice = protocols.length > 1;
+  const protocol = protocols.find((candidate) => !hasChoice || candidate.variant === chosenVariant);
+  if (!protocol) return <VariantChoice offer={offer} onChoose={setChosenVariant} />;
+  return (
+    <ProtocolRunner
+      {...options}
+      key={protocol.variant}
+      offer={offer}
+      protocol={protocol}
+      onChangeVariant={hasChoice ? () => setChosenVariant(null) : undefined}
+    />
+  );
 }

@@ -45,12 +45,15 @@ function describeExclusion(protocol: TestProtocol, flags: ScreeningFlag[]): stri
   return `For your safety we’ve left out ${subject}, because you told us about ${cause}.`;
 }
 
-/** Selects protocols by `fixedVariant` or else by sex, and then by screening. Ignores age. */
+/** Selects protocols by `fixedVariant` or else by sex, and applies the safety rules. */
 export function selectTestProtocols(
   test: FitnessTest,
-  { sex, flags }: TestParticipant,
+  { sex, age, flags }: TestParticipant,
   fixedVariant: TestVariant | null = null,
 ): TestOffer {
+  if (test.ageLimit && age > test.ageLimit.maxAge) {
+    return { test, protocols: [], exclusion: test.ageLimit.explanation };
+  }
   const candidates = test.protocols.filter(({ variant, normSex }) => {
     if (fixedVariant !== null) return variant === fixedVariant;
     return normSex === undefined || sex === 'unspecified' || normSex === sex;
@@ -62,13 +65,10 @@ export function selectTestProtocols(
   return { test, protocols, exclusion: excluded ? describeExclusion(excluded, flags) : null };
 }
 
-/** Applies the age, sex and screening rules of an assessment to `test`. */
+/** Like `selectTestProtocols`, but also requires norms for the participant's age. */
 export function resolveTestOffer(test: FitnessTest, participant: TestParticipant): TestOffer {
   if (listNormTables(test.code, participant.age).length === 0) {
     return { test, protocols: [], exclusion: 'There are no published results for your age.' };
-  }
-  if (test.ageLimit && participant.age > test.ageLimit.maxAge) {
-    return { test, protocols: [], exclusion: test.ageLimit.explanation };
   }
   return selectTestProtocols(test, participant);
 }

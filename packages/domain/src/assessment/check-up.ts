@@ -1,8 +1,16 @@
-import { type Instant, sortByKey } from '../common/index.ts';
+import {
+  countDaysBetween,
+  type Instant,
+  type LocalDate,
+  sortByKey,
+  toLocalDate,
+} from '../common/index.ts';
 import { selectTestProtocols, type TestParticipant } from './availability.ts';
 import type { FitnessDomain, FitnessTest } from './fitness-test.ts';
 import type { DomainStatus } from './overview.ts';
 import type { AssessmentResult } from './schema.ts';
+
+const MAX_CHECK_UP_AGE_DAYS = 14;
 
 /** A check-up in progress. Any result since `startedAt` completes the step of its domain. */
 export interface CheckUp {
@@ -14,6 +22,10 @@ export type CheckUpStep =
   | { state: 'done'; domain: FitnessDomain; result: AssessmentResult }
   | { state: 'pending'; domain: FitnessDomain; test: FitnessTest }
   | { state: 'skipped' | 'unavailable'; domain: FitnessDomain };
+
+export function isCheckUpExpired({ startedAt }: CheckUp, today: LocalDate): boolean {
+  return countDaysBetween(toLocalDate(startedAt), today) > MAX_CHECK_UP_AGE_DAYS;
+}
 
 function buildStep(status: DomainStatus, checkUp: CheckUp | null): CheckUpStep {
   const { domain, latestResult, preferredTest } = status;

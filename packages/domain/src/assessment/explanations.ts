@@ -1,5 +1,8 @@
-import { getTestProtocol } from './catalog/index.ts';
-import { isInPublishedRange } from './norms.ts';
+import { mean, probit } from 'simple-statistics';
+import type { UnitSystem } from '../common/index.ts';
+import { getFitnessTest, getTestProtocol } from './catalog/index.ts';
+import { formatTestNumber } from './format.ts';
+import { computeMedianValue, isInPublishedRange } from './norms.ts';
 import { clampToScoredRange, selectNormTables } from './percentile.ts';
 import type { AssessmentResult, ScoredResult, UnscoredReason } from './schema.ts';
 import { findGuardReason, getScoringLimits } from './scoring-limits.ts';
@@ -34,6 +37,14 @@ export interface PercentileSentence {
   group: string;
 }
 
+export interface ScoreDistribution {
+  /** The position of the score on a standard normal curve. */
+  zScore: number;
+  worstLabel: string;
+  typicalLabel: string;
+  bestLabel: string;
+}
+
 function formatAgeBand(age: number): string {
   if (age >= OLDEST_BAND_MIN_AGE) return `${OLDEST_BAND_MIN_AGE} and over`;
   const decade = Math.floor(age / 10) * 10;
@@ -46,6 +57,26 @@ export function describePercentile(result: ScoredResult): PercentileSentence {
     comparison: result.domain === 'bodyComposition' ? 'Lower than' : 'Better than',
     percentage: `${result.score}%`,
     group: `${GROUP_NOUNS[normSex]} aged ${formatAgeBand(result.age)}`,
+  };
+}
+
+function describeTypicalValue(result: ScoredResult, unitSystem: UnitSystem): string {
+  // A stored score outlives its table if a later release withdraws that table.
+  const medians = selectNormTables(result).map(computeMedianValue);
+  if (medians.length === 0) return 'Typical';
+  return `Typical: ${formatTestNumber(result.testCode, mean(medians), unitSystem)}`;
+}
+
+export function describeDistribution(
+  result: ScoredResult,
+  unitSystem: UnitSystem,
+): ScoreDistribution {
+  const { higherIsBetter, scaleLabels } = getFitnessTest(result.testCode);
+  return {
+    zScore: probit(result.score / 100),
+    worstLabel: higherIsBetter ? scaleLabels.low : scaleLabels.high,
+    typicalLabel: describeTypicalValue(result, unitSystem),
+    bestLabel: higherIsBetter ? scaleLabels.high : scaleLabels.low,
   };
 }
 

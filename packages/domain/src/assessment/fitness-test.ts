@@ -103,6 +103,8 @@ export interface TimerPhase {
   leadInInstruction: string | null;
   /** For a stopwatch, the time at which it stops automatically. */
   durationSeconds: number;
+  /** For a countdown that is long enough for the user to lock the phone. */
+  hasEndNotification?: boolean;
   /** Makes the whole screen the stop button, for a user who cannot look at it. */
   isStoppedByAnyTap?: boolean;
   /** Returns the inputs that a stopwatch reading fills, given the `current` ones. */

@@ -1,6 +1,6 @@
 import { formatNumber, toDisplayValue, type UnitSystem } from '../common/index.ts';
 import { getFitnessTest } from './catalog/index.ts';
-import type { TestCode } from './fitness-test.ts';
+import { TEST_VARIANT_LABELS, type TestCode, type TestVariant } from './fitness-test.ts';
 
 /** Formats a raw value without its unit: `22`, `−3.5`. */
 export function formatTestNumber(
@@ -34,4 +34,17 @@ export function formatTestValue(
   const amount = formatTestAmount(testCode, rawValue, unitSystem);
   if (!signSuffixes || rawValue === 0) return amount;
   return `${amount} ${rawValue < 0 ? signSuffixes.negative : signSuffixes.positive}`;
+}
+
+/** Formats `Sit and reach`, or `Push-ups, on knees` for a variant. */
+export function formatTestName(testCode: TestCode, variant: TestVariant | null): string {
+  const { name } = getFitnessTest(testCode);
+  return variant === null ? name : `${name}, ${TEST_VARIANT_LABELS[variant].toLowerCase()}`;
+}
+
+/** Formats `+5`, `−1.0`. Zero has no sign. */
+export function formatSignedNumber(value: number, decimalCount: number): string {
+  const numeral = Math.abs(value).toFixed(decimalCount);
+  if (value === 0) return numeral;
+  return `${value < 0 ? '−' : '+'}${numeral}`;
 }

@@ -23,8 +23,11 @@ export interface AssessmentOverview {
   statuses: DomainStatus[];
   domainScores: ScoredResult[];
   wellnessAge: number | null;
-  /** The first untested domain's test, or else the most overdue retest. */
-  suggestedTest: FitnessTest | undefined;
+  /** The number of domains with a result, scored or not. */
+  testedCount: number;
+  /** The first untested domain that can be scored, or else the most overdue retest. */
+  suggestion: DomainStatus | undefined;
+  nextRetestOn: LocalDate | undefined;
 }
 
 /** `domainResults` are the results of `domain`, in any order. */
@@ -47,11 +50,11 @@ export function computeDomainStatus(
   return { domain, latestResult, scoredResult, preferredTest, retestOn, isRetestDue };
 }
 
-function suggestTest(statuses: readonly DomainStatus[]): FitnessTest | undefined {
+function suggestDomain(statuses: readonly DomainStatus[]): DomainStatus | undefined {
   const untested = statuses.find((status) => !status.latestResult && status.preferredTest);
   const dueStatuses = statuses.filter((status) => status.isRetestDue);
   const [mostOverdue] = sortByKey(dueStatuses, (status) => status.retestOn ?? '');
-  return (untested ?? mostOverdue)?.preferredTest;
+  return untested ?? mostOverdue;
 }
 
 export function computeAssessmentOverview(
@@ -68,6 +71,8 @@ export function computeAssessmentOverview(
     statuses,
     domainScores,
     wellnessAge: deriveWellnessAge(domainScores, participant.age),
-    suggestedTest: suggestTest(statuses),
+    testedCount: resultsByDomain.size,
+    suggestion: suggestDomain(statuses),
+    nextRetestOn: statuses.flatMap((status) => status.retestOn ?? []).sort()[0],
   };
 }

@@ -3,12 +3,7 @@ import { clampToRange, roundToDecimals } from '../common/index.ts';
 import type { Sex } from '../profile/index.ts';
 import { findTestProtocol, getFitnessTest } from './catalog/index.ts';
 import type { TestCode, TestVariant } from './fitness-test.ts';
-import {
-  computeMedianValue,
-  computePercentileRank,
-  listNormTables,
-  type NormTable,
-} from './norms.ts';
+import { computePercentileRank, listNormTables, type NormTable } from './norms.ts';
 import { findGuardReason, getScoringLimits } from './scoring-limits.ts';
 
 const SCORE_RANGE = { min: 1, max: 99 };
@@ -57,10 +52,4 @@ export function computePercentile(input: PercentileInput): number | null {
   const tables = selectNormTables(input);
   if (tables.length === 0 || findGuardReason(testCode, rawValue, bmi) !== null) return null;
   return roundHalfUp(mean(tables.map((table) => computeTableScore(table, rawValue))));
-}
-
-/** Returns the median raw value of the comparison group, or `null` if no table applies. */
-export function computeTypicalValue(input: PercentileInput): number | null {
-  const tables = selectNormTables(input);
-  return tables.length === 0 ? null : mean(tables.map(computeMedianValue));
 }

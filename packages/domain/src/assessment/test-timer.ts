@@ -1,3 +1,4 @@
+import { formatTimer } from '../common/index.ts';
 import type { TimerPhase } from './fitness-test.ts';
 
 const LEAD_IN_SECONDS = 5;
@@ -26,4 +27,12 @@ export function readTestTimer(phase: TimerPhase, timeMs: number): TimerReading {
   }
   const remainingSeconds = Math.ceil(durationSeconds - elapsedSeconds);
   return { stage: 'running', elapsedSeconds, remainingSeconds };
+}
+
+/** Formats `3` in the lead-in, `12.4` for a stopwatch limited to under a minute, otherwise `1:24`. */
+export function formatTimerReading(phase: TimerPhase, reading: TimerReading): string {
+  const { stage, elapsedSeconds, remainingSeconds } = reading;
+  if (stage === 'leadIn') return String(remainingSeconds);
+  if (phase.type !== 'stopwatch') return formatTimer(remainingSeconds);
+  return phase.durationSeconds < 60 ? elapsedSeconds.toFixed(1) : formatTimer(elapsedSeconds);
 }

@@ -38,14 +38,19 @@ export function formatWellnessYears(years: number): string {
   return `${numeral} ${numeral === '1.0' ? 'year' : 'years'}`;
 }
 
+export function getWellnessDirection(years: number): WellnessDifference['direction'] {
+  if (years === 0) return 'same';
+  return years < 0 ? 'younger' : 'older';
+}
+
 /** Compares `wellnessAge` with `referenceAge`. The amount is omitted if either is under 18. */
 export function describeWellnessDifference(
   wellnessAge: number,
   referenceAge: number,
 ): WellnessDifference {
   const years = roundWellnessYears(wellnessAge) - roundWellnessYears(referenceAge);
-  if (years === 0) return { direction: 'same', text: 'The same' };
-  const direction = years < 0 ? 'younger' : 'older';
+  const direction = getWellnessDirection(years);
+  if (direction === 'same') return { direction, text: 'The same' };
   if (Math.min(wellnessAge, referenceAge) < MIN_DISPLAYED_AGE) {
     return { direction, text: years < 0 ? 'Younger' : 'Older' };
   }

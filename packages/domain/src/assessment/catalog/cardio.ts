@@ -96,7 +96,7 @@ const RUN_PROTOCOL: TestProtocol = {
   ],
   safetyNote:
     'This is an all-out effort for regular runners. Stop if you feel dizzy or have chest pain.',
-  timerPhases: [buildCountdown('Run as far as you can', 720)],
+  timerPhases: [{ ...buildCountdown('Run as far as you can', 720), hasEndNotification: true }],
   inputs: [buildNumberInput('distanceM', 'Distance', { min: 750, max: 4500 }, DISTANCE_UNITS)],
   deriveValue: (measurements) => estimateRunVo2Max(getMeasurement(measurements, 'distanceM')),
   isMaximal: true,

@@ -1,0 +1,18 @@
+import { FITNESS_DOMAINS } from '@fettle/domain/assessment';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { AreaScreen } from '../../../components/assessment/area/AreaScreen.tsx';
+import { UnavailableScreen } from '../../../components/assessment/UnavailableScreen.tsx';
+
+export default function AreaRoute(): ReactNode {
+  const parameters = useLocalSearchParams<{ domain: string }>();
+  const domain = FITNESS_DOMAINS.find((candidate) => candidate === parameters.domain);
+  if (domain) return <AreaScreen domain={domain} />;
+  return (
+    <UnavailableScreen
+      screenTitle="Area"
+      title="We can’t find that area"
+      message="Choose one of the six on the Assess tab."
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { CheckUpScreen as default } from '../../components/assessment/check-up/CheckUpScreen.tsx';

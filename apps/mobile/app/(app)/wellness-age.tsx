@@ -1,0 +1,1 @@
+export { WellnessAgeScreen as default } from '../../components/assessment/wellness/WellnessAgeScreen.tsx';

@@ -1,0 +1,28 @@
+import { type DatedValue, sampleHistory } from '@fettle/domain/assessment';
+import { formatRelativeDate } from '@fettle/domain/common';
+import type { ReactNode } from 'react';
+import { useToday } from '../../hooks/useClock.ts';
+import { spacing } from '../../theme.ts';
+import { TrendChart } from '../charts/TrendChart.tsx';
+import { Column, Text } from '../ui/index.ts';
+
+interface HistoryChartProps {
+  title: string;
+  /** At least one value, oldest first. */
+  history: readonly DatedValue[];
+  color?: string;
+}
+
+export function HistoryChart({ title, history, color }: HistoryChartProps): ReactNode {
+  const today = useToday();
+  const points = sampleHistory(history).map(({ date, value }) => ({
+    label: formatRelativeDate(date, today),
+    value,
+  }));
+  return (
+    <Column gap={spacing.xs}>
+      <Text variant="overline">{title}</Text>
+      <TrendChart label={title} points={points} color={color} />
+    </Column>
+  );
+}

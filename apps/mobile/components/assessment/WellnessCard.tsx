@@ -1,0 +1,55 @@
+import type { AssessmentOverview } from '@fettle/domain/assessment';
+import { clampToRange } from '@fettle/domain/common';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { colors, spacing } from '../../theme.ts';
+import { Card, Column, Icon, Row, Text } from '../ui/index.ts';
+import { CardFooter } from './CardFooter.tsx';
+import { DomainRadar } from './DomainRadar.tsx';
+import { Disclaimer } from './IconCaption.tsx';
+import { WellnessFigure, WellnessRequirement } from './WellnessFigure.tsx';
+
+const RADAR_RADIUS_RANGE = { min: 44, max: 72 };
+
+/** The window width that the gutters, the text and the radar's icons take. */
+const RESERVED_WIDTH = 246;
+
+interface WellnessCardProps {
+  overview: AssessmentOverview;
+  onPress?: () => void;
+}
+
+export function WellnessCard({ overview, onPress }: WellnessCardProps): ReactNode {
+  const { wellnessAge, domainScores } = overview;
+  const { width } = useWindowDimensions();
+  const radius = clampToRange((width - RESERVED_WIDTH) / 2, RADAR_RADIUS_RANGE);
+  return (
+    <Card gap={0} onPress={onPress} style={styles.card}>
+      <Row gap={0}>
+        <Column flex={1} gap={2}>
+          <Text variant="overline">Wellness age</Text>
+          {wellnessAge === null ? (
+            <WellnessRequirement scoredCount={domainScores.length} />
+          ) : (
+            <WellnessFigure wellnessAge={wellnessAge} />
+          )}
+        </Column>
+        <Column style={styles.radar}>
+          <DomainRadar domainScores={domainScores} radius={radius} />
+        </Column>
+      </Row>
+      <CardFooter>
+        <Column flex={1}>
+          <Disclaimer />
+        </Column>
+        {onPress && <Icon name="chevron-forward" size={16} color={colors.mutedText} />}
+      </CardFooter>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 0 },
+  // A hexagon is narrower than its square frame.
+  radar: { marginLeft: -spacing.md, marginRight: -spacing.lg, marginVertical: spacing.md },
+});

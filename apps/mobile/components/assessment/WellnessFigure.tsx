@@ -1,0 +1,54 @@
+import {
+  describeWellnessDifference,
+  MIN_WELLNESS_DOMAIN_COUNT,
+  splitWellnessAge,
+  type WellnessDifference,
+} from '@fettle/domain/assessment';
+import type { ReactNode } from 'react';
+import { useAge } from '../../hooks/useProfile.ts';
+import { colors, spacing } from '../../theme.ts';
+import { Column, ProgressBar, Text } from '../ui/index.ts';
+
+export const DIFFERENCE_COLORS: Record<WellnessDifference['direction'], string> = {
+  younger: colors.green,
+  older: colors.amber,
+  same: colors.mutedText,
+};
+
+interface WellnessFigureProps {
+  wellnessAge: number;
+  align?: 'left' | 'center';
+}
+
+/** The wellness age and its difference from the user's age. */
+export function WellnessFigure({ wellnessAge, align }: WellnessFigureProps): ReactNode {
+  const { figure, suffix } = splitWellnessAge(wellnessAge);
+  const { direction, text } = describeWellnessDifference(wellnessAge, useAge());
+  return (
+    <Column>
+      <Text variant="display" align={align}>
+        {figure}
+        {suffix !== '' && <Text variant="label">{suffix}</Text>}
+      </Text>
+      <Text variant="label" color={DIFFERENCE_COLORS[direction]} align={align}>
+        {text}
+      </Text>
+      <Text color={colors.mutedText} align={align}>
+        {direction === 'same' ? 'as your age' : 'than your age'}
+      </Text>
+    </Column>
+  );
+}
+
+/** Replaces the wellness age while too few domains have a score. */
+export function WellnessRequirement({ scoredCount }: { scoredCount: number }): ReactNode {
+  return (
+    <Column gap={spacing.sm}>
+      <Text variant="heading">Complete {MIN_WELLNESS_DOMAIN_COUNT} areas to see your estimate</Text>
+      <ProgressBar fraction={scoredCount / MIN_WELLNESS_DOMAIN_COUNT} />
+      <Text variant="caption">
+        {scoredCount} of {MIN_WELLNESS_DOMAIN_COUNT} scored
+      </Text>
+    </Column>
+  );
+}

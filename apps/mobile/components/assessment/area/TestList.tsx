@@ -1,0 +1,45 @@
+import { describeTestOffer, type FitnessDomain, listTestOffers } from '@fettle/domain/assessment';
+import type { ReactNode } from 'react';
+import { useTestParticipant } from '../../../hooks/assessment/useTestParticipant.ts';
+import { getTestClipCode } from '../../media/clips.ts';
+import { Poster } from '../../media/Poster.tsx';
+import { ListCard, ListRow, SectionHeader } from '../../ui/index.ts';
+import { IconCaption } from '../IconCaption.tsx';
+import { openTest } from '../navigation.ts';
+
+/** The tests of `domain` that the user is offered, and the reason for each one that is left out. */
+export function TestList({ domain }: { domain: FitnessDomain }): ReactNode {
+  const participant = useTestParticipant();
+  const offers = listTestOffers(domain, participant);
+  return (
+    <>
+      <SectionHeader title="Tests" />
+      <ListCard>
+        {offers.map(
+          ({ test, protocols: [protocol] }) =>
+            protocol && (
+              <ListRow
+                key={test.code}
+                leading={
+                  <Poster clipCode={getTestClipCode(test.code, protocol.variant)} size={52} />
+                }
+                title={test.name}
+                description={describeTestOffer(test, protocol, participant)}
+                onPress={() => openTest(test.code)}
+              />
+            ),
+        )}
+      </ListCard>
+      {offers.map(
+        ({ test, exclusion }) =>
+          exclusion !== null && (
+            <IconCaption
+              key={test.code}
+              icon="eye-off-outline"
+              text={`${test.name}: ${exclusion}`}
+            />
+          ),
+      )}
+    </>
+  );
+}

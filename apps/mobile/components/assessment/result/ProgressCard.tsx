@@ -1,0 +1,68 @@
+import {
+  type AssessmentResult,
+  computeTestProgress,
+  formatSignedNumber,
+  formatTestNumber,
+  getFitnessTest,
+  listScoreHistory,
+} from '@fettle/domain/assessment';
+import { formatRelativeDate } from '@fettle/domain/common';
+import { type ReactNode, useMemo } from 'react';
+import { useToday } from '../../../hooks/useClock.ts';
+import { useProfile } from '../../../hooks/useProfile.ts';
+import { useRecords } from '../../../hooks/useRecords.ts';
+import { colors, domainStyles } from '../../../theme.ts';
+import { Card, IconTile, ListCard, ListRow, MetricTile, Row } from '../../ui/index.ts';
+import { HistoryChart } from '../HistoryChart.tsx';
+
+/** The test's score history, the change since the previous result and the personal best. */
+export function ProgressCard({ result }: { result: AssessmentResult }): ReactNode {
+  const results = useRecords('assessmentResults');
+  const { units } = useProfile();
+  const today = useToday();
+  const { history, change, personalBest } = useMemo(
+    () => computeTestProgress(result, results, units),
+    [result, results, units],
+  );
+  const { color } = domainStyles[result.domain];
+
+  if (!change) {
+    return (
+      <ListCard>
+        <ListRow
+          leading={<IconTile name="trending-up" color={color} />}
+          title="Your starting point"
+          description="Repeat this test after 8 weeks to see your trend."
+        />
+      </ListCard>
+    );
+  }
+
+  const { displayUnits, plausibleRange } = getFitnessTest(result.testCode);
+  const symbol = plausibleRange.isInteger ? undefined : displayUnits[units].symbol;
+  const scores = listScoreHistory(history);
+  const isNewBest = personalBest?.id === result.id;
+  return (
+    <Card>
+      {scores.length > 0 && <HistoryChart title="Score over time" history={scores} color={color} />}
+      <Row>
+        <MetricTile
+          label="Change"
+          value={formatSignedNumber(change.amount, displayUnits[units].decimalCount)}
+          unit={symbol}
+          hint={`Last time: ${formatRelativeDate(change.previous.takenOn, today)}`}
+          color={change.isImprovement ? colors.green : undefined}
+        />
+        {personalBest && (
+          <MetricTile
+            label="Personal best"
+            value={formatTestNumber(result.testCode, personalBest.rawValue, units)}
+            unit={symbol}
+            hint={isNewBest ? 'This result' : formatRelativeDate(personalBest.takenOn, today)}
+            color={isNewBest ? colors.amber : undefined}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,21 @@
+import { listScoreNotes, type ScoredResult } from '@fettle/domain/assessment';
+import type { ReactNode } from 'react';
+import { Card } from '../../ui/index.ts';
+import { IconCaption } from '../IconCaption.tsx';
+import { ResultHeading } from '../ResultHeading.tsx';
+import { ScoreSummary, TargetFooter } from '../ScoreSummary.tsx';
+import { DistributionCurve } from './DistributionCurve.tsx';
+
+export function ScoreCard({ result }: { result: ScoredResult }): ReactNode {
+  return (
+    <Card>
+      <ResultHeading result={result} />
+      <ScoreSummary result={result} />
+      <DistributionCurve result={result} markerLabel="You" />
+      {listScoreNotes(result).map((note) => (
+        <IconCaption key={note} icon="information-circle-outline" text={note} />
+      ))}
+      <TargetFooter result={result} />
+    </Card>
+  );
+}

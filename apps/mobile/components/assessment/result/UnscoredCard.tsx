@@ -1,0 +1,39 @@
+import {
+  type AssessmentResult,
+  findProfessionalAdvice,
+  formatTestValue,
+  UNSCORED_EXPLANATIONS,
+} from '@fettle/domain/assessment';
+import type { ReactNode } from 'react';
+import { useProfile } from '../../../hooks/useProfile.ts';
+import { colors, domainStyles, spacing } from '../../../theme.ts';
+import { Card, Column, HexagonBadge, Notice, Row, Text } from '../../ui/index.ts';
+import { ResultHeading } from '../ResultHeading.tsx';
+
+export function UnscoredCard({ result }: { result: AssessmentResult }): ReactNode {
+  const { units } = useProfile();
+  const advice = findProfessionalAdvice(result);
+  return (
+    <Card>
+      <ResultHeading result={result} />
+      <Row gap={spacing.md}>
+        <HexagonBadge {...domainStyles[result.domain]} />
+        <Column flex={1}>
+          <Text variant="title">{formatTestValue(result.testCode, result.rawValue, units)}</Text>
+          <Text color={colors.mutedText}>Saved without a score</Text>
+        </Column>
+      </Row>
+      {result.unscoredReason !== null && (
+        <Text>{UNSCORED_EXPLANATIONS[result.unscoredReason]}</Text>
+      )}
+      {advice !== undefined && (
+        <Notice
+          tone="warning"
+          icon="medkit"
+          title="Check with a health professional"
+          message={advice}
+        />
+      )}
+    </Card>
+  );
+}

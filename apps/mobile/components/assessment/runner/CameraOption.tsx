@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { spacing } from '../../../theme.ts';
+import { Button, Column, Divider, Row, Text } from '../../ui/index.ts';
+import { IconCaption } from '../IconCaption.tsx';
+
+interface CameraOptionProps {
+  /** Adds the separator that introduces typed entry. */
+  hasAlternative: boolean;
+  onOpen: () => void;
+}
+
+export function CameraOption({ hasAlternative, onOpen }: CameraOptionProps): ReactNode {
+  const rule = (
+    <Column flex={1}>
+      <Divider />
+    </Column>
+  );
+  return (
+    <Column gap={10}>
+      <Button label="Count with camera" icon="camera" onPress={onOpen} />
+      <Column align="center">
+        <IconCaption icon="lock-closed" text="Video never leaves your phone" />
+      </Column>
+      {hasAlternative && (
+        <Row gap={spacing.md}>
+          {rule}
+          <Text variant="overline">Or type your count</Text>
+          {rule}
+        </Row>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,44 @@
+import {
+  findScreeningReason,
+  type TestOffer,
+  type TestProtocol,
+  UNSCORED_EXPLANATIONS,
+} from '@fettle/domain/assessment';
+import type { ReactNode } from 'react';
+import { useTestParticipant } from '../../../hooks/assessment/useTestParticipant.ts';
+import { domainStyles, spacing } from '../../../theme.ts';
+import { getTestClipCode } from '../../media/clips.ts';
+import { DemoVideo } from '../../media/DemoVideo.tsx';
+import { AdviceBanner } from '../../profile/AdviceNotice.tsx';
+import { Column, Notice } from '../../ui/index.ts';
+import { EquipmentCaption, IconCaption } from '../IconCaption.tsx';
+import { NumberedSteps } from '../NumberedSteps.tsx';
+
+interface TestInstructionsProps {
+  offer: TestOffer;
+  protocol: TestProtocol;
+}
+
+export function TestInstructions({
+  offer: { test, exclusion },
+  protocol,
+}: TestInstructionsProps): ReactNode {
+  const unscoredReason = findScreeningReason(test, protocol, useTestParticipant().flags);
+  return (
+    <>
+      {protocol.isMaximal && (
+        <AdviceBanner effect="This test is an all-out effort, so ask before you try it." />
+      )}
+      {unscoredReason !== null && (
+        <Notice title="Saved without a score" message={UNSCORED_EXPLANATIONS[unscoredReason]} />
+      )}
+      <DemoVideo clipCode={getTestClipCode(test.code, protocol.variant)} label={test.name} />
+      <NumberedSteps steps={protocol.steps} color={domainStyles[test.domain].color} />
+      <Column gap={spacing.sm}>
+        <EquipmentCaption equipment={protocol.equipment} />
+        <IconCaption icon="shield-checkmark-outline" text={protocol.safetyNote} />
+        {exclusion !== null && <IconCaption icon="eye-off-outline" text={exclusion} />}
+      </Column>
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { formatList } from '../common/index.ts';
+import { findScreeningReason, type TestParticipant } from './availability.ts';
+import { findLatestResult } from './domain-scores.ts';
+import type { TestEntryContext } from './entry.ts';
+import type { FitnessTest, TestProtocol } from './fitness-test.ts';
+import { formatTestNumber, formatTestValue } from './format.ts';
+import { isRoughEstimate } from './norm-sources.ts';
+import type { AssessmentResult } from './schema.ts';
+
+/** Returns the line under a test in a list: `Needs a ruler · Rough estimate`. */
+export function describeTestOffer(
+  test: FitnessTest,
+  protocol: TestProtocol,
+  { age, flags }: TestParticipant,
+): string {
+  const { equipment } = protocol;
+  const requirement = equipment.length === 0 ? 'No equipment' : `Needs ${formatList(equipment)}`;
+  if (findScreeningReason(test, protocol, flags) !== null) return `${requirement} · Not scored`;
+  return isRoughEstimate(test.code, age) ? `${requirement} · Rough estimate` : requirement;
+}
+
+/** Returns what distinguishes `protocol` from the other variants of its test. */
+export function describeProtocolChoice({ normSex, summary }: TestProtocol): string {
+  if (normSex === undefined) return summary;
+  return `Scored on the ${normSex === 'female' ? 'women’s' : 'men’s'} table`;
+}
+
+/** Returns the protocol's summary and its latest value: `One set, no time limit. Last time: 17`. */
+export function describeTestAttempt(
+  { test, protocol, unitSystem }: TestEntryContext,
+  results: readonly AssessmentResult[],
+): string {
+  const previous = findLatestResult(
+    results.filter(
+      ({ testCode, variant }) => testCode === test.code && variant === protocol.variant,
+    ),
+  );
+  if (!previous) return protocol.summary;
+  const formatValue = test.plausibleRange.isInteger ? formatTestNumber : formatTestValue;
+  return `${protocol.summary}. Last time: ${formatValue(test.code, previous.rawValue, unitSystem)}`;
+}
