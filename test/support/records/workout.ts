@@ -1,5 +1,26 @@
-import type { SetLog, TrainingSession } from '@fettle/domain/workout';
+import { getWeekStart } from '@fettle/domain/common';
+import { type Change, createUpsert } from '@fettle/domain/sync';
+import type { SessionExercise, SetLog, TrainingSession } from '@fettle/domain/workout';
 import { buildRecordFields, TEST_DATE, TEST_INSTANT } from './common.ts';
+
+export function buildSessionExercise(overrides: Partial<SessionExercise> = {}): SessionExercise {
+  const { code = 'backSquat', targetSets = 3, targetReps = 8 } = overrides;
+  return {
+    code,
+    role: 'main',
+    targetSets,
+    targetReps,
+    targetKg: 60,
+    restSeconds: 90,
+    planned: { code, targetReps },
+    previous: null,
+    reason: 'You chose this target',
+    isSkipped: false,
+    isPerformed: false,
+    previousBestScore: null,
+    ...overrides,
+  };
+}
 
 export function buildTrainingSession(overrides: Partial<TrainingSession> = {}): TrainingSession {
   return {
@@ -11,16 +32,7 @@ export function buildTrainingSession(overrides: Partial<TrainingSession> = {}): 
     status: 'inProgress',
     intensity: 'high',
     adjustments: [],
-    exercises: [
-      {
-        code: 'backSquat',
-        role: 'main',
-        targetSets: 3,
-        targetReps: 8,
-        targetKg: 60,
-        restSeconds: 90,
-      },
-    ],
+    exercises: [buildSessionExercise()],
     startedAt: TEST_INSTANT,
     finishedAt: null,
     ...overrides,
@@ -42,4 +54,63 @@ export function buildSetLog(overrides: Partial<SetLog> = {}): SetLog {
     at: TEST_INSTANT,
     ...overrides,
   };
+}
+
+export interface Workout {
+  session: TrainingSession;
+  setLogs: SetLog[];
+  /** The upserts of `session` and `setLogs`. */
+  changes: Change[];
+}
+
+export interface WorkoutOptions extends Partial<TrainingSession> {
+  /** The sets of each exercise, as overrides of a set on target at RPE 7. */
+  sets?: Partial<SetLog>[];
+}
+
+function buildWorkout(session: TrainingSession, sets: WorkoutOptions['sets']): Workout {
+  const setLogs = session.exercises.flatMap(({ code, targetSets, targetReps, targetKg }) =>
+    Array.from({ length: sets?.length ?? targetSets }, (_, index) =>
+      buildSetLog({
+        sessionId: session.id,
+        date: session.date,
+        exerciseCode: code,
+        setNo: index + 1,
+        reps: targetReps,
+        kg: targetKg,
+        at: new Date(Date.parse(session.startedAt) + (index + 1) * 60_000).toISOString(),
+        ...sets?.[index],
+      }),
+    ),
+  );
+  const changes = [
+    createUpsert('trainingSessions', session),
+    ...setLogs.map((set) => createUpsert('setLogs', set)),
+  ];
+  return { session, setLogs, changes };
+}
+
+/** Builds a session in progress. By default it has no sets. */
+export function buildWorkoutInProgress({ sets = [], ...overrides }: WorkoutOptions = {}): Workout {
+  return buildWorkout(buildTrainingSession(overrides), sets);
+}
+
+/** Builds a finished session of 30 minutes. By default every planned set is on target at RPE 7. */
+export function buildFinishedWorkout({
+  date = '2027-01-05',
+  exercises = [buildSessionExercise()],
+  sets,
+  ...overrides
+}: WorkoutOptions = {}): Workout {
+  const session = buildTrainingSession({
+    date,
+    planId: getWeekStart(date),
+    plannedDate: date,
+    status: 'done',
+    startedAt: `${date}T08:00:00.000Z`,
+    finishedAt: `${date}T08:30:00.000Z`,
+    exercises: exercises.map((exercise) => ({ ...exercise, isPerformed: sets?.length !== 0 })),
+    ...overrides,
+  });
+  return buildWorkout(session, sets);
 }

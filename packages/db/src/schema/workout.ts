@@ -1,3 +1,4 @@
+import type { TargetOverride } from '@fettle/domain/loads';
 import type {
   CheckIn,
   Intensity,
@@ -76,6 +77,7 @@ export const exerciseSettings = pgTable(
     id: text().notNull(),
     stepKg: doublePrecision(),
     maxLoadKg: doublePrecision(),
+    override: jsonb().$type<TargetOverride>(),
   },
   (table) => buildRecordIndexes('exercise_settings', table),
 );

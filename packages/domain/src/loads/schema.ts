@@ -1,21 +1,38 @@
 import { z } from 'zod';
-import { codeSchema, instantSchema, recordFields } from '../common/index.ts';
-import { loadKgSchema } from '../workout/schema.ts';
+import {
+  buildNumberSchema,
+  codeSchema,
+  instantSchema,
+  type NumberRange,
+  recordFields,
+} from '../common/index.ts';
+import { LOAD_KG_RANGE, loadKgSchema, repsSchema } from '../workout/schema.ts';
+
+export const CALIBRATION_KG_RANGE: NumberRange = { min: 1, max: LOAD_KG_RANGE.max };
+export const CALIBRATION_REPS_RANGE: NumberRange = { min: 1, max: 10, isInteger: true };
 
 export const calibrationSchema = z.object({
   ...recordFields,
   exerciseCode: codeSchema,
-  weightKg: loadKgSchema,
-  reps: z.int().min(1).max(10),
+  weightKg: buildNumberSchema(CALIBRATION_KG_RANGE),
+  reps: buildNumberSchema(CALIBRATION_REPS_RANGE),
   at: instantSchema,
 });
 export type Calibration = z.infer<typeof calibrationSchema>;
+
+const targetOverrideSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('target'), kg: loadKgSchema, reps: repsSchema, at: instantSchema }),
+  z.object({ type: z.literal('easierVariant'), at: instantSchema }),
+]);
+export type TargetOverride = z.infer<typeof targetOverrideSchema>;
 
 export const exerciseSettingSchema = z.object({
   /** The exercise code. */
   id: codeSchema,
   updatedAt: instantSchema,
-  stepKg: loadKgSchema.nullable(),
+  stepKg: loadKgSchema.positive().nullable(),
   maxLoadKg: loadKgSchema.nullable(),
+  /** Applies until a counted session or a calibration is newer. */
+  override: targetOverrideSchema.nullable(),
 });
 export type ExerciseSetting = z.infer<typeof exerciseSettingSchema>;

@@ -18,10 +18,15 @@ export type CheckIn = (typeof CHECK_INS)[number];
 
 export const LOAD_KG_RANGE: NumberRange = { min: 0, max: 500 };
 
+export const REPS_RANGE: NumberRange = { min: 0, max: 200, isInteger: true };
+export const SECONDS_RANGE: NumberRange = { min: 0, max: 7200, isInteger: true };
+export const MAX_SET_NO = 100;
+export const MAX_SESSION_EXERCISE_COUNT = 40;
+
 export const loadKgSchema = buildNumberSchema(LOAD_KG_RANGE);
 
 /** Repetitions, or seconds for an exercise whose `measure` is `seconds`. */
-const repsSchema = z.int().min(0).max(7200);
+export const repsSchema = buildNumberSchema(SECONDS_RANGE);
 
 /** An exercise as a plan prescribes it, before loads and intensity are applied. */
 export const plannedExerciseSchema = z.object({
@@ -33,7 +38,22 @@ export const plannedExerciseSchema = z.object({
 });
 export type PlannedExercise = z.infer<typeof plannedExerciseSchema>;
 
-export const sessionExerciseSchema = plannedExerciseSchema.extend({ targetKg: loadKgSchema });
+/** An exercise with its targets for one session. Its `code` is unique within the session. */
+export const sessionExerciseSchema = plannedExerciseSchema.extend({
+  targetKg: loadKgSchema,
+  /** What the plan prescribed, before progression selected the variant and the targets. */
+  planned: plannedExerciseSchema.pick({ code: true, targetReps: true }),
+  /** The values from which the targets changed, or `null` without an earlier session. */
+  previous: z.object({ kg: loadKgSchema, reps: repsSchema }).nullable(),
+  /** The sentence that explains the targets to the user. */
+  reason: buildTextSchema(160),
+  /** True when the user dropped the remaining sets. */
+  isSkipped: z.boolean(),
+  /** Set when the session finishes, so that a search for a session need not read set logs. */
+  isPerformed: z.boolean(),
+  /** Set when the session finishes: the best `scoreSet` of all earlier sessions, if any. */
+  previousBestScore: z.number().min(0).nullable(),
+});
 export type SessionExercise = z.infer<typeof sessionExerciseSchema>;
 
 /** Stored from the moment a workout starts. Planned and skipped days are derived from the plan. */
@@ -48,7 +68,7 @@ export const trainingSessionSchema = z.object({
   intensity: z.enum(INTENSITIES),
   /** The check-ins that have been applied. */
   adjustments: z.array(z.enum(CHECK_INS)).max(CHECK_INS.length),
-  exercises: z.array(sessionExerciseSchema).max(40),
+  exercises: z.array(sessionExerciseSchema).max(MAX_SESSION_EXERCISE_COUNT),
   startedAt: instantSchema,
   finishedAt: instantSchema.nullable(),
 });
@@ -60,7 +80,8 @@ export const setLogSchema = z.object({
   /** The session's `date`, also for a set logged after midnight. */
   date: localDateSchema,
   exerciseCode: codeSchema,
-  setNo: z.int().min(1).max(100),
+  /** Warm-ups are numbered separately from the other kinds. */
+  setNo: z.int().min(1).max(MAX_SET_NO),
   kind: z.enum(['warmUp', 'working', 'extra']),
   reps: repsSchema,
   kg: loadKgSchema,

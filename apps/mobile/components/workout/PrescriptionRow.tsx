@@ -1,0 +1,51 @@
+import { getExercise } from '@fettle/domain/exercises';
+import { formatPrescription } from '@fettle/domain/loads';
+import type { SessionExercise } from '@fettle/domain/workout';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useProfile } from '../../hooks/useProfile.ts';
+import { colors, spacing } from '../../theme.ts';
+import { Poster } from '../media/Poster.tsx';
+import { Button, Column, Row, Text, Touchable } from '../ui/index.ts';
+import { ChangePill } from './ChangePill.tsx';
+
+/** An exercise with its targets. A tap shows the reason for them. */
+export function PrescriptionRow({ prescription }: { prescription: SessionExercise }): ReactNode {
+  const { units } = useProfile();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { code, name } = getExercise(prescription.code);
+  return (
+    <Column>
+      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
+        <Row gap={spacing.md} style={styles.summary}>
+          <Poster clipCode={code} size={52} />
+          <Column flex={1} gap={1}>
+            <Text variant="label">{name}</Text>
+            <Text variant="caption">{formatPrescription(prescription, units)}</Text>
+          </Column>
+          <ChangePill prescription={prescription} />
+        </Row>
+      </Touchable>
+      {isExpanded && (
+        <Row justify="space-between" style={styles.details}>
+          <Text variant="caption" color={colors.text}>
+            {prescription.reason}
+          </Text>
+          <Button
+            label="Details"
+            aria-label={`Details of ${name}`}
+            variant="text"
+            size="small"
+            onPress={() => router.push(`/exercises/${code}`)}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingVertical: spacing.sm },
+  details: { marginTop: -spacing.xs, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,49 @@
+import { formatTimestamp } from '@fettle/domain/common';
+import { countSets, listExerciseLogs, type TrainingSession } from '@fettle/domain/workout';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useToday } from '../../hooks/useClock.ts';
+import { useSessionSetLogs } from '../../hooks/workout/useSessionSetLogs.ts';
+import { spacing } from '../../theme.ts';
+import { Button, Card, PageTitle, Row } from '../ui/index.ts';
+import { FinishButton } from './FinishButton.tsx';
+import { SetProgressBar } from './SetProgressBar.tsx';
+
+export function ResumeCard({ session }: { session: TrainingSession }): ReactNode {
+  const today = useToday();
+  const setLogs = useSessionSetLogs([session]);
+  if (!setLogs) return null;
+
+  const exerciseLogs = listExerciseLogs(session, setLogs);
+  const setCounts = countSets(exerciseLogs);
+  const { doneCount, totalCount } = setCounts;
+
+  return (
+    <Card gap={spacing.lg}>
+      <PageTitle
+        overline={`In progress · started ${formatTimestamp(session.startedAt, today)}`}
+        title={session.name}
+        description={
+          doneCount < totalCount ? `Set ${doneCount + 1} of ${totalCount} is next` : 'No sets left'
+        }
+      />
+      <SetProgressBar exerciseLogs={exerciseLogs} />
+      <Row>
+        <Button
+          label="Resume"
+          icon="play"
+          flex={2}
+          onPress={() => router.push(`/workout/${session.id}`)}
+        />
+        <FinishButton
+          label="Finish"
+          variant="secondary"
+          flex={1}
+          session={session}
+          setCounts={setCounts}
+          onFinished={() => router.push(`/summary/${session.id}`)}
+        />
+      </Row>
+    </Card>
+  );
+}

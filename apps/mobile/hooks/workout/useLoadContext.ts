@@ -1,0 +1,52 @@
+import {
+  findSourceSessions,
+  type HistoryQuery,
+  indexSessions,
+  type LoadContext,
+} from '@fettle/domain/loads';
+import type { CheckIn } from '@fettle/domain/workout';
+import { useMemo } from 'react';
+import { useUserSession } from '../../providers/auth-context.ts';
+import { useToday } from '../useClock.ts';
+import { useAge, useProfile } from '../useProfile.ts';
+import { useLatestRecords, useRecords } from '../useRecords.ts';
+import { useSessionSetLogs } from './useSessionSetLogs.ts';
+
+function useUndatedContext(): Omit<LoadContext, 'history' | 'checkIns'> {
+  return {
+    member: { ...useProfile(), age: useAge() },
+    today: useToday(),
+    calibrations: useRecords('calibrations'),
+    settings: useRecords('exerciseSettings'),
+  };
+}
+
+/** Returns `undefined` until every record on which `query` depends has been read. */
+export function useLoadContext(
+  query: HistoryQuery,
+  checkIns: readonly CheckIn[] = [],
+): LoadContext | undefined {
+  const undatedContext = useUndatedContext();
+  const { records, isLoading } = useLatestRecords(
+    'trainingSessions',
+    (sessions) => !findSourceSessions(indexSessions(sessions), query).includes(undefined),
+  );
+  const index = useMemo(() => indexSessions(records), [records]);
+  const sourceSessions = findSourceSessions(index, query).filter(
+    (session) => session !== undefined,
+  );
+  const setLogs = useSessionSetLogs(sourceSessions);
+  if (isLoading || !setLogs) return undefined;
+  return { ...undatedContext, checkIns, history: { index, setLogs } };
+}
+
+/** Returns a function that reads the whole history, for an action that may need any exercise. */
+export function useLoadContextReader(): (checkIns: readonly CheckIn[]) => Promise<LoadContext> {
+  const { store } = useUserSession();
+  const undatedContext = useUndatedContext();
+  return async (checkIns) => {
+    const index = indexSessions(await store.loadRecords('trainingSessions'));
+    const setLogs = await store.loadRecords('setLogs');
+    return { ...undatedContext, checkIns, history: { index, setLogs } };
+  };
+}

@@ -1,0 +1,11 @@
+import { sortByKey } from '@fettle/domain/common';
+import type { TrainingSession } from '@fettle/domain/workout';
+import { useLatestRecords } from '../useRecords.ts';
+
+/** Returns the newest unfinished session. There can be several after two phones have synced. */
+export function useSessionInProgress(): TrainingSession | null {
+  // No workout starts while one is in progress, so the newest stored months are enough.
+  const { records } = useLatestRecords('trainingSessions', () => true);
+  const sessions = records.filter((session) => session.status === 'inProgress');
+  return sortByKey(sessions, (session) => session.startedAt).at(-1) ?? null;
+}

@@ -1,0 +1,53 @@
+import { useEffect } from 'react';
+import { useServices } from '../../providers/services-context.ts';
+import { useToasts } from '../../providers/toast-context.ts';
+import { useProfile } from '../useProfile.ts';
+
+export const TIMER_NOTIFICATION_ID = 'workout-timer';
+
+/** A timeout that fires later than this was suspended in the background, and plays no cue. */
+const MAX_CUE_DELAY_MS = 2000;
+
+export interface TimerAlert {
+  timeMs: number;
+  title: string;
+  body: string;
+}
+
+/** Plays a cue at `alert.timeMs`, and schedules a notification for a locked phone. */
+export function useTimerAlert(alert: TimerAlert | null): void {
+  const { clock, notifications, playCue } = useServices();
+  const { hasRestReminders } = useProfile();
+  const { showError } = useToasts();
+  const { timeMs = 0, title = '', body = '' } = alert ?? {};
+
+  useEffect(() => {
+    const remainingMs = timeMs - clock.getCurrentTime().getTime();
+    if (remainingMs <= 0) return undefined;
+    const timerId = setTimeout(() => {
+      if (clock.getCurrentTime().getTime() - timeMs < MAX_CUE_DELAY_MS) playCue('finish');
+    }, remainingMs);
+    return () => clearTimeout(timerId);
+  }, [timeMs, clock, playCue]);
+
+  // The cleanup does not cancel the notification: a rest continues after the screen is closed.
+  useEffect(() => {
+    let isCurrent = true;
+    async function updateNotification(): Promise<void> {
+      const isDue = hasRestReminders && timeMs > clock.getCurrentTime().getTime();
+      if (!isDue) return notifications.cancelNotification(TIMER_NOTIFICATION_ID);
+      if (!(await notifications.requestPermission()) || !isCurrent) return undefined;
+      const deliveryTime = new Date(timeMs);
+      return notifications.scheduleNotification({
+        id: TIMER_NOTIFICATION_ID,
+        title,
+        body,
+        deliveryTime,
+      });
+    }
+    updateNotification().catch(showError);
+    return () => {
+      isCurrent = false;
+    };
+  }, [timeMs, title, body, hasRestReminders, clock, notifications, showError]);
+}

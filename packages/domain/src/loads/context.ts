@@ -1,0 +1,24 @@
+import type { LocalDate } from '../common/index.ts';
+import type { Profile } from '../profile/index.ts';
+import type { CheckIn } from '../workout/schema.ts';
+import type { TrainingHistory } from './history.ts';
+import type { Calibration, ExerciseSetting } from './schema.ts';
+
+/** The inputs from which targets are derived. */
+export interface LoadContext {
+  member: Profile & { age: number };
+  today: LocalDate;
+  /** The session's check-ins, which restrict the available variants. */
+  checkIns: readonly CheckIn[];
+  history: TrainingHistory;
+  calibrations: readonly Calibration[];
+  settings: readonly ExerciseSetting[];
+}
+
+/** Returns `member` with the equipment that is available after `checkIns`. */
+export function withSessionEquipment<Member extends Profile>(
+  member: Member,
+  checkIns: readonly CheckIn[],
+): Member {
+  return checkIns.includes('atHome') ? { ...member, equipment: member.homeEquipment } : member;
+}

@@ -1,0 +1,33 @@
+import { clampToRange, type NumberRange } from '../common/index.ts';
+import type { Exercise } from '../exercises/index.ts';
+import type { ProgressionReason, SetValues } from './next-load.ts';
+
+export const REP_STEPS: Record<Exercise['measure'], number> = { reps: 1, seconds: 5 };
+
+interface NextRepsInput {
+  reason: ProgressionReason;
+  targetReps: number;
+  sets: readonly SetValues[];
+  measure: Exercise['measure'];
+  range: NumberRange;
+}
+
+/** Returns the next target, in `measure`, of an exercise whose load cannot change. */
+export function computeNextReps({
+  reason,
+  targetReps,
+  sets,
+  measure,
+  range,
+}: NextRepsInput): number {
+  const doneReps = sets.map((set) => set.reps);
+  // The user's own target can be outside `range`.
+  const bounds = { min: Math.min(range.min, targetReps), max: Math.max(range.max, targetReps) };
+  if (reason === 'completed') {
+    return clampToRange(Math.min(...doneReps) + REP_STEPS[measure], bounds);
+  }
+  if (reason === 'missedTarget') {
+    return clampToRange(Math.min(targetReps - REP_STEPS[measure], Math.max(...doneReps)), bounds);
+  }
+  return targetReps;
+}

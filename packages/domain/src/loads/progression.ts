@@ -1,0 +1,78 @@
+import { type Exercise, getExercise } from '../exercises/index.ts';
+import { planExercise } from '../planning/index.ts';
+import type { PlannedExercise, SessionExercise } from '../workout/schema.ts';
+import type { LoadContext } from './context.ts';
+import type { SetTarget } from './format.ts';
+import { type ExerciseEntry, listWorkingSets } from './history.ts';
+import { countWeights, getLoadLimits } from './limits.ts';
+import { computeNextLoad, type NextLoadInput } from './next-load.ts';
+import { computeNextReps } from './next-reps.ts';
+import { describeProgression } from './reasons.ts';
+import { isLighter } from './steps.ts';
+
+const ISOLATION_MIN_REPS = 10;
+const MAX_LOADED_REPS = 20;
+
+export interface Progression extends SetTarget {
+  previous: SetTarget;
+  reason: string;
+  /** True after a success with neither load nor reps left to add. */
+  hasReachedCap: boolean;
+  /** True after a miss with neither load nor reps left to remove. */
+  hasMissedMinimum: boolean;
+}
+
+/** Returns the first rep target of `exercise`, which is the planned exercise or replaces it. */
+export function getStartReps(
+  exercise: Exercise,
+  planned: PlannedExercise,
+  context: LoadContext,
+): number {
+  if (exercise.code === planned.code) return planned.targetReps;
+  return planExercise(exercise, planned, context.member).targetReps;
+}
+
+export function toPlannedExercise(prescription: SessionExercise): PlannedExercise {
+  const { planned, role, targetSets, restSeconds } = prescription;
+  return { ...planned, role, targetSets, restSeconds };
+}
+
+/** Returns the targets that follow from the working sets of `entry`. */
+export function computeProgression(entry: ExerciseEntry, context: LoadContext): Progression {
+  const { code, targetSets, targetReps, targetKg } = entry.prescription;
+  const exercise = getExercise(code);
+  const limits = getLoadLimits(exercise, context.settings, context.member.units);
+  const sets = listWorkingSets(entry, context.history.setLogs);
+  const isIsolation = exercise.pattern === 'isolation';
+  const input: NextLoadInput = {
+    ...limits,
+    targetSets,
+    targetReps,
+    targetKg,
+    sets,
+    intensity: entry.session.intensity,
+    // The upper-body increment in each hand adds up to the lower-body increment.
+    isLowerBody: exercise.isLowerBody && countWeights(exercise) === 1,
+    minReps: isIsolation ? Math.min(ISOLATION_MIN_REPS, targetReps) : targetReps,
+  };
+  const { loadKg, baseKg, reason } = computeNextLoad(input);
+
+  const range = exercise.targetRange ?? {
+    min: getStartReps(exercise, toPlannedExercise(entry.prescription), context),
+    max: MAX_LOADED_REPS,
+  };
+  const isAtMaxLoad = sets.every((set) => !isLighter(set.kg, limits.maxLoadKg));
+  const reps = isAtMaxLoad
+    ? computeNextReps({ reason, targetReps, sets, measure: exercise.measure, range })
+    : targetReps;
+  const isRepChange = reps !== targetReps;
+  return {
+    kg: isRepChange ? limits.maxLoadKg : loadKg,
+    reps,
+    previous: { kg: baseKg, reps: targetReps },
+    reason: describeProgression(reason, exercise, input),
+    hasReachedCap: reason === 'completed' && isAtMaxLoad && !isRepChange,
+    hasMissedMinimum:
+      reason === 'missedTarget' && !isRepChange && !isLighter(limits.minLoadKg, baseKg),
+  };
+}

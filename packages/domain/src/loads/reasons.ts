@@ -1,0 +1,41 @@
+import type { Exercise } from '../exercises/index.ts';
+import { formatReps } from './format.ts';
+import { MAX_RPE_FOR_INCREASE, type NextLoadInput, type ProgressionReason } from './next-load.ts';
+import { isLighter } from './steps.ts';
+
+function describeMiss(exercise: Exercise, input: NextLoadInput): string {
+  const { sets, targetKg, minReps = input.targetReps } = input;
+  const shortSet = sets.find((set) => set.reps < minReps);
+  if (shortSet) {
+    const shortfall = formatReps(exercise, minReps - shortSet.reps);
+    return `Missed ${shortfall} on set ${sets.indexOf(shortSet) + 1}`;
+  }
+  const lightSetNo = sets.findIndex((set) => isLighter(set.kg, targetKg)) + 1;
+  return `Set ${lightSetNo} was lighter than the target`;
+}
+
+/** Returns the sentence that explains why `input` led to `reason`. */
+export function describeProgression(
+  reason: ProgressionReason,
+  exercise: Exercise,
+  input: NextLoadInput,
+): string {
+  switch (reason) {
+    case 'lowIntensity':
+      return 'A light session changes nothing';
+    case 'noSets':
+      return 'No sets were logged';
+    case 'missedTarget':
+      return describeMiss(exercise, input);
+    case 'fewerSets':
+      return `${input.sets.length} of ${input.targetSets} sets done`;
+    case 'highEffort':
+      return `Effort reached ${Math.max(...input.sets.map((set) => set.rpe ?? 0))}`;
+    case 'unrated':
+      return 'Effort wasn’t rated';
+    case 'belowTargetReps':
+      return `Goes up once every set reaches ${formatReps(exercise, input.targetReps)}`;
+    case 'completed':
+      return `Every set at effort ${MAX_RPE_FOR_INCREASE} or below`;
+  }
+}

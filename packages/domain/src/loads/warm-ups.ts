@@ -1,0 +1,24 @@
+import type { SetTarget } from './format.ts';
+import { clampLoad, type LoadLimits } from './limits.ts';
+import { isLighter, roundToStep } from './steps.ts';
+
+/** A working load from this weight gets the longer ramp. */
+const HEAVY_LOAD_KG = 50;
+const LIGHT_RAMP = [{ fraction: 0.5, reps: 8 }];
+const HEAVY_RAMP = [
+  { fraction: 0.35, reps: 8 },
+  { fraction: 0.6, reps: 5 },
+  { fraction: 0.8, reps: 3 },
+];
+
+/** Returns warm-up sets with increasing loads below `workingKg`. */
+export function suggestWarmUps(workingKg: number, limits: LoadLimits): SetTarget[] {
+  const ramp = workingKg >= HEAVY_LOAD_KG ? HEAVY_RAMP : LIGHT_RAMP;
+  const warmUps: SetTarget[] = [];
+  for (const { fraction, reps } of ramp) {
+    const kg = clampLoad(roundToStep(workingKg * fraction, limits.stepKg), limits);
+    const previousKg = warmUps.at(-1)?.kg ?? 0;
+    if (isLighter(previousKg, kg) && isLighter(kg, workingKg)) warmUps.push({ kg, reps });
+  }
+  return warmUps;
+}

@@ -1,0 +1,40 @@
+import { groupByKey, type LocalDate, sortByKey } from '../common/index.ts';
+import type { Exercise } from '../exercises/index.ts';
+import { findBestSet, type ScoredSet } from './personal-records.ts';
+import type { SetLog } from './schema.ts';
+
+export interface ExerciseSession {
+  sessionId: string;
+  date: LocalDate;
+  sets: SetLog[];
+  bestScore: number;
+}
+
+export interface ExerciseHistory {
+  /** Oldest first. */
+  sessions: ExerciseSession[];
+  bestSet: ScoredSet;
+  heaviestKg: number;
+}
+
+/** Returns `null` if `setLogs` has no completed repetition of `exercise`. */
+export function summarizeExerciseHistory(
+  exercise: Exercise,
+  setLogs: readonly SetLog[],
+): ExerciseHistory | null {
+  const exerciseSets = sortByKey(
+    setLogs.filter(
+      (set) => set.exerciseCode === exercise.code && set.kind !== 'warmUp' && set.reps > 0,
+    ),
+    (set) => set.at,
+  );
+  const bestSet = findBestSet(exercise, exerciseSets);
+  if (!bestSet) return null;
+
+  const sessions: ExerciseSession[] = [];
+  for (const [sessionId, sets] of groupByKey(exerciseSets, (set) => set.sessionId)) {
+    const best = findBestSet(exercise, sets);
+    if (best) sessions.push({ sessionId, sets, date: best.set.date, bestScore: best.score });
+  }
+  return { sessions, bestSet, heaviestKg: Math.max(...exerciseSets.map((set) => set.kg)) };
+}

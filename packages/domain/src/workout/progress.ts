@@ -1,0 +1,60 @@
+import { sortByKey, sumValues } from '../common/index.ts';
+import { type Exercise, getExercise } from '../exercises/index.ts';
+import type { SessionExercise, SetLog, TrainingSession } from './schema.ts';
+
+/** An exercise of a session with what has been logged for it. */
+export interface ExerciseLog {
+  exercise: Exercise;
+  prescription: SessionExercise;
+  warmUps: SetLog[];
+  /** The working and the added sets, in order. */
+  sets: SetLog[];
+  /** The planned sets that are neither logged nor skipped. */
+  remainingSetCount: number;
+}
+
+export interface SetCounts {
+  doneCount: number;
+  totalCount: number;
+}
+
+/** Returns the exercises of `session` in order. `setLogs` may include those of other sessions. */
+export function listExerciseLogs(
+  session: TrainingSession,
+  setLogs: readonly SetLog[],
+): ExerciseLog[] {
+  const sessionSets = sortByKey(
+    setLogs.filter((set) => set.sessionId === session.id),
+    (set) => set.setNo,
+  );
+  return session.exercises.map((prescription) => {
+    const exerciseSets = sessionSets.filter((set) => set.exerciseCode === prescription.code);
+    const workingCount = exerciseSets.filter((set) => set.kind === 'working').length;
+    const unloggedCount = Math.max(0, prescription.targetSets - workingCount);
+    return {
+      exercise: getExercise(prescription.code),
+      prescription,
+      warmUps: exerciseSets.filter((set) => set.kind === 'warmUp'),
+      sets: exerciseSets.filter((set) => set.kind !== 'warmUp'),
+      remainingSetCount: prescription.isSkipped ? 0 : unloggedCount,
+    };
+  });
+}
+
+export function countSets(exerciseLogs: readonly ExerciseLog[]): SetCounts {
+  const doneCount = sumValues(exerciseLogs, (log) => log.sets.length);
+  const remainingCount = sumValues(exerciseLogs, (log) => log.remainingSetCount);
+  return { doneCount, totalCount: doneCount + remainingCount };
+}
+
+/** Returns the lowest set number that `sets` does not use, so that a deleted set is refilled. */
+export function getNextSetNo(sets: readonly SetLog[]): number {
+  const usedNumbers = new Set(sets.map((set) => set.setNo));
+  let setNo = 1;
+  while (usedNumbers.has(setNo)) setNo += 1;
+  return setNo;
+}
+
+export function findLastSet(setLogs: readonly SetLog[]): SetLog | undefined {
+  return sortByKey(setLogs, (set) => set.at).at(-1);
+}

@@ -1,0 +1,145 @@
+import type { Exercise } from '../exercises/index.ts';
+import {
+  applyIntensity,
+  type LoadContext,
+  prescribeChosenExercise,
+  prescribeExercises,
+} from '../loads/index.ts';
+import { planConditioningExercise } from '../planning/conditioning.ts';
+import {
+  applyCheckInsToExercises,
+  applyCheckInsToIntensity,
+  planExercise,
+} from '../planning/index.ts';
+import { isLift, isSteadyCardio } from '../planning/movements.ts';
+import { type ExerciseLog, listExerciseLogs } from './progress.ts';
+import type { Intensity, PlannedExercise, SessionExercise, TrainingSession } from './schema.ts';
+
+const ADDED_LIFT = { role: 'accessory', targetSets: 3 } as const;
+
+/** A moderate session differs from a high one only in set counts, which edits choose themselves. */
+function getLoadIntensity(session: TrainingSession): Intensity {
+  return session.intensity === 'low' ? 'low' : 'high';
+}
+
+/** Returns what stays of a replaced exercise: nothing, unless it has set logs. */
+function closeExercise({ prescription, warmUps, sets }: ExerciseLog): SessionExercise[] {
+  return warmUps.length + sets.length > 0 ? [{ ...prescription, isSkipped: true }] : [];
+}
+
+function planAddition(exercise: Exercise, { member }: LoadContext): PlannedExercise {
+  return isLift(exercise)
+    ? planExercise(exercise, ADDED_LIFT, member)
+    : planConditioningExercise(exercise, member);
+}
+
+function planReplacement(
+  exercise: Exercise,
+  log: ExerciseLog,
+  context: LoadContext,
+): PlannedExercise {
+  const { role, restSeconds, targetReps } = log.prescription;
+  const planned = planAddition(exercise, context);
+  if (isLift(exercise)) {
+    return { ...planned, role, restSeconds, targetSets: Math.max(1, log.remainingSetCount) };
+  }
+  const keepsDuration = isSteadyCardio(exercise) && isSteadyCardio(log.exercise);
+  return keepsDuration ? { ...planned, targetReps } : planned;
+}
+
+export function setExerciseSkipped(
+  session: TrainingSession,
+  code: string,
+  isSkipped: boolean,
+): TrainingSession {
+  const exercises = session.exercises.map((exercise) =>
+    exercise.code === code ? { ...exercise, isSkipped } : exercise,
+  );
+  return { ...session, exercises };
+}
+
+/** `exercise` must not be in `session`. */
+export function addSessionExercise(
+  session: TrainingSession,
+  exercise: Exercise,
+  context: LoadContext,
+): TrainingSession {
+  const planned = planAddition(exercise, context);
+  const added = prescribeChosenExercise(planned, getLoadIntensity(session), context);
+  return { ...session, exercises: [...session.exercises, added] };
+}
+
+/** Gives the remaining sets of `replacedCode` to `exercise`, which must not be in `session`. */
+export function swapSessionExercise(
+  session: TrainingSession,
+  replacedCode: string,
+  exercise: Exercise,
+  context: LoadContext,
+): TrainingSession {
+  const exercises = listExerciseLogs(session, context.history.setLogs).flatMap((log) => {
+    if (log.exercise.code !== replacedCode) return [log.prescription];
+    const planned = planReplacement(exercise, log, context);
+    return [
+      ...closeExercise(log),
+      prescribeChosenExercise(planned, getLoadIntensity(session), context),
+    ];
+  });
+  return { ...session, exercises };
+}
+
+function lowerIntensity(
+  session: TrainingSession,
+  intensity: Intensity,
+  context: LoadContext,
+): TrainingSession {
+  if (intensity === session.intensity) return session;
+  const exercises = listExerciseLogs(session, context.history.setLogs).map((log) =>
+    log.remainingSetCount > 0
+      ? applyIntensity(log.prescription, intensity, context)
+      : log.prescription,
+  );
+  return { ...session, intensity, exercises };
+}
+
+function replaceUnsuitedExercises(session: TrainingSession, context: LoadContext): TrainingSession {
+  const logs = listExerciseLogs(session, context.history.setLogs);
+  const openLogs = logs.filter((log) => log.remainingSetCount > 0);
+  if (openLogs.length === 0) return session;
+
+  const closed = logs.filter((log) => log.remainingSetCount === 0).map((log) => log.prescription);
+  const adapted = applyCheckInsToExercises(
+    openLogs.map((log) => ({ ...log.prescription, targetSets: log.remainingSetCount })),
+    context.checkIns,
+    context.member,
+    closed.map(({ code }) => code),
+  );
+  const replacedLogs = openLogs.filter(
+    (log) => !adapted.some(({ code }) => code === log.exercise.code),
+  );
+
+  const exercises = [...closed, ...replacedLogs.flatMap(closeExercise)];
+  for (const planned of adapted) {
+    const kept = session.exercises.find(({ code }) => code === planned.code);
+    const reservedCodes = [...exercises, ...adapted].map(({ code }) => code);
+    if (kept) exercises.push(kept);
+    else
+      exercises.push(
+        ...prescribeExercises([planned], getLoadIntensity(session), context, reservedCodes),
+      );
+  }
+  return { ...session, exercises };
+}
+
+/** Applies those of `context.checkIns` that `session` lacks to its sets that are not yet logged. */
+export function applySessionCheckIns(
+  session: TrainingSession,
+  context: LoadContext,
+): TrainingSession {
+  const adjustments = [...new Set([...session.adjustments, ...context.checkIns])];
+  const newCheckIns = adjustments.slice(session.adjustments.length);
+  if (newCheckIns.length === 0) return session;
+
+  const intensity = applyCheckInsToIntensity(session.intensity, newCheckIns);
+  const lowered = lowerIntensity({ ...session, adjustments }, intensity, context);
+  return replaceUnsuitedExercises(lowered, { ...context, checkIns: adjustments });
+}

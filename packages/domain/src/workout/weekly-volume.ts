@@ -1,0 +1,35 @@
+import { addCalendarDays, getWeekStart, type LocalDate } from '../common/index.ts';
+import type { SetLog } from './schema.ts';
+import { computeVolumeKg } from './summary.ts';
+
+const WEEK_COUNT = 6;
+
+export interface WeeklyVolume {
+  /** Oldest first. The last week contains `today`. */
+  weeks: { weekStart: LocalDate; volumeKg: number }[];
+  currentKg: number;
+  /** The change from the same weekdays of last week, or `null` if either period has no volume. */
+  changePercent: number | null;
+}
+
+function sumVolumeKg(setLogs: readonly SetLog[], from: LocalDate, to: LocalDate): number {
+  return computeVolumeKg(setLogs.filter((set) => set.date >= from && set.date <= to));
+}
+
+/** Returns the first day that `computeWeeklyVolume` reads. */
+export function getWeeklyVolumeStart(today: LocalDate): LocalDate {
+  return addCalendarDays(getWeekStart(today), -7 * (WEEK_COUNT - 1));
+}
+
+export function computeWeeklyVolume(setLogs: readonly SetLog[], today: LocalDate): WeeklyVolume {
+  const weeks = Array.from({ length: WEEK_COUNT }, (_, weekIndex) => {
+    const weekStart = addCalendarDays(getWeeklyVolumeStart(today), 7 * weekIndex);
+    return { weekStart, volumeKg: sumVolumeKg(setLogs, weekStart, addCalendarDays(weekStart, 6)) };
+  });
+  const currentKg = sumVolumeKg(setLogs, getWeekStart(today), today);
+  const weekAgo = addCalendarDays(today, -7);
+  const previousKg = sumVolumeKg(setLogs, getWeekStart(weekAgo), weekAgo);
+  const isComparable = currentKg > 0 && previousKg > 0;
+  const changePercent = isComparable ? Math.round((currentKg / previousKg - 1) * 100) : null;
+  return { weeks, currentKg, changePercent };
+}
