@@ -287,6 +287,7 @@ CREATE TABLE "exercise_settings" (
 	"updated_at" timestamp(3) with time zone NOT NULL,
 	"step_kg" double precision,
 	"max_load_kg" double precision,
+	"override" jsonb,
 	CONSTRAINT "exercise_settings_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
