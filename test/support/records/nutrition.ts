@@ -12,6 +12,7 @@ export function buildFoodLog(overrides: Partial<FoodLog> = {}): FoodLog {
     carbsG: 26,
     fatG: 12,
     offPlan: true,
+    mealCode: null,
     ...overrides,
   };
 }

@@ -1,4 +1,4 @@
-import type { MealSlot, NutritionPlan } from '@fettle/domain/nutrition';
+import type { MealCode, MealSlot, NutritionPlan } from '@fettle/domain/nutrition';
 import { boolean, date, doublePrecision, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { buildRecordIndexes, recordColumns } from './columns.ts';
 
@@ -32,6 +32,7 @@ export const foodLogs = pgTable(
     kcal: integer().notNull(),
     ...macroColumns,
     offPlan: boolean().notNull(),
+    mealCode: text().$type<MealCode>(),
   },
   (table) => buildRecordIndexes('food_logs', table),
 );

@@ -1,0 +1,45 @@
+import { listKeys } from '../common/index.ts';
+import { type Allergen, ALLERGENS, type Diet, type Profile } from '../profile/index.ts';
+import { type IngredientCode, INGREDIENTS } from './ingredients/index.ts';
+import type { IngredientOrigin } from './ingredients/ingredient.ts';
+import type { Recipe } from './recipes/recipe.ts';
+
+export type FoodPreferences = Pick<Profile, 'dietPref' | 'allergies' | 'screeningFlags'>;
+
+const ORIGINS_BY_DIET: Record<Diet, readonly IngredientOrigin[]> = {
+  vegan: ['plant'],
+  vegetarian: ['plant', 'animalProduct'],
+  pescatarian: ['plant', 'animalProduct', 'seafood'],
+  none: ['plant', 'animalProduct', 'seafood', 'meat'],
+};
+
+/** Cold-smoked fish can carry listeria. */
+const EXCLUDED_IN_PREGNANCY: readonly IngredientCode[] = ['smokedSalmon'];
+
+function listIngredientCodes(recipe: Recipe): IngredientCode[] {
+  return [...listKeys(recipe.protein), ...listKeys(recipe.energy), ...listKeys(recipe.fixed)];
+}
+
+function isIngredientAllowed(code: IngredientCode, preferences: FoodPreferences): boolean {
+  const { origin, allergens } = INGREDIENTS[code];
+  if (!ORIGINS_BY_DIET[preferences.dietPref].includes(origin)) return false;
+  if (allergens.some((allergen) => preferences.allergies.includes(allergen))) return false;
+  return !preferences.screeningFlags.includes('pregnancy') || !EXCLUDED_IN_PREGNANCY.includes(code);
+}
+
+export function isRecipeAllowed(recipe: Recipe, preferences: FoodPreferences): boolean {
+  return listIngredientCodes(recipe).every((code) => isIngredientAllowed(code, preferences));
+}
+
+export function listRecipeAllergens(recipe: Recipe): Allergen[] {
+  const allergens = listIngredientCodes(recipe).flatMap((code) => INGREDIENTS[code].allergens);
+  return ALLERGENS.filter((allergen) => allergens.includes(allergen));
+}
+
+/** Returns the most restrictive diet that allows `recipe`. */
+export function getRecipeDiet(recipe: Recipe): Diet {
+  const diet = listKeys(ORIGINS_BY_DIET).find((dietPref) =>
+    isRecipeAllowed(recipe, { dietPref, allergies: [], screeningFlags: [] }),
+  );
+  return diet ?? 'none';
+}

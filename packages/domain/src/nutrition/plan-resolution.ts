@@ -1,0 +1,85 @@
+import { addCalendarDays, computeAge, type LocalDate, sortByKey } from '../common/index.ts';
+import type { Profile } from '../profile/index.ts';
+import { isRecipeAllowed } from './exclusions.ts';
+import type { Nutrients } from './nutrients.ts';
+import { generateMealPlan, type MealSwap } from './planner.ts';
+import { findRecipe } from './recipes/index.ts';
+import type { MealPlan, PlannedMeal } from './schema.ts';
+import { calculateNutritionTargets } from './targets.ts';
+
+export interface MealPlanContext {
+  profile: Profile;
+  birthDate: LocalDate;
+  today: LocalDate;
+  storedPlans: readonly MealPlan[];
+}
+
+/** Returns the last day of the week ahead, which begins `today`. */
+export function getLastMealPlanDate(today: LocalDate): LocalDate {
+  return addCalendarDays(today, 6);
+}
+
+export function findStoredMealPlan(
+  date: LocalDate,
+  context: MealPlanContext,
+): MealPlan | undefined {
+  return context.storedPlans.find((plan) => plan.date === date);
+}
+
+/** A past day takes the targets last stored before it, or else those first stored after it. */
+function resolveTargets(date: LocalDate, context: MealPlanContext): Nutrients {
+  if (date < context.today) {
+    const plans = sortByKey(context.storedPlans, (plan) => plan.date);
+    const source = plans.filter((plan) => plan.date < date).at(-1) ?? plans[0];
+    if (source) return { ...source, kcal: source.kcalTarget };
+  }
+  return calculateNutritionTargets(context.profile, computeAge(context.birthDate, date)).targets;
+}
+
+/** Returns the previous day's dinner if it is past or swapped, and so outside the rotation. */
+function findPreviousDinner(date: LocalDate, context: MealPlanContext): PlannedMeal | undefined {
+  const previousDate = addCalendarDays(date, -1);
+  return findStoredMealPlan(previousDate, context)?.meals.find(
+    (meal) => meal.code === 'dinner' && (meal.isSwapped || previousDate < context.today),
+  );
+}
+
+function isMealAllowed(meal: PlannedMeal, profile: Profile): boolean {
+  const recipe = findRecipe(meal.recipeCode);
+  return recipe !== undefined && isRecipeAllowed(recipe, profile);
+}
+
+/**
+ * Returns the plan to display for `date`. A stored past day is kept, less the meals that are now
+ * excluded. Any other day is generated from the current profile, its stored swaps and `newSwap`.
+ */
+export function resolveMealPlan(
+  date: LocalDate,
+  context: MealPlanContext,
+  newSwap?: MealSwap,
+): MealPlan {
+  const { profile, today } = context;
+  const stored = findStoredMealPlan(date, context);
+  if (stored && date < today) {
+    return { ...stored, meals: stored.meals.filter((meal) => isMealAllowed(meal, profile)) };
+  }
+  const keptSwaps =
+    stored?.meals.filter((meal) => meal.isSwapped && meal.code !== newSwap?.code) ?? [];
+  const previousDinner = findPreviousDinner(date, context);
+  return generateMealPlan({
+    date,
+    targets: resolveTargets(date, context),
+    preferences: profile,
+    swaps: newSwap ? [...keptSwaps, newSwap] : keptSwaps,
+    avoidedRecipeCodes: previousDinner ? [previousDinner.recipeCode] : [],
+  });
+}
+
+function buildPlanKey({ kcalTarget, proteinG, meals }: MealPlan): string {
+  return [kcalTarget, proteinG, ...meals.map((meal) => meal.recipeCode)].join();
+}
+
+/** Compares the targets and the recipes, from which the rest of a plan derives. */
+export function areMealPlansEqual(left: MealPlan, right: MealPlan): boolean {
+  return buildPlanKey(left) === buildPlanKey(right);
+}

@@ -1,0 +1,18 @@
+import type { IngredientCode } from '../ingredients/index.ts';
+
+export type IngredientGrams = Partial<Record<IngredientCode, number>>;
+
+/** One standard serving. Its nutrients, allergens and diets derive from its ingredients. */
+export interface Recipe {
+  code: string;
+  name: string;
+  durationMin: number;
+  /** The protein sources, which scale together. */
+  protein: IngredientGrams;
+  /** The starches and fats, which scale together. */
+  energy: IngredientGrams;
+  /** Vegetables and seasoning, which are the same in every portion. */
+  fixed: IngredientGrams;
+  /** The steps name no amounts, because those scale. */
+  steps: string[];
+}

@@ -1,0 +1,110 @@
+import { clampToRange } from '../common/index.ts';
+import {
+  computeBmi,
+  type GoalPath,
+  listScreeningFlags,
+  type Profile,
+  type Sex,
+} from '../profile/index.ts';
+import type { Nutrients } from './nutrients.ts';
+
+/** The Mifflin-St Jeor constant. Unspecified sex uses the mean of the other two. */
+const RESTING_KCAL_OFFSETS: Record<Sex, number> = { male: 5, female: -161, unspecified: -78 };
+const MIN_KCAL: Record<Sex, number> = { male: 1500, female: 1200, unspecified: 1500 };
+const PREGNANCY_KCAL_BY_TRIMESTER = { 1: 0, 2: 340, 3: 450 };
+const MAX_DEFICIT_KCAL = 500;
+const MAX_DEFICIT_FRACTION = 0.2;
+const SURPLUS_FRACTION = 0.1;
+const MIN_DEFICIT_BMI = 18.5;
+
+const PROTEIN_GRAMS_PER_KG: Record<GoalPath, number> = {
+  fatLoss: 1.6,
+  muscleGain: 1.8,
+  general: 1.4,
+  sport: 1.6,
+  health: 1.2,
+};
+const MAX_PROTEIN_BMI = 30;
+const GLP1_PROTEIN_GRAMS_PER_KG = 1.2;
+const GLP1_PROTEIN_GRAMS_RANGE = { min: 80, max: 120 };
+
+const FAT_ENERGY_FRACTION = 0.3;
+const KCAL_PER_GRAM = { protein: 4, carbs: 4, fat: 9 };
+
+export interface EnergyAdjustment {
+  kcal: number;
+  reason: 'maintenance' | 'deficit' | 'surplus' | 'pregnancy' | 'glp1' | 'lowWeight';
+}
+
+export interface ProteinTarget {
+  grams: number;
+  gramsPerKg: number;
+  basis: 'bodyWeight' | 'cappedWeight' | 'glp1';
+}
+
+/** The four energy terms add up to `targets.kcal`. */
+export interface TargetCalculation {
+  restingKcal: number;
+  activityKcal: number;
+  adjustment: EnergyAdjustment;
+  /** The energy added to reach the minimum for an unsupervised diet. */
+  floorKcal: number;
+  protein: ProteinTarget;
+  targets: Nutrients;
+}
+
+function getActivityFactor(trainingDayCount: number): number {
+  if (trainingDayCount <= 3) return 1.375;
+  return trainingDayCount <= 5 ? 1.55 : 1.725;
+}
+
+function computeEnergyAdjustment(profile: Profile, maintenanceKcal: number): EnergyAdjustment {
+  const flags = listScreeningFlags(profile);
+  if (flags.includes('pregnancy')) {
+    return { kcal: PREGNANCY_KCAL_BY_TRIMESTER[profile.pregnancyTrimester], reason: 'pregnancy' };
+  }
+  if (profile.goalPath === 'muscleGain') {
+    return { kcal: Math.round(maintenanceKcal * SURPLUS_FRACTION), reason: 'surplus' };
+  }
+  if (profile.goalPath !== 'fatLoss') return { kcal: 0, reason: 'maintenance' };
+  if (flags.includes('glp1')) return { kcal: 0, reason: 'glp1' };
+  if (computeBmi(profile) < MIN_DEFICIT_BMI) return { kcal: 0, reason: 'lowWeight' };
+  const deficitKcal = Math.min(MAX_DEFICIT_KCAL, maintenanceKcal * MAX_DEFICIT_FRACTION);
+  return { kcal: -Math.round(deficitKcal), reason: 'deficit' };
+}
+
+function computeProteinTarget(profile: Profile): ProteinTarget {
+  const weightKg = profile.weightKg * Math.min(1, MAX_PROTEIN_BMI / computeBmi(profile));
+  if (listScreeningFlags(profile).includes('glp1')) {
+    const grams = clampToRange(weightKg * GLP1_PROTEIN_GRAMS_PER_KG, GLP1_PROTEIN_GRAMS_RANGE);
+    return { grams: Math.round(grams), gramsPerKg: GLP1_PROTEIN_GRAMS_PER_KG, basis: 'glp1' };
+  }
+  const gramsPerKg = PROTEIN_GRAMS_PER_KG[profile.goalPath];
+  const basis = weightKg < profile.weightKg ? 'cappedWeight' : 'bodyWeight';
+  return { grams: Math.round(weightKg * gramsPerKg), gramsPerKg, basis };
+}
+
+/** Computes the daily targets for `profile` at `age` completed years. */
+export function calculateNutritionTargets(profile: Profile, age: number): TargetCalculation {
+  const { weightKg, heightCm, sex, trainingWeekdays } = profile;
+  const restingKcal = Math.round(
+    10 * weightKg + 6.25 * heightCm - 5 * age + RESTING_KCAL_OFFSETS[sex],
+  );
+  const maintenanceKcal = Math.round(restingKcal * getActivityFactor(trainingWeekdays.length));
+  const adjustment = computeEnergyAdjustment(profile, maintenanceKcal);
+  const adjustedKcal = maintenanceKcal + adjustment.kcal;
+  const kcal = Math.max(adjustedKcal, MIN_KCAL[sex]);
+
+  const protein = computeProteinTarget(profile);
+  const fatG = Math.round((kcal * FAT_ENERGY_FRACTION) / KCAL_PER_GRAM.fat);
+  const carbsKcal = kcal - protein.grams * KCAL_PER_GRAM.protein - fatG * KCAL_PER_GRAM.fat;
+  const carbsG = Math.round(carbsKcal / KCAL_PER_GRAM.carbs);
+  return {
+    restingKcal,
+    activityKcal: maintenanceKcal - restingKcal,
+    adjustment,
+    floorKcal: kcal - adjustedKcal,
+    protein,
+    targets: { kcal, proteinG: protein.grams, carbsG, fatG },
+  };
+}
