@@ -1,10 +1,1 @@
-import type { ReactNode } from 'react';
-import { TabScreen } from '../../../components/shell/TabScreen.tsx';
-
-export default function NutritionRoute(): ReactNode {
-  return (
-    <TabScreen overline="Fettle" title="Nutrition">
-      {null}
-    </TabScreen>
-  );
-}
+export { NutritionScreen as default } from '../../../components/nutrition/NutritionScreen.tsx';

@@ -1,0 +1,1 @@
+export { WeekAheadScreen as default } from '../../../components/nutrition/WeekAheadScreen.tsx';

@@ -1,0 +1,60 @@
+import type { LocalDate } from '@fettle/domain/common';
+import { createEatenEntry, type FoodLog, type PlannedMeal } from '@fettle/domain/nutrition';
+import { type ReactNode, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { useFoodLogActions } from '../../hooks/nutrition/useFoodLogActions.ts';
+import { useServices } from '../../providers/services-context.ts';
+import { colors, getTintStyle, radii, spacing } from '../../theme.ts';
+import { Icon, Text, Touchable } from '../ui/index.ts';
+
+/** A second tap within this interval is accidental, and would undo the first. */
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
+interface EatenToggleProps {
+  meal: PlannedMeal;
+  date: LocalDate;
+  log: FoodLog | null;
+}
+
+export function EatenToggle({ meal, date, log }: EatenToggleProps): ReactNode {
+  const { clock } = useServices();
+  const { saveEntry, deleteLog } = useFoodLogActions(date);
+  const lastTapMs = useRef(0);
+  const color = log ? colors.green : colors.mutedText;
+
+  async function toggleEaten(): Promise<void> {
+    const tapMs = clock.getCurrentTime().getTime();
+    if (Math.abs(tapMs - lastTapMs.current) < DOUBLE_TAP_INTERVAL_MS) return;
+    lastTapMs.current = tapMs;
+    await (log ? deleteLog(log) : saveEntry(createEatenEntry(meal, date)));
+  }
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={`Eaten: ${meal.name}`}
+      aria-checked={log !== null}
+      onPress={toggleEaten}
+      style={[styles.toggle, log && getTintStyle(colors.green)]}
+    >
+      <Icon name={log ? 'checkmark-circle' : 'ellipse-outline'} size={18} color={color} />
+      <Text variant="smallLabel" color={color} style={styles.label}>
+        Eaten
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginRight: -spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  label: { fontSize: 14 },
+});

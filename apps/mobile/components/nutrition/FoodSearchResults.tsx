@@ -1,0 +1,62 @@
+import { computeServingNutrients, type ServingChoices } from '@fettle/domain/nutrition';
+import { memo, type ReactNode } from 'react';
+import { useFoodSearch } from '../../hooks/nutrition/useFoodSearch.ts';
+import { EmptyState, ListCard, LoadingState, SectionHeader, Text } from '../ui/index.ts';
+import { type FoodFormValues, prefillFoodForm } from './food-form.ts';
+import { FoodRow } from './FoodRow.tsx';
+
+const MIN_QUERY_LENGTH = 2;
+
+/** Formats `150 grams`, `1 slice` or `2 × slice`. */
+function describeAmount({ serving, quantity }: ServingChoices): string {
+  const isMultiple = serving.grams !== 1 && (quantity !== 1 || /^\d/.test(serving.label));
+  return `${quantity}${isMultiple ? ' ×' : ''} ${serving.label}`;
+}
+
+interface FoodSearchResultsProps {
+  query: string;
+  onSelect: (values: FoodFormValues) => void;
+}
+
+/** Memoized, so that a keystroke renders before the deferred `query` is searched. */
+export const FoodSearchResults = memo(function Results({
+  query,
+  onSelect,
+}: FoodSearchResultsProps): ReactNode {
+  const foodSearch = useFoodSearch();
+  if (query.length < MIN_QUERY_LENGTH) return null;
+  if (!foodSearch) return <LoadingState label="Loading foods" />;
+
+  const foods = foodSearch.searchFoods(query);
+  if (foods.length === 0) {
+    return (
+      <EmptyState
+        icon="search"
+        title="Not in our food list"
+        message="Try a simpler name, or enter the numbers from the packet yourself."
+      />
+    );
+  }
+  return (
+    <>
+      <SectionHeader title="Foods" />
+      <ListCard>
+        {foods.map((food) => {
+          const choices = foodSearch.listFoodServings(food, query);
+          return (
+            <FoodRow
+              key={food.name}
+              name={food.name}
+              detail={describeAmount(choices)}
+              nutrients={computeServingNutrients(choices.serving, choices.quantity)}
+              onPress={() => onSelect(prefillFoodForm(food.name, choices))}
+            />
+          );
+        })}
+      </ListCard>
+      <Text variant="caption" align="center">
+        Typical values from the USDA National Nutrient Database.
+      </Text>
+    </>
+  );
+});

@@ -1,0 +1,72 @@
+import { addCalendarDays, getWeekStart } from '@fettle/domain/common';
+import { type FoodLog, getLastMealPlanDate, sumNutrients } from '@fettle/domain/nutrition';
+import { GOAL_PATH_LABELS } from '@fettle/domain/profile';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useMealPlan } from '../../hooks/nutrition/useMealPlan.ts';
+import { useSelectedDate } from '../../hooks/nutrition/useSelectedDate.ts';
+import { useTodayPlanSnapshot } from '../../hooks/nutrition/useTodayPlanSnapshot.ts';
+import { useToday } from '../../hooks/useClock.ts';
+import { useProfile } from '../../hooks/useProfile.ts';
+import { useDatedRecords } from '../../hooks/useRecords.ts';
+import { TabScreen } from '../shell/TabScreen.tsx';
+import { Button, Card, Divider, LoadingState } from '../ui/index.ts';
+import { DateStepper } from './DateStepper.tsx';
+import { DayMeals } from './DayMeals.tsx';
+import { DayTotals } from './DayTotals.tsx';
+import { EditFoodSheet } from './FoodEntrySheet.tsx';
+import { NutritionAdviceBanner } from './NutritionAdviceBanner.tsx';
+import { PlanLinks } from './PlanLinks.tsx';
+import { WeekTrend } from './WeekTrend.tsx';
+
+export function NutritionScreen(): ReactNode {
+  useTodayPlanSnapshot();
+  const { goalPath } = useProfile();
+  const today = useToday();
+  const [date, selectDate] = useSelectedDate(today);
+  const [editedLog, setEditedLog] = useState<FoodLog | null>(null);
+  const plan = useMealPlan(date);
+  const weekStart = getWeekStart(date);
+  const weekLogs = useDatedRecords('foodLogs', {
+    from: weekStart,
+    to: addCalendarDays(weekStart, 6),
+  });
+  const dayLogs = weekLogs?.filter((log) => log.date === date);
+
+  const footer =
+    date > today ? (
+      <Button label="Back to today" size="medium" onPress={() => selectDate(today)} />
+    ) : (
+      <Button
+        label="Add food"
+        icon="add"
+        size="medium"
+        onPress={() => router.push(date === today ? '/food/add' : `/food/add?date=${date}`)}
+      />
+    );
+  return (
+    <TabScreen overline={`${GOAL_PATH_LABELS[goalPath]} plan`} title="Nutrition" footer={footer}>
+      <NutritionAdviceBanner />
+      <Card gap={0} style={styles.dayCard}>
+        <DateStepper date={date} maxDate={getLastMealPlanDate(today)} onChange={selectDate} />
+        <Divider />
+        {plan && dayLogs ? (
+          <DayTotals plan={plan} eaten={sumNutrients(dayLogs)} />
+        ) : (
+          <LoadingState />
+        )}
+      </Card>
+      {plan && dayLogs && <DayMeals plan={plan} logs={dayLogs} onEditLog={setEditedLog} />}
+      {plan && weekLogs && weekStart <= today && (
+        <WeekTrend plan={plan} logs={weekLogs} today={today} />
+      )}
+      <PlanLinks />
+      {editedLog && <EditFoodSheet log={editedLog} onClose={() => setEditedLog(null)} />}
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  dayCard: { padding: 0 },
+});

@@ -1,0 +1,71 @@
+import { formatList } from '@fettle/domain/common';
+import {
+  describeIngredients,
+  listRecipeAllergens,
+  type PlannedMeal,
+  type Recipe,
+} from '@fettle/domain/nutrition';
+import { ALLERGEN_LABELS } from '@fettle/domain/profile';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useProfile } from '../../hooks/useProfile.ts';
+import { colors, radii, spacing } from '../../theme.ts';
+import { Card, Column, ListCard, Notice, Row, SectionHeader, Text } from '../ui/index.ts';
+
+function AllergenNotice({ recipe }: { recipe: Recipe }): ReactNode {
+  const names = listRecipeAllergens(recipe).map((code) => ALLERGEN_LABELS[code].toLowerCase());
+  return (
+    <Notice
+      title={
+        names.length > 0
+          ? `Contains or may contain ${formatList(names)}`
+          : 'Made without the 14 major allergens'
+      }
+      message="Brands differ, so check the label of everything you buy."
+    />
+  );
+}
+
+/** The ingredients of one planned portion, its allergens and the method. */
+export function RecipeDetails({ recipe, meal }: { recipe: Recipe; meal: PlannedMeal }): ReactNode {
+  const { units } = useProfile();
+  return (
+    <>
+      <SectionHeader title="Ingredients" hint="Sized for your targets" />
+      <ListCard>
+        {describeIngredients(recipe, meal, units).map(({ name, amount }) => (
+          <Row key={name} accessible justify="space-between" style={styles.ingredient}>
+            <Text>{name}</Text>
+            <Text variant="label" style={styles.amount}>
+              {amount}
+            </Text>
+          </Row>
+        ))}
+      </ListCard>
+      <AllergenNotice recipe={recipe} />
+      <SectionHeader title="Method" />
+      <Card gap={spacing.lg}>
+        {recipe.steps.map((step, index) => (
+          <Row key={step} accessible align="flex-start" gap={spacing.md}>
+            <Column align="center" justify="center" style={styles.stepNumber}>
+              <Text variant="smallLabel">{index + 1}</Text>
+            </Column>
+            <Text style={styles.step}>{step}</Text>
+          </Row>
+        ))}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  ingredient: { paddingVertical: 11 },
+  amount: { flexShrink: 0 },
+  stepNumber: {
+    minWidth: 26,
+    minHeight: 26,
+    borderRadius: radii.round,
+    backgroundColor: colors.fill,
+  },
+  step: { paddingTop: 2 },
+});

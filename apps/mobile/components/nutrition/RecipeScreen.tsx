@@ -1,0 +1,90 @@
+import { type LocalDate, localDateSchema } from '@fettle/domain/common';
+import { findRecipe, getRecipeDiet, MEAL_SLOT_LABELS } from '@fettle/domain/nutrition';
+import { DIET_LABELS } from '@fettle/domain/profile';
+import type { ReactNode } from 'react';
+import { useMealPlan, useMealPlanContext } from '../../hooks/nutrition/useMealPlan.ts';
+import { useDatedRecords } from '../../hooks/useRecords.ts';
+import { colors } from '../../theme.ts';
+import {
+  DetailScreen,
+  EmptyState,
+  HexagonBadge,
+  LoadingState,
+  PageTitle,
+  Pill,
+  Row,
+} from '../ui/index.ts';
+import { formatDiaryDate, formatKcal, SLOT_STYLES } from './display.ts';
+import { NutrientsCard } from './NutrientsCard.tsx';
+import { EatenMealActions, UneatenMealActions } from './RecipeActions.tsx';
+import { RecipeDetails } from './RecipeDetails.tsx';
+import { StyleSheet } from 'react-native';
+
+function MissingMealScreen(): ReactNode {
+  return (
+    <DetailScreen title="Recipe">
+      <EmptyState
+        icon="restaurant"
+        title="That meal isn’t in your plan"
+        message="Go back to see your current meals."
+      />
+    </DetailScreen>
+  );
+}
+
+function PlannedRecipeScreen({ date, mealCode }: { date: LocalDate; mealCode: string }): ReactNode {
+  const context = useMealPlanContext(date);
+  const plan = useMealPlan(date);
+  const logs = useDatedRecords('foodLogs', { from: date, to: date });
+  if (!context || !plan || !logs) {
+    return (
+      <DetailScreen title="Recipe">
+        <LoadingState />
+      </DetailScreen>
+    );
+  }
+
+  const meal = plan.meals.find(({ code }) => code === mealCode);
+  const recipe = meal && findRecipe(meal.recipeCode);
+  if (!meal || !recipe) return <MissingMealScreen />;
+
+  const log = logs.find((candidate) => candidate.mealCode === mealCode);
+  const diet = getRecipeDiet(recipe);
+  const footer = log ? (
+    <EatenMealActions log={log} />
+  ) : (
+    <UneatenMealActions plan={plan} meal={meal} context={context} />
+  );
+  return (
+    <DetailScreen title={MEAL_SLOT_LABELS[meal.slot]} footer={footer}>
+      <PageTitle
+        overline={formatDiaryDate(date, context.today)}
+        title={meal.name}
+        trailing={<HexagonBadge {...SLOT_STYLES[meal.slot]} />}
+      />
+      <Row style={styles.pills}>
+        <Pill icon="time-outline" label={`${recipe.durationMin} min`} />
+        {diet !== 'none' && <Pill label={DIET_LABELS[diet]} color={colors.teal} />}
+        {log && (
+          <Pill
+            icon="checkmark-circle"
+            label={`Eaten · ${formatKcal(log.kcal)}`}
+            color={colors.green}
+          />
+        )}
+      </Row>
+      <NutrientsCard label="Your portion" nutrients={meal} />
+      <RecipeDetails recipe={recipe} meal={meal} />
+    </DetailScreen>
+  );
+}
+
+/** The props are route parameters, which can name a meal that does not exist. */
+export function RecipeScreen(props: { date: string; mealCode: string }): ReactNode {
+  if (!localDateSchema.safeParse(props.date).success) return <MissingMealScreen />;
+  return <PlannedRecipeScreen {...props} />;
+}
+
+const styles = StyleSheet.create({
+  pills: { flexWrap: 'wrap' },
+});

@@ -1,0 +1,79 @@
+import { createUnit, formatNumber, listKeys, validateNumber } from '@fettle/domain/common';
+import {
+  computeServingNutrients,
+  type Serving,
+  SERVING_QUANTITY_RANGE,
+} from '@fettle/domain/nutrition';
+import { useStore } from '@tanstack/react-form';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme.ts';
+import { buildNumberValidators, withForm } from '../form/index.ts';
+import { Chip, Column, Row } from '../ui/index.ts';
+import { EMPTY_FOOD_FORM } from './food-form.ts';
+
+const QUANTITY_UNIT = createUnit('', 2);
+
+/** Formats the unit after the quantity: `grams`, `× serving` or `× slice (36 g)`. */
+function describeUnit({ label, grams }: Serving): string {
+  if (grams === 1) return label;
+  return grams === null || label.includes(' ml ') ? `× ${label}` : `× ${formatNumber(grams, 1)} g`;
+}
+
+/** The amount of a known food. A change overwrites the nutrient fields. */
+export const ServingFields = withForm({
+  defaultValues: EMPTY_FOOD_FORM,
+  render: function Fields({ form }) {
+    const servings = useStore(form.store, (state) => state.values.servings);
+    const selectedServing = useStore(form.store, (state) => state.values.serving);
+
+    function fillNutrients(serving: Serving, quantity: number | null): void {
+      if (quantity === null || validateNumber(quantity, SERVING_QUANTITY_RANGE, QUANTITY_UNIT))
+        return;
+      const nutrients = computeServingNutrients(serving, quantity);
+      for (const name of listKeys(nutrients)) form.setFieldValue(name, nutrients[name]);
+    }
+
+    function selectServing(serving: Serving): void {
+      form.setFieldValue('serving', serving);
+      form.setFieldValue('quantity', serving.defaultQuantity);
+      fillNutrients(serving, serving.defaultQuantity);
+    }
+
+    if (!selectedServing) return null;
+    return (
+      <Column gap={spacing.sm}>
+        <form.AppField
+          name="quantity"
+          validators={buildNumberValidators(SERVING_QUANTITY_RANGE, QUANTITY_UNIT)}
+          listeners={{ onChange: ({ value }) => fillNutrients(selectedServing, value) }}
+        >
+          {(field) => (
+            <field.NumberField
+              label="Amount"
+              range={SERVING_QUANTITY_RANGE}
+              unit={QUANTITY_UNIT}
+              suffix={describeUnit(selectedServing)}
+            />
+          )}
+        </form.AppField>
+        {servings.length > 1 && (
+          <Row role="radiogroup" aria-label="Portion" style={styles.servings}>
+            {servings.map((serving) => (
+              <Chip
+                key={serving.label}
+                role="radio"
+                label={serving.label}
+                isSelected={serving.label === selectedServing.label}
+                onPress={() => selectServing(serving)}
+              />
+            ))}
+          </Row>
+        )}
+      </Column>
+    );
+  },
+});
+
+const styles = StyleSheet.create({
+  servings: { flexWrap: 'wrap' },
+});
