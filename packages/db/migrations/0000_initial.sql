@@ -122,6 +122,7 @@ CREATE TABLE "food_logs" (
 	"carbs_g" double precision NOT NULL,
 	"fat_g" double precision NOT NULL,
 	"off_plan" boolean NOT NULL,
+	"meal_code" text,
 	CONSTRAINT "food_logs_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
