@@ -56,12 +56,18 @@ export interface DuelView
 /** What a duel requires next, from the perspective of one participant. */
 export type DuelStep = 'respond' | 'record' | 'wait' | 'closed';
 
+type DuelLifetime = Pick<Duel, 'status' | 'expiresAt'>;
+
 /** An open duel is expired from `expiresAt`, even if the stored status has not been updated. */
 export function getDuelStatus(
-  { status, expiresAt }: Pick<Duel, 'status' | 'expiresAt'>,
+  { status, expiresAt }: DuelLifetime,
   currentTime: Instant,
 ): DuelStatus {
   return OPEN_DUEL_STATUSES.includes(status) && currentTime >= expiresAt ? 'expired' : status;
+}
+
+export function isDuelOpen(duel: DuelLifetime, currentTime: Instant): boolean {
+  return OPEN_DUEL_STATUSES.includes(getDuelStatus(duel, currentTime));
 }
 
 /** `viewerId` must be a participant of `duel`. */

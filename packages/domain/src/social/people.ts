@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { buildTextSchema } from '../common/index.ts';
 import { pageQuerySchema } from './pagination.ts';
 
@@ -16,8 +17,10 @@ export interface Friend extends Person {
   isAddedByCode: boolean;
 }
 
+const blankTextSchema = z.string().trim().length(0);
+
 export const peopleQuerySchema = pageQuerySchema.extend({
-  search: buildTextSchema(MAX_NAME_SEARCH_LENGTH).default(''),
+  search: z.union([blankTextSchema, buildTextSchema(MAX_NAME_SEARCH_LENGTH)]).default(''),
 });
 
 export interface FriendCodeResponse {

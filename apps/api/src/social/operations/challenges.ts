@@ -1,0 +1,133 @@
+import { getFitnessTest, isPlausibleTestValue } from '@fettle/domain/assessment';
+import {
+  buildListPage,
+  type ChallengeEntry,
+  type ChallengeEntryRequest,
+  type ChallengeRequest,
+  type ChallengeView,
+  getChallengePhase,
+  getPageRange,
+  MAX_CHALLENGE_ENTRY_COUNT,
+  MAX_OPEN_CHALLENGE_COUNT,
+  type RankingBoard,
+  type RankingsPage,
+} from '@fettle/domain/social';
+import { createSocialError } from '../errors.ts';
+import { requireOwnership } from './access.ts';
+import { type RequestScope, runWithLocks } from './scope.ts';
+
+export async function requireChallenge(
+  { store, userId }: RequestScope,
+  challengeId: string,
+): Promise<ChallengeView> {
+  const challenge = await store.findChallenge(challengeId);
+  if (!challenge || !(await store.isMember(challenge.groupId, userId))) {
+    throw createSocialError('challenge_not_found');
+  }
+  return challenge;
+}
+
+/** Locks the challenge's group, then passes the challenge as read under that lock. */
+async function runWithChallengeLock<Result>(
+  request: RequestScope,
+  challengeId: string,
+  operation: (scope: RequestScope, challenge: ChallengeView) => Promise<Result>,
+): Promise<Result> {
+  const { groupId } = await requireChallenge(request, challengeId);
+  return runWithLocks(request, [groupId], async (scope) =>
+    operation(scope, await requireChallenge(scope, challengeId)),
+  );
+}
+
+export function createChallenge(
+  request: RequestScope,
+  fields: ChallengeRequest,
+): Promise<ChallengeView> {
+  return runWithLocks(request, [fields.groupId], async (scope) => {
+    const { store, userId, currentTime } = scope;
+    await requireOwnership(scope, fields.groupId);
+    if (getChallengePhase(fields, currentTime) === 'ended') {
+      throw createSocialError('challenge_ended');
+    }
+    const openChallenges = await store.listChallengesEndingAfter(userId, currentTime);
+    const openCount = openChallenges.filter(({ groupId }) => groupId === fields.groupId).length;
+    if (openCount >= MAX_OPEN_CHALLENGE_COUNT) throw createSocialError('challenge_limit');
+
+    const id = crypto.randomUUID();
+    await store.insertChallenge({ ...fields, id });
+    return requireChallenge(scope, id);
+  });
+}
+
+export function deleteChallenge(request: RequestScope, challengeId: string): Promise<void> {
+  return runWithChallengeLock(request, challengeId, async (scope, { groupId }) => {
+    await requireOwnership(scope, groupId);
+    await scope.store.deleteChallenge(challengeId);
+  });
+}
+
+/** A repeated `fields.id` returns the stored entry unchanged. */
+export function submitEntry(
+  request: RequestScope,
+  challengeId: string,
+  fields: ChallengeEntryRequest,
+): Promise<ChallengeEntry> {
+  return runWithChallengeLock(request, challengeId, async (scope, challenge) => {
+    const { store, userId, currentTime } = scope;
+    const entries = await store.listEntries(userId, challengeId);
+    const storedEntry = entries.find(({ id }) => id === fields.id);
+    if (storedEntry) return storedEntry;
+
+    const phase = getChallengePhase(challenge, currentTime);
+    if (phase === 'upcoming') throw createSocialError('challenge_not_started');
+    if (phase === 'ended') throw createSocialError('challenge_ended');
+    if (entries.length >= MAX_CHALLENGE_ENTRY_COUNT) throw createSocialError('entry_limit');
+    if (!isPlausibleTestValue(challenge.testCode, fields.value)) {
+      throw createSocialError('implausible_value');
+    }
+
+    const hasCameraMode = getFitnessTest(challenge.testCode).camera !== null;
+    const entry: ChallengeEntry = {
+      ...fields,
+      cameraVerified: fields.cameraVerified && hasCameraMode,
+      challengeId,
+      groupId: challenge.groupId,
+      userId,
+      submittedAt: currentTime,
+    };
+    await store.saveEntry(entry);
+    return entry;
+  });
+}
+
+export function updateEntrySharing(
+  request: RequestScope,
+  { challengeId, entryId }: { challengeId: string; entryId: string },
+  shared: boolean,
+): Promise<ChallengeEntry> {
+  return runWithChallengeLock(request, challengeId, async ({ store, userId }) => {
+    const entries = await store.listEntries(userId, challengeId);
+    const storedEntry = entries.find(({ id }) => id === entryId);
+    if (!storedEntry) throw createSocialError('entry_not_found');
+
+    const entry = { ...storedEntry, shared };
+    await store.saveEntry(entry);
+    return entry;
+  });
+}
+
+export async function getRankingsPage(
+  scope: RequestScope,
+  challengeId: string,
+  { board, offset }: { board: RankingBoard; offset: number },
+): Promise<RankingsPage> {
+  const { testCode } = await requireChallenge(scope, challengeId);
+  const { rows, rowCount, ownRow } = await scope.store.getRanking({
+    challengeId,
+    viewerId: scope.userId,
+    board,
+    higherIsBetter: getFitnessTest(testCode).higherIsBetter,
+    ...getPageRange(offset),
+  });
+  return { ...buildListPage(rows, offset), rowCount, ownRow };
+}

@@ -1,0 +1,164 @@
+import { addDays } from 'date-fns';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { setUpBothBackends } from '../../support/backends.ts';
+import {
+  buildChallengeRequest,
+  buildEntryRequest,
+  createGym,
+  DAY_MS,
+} from '../../support/social.ts';
+
+describe.each(await setUpBothBackends())('$name', ({ backend }) => {
+  let gym: Awaited<ReturnType<typeof createGym>>;
+  beforeEach(async () => {
+    gym = await createGym(backend);
+  });
+
+  function getInstant(dayOffset: number) {
+    return addDays(backend.clock.getCurrentTime(), dayOffset).toISOString();
+  }
+
+  function createChallenge(overrides?: Parameters<typeof buildChallengeRequest>[2]) {
+    return gym.owner.social.createChallenge(
+      buildChallengeRequest(backend, gym.group.id, overrides),
+    );
+  }
+
+  function submitEntry(overrides?: Parameters<typeof buildEntryRequest>[0]) {
+    return gym.member.social.submitEntry(gym.challenge.id, buildEntryRequest(overrides));
+  }
+
+  async function listRankedValues(board: 'all' | 'verified' = 'all') {
+    const { items } = await gym.owner.social.getRankings(gym.challenge.id, board);
+    return items.map((row) => row.value);
+  }
+
+  test.each([
+    { testCode: 'bmi', variant: null },
+    { testCode: 'restingHeartRate', variant: null },
+    { testCode: 'pushUp', variant: null },
+    { testCode: 'squat60s', variant: 'toes' },
+  ] as const)('rejects a challenge in $testCode with variant $variant', async (overrides) => {
+    await expect(createChallenge(overrides)).rejects.toMatchObject({ status: 400 });
+  });
+
+  test.each([
+    { startDay: 2, endDay: 1, code: 'invalid_request' },
+    { startDay: 0, endDay: 92, code: 'invalid_request' },
+    { startDay: -2, endDay: -1, code: 'challenge_ended' },
+  ])(
+    'rejects a challenge from day $startDay to day $endDay',
+    async ({ startDay, endDay, code }) => {
+      const period = { startAt: getInstant(startDay), endAt: getInstant(endDay) };
+
+      await expect(createChallenge(period)).rejects.toMatchObject({ code });
+    },
+  );
+
+  test('rejects the 11th open challenge of a group', async () => {
+    for (let index = 1; index < 10; index++) await createChallenge();
+
+    await expect(createChallenge()).rejects.toMatchObject({ code: 'challenge_limit' });
+  });
+
+  test('lists an ended challenge in its group only', async () => {
+    backend.clock.advanceTime(15 * DAY_MS);
+
+    expect(await gym.member.social.listOpenChallenges()).toEqual([]);
+    expect((await gym.member.social.listGroupChallenges(gym.group.id)).items).toEqual([
+      gym.challenge,
+    ]);
+  });
+
+  test('ranks a member by the best shared value', async () => {
+    await submitEntry({ value: 30 });
+    await submitEntry({ value: 50, shared: false });
+    await submitEntry({ value: 25 });
+
+    expect(await listRankedValues()).toEqual([30]);
+  });
+
+  test('ranks only camera counts on the verified board', async () => {
+    await submitEntry({ value: 25 });
+    await submitEntry({ value: 40, cameraVerified: false });
+
+    expect(await listRankedValues('verified')).toEqual([25]);
+  });
+
+  test('does not share an entry by default', async () => {
+    await submitEntry({ shared: undefined });
+
+    expect(await listRankedValues()).toEqual([]);
+  });
+
+  test('removes an entry from the rankings when it is unshared', async () => {
+    const entry = await submitEntry();
+
+    await gym.member.social.setEntrySharing(entry, false);
+
+    expect(await listRankedValues()).toEqual([]);
+  });
+
+  test('keeps an entry unshared when its submission is repeated', async () => {
+    const entry = await submitEntry();
+    await gym.member.social.setEntrySharing(entry, false);
+
+    await submitEntry({ id: entry.id });
+
+    expect(await gym.member.social.listEntries(gym.challenge.id)).toEqual([
+      { ...entry, shared: false },
+    ]);
+  });
+
+  test.each([-1, 20.5, 151])('rejects an entry of %d push-ups', async (value) => {
+    await expect(submitEntry({ value })).rejects.toMatchObject({ code: 'implausible_value' });
+  });
+
+  test('stores no camera verification for a test without a camera mode', async () => {
+    const { id } = await createChallenge({ testCode: 'gripStrength', variant: null });
+
+    const entry = await gym.member.social.submitEntry(id, buildEntryRequest({ value: 40 }));
+
+    expect(entry.cameraVerified).toBe(false);
+  });
+
+  test('rejects an entry before the start', async () => {
+    const { id } = await createChallenge({ startAt: getInstant(1) });
+
+    await expect(gym.member.social.submitEntry(id, buildEntryRequest())).rejects.toMatchObject({
+      code: 'challenge_not_started',
+    });
+  });
+
+  test('rejects an entry after the end', async () => {
+    backend.clock.advanceTime(15 * DAY_MS);
+
+    await expect(submitEntry()).rejects.toMatchObject({ code: 'challenge_ended' });
+  });
+
+  test('rejects the 31st entry of a member', async () => {
+    for (let index = 0; index < 30; index++) await submitEntry();
+
+    await expect(submitEntry()).rejects.toMatchObject({ code: 'entry_limit' });
+  });
+
+  test('returns the own row on a page that does not contain it', async () => {
+    await submitEntry({ value: 30 });
+    await gym.owner.social.submitEntry(gym.challenge.id, buildEntryRequest({ value: 10 }));
+
+    expect(await gym.member.social.getRankings(gym.challenge.id, 'all', 1)).toEqual({
+      items: [
+        { userId: gym.owner.id, displayName: 'coach7', value: 10, cameraVerified: true, rank: 2 },
+      ],
+      ownRow: {
+        userId: gym.member.id,
+        displayName: 'kettle88',
+        value: 30,
+        cameraVerified: true,
+        rank: 1,
+      },
+      rowCount: 2,
+      nextOffset: null,
+    });
+  });
+});

@@ -1,0 +1,101 @@
+import type { AssessmentResult } from '@fettle/domain/assessment';
+import { createDeletion, createUpsert } from '@fettle/domain/sync';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { setUpBothBackends } from '../../support/backends.ts';
+import { buildAssessmentResult } from '../../support/records/assessment.ts';
+import { createGroup, createGym, createSocialUser } from '../../support/social.ts';
+import { pushChanges } from '../../support/sync-requests.ts';
+
+describe.each(await setUpBothBackends())('$name', ({ backend }) => {
+  let gym: Awaited<ReturnType<typeof createGym>>;
+  beforeEach(async () => {
+    gym = await createGym(backend);
+  });
+
+  async function saveResult(overrides?: Partial<AssessmentResult>) {
+    const result = buildAssessmentResult(overrides);
+    await pushChanges(gym.member, createUpsert('assessmentResults', result));
+    return result;
+  }
+
+  async function shareResult(overrides?: Partial<AssessmentResult>) {
+    const result = await saveResult(overrides);
+    await gym.member.social.setResultSharing(result.id, gym.group.id, true);
+    return result;
+  }
+
+  async function listSharedResults(viewer = gym.owner, groupId = gym.group.id) {
+    return (await viewer.social.listSharedResults(groupId)).items;
+  }
+
+  test('discloses only the listed fields of a shared result to the owner', async () => {
+    const result = await shareResult();
+
+    expect(await listSharedResults()).toEqual([
+      {
+        resultId: result.id,
+        userId: gym.member.id,
+        displayName: 'kettle88',
+        testCode: 'pushUp',
+        variant: 'toes',
+        rawValue: 22,
+        previousValue: null,
+        score: 73,
+        cameraVerified: false,
+        takenAt: result.takenAt,
+      },
+    ]);
+  });
+
+  test('hides a shared result from other members', async () => {
+    const otherMember = await createSocialUser(backend, 'rower42');
+    await otherMember.social.joinGroup(gym.group.inviteCode);
+
+    await shareResult();
+
+    expect(await listSharedResults(otherMember)).toEqual([]);
+  });
+
+  test('hides a result from the groups that it is not shared with', async () => {
+    const otherGroup = await createGroup(gym.owner, gym.member);
+
+    await shareResult();
+
+    expect(await listSharedResults(gym.owner, otherGroup.id)).toEqual([]);
+  });
+
+  test('takes the previous value from shared results only', async () => {
+    await shareResult({ rawValue: 10, takenOn: '2026-10-01' });
+    await saveResult({ rawValue: 15, takenOn: '2026-11-01' });
+    await shareResult({ rawValue: 20, takenOn: '2026-12-01' });
+
+    const [latestResult] = await listSharedResults();
+
+    expect(latestResult).toMatchObject({ rawValue: 20, previousValue: 10 });
+  });
+
+  test('hides a result as soon as it is unshared', async () => {
+    const result = await shareResult();
+
+    await gym.member.social.setResultSharing(result.id, gym.group.id, false);
+
+    expect(await listSharedResults()).toEqual([]);
+  });
+
+  test('deletes the share of a deleted result', async () => {
+    const result = await shareResult();
+
+    await pushChanges(gym.member, createDeletion('assessmentResults', result));
+
+    expect(await gym.member.social.listResultShares(result.id)).toEqual([]);
+  });
+
+  test('does not restore shares when a member leaves and joins again', async () => {
+    await shareResult();
+
+    await gym.member.social.removeMember(gym.group.id, gym.member.id);
+    await gym.member.social.joinGroup(gym.group.inviteCode);
+
+    expect(await listSharedResults()).toEqual([]);
+  });
+});
