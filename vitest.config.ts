@@ -2,11 +2,26 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{apps,packages,dev,test,tools}/**/*.test.ts'],
-    // Jest runs the device adapter tests, because they need the React Native presets.
-    exclude: ['**/node_modules/**', 'apps/mobile/device/**'],
-    testTimeout: 120_000,
-    hookTimeout: 120_000,
-    setupFiles: ['test/support/seed-properties.ts'],
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['{apps,packages,dev,test,tools}/**/*.test.ts'],
+          // Jest runs the device adapter tests, because they need the React Native presets.
+          exclude: ['**/node_modules/**', 'apps/mobile/device/**', 'test/phone-build/**'],
+          testTimeout: 120_000,
+          hookTimeout: 120_000,
+          setupFiles: ['test/support/seed-properties.ts'],
+        },
+      },
+      {
+        test: {
+          name: 'phone-build',
+          include: ['test/phone-build/*.test.ts'],
+          testTimeout: 120_000,
+          env: { EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: 'https://api.example.com' },
+        },
+      },
+    ],
   },
 });
