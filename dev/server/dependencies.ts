@@ -4,6 +4,8 @@ import type { Database } from '@fettle/db';
 import { FakeMailer } from '../fakes/mailer.ts';
 import { PREVIEW_PORT } from '../settings.ts';
 
+export const DEV_AUTH_SECRET = 'development-secret-that-protects-no-real-data';
+
 export interface DevDependencies extends AppDependencies {
   mailer: FakeMailer;
 }
@@ -16,7 +18,7 @@ export function createDevDependencies(database: Database): DevDependencies {
     logger: createLogger(),
     clock: { getCurrentTime: () => new Date() },
     aiModel: null,
-    authSecret: 'development-secret-that-protects-no-real-data',
+    authSecret: DEV_AUTH_SECRET,
     // Passkeys are bound to this origin, and the preview creates them in the browser.
     publicUrl: `http://localhost:${PREVIEW_PORT}`,
     appIdentity: { appId: 'app.fettle', androidCertificateFingerprints: [] },

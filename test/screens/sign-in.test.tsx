@@ -29,10 +29,10 @@ async function signUp(birthDate: string) {
   await pressButton('Create my account');
 }
 
-test('a new adult reaches onboarding', async () => {
+test('a new adult is offered a passkey', async () => {
   await signUp('1990-05-01');
 
-  expect(await screen.findByText('Let’s get to know you')).toBeOnTheScreen();
+  expect(await screen.findByText('Skip the code next time')).toBeOnTheScreen();
 });
 
 test('a new user under 18 sees the refusal inline', async () => {

@@ -14,7 +14,7 @@ export function subscribeToForeground(listener: () => void): () => void {
 }
 
 /** Timers are suspended in the background, so `listener` is also called on foreground. */
-function subscribeToTicks(listener: () => void, intervalMs: number): () => void {
+export function subscribeToTicks(listener: () => void, intervalMs: number): () => void {
   const intervalId = setInterval(listener, intervalMs);
   const unsubscribe = subscribeToForeground(listener);
   return () => {

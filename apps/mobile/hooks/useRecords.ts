@@ -41,7 +41,7 @@ function createRangeSelector<Name extends DatedCollection>(
 }
 
 /** Returns a function that passes its argument to the nearest error boundary. */
-function useErrorBoundary(): (error: Error) => void {
+export function useErrorBoundary(): (error: Error) => void {
   const [error, setError] = useState<Error>();
   if (error) throw error;
   return setError;

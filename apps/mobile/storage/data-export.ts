@@ -1,0 +1,87 @@
+import { listWellnessAges } from '@fettle/domain/assessment';
+import { type Instant, sortByKey, toLocalDate } from '@fettle/domain/common';
+import { formatCsv } from '@fettle/domain/data-export';
+import type { SharedFile } from '../providers/services/app-services.ts';
+import type { UserSession } from '../providers/user-session.ts';
+import type { RecordStore } from './record-store.ts';
+
+/**
+ * Builds the file with every synced record. Local values, which include the recovery data, are not
+ * read. `social` is the response of `GET /social/export`, or `null` if it could not be fetched.
+ */
+export async function buildJsonExport(
+  { account, store }: UserSession,
+  social: unknown,
+  exportedAt: Instant,
+): Promise<SharedFile> {
+  const assessmentResults = store.getRecords('assessmentResults');
+  const data = {
+    formatVersion: 1,
+    exportedAt,
+    account,
+    profile: store.getProfile(),
+    assessmentResults,
+    wellnessAges: listWellnessAges(account.id, assessmentResults),
+    bodyScans: store.getRecords('bodyScans'),
+    calibrations: store.getRecords('calibrations'),
+    exerciseSettings: store.getRecords('exerciseSettings'),
+    plans: await store.loadRecords('plans'),
+    trainingSessions: await store.loadRecords('trainingSessions'),
+    setLogs: await store.loadRecords('setLogs'),
+    nutritionPlans: await store.loadRecords('nutritionPlans'),
+    foodLogs: await store.loadRecords('foodLogs'),
+    social,
+  };
+  return {
+    name: `fettle-${toLocalDate(exportedAt)}.json`,
+    mimeType: 'application/json',
+    content: JSON.stringify(data, null, 1),
+  };
+}
+
+function createCsvFile(tableName: string, content: string): SharedFile {
+  return { name: `fettle-${tableName}.csv`, mimeType: 'text/csv', content };
+}
+
+export async function buildSetsExport(store: RecordStore): Promise<SharedFile> {
+  const rows = sortByKey(await store.loadRecords('setLogs'), (setLog) => setLog.at);
+  return createCsvFile(
+    'sets',
+    formatCsv(rows, [
+      'date',
+      'at',
+      'exerciseCode',
+      'setNo',
+      'kind',
+      'reps',
+      'kg',
+      'rpe',
+      'loggedVia',
+    ]),
+  );
+}
+
+export async function buildResultsExport(store: RecordStore): Promise<SharedFile> {
+  const rows = sortByKey(store.getRecords('assessmentResults'), (result) => result.takenAt);
+  return createCsvFile(
+    'results',
+    formatCsv(rows, [
+      'takenAt',
+      'domain',
+      'testCode',
+      'variant',
+      'rawValue',
+      'unit',
+      'score',
+      'cameraVerified',
+    ]),
+  );
+}
+
+export async function buildFoodExport(store: RecordStore): Promise<SharedFile> {
+  const rows = sortByKey(await store.loadRecords('foodLogs'), (foodLog) => foodLog.date);
+  return createCsvFile(
+    'food',
+    formatCsv(rows, ['date', 'slot', 'name', 'kcal', 'proteinG', 'carbsG', 'fatG', 'offPlan']),
+  );
+}

@@ -1,0 +1,105 @@
+import { spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { createTemporaryDatabase } from '../../dev/server/databases.ts';
+import {
+  buildProductionEnvironment,
+  startProductionProcess,
+} from '../../dev/server/production-process.ts';
+import { generateEmail } from '../support/users.ts';
+
+const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
+afterAll(dropDatabase);
+
+/** Starts the API with a loopback SMTP server that passes each message to `onMessage`. */
+async function startServers(onMessage: (message: string) => unknown = () => {}) {
+  const smtpServer = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    onData: (stream, _session, acceptMessage) =>
+      void text(stream)
+        .then(onMessage)
+        .then(() => acceptMessage()),
+  });
+  const listener = smtpServer.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  const api = await startProductionProcess({
+    ...buildProductionEnvironment(databaseUrl),
+    SMTP_URL: `smtp://127.0.0.1:${listener.address().port}`,
+  });
+  onTestFinished(() => {
+    api.child.kill('SIGKILL');
+    smtpServer.close();
+  });
+  return api;
+}
+
+function requestCode(url: string) {
+  const headers = { 'content-type': 'application/json' };
+  return fetch(`${url}/auth/code/request`, {
+    method: 'POST',
+    headers,
+    body: JSON.stringify({ email: generateEmail() }),
+  });
+}
+
+function runEntryPoint(fileName: string, overrides = {}) {
+  const env = { ...buildProductionEnvironment(databaseUrl), ...overrides };
+  return spawnSync(process.execPath, [`apps/api/src/${fileName}`], {
+    env,
+    encoding: 'utf8',
+    timeout: 60_000,
+  });
+}
+
+test('delivers a sign-in code by SMTP', async () => {
+  const messages: string[] = [];
+  const { url } = await startServers((message) => messages.push(message));
+
+  await requestCode(url);
+
+  expect(messages).toEqual([expect.stringMatching(/Your Fettle sign-in code is \d{6}/)]);
+});
+
+test('reports that it is healthy', async () => {
+  const { url } = await startServers();
+
+  expect(await (await fetch(`${url}/health`)).json()).toEqual({ status: 'ok' });
+});
+
+test('finishes a request that is in progress at SIGTERM', async () => {
+  const { child, url } = await startServers(() => {
+    child.kill('SIGTERM');
+    return once(child.stdout!, 'data');
+  });
+
+  expect((await requestCode(url)).status).toBe(200);
+});
+
+test('exits with code 0 after SIGTERM', async () => {
+  const { child, url } = await startServers();
+  await fetch(`${url}/health`);
+
+  child.kill('SIGTERM');
+
+  expect(await once(child, 'exit')).toEqual([0, null]);
+});
+
+test.each([
+  ['AUTH_SECRET', ''],
+  ['AUTH_SECRET', 'short'],
+  ['PUBLIC_URL', 'http://api.example.com'],
+  ['AI_MODEL_ID', 'model-without-url'],
+])('refuses to start when %s is %j', (name, value) => {
+  expect(runEntryPoint('main.ts', { [name]: value })).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining(name),
+  });
+});
+
+test('the migration command succeeds on a migrated database', () => {
+  expect(runEntryPoint('migrate.ts').stdout).toBe('The database is up to date.\n');
+});

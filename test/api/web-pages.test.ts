@@ -1,0 +1,70 @@
+import { expect, test } from 'vitest';
+import { setUpRealBackend } from '../support/backends.ts';
+import { createUser, generateEmail } from '../support/users.ts';
+
+const backend = await setUpRealBackend();
+
+async function submitForm(path: string, fields: Record<string, string>) {
+  const response = await backend.app.request(path, {
+    method: 'POST',
+    body: new URLSearchParams(fields),
+  });
+  return response.text();
+}
+
+async function requestDeletionCode(email: string) {
+  await submitForm('/delete-account', { email });
+  return { email, code: backend.mailer.findLatestCode(email)!, confirmation: 'DELETE' };
+}
+
+test.each(['not sold', 'encrypted in transit', 'never used for advertising'])(
+  'the privacy page states "%s"',
+  async (text) => {
+    expect(await (await backend.app.request('/privacy')).text()).toContain(text);
+  },
+);
+
+test('a page forbids scripts and framing', async () => {
+  const { headers } = await backend.app.request('/delete-account');
+
+  expect(headers.get('content-security-policy')).toMatch(
+    /default-src 'none'.*frame-ancestors 'none'/,
+  );
+});
+
+test('markup in the email field is returned as text', async () => {
+  expect(await submitForm('/delete-account', { email: '"><b>' })).toContain(
+    'value="&quot;&gt;&lt;b&gt;"',
+  );
+});
+
+test('the deletion form requires the confirmation word', async () => {
+  const fields = await requestDeletionCode((await createUser(backend)).account.email);
+
+  const page = await submitForm('/delete-account/confirm', { ...fields, confirmation: 'yes' });
+
+  expect(page).toContain('<p role="alert">Type DELETE to confirm</p>');
+});
+
+test('a sign-in code does not confirm a deletion', async () => {
+  const { api, account } = await createUser(backend);
+  await api.sendRequest('POST', '/auth/code/request', { body: { email: account.email } });
+  const code = backend.mailer.findLatestCode(account.email)!;
+
+  const page = await submitForm('/delete-account/confirm', {
+    email: account.email,
+    code,
+    confirmation: 'DELETE',
+  });
+
+  expect(page).toContain('That code isn’t right');
+});
+
+test('the owner of an address without an account is told so after entering the code', async () => {
+  const page = await submitForm(
+    '/delete-account/confirm',
+    await requestDeletionCode(generateEmail()),
+  );
+
+  expect(page).toContain('No Fettle account uses this address');
+});
