@@ -1,3 +1,4 @@
+import type { TimerAlert } from '@fettle/domain/workout';
 import { useEffect } from 'react';
 import { useServices } from '../../providers/services-context.ts';
 import { useToasts } from '../../providers/toast-context.ts';
@@ -7,12 +8,6 @@ export const TIMER_NOTIFICATION_ID = 'workout-timer';
 
 /** A timeout that fires later than this was suspended in the background, and plays no cue. */
 const MAX_CUE_DELAY_MS = 2000;
-
-export interface TimerAlert {
-  timeMs: number;
-  title: string;
-  body: string;
-}
 
 /** Plays a cue at `alert.timeMs`, and schedules a notification for a locked phone. */
 export function useTimerAlert(alert: TimerAlert | null): void {

@@ -9,7 +9,7 @@ import { type Exercise, getExercise } from '../exercises/index.ts';
 import type { SessionExercise } from '../workout/schema.ts';
 
 /** A duration from this length is displayed in minutes. */
-export const LONG_DURATION_SECONDS = 120;
+const LONG_DURATION_SECONDS = 120;
 
 export interface SetTarget {
   kg: number;

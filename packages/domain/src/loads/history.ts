@@ -26,10 +26,14 @@ export interface HistoryQuery {
   codes: readonly string[];
 }
 
-export function indexSessions(sessions: readonly TrainingSession[]): SessionIndex {
+/** Returns the finished ones of `sessions`, newest first. */
+export function listFinishedSessions(sessions: readonly TrainingSession[]): TrainingSession[] {
   const finishedSessions = sessions.filter((session) => session.status === 'done');
-  const entries = sortByKey(finishedSessions, (session) => session.startedAt)
-    .reverse()
+  return sortByKey(finishedSessions, (session) => session.startedAt).reverse();
+}
+
+export function indexSessions(sessions: readonly TrainingSession[]): SessionIndex {
+  const entries = listFinishedSessions(sessions)
     .flatMap((session) => session.exercises.map((prescription) => ({ session, prescription })))
     .filter(({ prescription }) => prescription.isPerformed);
   return {

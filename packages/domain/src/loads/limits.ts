@@ -9,7 +9,7 @@ import {
 import type { Exercise, LoadType } from '../exercises/index.ts';
 import { LOAD_KG_RANGE } from '../workout/schema.ts';
 import type { ExerciseSetting } from './schema.ts';
-import { removeFloatError, roundToStep } from './steps.ts';
+import { isLighter, removeFloatError, roundToStep } from './steps.ts';
 
 export const DEFAULT_STEP_KG = { metric: 2.5, imperial: toMetricValue(5, POUND) };
 export const BAR_KG = { metric: 20, imperial: toMetricValue(45, POUND) };
@@ -50,13 +50,21 @@ export function getLoadLimits(
   return { stepKg, minLoadKg, maxLoadKg };
 }
 
+export function isUnderEmptyBar(exercise: Exercise, loadKg: number, units: UnitSystem): boolean {
+  return exercise.loadType === 'barbell' && isLighter(loadKg, BAR_KG[units]);
+}
+
 /** Returns the steps that the user can set for an exercise. */
 export function getStepRange(units: UnitSystem): NumberRange {
   return { min: DEFAULT_STEP_KG[units], max: MAX_STEP_KG };
 }
 
-export function clampLoad(loadKg: number, { minLoadKg, maxLoadKg }: LoadLimits): number {
-  return clampToRange(loadKg, { min: minLoadKg, max: maxLoadKg });
+export function getTargetRange({ minLoadKg, maxLoadKg }: LoadLimits): NumberRange {
+  return { min: minLoadKg, max: maxLoadKg };
+}
+
+export function clampLoad(loadKg: number, limits: LoadLimits): number {
+  return clampToRange(loadKg, getTargetRange(limits));
 }
 
 /** Rounds a load from the other unit system to the nearest step: 60 kg becomes 130 lb. */

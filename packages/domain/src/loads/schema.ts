@@ -11,11 +11,14 @@ import { LOAD_KG_RANGE, loadKgSchema, repsSchema } from '../workout/schema.ts';
 export const CALIBRATION_KG_RANGE: NumberRange = { min: 1, max: LOAD_KG_RANGE.max };
 export const CALIBRATION_REPS_RANGE: NumberRange = { min: 1, max: 10, isInteger: true };
 
-export const calibrationSchema = z.object({
-  ...recordFields,
-  exerciseCode: codeSchema,
+export const calibrationInputSchema = z.object({
   weightKg: buildNumberSchema(CALIBRATION_KG_RANGE),
   reps: buildNumberSchema(CALIBRATION_REPS_RANGE),
+});
+
+export const calibrationSchema = calibrationInputSchema.extend({
+  ...recordFields,
+  exerciseCode: codeSchema,
   at: instantSchema,
 });
 export type Calibration = z.infer<typeof calibrationSchema>;

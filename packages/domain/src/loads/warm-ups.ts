@@ -1,3 +1,4 @@
+import type { SessionExercise } from '../workout/schema.ts';
 import type { SetTarget } from './format.ts';
 import { clampLoad, type LoadLimits } from './limits.ts';
 import { isLighter, roundToStep } from './steps.ts';
@@ -11,8 +12,12 @@ const HEAVY_RAMP = [
   { fraction: 0.8, reps: 3 },
 ];
 
-/** Returns warm-up sets with increasing loads below `workingKg`. */
-export function suggestWarmUps(workingKg: number, limits: LoadLimits): SetTarget[] {
+/** Returns the warm-up sets of a main lift, with increasing loads below its target. */
+export function suggestWarmUps(
+  { role, targetKg: workingKg }: Pick<SessionExercise, 'role' | 'targetKg'>,
+  limits: LoadLimits,
+): SetTarget[] {
+  if (role !== 'main') return [];
   const ramp = workingKg >= HEAVY_LOAD_KG ? HEAVY_RAMP : LIGHT_RAMP;
   const warmUps: SetTarget[] = [];
   for (const { fraction, reps } of ramp) {

@@ -1,5 +1,5 @@
 import type { SetTarget } from '../loads/index.ts';
-import { type ExerciseLog, getNextSetNo } from './progress.ts';
+import { type ExerciseLog, getNextSetPosition, type SetPosition } from './progress.ts';
 import type { Intensity, SetLog } from './schema.ts';
 
 export interface SetTimer {
@@ -19,11 +19,9 @@ export interface WorkoutCursor {
   setTimer: SetTimer | null;
 }
 
-export interface CurrentSet {
+export interface CurrentSet extends SetPosition {
   log: ExerciseLog;
-  setNo: number;
   setCount: number;
-  kind: 'working' | 'extra';
   /** The values that one tap logs. */
   prefill: SetTarget;
 }
@@ -66,13 +64,13 @@ export function findCurrentSet(
   const log = findCurrentExercise(logs, lastSet, cursor.selectedCode);
   if (!log) return null;
   const { targetSets, targetReps } = log.prescription;
-  const setNo = getNextSetNo(log.sets);
+  const { setNo, kind } = getNextSetPosition(log);
   const kg = log.exercise.loadType === 'none' ? 0 : getPrefillKg(log, intensity);
   return {
     log,
     setNo,
     setCount: Math.max(setNo, targetSets),
-    kind: setNo <= targetSets ? 'working' : 'extra',
+    kind,
     prefill: { reps: targetReps, kg },
   };
 }

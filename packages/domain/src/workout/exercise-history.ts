@@ -1,4 +1,4 @@
-import { groupByKey, type LocalDate, sortByKey } from '../common/index.ts';
+import { getMonth, groupByKey, type LocalDate, sortByKey } from '../common/index.ts';
 import type { Exercise } from '../exercises/index.ts';
 import { findBestSet, type ScoredSet } from './personal-records.ts';
 import type { SetLog } from './schema.ts';
@@ -14,7 +14,7 @@ export interface ExerciseHistory {
   /** Oldest first. */
   sessions: ExerciseSession[];
   bestSet: ScoredSet;
-  heaviestKg: number;
+  heaviestSet: SetLog;
 }
 
 /** Returns `null` if `setLogs` has no completed repetition of `exercise`. */
@@ -29,12 +29,19 @@ export function summarizeExerciseHistory(
     (set) => set.at,
   );
   const bestSet = findBestSet(exercise, exerciseSets);
-  if (!bestSet) return null;
+  const [heaviestSet] = sortByKey(exerciseSets, (set) => -set.kg);
+  if (!bestSet || !heaviestSet) return null;
 
   const sessions: ExerciseSession[] = [];
   for (const [sessionId, sets] of groupByKey(exerciseSets, (set) => set.sessionId)) {
     const best = findBestSet(exercise, sets);
     if (best) sessions.push({ sessionId, sets, date: best.set.date, bestScore: best.score });
   }
-  return { sessions, bestSet, heaviestKg: Math.max(...exerciseSets.map((set) => set.kg)) };
+  return { sessions, bestSet, heaviestSet };
+}
+
+/** Returns the session with the best score of each month, in the order of `sessions`. */
+export function listMonthlyBests(sessions: readonly ExerciseSession[]): ExerciseSession[] {
+  const months = groupByKey(sessions, (session) => getMonth(session.date)).values();
+  return [...months].flatMap((month) => sortByKey(month, (session) => session.bestScore).slice(-1));
 }

@@ -7,16 +7,31 @@ import {
   type UnitSystem,
 } from '../common/index.ts';
 import type { Exercise } from '../exercises/index.ts';
-import { LONG_DURATION_SECONDS } from '../loads/format.ts';
+import { getTargetRange, type LoadLimits } from '../loads/limits.ts';
 import { REP_STEPS } from '../loads/next-reps.ts';
 import { removeFloatError } from '../loads/steps.ts';
+import { isSteadyCardio } from '../planning/movements.ts';
 import { LOAD_KG_RANGE, REPS_RANGE, SECONDS_RANGE } from './schema.ts';
 
+const MEASURE_RULES = {
+  reps: { label: 'Reps', unit: createUnit('reps'), range: REPS_RANGE, step: REP_STEPS.reps },
+  seconds: {
+    label: 'Time',
+    unit: createUnit('seconds'),
+    range: SECONDS_RANGE,
+    step: REP_STEPS.seconds,
+  },
+};
 const MINUTE: DisplayUnit = { symbol: 'min', metricFactor: 60, decimalCount: 2 };
+const MINUTES_RULES = { ...MEASURE_RULES.seconds, unit: MINUTE, step: MINUTE.metricFactor };
+
+export type InputPurpose = 'set' | 'target';
 
 /** The rules of a number field that has plus and minus buttons. */
 export interface StepperRules {
   label: string;
+  /** The text below the value. */
+  caption: string;
   unit: DisplayUnit;
   range: NumberRange;
   step: number;
@@ -27,17 +42,35 @@ export function getLoadUnit(units: UnitSystem): DisplayUnit {
   return { ...getMassUnit(units), decimalCount: 2 };
 }
 
-export function getLoadRules(stepKg: number, units: UnitSystem): StepperRules {
-  return { label: 'Load', unit: getLoadUnit(units), range: LOAD_KG_RANGE, step: stepKg };
+/** A logged set can have any load. A target stays within `limits`. */
+export function getLoadRules(
+  exercise: Exercise,
+  purpose: InputPurpose,
+  limits: LoadLimits,
+  units: UnitSystem,
+): StepperRules {
+  const unit = getLoadUnit(units);
+  return {
+    label: 'Load',
+    caption: exercise.loadType === 'twoDumbbells' ? `${unit.symbol} each` : unit.symbol,
+    unit,
+    range: purpose === 'set' ? LOAD_KG_RANGE : getTargetRange(limits),
+    step: limits.stepKg,
+  };
 }
 
-export function getRepsRules({ measure, targetRange }: Exercise): StepperRules {
-  const rules = { unit: createUnit(measure), step: REP_STEPS[measure] };
-  if (measure === 'reps') return { ...rules, label: 'Reps', range: REPS_RANGE };
-
-  const timeRules = { ...rules, label: 'Time', range: SECONDS_RANGE };
-  const isLong = (targetRange?.min ?? 0) >= LONG_DURATION_SECONDS;
-  return isLong ? { ...timeRules, unit: MINUTE, step: MINUTE.metricFactor } : timeRules;
+/** A logged set can have 0 reps. A target cannot. */
+export function getRepsRules(exercise: Exercise, purpose: InputPurpose): StepperRules {
+  const { label, range, unit, step } = isSteadyCardio(exercise)
+    ? MINUTES_RULES
+    : MEASURE_RULES[exercise.measure];
+  return {
+    label,
+    caption: unit.symbol,
+    unit,
+    range: purpose === 'set' ? range : { ...range, min: step },
+    step,
+  };
 }
 
 /** Moves `value` by one step. A blank or invalid value counts as 0. */

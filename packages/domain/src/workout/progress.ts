@@ -13,6 +13,11 @@ export interface ExerciseLog {
   remainingSetCount: number;
 }
 
+export interface SetPosition {
+  setNo: number;
+  kind: 'working' | 'extra';
+}
+
 export interface SetCounts {
   doneCount: number;
   totalCount: number;
@@ -47,12 +52,31 @@ export function countSets(exerciseLogs: readonly ExerciseLog[]): SetCounts {
   return { doneCount, totalCount: doneCount + remainingCount };
 }
 
-/** Returns the lowest set number that `sets` does not use, so that a deleted set is refilled. */
-export function getNextSetNo(sets: readonly SetLog[]): number {
+/** Returns the lowest unused set number, so that a deleted set is refilled, and its kind. */
+export function getNextSetPosition({ prescription, sets }: ExerciseLog): SetPosition {
   const usedNumbers = new Set(sets.map((set) => set.setNo));
   let setNo = 1;
   while (usedNumbers.has(setNo)) setNo += 1;
-  return setNo;
+  return { setNo, kind: setNo <= prescription.targetSets ? 'working' : 'extra' };
+}
+
+/** Returns an unrated set to add to a finished session, which repeats the last set of `log`. */
+export function draftNextSet(session: TrainingSession, log: ExerciseLog, id: string): SetLog {
+  const { code, targetReps, targetKg } = log.prescription;
+  const { reps = targetReps, kg = targetKg, at = session.startedAt } = log.sets.at(-1) ?? {};
+  return {
+    ...getNextSetPosition(log),
+    id,
+    updatedAt: at,
+    sessionId: session.id,
+    date: session.date,
+    exerciseCode: code,
+    reps,
+    kg,
+    rpe: null,
+    loggedVia: 'touch',
+    at,
+  };
 }
 
 export function findLastSet(setLogs: readonly SetLog[]): SetLog | undefined {

@@ -1,0 +1,96 @@
+import { listCalibratableLifts, listKeyLifts } from '@fettle/domain/loads';
+import { useStore } from '@tanstack/react-form';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useAge, useProfile } from '../../hooks/useProfile.ts';
+import { useRecords } from '../../hooks/useRecords.ts';
+import { useSaveCalibrations } from '../../hooks/workout/useSaveCalibrations.ts';
+import { useToasts } from '../../providers/toast-context.ts';
+import { colors } from '../../theme.ts';
+import { useAppForm, useUnsavedChangesGuard } from '../form/index.ts';
+import { AdviceBanner } from '../profile/AdviceNotice.tsx';
+import { Button, DetailScreen, EmptyState, navigateBack, Text } from '../ui/index.ts';
+import { ExercisePicker } from '../workout/ExercisePicker.tsx';
+import { listLiftValues } from './calibration-form.ts';
+import { LiftFields } from './LiftFields.tsx';
+
+const TITLE = 'Strength calibration';
+
+function NoLiftsScreen(): ReactNode {
+  return (
+    <DetailScreen title={TITLE}>
+      <EmptyState
+        icon="barbell"
+        title="Nothing to calibrate"
+        message="Calibration sets starting loads for weights. Bodyweight and band exercises adapt to the reps you log."
+        action={{ label: 'Change my equipment', onPress: () => router.replace('/plan-settings') }}
+      />
+    </DetailScreen>
+  );
+}
+
+export function CalibrationScreen(): ReactNode {
+  const trainee = { ...useProfile(), age: useAge() };
+  const calibrations = useRecords('calibrations');
+  const saveCalibrations = useSaveCalibrations();
+  const { showToast } = useToasts();
+  const [defaultValues] = useState(() => ({
+    lifts: listLiftValues(listKeyLifts(trainee), calibrations),
+  }));
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const form = useAppForm({
+    defaultValues,
+    canSubmitWhenInvalid: true,
+    onSubmit: submitLifts,
+    onSubmitInvalid: () => showToast({ message: 'Check the fields marked in red.', isError: true }),
+  });
+  const lifts = useStore(form.store, (state) => state.values.lifts);
+  const hasChanges = JSON.stringify(lifts) !== JSON.stringify(defaultValues.lifts);
+  const { discardDialog, leaveScreen } = useUnsavedChangesGuard(hasChanges);
+  const otherLifts = listCalibratableLifts(trainee).filter(
+    ({ code }) => !lifts.some((lift) => lift.exerciseCode === code),
+  );
+
+  async function submitLifts({ value }: { value: typeof defaultValues }): Promise<void> {
+    await saveCalibrations(value.lifts);
+    showToast({ message: 'Starting loads saved.' });
+    leaveScreen(navigateBack);
+  }
+
+  if (lifts.length + otherLifts.length === 0) return <NoLiftsScreen />;
+  return (
+    <DetailScreen
+      title={TITLE}
+      footer={<Button label="Save" isDisabled={!hasChanges} onPress={() => form.handleSubmit()} />}
+    >
+      <AdviceBanner effect="Use a set you’ve already done, and don’t test your limit." />
+      <Text color={colors.mutedText}>
+        Enter a recent hard set of up to 10 reps. You’ll start at 60% of your estimated one-rep max
+        (1RM). Skip any lift you don’t know.
+      </Text>
+      {lifts.map((lift, index) => (
+        <LiftFields key={lift.exerciseCode} form={form} lift={lift} index={index} />
+      ))}
+      {otherLifts.length > 0 && (
+        <Button
+          label="Add another lift"
+          icon="add"
+          variant="outlined"
+          size="medium"
+          onPress={() => setIsPickerOpen(true)}
+        />
+      )}
+      {isPickerOpen && (
+        <ExercisePicker
+          title="Add another lift"
+          exercises={otherLifts}
+          onSelect={({ code }) =>
+            form.pushFieldValue('lifts', { exerciseCode: code, weightKg: null, reps: null })
+          }
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+      {discardDialog}
+    </DetailScreen>
+  );
+}

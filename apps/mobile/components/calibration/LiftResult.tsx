@@ -1,0 +1,47 @@
+import { getMassUnit } from '@fettle/domain/common';
+import { getExercise } from '@fettle/domain/exercises';
+import {
+  calibrateLift,
+  calibrationInputSchema,
+  formatLoadValue,
+  isUnderEmptyBar,
+} from '@fettle/domain/loads';
+import { formatEstimateValue } from '@fettle/domain/workout';
+import type { ReactNode } from 'react';
+import { useProfile } from '../../hooks/useProfile.ts';
+import { useExerciseSetting } from '../../hooks/workout/useExerciseSetting.ts';
+import { colors } from '../../theme.ts';
+import { MetricTile, Notice, Row } from '../ui/index.ts';
+import type { LiftValues } from './calibration-form.ts';
+
+/** The estimate and the start load of `lift`, once both of its fields are valid. */
+export function LiftResult({ lift }: { lift: LiftValues }): ReactNode {
+  const { units } = useProfile();
+  const exercise = getExercise(lift.exerciseCode);
+  const { stepKg } = useExerciseSetting(exercise).limits;
+  const input = calibrationInputSchema.safeParse(lift);
+  if (!input.success) return null;
+
+  const { symbol } = getMassUnit(units);
+  const { est1RM, startLoadKg } = calibrateLift({ ...input.data, stepKg });
+  return (
+    <>
+      <Row aria-live="polite">
+        <MetricTile
+          label="Estimated 1RM"
+          value={formatEstimateValue(est1RM, units)}
+          unit={symbol}
+        />
+        <MetricTile
+          label="Start load"
+          value={formatLoadValue(startLoadKg, units)}
+          unit={symbol}
+          color={colors.green}
+        />
+      </Row>
+      {isUnderEmptyBar(exercise, startLoadKg, units) && (
+        <Notice message="That’s lighter than the empty bar, so you’ll start with an easier version, such as dumbbells." />
+      )}
+    </>
+  );
+}

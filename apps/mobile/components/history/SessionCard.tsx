@@ -1,0 +1,64 @@
+import { getMassUnit, type LocalDate } from '@fettle/domain/common';
+import {
+  computeVolumeKg,
+  formatSessionDate,
+  formatVolumeValue,
+  getDurationMin,
+  listExerciseLogs,
+  type TrainingSession,
+} from '@fettle/domain/workout';
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useProfile } from '../../hooks/useProfile.ts';
+import { useSessionSetLogs } from '../../hooks/workout/useSessionSetLogs.ts';
+import { spacing } from '../../theme.ts';
+import { Card, Column, Divider, LoadingState, Text } from '../ui/index.ts';
+import { DeleteSessionButton } from './DeleteSessionButton.tsx';
+import { SessionLines } from './SessionLines.tsx';
+
+interface SessionCardProps {
+  session: TrainingSession;
+  today: LocalDate;
+}
+
+export const SessionCard = memo(function SessionCard({
+  session,
+  today,
+}: SessionCardProps): ReactNode {
+  const { units } = useProfile();
+  const setLogs = useSessionSetLogs([session]);
+  if (!setLogs) return <LoadingState />;
+
+  const volumeKg = computeVolumeKg(setLogs);
+  const facts = [session.name, `${getDurationMin(session)} min`];
+  if (volumeKg > 0)
+    facts.push(`${formatVolumeValue(volumeKg, units)} ${getMassUnit(units).symbol}`);
+  return (
+    <View>
+      <Card
+        gap={spacing.sm}
+        style={styles.card}
+        onPress={() => router.push(`/history/${session.id}`)}
+      >
+        <Column style={styles.heading}>
+          <Text variant="heading">
+            {session.date === today ? 'Today' : formatSessionDate(session.date, today)}
+          </Text>
+          <Text variant="caption">{facts.join(' · ')}</Text>
+        </Column>
+        <Divider />
+        <SessionLines exerciseLogs={listExerciseLogs(session, setLogs)} />
+      </Card>
+      <View style={styles.deleteButton}>
+        <DeleteSessionButton session={session} setLogs={setLogs} />
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md },
+  heading: { paddingRight: spacing.xxl },
+  deleteButton: { position: 'absolute', top: 10, right: spacing.xs },
+});

@@ -1,0 +1,44 @@
+import { describeExerciseLog, type ExerciseLog, findPersonalRecord } from '@fettle/domain/workout';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useProfile } from '../../hooks/useProfile.ts';
+import { colors, fonts } from '../../theme.ts';
+import { Column, Icon, Row, Text } from '../ui/index.ts';
+
+function SessionLine({ log }: { log: ExerciseLog }): ReactNode {
+  const { prefix, suffix } = describeExerciseLog(log, useProfile().units);
+  return (
+    <Row gap={6}>
+      <Text color={colors.mutedText} style={styles.text}>
+        {prefix}
+        <Text style={[styles.text, styles.name]}>{log.exercise.pluralName}</Text>
+        {suffix}
+      </Text>
+      {findPersonalRecord(log) && (
+        <View accessible role="img" aria-label="Personal record">
+          <Icon name="trophy" size={14} color={colors.amber} />
+        </View>
+      )}
+    </Row>
+  );
+}
+
+/** One plain sentence for each exercise that has a set. */
+export function SessionLines({
+  exerciseLogs,
+}: {
+  exerciseLogs: readonly ExerciseLog[];
+}): ReactNode {
+  return (
+    <Column gap={2}>
+      {exerciseLogs.map(
+        (log) => log.sets.length > 0 && <SessionLine key={log.exercise.code} log={log} />,
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { fontSize: 14 },
+  name: { fontFamily: fonts.medium },
+});

@@ -1,0 +1,90 @@
+import {
+  draftNextSet,
+  type ExerciseLog,
+  formatSessionDate,
+  listExerciseLogs,
+  type SetLog,
+} from '@fettle/domain/workout';
+import { formatPrescription } from '@fettle/domain/loads';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useToday } from '../../hooks/useClock.ts';
+import { useProfile } from '../../hooks/useProfile.ts';
+import { useServices } from '../../providers/services-context.ts';
+import { Poster } from '../media/Poster.tsx';
+import { Button, DetailScreen, ListCard, ListRow, PageTitle } from '../ui/index.ts';
+import type { LoggedWorkout } from '../workout/SessionRoute.tsx';
+import { SetEditor } from '../workout/sets/SetEditor.tsx';
+import { SetList } from '../workout/sets/SetList.tsx';
+import { RecordsCard } from '../workout/summary/RecordsCard.tsx';
+import { ShareWorkoutButton } from '../workout/summary/ShareWorkoutButton.tsx';
+import { WorkoutTotals } from '../workout/WorkoutTotals.tsx';
+import { DeleteSessionButton } from './DeleteSessionButton.tsx';
+
+interface ExerciseLogCardProps {
+  log: ExerciseLog;
+  onEditSet: (set: SetLog) => void;
+  onAddSet: () => void;
+}
+
+function ExerciseLogCard({ log, onEditSet, onAddSet }: ExerciseLogCardProps): ReactNode {
+  const { exercise, prescription } = log;
+  const target = formatPrescription(prescription, useProfile().units);
+  const sets = [...log.warmUps, ...log.sets];
+  return (
+    <ListCard>
+      <ListRow
+        title={exercise.name}
+        description={prescription.isPerformed ? `Target ${target}` : 'Skipped'}
+        leading={<Poster clipCode={exercise.code} size={44} />}
+        onPress={() => router.push(`/exercises/${exercise.code}`)}
+      />
+      {sets.length > 0 && <SetList exercise={exercise} sets={sets} onEdit={onEditSet} />}
+      {prescription.isPerformed && (
+        <Button
+          label="Add a set"
+          aria-label={`Add a set of ${exercise.pluralName}`}
+          icon="add"
+          variant="text"
+          size="small"
+          onPress={onAddSet}
+        />
+      )}
+    </ListCard>
+  );
+}
+
+export function SessionScreen(workout: LoggedWorkout): ReactNode {
+  const { session, setLogs } = workout;
+  const { generateId } = useServices();
+  const today = useToday();
+  const [editedSet, setEditedSet] = useState<SetLog | null>(null);
+  const exerciseLogs = listExerciseLogs(session, setLogs);
+  return (
+    <DetailScreen title="Workout" headerAction={<DeleteSessionButton {...workout} />}>
+      <PageTitle
+        overline={formatSessionDate(session.date, today)}
+        title={session.name}
+        description={`A ${session.intensity}-intensity session`}
+        trailing={<ShareWorkoutButton workout={workout} shape="circle" />}
+      />
+      <WorkoutTotals {...workout} />
+      <RecordsCard exerciseLogs={exerciseLogs} />
+      {exerciseLogs.map((log) => (
+        <ExerciseLogCard
+          key={log.exercise.code}
+          log={log}
+          onEditSet={setEditedSet}
+          onAddSet={() => setEditedSet(draftNextSet(session, log, generateId()))}
+        />
+      ))}
+      {editedSet && (
+        <SetEditor
+          set={editedSet}
+          isNew={!setLogs.some((set) => set.id === editedSet.id)}
+          onClose={() => setEditedSet(null)}
+        />
+      )}
+    </DetailScreen>
+  );
+}

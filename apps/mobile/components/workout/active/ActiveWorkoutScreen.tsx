@@ -1,0 +1,84 @@
+import type { SetValues } from '@fettle/domain/loads';
+import { findTimerAlert, getTimerSeconds, type SetLog } from '@fettle/domain/workout';
+import { type ReactNode, useEffect, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useProfile } from '../../../hooks/useProfile.ts';
+import { useActiveWorkout } from '../../../hooks/workout/useActiveWorkout.ts';
+import { useTimerAlert } from '../../../hooks/workout/useTimerAlert.ts';
+import { useServices } from '../../../providers/services-context.ts';
+import { spacing } from '../../../theme.ts';
+import { useAppForm } from '../../form/index.ts';
+import { Column, Screen } from '../../ui/index.ts';
+import type { LoggedWorkout } from '../SessionRoute.tsx';
+import { buildSetFormOptions, EMPTY_SET_FORM } from '../sets/set-form.ts';
+import { SetEditor } from '../sets/SetEditor.tsx';
+import { TapGuard } from '../TapGuard.tsx';
+import { AllDoneView } from './AllDoneView.tsx';
+import { CoachBar } from './CoachBar.tsx';
+import { CurrentSetCard } from './CurrentSetCard.tsx';
+import { ExerciseView } from './ExerciseView.tsx';
+import { RestView } from './RestView.tsx';
+import { WorkoutActions } from './WorkoutActions.tsx';
+import { WorkoutHeader } from './WorkoutHeader.tsx';
+
+export function ActiveWorkoutScreen({ session, setLogs }: LoggedWorkout): ReactNode {
+  const { clock, keepScreenAwake } = useServices();
+  const workout = useActiveWorkout(session, setLogs);
+  const { currentSet, rest, isResting, setTimer } = workout;
+  const [editedSet, setEditedSet] = useState<SetLog | null>(null);
+
+  // A new `formId` replaces the form, so each set starts from its own prefill.
+  const formId = JSON.stringify([
+    currentSet?.log.exercise.code,
+    currentSet?.setNo,
+    currentSet?.prefill,
+  ]);
+  const form = useAppForm({
+    ...buildSetFormOptions({ ...EMPTY_SET_FORM, ...currentSet?.prefill }, submitSet),
+    formId,
+  });
+
+  useEffect(() => keepScreenAwake(), [keepScreenAwake]);
+  useTimerAlert(findTimerAlert(workout, useProfile().units));
+
+  function submitSet(set: SetValues): Promise<void> {
+    Keyboard.dismiss();
+    if (!setTimer?.durationSeconds) return workout.logSet(set);
+    return workout.logSet({
+      ...set,
+      reps: getTimerSeconds(setTimer, clock.getCurrentTime().getTime()),
+    });
+  }
+
+  function renderContent(): ReactNode {
+    const viewProps = { workout, onEditSet: setEditedSet };
+    if (!currentSet) return <AllDoneView {...viewProps} />;
+    if (rest && isResting) return <RestView {...viewProps} rest={rest} nextSet={currentSet} />;
+    return (
+      <ExerciseView {...viewProps} currentSet={currentSet}>
+        <CurrentSetCard key={formId} form={form} currentSet={currentSet} setTimer={setTimer} />
+      </ExerciseView>
+    );
+  }
+
+  const footer = (
+    <>
+      <CoachBar workout={workout} loggedSetCount={setLogs.length} />
+      <TapGuard contentKey={`${formId}:${isResting}`}>
+        <WorkoutActions form={form} workout={workout} />
+      </TapGuard>
+    </>
+  );
+  return (
+    <Screen header={<WorkoutHeader workout={workout} />} footer={footer} isFooterRaised>
+      <Column gap={spacing.sm} style={styles.content}>
+        {renderContent()}
+      </Column>
+      {editedSet && <SetEditor set={editedSet} onClose={() => setEditedSet(null)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, marginVertical: -spacing.sm },
+});

@@ -1,0 +1,62 @@
+import { formatTimer } from '@fettle/domain/common';
+import { type CurrentSet, getTimerSeconds, type SetTimer } from '@fettle/domain/workout';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTimerValue } from '../../../hooks/workout/useTimerValue.ts';
+import { colors, radii, spacing } from '../../../theme.ts';
+import { withForm } from '../../form/index.ts';
+import { Column, Divider, ProgressBar, Text } from '../../ui/index.ts';
+import { EffortField } from '../sets/EffortField.tsx';
+import { EMPTY_SET_FORM } from '../sets/set-form.ts';
+import { SetCard } from '../sets/SetCard.tsx';
+import { TargetFields } from '../sets/TargetFields.tsx';
+
+function Stopwatch({ timer }: { timer: SetTimer }): ReactNode {
+  const seconds = useTimerValue((timeMs) => getTimerSeconds(timer, timeMs));
+  return `Set running · ${formatTimer(seconds)}`;
+}
+
+function Countdown({ timer, totalSeconds }: { timer: SetTimer; totalSeconds: number }): ReactNode {
+  const seconds = useTimerValue((timeMs) => getTimerSeconds(timer, timeMs));
+  const isFinished = seconds === totalSeconds;
+  return (
+    <Column gap={spacing.sm} style={styles.countdown}>
+      <Text variant="figure" role="timer" align="center" isTabular>
+        {isFinished ? 'Time’s up' : formatTimer(totalSeconds - seconds)}
+      </Text>
+      <ProgressBar
+        fraction={seconds / totalSeconds}
+        color={isFinished ? colors.green : colors.action}
+      />
+    </Column>
+  );
+}
+
+export const CurrentSetCard = withForm({
+  defaultValues: EMPTY_SET_FORM,
+  props: {} as { currentSet: CurrentSet; setTimer: SetTimer | null },
+  render: function Fields({ form, currentSet, setTimer }) {
+    const { log, setNo, setCount, kind } = currentSet;
+    const { exercise, prescription } = log;
+    const restHint =
+      prescription.restSeconds > 0 && `Then rest ${formatTimer(prescription.restSeconds)}`;
+    return (
+      <SetCard
+        title={kind === 'extra' ? `Set ${setNo} (added)` : `Set ${setNo} of ${setCount}`}
+        hint={setTimer?.durationSeconds === null ? <Stopwatch timer={setTimer} /> : restHint}
+      >
+        {setTimer?.durationSeconds ? (
+          <Countdown timer={setTimer} totalSeconds={setTimer.durationSeconds} />
+        ) : (
+          <TargetFields form={form} exercise={exercise} purpose="set" />
+        )}
+        <Divider />
+        <form.AppField name="rpe">{() => <EffortField measure={exercise.measure} />}</form.AppField>
+      </SetCard>
+    );
+  },
+});
+
+const styles = StyleSheet.create({
+  countdown: { padding: spacing.md, borderRadius: radii.md, backgroundColor: colors.page },
+});

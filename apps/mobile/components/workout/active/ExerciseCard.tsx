@@ -1,0 +1,65 @@
+import { type Exercise, getExercise } from '@fettle/domain/exercises';
+import {
+  findLastEntry,
+  formatPrescription,
+  formatSets,
+  isProgressive,
+  listWorkingSets,
+} from '@fettle/domain/loads';
+import type { SessionExercise } from '@fettle/domain/workout';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useProfile } from '../../../hooks/useProfile.ts';
+import { useIsShortScreen } from '../../../hooks/workout/useIsShortScreen.ts';
+import { useLoadContext } from '../../../hooks/workout/useLoadContext.ts';
+import { colors, spacing } from '../../../theme.ts';
+import { DemoVideo } from '../../media/DemoVideo.tsx';
+import { Card, Column, Text } from '../../ui/index.ts';
+
+/** Memoized, so that logging a set does not search the history again. */
+const LastTime = memo(function LastTime({ exercise }: { exercise: Exercise }): ReactNode {
+  const context = useLoadContext({ plannedCodes: [], codes: [exercise.code] });
+  if (!context) return null;
+  const entry = findLastEntry(context.history.index, exercise.code);
+  const sets = entry ? listWorkingSets(entry, context.history.setLogs) : [];
+  return (
+    <Column>
+      <Text variant="overline">Last time</Text>
+      <Text color={colors.mutedText}>
+        {sets.length > 0 ? formatSets(exercise, sets, context.member.units) : 'Nothing yet'}
+      </Text>
+    </Column>
+  );
+});
+
+export function ExerciseCard({ prescription }: { prescription: SessionExercise }): ReactNode {
+  const { units } = useProfile();
+  const isShortScreen = useIsShortScreen();
+  const exercise = getExercise(prescription.code);
+  return (
+    <Card gap={0} style={styles.card}>
+      <Column gap={spacing.xs} justify="space-between" style={styles.details}>
+        <Text variant={isShortScreen ? 'heading' : 'headline'} role="heading">
+          {exercise.name}
+        </Text>
+        <Column>
+          <Text variant="overline">Target</Text>
+          <Text variant="label">{formatPrescription(prescription, units)}</Text>
+        </Column>
+        {isProgressive(prescription) && <LastTime exercise={exercise} />}
+      </Column>
+      <DemoVideo
+        clipCode={exercise.code}
+        label={exercise.name}
+        style={[styles.video, isShortScreen && styles.smallVideo]}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', padding: 0, overflow: 'hidden' },
+  details: { flex: 1, paddingVertical: spacing.md, paddingLeft: 14, paddingRight: spacing.xs },
+  video: { width: '54%', height: 'auto', minHeight: 164, borderWidth: 0, borderRadius: 0 },
+  smallVideo: { width: '46%', minHeight: 120 },
+});

@@ -1,0 +1,72 @@
+import type { CurrentSet, SetLog } from '@fettle/domain/workout';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ActiveWorkout } from '../../../hooks/workout/useActiveWorkout.ts';
+import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../../theme.ts';
+import { Button, Card, Column, Row, Text } from '../../ui/index.ts';
+import { ChangePill } from '../ChangePill.tsx';
+import { SetList } from '../sets/SetList.tsx';
+import { ExerciseActions } from './ExerciseActions.tsx';
+import { ExerciseCard } from './ExerciseCard.tsx';
+import { WarmUps } from './WarmUps.tsx';
+
+interface ExerciseViewProps {
+  workout: ActiveWorkout;
+  currentSet: CurrentSet;
+  onEditSet: (set: SetLog) => void;
+  /** The form of `currentSet`. */
+  children: ReactNode;
+}
+
+export function ExerciseView({
+  workout,
+  currentSet,
+  onEditSet,
+  children,
+}: ExerciseViewProps): ReactNode {
+  const { log } = currentSet;
+  const { exercise, prescription, sets } = log;
+  return (
+    <>
+      <ExerciseCard prescription={prescription} />
+      {sets.length > 0 ? (
+        <Column style={styles.panel}>
+          <SetList exercise={exercise} sets={sets} onEdit={onEditSet} />
+        </Column>
+      ) : (
+        <Column style={styles.panel}>
+          <Row style={styles.reason}>
+            <ChangePill prescription={prescription} />
+            <Text variant="caption" style={styles.reasonText}>
+              {prescription.reason}
+            </Text>
+          </Row>
+          <WarmUps log={log} onLog={workout.logSet} onEdit={onEditSet} />
+        </Column>
+      )}
+      {children}
+      {currentSet.kind === 'extra' ? (
+        <Button
+          label="Cancel this set"
+          variant="outlined"
+          size="small"
+          onPress={() => workout.selectExercise(null)}
+        />
+      ) : (
+        <ExerciseActions workout={workout} exercise={exercise} />
+      )}
+      <Card gap={spacing.sm}>
+        <Text variant="overline">How to do it</Text>
+        {exercise.cues.map((cue) => (
+          <Text key={cue}>{cue}</Text>
+        ))}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingHorizontal: spacing.md, borderRadius: radii.md, backgroundColor: colors.card },
+  reason: { minHeight: MIN_TOUCH_SIZE, paddingVertical: spacing.xs },
+  reasonText: { flex: 1 },
+});

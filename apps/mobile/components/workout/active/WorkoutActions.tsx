@@ -1,0 +1,94 @@
+import { countSets } from '@fettle/domain/workout';
+import { useStore } from '@tanstack/react-form';
+import type { ReactNode } from 'react';
+import type { ActiveWorkout } from '../../../hooks/workout/useActiveWorkout.ts';
+import { withForm } from '../../form/index.ts';
+import { Button, Row } from '../../ui/index.ts';
+import { FinishButton } from '../FinishButton.tsx';
+import { EMPTY_SET_FORM } from '../sets/set-form.ts';
+
+const REST_ADJUSTMENT_SECONDS = 15;
+
+interface RestActionsProps {
+  restSeconds: number;
+  onChange: (restSeconds: number) => unknown;
+}
+
+function RestActions({ restSeconds, onChange }: RestActionsProps): ReactNode {
+  return (
+    <Row>
+      <Button
+        label={`−${REST_ADJUSTMENT_SECONDS} s`}
+        variant="secondary"
+        flex={2}
+        onPress={() => onChange(restSeconds - REST_ADJUSTMENT_SECONDS)}
+      />
+      <Button
+        label={`+${REST_ADJUSTMENT_SECONDS} s`}
+        variant="secondary"
+        flex={2}
+        onPress={() => onChange(restSeconds + REST_ADJUSTMENT_SECONDS)}
+      />
+      <Button
+        label="Skip"
+        aria-label="Skip rest"
+        icon="play-skip-forward"
+        flex={3}
+        onPress={() => onChange(0)}
+      />
+    </Row>
+  );
+}
+
+export const WorkoutActions = withForm({
+  defaultValues: EMPTY_SET_FORM,
+  props: {} as { workout: ActiveWorkout },
+  render: function Actions({ form, workout }) {
+    const { session, exerciseLogs, currentSet, rest, isResting, setTimer } = workout;
+    const validReps = useStore(form.store, (state) =>
+      state.isFieldsValid ? state.values.reps : null,
+    );
+
+    if (!currentSet) {
+      return (
+        <FinishButton
+          label="Finish workout"
+          session={session}
+          setCounts={countSets(exerciseLogs)}
+        />
+      );
+    }
+    if (rest && isResting) {
+      return <RestActions restSeconds={rest.durationSeconds} onChange={workout.setRestSeconds} />;
+    }
+    const canStartTimer = currentSet.log.exercise.measure === 'seconds' && !setTimer;
+    return (
+      <Row>
+        {setTimer && (
+          <Button
+            label="Reset timer"
+            variant="secondary"
+            flex={1}
+            onPress={workout.cancelSetTimer}
+          />
+        )}
+        {canStartTimer && (
+          <Button
+            label="Start timer"
+            icon="play"
+            flex={1}
+            isDisabled={!validReps}
+            onPress={() => workout.startSetTimer(validReps)}
+          />
+        )}
+        <Button
+          label="Log set"
+          icon="checkmark"
+          variant={canStartTimer ? 'secondary' : 'primary'}
+          flex={1}
+          onPress={() => form.handleSubmit()}
+        />
+      </Row>
+    );
+  },
+});

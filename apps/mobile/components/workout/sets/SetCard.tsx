@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, spacing } from '../../../theme.ts';
+import { Card, Row, Text } from '../../ui/index.ts';
+
+interface SetCardProps {
+  title: string;
+  hint?: ReactNode;
+  children: ReactNode;
+}
+
+/** The outlined card around the fields of one set. */
+export function SetCard({ title, hint, children }: SetCardProps): ReactNode {
+  return (
+    <Card gap={spacing.sm} style={styles.card}>
+      <Row justify="space-between" style={styles.header}>
+        <Text variant="heading" role="heading">
+          {title}
+        </Text>
+        <Text variant="caption" isTabular>
+          {hint}
+        </Text>
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.md, borderColor: colors.outline },
+  header: { paddingHorizontal: 2, paddingBottom: 2 },
+});

@@ -1,0 +1,65 @@
+import { getExercise } from '@fettle/domain/exercises';
+import type { SetValues } from '@fettle/domain/loads';
+import { formatSetName, type SetLog } from '@fettle/domain/workout';
+import type { ReactNode } from 'react';
+import { useUserSession } from '../../../providers/auth-context.ts';
+import { useServices } from '../../../providers/services-context.ts';
+import { useToasts } from '../../../providers/toast-context.ts';
+import { useAppForm } from '../../form/index.ts';
+import { Button, Divider } from '../../ui/index.ts';
+import { FormSheet } from '../FormSheet.tsx';
+import { EffortField } from './EffortField.tsx';
+import { buildSetFormOptions } from './set-form.ts';
+import { SetCard } from './SetCard.tsx';
+import { TargetFields } from './TargetFields.tsx';
+
+interface SetEditorProps {
+  set: SetLog;
+  /** True if `set` is not stored yet. */
+  isNew?: boolean;
+  onClose: () => void;
+}
+
+export function SetEditor({ set, isNew, onClose }: SetEditorProps): ReactNode {
+  const { generateId } = useServices();
+  const { store } = useUserSession();
+  const { showToast } = useToasts();
+  const exercise = getExercise(set.exerciseCode);
+  const form = useAppForm(
+    buildSetFormOptions({ reps: set.reps, kg: set.kg, rpe: set.rpe }, saveSet),
+  );
+
+  async function saveSet(values: SetValues): Promise<void> {
+    await store.saveRecord('setLogs', { ...set, ...values });
+    onClose();
+  }
+
+  function restoreSet(): Promise<void> {
+    return store.saveRecord('setLogs', { ...set, id: generateId() });
+  }
+
+  async function deleteSet(): Promise<void> {
+    await store.deleteRecord('setLogs', set);
+    onClose();
+    showToast({ message: 'Set deleted.', action: { label: 'Undo', onPress: restoreSet } });
+  }
+
+  return (
+    <FormSheet title={exercise.name} form={form} onClose={onClose}>
+      <SetCard title={formatSetName(set)}>
+        <TargetFields form={form} exercise={exercise} purpose="set" />
+        <Divider />
+        <form.AppField name="rpe">{() => <EffortField measure={exercise.measure} />}</form.AppField>
+      </SetCard>
+      {!isNew && (
+        <Button
+          label="Delete set"
+          icon="trash-outline"
+          variant="destructive"
+          size="medium"
+          onPress={deleteSet}
+        />
+      )}
+    </FormSheet>
+  );
+}

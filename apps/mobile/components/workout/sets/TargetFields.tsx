@@ -1,0 +1,54 @@
+import type { Exercise } from '@fettle/domain/exercises';
+import { getLoadRules, getRepsRules, type InputPurpose } from '@fettle/domain/workout';
+import { useStore } from '@tanstack/react-form';
+import { useProfile } from '../../../hooks/useProfile.ts';
+import { useExerciseSetting } from '../../../hooks/workout/useExerciseSetting.ts';
+import { buildNumberValidators, withForm } from '../../form/index.ts';
+import { Column, Row } from '../../ui/index.ts';
+import { PlateGuide } from './PlateGuide.tsx';
+import { EMPTY_SET_FORM } from './set-form.ts';
+import { StepperField } from './StepperField.tsx';
+
+interface TargetFieldsProps {
+  exercise: Exercise;
+  purpose: InputPurpose;
+}
+
+/** The reps of a set and, for an exercise that has one, its load. */
+export const TargetFields = withForm({
+  defaultValues: EMPTY_SET_FORM,
+  props: {} as TargetFieldsProps,
+  render: function Fields({ form, exercise, purpose }) {
+    const { limits } = useExerciseSetting(exercise);
+    const repsRules = getRepsRules(exercise, purpose);
+    const loadRules = getLoadRules(exercise, purpose, limits, useProfile().units);
+    const loadKg = useStore(form.store, (state) => state.values.kg) ?? 0;
+    return (
+      <>
+        <Row align="flex-start">
+          <Column flex={4}>
+            <form.AppField
+              name="reps"
+              validators={buildNumberValidators(repsRules.range, repsRules.unit)}
+            >
+              {() => <StepperField rules={repsRules} />}
+            </form.AppField>
+          </Column>
+          {exercise.loadType !== 'none' && (
+            <Column flex={5}>
+              <form.AppField
+                name="kg"
+                validators={buildNumberValidators(loadRules.range, loadRules.unit)}
+              >
+                {() => <StepperField rules={loadRules} />}
+              </form.AppField>
+            </Column>
+          )}
+        </Row>
+        {exercise.loadType === 'barbell' && loadKg <= loadRules.range.max && (
+          <PlateGuide loadKg={loadKg} />
+        )}
+      </>
+    );
+  },
+});

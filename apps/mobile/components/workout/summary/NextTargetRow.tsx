@@ -1,0 +1,111 @@
+import { getExercise } from '@fettle/domain/exercises';
+import {
+  describeTargetChange,
+  findEasierOffer,
+  hasActiveOverride,
+  type LoadContext,
+} from '@fettle/domain/loads';
+import type { SessionExercise } from '@fettle/domain/workout';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useExerciseSetting } from '../../../hooks/workout/useExerciseSetting.ts';
+import { useIsShortScreen } from '../../../hooks/workout/useIsShortScreen.ts';
+import { colors, spacing } from '../../../theme.ts';
+import { Poster } from '../../media/Poster.tsx';
+import { Button, Column, Row, Text } from '../../ui/index.ts';
+import { CHANGE_COLORS } from '../ChangePill.tsx';
+import { TargetEditor } from './TargetEditor.tsx';
+
+interface NextTargetRowProps {
+  last: SessionExercise;
+  next: SessionExercise;
+  context: LoadContext;
+}
+
+function ChangeText({ next, context }: NextTargetRowProps): ReactNode {
+  const { direction, from, to } = describeTargetChange(next, context.member.units);
+  if (from === null) {
+    return (
+      <Text variant="heading" style={styles.change}>
+        {direction === 'hold' ? 'Hold' : 'Start'} at {to}
+      </Text>
+    );
+  }
+  return (
+    <Text variant="heading" color={CHANGE_COLORS[direction]} style={styles.change}>
+      <Text color={colors.mutedText} style={styles.change}>
+        {`${from} → `}
+      </Text>
+      {to}
+    </Text>
+  );
+}
+
+/** Offers an easier variant, or the way back if the variant is about to change. */
+function VariantButton({ last, next, context }: NextTargetRowProps): ReactNode {
+  const exercise = getExercise(last.code);
+  const { chooseEasierVariant, overrideTarget } = useExerciseSetting(exercise);
+  if (next.code !== last.code) {
+    return (
+      <Button
+        label={`Stay with ${exercise.pluralName}`}
+        variant="secondary"
+        size="small"
+        onPress={() => overrideTarget({ kg: last.targetKg, reps: last.targetReps })}
+      />
+    );
+  }
+  const easier = findEasierOffer(exercise, context);
+  if (!easier) return null;
+  return (
+    <Button
+      label={`Try ${easier.pluralName} instead`}
+      variant="secondary"
+      size="small"
+      onPress={chooseEasierVariant}
+    />
+  );
+}
+
+export function NextTargetRow(props: NextTargetRowProps): ReactNode {
+  const { next, context } = props;
+  const { name } = getExercise(next.code);
+  const isShortScreen = useIsShortScreen();
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <Column gap={spacing.md} style={styles.row}>
+      <Row gap={spacing.md}>
+        <Poster clipCode={next.code} size={isShortScreen ? 52 : 72} />
+        <Column flex={1} gap={spacing.xs}>
+          <Row gap={spacing.xs}>
+            <Column flex={1}>
+              <Text variant="label">{name}</Text>
+              <ChangeText {...props} />
+            </Column>
+            <Button
+              label="Change"
+              aria-label={`Change ${name}`}
+              variant="outlined"
+              size="small"
+              onPress={() => setIsEditing(true)}
+            />
+          </Row>
+          <Text variant="caption">{next.reason}</Text>
+        </Column>
+      </Row>
+      <VariantButton {...props} />
+      {isEditing && (
+        <TargetEditor
+          prescription={next}
+          isOverridden={hasActiveOverride(next.code, context)}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.lg },
+  change: { fontSize: 18, lineHeight: 24 },
+});

@@ -1,0 +1,40 @@
+import { formatDate } from '@fettle/domain/common';
+import { listExerciseLogs } from '@fettle/domain/workout';
+import { type ComponentProps, type ReactNode, useState } from 'react';
+import { SessionLines } from '../../history/SessionLines.tsx';
+import { ShareCardSheet } from '../../share/ShareCardSheet.tsx';
+import { IconButton, PageTitle } from '../../ui/index.ts';
+import type { LoggedWorkout } from '../SessionRoute.tsx';
+import { WorkoutTotals } from '../WorkoutTotals.tsx';
+
+interface ShareWorkoutButtonProps extends Pick<
+  ComponentProps<typeof IconButton>,
+  'shape' | 'size'
+> {
+  workout: LoggedWorkout;
+}
+
+export function ShareWorkoutButton({
+  workout,
+  ...buttonProps
+}: ShareWorkoutButtonProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const { session, setLogs } = workout;
+  return (
+    <>
+      <IconButton
+        {...buttonProps}
+        icon="share-outline"
+        label="Share workout"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ShareCardSheet title="Share workout" onClose={() => setIsOpen(false)}>
+          <PageTitle overline={formatDate(session.date, 'd MMMM yyyy')} title={session.name} />
+          <WorkoutTotals {...workout} />
+          <SessionLines exerciseLogs={listExerciseLogs(session, setLogs)} />
+        </ShareCardSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { formatDate } from '@fettle/domain/common';
+import { listExerciseLogs } from '@fettle/domain/workout';
+import type { ReactNode } from 'react';
+import { colors } from '../../../theme.ts';
+import { ConnectivityNotice } from '../../shell/ConnectivityNotice.tsx';
+import { Button, HexagonBadge, navigateBack, PageTitle, Row, Screen } from '../../ui/index.ts';
+import type { LoggedWorkout } from '../SessionRoute.tsx';
+import { WorkoutTotals } from '../WorkoutTotals.tsx';
+import { NextTargets } from './NextTargets.tsx';
+import { RatingPrompt } from './RatingPrompt.tsx';
+import { RecordsCard } from './RecordsCard.tsx';
+import { ShareWorkoutButton } from './ShareWorkoutButton.tsx';
+
+export function SummaryScreen(workout: LoggedWorkout): ReactNode {
+  const { session, setLogs } = workout;
+  const exerciseLogs = listExerciseLogs(session, setLogs);
+  const footer = (
+    <Row>
+      <Button label="Done" flex={1} onPress={navigateBack} />
+      <ShareWorkoutButton workout={workout} shape="square" size={56} />
+    </Row>
+  );
+  return (
+    <Screen footer={footer}>
+      <ConnectivityNotice />
+      <PageTitle
+        overline={`${session.name} · ${formatDate(session.date, 'd MMMM')}`}
+        title="Workout complete"
+        trailing={<HexagonBadge icon="checkmark" color={colors.green} />}
+      />
+      <WorkoutTotals {...workout} />
+      <RatingPrompt exerciseLogs={exerciseLogs} />
+      <RecordsCard exerciseLogs={exerciseLogs} />
+      <NextTargets
+        performed={session.exercises.filter((exercise) => exercise.isPerformed)}
+        hint={session.intensity === 'low' ? 'Unchanged by a light day' : undefined}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { getExercise } from '@fettle/domain/exercises';
+import { formatSet, type SetTarget } from '@fettle/domain/loads';
+import type { SessionExercise } from '@fettle/domain/workout';
+import type { ReactNode } from 'react';
+import { useProfile } from '../../../hooks/useProfile.ts';
+import { useExerciseSetting } from '../../../hooks/workout/useExerciseSetting.ts';
+import { useAppForm } from '../../form/index.ts';
+import { LoadSettings } from '../../history/LoadSettings.tsx';
+import { Button, Notice } from '../../ui/index.ts';
+import { FormSheet } from '../FormSheet.tsx';
+import { buildSetFormOptions } from '../sets/set-form.ts';
+import { SetCard } from '../sets/SetCard.tsx';
+import { TargetFields } from '../sets/TargetFields.tsx';
+
+interface TargetEditorProps {
+  prescription: SessionExercise;
+  isOverridden: boolean;
+  onClose: () => void;
+}
+
+export function TargetEditor({
+  prescription,
+  isOverridden,
+  onClose,
+}: TargetEditorProps): ReactNode {
+  const { units } = useProfile();
+  const { code, targetReps, targetKg, previous, reason } = prescription;
+  const exercise = getExercise(code);
+  const { overrideTarget, saveSetting } = useExerciseSetting(exercise);
+  const form = useAppForm(
+    buildSetFormOptions({ reps: targetReps, kg: targetKg, rpe: null }, saveTarget),
+  );
+
+  async function saveTarget(target: SetTarget): Promise<void> {
+    await overrideTarget(target);
+    onClose();
+  }
+
+  async function removeOverride(): Promise<void> {
+    await saveSetting({ override: null });
+    onClose();
+  }
+
+  return (
+    <FormSheet title={exercise.name} form={form} onClose={onClose}>
+      <Notice message={`${reason}.`} />
+      <SetCard title="Next time" hint={previous && `Last: ${formatSet(exercise, previous, units)}`}>
+        <TargetFields form={form} exercise={exercise} purpose="target" />
+      </SetCard>
+      {isOverridden && (
+        <Button
+          label="Use Fettle’s suggestion"
+          variant="outlined"
+          size="medium"
+          onPress={removeOverride}
+        />
+      )}
+      <LoadSettings exercise={exercise} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,104 @@
+import type { SetValues } from '@fettle/domain/loads';
+import {
+  createCursor,
+  type CurrentSet,
+  type ExerciseLog,
+  findCurrentSet,
+  findLastSet,
+  findRest,
+  listExerciseLogs,
+  type Rest,
+  type SetLog,
+  type SetTimer,
+  type TrainingSession,
+  type WorkoutCursor,
+} from '@fettle/domain/workout';
+import { useUserSession } from '../../providers/auth-context.ts';
+import { useServices } from '../../providers/services-context.ts';
+import type { LocalValue } from '../../storage/local-value-store.ts';
+import { useLocalValue } from '../useLocalValue.ts';
+import { useTimerValue } from './useTimerValue.ts';
+
+const WORKOUT_CURSOR: LocalValue<WorkoutCursor | null> = {
+  key: 'workout-cursor',
+  defaultValue: null,
+};
+
+export interface ActiveWorkout {
+  session: TrainingSession;
+  exerciseLogs: ExerciseLog[];
+  lastSet: SetLog | undefined;
+  currentSet: CurrentSet | null;
+  /** The rest before `currentSet`, also after it has run out. */
+  rest: Rest | null;
+  isResting: boolean;
+  setTimer: SetTimer | null;
+  /** Logs `currentSet`, unless `set` has a `kind` and a `setNo` of its own. */
+  logSet: (set: SetValues & Partial<Pick<SetLog, 'kind' | 'setNo' | 'loggedVia'>>) => Promise<void>;
+  undoLastSet: () => Promise<void>;
+  /** With `null`, the workout continues in order. */
+  selectExercise: (code: string | null) => Promise<void>;
+  setRestSeconds: (restSeconds: number) => Promise<void>;
+  startSetTimer: (durationSeconds: number | null) => Promise<void>;
+  cancelSetTimer: () => Promise<void>;
+}
+
+export function useActiveWorkout(
+  session: TrainingSession,
+  setLogs: readonly SetLog[],
+): ActiveWorkout {
+  const { clock, generateId } = useServices();
+  const { store } = useUserSession();
+  const [storedCursor, saveCursor] = useLocalValue(WORKOUT_CURSOR);
+
+  const exerciseLogs = listExerciseLogs(session, setLogs);
+  const lastSet = findLastSet(setLogs);
+  const anchorId = lastSet?.id ?? session.id;
+  const cursor = storedCursor?.anchorId === anchorId ? storedCursor : createCursor(anchorId);
+  const currentSet = findCurrentSet(exerciseLogs, lastSet, cursor, session.intensity);
+  const rest = currentSet && findRest(exerciseLogs, lastSet, cursor);
+  const isResting = useTimerValue(
+    (currentTimeMs) => rest !== null && currentTimeMs < rest.endsAtMs,
+  );
+
+  return {
+    session,
+    exerciseLogs,
+    lastSet,
+    currentSet,
+    rest,
+    isResting,
+    setTimer: cursor.setTimer,
+    async logSet(set) {
+      if (!currentSet) return;
+      await store.saveRecord('setLogs', {
+        id: generateId(),
+        sessionId: session.id,
+        date: session.date,
+        exerciseCode: currentSet.log.exercise.code,
+        setNo: currentSet.setNo,
+        kind: currentSet.kind,
+        loggedVia: 'touch',
+        at: clock.getCurrentTime().toISOString(),
+        ...set,
+      });
+    },
+    async undoLastSet() {
+      if (!lastSet) return;
+      const previousSet = findLastSet(setLogs.filter((set) => set !== lastSet));
+      await store.deleteRecord('setLogs', lastSet);
+      await saveCursor({
+        ...createCursor(previousSet?.id ?? session.id),
+        selectedCode: lastSet.kind === 'extra' ? null : lastSet.exerciseCode,
+        restSeconds: 0,
+      });
+    },
+    selectExercise: (selectedCode) => saveCursor({ ...cursor, selectedCode, setTimer: null }),
+    setRestSeconds: (restSeconds) => saveCursor({ ...cursor, restSeconds }),
+    startSetTimer(durationSeconds) {
+      const setTimer = { startedAtMs: clock.getCurrentTime().getTime(), durationSeconds };
+      return saveCursor({ ...cursor, restSeconds: 0, setTimer });
+    },
+    cancelSetTimer: () => saveCursor({ ...cursor, setTimer: null }),
+  };
+}

@@ -1,0 +1,19 @@
+import { useSyncExternalStore } from 'react';
+import { useServices } from '../../providers/services-context.ts';
+
+const TICK_INTERVAL_MS = 200;
+
+function subscribeToTimer(listener: () => void): () => void {
+  const intervalId = setInterval(listener, TICK_INTERVAL_MS);
+  return () => clearInterval(intervalId);
+}
+
+/** Returns a value derived from the current time, and re-renders only when it changes. */
+export function useTimerValue<Value extends number | boolean>(
+  selectValue: (currentTimeMs: number) => Value,
+): Value {
+  const { clock } = useServices();
+  return useSyncExternalStore(subscribeToTimer, () =>
+    selectValue(clock.getCurrentTime().getTime()),
+  );
+}

@@ -1,0 +1,26 @@
+import type { Exercise } from '../exercises/index.ts';
+import { isExerciseSuitable } from '../planning/index.ts';
+import { findLatestCalibration } from './calibration.ts';
+import type { LoadContext } from './context.ts';
+import { findLastEntry } from './history.ts';
+import { findSetting } from './limits.ts';
+import { computeProgression } from './progression.ts';
+import { findVariant } from './variants.ts';
+
+/** Returns the variant to offer if the last session missed the lightest target of `exercise`. */
+export function findEasierOffer(exercise: Exercise, context: LoadContext): Exercise | undefined {
+  const entry = findLastEntry(context.history.index, exercise.code);
+  if (!entry || !computeProgression(entry, context).hasMissedMinimum) return undefined;
+  return findVariant(exercise, 'easierCode', (variant) =>
+    isExerciseSuitable(variant, context.member),
+  );
+}
+
+/** True when the user's override of `code` is newer than its last session and its calibration. */
+export function hasActiveOverride(code: string, context: LoadContext): boolean {
+  const override = findSetting(context.settings, code)?.override;
+  if (!override) return false;
+  const sessionAt = findLastEntry(context.history.index, code)?.session.startedAt ?? '';
+  const calibrationAt = findLatestCalibration(context.calibrations, code)?.at ?? '';
+  return override.at > sessionAt && override.at >= calibrationAt;
+}
