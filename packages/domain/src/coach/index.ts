@@ -1,2 +1,3 @@
 export * from './command.ts';
 export * from './context.ts';
+export { parseVoiceCommand } from './parser/parse-command.ts';
