@@ -1,6 +1,14 @@
 import type { CheckIn } from '@fettle/domain/workout';
-import type { ReactNode } from 'react';
-import { Row } from '../ui/index.ts';
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useCoach } from '../../hooks/coach/useCoach.ts';
+import { colors, spacing } from '../../theme.ts';
+import { Column, IconButton, Row } from '../ui/index.ts';
+import { CaptionCard } from './CaptionCard.tsx';
+import { CoachStatusLine } from './CoachStatusLine.tsx';
+
+const COMMAND_HINT = 'Try ‘start’, ‘I’m tired’ or ‘I’m at home’';
 
 interface SuggestionCoachProps {
   /** The reply to "next": `Full body A: 3 exercises, about 35 minutes.` */
@@ -13,7 +21,54 @@ interface SuggestionCoachProps {
   children: ReactNode;
 }
 
-/** Renders a microphone button beside `children`, and the coach's caption below them. */
-export function SuggestionCoach({ children }: SuggestionCoachProps): ReactNode {
-  return <Row>{children}</Row>;
+/** Renders a microphone button beside `children`, and the coach's caption above them. */
+export function SuggestionCoach({
+  sessionSummary,
+  appliedCheckIns,
+  onStart,
+  onCheckIns,
+  children,
+}: SuggestionCoachProps): ReactNode {
+  const [isListening, setIsListening] = useState(false);
+  const { status, caption, dispatch, aiHelpNotice } = useCoach({
+    session: { status: 'suggested', summary: sessionSummary, appliedCheckIns },
+    isListening,
+    performAction: (action) =>
+      action.type === 'checkIn' ? onCheckIns(action.checkIns) : onStart(),
+  });
+  // The microphone does not turn itself on again when the user returns to the tab.
+  useFocusEffect(useCallback(() => () => setIsListening(false), []));
+
+  function toggleListening(): void {
+    setIsListening(!isListening);
+    if (!isListening) dispatch({ type: 'microphonePressed' });
+  }
+
+  return (
+    <Column gap={spacing.xs}>
+      {isListening && (
+        <>
+          <CaptionCard text={caption?.text ?? COMMAND_HINT} />
+          <CoachStatusLine status={status} onToggle={toggleListening} />
+        </>
+      )}
+      <Row>
+        {children}
+        <IconButton
+          icon="mic"
+          label={isListening ? 'Stop listening' : 'Talk to the coach'}
+          shape="square"
+          size={56}
+          color={isListening ? colors.inverseText : colors.text}
+          onPress={toggleListening}
+          style={isListening && styles.activeButton}
+        />
+      </Row>
+      {aiHelpNotice}
+    </Column>
+  );
 }
+
+const styles = StyleSheet.create({
+  activeButton: { backgroundColor: colors.blue },
+});

@@ -1,6 +1,13 @@
-import type { CoachedWorkoutState, SpokenSet } from '@fettle/domain/coach';
+import type { CoachAction, CoachedWorkoutState, SpokenSet } from '@fettle/domain/coach';
 import type { CheckIn } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCoach } from '../../hooks/coach/useCoach.ts';
+import { useCoachPreferences } from '../../hooks/coach/useCoachPreferences.ts';
+import { colors, spacing } from '../../theme.ts';
+import { IconButton } from '../ui/index.ts';
+import { CaptionCard } from './CaptionCard.tsx';
+import { CoachStatusLine } from './CoachStatusLine.tsx';
 
 /** Each action may return a promise. The coach reports a rejection to the user. */
 export interface CoachedWorkout extends CoachedWorkoutState {
@@ -15,7 +22,74 @@ export interface CoachedWorkout extends CoachedWorkoutState {
   applyCheckIns: (checkIns: CheckIn[]) => unknown;
 }
 
-/** The coach of a workout in progress. It must stay mounted between sets and rests. */
-export function WorkoutCoach(_props: { workout: CoachedWorkout }): ReactNode {
-  return null;
+function performWorkoutAction(workout: CoachedWorkout, action: CoachAction): unknown {
+  switch (action.type) {
+    case 'logSet':
+      return workout.logSet(action.set);
+    case 'checkIn':
+      return workout.applyCheckIns(action.checkIns);
+    case 'start':
+      return workout.startSetTimer();
+    case 'undo':
+      return workout.undoLastSet();
+    case 'skipRest':
+      return workout.skipRest();
+    case 'finish':
+      return workout.finishWorkout();
+  }
 }
+
+/** The first child of a workout's raised footer. It must stay mounted between sets and rests. */
+export function WorkoutCoach({ workout }: { workout: CoachedWorkout }): ReactNode {
+  const { isListening, isMuted, setListening, setMuted } = useCoachPreferences();
+  const { status, caption, dispatch, aiHelpNotice } = useCoach({
+    session: { ...workout, status: 'inProgress' },
+    isListening,
+    performAction: (action) => performWorkoutAction(workout, action),
+  });
+
+  return (
+    <View style={styles.coach}>
+      {caption && (
+        <View style={styles.captionArea}>
+          <CaptionCard
+            text={caption.text}
+            onUndo={caption.canUndo ? () => dispatch({ type: 'undoPressed' }) : undefined}
+          />
+        </View>
+      )}
+      <CoachStatusLine
+        status={status}
+        onToggle={() => setListening(!isListening)}
+        trailing={
+          <IconButton
+            icon={isMuted ? 'volume-mute-outline' : 'volume-high-outline'}
+            label={isMuted ? 'Unmute coach' : 'Mute coach'}
+            color={colors.mutedText}
+            onPress={() => setMuted(!isMuted)}
+            style={styles.muteButton}
+          />
+        }
+      />
+      {aiHelpNotice}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The touch targets of the status line supply the footer's padding and gap.
+  coach: { marginVertical: -spacing.xs },
+  // Covers the footer's padding and top border, so that the caption appears above the footer.
+  captionArea: {
+    marginTop: -spacing.xs - 1,
+    marginBottom: spacing.xs,
+    marginHorizontal: -spacing.gutter,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.page,
+  },
+  muteButton: { marginRight: -10 },
+});

@@ -1,3 +1,4 @@
+import type { UnitSystem } from '../common/index.ts';
 import type { Exercise } from '../exercises/index.ts';
 import type { CheckIn, SetLog } from '../workout/schema.ts';
 
@@ -22,4 +23,18 @@ export interface CoachedWorkoutState {
   isSetTimerRunning: boolean;
   isResting: boolean;
   appliedCheckIns: readonly CheckIn[];
+}
+
+interface SuggestedSessionState {
+  /** The reply to "next". */
+  summary: string;
+  appliedCheckIns: readonly CheckIn[];
+}
+
+export interface CoachContext {
+  session:
+    | ({ status: 'suggested' } & SuggestedSessionState)
+    | ({ status: 'inProgress' } & CoachedWorkoutState);
+  unitSystem: UnitSystem;
+  isMuted: boolean;
 }

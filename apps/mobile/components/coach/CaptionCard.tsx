@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, getTintStyle, radii, spacing } from '../../theme.ts';
+import { Button, Column, Icon, Row, Text } from '../ui/index.ts';
+
+interface CaptionCardProps {
+  text: string;
+  onUndo?: () => void;
+}
+
+export function CaptionCard({ text, onUndo }: CaptionCardProps): ReactNode {
+  return (
+    <Row gap={spacing.md} style={styles.card}>
+      <Icon name="chatbubble-ellipses" color={colors.blue} />
+      <Column accessible flex={1}>
+        <Text variant="overline" color={colors.blue}>
+          Coach
+        </Text>
+        <Text variant="label">{text}</Text>
+      </Column>
+      {onUndo && (
+        <Button
+          label="Undo"
+          icon="arrow-undo"
+          variant="secondary"
+          size="small"
+          onPress={onUndo}
+          style={styles.undo}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    ...getTintStyle(colors.blue),
+    minHeight: 64,
+    padding: 9,
+    paddingLeft: spacing.lg,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+  },
+  undo: { backgroundColor: colors.page, borderColor: colors.page },
+});

@@ -1,0 +1,14 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+/** Returns whether this screen is focused and the app is not in the background. */
+export function useIsScreenVisible(): boolean {
+  const isFocused = useIsFocused();
+  const [appState, setAppState] = useState(AppState.currentState);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', setAppState);
+    return () => subscription.remove();
+  }, []);
+  return isFocused && appState !== 'background';
+}
