@@ -18,7 +18,7 @@ export function useAiCommand(): AiCommand {
 
   async function resolveCommand(transcript: string): Promise<VoiceCommand> {
     try {
-      if (!(await checkConsent())) return UNKNOWN_COMMAND;
+      if ((await checkConsent()) !== 'granted') return UNKNOWN_COMMAND;
       const body = aiCommandRequestSchema.parse({ transcript });
       const answer = await api.sendRequest('POST', '/ai/command', {
         body,

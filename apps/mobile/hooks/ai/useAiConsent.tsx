@@ -2,9 +2,11 @@ import { type ReactNode, useState } from 'react';
 import { AiHelpNotice } from '../../components/ai/AiHelpNotice.tsx';
 import { useUserSession } from '../../providers/auth-context.ts';
 
+type ConsentStatus = 'granted' | 'declined' | 'noticeOpened';
+
 interface AiConsent {
-  /** Resolves to whether AI help is on. It opens the notice once, and does not wait for it. */
-  checkConsent: () => Promise<boolean>;
+  /** Opens the notice if it has never been shown, and does not wait for the answer. */
+  checkConsent: () => Promise<ConsentStatus>;
   aiHelpNotice: ReactNode;
 }
 
@@ -13,14 +15,13 @@ export function useAiConsent(onConsent?: () => void): AiConsent {
   const { store } = useUserSession();
   const [isNoticeOpen, setIsNoticeOpen] = useState(false);
 
-  async function checkConsent(): Promise<boolean> {
+  async function checkConsent(): Promise<ConsentStatus> {
     const consent = store.getProfile()?.aiHelpConsent;
-    if (consent === null) {
-      // Stored first, so that an unanswered notice does not return after a restart.
-      await store.updateProfile({ aiHelpConsent: false });
-      setIsNoticeOpen(true);
-    }
-    return consent === true;
+    if (consent !== null) return consent ? 'granted' : 'declined';
+    // Stored first, so that an unanswered notice does not return after a restart.
+    await store.updateProfile({ aiHelpConsent: false });
+    setIsNoticeOpen(true);
+    return 'noticeOpened';
   }
 
   async function acceptNotice(): Promise<void> {

@@ -62,7 +62,7 @@ function createSoreLegsReplacement(trainee: Trainee): Replacement {
   };
 }
 
-function createEquipmentReplacement(trainee: Trainee): Replacement {
+function createDisallowedReplacement(trainee: Trainee): Replacement {
   return {
     shouldReplace: (exercise) => !isExerciseAllowed(exercise, trainee),
     findReplacement: (exercise, selected) => selectClosestExercise(exercise, trainee, selected),
@@ -70,8 +70,8 @@ function createEquipmentReplacement(trainee: Trainee): Replacement {
 }
 
 /**
- * Adapts `exercises` to all of a day's `checkIns`. An unaffected entry keeps its identity.
- * No replacement has one of `completedCodes`.
+ * Adapts `exercises` to all of a day's `checkIns`, and replaces any that is not allowed today.
+ * An unaffected entry keeps its identity. No replacement has one of `completedCodes`.
  */
 export function applyCheckInsToExercises(
   exercises: readonly PlannedExercise[],
@@ -92,10 +92,7 @@ export function applyCheckInsToExercises(
   if (checkIns.includes('soreLegs')) {
     adapted = replaceExercises(adapted, createSoreLegsReplacement(trainee), trainee, completed);
   }
-  if (isAtHome) {
-    adapted = replaceExercises(adapted, createEquipmentReplacement(trainee), trainee, completed);
-  }
-  return adapted;
+  return replaceExercises(adapted, createDisallowedReplacement(trainee), trainee, completed);
 }
 
 /** `intensity` must not already include the effect of `checkIns`. */

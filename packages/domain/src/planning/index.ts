@@ -1,11 +1,13 @@
 export * from './check-ins.ts';
+export * from './descriptions.ts';
 export { estimateWorkoutSeconds, fitToSessionLength } from './duration.ts';
 export * from './eligibility.ts';
 export * from './extra-workout.ts';
+export * from './history.ts';
 export { capIntensity, decideIntensity, EFFORT_WINDOW_DAYS, findLastEffort } from './intensity.ts';
 export type { IntensityDecision, SessionEffort } from './intensity.ts';
 export { buildWeekSchedule } from './schedule.ts';
-export type { DayStatus, OfferedWorkout, ScheduledDay, WeekSchedule } from './schedule.ts';
+export type { DayStatus, OfferedWorkout, ScheduledDay, UnplannedDay } from './schedule.ts';
 export * from './schema.ts';
 export { planExercise } from './targets.ts';
 export type { Trainee } from './trainee.ts';

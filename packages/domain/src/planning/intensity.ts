@@ -1,4 +1,4 @@
-import { type Instant, sortByKey, sumValues } from '../common/index.ts';
+import { sortByKey, sumValues } from '../common/index.ts';
 import { hasScreeningFlag, type ScreeningAnswers } from '../profile/index.ts';
 import type { CheckIn, Intensity, SetLog, TrainingSession } from '../workout/schema.ts';
 import { applyCheckInsToIntensity } from './check-ins.ts';
@@ -10,8 +10,7 @@ const MAX_EASY_RPE = 7;
 const MIN_HARD_RPE = 9;
 
 export interface SessionEffort {
-  /** `null` when no set was rated. */
-  meanRpe: number | null;
+  meanRpe: number;
   elapsedHours: number;
 }
 
@@ -21,11 +20,11 @@ export function computeMeanRpe(sets: readonly SetLog[]): number | null {
   return ratings.length > 0 ? sumValues(ratings, (rpe) => rpe) / ratings.length : null;
 }
 
-/** Returns the effort of the last finished session within 7 days of `now`, without warm-ups. */
+/** Returns the effort of the last finished session if it is rated and within 7 days. */
 export function findLastEffort(
   sessions: readonly TrainingSession[],
   setLogs: readonly SetLog[],
-  now: Instant,
+  currentTimeMs: number,
 ): SessionEffort | null {
   const finishedSessions = sessions.filter(({ status }) => status === 'done');
   const session = sortByKey(finishedSessions, ({ startedAt }) => startedAt).at(-1);
@@ -36,9 +35,10 @@ export function findLastEffort(
   );
   // `finishedAt` can be days after the training, if the session was left open.
   const trainedAt = sortByKey(sets, ({ at }) => at).at(-1)?.at ?? session.startedAt;
-  const elapsedHours = (Date.parse(now) - Date.parse(trainedAt)) / MS_PER_HOUR;
-  if (elapsedHours > EFFORT_WINDOW_DAYS * 24) return null;
-  return { meanRpe: computeMeanRpe(sets), elapsedHours };
+  const elapsedHours = (currentTimeMs - Date.parse(trainedAt)) / MS_PER_HOUR;
+  const meanRpe = computeMeanRpe(sets);
+  if (meanRpe === null || elapsedHours > EFFORT_WINDOW_DAYS * 24) return null;
+  return { meanRpe, elapsedHours };
 }
 
 export interface IntensityInput {
@@ -58,7 +58,7 @@ export interface IntensityDecision {
 }
 
 function getEffortIntensity(effort: SessionEffort | null): Intensity {
-  if (!effort || effort.meanRpe === null) return 'moderate';
+  if (!effort) return 'moderate';
   if (effort.meanRpe <= MAX_EASY_RPE) return 'high';
   const isRecovering =
     effort.meanRpe >= MIN_HARD_RPE && effort.elapsedHours <= HARD_SESSION_RECOVERY_HOURS;

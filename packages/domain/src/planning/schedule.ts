@@ -2,21 +2,27 @@ import { type LocalDate, sortByKey } from '../common/index.ts';
 import type { TrainingSession } from '../workout/schema.ts';
 import type { Plan, PlannedWorkout } from './schema.ts';
 
-export type DayStatus = 'planned' | 'inProgress' | 'done' | 'skipped' | 'rest';
-
 export interface OfferedWorkout extends PlannedWorkout {
   /** The plan day that the workout belongs to, or `null` for an extra workout. */
   plannedDate: LocalDate | null;
 }
 
-export interface ScheduledDay {
+interface PlannedDay {
   date: LocalDate;
-  status: DayStatus;
-  /** Set when `status` is `planned`. */
-  workout: OfferedWorkout | null;
-  /** The sessions started on `date`, oldest first. */
-  sessions: TrainingSession[];
+  status: 'planned';
+  workout: OfferedWorkout;
 }
+
+/** A day that offers no planned workout. */
+export interface UnplannedDay {
+  date: LocalDate;
+  status: 'inProgress' | 'done' | 'skipped' | 'rest';
+  /** Oldest first. */
+  finishedSessions: TrainingSession[];
+}
+
+export type ScheduledDay = PlannedDay | UnplannedDay;
+export type DayStatus = ScheduledDay['status'];
 
 /** Returns the workouts of `plan` that no session has started, in plan order. */
 export function listPendingWorkouts(
@@ -29,7 +35,7 @@ export function listPendingWorkouts(
   );
 }
 
-export interface WeekSchedule {
+interface WeekSchedule {
   days: ScheduledDay[];
   /** The next workout, if missed days have left more workouts than training days. */
   overdueWorkout: OfferedWorkout | null;
@@ -43,23 +49,19 @@ export function buildWeekSchedule(
 ): WeekSchedule {
   const queue = listPendingWorkouts(plan, sessions);
   const [nextWorkout = null] = queue;
+  const sortedSessions = sortByKey(sessions, (session) => session.startedAt);
 
   const days = plan.days.map(({ date, workout }): ScheduledDay => {
-    const daySessions = sortByKey(
-      sessions.filter((session) => session.date === date),
-      (session) => session.startedAt,
-    );
-    const day = { date, workout: null, sessions: daySessions };
-    if (daySessions.some(({ status }) => status === 'inProgress'))
-      return { ...day, status: 'inProgress' };
-    if (daySessions.length > 0) return { ...day, status: 'done' };
-    if (!workout) return { ...day, status: 'rest' };
-    if (date < today) return { ...day, status: 'skipped' };
+    const daySessions = sortedSessions.filter((session) => session.date === date);
+    const finishedSessions = daySessions.filter(({ status }) => status === 'done');
+    const day = { date, finishedSessions };
+    if (daySessions.length > finishedSessions.length) return { ...day, status: 'inProgress' };
+    if (finishedSessions.length > 0) return { ...day, status: 'done' };
+    if (workout && date < today) return { ...day, status: 'skipped' };
 
-    const offeredWorkout = queue.shift();
-    return offeredWorkout
-      ? { ...day, status: 'planned', workout: offeredWorkout }
-      : { ...day, status: 'rest' };
+    const offeredWorkout = workout && queue.shift();
+    if (!offeredWorkout) return { ...day, status: 'rest' };
+    return { date, status: 'planned', workout: offeredWorkout };
   });
   return { days, overdueWorkout: queue.length > 0 ? nextWorkout : null };
 }

@@ -3,7 +3,7 @@ import { hasScreeningFlag } from '../profile/index.ts';
 import { isExerciseSuitable } from './eligibility.ts';
 import { filterSimilarExercises, getMovementGroup } from './movements.ts';
 import { type Slot, SLOT_CANDIDATES } from './slots.ts';
-import { isOlderAdult, isPregnantTrainee, type Trainee } from './trainee.ts';
+import { isOlderAdult, isPregnantTrainee, listFamiliarCodes, type Trainee } from './trainee.ts';
 
 /** Too hard as a first variant for an older adult or in pregnancy. */
 const INTERMEDIATE_CODES = new Set([
@@ -29,7 +29,7 @@ function prefersDumbbells(trainee: Trainee): boolean {
 }
 
 function isWithinAbility(exercise: Exercise, trainee: Trainee): boolean {
-  const familiarCodes = [...(trainee.calibratedCodes ?? []), ...(trainee.recentCodes ?? [])];
+  const familiarCodes = listFamiliarCodes(trainee);
   if (familiarCodes.includes(exercise.code)) return true;
 
   const needsEasiestVariant = isOlderAdult(trainee) || isPregnantTrainee(trainee);

@@ -30,3 +30,8 @@ export function isOlderAdult({ age }: Pick<Trainee, 'age'>): boolean {
 export function isPregnantTrainee({ screeningFlags }: Pick<Trainee, 'screeningFlags'>): boolean {
   return screeningFlags.includes('pregnancy');
 }
+
+/** Returns the exercises that `trainee` has calibrated or recently performed. */
+export function listFamiliarCodes({ calibratedCodes = [], recentCodes = [] }: Trainee): string[] {
+  return [...calibratedCodes, ...recentCodes];
+}

@@ -13,7 +13,7 @@ export interface WeekPlanInput {
   trainee: Trainee;
   today: LocalDate;
   createdAt: Instant;
-  /** This week's plan, or else last week's. With `null`, the days before `today` are rest days. */
+  /** The newest recent plan. With `null`, the days before `today` are rest days. */
   latestPlan: PlanDraft | null;
   /** At least the sessions since the start of `latestPlan`. */
   sessions: readonly TrainingSession[];

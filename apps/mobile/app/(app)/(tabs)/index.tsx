@@ -1,10 +1,14 @@
+import { formatDate } from '@fettle/domain/common';
 import type { ReactNode } from 'react';
+import { WeekOverview } from '../../../components/planning/WeekOverview.tsx';
 import { TabScreen } from '../../../components/shell/TabScreen.tsx';
+import { useToday } from '../../../hooks/useClock.ts';
 
 export default function WorkoutRoute(): ReactNode {
+  const today = useToday();
   return (
-    <TabScreen overline="Fettle" title="Workout">
-      {null}
+    <TabScreen overline={formatDate(today, 'EEEE d MMMM')} title="Workout">
+      <WeekOverview key={today} />
     </TabScreen>
   );
 }

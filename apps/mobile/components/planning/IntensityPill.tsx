@@ -1,0 +1,14 @@
+import type { Intensity } from '@fettle/domain/workout';
+import type { ComponentProps, ReactNode } from 'react';
+import { colors } from '../../theme.ts';
+import { Pill } from '../ui/index.ts';
+
+const INTENSITY_PILLS: Record<Intensity, ComponentProps<typeof Pill>> = {
+  high: { label: 'High intensity', icon: 'flash', color: colors.orange },
+  moderate: { label: 'Moderate intensity', color: colors.amber },
+  low: { label: 'Low intensity', icon: 'leaf', color: colors.blue },
+};
+
+export function IntensityPill({ intensity }: { intensity: Intensity }): ReactNode {
+  return <Pill {...INTENSITY_PILLS[intensity]} />;
+}

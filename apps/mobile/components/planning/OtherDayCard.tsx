@@ -1,0 +1,44 @@
+import { formatDate } from '@fettle/domain/common';
+import {
+  capIntensity,
+  type PlannedWorkout,
+  type ScheduledDay,
+  type Trainee,
+} from '@fettle/domain/planning';
+import type { ReactNode } from 'react';
+import type { WeekPlan } from '../../hooks/planning/useWeekPlan.ts';
+import { useWorkoutTargets } from '../../hooks/planning/useWorkoutTargets.ts';
+import { Card, LoadingState, Pill, Text } from '../ui/index.ts';
+import { DayStatusCard } from './DayStatusCard.tsx';
+import { PrescriptionList } from './PrescriptionList.tsx';
+import { WorkoutHeading } from './WorkoutHeading.tsx';
+
+interface UpcomingWorkoutCardProps {
+  overline: string;
+  workout: PlannedWorkout;
+  trainee: Trainee;
+}
+
+function UpcomingWorkoutCard({ overline, workout, trainee }: UpcomingWorkoutCardProps): ReactNode {
+  const intensity = capIntensity('high', trainee);
+  const exercises = useWorkoutTargets(workout, { trainee, intensity, checkIns: [] });
+  if (!exercises) return <LoadingState />;
+  return (
+    <Card>
+      <WorkoutHeading
+        overline={overline}
+        pill={<Pill label="Planned" />}
+        workout={{ ...workout, exercises }}
+      />
+      <PrescriptionList exercises={exercises} />
+      <Text variant="caption">Loads and intensity can change before the day.</Text>
+    </Card>
+  );
+}
+
+/** The card of a selected day other than today. */
+export function OtherDayCard({ week, day }: { week: WeekPlan; day: ScheduledDay }): ReactNode {
+  const overline = formatDate(day.date, 'EEEE d MMMM');
+  if (day.status !== 'planned') return <DayStatusCard overline={overline} day={day} />;
+  return <UpcomingWorkoutCard overline={overline} workout={day.workout} trainee={week.trainee} />;
+}

@@ -1,0 +1,64 @@
+import { FITNESS_DOMAIN_LABELS } from '@fettle/domain/assessment';
+import { formatCount } from '@fettle/domain/common';
+import { EXERCISES } from '@fettle/domain/exercises';
+import { GOAL_PATH_LABELS } from '@fettle/domain/profile';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import type { PlanUpdates } from '../../hooks/planning/usePlanUpdates.ts';
+import type { WeekPlan } from '../../hooks/planning/useWeekPlan.ts';
+import { colors, domainStyles } from '../../theme.ts';
+import { Button, IconTile, ListCard, ListRow, Pill, SectionHeader } from '../ui/index.ts';
+
+const SOURCE_PILLS = {
+  rules: { label: 'Standard plan' },
+  ai: { label: 'AI plan', icon: 'sparkles', color: colors.violet },
+} as const;
+
+export function PlanSummary({
+  week,
+  updates,
+}: {
+  week: WeekPlan;
+  updates: PlanUpdates;
+}): ReactNode {
+  const { goalPath, trainingWeekdays, sessionMin, weakestDomain } = week.trainee;
+  return (
+    <>
+      <SectionHeader title="Your plan" />
+      <ListCard>
+        <ListRow
+          title={GOAL_PATH_LABELS[goalPath]}
+          description={`${formatCount(trainingWeekdays.length, 'day')} a week · ${sessionMin} min`}
+          trailing={<Pill {...SOURCE_PILLS[week.plan.source]} />}
+        />
+        {weakestDomain && (
+          <ListRow
+            leading={
+              <IconTile
+                name={domainStyles[weakestDomain].icon}
+                color={domainStyles[weakestDomain].color}
+              />
+            }
+            title={`${FITNESS_DOMAIN_LABELS[weakestDomain]} focus`}
+            description="Your lowest-scoring area"
+            onPress={() => router.push(`/areas/${weakestDomain}`)}
+          />
+        )}
+        <ListRow
+          leading={<IconTile name="play-circle" />}
+          title="Exercise library"
+          description={`${EXERCISES.length} exercises with videos`}
+          onPress={() => router.push('/exercises')}
+        />
+      </ListCard>
+      <Button
+        label="Regenerate plan"
+        icon="refresh"
+        variant="outlined"
+        size="medium"
+        isBusy={updates.isUpdating}
+        onPress={updates.regeneratePlan}
+      />
+    </>
+  );
+}

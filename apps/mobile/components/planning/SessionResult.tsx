@@ -1,0 +1,29 @@
+import { formatCount } from '@fettle/domain/common';
+import {
+  countSets,
+  getDurationMin,
+  listExerciseLogs,
+  type TrainingSession,
+} from '@fettle/domain/workout';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useSessionSetLogs } from '../../hooks/workout/useSessionSetLogs.ts';
+import { colors } from '../../theme.ts';
+import { IconTile, ListRow } from '../ui/index.ts';
+import { Inset } from './Inset.tsx';
+
+export function SessionResult({ session }: { session: TrainingSession }): ReactNode {
+  const setLogs = useSessionSetLogs([session]);
+  if (!setLogs) return null;
+  const { doneCount } = countSets(listExerciseLogs(session, setLogs));
+  return (
+    <Inset>
+      <ListRow
+        leading={<IconTile name="barbell" color={colors.green} />}
+        title={session.name}
+        description={`${formatCount(doneCount, 'set')} · ${getDurationMin(session)} min`}
+        onPress={() => router.push(`/history/${session.id}`)}
+      />
+    </Inset>
+  );
+}

@@ -1,0 +1,25 @@
+import type { OfferedWorkout, ScheduledDay } from '@fettle/domain/planning';
+import type { ReactNode } from 'react';
+import type { WeekPlan } from '../../hooks/planning/useWeekPlan.ts';
+import { DayStatusCard } from './DayStatusCard.tsx';
+import { ExtraWorkoutOffer } from './ExtraWorkoutOffer.tsx';
+import { SuggestedSessionCard } from './SuggestedSessionCard.tsx';
+
+interface TodayCardProps {
+  week: WeekPlan;
+  day: ScheduledDay;
+  overdueWorkout: OfferedWorkout | null;
+}
+
+export function TodayCard({ week, day, overdueWorkout }: TodayCardProps): ReactNode {
+  if (day.status === 'planned') return <SuggestedSessionCard week={week} workout={day.workout} />;
+  return (
+    <DayStatusCard overline="Today" day={day}>
+      <ExtraWorkoutOffer
+        label={day.status === 'rest' ? 'Train anyway' : 'Train again'}
+        week={week}
+        overdueWorkout={overdueWorkout}
+      />
+    </DayStatusCard>
+  );
+}

@@ -1,0 +1,58 @@
+import {
+  AI_REQUEST_TIMEOUT_MS,
+  type AiPlan,
+  buildAiPlanRequest,
+  buildValidAiPlanSchema,
+  planWeekWithAi,
+} from '@fettle/domain/ai';
+import { getPlanningHistoryStart } from '@fettle/domain/planning';
+import { ApiError } from '../../api/client.ts';
+import type { UserSession } from '../../providers/user-session.ts';
+import type { WeekPlan } from '../planning/useWeekPlan.ts';
+
+/** Resolves to `undefined` offline, and on a timeout, a refusal or an invalid answer. */
+async function fetchAiPlan(
+  { api, store }: UserSession,
+  week: WeekPlan,
+): Promise<AiPlan | undefined> {
+  const recentSets = await store.loadRecords('setLogs', {
+    from: getPlanningHistoryStart(week.today),
+  });
+  const body = buildAiPlanRequest(week.trainee, recentSets);
+  try {
+    const answer = await api.sendRequest('POST', '/ai/plan', {
+      body,
+      timeoutMs: AI_REQUEST_TIMEOUT_MS,
+    });
+    return buildValidAiPlanSchema(body).safeParse(answer).data;
+  } catch (error) {
+    if (error instanceof ApiError) return undefined;
+    throw error;
+  }
+}
+
+export type AiPlanOutcome = 'stored' | 'noConsent' | 'unavailable' | 'superseded';
+
+/** Replaces the unstarted workouts of the stored `week.plan` with those of an AI plan. */
+export async function requestAiPlan(
+  userSession: UserSession,
+  week: WeekPlan,
+): Promise<AiPlanOutcome> {
+  const { store, syncClient } = userSession;
+  if (!store.getProfile()?.aiHelpConsent) return 'noConsent';
+
+  // The sync delivers a new consent to the server, and another phone's plan to this one.
+  await syncClient.runSync();
+  const aiPlan = await fetchAiPlan(userSession, week);
+  if (!aiPlan) return 'unavailable';
+
+  // A session, a check-in or another plan may have been stored during the request.
+  const { weekStart, createdAt } = week.plan;
+  const sessions = await store.loadRecords('trainingSessions', { from: weekStart });
+  const [latestPlan] = await store.loadRecords('plans', { from: weekStart, to: weekStart });
+  if (latestPlan?.createdAt !== createdAt) return 'superseded';
+
+  const input = { trainee: week.trainee, today: week.today, sessions, latestPlan, createdAt };
+  await store.saveRecord('plans', planWeekWithAi(input, aiPlan));
+  return 'stored';
+}

@@ -1,0 +1,59 @@
+import { planWeek } from '@fettle/domain/planning';
+import { useMutation } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+import { useUserSession } from '../../providers/auth-context.ts';
+import { useServices } from '../../providers/services-context.ts';
+import { useToasts } from '../../providers/toast-context.ts';
+import { type AiPlanOutcome, requestAiPlan } from '../ai/request-ai-plan.ts';
+import { useAiConsent } from '../ai/useAiConsent.tsx';
+import type { WeekPlan } from './useWeekPlan.ts';
+
+const OUTCOME_MESSAGES: Record<AiPlanOutcome, string> = {
+  stored: 'AI help chose your exercises for this week.',
+  noConsent: 'Your plan is up to date with your settings and history.',
+  unavailable: 'AI help isn’t available right now, so this is your standard plan.',
+  superseded: 'Your plan changed in the meantime, so we kept the newer one.',
+};
+
+export interface PlanUpdates {
+  regeneratePlan: () => Promise<void>;
+  isUpdating: boolean;
+  aiHelpNotice: ReactNode;
+}
+
+/** Stores each new rules plan at once, and then asks AI help for a replacement. */
+export function usePlanUpdates(week: WeekPlan): PlanUpdates {
+  const { clock } = useServices();
+  const userSession = useUserSession();
+  const { showError, showToast } = useToasts();
+  const { checkConsent, aiHelpNotice } = useAiConsent(rebuildPlan);
+  const { mutate: storePlan, isPending } = useMutation({
+    async mutationFn(newWeek: WeekPlan): Promise<AiPlanOutcome> {
+      await userSession.store.saveRecord('plans', newWeek.plan);
+      return requestAiPlan(userSession, newWeek);
+    },
+    onError: showError,
+  });
+
+  // Waiting for focus turns a series of tests or calibrations into one write and one request.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused && !week.isStored) storePlan(week);
+  }, [isFocused, week, storePlan]);
+
+  function rebuildPlan(): void {
+    const createdAt = clock.getCurrentTime().toISOString();
+    const plan = planWeek({ ...week, latestPlan: week.plan, createdAt });
+    storePlan(
+      { ...week, plan },
+      { onSuccess: (outcome) => showToast({ message: OUTCOME_MESSAGES[outcome] }) },
+    );
+  }
+
+  async function regeneratePlan(): Promise<void> {
+    if ((await checkConsent()) !== 'noticeOpened' && !isPending) rebuildPlan();
+  }
+
+  return { regeneratePlan, isUpdating: isPending, aiHelpNotice };
+}

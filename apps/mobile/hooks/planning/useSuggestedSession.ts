@@ -1,0 +1,26 @@
+import { getDayCheckIns, type OfferedWorkout } from '@fettle/domain/planning';
+import type { NewWorkout } from '../workout/useStartWorkout.ts';
+import { type TodayIntensity, useTodayIntensity } from './useTodayIntensity.ts';
+import type { WeekPlan } from './useWeekPlan.ts';
+import { useWorkoutTargets } from './useWorkoutTargets.ts';
+
+interface SuggestedSession {
+  session: NewWorkout;
+  decision: TodayIntensity;
+}
+
+/** Adapts `workout` to today's intensity and check-ins. Returns `undefined` while records load. */
+export function useSuggestedSession(
+  week: WeekPlan,
+  workout: OfferedWorkout,
+): SuggestedSession | undefined {
+  const checkIns = getDayCheckIns(week.plan, week.today);
+  const decision = useTodayIntensity(week);
+  const intensity = decision?.intensity ?? 'moderate';
+  const exercises = useWorkoutTargets(workout, { trainee: week.trainee, intensity, checkIns });
+  if (!decision || !exercises) return undefined;
+  return {
+    session: { ...workout, planId: week.plan.id, intensity, adjustments: checkIns, exercises },
+    decision,
+  };
+}

@@ -1,0 +1,84 @@
+import { FITNESS_DOMAIN_LABELS } from '../assessment/index.ts';
+import {
+  formatCount,
+  formatDate,
+  formatNumber,
+  type LocalDate,
+  sumValues,
+} from '../common/index.ts';
+import { getExercise } from '../exercises/index.ts';
+import type { CheckIn, Intensity } from '../workout/schema.ts';
+import { estimateWorkoutSeconds } from './duration.ts';
+import type { SessionEffort } from './intensity.ts';
+import type { OfferedWorkout } from './schedule.ts';
+import type { PlannedWorkout } from './schema.ts';
+import type { Trainee } from './trainee.ts';
+
+export const CHECK_IN_EFFECTS: Record<CheckIn, string> = {
+  tired: 'An easier session, because you’re tired.',
+  soreLegs: 'No leg work, because your legs are sore.',
+  cold: 'Gentle mobility only, because you have a cold.',
+  atHome: 'Uses only what you have at home.',
+};
+
+const EFFORT_SUMMARIES: Record<Intensity, string> = {
+  high: 'you had more to give',
+  moderate: 'keep it steady',
+  low: 'time to recover',
+};
+
+function estimateMinutes({ exercises }: PlannedWorkout): number {
+  return Math.ceil(estimateWorkoutSeconds(exercises) / 60);
+}
+
+/** Formats `3 exercises · 9 sets · about 35 min`. */
+export function describeWorkoutSize(workout: PlannedWorkout): string {
+  const setCount = sumValues(workout.exercises, (exercise) => exercise.targetSets);
+  return `${formatCount(workout.exercises.length, 'exercise')} · ${formatCount(setCount, 'set')} · about ${estimateMinutes(workout)} min`;
+}
+
+/** Formats `Full body A: 3 exercises, about 35 minutes.` */
+export function describeWorkoutAloud(workout: PlannedWorkout): string {
+  const duration = formatCount(estimateMinutes(workout), 'minute');
+  return `${workout.name}: ${formatCount(workout.exercises.length, 'exercise')}, about ${duration}.`;
+}
+
+/** Explains `intensity`, which was decided from `effort` alone. */
+export function describeLastEffort(
+  effort: SessionEffort | null,
+  intensity: Intensity,
+): { label: string; summary: string } {
+  if (!effort) return { label: 'Steady start', summary: 'no recent effort ratings' };
+  return {
+    label: `Last effort ${formatNumber(effort.meanRpe, 1)}`,
+    summary: EFFORT_SUMMARIES[intensity],
+  };
+}
+
+interface SessionContext {
+  today: LocalDate;
+  trainee: Pick<Trainee, 'weakestDomain'>;
+  isCapped: boolean;
+}
+
+/** Returns one sentence for each way in which `session` was adapted to the member. */
+export function listSessionNotes(
+  session: OfferedWorkout & { adjustments: readonly CheckIn[] },
+  { today, trainee: { weakestDomain }, isCapped }: SessionContext,
+): string[] {
+  const notes: string[] = [];
+  if (session.plannedDate && session.plannedDate < today) {
+    notes.push(`Moved from ${formatDate(session.plannedDate, 'EEEE')}.`);
+  }
+  if (isCapped) notes.push('Kept below high intensity because of your health check.');
+  notes.push(...session.adjustments.map((checkIn) => CHECK_IN_EFFECTS[checkIn]));
+
+  const focus = session.exercises.find(({ role }) => role === 'focus');
+  if (focus && weakestDomain) {
+    const area = FITNESS_DOMAIN_LABELS[weakestDomain].toLowerCase();
+    notes.push(
+      `Includes ${getExercise(focus.code).pluralName} for ${area}, your lowest-scoring area.`,
+    );
+  }
+  return notes;
+}
