@@ -1,5 +1,12 @@
 import { listWeekDates } from '@fettle/domain/common';
-import type { Plan } from '@fettle/domain/planning';
+import type {
+  Plan,
+  PlanDraft,
+  PlannedWorkout,
+  Trainee,
+  WeekPlanInput,
+} from '@fettle/domain/planning';
+import { EQUIPMENT, PROFILE_DEFAULTS } from '@fettle/domain/profile';
 import { TEST_INSTANT } from './common.ts';
 
 export function buildPlan(overrides: Partial<Plan> = {}): Plan {
@@ -15,4 +22,32 @@ export function buildPlan(overrides: Partial<Plan> = {}): Plan {
     createdAt: TEST_INSTANT,
     ...overrides,
   };
+}
+
+/** Builds a 40-year-old with all equipment who trains for 45 minutes on three days. */
+export function buildTrainee(overrides: Partial<Trainee> = {}): Trainee {
+  return { ...PROFILE_DEFAULTS, goalPath: 'general', equipment: EQUIPMENT, age: 40, ...overrides };
+}
+
+/** Builds the input of a first plan on Monday 4 January 2027. */
+export function buildWeekPlanInput(
+  trainee: Partial<Trainee> = {},
+  overrides: Partial<WeekPlanInput> = {},
+): WeekPlanInput {
+  return {
+    trainee: buildTrainee(trainee),
+    today: '2027-01-04',
+    createdAt: '2027-01-04T08:00:00.000Z',
+    latestPlan: null,
+    sessions: [],
+    ...overrides,
+  };
+}
+
+export function listPlanWorkouts(plan: PlanDraft): PlannedWorkout[] {
+  return plan.days.flatMap((day) => day.workout ?? []);
+}
+
+export function listPlanCodes(plan: PlanDraft): string[] {
+  return listPlanWorkouts(plan).flatMap(({ exercises }) => exercises.map(({ code }) => code));
 }

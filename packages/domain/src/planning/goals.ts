@@ -69,7 +69,7 @@ export const GOAL_RULES: Record<GoalPath, GoalRules> = {
     accessorySetCount: 3,
     barbellReps: 8,
     otherLoadedReps: 10,
-    restSecondsOptions: [150, 120, 90],
+    restSecondsOptions: [120, 90],
     hasPowerWork: false,
     conditioningFraction: 0,
     finisherSlots: ['spineMobility', 'hipMobility'],

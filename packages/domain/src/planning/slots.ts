@@ -91,8 +91,8 @@ export const SLOT_CANDIDATES = {
   frontCore: ['plank', 'birdDog'],
   deepCore: ['deadBug', 'birdDog'],
   sideCore: ['sidePlank', 'birdDog'],
-  verticalPower: ['jumpSquat', 'kettlebellSwing', 'chairSitToStand'],
-  horizontalPower: ['kettlebellSwing', 'skaterJump', 'chairSitToStand'],
+  verticalPower: ['jumpSquat', 'kettlebellSwing'],
+  horizontalPower: ['kettlebellSwing', 'skaterJump'],
   walk: ['briskWalk'],
   run: ['easyRun', 'briskWalk'],
   intervals: ['jumpingJack', 'marchInPlace'],
@@ -102,16 +102,8 @@ export const SLOT_CANDIDATES = {
   shoulderMobility: ['armCircles'],
   hipMobility: ['hipFlexorStretch'],
   hamstringMobility: ['hamstringStretch'],
-  strengthFocus: [
-    'pushUp',
-    'kneePushUp',
-    'inclinePushUp',
-    'wallPushUp',
-    'plank',
-    'birdDog',
-    'calfRaise',
-  ],
-  movementFocus: ['bodyweightSquat', 'chairSitToStand', 'birdDog', 'marchInPlace'],
+  strengthFocus: ['pushUp', 'kneePushUp', 'inclinePushUp', 'wallPushUp', 'plank', 'birdDog'],
+  movementFocus: ['bodyweightSquat', 'chairSitToStand', 'birdDog'],
 } satisfies Record<string, readonly string[]>;
 
 export type Slot = keyof typeof SLOT_CANDIDATES;

@@ -44,13 +44,13 @@ function planFocusBlock(selected: readonly Exercise[], trainee: Trainee): Planne
   );
 }
 
-function selectPowerWork(
-  lifts: readonly Exercise[],
-  workoutIndex: number,
-  trainee: Trainee,
-): Exercise[] {
+function planPowerBlock(workoutIndex: number, trainee: Trainee): PlannedExercise[] {
   if (!GOAL_RULES[trainee.goalPath].hasPowerWork) return [];
-  return fillSlots([workoutIndex % 2 === 0 ? 'verticalPower' : 'horizontalPower'], trainee, lifts);
+  const slot = workoutIndex % 2 === 0 ? 'verticalPower' : 'horizontalPower';
+  const targetSets = trainee.sessionMin <= SHORT_SESSION_MIN ? 2 : 3;
+  return fillSlots([slot], trainee).map((exercise) =>
+    planExercise(exercise, { role: 'accessory', targetSets }, trainee),
+  );
 }
 
 /** Builds a week's lifting workouts: power work, lifts, the focus block, then conditioning. */
@@ -59,7 +59,6 @@ export function buildLiftingWorkouts(
   trainee: Trainee,
 ): PlannedWorkout[] {
   const { maxWeeklySetsPerMuscle, maxLiftCount, finisherSlots } = GOAL_RULES[trainee.goalPath];
-  const powerSetCount = trainee.sessionMin <= SHORT_SESSION_MIN ? 2 : 3;
 
   function getMaxSetCount(muscle: Muscle): number {
     const workouts = selections.filter(({ lifts }) =>
@@ -69,15 +68,13 @@ export function buildLiftingWorkouts(
   }
 
   return selections.map(({ name, lifts }, workoutIndex) => {
-    const powerWork = selectPowerWork(lifts, workoutIndex, trainee);
-    const powerBlock = powerWork.map((exercise) =>
-      planExercise(exercise, { role: 'accessory', targetSets: powerSetCount }, trainee),
-    );
-    const focusBlock = planFocusBlock([...powerWork, ...lifts], trainee);
+    const powerBlock = planPowerBlock(workoutIndex, trainee);
+    const focusBlock = planFocusBlock(lifts.filter(getMovementGroup), trainee);
+    const otherLifts = lifts.filter((lift) => !focusBlock.some(({ code }) => code === lift.code));
     const availableSeconds =
       trainee.sessionMin * 60 - estimateWorkoutSeconds([...powerBlock, ...focusBlock]);
     const liftBlock = allocateSets(
-      lifts,
+      otherLifts,
       { availableSeconds, maxLiftCount, getMaxSetCount },
       trainee,
     );

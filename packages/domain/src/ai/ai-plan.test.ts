@@ -1,0 +1,93 @@
+import { expect, test } from 'vitest';
+import {
+  buildTrainee,
+  buildWeekPlanInput,
+  listPlanCodes,
+  listPlanWorkouts,
+} from '../../../../test/support/records/planning.ts';
+import { buildSetLog } from '../../../../test/support/records/workout.ts';
+import { estimateWorkoutSeconds, type Trainee } from '../planning/index.ts';
+import { buildAiPlanRequest, buildValidAiPlanSchema, planWeekWithAi } from './index.ts';
+
+const BARBELL_CODES = ['backSquat', 'benchPress', 'barbellRow', 'deadlift'];
+const trainee = buildTrainee({
+  trainingWeekdays: ['monday', 'thursday'],
+  equipment: ['barbell', 'bench'],
+});
+
+function buildAiPlan(...workouts: string[][]) {
+  return { workouts: workouts.map((exerciseCodes) => ({ exerciseCodes })) };
+}
+
+function planBarbellWeek(overrides: Partial<Trainee>) {
+  return planWeekWithAi(
+    buildWeekPlanInput({ ...trainee, ...overrides }),
+    buildAiPlan(BARBELL_CODES, BARBELL_CODES),
+  );
+}
+
+test('a request has preferences and activity, but no age, screening or test result', () => {
+  const screenedTrainee: Trainee = {
+    ...trainee,
+    screeningFlags: ['pregnancy'],
+    medications: [{ rxcui: null, name: 'semaglutide', classes: ['glp1'] }],
+    weakestDomain: 'bodyComposition',
+  };
+  const sets = [
+    buildSetLog({ kind: 'warmUp' }),
+    buildSetLog({ kg: 60, rpe: 7 }),
+    buildSetLog({ kg: 65, rpe: 8 }),
+  ];
+
+  expect(buildAiPlanRequest(screenedTrainee, sets)).toEqual({
+    goalPath: 'general',
+    equipment: ['barbell', 'bench'],
+    sessionMin: 45,
+    workoutCount: 2,
+    recentActivity: [{ code: 'backSquat', setCount: 2, heaviestKg: 65, meanRpe: 7.5 }],
+  });
+});
+
+test.each([
+  ['workouts must have 2 entries, got 1', []],
+  ['exercise moonWalk is not available', [[...BARBELL_CODES, 'moonWalk']]],
+  ['exercise latPulldown is not available', [[...BARBELL_CODES, 'latPulldown']]],
+  ['exerciseCodes must be unique', [[...BARBELL_CODES, 'deadlift']]],
+  ['each workout must have a multi-joint lift', [['plank', 'birdDog', 'calfRaise']]],
+  ['chest must be in 2 workouts, got 1', [['backSquat', 'barbellRow', 'deadlift']]],
+])('validation reports "%s"', (expected, otherWorkouts) => {
+  const schema = buildValidAiPlanSchema(buildAiPlanRequest(trainee, []));
+
+  expect(
+    schema.safeParse(buildAiPlan(BARBELL_CODES, ...otherWorkouts)).error?.issues[0]?.message,
+  ).toBe(expected);
+});
+
+test('the planner names the workouts of an AI plan', () => {
+  expect(listPlanWorkouts(planBarbellWeek({})).map(({ name }) => name)).toEqual([
+    'Full body A',
+    'Full body B',
+  ]);
+});
+
+test('a supine lift of an AI plan is replaced in pregnancy', () => {
+  expect(listPlanCodes(planBarbellWeek({ screeningFlags: ['pregnancy'] }))).not.toContain(
+    'benchPress',
+  );
+});
+
+test('a screening flag sets the reps of an AI plan', () => {
+  const [workout] = listPlanWorkouts(
+    planBarbellWeek({ goalPath: 'sport', screeningFlags: ['injury'] }),
+  );
+
+  expect(workout!.exercises).toContainEqual(
+    expect.objectContaining({ code: 'backSquat', targetReps: 12 }),
+  );
+});
+
+test('an AI plan fits the session length', () => {
+  const [workout] = listPlanWorkouts(planBarbellWeek({ sessionMin: 20 }));
+
+  expect(estimateWorkoutSeconds(workout!.exercises)).toBeLessThanOrEqual(1200);
+});

@@ -1,0 +1,29 @@
+import { expect, test } from 'vitest';
+import { buildSessionExercise } from '../../../../test/support/records/workout.ts';
+import { estimateWorkoutSeconds, fitToSessionLength } from './duration.ts';
+
+const squats = buildSessionExercise({ targetSets: 4, targetReps: 10, restSeconds: 90 });
+const lunges = buildSessionExercise({
+  code: 'reverseLunge',
+  targetSets: 4,
+  targetReps: 15,
+  restSeconds: 60,
+});
+const walk = buildSessionExercise({
+  code: 'briskWalk',
+  targetSets: 1,
+  targetReps: 900,
+  restSeconds: 0,
+});
+
+test('counts both sides of a one-sided exercise', () => {
+  expect(estimateWorkoutSeconds([lunges])).toBe(615);
+});
+
+test('shortens steady cardio before it removes a set', () => {
+  expect(fitToSessionLength([squats, walk], 20)).toEqual([squats, { ...walk, targetReps: 540 }]);
+});
+
+test('removes sets from the end of a workout without cardio', () => {
+  expect(fitToSessionLength([squats, lunges], 20)).toEqual([squats, { ...lunges, targetSets: 3 }]);
+});

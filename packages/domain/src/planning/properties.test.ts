@@ -1,0 +1,187 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { buildWeekPlanInput, listPlanWorkouts } from '../../../../test/support/records/planning.ts';
+import { FITNESS_DOMAINS } from '../assessment/index.ts';
+import { groupByKey, sumValues } from '../common/index.ts';
+import { getExercise } from '../exercises/index.ts';
+import { EQUIPMENT, GOAL_PATHS, SCREENING_QUESTIONS, WEEKDAYS } from '../profile/index.ts';
+import { CHECK_INS, INTENSITIES } from '../workout/schema.ts';
+import { GOAL_RULES } from './goals.ts';
+import {
+  applyCheckInsToExercises,
+  decideIntensity,
+  estimateWorkoutSeconds,
+  plannedWorkoutSchema,
+  planWeek,
+  type Trainee,
+} from './index.ts';
+
+const RUN_OPTIONS = { numRuns: 400 };
+const MAJOR_MUSCLES = [
+  'quadriceps',
+  'hamstrings',
+  'glutes',
+  'chest',
+  'back',
+  'shoulders',
+  'biceps',
+  'triceps',
+] as const;
+
+const traineeFields = {
+  goalPath: fc.constantFrom(...GOAL_PATHS),
+  equipment: fc.subarray(EQUIPMENT),
+  homeEquipment: fc.subarray(EQUIPMENT),
+  trainingWeekdays: fc.subarray(WEEKDAYS, { minLength: 1 }),
+  sessionMin: fc.integer({ min: 20, max: 90 }),
+  screeningFlags: fc.oneof(fc.constant([]), fc.subarray([...SCREENING_QUESTIONS])),
+  medications: fc.constant([]),
+  age: fc.integer({ min: 18, max: 90 }),
+  weakestDomain: fc.constantFrom(null, ...FITNESS_DOMAINS),
+  calibratedCodes: fc.subarray(['backSquat', 'benchPress', 'deadlift', 'barbellRow']),
+};
+const anyTrainee = fc.record<Trainee>(traineeFields);
+const flaggedTrainee = fc.record<Trainee>({
+  ...traineeFields,
+  screeningFlags: fc.subarray([...SCREENING_QUESTIONS], { minLength: 1 }),
+});
+const anyCheckIns = fc.subarray([...CHECK_INS]);
+
+function planWorkouts(trainee: Trainee) {
+  return listPlanWorkouts(planWeek(buildWeekPlanInput(trainee)));
+}
+
+function planExercises(trainee: Trainee) {
+  return planWorkouts(trainee).flatMap(({ exercises }) =>
+    exercises.map((planned) => ({ ...getExercise(planned.code), ...planned })),
+  );
+}
+
+function checkTrainees(checkTrainee: (trainee: Trainee) => void, trainees = anyTrainee) {
+  return fc.assert(fc.property(trainees, checkTrainee), RUN_OPTIONS);
+}
+
+test('every training day has a valid workout', () =>
+  checkTrainees((trainee) => {
+    const workouts = plannedWorkoutSchema.array().parse(planWorkouts(trainee));
+
+    expect(workouts).toHaveLength(trainee.trainingWeekdays.length);
+  }));
+
+test('every exercise uses only available equipment', () =>
+  checkTrainees((trainee) => {
+    const usedEquipment = planExercises(trainee).flatMap((exercise) => exercise.equipment);
+
+    expect(trainee.equipment).toEqual(expect.arrayContaining(usedEquipment));
+  }));
+
+test('every workout fits the session length', () =>
+  checkTrainees((trainee) => {
+    for (const { exercises } of planWorkouts(trainee)) {
+      expect(estimateWorkoutSeconds(exercises)).toBeLessThanOrEqual(trainee.sessionMin * 60);
+    }
+  }));
+
+test('two days and 90 minutes a week train each major muscle twice', () =>
+  checkTrainees(
+    (trainee) => {
+      const dailyMuscles = planWorkouts(trainee).map(({ exercises }) =>
+        exercises
+          .filter(({ role }) => role === 'main')
+          .flatMap(({ code }) => getExercise(code).muscles),
+      );
+
+      const undertrainedMuscles = MAJOR_MUSCLES.filter(
+        (muscle) => dailyMuscles.filter((muscles) => muscles.includes(muscle)).length < 2,
+      );
+      expect(undertrainedMuscles).toEqual([]);
+    },
+    anyTrainee.filter(
+      ({ trainingWeekdays: { length }, sessionMin }) => length >= 2 && length * sessionMin >= 90,
+    ),
+  ));
+
+test('no muscle exceeds the weekly sets of the goal', () =>
+  checkTrainees((trainee) => {
+    const lifts = planExercises(trainee).filter(
+      ({ role, pattern }) => (role === 'main' || role === 'accessory') && pattern !== 'power',
+    );
+
+    for (const muscleLifts of groupByKey(lifts, (lift) => lift.muscles[0]).values()) {
+      expect(sumValues(muscleLifts, (lift) => lift.targetSets)).toBeLessThanOrEqual(
+        GOAL_RULES[trainee.goalPath].maxWeeklySetsPerMuscle,
+      );
+    }
+  }));
+
+test('every workout has a block for the weakest domain', () =>
+  checkTrainees((trainee) => {
+    for (const { exercises } of planWorkouts(trainee)) {
+      expect(exercises.some(({ role }) => role === 'focus')).toBe(trainee.weakestDomain !== null);
+    }
+  }));
+
+test('a lift has one rep target throughout the week', () =>
+  checkTrainees((trainee) => {
+    const lifts = planExercises(trainee).filter(({ role }) => role !== 'conditioning');
+
+    for (const entries of groupByKey(lifts, (lift) => lift.code).values()) {
+      expect(new Set(entries.map((entry) => entry.targetReps)).size).toBe(1);
+    }
+  }));
+
+test('a screening flag sets loaded lifts to 10 to 15 reps', () =>
+  checkTrainees((trainee) => {
+    const lifts = planExercises(trainee).filter(({ loadType }) => loadType !== 'none');
+
+    expect(lifts.filter(({ targetReps }) => targetReps < 10 || targetReps > 15)).toEqual([]);
+  }, flaggedTrainee));
+
+test('pregnancy excludes supine and jumping work', () =>
+  checkTrainees((trainee) => {
+    const exercises = planExercises({ ...trainee, screeningFlags: ['pregnancy'] });
+
+    expect(exercises.filter(({ isSupine, isJumping }) => isSupine || isJumping)).toEqual([]);
+  }));
+
+test('a screening flag never gives high intensity', () =>
+  fc.assert(
+    fc.property(
+      flaggedTrainee,
+      fc.constantFrom(null, ...INTENSITIES),
+      anyCheckIns,
+      (screening, recoveryIntensity, checkIns) => {
+        const lastEffort = { meanRpe: 5, elapsedHours: 24 };
+
+        expect(
+          decideIntensity({ screening, recoveryIntensity, checkIns, lastEffort }).intensity,
+        ).not.toBe('high');
+      },
+    ),
+  ));
+
+test('check-ins leave at least one exercise and no duplicate', () =>
+  fc.assert(
+    fc.property(anyTrainee, anyCheckIns, (trainee, checkIns) => {
+      for (const { exercises } of planWorkouts(trainee)) {
+        const codes = applyCheckInsToExercises(exercises, checkIns, trainee).map(
+          ({ code }) => code,
+        );
+
+        expect(codes).not.toEqual([]);
+        expect(codes).toEqual([...new Set(codes)]);
+      }
+    }),
+    RUN_OPTIONS,
+  ));
+
+test('applying check-ins again changes nothing', () =>
+  fc.assert(
+    fc.property(anyTrainee, anyCheckIns, (trainee, checkIns) => {
+      for (const { exercises } of planWorkouts(trainee)) {
+        const adapted = applyCheckInsToExercises(exercises, checkIns, trainee);
+
+        expect(applyCheckInsToExercises(adapted, checkIns, trainee)).toEqual(adapted);
+      }
+    }),
+  ));

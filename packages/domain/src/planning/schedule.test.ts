@@ -1,0 +1,62 @@
+import { expect, test } from 'vitest';
+import { buildWeekPlanInput } from '../../../../test/support/records/planning.ts';
+import {
+  buildFinishedWorkout,
+  buildTrainingSession,
+} from '../../../../test/support/records/workout.ts';
+import { buildWeekSchedule, planWeek } from './index.ts';
+
+const plan = planWeek(buildWeekPlanInput());
+const mondaySession = buildFinishedWorkout({ date: '2027-01-04' }).session;
+
+test('derives the status of each day', () => {
+  const { days } = buildWeekSchedule(plan, [mondaySession], '2027-01-07');
+
+  expect(days.map(({ status }) => status)).toEqual([
+    'done',
+    'rest',
+    'skipped',
+    'rest',
+    'planned',
+    'rest',
+    'rest',
+  ]);
+});
+
+test('offers a missed workout on the next training day', () => {
+  const { days } = buildWeekSchedule(plan, [mondaySession], '2027-01-07');
+
+  expect(days[4]).toMatchObject({ workout: { name: 'Full body B', plannedDate: '2027-01-06' } });
+});
+
+test('restores the order after a missed workout is done on a rest day', () => {
+  const lateSession = buildFinishedWorkout({
+    date: '2027-01-07',
+    plannedDate: '2027-01-06',
+  }).session;
+
+  const { days } = buildWeekSchedule(plan, [mondaySession, lateSession], '2027-01-07');
+
+  expect(days[4]).toMatchObject({ workout: { name: 'Full body C' } });
+});
+
+test.each([
+  ['2027-01-05', undefined],
+  ['2027-01-07', 'Full body B'],
+])('on %s the overdue workout is %s', (today, expected) => {
+  expect(buildWeekSchedule(plan, [mondaySession], today).overdueWorkout?.name).toBe(expected);
+});
+
+test('lists two sessions of one day', () => {
+  const secondSession = buildFinishedWorkout({ date: '2027-01-04', plannedDate: null }).session;
+
+  const { days } = buildWeekSchedule(plan, [mondaySession, secondSession], '2027-01-04');
+
+  expect(days[0]).toMatchObject({ finishedSessions: [mondaySession, secondSession] });
+});
+
+test('shows a workout left open overnight as in progress', () => {
+  const session = buildTrainingSession({ date: '2027-01-04', plannedDate: '2027-01-04' });
+
+  expect(buildWeekSchedule(plan, [session], '2027-01-05').days[0]!.status).toBe('inProgress');
+});

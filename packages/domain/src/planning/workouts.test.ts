@@ -1,0 +1,91 @@
+import { expect, test } from 'vitest';
+import {
+  buildWeekPlanInput,
+  listPlanCodes,
+  listPlanWorkouts,
+} from '../../../../test/support/records/planning.ts';
+import { getExercise } from '../exercises/index.ts';
+import { WEEKDAYS } from '../profile/index.ts';
+import { planWeek, type Trainee } from './index.ts';
+
+function planMonday(trainee: Partial<Trainee>) {
+  return planWeek(buildWeekPlanInput(trainee)).days[0]!.workout!.exercises;
+}
+
+function listMainCodes(trainee: Partial<Trainee>) {
+  return planMonday(trainee)
+    .filter(({ role }) => role === 'main')
+    .map(({ code }) => code);
+}
+
+test.each([
+  ['fatLoss', { code: 'backSquat', targetSets: 3, targetReps: 10, restSeconds: 60 }],
+  ['muscleGain', { code: 'backSquat', targetSets: 4, targetReps: 8, restSeconds: 120 }],
+  ['general', { code: 'backSquat', targetSets: 3, targetReps: 8, restSeconds: 90 }],
+  ['sport', { code: 'backSquat', targetSets: 4, targetReps: 5, restSeconds: 180 }],
+  ['health', { code: 'gobletSquat', targetSets: 2, targetReps: 12, restSeconds: 60 }],
+] as const)('gives the %s goal its own squat', (goalPath, expected) => {
+  expect(planMonday({ goalPath, sessionMin: 90 })).toContainEqual({ ...expected, role: 'main' });
+});
+
+test('starts a sport workout with power work', () => {
+  const [first] = planMonday({ goalPath: 'sport', equipment: [] });
+
+  expect(getExercise(first!.code).pattern).toBe('power');
+});
+
+test('gives spare time to cardio and not to more sets', () => {
+  const [hour, longer] = [60, 90].map((sessionMin) =>
+    planMonday({ goalPath: 'health', sessionMin }),
+  );
+
+  expect(longer!.filter(({ role }) => role !== 'conditioning')).toEqual(
+    hour!.filter(({ role }) => role !== 'conditioning'),
+  );
+});
+
+test('separates the three lifting days of a seven-day health plan', () => {
+  const plan = planWeek(buildWeekPlanInput({ goalPath: 'health', trainingWeekdays: WEEKDAYS }));
+
+  expect(listPlanWorkouts(plan).map(({ name }) => name)).toEqual([
+    'Full body A',
+    'Walk and balance',
+    'Walk and stretch',
+    'Full body B',
+    'Walk and balance',
+    'Full body C',
+    'Walk and stretch',
+  ]);
+});
+
+test('starts a 72-year-old without equipment on the easiest variants', () => {
+  expect(listMainCodes({ age: 72, equipment: [] })).toEqual([
+    'chairSitToStand',
+    'wallPushUp',
+    'doorwayRow',
+    'hipHinge',
+  ]);
+});
+
+test('adds balance work for an older adult', () => {
+  expect(listPlanCodes(planWeek(buildWeekPlanInput({ age: 72 })))).toContain('tandemStand');
+});
+
+test('gives an older adult only the barbell lifts that they calibrated', () => {
+  expect(listMainCodes({ age: 72, calibratedCodes: ['backSquat'] })).toEqual([
+    'backSquat',
+    'dumbbellBenchPress',
+    'dumbbellRow',
+    'dumbbellRomanianDeadlift',
+  ]);
+});
+
+test('keeps the bodyweight variant that the history has reached', () => {
+  expect(listMainCodes({ equipment: [], recentCodes: ['pushUp'] })).toContain('pushUp');
+});
+
+test('adds a hamstring stretch when flexibility is the weakest domain', () => {
+  expect(planMonday({ weakestDomain: 'flexibility' })).toContainEqual(
+    expect.objectContaining({ code: 'hamstringStretch', role: 'focus' }),
+  );
+});
