@@ -1,6 +1,173 @@
-import type { Change } from '@fettle/domain/sync';
+import { assessmentResultSchema, findWeakestDomain } from '@fettle/domain/assessment';
+import {
+  addCalendarDays,
+  computeAge,
+  countDaysBetween,
+  getWeekStart,
+  type Instant,
+  type LocalDate,
+} from '@fettle/domain/common';
+import { getExercise } from '@fettle/domain/exercises';
+import { type Calibration, indexSessions, prescribeExercises } from '@fettle/domain/loads';
+import {
+  estimateWorkoutSeconds,
+  fitToSessionLength,
+  type Plan,
+  type PlannedWorkout,
+  planWeek,
+  type Trainee,
+} from '@fettle/domain/planning';
+import type { Profile } from '@fettle/domain/profile';
+import { type Change, createUpsert } from '@fettle/domain/sync';
+import {
+  findBestSet,
+  finishSession,
+  type SetLog,
+  type TrainingSession,
+} from '@fettle/domain/workout';
+import { buildAssessmentHistory } from './assessments.ts';
+import { CALIBRATION_WEIGHTS_KG, simulateSets } from './lifter.ts';
 import type { DemoMember } from './member.ts';
 
-export function buildTrainingHistory(_member: DemoMember): Change[] {
-  return [];
+/** Enough sessions to hold the last counted one of every planned exercise. */
+const RECENT_SESSION_COUNT = 21;
+const LOW_INTENSITY_INTERVAL = 17;
+
+interface Simulation {
+  member: Profile & Trainee;
+  startDate: LocalDate;
+  calibrations: Calibration[];
+  workouts: { session: TrainingSession; setLogs: SetLog[] }[];
+  /** The best set of each exercise so far. */
+  bestSets: Map<string, SetLog>;
+}
+
+function toInstant(date: LocalDate, localTime: string): Instant {
+  return new Date(`${date}T${localTime}`).toISOString();
+}
+
+function createSimulation(demoMember: DemoMember): Simulation {
+  const { profile, birthDate, today, weekCount } = demoMember;
+  const startDate = addCalendarDays(today, -7 * weekCount);
+  const at = toInstant(startDate, '08:00');
+  const calibrations = Object.entries(CALIBRATION_WEIGHTS_KG).map(([exerciseCode, weightKg]) => ({
+    id: crypto.randomUUID(),
+    updatedAt: at,
+    exerciseCode,
+    weightKg,
+    reps: 5,
+    at,
+  }));
+  const results = buildAssessmentHistory(demoMember).flatMap((change) =>
+    change.type === 'upsert' ? [assessmentResultSchema.parse(change.record)] : [],
+  );
+  const member = {
+    ...profile,
+    age: computeAge(birthDate, today),
+    weakestDomain: findWeakestDomain(results),
+    calibratedCodes: Object.keys(CALIBRATION_WEIGHTS_KG),
+  };
+  return { member, startDate, calibrations, workouts: [], bestSets: new Map() };
+}
+
+function startSession(
+  simulation: Simulation,
+  workout: PlannedWorkout,
+  date: LocalDate,
+): TrainingSession {
+  const { member, calibrations, workouts } = simulation;
+  const recentWorkouts = workouts.slice(-RECENT_SESSION_COUNT);
+  const history = {
+    index: indexSessions(recentWorkouts.map(({ session }) => session)),
+    setLogs: recentWorkouts.flatMap(({ setLogs }) => setLogs),
+  };
+  const context = { member, today: date, checkIns: [], history, calibrations, settings: [] };
+  const intensity = (workouts.length + 1) % LOW_INTENSITY_INTERVAL === 0 ? 'low' : 'high';
+  const prescriptions = prescribeExercises(workout.exercises, intensity, context);
+  const startedAt = toInstant(date, '18:00');
+  return {
+    id: crypto.randomUUID(),
+    updatedAt: startedAt,
+    planId: getWeekStart(date),
+    plannedDate: date,
+    date,
+    name: workout.name,
+    status: 'inProgress',
+    intensity,
+    adjustments: intensity === 'low' ? ['tired'] : [],
+    exercises: fitToSessionLength(prescriptions, member.sessionMin),
+    startedAt,
+    finishedAt: null,
+  };
+}
+
+function buildSetLogs(session: TrainingSession, dayIndex: number): SetLog[] {
+  const setLogs: SetLog[] = [];
+  let timeMs = Date.parse(session.startedAt);
+  for (const prescription of session.exercises) {
+    const setDurationMs = (1000 * estimateWorkoutSeconds([prescription])) / prescription.targetSets;
+    for (const [setIndex, values] of simulateSets(prescription, dayIndex).entries()) {
+      timeMs += setDurationMs;
+      const at = new Date(timeMs).toISOString();
+      setLogs.push({
+        ...values,
+        id: crypto.randomUUID(),
+        updatedAt: at,
+        sessionId: session.id,
+        date: session.date,
+        exerciseCode: prescription.code,
+        setNo: setIndex + 1,
+        kind: 'working',
+        loggedVia: 'touch',
+        at,
+      });
+    }
+  }
+  return setLogs;
+}
+
+function performWorkout(simulation: Simulation, workout: PlannedWorkout, date: LocalDate): void {
+  const started = startSession(simulation, workout, date);
+  const setLogs = buildSetLogs(started, countDaysBetween(simulation.startDate, date));
+  const candidateSets = [...simulation.bestSets.values(), ...setLogs];
+  const finishTime = new Date(setLogs.at(-1)?.at ?? started.startedAt);
+  simulation.workouts.push({ session: finishSession(started, candidateSets, finishTime), setLogs });
+  for (const { code } of started.exercises) {
+    const best = findBestSet(getExercise(code), candidateSets);
+    if (best) simulation.bestSets.set(code, best.set);
+  }
+}
+
+/** Follows the real planner and progression up to yesterday. Today's workout is not started. */
+export function buildTrainingHistory(demoMember: DemoMember): Change[] {
+  const { today } = demoMember;
+  const simulation = createSimulation(demoMember);
+  const plans: Plan[] = [];
+  for (
+    let date = simulation.startDate;
+    date <= today;
+    date = addCalendarDays(getWeekStart(date), 7)
+  ) {
+    const createdAt = toInstant(date, '00:00');
+    const plan = planWeek({
+      trainee: simulation.member,
+      today: date,
+      createdAt,
+      latestPlan: plans.at(-1) ?? null,
+      sessions: simulation.workouts.slice(-RECENT_SESSION_COUNT).map(({ session }) => session),
+    });
+    plans.push({ ...plan, updatedAt: createdAt });
+    for (const day of plan.days) {
+      if (day.workout && day.date < today) performWorkout(simulation, day.workout, day.date);
+    }
+  }
+
+  return [
+    ...simulation.calibrations.map((calibration) => createUpsert('calibrations', calibration)),
+    ...plans.map((plan) => createUpsert('plans', plan)),
+    ...simulation.workouts.flatMap(({ session, setLogs }) => [
+      ...setLogs.map((set) => createUpsert('setLogs', set)),
+      createUpsert('trainingSessions', session),
+    ]),
+  ];
 }

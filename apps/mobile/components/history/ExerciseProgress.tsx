@@ -6,6 +6,7 @@ import {
   formatReps,
   formatSet,
   formatSets,
+  isLatestVariant,
 } from '@fettle/domain/loads';
 import {
   type ExerciseHistory,
@@ -124,7 +125,9 @@ export function ExerciseProgress({ exerciseCode }: { exerciseCode: string }): Re
           <ProgressChart exercise={exercise} sessions={history.sessions} />
         </Card>
       )}
-      {lastEntry && <NextTargets performed={[lastEntry.prescription]} />}
+      {lastEntry && isLatestVariant(lastEntry.prescription, context) && (
+        <NextTargets performed={[lastEntry.prescription]} />
+      )}
       <LoadSettings exercise={exercise} />
       {history && <RecentSessions exercise={exercise} history={history} />}
     </>

@@ -4,7 +4,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useUserSession } from '../../providers/auth-context.ts';
 import type { RecordStore } from '../../storage/record-store.ts';
-import { useToasts } from '../../providers/toast-context.ts';
+import { useErrorBoundary } from '../useRecords.ts';
 
 type SetLogSelector = (sessions: readonly TrainingSession[]) => readonly SetLog[] | undefined;
 
@@ -29,15 +29,15 @@ export function useSessionSetLogs(
   sessions: readonly TrainingSession[],
 ): readonly SetLog[] | undefined {
   const { store } = useUserSession();
-  const { showError } = useToasts();
+  const throwError = useErrorBoundary();
   const [selectSetLogs] = useState(() => createSetLogSelector(store));
   const setLogs = useSyncExternalStore(store.subscribe, () => selectSetLogs(sessions));
 
   useEffect(() => {
     if (setLogs) return;
     for (const { date } of sessions) {
-      store.loadRecords('setLogs', { from: date, to: date }).catch(showError);
+      store.loadRecords('setLogs', { from: date, to: date }).catch(throwError);
     }
-  }, [setLogs, sessions, store, showError]);
+  }, [setLogs, sessions, store, throwError]);
   return setLogs;
 }

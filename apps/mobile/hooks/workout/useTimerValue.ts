@@ -1,11 +1,11 @@
 import { useSyncExternalStore } from 'react';
 import { useServices } from '../../providers/services-context.ts';
+import { subscribeToTicks } from '../useClock.ts';
 
 const TICK_INTERVAL_MS = 200;
 
 function subscribeToTimer(listener: () => void): () => void {
-  const intervalId = setInterval(listener, TICK_INTERVAL_MS);
-  return () => clearInterval(intervalId);
+  return subscribeToTicks(listener, TICK_INTERVAL_MS);
 }
 
 /** Returns a value derived from the current time, and re-renders only when it changes. */

@@ -1,4 +1,5 @@
 import { groupByKey, sortByKey } from '../common/index.ts';
+import { getExercise } from '../exercises/index.ts';
 import type { SessionExercise, SetLog, TrainingSession } from '../workout/schema.ts';
 
 /** An exercise that was performed in a finished session. */
@@ -42,9 +43,9 @@ export function indexSessions(sessions: readonly TrainingSession[]): SessionInde
   };
 }
 
-/** The length of conditioning work comes from the session's spare time, so it does not progress. */
-export function isProgressive(exercise: Pick<SessionExercise, 'role'>): boolean {
-  return exercise.role !== 'conditioning';
+/** Stretches do not progress, and conditioning takes its length from the session's spare time. */
+export function isProgressive({ code, role }: Pick<SessionExercise, 'code' | 'role'>): boolean {
+  return role !== 'conditioning' && getExercise(code).pattern !== 'mobility';
 }
 
 function isCounted({ session, prescription }: ExerciseEntry): boolean {
@@ -55,16 +56,12 @@ export function findLastEntry(index: SessionIndex, code: string): ExerciseEntry 
   return index.entriesByCode.get(code)?.find(isCounted);
 }
 
-/** Returns the last counted entry of `plannedCode` or of a variant that replaced it. */
+/** Returns the last counted entry that was performed for `plannedCode`, in any variant. */
 export function findLastVariantEntry(
   index: SessionIndex,
   plannedCode: string,
 ): ExerciseEntry | undefined {
-  const entries = [
-    findLastEntry(index, plannedCode),
-    index.entriesByPlannedCode.get(plannedCode)?.find(isCounted),
-  ].filter((entry) => entry !== undefined);
-  return sortByKey(entries, ({ session }) => session.startedAt).at(-1);
+  return index.entriesByPlannedCode.get(plannedCode)?.find(isCounted);
 }
 
 /** Returns the session that each code of `query` depends on, or `undefined` if `index` has none. */

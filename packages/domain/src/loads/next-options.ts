@@ -1,11 +1,18 @@
 import type { Exercise } from '../exercises/index.ts';
 import { isExerciseSuitable } from '../planning/index.ts';
+import type { SessionExercise } from '../workout/schema.ts';
 import { findLatestCalibration } from './calibration.ts';
 import type { LoadContext } from './context.ts';
-import { findLastEntry } from './history.ts';
+import { findLastEntry, findLastVariantEntry } from './history.ts';
 import { findSetting } from './limits.ts';
 import { computeProgression } from './progression.ts';
 import { findVariant } from './variants.ts';
+
+/** True when the last counted session of its planned exercise used the variant of `performed`. */
+export function isLatestVariant(performed: SessionExercise, context: LoadContext): boolean {
+  const entry = findLastVariantEntry(context.history.index, performed.planned.code);
+  return entry?.prescription.code === performed.code;
+}
 
 /** Returns the variant to offer if the last session missed the lightest target of `exercise`. */
 export function findEasierOffer(exercise: Exercise, context: LoadContext): Exercise | undefined {

@@ -1,6 +1,7 @@
 import { clampToRange, type NumberRange } from '../common/index.ts';
 import type { Exercise } from '../exercises/index.ts';
 import type { ProgressionReason, SetValues } from './next-load.ts';
+import { roundDownToStep } from './steps.ts';
 
 export const REP_STEPS: Record<Exercise['measure'], number> = { reps: 1, seconds: 5 };
 
@@ -20,14 +21,13 @@ export function computeNextReps({
   measure,
   range,
 }: NextRepsInput): number {
-  const doneReps = sets.map((set) => set.reps);
+  const step = REP_STEPS[measure];
+  const doneReps = sets.map((set) => roundDownToStep(set.reps, step));
   // The user's own target can be outside `range`.
   const bounds = { min: Math.min(range.min, targetReps), max: Math.max(range.max, targetReps) };
-  if (reason === 'completed') {
-    return clampToRange(Math.min(...doneReps) + REP_STEPS[measure], bounds);
-  }
+  if (reason === 'completed') return clampToRange(Math.min(...doneReps) + step, bounds);
   if (reason === 'missedTarget') {
-    return clampToRange(Math.min(targetReps - REP_STEPS[measure], Math.max(...doneReps)), bounds);
+    return clampToRange(Math.min(targetReps - step, Math.max(...doneReps)), bounds);
   }
   return targetReps;
 }

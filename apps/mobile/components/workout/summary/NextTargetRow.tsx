@@ -3,6 +3,7 @@ import {
   describeTargetChange,
   findEasierOffer,
   hasActiveOverride,
+  isLatestVariant,
   type LoadContext,
 } from '@fettle/domain/loads';
 import type { SessionExercise } from '@fettle/domain/workout';
@@ -45,6 +46,7 @@ function ChangeText({ next, context }: NextTargetRowProps): ReactNode {
 function VariantButton({ last, next, context }: NextTargetRowProps): ReactNode {
   const exercise = getExercise(last.code);
   const { chooseEasierVariant, overrideTarget } = useExerciseSetting(exercise);
+  if (!isLatestVariant(last, context)) return null;
   if (next.code !== last.code) {
     return (
       <Button

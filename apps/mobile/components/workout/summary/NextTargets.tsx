@@ -17,7 +17,7 @@ export function NextTargets({ performed, hint }: NextTargetsProps): ReactNode {
   const exercises = progressive.map(toPlannedExercise);
   const prescriptions = usePrescriptions({ exercises, intensity: 'high', checkIns: [] });
   const codes = [...progressive, ...(prescriptions ?? [])].map(({ code }) => code);
-  const context = useLoadContext({ plannedCodes: [], codes });
+  const context = useLoadContext({ plannedCodes: exercises.map(({ code }) => code), codes });
 
   if (progressive.length === 0) return null;
   if (!prescriptions || !context) return <LoadingState />;
