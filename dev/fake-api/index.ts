@@ -6,6 +6,7 @@ import { Hono } from 'hono';
 import { FakeClock } from '../fakes/clock.ts';
 import { FakeMailer } from '../fakes/mailer.ts';
 import { createFakeAccountRouter } from './account-router.ts';
+import { createFakePasskeyRouter } from './passkey-router.ts';
 import { createFakeSocialRouter } from './social/router.ts';
 import { authenticateUser, type FakeApiState } from './state.ts';
 
@@ -34,6 +35,7 @@ export function createFakeBackend(): FakeBackend {
     return context.json(await syncLog.pushChanges(context.req.valid('json').changes));
   });
   app.route('/', createFakeAccountRouter(state));
+  app.route('/auth/passkey', createFakePasskeyRouter(state));
   app.route('/', createFakeSocialRouter(state));
   app.onError(createErrorHandler(console));
   return { ...state, app, clock };

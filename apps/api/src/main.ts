@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { promisify } from 'node:util';
 import { connectDatabase } from '@fettle/db';
 import { serve } from '@hono/node-server';
+import { createAiModel } from './ai/model.ts';
 import { createApp } from './app.ts';
 import { readConfig, serverConfigSchema } from './config.ts';
 import type { AppDependencies } from './dependencies.ts';
@@ -11,6 +12,7 @@ import { createLogger } from './logger.ts';
 import { createSmtpMailer } from './smtp-mailer.ts';
 
 const config = readConfig(serverConfigSchema);
+const { AI_BASE_URL: baseUrl, AI_MODEL_ID: modelId, AI_API_KEY: apiKey } = config;
 const logger = createLogger();
 const database = connectDatabase(config.DATABASE_URL, (error) =>
   logger.warn({ error }, 'database connection lost'),
@@ -21,7 +23,7 @@ const dependencies: AppDependencies = {
   logger,
   mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
   clock: { getCurrentTime: () => new Date() },
-  aiModel: null,
+  aiModel: baseUrl && modelId ? createAiModel({ baseUrl, modelId, apiKey }) : null,
   authSecret: config.AUTH_SECRET,
   publicUrl: config.PUBLIC_URL,
   appIdentity: {

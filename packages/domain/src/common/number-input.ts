@@ -60,7 +60,7 @@ export function validateNumber(
     return range.isInteger && !Number.isInteger(value) ? 'Enter a whole number' : undefined;
   }
   // Rounding towards the middle of the range makes both displayed bounds valid inputs.
-  const scale = unit.metricFactor === 1 ? 100 : 1;
+  const scale = unit.metricFactor === 1 || unit.decimalCount > 1 ? 100 : 1;
   const min = Math.ceil((range.min / unit.metricFactor) * scale) / scale;
   const max = Math.floor((range.max / unit.metricFactor) * scale) / scale;
   return `Enter ${formatNumber(min, 2)} to ${formatNumber(max, 2)} ${unit.symbol}`.trim();

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { AiHelpSettings } from '../../../components/ai/AiHelpSettings.tsx';
 import { VoiceSettings } from '../../../components/coach/VoiceSettings.tsx';
 import { HealthSettings } from '../../../components/recovery/HealthSettings.tsx';
 import { AccountSettings } from '../../../components/settings/AccountSettings.tsx';
@@ -18,6 +19,7 @@ export default function SettingsRoute(): ReactNode {
       <ListCard>
         <HealthSettings />
         <VoiceSettings />
+        <AiHelpSettings />
       </ListCard>
       <ReminderSettings />
       <GroupSettings />
