@@ -1,1 +1,11 @@
-export * from './schema.ts';
+export {
+  estimateGirthCm,
+  getSiteHeightFraction,
+  GIRTH_SITES,
+  type GirthSite,
+} from './equations.ts';
+export { measurePhoto } from './measurement.ts';
+export type { PhotoProblem, ScanView } from './photo-checks.ts';
+export * from './scan-progress.ts';
+export { type BodyEstimates, type BodyScan, bodyScanSchema } from './schema.ts';
+export { SCAN_PHOTO_SIZE, type Silhouette } from './silhouette.ts';
