@@ -1,18 +1,14 @@
-import type { CameraMovement } from '@fettle/domain/pose';
-import type { ReactNode } from 'react';
-import { DetailScreen, LoadingState } from '../ui/index.ts';
+import type { CameraTestConfig, CameraTestResult } from '@fettle/domain/pose';
+import { type ReactNode, useState } from 'react';
+import { CameraSession } from './CameraSession.tsx';
+import { CountReview } from './CountReview.tsx';
+import { LiveCameraTest } from './LiveCameraTest.tsx';
+import { PlacementGuide } from './PlacementGuide.tsx';
 
-export interface CameraTestResult {
-  count: number;
-  /** False if the user edited the count. */
-  cameraVerified: boolean;
-}
+type Step = { name: 'guide' } | { name: 'camera' } | { name: 'review'; count: number };
 
-interface CameraTestScreenProps {
+interface CameraTestScreenProps extends CameraTestConfig {
   title: string;
-  movement: CameraMovement;
-  /** With `null`, the test ends when the user stops. */
-  durationSeconds: number | null;
   /** Offers neither typed entry nor editing of the count. */
   isCameraOnly?: boolean;
   onComplete: (result: CameraTestResult) => unknown;
@@ -20,10 +16,52 @@ interface CameraTestScreenProps {
   onCancel: () => void;
 }
 
-export function CameraTestScreen({ title, onCancel }: CameraTestScreenProps): ReactNode {
-  return (
-    <DetailScreen title={title} onBack={onCancel}>
-      <LoadingState label="Starting the camera" />
-    </DetailScreen>
-  );
+export function CameraTestScreen({
+  title,
+  isCameraOnly = false,
+  onComplete,
+  onCancel,
+  ...config
+}: CameraTestScreenProps): ReactNode {
+  const [step, setStep] = useState<Step>({ name: 'guide' });
+
+  switch (step.name) {
+    case 'guide':
+      return (
+        <PlacementGuide
+          {...config}
+          title={title}
+          onStart={() => setStep({ name: 'camera' })}
+          onBack={onCancel}
+        />
+      );
+    case 'camera':
+      return (
+        <CameraSession
+          title={title}
+          alternative={{
+            label: isCameraOnly ? 'Go back' : 'Type my count instead',
+            onPress: onCancel,
+          }}
+          onBack={() => setStep({ name: 'guide' })}
+          renderCamera={(camera) => (
+            <LiveCameraTest
+              {...config}
+              camera={camera}
+              onFinish={(count) => setStep({ name: 'review', count })}
+            />
+          )}
+        />
+      );
+    case 'review':
+      return (
+        <CountReview
+          title={title}
+          cameraCount={step.count}
+          isEditable={!isCameraOnly}
+          onSave={onComplete}
+          onDiscard={() => setStep({ name: 'guide' })}
+        />
+      );
+  }
 }

@@ -1,10 +1,5 @@
-export {
-  estimateGirthCm,
-  getSiteHeightFraction,
-  GIRTH_SITES,
-  type GirthSite,
-} from './equations.ts';
-export { measurePhoto } from './measurement.ts';
+export { estimateBodyFatPct, estimateGirthCm, GIRTH_SITES, type GirthSite } from './equations.ts';
+export * from './history.ts';
 export type { PhotoProblem, ScanView } from './photo-checks.ts';
 export * from './scan-progress.ts';
 export { type BodyEstimates, type BodyScan, bodyScanSchema } from './schema.ts';

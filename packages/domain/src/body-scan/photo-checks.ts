@@ -6,7 +6,6 @@ import {
   type ImagePoint,
   listKeypoints,
   locateJoint,
-  measureDistance,
   type Pose,
 } from '../pose/index.ts';
 import { findColumnTop, findRowSpan, type Silhouette } from './silhouette.ts';
@@ -30,8 +29,8 @@ const WAIST_HEIGHT = 0.6;
 const MAX_LEAN = 0.1;
 const MIN_HIP_HEIGHT = 0.44;
 const MIN_FRONT_SHOULDER_SPAN = 0.15;
-const MAX_SIDE_SHOULDER_SPAN = 0.08;
-const MAX_SIDE_ELBOW_DROP = 0.04;
+const MAX_SIDE_SHOULDER_SPAN = 0.09;
+const MIN_SIDE_ELBOW_HEIGHT = 0.79;
 
 /** The least stature, as a fraction of the photo's height. */
 const MIN_PHOTO_COVERAGE = 0.45;
@@ -75,7 +74,7 @@ export function locateStance(silhouette: Silhouette): Stance | { problem: PhotoP
 function measureShoulderSpan(pose: Pose, { staturePx }: Stance): number {
   const left = findKeypoint(pose, 'shoulder', 'left');
   const right = findKeypoint(pose, 'shoulder', 'right');
-  return measureDistance(left, right) / staturePx;
+  return left && right ? Math.abs(left.x - right.x) / staturePx : 0;
 }
 
 /** Returns whether background separates `point` from the trunk. */
@@ -105,7 +104,7 @@ function findSideProblem({ pose }: Silhouette, stance: Stance): PhotoProblem | n
   if (measureShoulderSpan(pose, stance) > MAX_SIDE_SHOULDER_SPAN) return 'notSideways';
   // A lower arm would cross the chest row and add to its depth.
   const elbow = findLowestKeypoint(pose, 'elbow');
-  const maxElbowY = stance.shoulder.y + stance.staturePx * MAX_SIDE_ELBOW_DROP;
+  const maxElbowY = stance.floorY - stance.staturePx * MIN_SIDE_ELBOW_HEIGHT;
   return elbow && elbow.y <= maxElbowY ? null : 'armsTooLow';
 }
 

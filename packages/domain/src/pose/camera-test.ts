@@ -32,7 +32,8 @@ interface CountingState {
   phase: 'counting';
   counter: CounterState;
   startMs: number;
-  elapsedMs: number;
+  /** Rounded down. */
+  elapsedSeconds: number;
   /** When a test without a duration ends, unless there is another repetition. */
   idleDeadlineMs: number;
 }
@@ -73,7 +74,7 @@ function advanceCountdown(
     phase: 'counting',
     counter: advanceCounter(movement, INITIAL_COUNTER_STATE, frame),
     startMs: frame.timestampMs,
-    elapsedMs: 0,
+    elapsedSeconds: 0,
     idleDeadlineMs: frame.timestampMs + FIRST_REPETITION_TIMEOUT_MS,
   };
 }
@@ -92,7 +93,8 @@ function advanceCounting(
     counter.count > state.counter.count
       ? frame.timestampMs + NEXT_REPETITION_TIMEOUT_MS
       : state.idleDeadlineMs;
-  return { ...state, counter, idleDeadlineMs, elapsedMs: frame.timestampMs - state.startMs };
+  const elapsedSeconds = Math.floor((frame.timestampMs - state.startMs) / 1000);
+  return { ...state, counter, idleDeadlineMs, elapsedSeconds };
 }
 
 /** Applies one frame to a test. Frame timestamps are its only source of time. */

@@ -5,7 +5,7 @@ import * as tf from '@tensorflow/tfjs-core';
 import modelJson from '../../../assets/models/selfie.json' with { type: 'json' };
 import { createModelHandler } from './model-io.ts';
 import type { PoseEstimator } from './pose-estimator.ts';
-import { consumeTensor } from './tensors.ts';
+import { consumeTensor, resizeImage } from './tensors.ts';
 
 const MODEL_INPUT_SIZE: ImageSize = { width: 256, height: 256 };
 /** The space around the keypoints for the head, feet and belly, as a fraction of their height. */
@@ -29,12 +29,6 @@ function findCrop(pose: Pose, imageSize: ImageSize): Crop {
   const right = Math.min(imageSize.width, Math.ceil(Math.max(...xs) + margin));
   const bottom = Math.min(imageSize.height, Math.ceil(Math.max(...ys) + margin));
   return { left, top, width: right - left, height: bottom - top };
-}
-
-function resizeImage(image: tf.Tensor3D, { width, height }: ImageSize): tf.Tensor3D {
-  const alignCorners = false;
-  const halfPixelCenters = true;
-  return tf.image.resizeBilinear(image, [height, width], alignCorners, halfPixelCenters);
 }
 
 export async function createSegmenter(

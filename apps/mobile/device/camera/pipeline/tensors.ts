@@ -1,7 +1,14 @@
-import type { Tensor } from '@tensorflow/tfjs-core';
+import type { ImageSize } from '@fettle/domain/pose';
+import * as tf from '@tensorflow/tfjs-core';
+
+export function resizeImage(image: tf.Tensor3D, { width, height }: ImageSize): tf.Tensor3D {
+  const alignCorners = false;
+  const halfPixelCenters = true;
+  return tf.image.resizeBilinear(image, [height, width], alignCorners, halfPixelCenters);
+}
 
 /** Passes `tensor` to `readTensor`, then disposes it. `tidy` cannot wrap asynchronous work. */
-export async function consumeTensor<Input extends Tensor, Result>(
+export async function consumeTensor<Input extends tf.Tensor, Result>(
   tensor: Input,
   readTensor: (tensor: Input) => Promise<Result>,
 ): Promise<Result> {

@@ -1,0 +1,1 @@
+export { BodyScanScreen as default } from '../../../components/body-scan/BodyScanScreen.tsx';

@@ -1,0 +1,1 @@
+export { NewScanScreen as default } from '../../../components/body-scan/NewScanScreen.tsx';

@@ -1,0 +1,22 @@
+import type { PhotoProblem, ScanView } from '@fettle/domain/body-scan';
+import type { Prompt } from '../camera/DistantText.tsx';
+
+export const VIEW_PROMPTS: Record<ScanView, Prompt> = {
+  front: { title: 'Face the phone', detail: 'Stand tall, with your arms out in an A shape.' },
+  side: { title: 'Turn sideways', detail: 'Reach forward, with your hands at eye level.' },
+};
+
+export const RETAKE_PROMPTS: Record<PhotoProblem, Prompt> = {
+  noPerson: { title: 'Step into view', detail: 'We couldn’t see you in that photo.' },
+  outOfFrame: { title: 'Move back', detail: 'Your head and feet both need to be in the picture.' },
+  tooFar: { title: 'Come closer', detail: 'You should fill most of the picture.' },
+  notUpright: { title: 'Stand up straight', detail: 'Check that the phone is upright too.' },
+  notFacing: { title: 'Turn to the front', detail: 'Keep your shoulders square to the phone.' },
+  notSideways: { title: 'Turn further', detail: 'Point one shoulder at the phone.' },
+  armsTooClose: {
+    title: 'Arms further out',
+    detail: 'Leave a clear gap on each side of your waist.',
+  },
+  armsTooLow: { title: 'Arms higher', detail: 'Reach forward, with your hands at eye level.' },
+  unclearOutline: { title: 'Outline unclear', detail: 'Try more light, or a plainer background.' },
+};

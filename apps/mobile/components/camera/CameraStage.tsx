@@ -1,0 +1,67 @@
+import { CAMERA_FRAME_SIZE } from '@fettle/domain/pose';
+import { type ReactNode, useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+import { colors, radii, spacing } from '../../theme.ts';
+import { Column } from '../ui/index.ts';
+
+const ASPECT_RATIO = CAMERA_FRAME_SIZE.width / CAMERA_FRAME_SIZE.height;
+/** Fixed, because resizing the camera view on Android reallocates its texture. */
+const READOUT_HEIGHT = 188;
+
+interface CameraStageProps {
+  /** The colour of the border, which shows the state from a distance. */
+  color?: string;
+  readout: ReactNode;
+  /** The camera view and its overlays. */
+  children: ReactNode;
+}
+
+/** The largest viewport that shows the whole camera frame, above a readout. */
+export function CameraStage({
+  color = colors.border,
+  readout,
+  children,
+}: CameraStageProps): ReactNode {
+  const [width, setWidth] = useState(CAMERA_FRAME_SIZE.width);
+
+  function fitViewport({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setWidth(Math.min(layout.width, (layout.height - READOUT_HEIGHT) * ASPECT_RATIO));
+  }
+
+  return (
+    <Column flex={1} onLayout={fitViewport} style={styles.stage}>
+      <View style={[styles.viewport, { width, height: width / ASPECT_RATIO }]}>
+        {children}
+        <View style={[StyleSheet.absoluteFill, styles.border, { borderColor: color }]} />
+      </View>
+      <Column flex={1} justify="center">
+        {readout}
+      </Column>
+    </Column>
+  );
+}
+
+/** An SVG over the viewport, in the coordinates of a camera frame. */
+export function FrameOverlay({ children }: { children: ReactNode }): ReactNode {
+  const { width, height } = CAMERA_FRAME_SIZE;
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+        {children}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { marginHorizontal: spacing.md, marginTop: spacing.md },
+  viewport: {
+    alignSelf: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.xl,
+    backgroundColor: colors.card,
+  },
+  border: { borderRadius: radii.xl, borderWidth: 4, pointerEvents: 'none' },
+});

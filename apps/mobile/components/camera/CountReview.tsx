@@ -1,0 +1,106 @@
+import { formatCount } from '@fettle/domain/common';
+import { buildCameraTestResult, type CameraTestResult } from '@fettle/domain/pose';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSpokenPrompt } from '../../hooks/camera/useSpokenPrompt.ts';
+import { useAndroidBack } from '../../hooks/useAndroidBack.ts';
+import { spacing } from '../../theme.ts';
+import { CameraVerifiedPill } from '../assessment/CameraVerifiedPill.tsx';
+import {
+  Button,
+  Card,
+  Column,
+  ConfirmDialog,
+  DetailScreen,
+  IconButton,
+  ListCard,
+  ListRow,
+  Pill,
+  Row,
+  Text,
+} from '../ui/index.ts';
+import { DistantNumber } from './DistantText.tsx';
+
+interface CountReviewProps {
+  title: string;
+  cameraCount: number;
+  isEditable: boolean;
+  onSave: (result: CameraTestResult) => unknown;
+  onDiscard: () => void;
+}
+
+export function CountReview({
+  title,
+  cameraCount,
+  isEditable,
+  onSave,
+  onDiscard,
+}: CountReviewProps): ReactNode {
+  const [count, setCount] = useState(cameraCount);
+  const [isDiscardOpen, setIsDiscardOpen] = useState(false);
+  const result = buildCameraTestResult(cameraCount, count);
+  useSpokenPrompt(`Finished. ${formatCount(cameraCount, 'rep')}.`);
+  useAndroidBack(openDiscardDialog);
+
+  function openDiscardDialog(): void {
+    setIsDiscardOpen(true);
+  }
+
+  const footer = (
+    <Row>
+      <Button label="Try again" variant="secondary" flex={2} onPress={openDiscardDialog} />
+      <Button label="Save result" flex={3} onPress={() => onSave(result)} />
+    </Row>
+  );
+  const stepper = (
+    <Row>
+      <IconButton
+        icon="remove"
+        label="One fewer"
+        shape="square"
+        isDisabled={count === 0}
+        onPress={() => setCount(count - 1)}
+      />
+      <IconButton icon="add" label="One more" shape="square" onPress={() => setCount(count + 1)} />
+    </Row>
+  );
+  return (
+    <DetailScreen title={title} onBack={openDiscardDialog} footer={footer}>
+      <Card style={styles.result}>
+        <Column align="center">
+          <Text variant="overline">Reps completed</Text>
+          <DistantNumber value={count} label={formatCount(count, 'rep')} />
+          {result.cameraVerified ? (
+            <CameraVerifiedPill />
+          ) : (
+            <Pill icon="pencil" label={`Edited. The camera counted ${cameraCount}`} />
+          )}
+        </Column>
+      </Card>
+      {isEditable && (
+        <ListCard>
+          <ListRow
+            title="Not quite right?"
+            description="Changing the count removes the badge."
+            trailing={stepper}
+          />
+        </ListCard>
+      )}
+      {isDiscardOpen && (
+        <ConfirmDialog
+          title="Discard this count?"
+          message="It hasn’t been saved. Rest for a few minutes before you go again."
+          confirmLabel="Discard"
+          cancelLabel="Keep it"
+          isDestructive
+          onConfirm={onDiscard}
+          onClose={() => setIsDiscardOpen(false)}
+        />
+      )}
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  result: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.xl },
+});

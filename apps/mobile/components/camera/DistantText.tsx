@@ -1,0 +1,82 @@
+// Text for a user who stands three metres from the phone.
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, fonts, spacing } from '../../theme.ts';
+import { Column, ProgressRing, Text } from '../ui/index.ts';
+
+export interface Prompt {
+  title: string;
+  detail: string;
+}
+
+export function formatSpokenPrompt({ title, detail }: Prompt): string {
+  return `${title}. ${detail}`;
+}
+
+export function DistantPrompt({ title, detail, color }: Prompt & { color?: string }): ReactNode {
+  return (
+    <Column accessible gap={spacing.xs} style={styles.prompt}>
+      <Text variant="figure" align="center" color={color} maxFontSizeMultiplier={1}>
+        {title}
+      </Text>
+      <Text
+        align="center"
+        color={colors.mutedText}
+        maxFontSizeMultiplier={1.3}
+        style={styles.detail}
+      >
+        {detail}
+      </Text>
+    </Column>
+  );
+}
+
+interface DistantNumberProps {
+  value: number;
+  /** The accessible name. */
+  label: string;
+  color?: string;
+}
+
+export function DistantNumber({ value, label, color }: DistantNumberProps): ReactNode {
+  return (
+    <Text
+      aria-label={label}
+      align="center"
+      color={color}
+      isTabular
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={1}
+      style={styles.number}
+    >
+      {value}
+    </Text>
+  );
+}
+
+interface DistantTimerProps {
+  remainingSeconds: number;
+  totalSeconds: number;
+}
+
+export function DistantTimer({ remainingSeconds, totalSeconds }: DistantTimerProps): ReactNode {
+  return (
+    <ProgressRing fraction={remainingSeconds / totalSeconds} size={124} color={colors.blue}>
+      <Text
+        variant="display"
+        aria-label={`${remainingSeconds} seconds left`}
+        isTabular
+        maxFontSizeMultiplier={1}
+      >
+        {remainingSeconds}
+      </Text>
+    </ProgressRing>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { paddingHorizontal: spacing.sm },
+  detail: { fontSize: 20, lineHeight: 26 },
+  number: { fontFamily: fonts.bold, fontSize: 152, lineHeight: 184, letterSpacing: -4 },
+});

@@ -1,0 +1,58 @@
+import type { CameraTestConfig } from '@fettle/domain/pose';
+import type { ReactNode } from 'react';
+import { useAndroidBack } from '../../hooks/useAndroidBack.ts';
+import { useProfile } from '../../hooks/useProfile.ts';
+import { colors } from '../../theme.ts';
+import { IconCaption } from '../assessment/IconCaption.tsx';
+import { NumberedSteps } from '../assessment/NumberedSteps.tsx';
+import { Button, DetailScreen, PageTitle } from '../ui/index.ts';
+import { PlacementDiagram } from './PlacementDiagram.tsx';
+import { CAMERA_DISTANCE_LABELS, START_POSITION_PROMPTS } from './prompts.ts';
+
+interface PlacementGuideProps extends CameraTestConfig {
+  title: string;
+  onStart: () => void;
+  onBack: () => void;
+}
+
+export function PlacementGuide({
+  title,
+  movement,
+  durationSeconds,
+  onStart,
+  onBack,
+}: PlacementGuideProps): ReactNode {
+  const distanceLabel = CAMERA_DISTANCE_LABELS[useProfile().units];
+  const ending = durationSeconds === null ? 'when you stop' : `after ${durationSeconds} seconds`;
+  useAndroidBack(onBack);
+
+  return (
+    <DetailScreen
+      title={title}
+      onBack={onBack}
+      footer={<Button label="Open camera" icon="camera" onPress={onStart} />}
+    >
+      <PageTitle title="Set up your phone" description="After that, it’s all hands-free." />
+      <PlacementDiagram movement={movement} distanceLabel={distanceLabel} />
+      <NumberedSteps
+        color={colors.orange}
+        steps={[
+          {
+            title: 'Prop the phone upright',
+            detail: 'Low down, with the screen facing you and the sound on.',
+          },
+          START_POSITION_PROMPTS[movement],
+          {
+            title: 'Wait for “Go”',
+            detail: `You’ll hear a tick for each rep. The test ends ${ending}.`,
+          },
+        ]}
+      />
+      <IconCaption icon="sunny-outline" text="Use good light, with nobody else in view." />
+      <IconCaption
+        icon="lock-closed-outline"
+        text="Nothing is recorded. Only your count is kept."
+      />
+    </DetailScreen>
+  );
+}
