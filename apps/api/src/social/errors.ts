@@ -45,6 +45,7 @@ const SOCIAL_ERRORS = {
   duel_declined: [409, 'This duel was declined.'],
   duel_not_accepted: [409, 'Accept the duel before you record a result.'],
   duel_already_accepted: [409, 'You’ve already accepted this duel.'],
+  camera_required: [422, 'A duel result has to be counted by the camera.'],
   opponent_required: [403, 'Only the person you challenged can answer.'],
   result_already_submitted: [409, 'You’ve already sent a result for this duel.'],
 } as const satisfies Record<string, [ContentfulStatusCode, string]>;

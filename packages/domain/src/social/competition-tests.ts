@@ -4,7 +4,6 @@ import {
   type FitnessTest,
   getFitnessTest,
   TEST_CODES,
-  TEST_VARIANT_LABELS,
   TEST_VARIANTS,
 } from '../assessment/index.ts';
 
@@ -23,7 +22,8 @@ export function isChallengeTest(test: FitnessTest): boolean {
   return test.isPerformanceTest;
 }
 
-export function isDuelTest(test: FitnessTest): boolean {
+/** Duels and verified boards require a camera test. */
+export function isCameraTest(test: FitnessTest): boolean {
   return test.camera !== null;
 }
 
@@ -40,12 +40,6 @@ export function buildCompetitionTestSchema(
       path: ['variant'],
       error: 'Must be a variant of testCode',
     });
-}
-
-/** Formats `Grip strength`, `Push-ups on toes`, `30-second arm curl 2.3 kg (5 lb)`. */
-export function formatCompetitionTest({ testCode, variant }: CompetitionTest): string {
-  const { name } = getFitnessTest(testCode);
-  return variant === null ? name : `${name} ${TEST_VARIANT_LABELS[variant].toLowerCase()}`;
 }
 
 /** Positive if `left` is better than `right`, negative if it is worse, and zero if equal. */

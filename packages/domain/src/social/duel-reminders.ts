@@ -1,6 +1,7 @@
 import { subHours } from 'date-fns';
 import { formatCount, type Instant } from '../common/index.ts';
-import { type DuelView, getDuelStep, getRivalName } from './duels.ts';
+import { getRivalName } from './duel-descriptions.ts';
+import { type DuelView, getDuelStep, isDuelActionRequired } from './duels.ts';
 
 // Whole days, so that a reminder is delivered at the time of day at which the duel was created.
 const REMAINING_DAY_COUNTS = [3, 1];
@@ -31,7 +32,7 @@ export function listDuelReminders(
   currentTime: Instant,
 ): DuelReminder[] {
   return duels
-    .filter((duel) => ['respond', 'record'].includes(getDuelStep(duel)))
+    .filter(isDuelActionRequired)
     .flatMap((duel) => REMAINING_DAY_COUNTS.map((dayCount) => buildReminder(duel, dayCount)))
     .filter((reminder) => reminder.deliveryTime.toISOString() > currentTime);
 }

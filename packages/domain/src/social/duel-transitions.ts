@@ -15,6 +15,7 @@ export type DuelErrorCode =
   | 'duel_not_accepted'
   | 'duel_already_accepted'
   | 'opponent_required'
+  | 'camera_required'
   | 'implausible_value'
   | 'result_already_submitted';
 
@@ -51,6 +52,7 @@ function submitResult(duel: Duel, userId: string, result: CompetitionResult): Du
   const isChallenger = duel.challengerId === userId;
   if (duel.status === 'declined') return { errorCode: 'duel_declined' };
   if (duel.status === 'pending' && !isChallenger) return { errorCode: 'duel_not_accepted' };
+  if (!result.cameraVerified) return { errorCode: 'camera_required' };
   if (!isPlausibleTestValue(duel.testCode, result.value)) return { errorCode: 'implausible_value' };
 
   const resultField = isChallenger ? 'challengerResult' : 'opponentResult';

@@ -57,6 +57,15 @@ describe('applyDuelAction', () => {
     });
   });
 
+  test.each([
+    [{ value: 20, cameraVerified: false }, 'camera_required'],
+    [{ value: 151, cameraVerified: true }, 'implausible_value'],
+  ])('rejects the result %j with %s', (result, errorCode) => {
+    const action: DuelAction = { type: 'submitResult', result };
+
+    expect(applyDuelAction(buildDuel(), 'challenger', action, CREATED_AT)).toEqual({ errorCode });
+  });
+
   test('ignores a repeated result', () => {
     const duel = buildDuel({ challengerResult: buildResult(20) });
 
@@ -95,6 +104,7 @@ test.each([
   ['2027-01-07T09:01:00.000Z', '7 days left'],
   ['2027-01-13T03:00:00.000Z', '30 hours left'],
   ['2027-01-14T08:30:00.000Z', 'Under an hour left'],
+  [EXPIRES_AT, 'Time’s up'],
 ])('formats the time left at %s as %s', (currentTime, expectedText) => {
   expect(formatTimeLeft(EXPIRES_AT, currentTime)).toBe(expectedText);
 });

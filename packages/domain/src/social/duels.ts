@@ -1,12 +1,12 @@
 import type { z } from 'zod';
 import { getFitnessTest } from '../assessment/index.ts';
-import { formatCount, idSchema, type Instant } from '../common/index.ts';
+import { idSchema, type Instant, sortByKey } from '../common/index.ts';
 import {
   buildCompetitionTestSchema,
   compareTestValues,
   type CompetitionResult,
   type CompetitionTest,
-  isDuelTest,
+  isCameraTest,
 } from './competition-tests.ts';
 import type { Person } from './people.ts';
 
@@ -19,7 +19,7 @@ export type DuelStatus = 'pending' | 'accepted' | 'completed' | 'expired' | 'dec
 export type DuelOutcome = 'won' | 'lost' | 'draw';
 
 export const duelRequestSchema = buildCompetitionTestSchema(
-  isDuelTest,
+  isCameraTest,
   'Must be a test that the camera counts',
 ).safeExtend({ opponentId: idSchema });
 export type DuelRequest = z.infer<typeof duelRequestSchema>;
@@ -99,6 +99,16 @@ export function getDuelStep({ status, isChallenger, ownResult }: DuelView): Duel
   return ownResult === null ? 'record' : 'wait';
 }
 
+export function isDuelActionRequired(duel: DuelView): boolean {
+  const step = getDuelStep(duel);
+  return step === 'respond' || step === 'record';
+}
+
+/** Returns the duel that expires first among those that require an action from the user. */
+export function findMostUrgentDuel(duels: readonly DuelView[]): DuelView | undefined {
+  return sortByKey(duels.filter(isDuelActionRequired), (duel) => duel.expiresAt)[0];
+}
+
 /** Returns `null` until both participants have submitted. */
 export function getDuelOutcome({ testCode, ownResult, rivalResult }: DuelView): DuelOutcome | null {
   if (ownResult === null || rivalResult === null) return null;
@@ -106,16 +116,4 @@ export function getDuelOutcome({ testCode, ownResult, rivalResult }: DuelView): 
   const margin = compareTestValues(ownResult.value, rivalResult.value, higherIsBetter);
   if (margin === 0) return 'draw';
   return margin > 0 ? 'won' : 'lost';
-}
-
-export function getRivalName({ rival }: DuelView): string {
-  return rival?.displayName ?? 'Former member';
-}
-
-/** Formats `5 days left`, `3 hours left` or `Under an hour left`. */
-export function formatTimeLeft(expiresAt: Instant, currentTime: Instant): string {
-  const hourCount = Math.floor((Date.parse(expiresAt) - Date.parse(currentTime)) / 3_600_000);
-  if (hourCount < 1) return 'Under an hour left';
-  if (hourCount < 48) return `${formatCount(hourCount, 'hour')} left`;
-  return `${formatCount(Math.round(hourCount / 24), 'day')} left`;
 }

@@ -1,6 +1,7 @@
 export * from './challenges.ts';
 export * from './codes.ts';
 export * from './competition-tests.ts';
+export * from './duel-descriptions.ts';
 export * from './duel-reminders.ts';
 export * from './duel-transitions.ts';
 export * from './duels.ts';

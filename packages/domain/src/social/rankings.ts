@@ -1,14 +1,17 @@
 import { z } from 'zod';
-import { sortByKey } from '../common/index.ts';
+import { getFitnessTest, type TestCode } from '../assessment/index.ts';
+import { listKeys, sortByKey } from '../common/index.ts';
 import type { ChallengeEntry } from './challenges.ts';
-import { compareTestValues, type CompetitionResult } from './competition-tests.ts';
+import { compareTestValues, type CompetitionResult, isCameraTest } from './competition-tests.ts';
 import { type ListPage, pageQuerySchema } from './pagination.ts';
 import type { Person } from './people.ts';
 
+export const RANKING_BOARD_LABELS = { verified: 'Camera verified', all: 'All entries' };
+export type RankingBoard = keyof typeof RANKING_BOARD_LABELS;
+
 export const rankingsQuerySchema = pageQuerySchema.extend({
-  board: z.enum(['all', 'verified']).default('all'),
+  board: z.enum(listKeys(RANKING_BOARD_LABELS)).default('all'),
 });
-export type RankingBoard = z.infer<typeof rankingsQuerySchema>['board'];
 
 export interface RankingCriteria {
   board: RankingBoard;
@@ -24,6 +27,10 @@ export interface RankingsPage extends ListPage<RankingRow> {
   rowCount: number;
   /** The requesting user's row, on every page. `null` if they are not on this board. */
   ownRow: RankingRow | null;
+}
+
+export function getDefaultBoard(testCode: TestCode): RankingBoard {
+  return isCameraTest(getFitnessTest(testCode)) ? 'verified' : 'all';
 }
 
 /**

@@ -7,6 +7,7 @@ import {
   type ChallengeView,
   getChallengePhase,
   getPageRange,
+  isCameraTest,
   MAX_CHALLENGE_ENTRY_COUNT,
   MAX_OPEN_CHALLENGE_COUNT,
   type RankingBoard,
@@ -86,10 +87,9 @@ export function submitEntry(
       throw createSocialError('implausible_value');
     }
 
-    const hasCameraMode = getFitnessTest(challenge.testCode).camera !== null;
     const entry: ChallengeEntry = {
       ...fields,
-      cameraVerified: fields.cameraVerified && hasCameraMode,
+      cameraVerified: fields.cameraVerified && isCameraTest(getFitnessTest(challenge.testCode)),
       challengeId,
       groupId: challenge.groupId,
       userId,

@@ -1,0 +1,15 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { QueryScreen } from '../../../../components/social/common/QueryStates.tsx';
+import { EnterChallengeScreen } from '../../../../components/social/challenges/EnterChallengeScreen.tsx';
+import { useChallenge } from '../../../../hooks/social/useChallenges.ts';
+
+export default function EnterChallengeRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useChallenge(id);
+  return (
+    <QueryScreen title="Challenge" query={query}>
+      {(challenge) => <EnterChallengeScreen challenge={challenge} />}
+    </QueryScreen>
+  );
+}

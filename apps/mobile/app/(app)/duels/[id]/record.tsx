@@ -1,0 +1,15 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { QueryScreen } from '../../../../components/social/common/QueryStates.tsx';
+import { RecordDuelScreen } from '../../../../components/social/duels/RecordDuelScreen.tsx';
+import { useDuel } from '../../../../hooks/social/useDuels.ts';
+
+export default function RecordDuelRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useDuel(id);
+  return (
+    <QueryScreen title="Duel" query={query}>
+      {(duel) => <RecordDuelScreen duel={duel} />}
+    </QueryScreen>
+  );
+}

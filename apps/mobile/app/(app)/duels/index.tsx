@@ -1,0 +1,1 @@
+export { DuelListScreen as default } from '../../../components/social/duels/DuelListScreen.tsx';

@@ -1,0 +1,1 @@
+export { NewDuelScreen as default } from '../../../components/social/duels/NewDuelScreen.tsx';

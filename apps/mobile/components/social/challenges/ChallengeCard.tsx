@@ -1,0 +1,69 @@
+import {
+  type ChallengeView,
+  formatChallengeTiming,
+  getDefaultBoard,
+  RANKING_BOARD_LABELS,
+  selectPreviewRows,
+} from '@fettle/domain/social';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useRankings } from '../../../hooks/social/useChallenges.ts';
+import { useCurrentInstant } from '../../../hooks/social/useCurrentInstant.ts';
+import { colors, spacing } from '../../../theme.ts';
+import { Card, Column, Icon, Row, Text } from '../../ui/index.ts';
+import { useUpdateTime } from '../common/QueryStates.tsx';
+import { RankRow } from './RankRow.tsx';
+
+const PREVIEW_ROW_COUNT = 4;
+
+function RankingsPreview({ challenge }: { challenge: ChallengeView }): ReactNode {
+  const board = getDefaultBoard(challenge.testCode);
+  const rankings = useRankings(challenge.id, board);
+  const updateTime = useUpdateTime(rankings);
+  if (!rankings.data) return null;
+
+  const rows = selectPreviewRows(rankings.data, PREVIEW_ROW_COUNT);
+  return (
+    <>
+      <Column>
+        {rows.map((row) => (
+          <RankRow key={row.userId} row={row} testCode={challenge.testCode} />
+        ))}
+        {rows.length === 0 && (
+          <Text style={styles.emptyMessage}>Nobody is on the board yet. Be the first.</Text>
+        )}
+      </Column>
+      <Row justify="space-between">
+        <Row gap={spacing.xs}>
+          {board === 'verified' && <Icon name="shield-checkmark" size={13} color={colors.green} />}
+          <Text variant="caption">{RANKING_BOARD_LABELS[board]}</Text>
+        </Row>
+        <Text variant="caption">Updated {updateTime}</Text>
+      </Row>
+    </>
+  );
+}
+
+export function ChallengeCard({ challenge }: { challenge: ChallengeView }): ReactNode {
+  const timing = formatChallengeTiming(challenge, useCurrentInstant());
+  return (
+    <Card gap={6} onPress={() => router.push(`/challenges/${challenge.id}`)} style={styles.card}>
+      <Row>
+        <Column flex={1}>
+          <Text variant="heading">{challenge.name}</Text>
+          <Text variant="caption">
+            {challenge.groupName} · {timing}
+          </Text>
+        </Column>
+        <Icon name="chevron-forward" size={18} color={colors.mutedText} />
+      </Row>
+      <RankingsPreview challenge={challenge} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md },
+  emptyMessage: { paddingVertical: spacing.sm },
+});

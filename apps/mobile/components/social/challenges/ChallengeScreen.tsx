@@ -1,0 +1,107 @@
+import { getFitnessTest } from '@fettle/domain/assessment';
+import { formatCount } from '@fettle/domain/common';
+import {
+  type ChallengePhase,
+  type ChallengeView,
+  getChallengePhase,
+  getDefaultBoard,
+  isCameraTest,
+  RANKING_BOARD_LABELS,
+} from '@fettle/domain/social';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRankings } from '../../../hooks/social/useChallenges.ts';
+import { useCurrentInstant } from '../../../hooks/social/useCurrentInstant.ts';
+import { useUserSession } from '../../../providers/auth-context.ts';
+import { colors, spacing } from '../../../theme.ts';
+import {
+  buildOptions,
+  Button,
+  DetailScreen,
+  EmptyState,
+  SectionHeader,
+  SegmentedControl,
+} from '../../ui/index.ts';
+import { PagedList } from '../common/PagedList.tsx';
+import { useUpdateTime } from '../common/QueryStates.tsx';
+import { QueuedResultNotices } from '../common/QueuedResultNotices.tsx';
+import { ChallengeSummary } from './ChallengeSummary.tsx';
+import { DeleteChallengeButton } from './DeleteChallengeButton.tsx';
+import { RankRow } from './RankRow.tsx';
+
+const BOARD_OPTIONS = buildOptions(RANKING_BOARD_LABELS);
+
+const EMPTY_BOARD_MESSAGES: Record<ChallengePhase, string> = {
+  upcoming: 'Come back when the challenge starts.',
+  live: 'Take the test and share your entry to be the first.',
+  ended: 'The challenge ended without an entry on this board.',
+};
+
+export function ChallengeScreen({ challenge }: { challenge: ChallengeView }): ReactNode {
+  const { id, testCode } = challenge;
+  const isOwner = challenge.groupOwnerId === useUserSession().account.id;
+  const phase = getChallengePhase(challenge, useCurrentInstant());
+  const [board, setBoard] = useState(getDefaultBoard(testCode));
+  const rankings = useRankings(id, board);
+  const updateTime = useUpdateTime(rankings);
+  const ownRow = rankings.data?.ownRow;
+
+  const header = (
+    <>
+      <QueuedResultNotices targetId={id} />
+      <ChallengeSummary challenge={challenge} />
+      <SectionHeader
+        title="Rankings"
+        hint={
+          rankings.data &&
+          `${formatCount(rankings.data.rowCount, 'member')} · updated ${updateTime}`
+        }
+      />
+      {isCameraTest(getFitnessTest(testCode)) && (
+        <SegmentedControl label="Board" options={BOARD_OPTIONS} value={board} onChange={setBoard} />
+      )}
+    </>
+  );
+  const footer = (ownRow || phase === 'live') && (
+    <>
+      {ownRow && (
+        <View role="group" aria-label="Your rank" style={styles.ownRow}>
+          <RankRow row={ownRow} testCode={testCode} />
+        </View>
+      )}
+      {phase === 'live' && (
+        <Button
+          label={ownRow ? 'Beat your result' : 'Take the test'}
+          size="medium"
+          onPress={() => router.push(`/challenges/${id}/enter`)}
+        />
+      )}
+    </>
+  );
+  return (
+    <DetailScreen
+      title="Challenge"
+      headerAction={isOwner && <DeleteChallengeButton challenge={challenge} />}
+      footer={footer}
+      isScrollable={false}
+    >
+      <PagedList
+        query={rankings}
+        header={header}
+        hasDividers={false}
+        renderRow={(row) => <RankRow row={row} testCode={testCode} />}
+        emptyState={
+          <EmptyState
+            icon="podium"
+            color={colors.amber}
+            title="Nobody on this board"
+            message={EMPTY_BOARD_MESSAGES[phase]}
+          />
+        }
+      />
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({ ownRow: { paddingHorizontal: spacing.sm } });

@@ -1,0 +1,47 @@
+import { formatCount } from '@fettle/domain/common';
+import {
+  type ChallengeEntry,
+  type ChallengeView,
+  formatChallengeTiming,
+} from '@fettle/domain/social';
+import { type ReactNode, useState } from 'react';
+import { useOwnEntries } from '../../../hooks/social/useChallenges.ts';
+import { useCurrentInstant } from '../../../hooks/social/useCurrentInstant.ts';
+import { colors } from '../../../theme.ts';
+import { HexagonBadge, IconTile, ListCard, ListRow, PageTitle } from '../../ui/index.ts';
+import { TestSummaryRow } from '../common/TestSummaryRow.tsx';
+import { OwnEntriesSheet } from './OwnEntriesSheet.tsx';
+
+function describeEntries(entries: ChallengeEntry[]): string {
+  const sharedCount = entries.filter(({ shared }) => shared).length;
+  return `${formatCount(entries.length, 'entry', 'entries')} · ${sharedCount || 'none'} shared`;
+}
+
+export function ChallengeSummary({ challenge }: { challenge: ChallengeView }): ReactNode {
+  const timing = formatChallengeTiming(challenge, useCurrentInstant());
+  const entries = useOwnEntries(challenge.id).data ?? [];
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <PageTitle
+        title={challenge.name}
+        description={`${challenge.groupName} · ${timing}`}
+        trailing={<HexagonBadge icon="trophy" color={colors.amber} />}
+      />
+      <ListCard>
+        <TestSummaryRow test={challenge} />
+        {entries.length > 0 && (
+          <ListRow
+            title="Your entries"
+            description={describeEntries(entries)}
+            leading={<IconTile name="list" size={44} />}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )}
+      </ListCard>
+      {isSheetOpen && (
+        <OwnEntriesSheet challenge={challenge} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+}

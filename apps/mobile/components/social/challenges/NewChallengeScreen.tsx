@@ -1,0 +1,140 @@
+import { addCalendarDays, formatDate, getWeekStart, type LocalDate } from '@fettle/domain/common';
+import { buildChallengePeriod, challengeNameSchema, type GroupView } from '@fettle/domain/social';
+import { useStore } from '@tanstack/react-form';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSocialMutations } from '../../../hooks/social/useSocialMutations.ts';
+import { useToday } from '../../../hooks/useClock.ts';
+import { spacing } from '../../../theme.ts';
+import { useAppForm, useUnsavedChangesGuard } from '../../form/index.ts';
+import {
+  buildOptions,
+  Chip,
+  Column,
+  DetailScreen,
+  EmptyState,
+  FieldFrame,
+  Row,
+} from '../../ui/index.ts';
+import { returnToSocialTab } from '../common/QueryStates.tsx';
+import { DEFAULT_COMPETITION_TEST } from '../common/TestPicker.tsx';
+import { ChallengeTestField } from './ChallengeTestField.tsx';
+
+const START_LABELS = { today: 'Today', tomorrow: 'Tomorrow', nextMonday: 'Next Monday' };
+type StartChoice = keyof typeof START_LABELS;
+
+const LENGTH_OPTIONS = [
+  { value: 7, label: '7 days' },
+  { value: 14, label: '14 days' },
+  { value: 30, label: '30 days' },
+  { value: 90, label: '90 days' },
+];
+
+function getStartDate(choice: StartChoice, today: LocalDate): LocalDate {
+  if (choice === 'nextMonday') return addCalendarDays(getWeekStart(today), 7);
+  return choice === 'today' ? today : addCalendarDays(today, 1);
+}
+
+function describePeriod(startDate: LocalDate, dayCount: number): string {
+  const endDate = addCalendarDays(startDate, dayCount - 1);
+  return `Runs from ${formatDate(startDate, 'EEE d MMM')} to the end of ${formatDate(endDate, 'EEE d MMM')}.`;
+}
+
+function ChallengeForm({
+  groups,
+  initialGroupId,
+}: {
+  groups: GroupView[];
+  initialGroupId: string;
+}): ReactNode {
+  const { runMutation } = useSocialMutations();
+  const form = useAppForm({
+    defaultValues: {
+      groupId: initialGroupId,
+      name: '',
+      test: DEFAULT_COMPETITION_TEST,
+      start: 'today' as StartChoice,
+      dayCount: 14,
+    },
+    canSubmitWhenInvalid: true,
+    onSubmit: () => createChallenge(),
+  });
+  const { groupId, name, test, start, dayCount } = useStore(form.store, (state) => state.values);
+  const { discardDialog, leaveScreen } = useUnsavedChangesGuard(name !== '');
+  const startDate = getStartDate(start, useToday());
+
+  async function createChallenge(): Promise<void> {
+    const request = { groupId, name, ...test, ...buildChallengePeriod(startDate, dayCount) };
+    const challenge = await runMutation((client) => client.createChallenge(request));
+    leaveScreen(() => router.replace(`/challenges/${challenge.id}`));
+  }
+
+  const footer = (
+    <form.AppForm>
+      <form.SubmitButton label="Create challenge" />
+    </form.AppForm>
+  );
+  return (
+    <DetailScreen title="New challenge" footer={footer}>
+      <Column gap={spacing.lg}>
+        <form.AppField name="name" validators={{ onChange: challengeNameSchema }}>
+          {(field) => <field.TextField label="Challenge name" />}
+        </form.AppField>
+        <FieldFrame label="Group">
+          <Row role="radiogroup" aria-label="Group" style={styles.groups}>
+            {groups.map((group) => (
+              <Chip
+                key={group.id}
+                role="radio"
+                label={group.name}
+                isSelected={group.id === groupId}
+                onPress={() => form.setFieldValue('groupId', group.id)}
+              />
+            ))}
+          </Row>
+        </FieldFrame>
+        <ChallengeTestField value={test} onChange={(value) => form.setFieldValue('test', value)} />
+        <form.AppField name="start">
+          {(field) => <field.SegmentedField label="Starts" options={buildOptions(START_LABELS)} />}
+        </form.AppField>
+        <form.AppField name="dayCount">
+          {(field) => (
+            <field.SegmentedField
+              label="Length"
+              options={LENGTH_OPTIONS}
+              hint={describePeriod(startDate, dayCount)}
+            />
+          )}
+        </form.AppField>
+      </Column>
+      {discardDialog}
+    </DetailScreen>
+  );
+}
+
+interface NewChallengeScreenProps {
+  groups: GroupView[];
+  preferredGroupId?: string;
+}
+
+export function NewChallengeScreen({
+  groups,
+  preferredGroupId,
+}: NewChallengeScreenProps): ReactNode {
+  const ownGroups = groups.filter(({ isOwner }) => isOwner);
+  const initialGroup = ownGroups.find(({ id }) => id === preferredGroupId) ?? ownGroups[0];
+  if (initialGroup) return <ChallengeForm groups={ownGroups} initialGroupId={initialGroup.id} />;
+  return (
+    <DetailScreen title="New challenge">
+      <EmptyState
+        icon="people"
+        title="Create a group first"
+        message="A challenge belongs to a group that you run."
+        action={{ label: 'Back to Social', onPress: returnToSocialTab }}
+      />
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({ groups: { flexWrap: 'wrap' } });

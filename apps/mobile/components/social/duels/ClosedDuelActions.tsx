@@ -1,0 +1,53 @@
+import { formatTestName } from '@fettle/domain/assessment';
+import type { DuelView, Person } from '@fettle/domain/social';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useDuelMutations } from '../../../hooks/social/useDuels.ts';
+import { useProfile } from '../../../hooks/useProfile.ts';
+import { ShareCardSheet } from '../../share/ShareCardSheet.tsx';
+import { Button, Column, Row, Text } from '../../ui/index.ts';
+import { DuelScoreboard } from './DuelScoreboard.tsx';
+
+export function ClosedDuelActions({ duel, rival }: { duel: DuelView; rival: Person }): ReactNode {
+  const { displayName } = useProfile();
+  const { startDuel } = useDuelMutations();
+  const [isSharing, setIsSharing] = useState(false);
+  const { testCode, variant } = duel;
+  const isCompleted = duel.status === 'completed';
+
+  async function startRematch(): Promise<void> {
+    const rematch = await startDuel({ opponentId: rival.userId, testCode, variant });
+    router.replace(`/duels/${rematch.id}`);
+  }
+
+  return (
+    <Row>
+      {isCompleted && (
+        <Button
+          label="Share"
+          icon="share-outline"
+          variant="secondary"
+          flex={1}
+          onPress={() => setIsSharing(true)}
+        />
+      )}
+      <Button
+        label={isCompleted ? 'Rematch' : 'Start a new duel'}
+        icon="repeat"
+        flex={1}
+        onPress={startRematch}
+      />
+      {isSharing && (
+        <ShareCardSheet title="Share duel" onClose={() => setIsSharing(false)}>
+          <Column align="center">
+            <Text variant="overline">Duel</Text>
+            <Text variant="headline" align="center">
+              {formatTestName(testCode, variant)}
+            </Text>
+          </Column>
+          <DuelScoreboard duel={duel} ownName={displayName} />
+        </ShareCardSheet>
+      )}
+    </Row>
+  );
+}

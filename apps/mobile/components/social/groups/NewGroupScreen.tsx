@@ -1,0 +1,65 @@
+import { groupRequestSchema } from '@fettle/domain/social';
+import { useStore } from '@tanstack/react-form';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useSocialMutations } from '../../../hooks/social/useSocialMutations.ts';
+import { colors } from '../../../theme.ts';
+import { useAppForm, useUnsavedChangesGuard } from '../../form/index.ts';
+import {
+  DetailScreen,
+  IconTile,
+  ListCard,
+  ListRow,
+  PageTitle,
+  SectionHeader,
+} from '../../ui/index.ts';
+
+export function NewGroupScreen(): ReactNode {
+  const { runSyncedMutation } = useSocialMutations();
+  const form = useAppForm({
+    defaultValues: { name: '' },
+    canSubmitWhenInvalid: true,
+    validators: { onChange: groupRequestSchema },
+    onSubmit: ({ value }) => createGroup(value.name),
+  });
+  const isEdited = useStore(form.store, (state) => !state.isDefaultValue);
+  const { discardDialog, leaveScreen } = useUnsavedChangesGuard(isEdited);
+
+  async function createGroup(name: string): Promise<void> {
+    const group = await runSyncedMutation((client) => client.createGroup(name));
+    leaveScreen(() => router.replace(`/groups/${group.id}`));
+  }
+
+  const footer = (
+    <form.AppForm>
+      <form.SubmitButton label="Create group" />
+    </form.AppForm>
+  );
+  return (
+    <DetailScreen title="New group" footer={footer}>
+      <PageTitle title="Name your group" description="Your gym, class or team." />
+      <form.AppField name="name">
+        {(field) => <field.TextField label="Group name" autoCapitalize="words" autoFocus />}
+      </form.AppField>
+      <SectionHeader title="What comes next" />
+      <ListCard>
+        <ListRow
+          title="Invite your members"
+          description="They join with an 8-character code."
+          leading={<IconTile name="key" />}
+        />
+        <ListRow
+          title="Run challenges"
+          description="One test, one ranking, a set period."
+          leading={<IconTile name="trophy" color={colors.amber} />}
+        />
+        <ListRow
+          title="Follow their progress"
+          description="You see only what they choose to share."
+          leading={<IconTile name="trending-up" color={colors.green} />}
+        />
+      </ListCard>
+      {discardDialog}
+    </DetailScreen>
+  );
+}

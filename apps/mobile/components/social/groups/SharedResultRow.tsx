@@ -1,0 +1,81 @@
+import { formatTestName, formatTestValue, getFitnessTest } from '@fettle/domain/assessment';
+import { formatRelativeDate, toLocalDate } from '@fettle/domain/common';
+import type { SharedResult } from '@fettle/domain/social';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSocialMutations } from '../../../hooks/social/useSocialMutations.ts';
+import { useToday } from '../../../hooks/useClock.ts';
+import { useProfile } from '../../../hooks/useProfile.ts';
+import { useUserSession } from '../../../providers/auth-context.ts';
+import { useToasts } from '../../../providers/toast-context.ts';
+import { colors, domainStyles, spacing } from '../../../theme.ts';
+import { Avatar, Button, Column, IconTile, Row, Text } from '../../ui/index.ts';
+import { VerifiedMark } from '../common/TestValue.tsx';
+
+interface SharedResultRowProps {
+  groupId: string;
+  result: SharedResult;
+}
+
+function UnshareButton({ groupId, result }: SharedResultRowProps): ReactNode {
+  const { runMutation } = useSocialMutations();
+  const { showToast } = useToasts();
+
+  function setSharing(isShared: boolean): Promise<unknown> {
+    return runMutation((client) => client.setResultSharing(result.resultId, groupId, isShared));
+  }
+
+  async function unshareResult(): Promise<void> {
+    await setSharing(false);
+    showToast({
+      message: 'No longer shared.',
+      action: { label: 'Undo', onPress: () => setSharing(true) },
+    });
+  }
+
+  return <Button label="Unshare" variant="outlined" size="small" onPress={unshareResult} />;
+}
+
+export function SharedResultRow({ groupId, result }: SharedResultRowProps): ReactNode {
+  const { units } = useProfile();
+  const isOwnResult = result.userId === useUserSession().account.id;
+  const { testCode, previousValue, score } = result;
+  const { icon, color } = domainStyles[getFitnessTest(testCode).domain];
+  const date = formatRelativeDate(toLocalDate(result.takenAt), useToday());
+  return (
+    <Row gap={spacing.md} style={styles.row}>
+      {isOwnResult ? (
+        <IconTile name={icon} color={color} />
+      ) : (
+        <Avatar name={result.displayName} size={40} />
+      )}
+      <Column flex={1} gap={1}>
+        <Text variant="label">
+          {isOwnResult ? date : result.displayName}
+          {!isOwnResult && <Text variant="caption"> · {date}</Text>}
+        </Text>
+        <Row gap={spacing.xs}>
+          <Text variant="caption">{formatTestName(testCode, result.variant)}</Text>
+          {result.cameraVerified && <VerifiedMark />}
+        </Row>
+        <Text variant="smallLabel" color={colors.text}>
+          {formatTestValue(testCode, result.rawValue, units)}
+          {previousValue !== null && (
+            <Text variant="caption">, was {formatTestValue(testCode, previousValue, units)}</Text>
+          )}
+        </Text>
+      </Column>
+      {isOwnResult && <UnshareButton groupId={groupId} result={result} />}
+      {!isOwnResult && score !== null && (
+        <Column accessible align="center">
+          <Text variant="headline" color={color}>
+            {score}
+          </Text>
+          <Text variant="overline">Score</Text>
+        </Column>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.md } });

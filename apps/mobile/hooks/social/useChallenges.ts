@@ -1,0 +1,48 @@
+import type {
+  ChallengeEntry,
+  ChallengeView,
+  ListPage,
+  RankingBoard,
+  RankingsPage,
+} from '@fettle/domain/social';
+import {
+  type PagedQuery,
+  type SocialQuery,
+  usePagedQuery,
+  useSocialQuery,
+} from './useSocialQuery.ts';
+
+/** The live and upcoming challenges of all the user's groups. */
+export function useOpenChallenges(): SocialQuery<ChallengeView[]> {
+  return useSocialQuery(['open-challenges'], (client) => client.listOpenChallenges());
+}
+
+export function useGroupChallenges(groupId: string): PagedQuery<ListPage<ChallengeView>> {
+  return usePagedQuery({
+    key: ['group-challenges', groupId],
+    fetchPage: (client, offset) => client.listGroupChallenges(groupId, offset),
+    getItemId: (challenge) => challenge.id,
+  });
+}
+
+export function useChallenge(challengeId: string): SocialQuery<ChallengeView> {
+  const { data, dataUpdatedAt } = useOpenChallenges();
+  const seed = { data: data?.find(({ id }) => id === challengeId), dataUpdatedAt };
+  return useSocialQuery(
+    ['challenge', challengeId],
+    (client) => client.getChallenge(challengeId),
+    seed,
+  );
+}
+
+export function useRankings(challengeId: string, board: RankingBoard): PagedQuery<RankingsPage> {
+  return usePagedQuery({
+    key: ['rankings', challengeId, board],
+    fetchPage: (client, offset) => client.getRankings(challengeId, board, offset),
+    getItemId: (row) => row.userId,
+  });
+}
+
+export function useOwnEntries(challengeId: string): SocialQuery<ChallengeEntry[]> {
+  return useSocialQuery(['entries', challengeId], (client) => client.listEntries(challengeId));
+}

@@ -1,0 +1,75 @@
+import { type DuelRequest, type DuelView, getDuelStep, type ListPage } from '@fettle/domain/social';
+import { useEffect } from 'react';
+import { applyQueuedResult } from '../../api/result-queue.ts';
+import { useServices } from '../../providers/services-context.ts';
+import { useProfile } from '../useProfile.ts';
+import { useResultQueue } from './useResultQueue.ts';
+import { useSocialMutations } from './useSocialMutations.ts';
+import {
+  type PagedQuery,
+  type SocialQuery,
+  usePagedQuery,
+  useSocialQuery,
+} from './useSocialQuery.ts';
+
+const RIVAL_POLL_INTERVAL_MS = 10_000;
+
+/** Open duels come first. A queued result counts as submitted. */
+export function useDuels(): PagedQuery<ListPage<DuelView>> {
+  const { pendingResults } = useResultQueue();
+  const query = usePagedQuery({
+    key: ['duels'],
+    fetchPage: (client, offset) => client.listDuels(offset),
+    getItemId: (duel) => duel.id,
+  });
+  if (!query.data) return query;
+  const items = query.data.items.map((duel) => applyQueuedResult(duel, pendingResults));
+  return { ...query, data: { ...query.data, items } };
+}
+
+/** Polls while the duel waits for the rival's result. */
+export function useDuel(duelId: string): SocialQuery<DuelView> {
+  const { pendingResults } = useResultQueue();
+  const { data, dataUpdatedAt } = useDuels();
+  const seed = { data: data?.items.find(({ id }) => id === duelId), dataUpdatedAt };
+  const query = useSocialQuery(['duel', duelId], (client) => client.getDuel(duelId), seed);
+  const duel = query.data && applyQueuedResult(query.data, pendingResults);
+
+  const { refetch } = query;
+  const isWaiting = duel !== undefined && getDuelStep(duel) === 'wait';
+  useEffect(() => {
+    if (!isWaiting) return undefined;
+    const intervalId = setInterval(() => void refetch(), RIVAL_POLL_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [isWaiting, refetch]);
+
+  return { ...query, data: duel };
+}
+
+interface DuelMutations {
+  startDuel: (request: DuelRequest) => Promise<DuelView>;
+  acceptDuel: (duelId: string) => Promise<DuelView>;
+  declineDuel: (duelId: string) => Promise<DuelView>;
+}
+
+export function useDuelMutations(): DuelMutations {
+  const { notifications } = useServices();
+  const { hasDuelReminders } = useProfile();
+  const { runMutation } = useSocialMutations();
+
+  /** Runs before the queries are refetched, because the new data schedules the reminders. */
+  async function requestReminderPermission(duel: DuelView): Promise<DuelView> {
+    if (hasDuelReminders) await notifications.requestPermission();
+    return duel;
+  }
+
+  return {
+    startDuel: (request) =>
+      runMutation((client) => client.startDuel(request).then(requestReminderPermission)),
+    acceptDuel: (duelId) =>
+      runMutation((client) =>
+        client.respondToDuel(duelId, 'accept').then(requestReminderPermission),
+      ),
+    declineDuel: (duelId) => runMutation((client) => client.respondToDuel(duelId, 'decline')),
+  };
+}

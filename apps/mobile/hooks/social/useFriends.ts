@@ -1,0 +1,20 @@
+import type { Friend, FriendCodeResponse, ListPage } from '@fettle/domain/social';
+import {
+  type PagedQuery,
+  type SocialQuery,
+  usePagedQuery,
+  useSocialQuery,
+} from './useSocialQuery.ts';
+
+export function useFriends(search: string): PagedQuery<ListPage<Friend>> {
+  return usePagedQuery({
+    key: ['friends', search],
+    fetchPage: (client, offset) => client.listFriends(search, offset),
+    getItemId: (friend) => friend.userId,
+    isTransient: search !== '',
+  });
+}
+
+export function useFriendCode(): SocialQuery<FriendCodeResponse> {
+  return useSocialQuery(['friend-code'], (client) => client.getFriendCode());
+}

@@ -1,0 +1,93 @@
+import type { ListPage } from '@fettle/domain/social';
+import {
+  type InfiniteData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useCallback } from 'react';
+import type { SocialClient } from '../../api/social-client.ts';
+import { useSocialClient } from './useSocialClient.ts';
+
+const QUERY_KEY_PREFIX = 'social';
+
+export interface SocialQuery<Data> {
+  /** The latest response, which can come from the persisted cache. */
+  data: Data | undefined;
+  /** The time of `data`, in epoch milliseconds. */
+  dataUpdatedAt: number;
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+}
+
+/** `data` is the first page, with the items of all loaded pages. */
+export interface PagedQuery<Page extends ListPage<unknown>> extends SocialQuery<Page> {
+  getItemId: (item: Page['items'][number]) => string;
+  isFetchingNextPage: boolean;
+  loadNextPage: () => void;
+}
+
+/** `seed` is the same item from a cached list. The newer copy is returned, so it opens offline. */
+export function useSocialQuery<Data>(
+  key: string[],
+  fetchData: (client: SocialClient) => Promise<Data>,
+  seed?: Pick<SocialQuery<Data>, 'data' | 'dataUpdatedAt'>,
+): SocialQuery<Data> {
+  const client = useSocialClient();
+  const query = useQuery({
+    queryKey: [QUERY_KEY_PREFIX, ...key],
+    queryFn: () => fetchData(client),
+  });
+  const isSeedNewer = seed?.data !== undefined && seed.dataUpdatedAt > query.dataUpdatedAt;
+  const { data, dataUpdatedAt } = isSeedNewer ? seed : query;
+  return { data, dataUpdatedAt, error: query.error, refetch: query.refetch };
+}
+
+interface PagedQueryOptions<Page extends ListPage<unknown>> {
+  key: string[];
+  fetchPage: (client: SocialClient, offset: number) => Promise<Page>;
+  getItemId: (item: Page['items'][number]) => string;
+  /** Removes the data from the cache when it is no longer displayed. */
+  isTransient?: boolean;
+}
+
+export function usePagedQuery<Page extends ListPage<unknown>>({
+  key,
+  fetchPage,
+  getItemId,
+  isTransient,
+}: PagedQueryOptions<Page>): PagedQuery<Page> {
+  const client = useSocialClient();
+
+  function mergePages({ pages }: InfiniteData<Page>): Page | undefined {
+    // A row that is inserted between two requests moves an item onto the next page as well.
+    const items = pages.flatMap((page) => page.items);
+    const itemsById = new Map(items.map((item) => [getItemId(item), item]));
+    return pages[0] && { ...pages[0], items: [...itemsById.values()] };
+  }
+
+  const query = useInfiniteQuery({
+    queryKey: [QUERY_KEY_PREFIX, ...key],
+    queryFn: ({ pageParam }) => fetchPage(client, pageParam),
+    initialPageParam: 0,
+    getNextPageParam: (page) => page.nextOffset,
+    select: mergePages,
+    gcTime: isTransient ? 0 : Infinity,
+  });
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  const { data, dataUpdatedAt, error, refetch, isFetchingNextPage } = query;
+  return { data, dataUpdatedAt, error, refetch, getItemId, isFetchingNextPage, loadNextPage };
+}
+
+/** Returns a function that marks every social query as stale and refetches the displayed ones. */
+export function useSocialRefresh(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return useCallback(
+    () => queryClient.invalidateQueries({ queryKey: [QUERY_KEY_PREFIX] }),
+    [queryClient],
+  );
+}
