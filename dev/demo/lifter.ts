@@ -23,8 +23,8 @@ const COMPOUND_MAX_KG = {
 };
 const ISOLATION_FACTOR = 0.55;
 const UNLOADED_RESERVE_FACTOR = 1.6;
-const LIFETIME_GAIN = 0.7;
-const HALF_GAIN_DAY_COUNT = 200;
+const LIFETIME_GAIN = 0.9;
+const HALF_GAIN_DAY_COUNT = 130;
 const FIRST_LOAD_FRACTION = 0.55;
 const LOAD_STEP_KG = 2.5;
 const CONDITIONING_RPE = 5;
@@ -63,6 +63,6 @@ export function simulateSets(prescription: SessionExercise, dayIndex: number): S
     if (!isProgressive(prescription)) return { kg, reps: targetReps, rpe: CONDITIONING_RPE };
     const possibleReps = Math.max(1, Math.round(freshReps - setIndex / 2));
     const reps = Math.min(targetReps, possibleReps);
-    return { kg, reps, rpe: clampToRange(10 - (possibleReps - reps), { min: 6, max: 10 }) };
+    return { kg, reps, rpe: clampToRange(10 - (possibleReps - reps), { min: 5, max: 10 }) };
   });
 }

@@ -98,6 +98,7 @@ function startSession(
     exercises: fitToSessionLength(prescriptions, member.sessionMin),
     startedAt,
     finishedAt: null,
+    idleMin: 0,
   };
 }
 

@@ -35,6 +35,7 @@ export function buildTrainingSession(overrides: Partial<TrainingSession> = {}): 
     exercises: [buildSessionExercise()],
     startedAt: TEST_INSTANT,
     finishedAt: null,
+    idleMin: 0,
     ...overrides,
   };
 }

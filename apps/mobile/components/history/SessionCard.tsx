@@ -1,9 +1,7 @@
-import { getMassUnit, type LocalDate } from '@fettle/domain/common';
+import type { LocalDate } from '@fettle/domain/common';
 import {
-  computeVolumeKg,
   formatSessionDate,
-  formatVolumeValue,
-  getDurationMin,
+  formatSessionTotals,
   listExerciseLogs,
   type TrainingSession,
 } from '@fettle/domain/workout';
@@ -30,10 +28,6 @@ export const SessionCard = memo(function SessionCard({
   const setLogs = useSessionSetLogs([session]);
   if (!setLogs) return <LoadingState />;
 
-  const volumeKg = computeVolumeKg(setLogs);
-  const facts = [session.name, `${getDurationMin(session)} min`];
-  if (volumeKg > 0)
-    facts.push(`${formatVolumeValue(volumeKg, units)} ${getMassUnit(units).symbol}`);
   return (
     <View>
       <Card
@@ -45,7 +39,9 @@ export const SessionCard = memo(function SessionCard({
           <Text variant="heading">
             {session.date === today ? 'Today' : formatSessionDate(session.date, today)}
           </Text>
-          <Text variant="caption">{facts.join(' · ')}</Text>
+          <Text variant="caption">
+            {session.name} · {formatSessionTotals(session, setLogs, units)}
+          </Text>
         </Column>
         <Divider />
         <SessionLines exerciseLogs={listExerciseLogs(session, setLogs)} />

@@ -5,6 +5,9 @@ import { useProfile } from '../../hooks/useProfile.ts';
 import { colors, fonts } from '../../theme.ts';
 import { Column, Icon, Row, Text } from '../ui/index.ts';
 
+/** The space before the final unit, where a line must not break. */
+const UNIT_SPACE_PATTERN = / (?=\w+$)/;
+
 function SessionLine({ log }: { log: ExerciseLog }): ReactNode {
   const { prefix, suffix } = describeExerciseLog(log, useProfile().units);
   return (
@@ -12,7 +15,7 @@ function SessionLine({ log }: { log: ExerciseLog }): ReactNode {
       <Text color={colors.mutedText} style={styles.text}>
         {prefix}
         <Text style={[styles.text, styles.name]}>{log.exercise.pluralName}</Text>
-        {suffix}
+        {suffix.replace(UNIT_SPACE_PATTERN, '\u00a0')}
       </Text>
       {findPersonalRecord(log) && (
         <View accessible role="img" aria-label="Personal record">

@@ -2,14 +2,26 @@ import type { Exercise } from '@fettle/domain/exercises';
 import {
   addSessionExercise,
   type CheckIn,
+  MAX_SESSION_EXERCISE_COUNT,
+  MAX_SET_NO,
   setExerciseSkipped,
   swapSessionExercise,
 } from '@fettle/domain/workout';
 import { useUserSession } from '../../providers/auth-context.ts';
+import { type Toast, useToasts } from '../../providers/toast-context.ts';
 import { updateSession } from './update-session.ts';
 import type { ActiveWorkout } from './useActiveWorkout.ts';
 import { useLoadContextReader } from './useLoadContext.ts';
 import { useSessionCheckIns } from './useSessionCheckIns.ts';
+
+const EXERCISE_LIMIT_TOAST: Toast = {
+  message: `A workout holds at most ${MAX_SESSION_EXERCISE_COUNT} exercises.`,
+  isError: true,
+};
+const SET_LIMIT_TOAST: Toast = {
+  message: `An exercise holds at most ${MAX_SET_NO} sets.`,
+  isError: true,
+};
 
 interface SessionEdits {
   addExercise: (exercise: Exercise) => Promise<void>;
@@ -20,18 +32,27 @@ interface SessionEdits {
   applyCheckIns: (checkIns: readonly CheckIn[]) => Promise<void>;
 }
 
-export function useSessionEdits({ session, selectExercise }: ActiveWorkout): SessionEdits {
+export function useSessionEdits({
+  session,
+  exerciseLogs,
+  selectExercise,
+}: ActiveWorkout): SessionEdits {
   const { store } = useUserSession();
   const readLoadContext = useLoadContextReader();
   const applySessionCheckIns = useSessionCheckIns();
+  const { showToast } = useToasts();
+  const isFull = session.exercises.length >= MAX_SESSION_EXERCISE_COUNT;
+
   return {
     async addExercise(exercise) {
+      if (isFull) return showToast(EXERCISE_LIMIT_TOAST);
       const context = await readLoadContext(session.adjustments);
       await updateSession(store, session, (stored) =>
         addSessionExercise(stored, exercise, context),
       );
     },
     async swapExercise(replacedCode, exercise) {
+      if (isFull) return showToast(EXERCISE_LIMIT_TOAST);
       const context = await readLoadContext(session.adjustments);
       await updateSession(store, session, (stored) =>
         swapSessionExercise(stored, replacedCode, exercise, context),
@@ -43,7 +64,9 @@ export function useSessionEdits({ session, selectExercise }: ActiveWorkout): Ses
       await selectExercise(null);
     },
     async openExercise(code) {
-      if (session.exercises.some((exercise) => exercise.code === code && exercise.isSkipped)) {
+      const log = exerciseLogs.find(({ exercise }) => exercise.code === code);
+      if (log && log.sets.length >= MAX_SET_NO) return showToast(SET_LIMIT_TOAST);
+      if (log?.prescription.isSkipped) {
         await updateSession(store, session, (stored) => setExerciseSkipped(stored, code, false));
       }
       await selectExercise(code);

@@ -23,6 +23,7 @@ export function useStartWorkout(): (workout: NewWorkout) => Promise<void> {
       status: 'inProgress',
       startedAt: currentTime.toISOString(),
       finishedAt: null,
+      idleMin: 0,
     });
     router.push(`/workout/${id}`);
   };

@@ -32,6 +32,7 @@ export const trainingSessions = pgTable(
     exercises: jsonb().$type<SessionExercise[]>().notNull(),
     startedAt: instant().notNull(),
     finishedAt: instant(),
+    idleMin: integer().notNull(),
   },
   (table) => buildRecordIndexes('training_sessions', table),
 );

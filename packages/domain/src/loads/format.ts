@@ -47,10 +47,10 @@ export function formatSets(
   sets: readonly SetTarget[],
   units: UnitSystem,
 ): string {
-  const hasUnit = exercise.measure === 'seconds' || sets.length === 1;
-  const amounts = sets.map(({ reps }) => (hasUnit ? formatReps(exercise, reps) : String(reps)));
-  const isRepeated = amounts.length > 1 && new Set(amounts).size === 1;
-  const setsText = isRepeated ? `${amounts.length} × ${amounts[0]}` : amounts.join(', ');
+  const isTimed = exercise.measure === 'seconds';
+  const amounts = sets.map(({ reps }) => (isTimed ? formatReps(exercise, reps) : String(reps)));
+  const isList = new Set(amounts).size > 1 || (isTimed && sets.length === 1);
+  const setsText = isList ? amounts.join(', ') : `${sets.length} × ${amounts[0]}`;
   const heaviestKg = Math.max(...sets.map((set) => set.kg));
   return heaviestKg > 0 ? `${setsText} · ${formatLoad(heaviestKg, units)}` : setsText;
 }

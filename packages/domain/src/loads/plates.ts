@@ -1,4 +1,5 @@
 import { getMassUnit, toMetricValue, type UnitSystem } from '../common/index.ts';
+import { LOAD_KG_RANGE } from '../workout/schema.ts';
 import { BAR_KG } from './limits.ts';
 import { isLighter } from './steps.ts';
 
@@ -12,10 +13,11 @@ export interface BarLoading {
   plateKgs: number[] | null;
 }
 
-/** Returns `null` if `loadKg` is under the empty bar. */
+/** Returns `null` if `loadKg` is under the empty bar or is not a valid load. */
 export function computeBarLoading(loadKg: number, units: UnitSystem): BarLoading | null {
   const barKg = BAR_KG[units];
-  if (isLighter(loadKg, barKg)) return null;
+  const isLoadable = loadKg <= LOAD_KG_RANGE.max && !isLighter(loadKg, barKg);
+  if (!isLoadable) return null;
 
   const perSideKg = Math.max(0, (loadKg - barKg) / 2);
   const plateKgs: number[] = [];

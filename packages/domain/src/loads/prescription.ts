@@ -68,7 +68,7 @@ export function applyIntensity(
   };
 }
 
-/** Returns the variant and the targets of each of `plannedExercises`. No variant is reserved. */
+/** Returns a variant and its targets for each planned exercise. None is one of `reservedCodes`. */
 export function prescribeExercises(
   plannedExercises: readonly PlannedExercise[],
   intensity: Intensity,

@@ -66,12 +66,15 @@ export function computeProgression(entry: ExerciseEntry, context: LoadContext): 
     ? computeNextReps({ reason, targetReps, sets, measure: exercise.measure, range })
     : targetReps;
   const isRepChange = reps !== targetReps;
+  const hasReachedCap = reason === 'completed' && isAtMaxLoad && !isRepChange;
   return {
     kg: isRepChange ? limits.maxLoadKg : loadKg,
     reps,
     previous: { kg: baseKg, reps: targetReps },
-    reason: describeProgression(reason, exercise, input),
-    hasReachedCap: reason === 'completed' && isAtMaxLoad && !isRepChange,
+    reason: hasReachedCap
+      ? 'You’re at the top target for this exercise'
+      : describeProgression(reason, exercise, input),
+    hasReachedCap,
     hasMissedMinimum:
       reason === 'missedTarget' && !isRepChange && !isLighter(limits.minLoadKg, baseKg),
   };

@@ -43,6 +43,14 @@ function hasLayoffSince(startDate: LocalDate, code: string, context: LoadContext
   return false;
 }
 
+function easeAfterLayoff(exercise: Exercise, target: Target, limits: LoadLimits): Target {
+  const { kg, reps } = reduceTarget(exercise, target, LAYOFF_FACTOR, limits);
+  const isEased = isLighter(kg, target.kg) || reps < target.reps;
+  return isEased
+    ? { kg, reps, reason: 'Eased by 10% after four weeks or more without it' }
+    : target;
+}
+
 /** Returns the full-intensity target of `exercise`, or `undefined` if it has no source. */
 export function computeTarget(
   exercise: Exercise,
@@ -54,13 +62,19 @@ export function computeTarget(
 
   const { units } = context.member;
   const limits = getLoadLimits(exercise, context.settings, units);
-  let target = exercise.loadType === 'none' ? source : convertToReps(source, startReps, limits);
+  const isLoaded = exercise.loadType !== 'none';
+  let target = isLoaded ? convertToReps(source, startReps, limits) : source;
   if (source.layoffStartDate && hasLayoffSince(source.layoffStartDate, exercise.code, context)) {
-    target = {
-      ...reduceTarget(exercise, target, LAYOFF_FACTOR, limits),
-      reason: 'Eased by 10% after four weeks or more without it',
-    };
+    target = easeAfterLayoff(exercise, target, limits);
   }
+
   const kg = clampLoad(alignLoadToUnits(target.kg, limits.stepKg, units), limits);
-  return { kg, reps: target.reps, reason: target.reason, previous: source.previous };
+  const previous = source.previous && {
+    ...source.previous,
+    kg: alignLoadToUnits(source.previous.kg, limits.stepKg, units),
+  };
+  const isLimited =
+    isLoaded && kg === limits.maxLoadKg && isLighter(kg, Math.max(target.kg, previous?.kg ?? 0));
+  const reason = isLimited ? 'Limited to the heaviest load you have' : target.reason;
+  return { kg, reps: target.reps, reason, previous };
 }

@@ -1,9 +1,22 @@
+import { differenceInMinutes } from 'date-fns';
+import type { Instant } from '../common/index.ts';
 import { findBestSet } from './personal-records.ts';
 import { findLastSet, listExerciseLogs } from './progress.ts';
 import type { SetLog, TrainingSession } from './schema.ts';
 
-/** A session that is finished later than this after its last set ends at that set. */
-const MAX_IDLE_MS = 30 * 60_000;
+/** A longer gap between two sets is idle time. It exceeds the longest planned set. */
+const MAX_ACTIVE_GAP_MIN = 60;
+
+function countIdleMinutes(startedAt: Instant, laterTimes: readonly Instant[]): number {
+  let idleMin = 0;
+  let previousAt = startedAt;
+  for (const at of [...laterTimes].sort()) {
+    const gapMin = differenceInMinutes(at, previousAt);
+    if (gapMin > MAX_ACTIVE_GAP_MIN) idleMin += gapMin;
+    previousAt = at;
+  }
+  return idleMin;
+}
 
 /** Returns `session` as finished at `currentTime`. `allSetLogs` includes all earlier sessions. */
 export function finishSession(
@@ -12,13 +25,19 @@ export function finishSession(
   currentTime: Date,
 ): TrainingSession {
   const ownSets = allSetLogs.filter((set) => set.sessionId === session.id);
-  const earlierSets = allSetLogs.filter((set) => set.at < session.startedAt);
+  const earlierSets = allSetLogs.filter(
+    (set) => set.sessionId !== session.id && set.at < session.startedAt,
+  );
   const lastActivityAt = findLastSet(ownSets)?.at ?? session.startedAt;
-  const wasIdle = currentTime.getTime() - Date.parse(lastActivityAt) > MAX_IDLE_MS;
+  const wasIdle = differenceInMinutes(currentTime, lastActivityAt) > MAX_ACTIVE_GAP_MIN;
   return {
     ...session,
     status: 'done',
     finishedAt: wasIdle ? lastActivityAt : currentTime.toISOString(),
+    idleMin: countIdleMinutes(
+      session.startedAt,
+      ownSets.map((set) => set.at),
+    ),
     exercises: listExerciseLogs(session, ownSets).map(({ exercise, prescription, sets }) => ({
       ...prescription,
       isPerformed: sets.length > 0,

@@ -71,6 +71,8 @@ export const trainingSessionSchema = z.object({
   exercises: z.array(sessionExerciseSchema).max(MAX_SESSION_EXERCISE_COUNT),
   startedAt: instantSchema,
   finishedAt: instantSchema.nullable(),
+  /** The part of the time from `startedAt` to `finishedAt` in which the session was left open. */
+  idleMin: z.int32().min(0),
 });
 export type TrainingSession = z.infer<typeof trainingSessionSchema>;
 

@@ -13,10 +13,22 @@ export function formatVolumeValue(volumeKg: number, units: UnitSystem): string {
   return formatNumber(volumeKg / getMassUnit(units).metricFactor);
 }
 
-/** Returns the length of a finished session in minutes, at least 1. */
-export function getDurationMin({ startedAt, finishedAt }: TrainingSession): number {
+/** Returns the active length of a finished session in minutes, at least 1. */
+export function getDurationMin({ startedAt, finishedAt, idleMin }: TrainingSession): number {
   const durationMs = Date.parse(finishedAt ?? startedAt) - Date.parse(startedAt);
-  return Math.max(1, Math.round(durationMs / 60_000));
+  return Math.max(1, Math.round(durationMs / 60_000) - idleMin);
+}
+
+/** Formats `34 min · 3,290 kg`, or only the duration if no load was lifted. */
+export function formatSessionTotals(
+  session: TrainingSession,
+  setLogs: readonly SetLog[],
+  units: UnitSystem,
+): string {
+  const duration = `${getDurationMin(session)} min`;
+  const volumeKg = computeVolumeKg(setLogs);
+  if (volumeKg === 0) return duration;
+  return `${duration} · ${formatVolumeValue(volumeKg, units)} ${getMassUnit(units).symbol}`;
 }
 
 /** Returns the sets whose missing RPE keeps the exercise's target from rising. */

@@ -1,4 +1,5 @@
 import { addCalendarDays, getWeekStart, type LocalDate } from '../common/index.ts';
+import { findLastSet } from './progress.ts';
 import type { SetLog } from './schema.ts';
 import { computeVolumeKg } from './summary.ts';
 
@@ -8,7 +9,7 @@ export interface WeeklyVolume {
   /** Oldest first. The last week contains `today`. */
   weeks: { weekStart: LocalDate; volumeKg: number }[];
   currentKg: number;
-  /** The change from the same weekdays of last week, or `null` if either period has no volume. */
+  /** The change from last week, up to the weekday of the last set. `null` if either has no volume. */
   changePercent: number | null;
 }
 
@@ -26,8 +27,10 @@ export function computeWeeklyVolume(setLogs: readonly SetLog[], today: LocalDate
     const weekStart = addCalendarDays(getWeeklyVolumeStart(today), 7 * weekIndex);
     return { weekStart, volumeKg: sumVolumeKg(setLogs, weekStart, addCalendarDays(weekStart, 6)) };
   });
-  const currentKg = sumVolumeKg(setLogs, getWeekStart(today), today);
-  const weekAgo = addCalendarDays(today, -7);
+  const currentStart = getWeekStart(today);
+  const currentSets = setLogs.filter((set) => set.date >= currentStart && set.date <= today);
+  const currentKg = computeVolumeKg(currentSets);
+  const weekAgo = addCalendarDays(findLastSet(currentSets)?.date ?? today, -7);
   const previousKg = sumVolumeKg(setLogs, getWeekStart(weekAgo), weekAgo);
   const isComparable = currentKg > 0 && previousKg > 0;
   const changePercent = isComparable ? Math.round((currentKg / previousKg - 1) * 100) : null;

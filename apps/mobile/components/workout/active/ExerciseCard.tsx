@@ -60,6 +60,14 @@ export function ExerciseCard({ prescription }: { prescription: SessionExercise }
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: 0, overflow: 'hidden' },
   details: { flex: 1, paddingVertical: spacing.md, paddingLeft: 14, paddingRight: spacing.xs },
-  video: { width: '54%', height: 'auto', minHeight: 164, borderWidth: 0, borderRadius: 0 },
+  video: {
+    width: '54%',
+    height: 'auto',
+    minHeight: 164,
+    borderWidth: 0,
+    borderLeftWidth: 1,
+    borderColor: colors.fill,
+    borderRadius: 0,
+  },
   smallVideo: { width: '46%', minHeight: 120 },
 });

@@ -2,6 +2,7 @@ import type { CurrentSet, SetLog } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ActiveWorkout } from '../../../hooks/workout/useActiveWorkout.ts';
+import { useIsShortScreen } from '../../../hooks/workout/useIsShortScreen.ts';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../../theme.ts';
 import { Button, Card, Column, Row, Text } from '../../ui/index.ts';
 import { ChangePill } from '../ChangePill.tsx';
@@ -26,14 +27,17 @@ export function ExerciseView({
 }: ExerciseViewProps): ReactNode {
   const { log } = currentSet;
   const { exercise, prescription, sets } = log;
+  const isShortScreen = useIsShortScreen();
+  const loggedSets = sets.length > 0 && (
+    <Column style={styles.panel}>
+      <SetList exercise={exercise} sets={sets} onEdit={onEditSet} />
+    </Column>
+  );
   return (
     <>
       <ExerciseCard prescription={prescription} />
-      {sets.length > 0 ? (
-        <Column style={styles.panel}>
-          <SetList exercise={exercise} sets={sets} onEdit={onEditSet} />
-        </Column>
-      ) : (
+      {!isShortScreen && loggedSets}
+      {sets.length === 0 && (
         <Column style={styles.panel}>
           <Row style={styles.reason}>
             <ChangePill prescription={prescription} />
@@ -45,6 +49,7 @@ export function ExerciseView({
         </Column>
       )}
       {children}
+      {isShortScreen && loggedSets}
       {currentSet.kind === 'extra' ? (
         <Button
           label="Cancel this set"

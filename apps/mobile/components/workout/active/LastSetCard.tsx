@@ -2,6 +2,7 @@ import { describeLastSet, type SetLog } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
 import { useProfile } from '../../../hooks/useProfile.ts';
 import type { ActiveWorkout } from '../../../hooks/workout/useActiveWorkout.ts';
+import { useSessionEdits } from '../../../hooks/workout/useSessionEdits.ts';
 import { colors } from '../../../theme.ts';
 import { Button, Icon, ListCard, ListRow, Row } from '../../ui/index.ts';
 
@@ -13,6 +14,7 @@ interface LastSetCardProps {
 /** The set that was just logged, with the ways to correct it or to add another. */
 export function LastSetCard({ workout, onEditSet }: LastSetCardProps): ReactNode {
   const { units } = useProfile();
+  const { openExercise } = useSessionEdits(workout);
   const { lastSet, exerciseLogs } = workout;
   const log = exerciseLogs.find(({ exercise }) => exercise.code === lastSet?.exerciseCode);
   if (!lastSet || !log) return null;
@@ -42,7 +44,7 @@ export function LastSetCard({ workout, onEditSet }: LastSetCardProps): ReactNode
             variant="outlined"
             size="small"
             flex={1}
-            onPress={() => workout.selectExercise(log.exercise.code)}
+            onPress={() => openExercise(log.exercise.code)}
           />
         )}
       </Row>

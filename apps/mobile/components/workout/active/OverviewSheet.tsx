@@ -18,6 +18,7 @@ import {
 } from '../../ui/index.ts';
 import { DiscardWorkoutDialog } from '../DiscardWorkoutDialog.tsx';
 import { AddExerciseButton } from './AddExerciseButton.tsx';
+import { SessionCheckIns } from './SessionCheckIns.tsx';
 
 function StatusPill({ log, isCurrent }: { log: ExerciseLog; isCurrent: boolean }): ReactNode {
   if (isCurrent) return <Pill label="Now" color={colors.orange} />;
@@ -49,7 +50,7 @@ export function OverviewSheet({ workout, onClose }: OverviewSheetProps): ReactNo
 
   return (
     <Sheet title={session.name} onClose={onClose}>
-      <Text variant="caption">Tap an exercise to do it now, or a finished one to add a set.</Text>
+      <Text variant="caption">Tap an exercise to do it now or to add a set.</Text>
       <ListCard>
         {exerciseLogs.map((log) => (
           <ListRow
@@ -63,6 +64,7 @@ export function OverviewSheet({ workout, onClose }: OverviewSheetProps): ReactNo
         ))}
       </ListCard>
       <AddExerciseButton workout={workout} />
+      <SessionCheckIns applied={session.adjustments} onApply={edits.applyCheckIns} />
       <SectionHeader title="Need to stop?" />
       <Button
         label="Leave and resume later"

@@ -16,12 +16,21 @@ export function StepperField({ rules }: { rules: StepperRules }): ReactNode {
   const error = useFieldError();
   const { value } = field.state;
   const numberText = useNumberText({ value, onChange: field.handleChange, range, unit });
+  const [isFocused, setIsFocused] = useState(false);
   const [width, setWidth] = useState(Infinity);
   const fittedSize = width / (numberText.value.length * DIGIT_WIDTH_PER_FONT_SIZE);
 
+  function handleBlur(): void {
+    setIsFocused(false);
+    field.handleBlur();
+  }
+
   return (
     <FieldFrame label={label} isLabelHidden error={error}>
-      <Row gap={0} style={[styles.frame, error !== undefined && styles.invalid]}>
+      <Row
+        gap={0}
+        style={[styles.frame, isFocused && styles.focused, error !== undefined && styles.invalid]}
+      >
         <IconButton
           icon="remove"
           label={`Decrease ${label.toLowerCase()}`}
@@ -32,7 +41,8 @@ export function StepperField({ rules }: { rules: StepperRules }): ReactNode {
           <TextInput
             aria-label={label}
             {...numberText}
-            onBlur={field.handleBlur}
+            onFocus={() => setIsFocused(true)}
+            onBlur={handleBlur}
             selectTextOnFocus
             maxLength={9}
             allowFontScaling={false}
@@ -63,6 +73,7 @@ const styles = StyleSheet.create({
     borderColor: colors.page,
     backgroundColor: colors.page,
   },
+  focused: { borderColor: colors.action },
   invalid: { borderColor: colors.red },
   input: {
     width: '100%',
@@ -70,6 +81,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     paddingTop: 0,
     paddingBottom: 14,
+    // The frame's border is the focus indicator.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     color: colors.text,
     fontFamily: fonts.semibold,
     textAlign: 'center',

@@ -14,7 +14,7 @@ interface TargetFieldsProps {
   purpose: InputPurpose;
 }
 
-/** The reps of a set and, for an exercise that has one, its load. */
+/** The reps and the load of a set. For a target with a load, the plan decides the reps. */
 export const TargetFields = withForm({
   defaultValues: EMPTY_SET_FORM,
   props: {} as TargetFieldsProps,
@@ -23,18 +23,21 @@ export const TargetFields = withForm({
     const repsRules = getRepsRules(exercise, purpose);
     const loadRules = getLoadRules(exercise, purpose, limits, useProfile().units);
     const loadKg = useStore(form.store, (state) => state.values.kg) ?? 0;
+    const isLoaded = exercise.loadType !== 'none';
     return (
       <>
         <Row align="flex-start">
-          <Column flex={4}>
-            <form.AppField
-              name="reps"
-              validators={buildNumberValidators(repsRules.range, repsRules.unit)}
-            >
-              {() => <StepperField rules={repsRules} />}
-            </form.AppField>
-          </Column>
-          {exercise.loadType !== 'none' && (
+          {(purpose === 'set' || !isLoaded) && (
+            <Column flex={4}>
+              <form.AppField
+                name="reps"
+                validators={buildNumberValidators(repsRules.range, repsRules.unit)}
+              >
+                {() => <StepperField rules={repsRules} />}
+              </form.AppField>
+            </Column>
+          )}
+          {isLoaded && (
             <Column flex={5}>
               <form.AppField
                 name="kg"
@@ -45,9 +48,7 @@ export const TargetFields = withForm({
             </Column>
           )}
         </Row>
-        {exercise.loadType === 'barbell' && loadKg <= loadRules.range.max && (
-          <PlateGuide loadKg={loadKg} />
-        )}
+        {exercise.loadType === 'barbell' && <PlateGuide loadKg={loadKg} />}
       </>
     );
   },

@@ -1,11 +1,11 @@
 import { formatDate } from '@fettle/domain/common';
-import { listExerciseLogs } from '@fettle/domain/workout';
+import { formatSessionTotals, listExerciseLogs } from '@fettle/domain/workout';
 import { type ComponentProps, type ReactNode, useState } from 'react';
+import { useProfile } from '../../../hooks/useProfile.ts';
 import { SessionLines } from '../../history/SessionLines.tsx';
 import { ShareCardSheet } from '../../share/ShareCardSheet.tsx';
 import { IconButton, PageTitle } from '../../ui/index.ts';
 import type { LoggedWorkout } from '../SessionRoute.tsx';
-import { WorkoutTotals } from '../WorkoutTotals.tsx';
 
 interface ShareWorkoutButtonProps extends Pick<
   ComponentProps<typeof IconButton>,
@@ -18,6 +18,7 @@ export function ShareWorkoutButton({
   workout,
   ...buttonProps
 }: ShareWorkoutButtonProps): ReactNode {
+  const { units } = useProfile();
   const [isOpen, setIsOpen] = useState(false);
   const { session, setLogs } = workout;
   return (
@@ -30,8 +31,11 @@ export function ShareWorkoutButton({
       />
       {isOpen && (
         <ShareCardSheet title="Share workout" onClose={() => setIsOpen(false)}>
-          <PageTitle overline={formatDate(session.date, 'd MMMM yyyy')} title={session.name} />
-          <WorkoutTotals {...workout} />
+          <PageTitle
+            overline={formatDate(session.date, 'd MMMM yyyy')}
+            title={session.name}
+            description={formatSessionTotals(session, setLogs, units)}
+          />
           <SessionLines exerciseLogs={listExerciseLogs(session, setLogs)} />
         </ShareCardSheet>
       )}

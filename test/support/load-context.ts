@@ -1,0 +1,79 @@
+import {
+  type Calibration,
+  type ExerciseSetting,
+  indexSessions,
+  type LoadContext,
+  prescribeExercises,
+} from '@fettle/domain/loads';
+import type { Intensity, PlannedExercise, SessionExercise } from '@fettle/domain/workout';
+import { buildRecordFields, TEST_DATE, TEST_INSTANT } from './records/common.ts';
+import {
+  buildFinishedWorkout,
+  buildSessionExercise,
+  type Workout,
+  type WorkoutOptions,
+} from './records/workout.ts';
+import { buildProfile } from './users.ts';
+
+interface ContextOptions extends Partial<Omit<LoadContext, 'member' | 'history'>> {
+  member?: Partial<LoadContext['member']>;
+  workouts?: Workout[];
+}
+
+export function buildLoadContext({
+  member,
+  workouts = [],
+  ...overrides
+}: ContextOptions = {}): LoadContext {
+  return {
+    member: { ...buildProfile(), age: 40, ...member },
+    today: TEST_DATE,
+    checkIns: [],
+    history: {
+      index: indexSessions(workouts.map(({ session }) => session)),
+      setLogs: workouts.flatMap(({ setLogs }) => setLogs),
+    },
+    calibrations: [],
+    settings: [],
+    ...overrides,
+  };
+}
+
+export function buildCalibration(overrides: Partial<Calibration> = {}): Calibration {
+  return {
+    ...buildRecordFields(),
+    exerciseCode: 'backSquat',
+    weightKg: 80,
+    reps: 5,
+    at: TEST_INSTANT,
+    ...overrides,
+  };
+}
+
+export function buildExerciseSetting(overrides: Partial<ExerciseSetting> = {}): ExerciseSetting {
+  return {
+    id: 'backSquat',
+    updatedAt: TEST_INSTANT,
+    stepKg: null,
+    maxLoadKg: null,
+    override: null,
+    ...overrides,
+  };
+}
+
+export function buildPlannedLift(overrides: Partial<PlannedExercise> = {}): PlannedExercise {
+  const { code, role, targetSets, targetReps, restSeconds } = buildSessionExercise(overrides);
+  return { code, role, targetSets, targetReps, restSeconds };
+}
+
+/** Builds a finished workout of one exercise. */
+export function buildPerformance(exercise: Partial<SessionExercise>, options: WorkoutOptions = {}) {
+  return buildFinishedWorkout({ exercises: [buildSessionExercise(exercise)], ...options });
+}
+
+export function prescribeLift(
+  planned: Partial<PlannedExercise>,
+  { intensity = 'high', ...options }: ContextOptions & { intensity?: Intensity } = {},
+) {
+  return prescribeExercises([buildPlannedLift(planned)], intensity, buildLoadContext(options))[0]!;
+}
