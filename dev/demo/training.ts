@@ -8,7 +8,12 @@ import {
   type LocalDate,
 } from '@fettle/domain/common';
 import { getExercise } from '@fettle/domain/exercises';
-import { type Calibration, indexSessions, prescribeExercises } from '@fettle/domain/loads';
+import {
+  type Calibration,
+  indexSessions,
+  prescribeExercises,
+  type TrainingHistory,
+} from '@fettle/domain/loads';
 import {
   estimateWorkoutSeconds,
   fitToSessionLength,
@@ -70,17 +75,21 @@ function createSimulation(demoMember: DemoMember): Simulation {
   return { member, startDate, calibrations, workouts: [], bestSets: new Map() };
 }
 
+function getRecentHistory({ workouts }: Simulation): TrainingHistory {
+  const recentWorkouts = workouts.slice(-RECENT_SESSION_COUNT);
+  return {
+    index: indexSessions(recentWorkouts.map(({ session }) => session)),
+    setLogs: recentWorkouts.flatMap(({ setLogs }) => setLogs),
+  };
+}
+
 function startSession(
   simulation: Simulation,
   workout: PlannedWorkout,
   date: LocalDate,
 ): TrainingSession {
   const { member, calibrations, workouts } = simulation;
-  const recentWorkouts = workouts.slice(-RECENT_SESSION_COUNT);
-  const history = {
-    index: indexSessions(recentWorkouts.map(({ session }) => session)),
-    setLogs: recentWorkouts.flatMap(({ setLogs }) => setLogs),
-  };
+  const history = getRecentHistory(simulation);
   const context = { member, today: date, checkIns: [], history, calibrations, settings: [] };
   const intensity = (workouts.length + 1) % LOW_INTENSITY_INTERVAL === 0 ? 'low' : 'high';
   const prescriptions = prescribeExercises(workout.exercises, intensity, context);
@@ -99,6 +108,7 @@ function startSession(
     startedAt,
     finishedAt: null,
     idleMin: 0,
+    knownCodes: null,
   };
 }
 
@@ -132,7 +142,8 @@ function performWorkout(simulation: Simulation, workout: PlannedWorkout, date: L
   const setLogs = buildSetLogs(started, countDaysBetween(simulation.startDate, date));
   const candidateSets = [...simulation.bestSets.values(), ...setLogs];
   const finishTime = new Date(setLogs.at(-1)?.at ?? started.startedAt);
-  simulation.workouts.push({ session: finishSession(started, candidateSets, finishTime), setLogs });
+  const history = { ...getRecentHistory(simulation), setLogs: candidateSets };
+  simulation.workouts.push({ session: finishSession(started, history, finishTime), setLogs });
   for (const { code } of started.exercises) {
     const best = findBestSet(getExercise(code), candidateSets);
     if (best) simulation.bestSets.set(code, best.set);

@@ -36,6 +36,7 @@ export function buildTrainingSession(overrides: Partial<TrainingSession> = {}): 
     startedAt: TEST_INSTANT,
     finishedAt: null,
     idleMin: 0,
+    knownCodes: null,
     ...overrides,
   };
 }

@@ -1,7 +1,7 @@
 import { finishSession, type TrainingSession } from '@fettle/domain/workout';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { useServices } from '../../providers/services-context.ts';
-import { updateSession } from './update-session.ts';
+import { loadTrainingHistory, updateSession } from './session-store.ts';
 import { TIMER_NOTIFICATION_ID } from './useTimerAlert.ts';
 
 interface EndWorkout {
@@ -14,9 +14,9 @@ export function useEndWorkout(session: TrainingSession): EndWorkout {
   const { store } = useUserSession();
   return {
     async finishWorkout() {
-      const allSetLogs = await store.loadRecords('setLogs');
+      const history = await loadTrainingHistory(store);
       await updateSession(store, session, (stored) =>
-        finishSession(stored, allSetLogs, clock.getCurrentTime()),
+        finishSession(stored, history, clock.getCurrentTime()),
       );
       await notifications.cancelNotification(TIMER_NOTIFICATION_ID);
     },

@@ -1,7 +1,8 @@
 import {
-  findSourceSessions,
+  canAnswerQuery,
   type HistoryQuery,
   indexSessions,
+  listSourceSessions,
   type LoadContext,
 } from '@fettle/domain/loads';
 import type { CheckIn } from '@fettle/domain/workout';
@@ -10,6 +11,7 @@ import { useUserSession } from '../../providers/auth-context.ts';
 import { useToday } from '../useClock.ts';
 import { useAge, useProfile } from '../useProfile.ts';
 import { useLatestRecords, useRecords } from '../useRecords.ts';
+import { loadTrainingHistory } from './session-store.ts';
 import { useSessionSetLogs } from './useSessionSetLogs.ts';
 
 function useUndatedContext(): Omit<LoadContext, 'history' | 'checkIns'> {
@@ -27,15 +29,11 @@ export function useLoadContext(
   checkIns: readonly CheckIn[] = [],
 ): LoadContext | undefined {
   const undatedContext = useUndatedContext();
-  const { records, isLoading } = useLatestRecords(
-    'trainingSessions',
-    (sessions) => !findSourceSessions(indexSessions(sessions), query).includes(undefined),
+  const { records, isLoading } = useLatestRecords('trainingSessions', (sessions) =>
+    canAnswerQuery(indexSessions(sessions), query),
   );
   const index = useMemo(() => indexSessions(records), [records]);
-  const sourceSessions = findSourceSessions(index, query).filter(
-    (session) => session !== undefined,
-  );
-  const setLogs = useSessionSetLogs(sourceSessions);
+  const setLogs = useSessionSetLogs(listSourceSessions(index, query));
   if (isLoading || !setLogs) return undefined;
   return { ...undatedContext, checkIns, history: { index, setLogs } };
 }
@@ -44,9 +42,9 @@ export function useLoadContext(
 export function useLoadContextReader(): (checkIns: readonly CheckIn[]) => Promise<LoadContext> {
   const { store } = useUserSession();
   const undatedContext = useUndatedContext();
-  return async (checkIns) => {
-    const index = indexSessions(await store.loadRecords('trainingSessions'));
-    const setLogs = await store.loadRecords('setLogs');
-    return { ...undatedContext, checkIns, history: { index, setLogs } };
-  };
+  return async (checkIns) => ({
+    ...undatedContext,
+    checkIns,
+    history: await loadTrainingHistory(store),
+  });
 }

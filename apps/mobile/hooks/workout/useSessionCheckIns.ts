@@ -1,6 +1,6 @@
 import { applySessionCheckIns, type CheckIn, type TrainingSession } from '@fettle/domain/workout';
 import { useUserSession } from '../../providers/auth-context.ts';
-import { updateSession } from './update-session.ts';
+import { updateSession } from './session-store.ts';
 import { useLoadContextReader } from './useLoadContext.ts';
 
 type ApplyCheckIns = (session: TrainingSession, checkIns: readonly CheckIn[]) => Promise<void>;

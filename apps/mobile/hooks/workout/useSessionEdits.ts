@@ -9,7 +9,7 @@ import {
 } from '@fettle/domain/workout';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { type Toast, useToasts } from '../../providers/toast-context.ts';
-import { updateSession } from './update-session.ts';
+import { updateSession } from './session-store.ts';
 import type { ActiveWorkout } from './useActiveWorkout.ts';
 import { useLoadContextReader } from './useLoadContext.ts';
 import { useSessionCheckIns } from './useSessionCheckIns.ts';

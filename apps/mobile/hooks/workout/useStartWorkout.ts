@@ -24,6 +24,7 @@ export function useStartWorkout(): (workout: NewWorkout) => Promise<void> {
       startedAt: currentTime.toISOString(),
       finishedAt: null,
       idleMin: 0,
+      knownCodes: null,
     });
     router.push(`/workout/${id}`);
   };

@@ -33,6 +33,7 @@ export const trainingSessions = pgTable(
     startedAt: instant().notNull(),
     finishedAt: instant(),
     idleMin: integer().notNull(),
+    knownCodes: text().array(),
   },
   (table) => buildRecordIndexes('training_sessions', table),
 );

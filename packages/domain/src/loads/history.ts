@@ -12,9 +12,11 @@ export interface ExerciseEntry {
 export interface SessionIndex {
   entriesByCode: ReadonlyMap<string, ExerciseEntry[]>;
   entriesByPlannedCode: ReadonlyMap<string, ExerciseEntry[]>;
+  /** The codes that older sessions can have, or `null` if no session lists them. */
+  knownCodes: ReadonlySet<string> | null;
 }
 
-/** Either all records, or the newest ones back to every session of `findSourceSessions`. */
+/** All records, or the newest ones for which `canAnswerQuery` is true, with their set logs. */
 export interface TrainingHistory {
   index: SessionIndex;
   setLogs: readonly SetLog[];
@@ -34,12 +36,14 @@ export function listFinishedSessions(sessions: readonly TrainingSession[]): Trai
 }
 
 export function indexSessions(sessions: readonly TrainingSession[]): SessionIndex {
+  const codeLists = sessions.map((session) => session.knownCodes).filter((codes) => codes !== null);
   const entries = listFinishedSessions(sessions)
     .flatMap((session) => session.exercises.map((prescription) => ({ session, prescription })))
     .filter(({ prescription }) => prescription.isPerformed);
   return {
     entriesByCode: groupByKey(entries, ({ prescription }) => prescription.code),
     entriesByPlannedCode: groupByKey(entries, ({ prescription }) => prescription.planned.code),
+    knownCodes: codeLists.length > 0 ? new Set(codeLists.flat()) : null,
   };
 }
 
@@ -64,14 +68,34 @@ export function findLastVariantEntry(
   return index.entriesByPlannedCode.get(plannedCode)?.find(isCounted);
 }
 
-/** Returns the session that each code of `query` depends on, or `undefined` if `index` has none. */
-export function findSourceSessions(
+/** Returns the value of `knownCodes` for a session that follows those of `index`. */
+export function listKnownCodes(index: SessionIndex): string[] {
+  const countedCodes = [...index.entriesByCode.values()]
+    .flat()
+    .filter(isCounted)
+    .flatMap(({ prescription }) => [prescription.code, prescription.planned.code]);
+  return [...new Set([...(index.knownCodes ?? []), ...countedCodes])];
+}
+
+/** True when no session older than those of `index` can change the targets of `query`. */
+export function canAnswerQuery(
   index: SessionIndex,
-  query: HistoryQuery,
-): (TrainingSession | undefined)[] {
+  { plannedCodes, codes }: HistoryQuery,
+): boolean {
+  function isNew(code: string): boolean {
+    return index.knownCodes !== null && !index.knownCodes.has(code);
+  }
+  return (
+    plannedCodes.every((code) => isNew(code) || findLastVariantEntry(index, code)) &&
+    codes.every((code) => isNew(code) || findLastEntry(index, code))
+  );
+}
+
+/** Returns the sessions whose set logs the targets of `query` depend on. */
+export function listSourceSessions(index: SessionIndex, query: HistoryQuery): TrainingSession[] {
   return [
-    ...query.plannedCodes.map((code) => findLastVariantEntry(index, code)?.session),
-    ...query.codes.map((code) => findLastEntry(index, code)?.session),
+    ...query.plannedCodes.flatMap((code) => findLastVariantEntry(index, code)?.session ?? []),
+    ...query.codes.flatMap((code) => findLastEntry(index, code)?.session ?? []),
   ];
 }
 

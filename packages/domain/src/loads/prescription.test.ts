@@ -183,12 +183,15 @@ describe('intensity', () => {
     ['moderate', 'main', 3, 100],
     ['moderate', 'accessory', 2, 100],
     ['low', 'main', 2, 80],
-  ] as const)('at %s intensity, the role %s has %d sets at %d kg', (intensity, role, targetSets, targetKg) => {
-    expect(prescribeLift({ role }, { workouts, intensity })).toMatchObject({
-      targetSets,
-      targetKg,
-    });
-  });
+  ] as const)(
+    'at %s intensity, the role %s has %d sets at %d kg',
+    (intensity, role, targetSets, targetKg) => {
+      expect(prescribeLift({ role }, { workouts, intensity })).toMatchObject({
+        targetSets,
+        targetKg,
+      });
+    },
+  );
 
   test('keeps the only set of an accessory at moderate intensity', () => {
     expect(

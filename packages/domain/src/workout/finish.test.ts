@@ -1,28 +1,34 @@
 import { expect, test } from 'vitest';
+import { buildLoadContext, buildPerformance } from '../../../../test/support/load-context.ts';
 import {
   buildFinishedWorkout,
   buildWorkoutInProgress,
 } from '../../../../test/support/records/workout.ts';
+import { indexSessions } from '../loads/index.ts';
 import { describePersonalRecord } from './descriptions.ts';
 import { finishSession } from './finish.ts';
 import { findPersonalRecord } from './personal-records.ts';
 import { listExerciseLogs } from './progress.ts';
-import type { SetLog } from './schema.ts';
+import type { SetLog, TrainingSession } from './schema.ts';
 import { getDurationMin } from './summary.ts';
 
 const FINISH_TIME = new Date('2027-01-07T08:34:00Z');
 
+function finishWithSets(session: TrainingSession, setLogs: SetLog[], time: Date) {
+  return finishSession(session, { index: indexSessions([]), setLogs }, time);
+}
+
 function findRecordAfter(earlierSets: Partial<SetLog>[], sets: Partial<SetLog>[]) {
   const { session, setLogs } = buildWorkoutInProgress({ sets });
   const allSetLogs = [...buildFinishedWorkout({ sets: earlierSets }).setLogs, ...setLogs];
-  const [log] = listExerciseLogs(finishSession(session, allSetLogs, FINISH_TIME), setLogs);
+  const [log] = listExerciseLogs(finishWithSets(session, allSetLogs, FINISH_TIME), setLogs);
   return findPersonalRecord(log!);
 }
 
 test('a session lasts until the user finishes it', () => {
   const { session, setLogs } = buildWorkoutInProgress({ sets: [{}] });
 
-  expect(getDurationMin(finishSession(session, setLogs, FINISH_TIME))).toBe(34);
+  expect(getDurationMin(finishWithSets(session, setLogs, FINISH_TIME))).toBe(34);
 });
 
 test('a session finished the next day ends at its last set', () => {
@@ -30,7 +36,7 @@ test('a session finished the next day ends at its last set', () => {
     sets: [{ at: '2027-01-07T08:20:00.000Z' }],
   });
 
-  const { finishedAt } = finishSession(session, setLogs, new Date('2027-01-08T09:00:00Z'));
+  const { finishedAt } = finishWithSets(session, setLogs, new Date('2027-01-08T09:00:00Z'));
 
   expect(finishedAt).toBe('2027-01-07T08:20:00.000Z');
 });
@@ -40,7 +46,7 @@ test('the duration of a session resumed the next day excludes the night', () => 
     sets: [{ at: '2027-01-07T08:20:00.000Z' }, { at: '2027-01-08T09:00:00.000Z' }],
   });
 
-  expect(getDurationMin(finishSession(session, setLogs, new Date('2027-01-08T09:05:00Z')))).toBe(
+  expect(getDurationMin(finishWithSets(session, setLogs, new Date('2027-01-08T09:05:00Z')))).toBe(
     25,
   );
 });
@@ -48,7 +54,7 @@ test('the duration of a session resumed the next day excludes the night', () => 
 test('an exercise with only a warm-up is not performed', () => {
   const { session, setLogs } = buildWorkoutInProgress({ sets: [{ kind: 'warmUp' }] });
 
-  expect(finishSession(session, setLogs, FINISH_TIME).exercises[0]?.isPerformed).toBe(false);
+  expect(finishWithSets(session, setLogs, FINISH_TIME).exercises[0]?.isPerformed).toBe(false);
 });
 
 test('a higher estimated maximum is a personal record', () => {
@@ -64,4 +70,16 @@ test.each<[string, Partial<SetLog>[], Partial<SetLog>[]]>([
   ['a warm-up', [{ kg: 60 }], [{ kg: 100, kind: 'warmUp' }]],
 ])('%s is not a personal record', (_case, earlierSets, sets) => {
   expect(findRecordAfter(earlierSets, sets)).toBeUndefined();
+});
+
+test('a finished session lists the counted variants and their planned codes', () => {
+  const earlier = buildPerformance({
+    code: 'pushUp',
+    planned: { code: 'kneePushUp', targetReps: 10 },
+  });
+  const { history } = buildLoadContext({ workouts: [earlier] });
+
+  const { knownCodes } = finishSession(buildWorkoutInProgress().session, history, FINISH_TIME);
+
+  expect(knownCodes).toEqual(['pushUp', 'kneePushUp']);
 });

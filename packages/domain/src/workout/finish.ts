@@ -1,8 +1,9 @@
 import { differenceInMinutes } from 'date-fns';
 import type { Instant } from '../common/index.ts';
+import { listKnownCodes, type TrainingHistory } from '../loads/index.ts';
 import { findBestSet } from './personal-records.ts';
 import { findLastSet, listExerciseLogs } from './progress.ts';
-import type { SetLog, TrainingSession } from './schema.ts';
+import type { TrainingSession } from './schema.ts';
 
 /** A longer gap between two sets is idle time. It exceeds the longest planned set. */
 const MAX_ACTIVE_GAP_MIN = 60;
@@ -18,14 +19,14 @@ function countIdleMinutes(startedAt: Instant, laterTimes: readonly Instant[]): n
   return idleMin;
 }
 
-/** Returns `session` as finished at `currentTime`. `allSetLogs` includes all earlier sessions. */
+/** Returns `session` as finished at `currentTime`. `history` must hold all records. */
 export function finishSession(
   session: TrainingSession,
-  allSetLogs: readonly SetLog[],
+  history: TrainingHistory,
   currentTime: Date,
 ): TrainingSession {
-  const ownSets = allSetLogs.filter((set) => set.sessionId === session.id);
-  const earlierSets = allSetLogs.filter(
+  const ownSets = history.setLogs.filter((set) => set.sessionId === session.id);
+  const earlierSets = history.setLogs.filter(
     (set) => set.sessionId !== session.id && set.at < session.startedAt,
   );
   const lastActivityAt = findLastSet(ownSets)?.at ?? session.startedAt;
@@ -38,6 +39,7 @@ export function finishSession(
       session.startedAt,
       ownSets.map((set) => set.at),
     ),
+    knownCodes: listKnownCodes(history.index),
     exercises: listExerciseLogs(session, ownSets).map(({ exercise, prescription, sets }) => ({
       ...prescription,
       isPerformed: sets.length > 0,

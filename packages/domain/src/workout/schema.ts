@@ -73,6 +73,11 @@ export const trainingSessionSchema = z.object({
   finishedAt: instantSchema.nullable(),
   /** The part of the time from `startedAt` to `finishedAt` in which the session was left open. */
   idleMin: z.int32().min(0),
+  /**
+   * Set when the session finishes: every code and planned code that any other session has counted.
+   * A search for a code that is not listed need not read older months.
+   */
+  knownCodes: z.array(codeSchema).max(1000).nullable(),
 });
 export type TrainingSession = z.infer<typeof trainingSessionSchema>;
 
