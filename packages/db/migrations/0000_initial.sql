@@ -325,6 +325,8 @@ CREATE TABLE "training_sessions" (
 	"exercises" jsonb NOT NULL,
 	"started_at" timestamp(3) with time zone NOT NULL,
 	"finished_at" timestamp(3) with time zone,
+	"idle_min" integer NOT NULL,
+	"known_codes" text[],
 	CONSTRAINT "training_sessions_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
