@@ -14,7 +14,7 @@ interface StatusContent {
 const STATUS_CONTENTS: Record<UnplannedDay['status'], StatusContent> = {
   rest: {
     title: 'Rest day',
-    description: 'You get stronger between workouts.',
+    description: 'Time to recover.',
     icon: 'moon',
     color: colors.green,
   },

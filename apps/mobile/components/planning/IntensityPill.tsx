@@ -1,3 +1,4 @@
+import { isEasyWorkout, type PlannedWorkout } from '@fettle/domain/planning';
 import type { Intensity } from '@fettle/domain/workout';
 import type { ComponentProps, ReactNode } from 'react';
 import { colors } from '../../theme.ts';
@@ -9,6 +10,14 @@ const INTENSITY_PILLS: Record<Intensity, ComponentProps<typeof Pill>> = {
   low: { label: 'Low intensity', icon: 'leaf', color: colors.blue },
 };
 
-export function IntensityPill({ intensity }: { intensity: Intensity }): ReactNode {
-  return <Pill {...INTENSITY_PILLS[intensity]} />;
+export function IntensityPill({
+  session,
+}: {
+  session: PlannedWorkout & { intensity: Intensity };
+}): ReactNode {
+  // `high` means the full session, which would be a misleading label for a walk.
+  if (session.intensity === 'high' && isEasyWorkout(session)) {
+    return <Pill label="Full session" color={colors.green} />;
+  }
+  return <Pill {...INTENSITY_PILLS[session.intensity]} />;
 }

@@ -2,12 +2,13 @@ import { formatCount } from '@fettle/domain/common';
 import type { SessionExercise } from '@fettle/domain/workout';
 import { Fragment, type ReactNode, useState } from 'react';
 import { colors, spacing } from '../../theme.ts';
-import { Divider, Icon, Row, Text, Touchable } from '../ui/index.ts';
+import { Divider, Icon, LoadingState, Row, Text, Touchable } from '../ui/index.ts';
 import { PrescriptionRow } from '../workout/PrescriptionRow.tsx';
 import { Inset } from './Inset.tsx';
 
 interface PrescriptionListProps {
-  exercises: readonly SessionExercise[];
+  /** `undefined` while the history is read. */
+  exercises: readonly SessionExercise[] | undefined;
   /** The number of rows shown until the list is expanded. By default all are shown. */
   collapsedRowCount?: number;
 }
@@ -17,6 +18,8 @@ export function PrescriptionList({
   collapsedRowCount = Infinity,
 }: PrescriptionListProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
+  if (!exercises) return <LoadingState label="Working out your loads" />;
+
   const visibleExercises = isExpanded ? exercises : exercises.slice(0, collapsedRowCount);
   const isCollapsible = exercises.length > collapsedRowCount;
   return (

@@ -8,22 +8,27 @@ import {
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSessionSetLogs } from '../../hooks/workout/useSessionSetLogs.ts';
-import { colors } from '../../theme.ts';
-import { IconTile, ListRow } from '../ui/index.ts';
+import { colors, spacing } from '../../theme.ts';
+import { SessionLines } from '../history/SessionLines.tsx';
+import { Column, IconTile, ListRow } from '../ui/index.ts';
 import { Inset } from './Inset.tsx';
 
 export function SessionResult({ session }: { session: TrainingSession }): ReactNode {
   const setLogs = useSessionSetLogs([session]);
   if (!setLogs) return null;
-  const { doneCount } = countSets(listExerciseLogs(session, setLogs));
+  const exerciseLogs = listExerciseLogs(session, setLogs);
+  const { doneCount } = countSets(exerciseLogs);
   return (
-    <Inset>
-      <ListRow
-        leading={<IconTile name="barbell" color={colors.green} />}
-        title={session.name}
-        description={`${formatCount(doneCount, 'set')} · ${getDurationMin(session)} min`}
-        onPress={() => router.push(`/history/${session.id}`)}
-      />
-    </Inset>
+    <Column gap={spacing.md}>
+      <Inset>
+        <ListRow
+          leading={<IconTile name="barbell" color={colors.green} />}
+          title={session.name}
+          description={`${formatCount(doneCount, 'set')} · ${getDurationMin(session)} min`}
+          onPress={() => router.push(`/history/${session.id}`)}
+        />
+      </Inset>
+      <SessionLines exerciseLogs={exerciseLogs} />
+    </Column>
   );
 }

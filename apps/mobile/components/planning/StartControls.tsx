@@ -8,21 +8,27 @@ import { Button, type ButtonProps } from '../ui/index.ts';
 
 interface StartControlsProps extends Pick<ButtonProps, 'label' | 'variant'> {
   week: WeekPlan;
-  session: NewWorkout;
+  /** `undefined` while it loads. The microphone stays mounted, so a check-in does not stop it. */
+  session: NewWorkout | undefined;
 }
 
 /** The button and the microphone that start `session`. */
 export function StartControls({ week, session, ...buttonProps }: StartControlsProps): ReactNode {
   const startWorkout = useStartWorkout();
   const [checkIns, setCheckIns] = useTodayCheckIns(week);
+
+  async function startSession(): Promise<void> {
+    if (session) await startWorkout(session);
+  }
+
   return (
     <SuggestionCoach
-      sessionSummary={describeWorkoutAloud(session)}
+      sessionSummary={session ? describeWorkoutAloud(session) : 'Your workout is still loading.'}
       appliedCheckIns={checkIns}
-      onStart={() => startWorkout(session)}
+      onStart={startSession}
       onCheckIns={(newCheckIns) => setCheckIns([...checkIns, ...newCheckIns])}
     >
-      <Button {...buttonProps} icon="play" flex={1} onPress={() => startWorkout(session)} />
+      <Button {...buttonProps} icon="play" flex={1} isDisabled={!session} onPress={startSession} />
     </SuggestionCoach>
   );
 }

@@ -1,35 +1,42 @@
 import { listSessionNotes, type OfferedWorkout } from '@fettle/domain/planning';
+import { hasScreeningFlag } from '@fettle/domain/profile';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSuggestedSession } from '../../hooks/planning/useSuggestedSession.ts';
 import type { WeekPlan } from '../../hooks/planning/useWeekPlan.ts';
-import { Card, LoadingState, Text } from '../ui/index.ts';
+import { Card, Text } from '../ui/index.ts';
 import { IntensityPill } from './IntensityPill.tsx';
 import { IntensityReason } from './IntensityReason.tsx';
 import { PrescriptionList } from './PrescriptionList.tsx';
 import { StartControls } from './StartControls.tsx';
 import { WorkoutHeading } from './WorkoutHeading.tsx';
 
-export function SuggestedSessionCard({
-  week,
-  workout,
-}: {
+const TALL_WINDOW_HEIGHT = 760;
+
+interface SuggestedSessionCardProps {
   week: WeekPlan;
   workout: OfferedWorkout;
-}): ReactNode {
-  const suggestion = useSuggestedSession(week, workout);
-  if (!suggestion) return <LoadingState />;
-  const { session, decision } = suggestion;
-  const notes = listSessionNotes(session, { ...week, isCapped: decision.isCapped });
+}
+
+export function SuggestedSessionCard({ week, workout }: SuggestedSessionCardProps): ReactNode {
+  const { height } = useWindowDimensions();
+  const { session, decision } = useSuggestedSession(week, workout);
+  const notes = session ? listSessionNotes(session, { ...week, isCapped: decision.isCapped }) : [];
+
+  // A short window or the advice banner would push the button off the screen.
+  const isStartFirst = height < TALL_WINDOW_HEIGHT || hasScreeningFlag(week.trainee);
+  const startControls = <StartControls label="Start workout" week={week} session={session} />;
   return (
     <Card>
       <WorkoutHeading
         overline="Suggested session"
-        pill={<IntensityPill intensity={session.intensity} />}
-        workout={session}
+        pill={session && <IntensityPill session={session} />}
+        workout={session ?? workout}
       />
-      <IntensityReason decision={decision} />
-      <PrescriptionList exercises={session.exercises} collapsedRowCount={3} />
-      <StartControls label="Start workout" week={week} session={session} />
+      {decision && <IntensityReason decision={decision} />}
+      {isStartFirst && startControls}
+      <PrescriptionList exercises={session?.exercises} collapsedRowCount={3} />
+      {!isStartFirst && startControls}
       {notes.length > 0 && <Text variant="caption">{notes.join(' ')}</Text>}
     </Card>
   );

@@ -13,10 +13,12 @@ interface TodayCardProps {
 
 export function TodayCard({ week, day, overdueWorkout }: TodayCardProps): ReactNode {
   if (day.status === 'planned') return <SuggestedSessionCard week={week} workout={day.workout} />;
+  const isRestDay = day.status === 'rest';
   return (
     <DayStatusCard overline="Today" day={day}>
       <ExtraWorkoutOffer
-        label={day.status === 'rest' ? 'Train anyway' : 'Train again'}
+        label={isRestDay ? 'Train anyway' : 'Train again'}
+        variant={isRestDay ? 'primary' : 'secondary'}
         week={week}
         overdueWorkout={overdueWorkout}
       />

@@ -56,8 +56,8 @@ function WeekContent({ week }: { week: WeekPlan }): ReactNode {
           onPress={() => router.push('/history')}
         />
       </Row>
-      {isToday && !sessionInProgress && <CheckInPicker week={week} />}
       <CalibrationPrompt week={week} />
+      {isToday && !sessionInProgress && <CheckInPicker week={week} />}
       <PlanSummary week={week} updates={planUpdates} />
       {planUpdates.aiHelpNotice}
     </>

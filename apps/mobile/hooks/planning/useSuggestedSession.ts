@@ -4,21 +4,17 @@ import { type TodayIntensity, useTodayIntensity } from './useTodayIntensity.ts';
 import type { WeekPlan } from './useWeekPlan.ts';
 import { useWorkoutTargets } from './useWorkoutTargets.ts';
 
-interface SuggestedSession {
-  session: NewWorkout;
-  decision: TodayIntensity;
-}
+type SuggestedSession =
+  | { session: NewWorkout; decision: TodayIntensity }
+  | { session: undefined; decision: TodayIntensity | undefined };
 
-/** Adapts `workout` to today's intensity and check-ins. Returns `undefined` while records load. */
-export function useSuggestedSession(
-  week: WeekPlan,
-  workout: OfferedWorkout,
-): SuggestedSession | undefined {
+/** Adapts `workout` to today's intensity and check-ins. `session` is unset while records load. */
+export function useSuggestedSession(week: WeekPlan, workout: OfferedWorkout): SuggestedSession {
   const checkIns = getDayCheckIns(week.plan, week.today);
   const decision = useTodayIntensity(week);
   const intensity = decision?.intensity ?? 'moderate';
   const exercises = useWorkoutTargets(workout, { trainee: week.trainee, intensity, checkIns });
-  if (!decision || !exercises) return undefined;
+  if (!decision || !exercises) return { session: undefined, decision };
   return {
     session: { ...workout, planId: week.plan.id, intensity, adjustments: checkIns, exercises },
     decision,

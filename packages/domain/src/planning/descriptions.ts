@@ -15,7 +15,7 @@ import type { PlannedWorkout } from './schema.ts';
 import type { Trainee } from './trainee.ts';
 
 export const CHECK_IN_EFFECTS: Record<CheckIn, string> = {
-  tired: 'An easier session, because you’re tired.',
+  tired: 'Easier, because you’re tired.',
   soreLegs: 'No leg work, because your legs are sore.',
   cold: 'Gentle mobility only, because you have a cold.',
   atHome: 'Uses only what you have at home.',
@@ -29,6 +29,11 @@ const EFFORT_SUMMARIES: Record<Intensity, string> = {
 
 function estimateMinutes({ exercises }: PlannedWorkout): number {
   return Math.ceil(estimateWorkoutSeconds(exercises) / 60);
+}
+
+/** True for a workout without main lifts, running or jumping, such as a walk with stretches. */
+export function isEasyWorkout({ exercises }: PlannedWorkout): boolean {
+  return exercises.every(({ role, code }) => role !== 'main' && !getExercise(code).isJumping);
 }
 
 /** Formats `3 exercises · 9 sets · about 35 min`. */
@@ -48,7 +53,7 @@ export function describeLastEffort(
   effort: SessionEffort | null,
   intensity: Intensity,
 ): { label: string; summary: string } {
-  if (!effort) return { label: 'Steady start', summary: 'no recent effort ratings' };
+  if (!effort) return { label: 'Steady start', summary: 'no recent ratings' };
   return {
     label: `Last effort ${formatNumber(effort.meanRpe, 1)}`,
     summary: EFFORT_SUMMARIES[intensity],
@@ -73,12 +78,9 @@ export function listSessionNotes(
   if (isCapped) notes.push('Kept below high intensity because of your health check.');
   notes.push(...session.adjustments.map((checkIn) => CHECK_IN_EFFECTS[checkIn]));
 
-  const focus = session.exercises.find(({ role }) => role === 'focus');
-  if (focus && weakestDomain) {
+  if (weakestDomain && session.exercises.some(({ role }) => role === 'focus')) {
     const area = FITNESS_DOMAIN_LABELS[weakestDomain].toLowerCase();
-    notes.push(
-      `Includes ${getExercise(focus.code).pluralName} for ${area}, your lowest-scoring area.`,
-    );
+    notes.push(`Includes a short block for ${area}, your lowest-scoring area.`);
   }
   return notes;
 }

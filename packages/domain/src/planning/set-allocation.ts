@@ -8,6 +8,8 @@ import { planExercise } from './targets.ts';
 import type { Trainee } from './trainee.ts';
 
 const MIN_SET_COUNT = 2;
+/** The fraction of the lifting time that main lifts may take before their rest is shortened. */
+const MAIN_LIFT_FRACTION = 0.8;
 const MAX_ACCESSORY_REST_SECONDS = 90;
 
 interface LiftLimits {
@@ -104,15 +106,14 @@ export function allocateSets(
   const liftingSeconds = limits.availableSeconds - conditioningSeconds;
   const fullLifts = planFullLifts(
     lifts,
-    chooseRestSeconds(lifts, liftingSeconds, trainee),
+    chooseRestSeconds(lifts, liftingSeconds * MAIN_LIFT_FRACTION, trainee),
     trainee,
   );
   const mainLifts = fullLifts.filter((lift) => lift.role === 'main');
   const accessories = fullLifts.filter((lift) => lift.role === 'accessory');
 
   const minimum = addWithinLimits([], mainLifts.map(reduceToMinimumSets), limits);
-  const additions = [...mainLifts, ...accessories.map(reduceToMinimumSets), ...accessories];
-  const allocated = addWithinLimits(minimum, additions, {
+  const allocated = addWithinLimits(minimum, [...mainLifts, ...accessories], {
     ...limits,
     availableSeconds: liftingSeconds,
   });

@@ -35,12 +35,12 @@ const FULL_BODY: WorkoutTemplate[] = [
     slots: [
       'squat',
       'secondRow',
-      'hinge',
+      'secondHinge',
       'chestPress',
+      'biceps',
       'sideCore',
       'rearShoulders',
       'calves',
-      'biceps',
     ],
   },
 ];

@@ -125,6 +125,7 @@ export const BODYWEIGHT_LOWER_EXERCISES = defineExercises({ targetRange: { min: 
     pluralName: 'single-leg bridges',
     pattern: 'hinge',
     muscles: ['glutes', 'hamstrings'],
+    targetRange: { min: 5, max: 20 },
     isPerSide: true,
     isSupine: true,
     cues: [

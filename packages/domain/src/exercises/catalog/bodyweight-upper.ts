@@ -93,7 +93,7 @@ export const BODYWEIGHT_UPPER_EXERCISES = defineExercises({ targetRange: { min: 
     muscles: ['back', 'biceps'],
     cues: [
       'Take a firm grip on both sides of a door frame.',
-      'Lean back a little until your arms are straight.',
+      'Lean back with straight arms. The closer your feet, the harder it is.',
       'Pull your chest forward, squeezing your shoulder blades.',
     ],
     harderCode: 'bandRow',
