@@ -64,8 +64,9 @@ function WeekContent({ week }: { week: WeekPlan }): ReactNode {
   );
 }
 
-/** The content of the Workout tab. It selects today when it mounts. */
+/** The content of the Workout tab. A change of date moves the selection to the new day. */
 export function WeekOverview(): ReactNode {
   const week = useWeekPlan();
-  return week ? <WeekContent week={week} /> : <LoadingState label="Loading your week" />;
+  if (!week) return <LoadingState label="Loading your week" />;
+  return <WeekContent key={week.today} week={week} />;
 }

@@ -8,7 +8,7 @@ export default function WorkoutRoute(): ReactNode {
   const today = useToday();
   return (
     <TabScreen overline={formatDate(today, 'EEEE d MMMM')} title="Workout">
-      <WeekOverview key={today} />
+      <WeekOverview />
     </TabScreen>
   );
 }
