@@ -29,7 +29,7 @@ const DEMO_TESTS: DemoTest[] = [
   {
     testCode: 'pushUp',
     daysSinceLatest: 1,
-    buildEntry: (progress) => ({ count: Math.round(13 + 9 * progress) }),
+    buildEntry: (progress) => ({ count: Math.round(17 + 5 * progress) }),
   },
   {
     testCode: 'restingHeartRate',

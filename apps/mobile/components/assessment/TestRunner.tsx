@@ -26,13 +26,5 @@ export function TestRunner({ testCode, variant, ...options }: TestRunnerProps): 
   const hasChoice = protocols.length > 1;
   const protocol = protocols.find((candidate) => !hasChoice || candidate.variant === chosenVariant);
   if (!protocol) return <VariantChoice offer={offer} onChoose={setChosenVariant} />;
-  return (
-    <ProtocolRunner
-      {...options}
-      key={protocol.variant}
-      offer={offer}
-      protocol={protocol}
-      onChangeVariant={hasChoice ? () => setChosenVariant(null) : undefined}
-    />
-  );
+  return <ProtocolRunner {...options} offer={offer} protocol={protocol} />;
 }

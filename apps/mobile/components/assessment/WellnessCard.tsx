@@ -29,7 +29,9 @@ export function WellnessCard({ overview, onPress }: WellnessCardProps): ReactNod
         <Column flex={1} gap={2}>
           <Text variant="overline">Wellness age</Text>
           {wellnessAge === null ? (
-            <WellnessRequirement scoredCount={domainScores.length} />
+            <Column style={styles.requirement}>
+              <WellnessRequirement scoredCount={domainScores.length} />
+            </Column>
           ) : (
             <WellnessFigure wellnessAge={wellnessAge} />
           )}
@@ -50,6 +52,7 @@ export function WellnessCard({ overview, onPress }: WellnessCardProps): ReactNod
 
 const styles = StyleSheet.create({
   card: { paddingTop: 0 },
+  requirement: { marginRight: spacing.lg },
   // A hexagon is narrower than its square frame.
   radar: { marginLeft: -spacing.md, marginRight: -spacing.lg, marginVertical: spacing.md },
 });

@@ -68,7 +68,11 @@ export function selectTestProtocols(
 /** Like `selectTestProtocols`, but also requires norms for the participant's age. */
 export function resolveTestOffer(test: FitnessTest, participant: TestParticipant): TestOffer {
   if (listNormTables(test.code, participant.age).length === 0) {
-    return { test, protocols: [], exclusion: 'There are no published results for your age.' };
+    return {
+      test,
+      protocols: [],
+      exclusion: 'We have no results for your age to compare it with.',
+    };
   }
   return selectTestProtocols(test, participant);
 }

@@ -51,12 +51,20 @@ function formatAgeBand(age: number): string {
   return decade < 30 ? '18–29' : `${decade}–${decade + 9}`;
 }
 
-export function describePercentile(result: ScoredResult): PercentileSentence {
+function describeComparisonGroup(result: AssessmentResult): string {
   const { normSex = result.sex } = getTestProtocol(result.testCode, result.variant);
+  return `${GROUP_NOUNS[normSex]} aged ${formatAgeBand(result.age)}`;
+}
+
+export function hasSameComparisonGroup(left: AssessmentResult, right: AssessmentResult): boolean {
+  return describeComparisonGroup(left) === describeComparisonGroup(right);
+}
+
+export function describePercentile(result: ScoredResult): PercentileSentence {
   return {
     comparison: result.domain === 'bodyComposition' ? 'Lower than' : 'Better than',
     percentage: `${result.score}%`,
-    group: `${GROUP_NOUNS[normSex]} aged ${formatAgeBand(result.age)}`,
+    group: describeComparisonGroup(result),
   };
 }
 

@@ -1,8 +1,8 @@
 import type { TestCode } from './fitness-test.ts';
 
 export const EVIDENCE_GRADE_LABELS = {
-  A: 'Strong evidence',
-  B: 'Fair evidence',
+  A: 'Strong source',
+  B: 'Fair source',
   C: 'Rough estimate',
 };
 export type EvidenceGrade = keyof typeof EVIDENCE_GRADE_LABELS;
@@ -135,7 +135,7 @@ const NORM_SOURCES: Record<TestCode, NormSource[]> = {
     {
       ...BODY_MEASURES_STUDY,
       caveat:
-        'A score of 50 means typical, which isn’t the same as healthy. The healthy range is 0.40 to 0.49.',
+        'A score of 50 means typical, which isn’t the same as healthy. The healthy range is 0.4 to just under 0.5.',
     },
   ],
   bmi: [

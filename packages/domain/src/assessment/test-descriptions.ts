@@ -4,10 +4,10 @@ import { findLatestResult } from './domain-scores.ts';
 import type { TestEntryContext } from './entry.ts';
 import type { FitnessTest, TestProtocol } from './fitness-test.ts';
 import { formatTestNumber, formatTestValue } from './format.ts';
-import { isRoughEstimate } from './norm-sources.ts';
+import { EVIDENCE_GRADE_LABELS, isRoughEstimate } from './norm-sources.ts';
 import type { AssessmentResult } from './schema.ts';
 
-/** Returns the line under a test in a list: `Needs a ruler · Rough estimate`. */
+/** Returns the equipment of `protocol`, and on a second line any limit of its score. */
 export function describeTestOffer(
   test: FitnessTest,
   protocol: TestProtocol,
@@ -15,8 +15,11 @@ export function describeTestOffer(
 ): string {
   const { equipment } = protocol;
   const requirement = equipment.length === 0 ? 'No equipment' : `Needs ${formatList(equipment)}`;
-  if (findScreeningReason(test, protocol, flags) !== null) return `${requirement} · Not scored`;
-  return isRoughEstimate(test.code, age) ? `${requirement} · Rough estimate` : requirement;
+  if (findScreeningReason(test, protocol, flags) !== null)
+    return `${requirement}\nSaved without a score`;
+  return isRoughEstimate(test.code, age)
+    ? `${requirement}\n${EVIDENCE_GRADE_LABELS.C}`
+    : requirement;
 }
 
 /** Returns what distinguishes `protocol` from the other variants of its test. */

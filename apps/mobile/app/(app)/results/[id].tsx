@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ResultScreen } from '../../../components/assessment/result/ResultScreen.tsx';
-import { UnavailableScreen } from '../../../components/assessment/UnavailableScreen.tsx';
+import { NotFoundScreen } from '../../../components/assessment/NotFoundScreen.tsx';
 import { useRecords } from '../../../hooks/useRecords.ts';
 
 export default function ResultRoute(): ReactNode {
@@ -9,7 +9,7 @@ export default function ResultRoute(): ReactNode {
   const result = useRecords('assessmentResults').find((candidate) => candidate.id === id);
   if (result) return <ResultScreen result={result} />;
   return (
-    <UnavailableScreen
+    <NotFoundScreen
       screenTitle="Your result"
       title="This result isn’t here"
       message="It has been deleted, or hasn’t synced to this phone yet."

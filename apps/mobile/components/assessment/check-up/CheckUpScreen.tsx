@@ -29,7 +29,7 @@ function CheckUpHeading({ checkUp: { isStarted, steps, pendingTests } }: CheckUp
       <PageTitle
         overline="About 20 minutes"
         title="One test in each area"
-        description="Stop whenever you like and pick up where you left off."
+        description="Stop at any point and carry on later."
       />
     );
   }

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAssessmentOverview } from '../../../hooks/assessment/useAssessmentOverview.ts';
 import { useCheckUp } from '../../../hooks/assessment/useCheckUp.ts';
+import { colors } from '../../../theme.ts';
 import { TabScreen } from '../../shell/TabScreen.tsx';
-import { Row } from '../../ui/index.ts';
+import { Row, Text } from '../../ui/index.ts';
 import { openWellnessAge } from '../navigation.ts';
 import { WellnessCard } from '../WellnessCard.tsx';
 import { DomainTile } from './DomainTile.tsx';
@@ -19,6 +20,9 @@ export function AssessmentHub(): ReactNode {
 
   return (
     <TabScreen overline={`${testedCount} of ${statuses.length} areas tested`} title="Assess">
+      {testedCount === 0 && (
+        <Text color={colors.mutedText}>No assessments yet — start with any test</Text>
+      )}
       {areNextStepsFirst && nextSteps}
       <WellnessCard overview={overview} onPress={openWellnessAge} />
       <Row align="stretch" style={styles.grid}>

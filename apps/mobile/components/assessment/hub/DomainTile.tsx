@@ -47,9 +47,14 @@ export function DomainTile({ status, isSuggested }: DomainTileProps): ReactNode 
   const name = FITNESS_DOMAIN_LABELS[domain];
   const datedResult = scoredResult ?? latestResult;
   const date = datedResult && formatRelativeDate(datedResult.takenOn, today);
-  const dateText = isRetestDue ? `Retest · ${date}` : date;
+  const retestPrompt = isRetestDue && 'Retest due';
   const placeholder = latestResult ? 'No score' : 'Not tested';
-  const labelParts = [name, scoredResult ? `score ${scoredResult.score}` : placeholder, dateText];
+  const labelParts = [
+    name,
+    scoredResult ? `score ${scoredResult.score}` : placeholder,
+    date,
+    retestPrompt,
+  ];
   const testToStart = isSuggested && !latestResult ? preferredTest : undefined;
 
   return (
@@ -76,9 +81,16 @@ export function DomainTile({ status, isSuggested }: DomainTileProps): ReactNode 
               <Text color={colors.mutedText}>{placeholder}</Text>
             )}
             {latestResult && (
-              <Text variant="caption" align="right" color={isRetestDue ? colors.amber : undefined}>
-                {dateText}
-              </Text>
+              <Column align="flex-end" flex={1}>
+                <Text variant="caption" style={isRetestDue && styles.compact}>
+                  {date}
+                </Text>
+                {isRetestDue && (
+                  <Text variant="smallLabel" color={colors.amber} style={styles.compact}>
+                    {retestPrompt}
+                  </Text>
+                )}
+              </Column>
             )}
             {!latestResult && !testToStart && (
               <Icon name="chevron-forward" size={16} color={colors.mutedText} />
@@ -97,6 +109,7 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1, minHeight: 88, justifyContent: 'space-between', padding: spacing.md },
   name: { fontSize: 14, letterSpacing: -0.2 },
   figures: { minHeight: 28 },
+  compact: { fontSize: 12, lineHeight: 14 },
   besideStart: { paddingRight: START_BUTTON_WIDTH },
   score: { flexShrink: 0, fontSize: 24 },
   start: { position: 'absolute', right: spacing.md, bottom: 15, width: START_BUTTON_WIDTH },

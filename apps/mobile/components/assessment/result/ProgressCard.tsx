@@ -4,6 +4,7 @@ import {
   formatSignedNumber,
   formatTestNumber,
   getFitnessTest,
+  hasSameComparisonGroup,
   listScoreHistory,
 } from '@fettle/domain/assessment';
 import { formatRelativeDate } from '@fettle/domain/common';
@@ -12,8 +13,9 @@ import { useToday } from '../../../hooks/useClock.ts';
 import { useProfile } from '../../../hooks/useProfile.ts';
 import { useRecords } from '../../../hooks/useRecords.ts';
 import { colors, domainStyles } from '../../../theme.ts';
-import { Card, IconTile, ListCard, ListRow, MetricTile, Row } from '../../ui/index.ts';
+import { Card, MetricTile, Row } from '../../ui/index.ts';
 import { HistoryChart } from '../HistoryChart.tsx';
+import { IconCaption } from '../IconCaption.tsx';
 
 /** The test's score history, the change since the previous result and the personal best. */
 export function ProgressCard({ result }: { result: AssessmentResult }): ReactNode {
@@ -26,17 +28,7 @@ export function ProgressCard({ result }: { result: AssessmentResult }): ReactNod
   );
   const { color } = domainStyles[result.domain];
 
-  if (!change) {
-    return (
-      <ListCard>
-        <ListRow
-          leading={<IconTile name="trending-up" color={color} />}
-          title="Your starting point"
-          description="Repeat this test after 8 weeks to see your trend."
-        />
-      </ListCard>
-    );
-  }
+  if (!change) return null;
 
   const { displayUnits, plausibleRange } = getFitnessTest(result.testCode);
   const symbol = plausibleRange.isInteger ? undefined : displayUnits[units].symbol;
@@ -50,7 +42,7 @@ export function ProgressCard({ result }: { result: AssessmentResult }): ReactNod
           label="Change"
           value={formatSignedNumber(change.amount, displayUnits[units].decimalCount)}
           unit={symbol}
-          hint={`Last time: ${formatRelativeDate(change.previous.takenOn, today)}`}
+          hint={`Last time: ${formatTestNumber(result.testCode, change.previous.rawValue, units)}`}
           color={change.isImprovement ? colors.green : undefined}
         />
         {personalBest && (
@@ -63,6 +55,12 @@ export function ProgressCard({ result }: { result: AssessmentResult }): ReactNod
           />
         )}
       </Row>
+      {!hasSameComparisonGroup(result, change.previous) && (
+        <IconCaption
+          icon="people-outline"
+          text="Last time you were compared with a different group, which moves your score too."
+        />
+      )}
     </Card>
   );
 }

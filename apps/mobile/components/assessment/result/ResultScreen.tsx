@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ResultSharing } from '../../social/ResultSharing.tsx';
 import { Button, DetailScreen } from '../../ui/index.ts';
 import { returnToHub } from '../navigation.ts';
+import { AdviceCard } from './AdviceCard.tsx';
 import { DeleteResultButton } from './DeleteResultButton.tsx';
 import { EvidenceCard } from './EvidenceCard.tsx';
 import { ProgressCard } from './ProgressCard.tsx';
@@ -22,6 +23,7 @@ export function ResultScreen({ result }: { result: AssessmentResult }): ReactNod
       {isScored ? <ScoreCard result={result} /> : <UnscoredCard result={result} />}
       <WellnessEffectCard result={result} />
       <ProgressCard result={result} />
+      {isScored && <AdviceCard domain={result.domain} />}
       {isScored && <EvidenceCard result={result} />}
       <ResultSharing result={result} />
       <DeleteResultButton result={result} />

@@ -5,6 +5,7 @@ import {
   UNSCORED_EXPLANATIONS,
 } from '@fettle/domain/assessment';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useTestParticipant } from '../../../hooks/assessment/useTestParticipant.ts';
 import { domainStyles, spacing } from '../../../theme.ts';
 import { getTestClipCode } from '../../media/clips.ts';
@@ -13,6 +14,8 @@ import { AdviceBanner } from '../../profile/AdviceNotice.tsx';
 import { Column, Notice } from '../../ui/index.ts';
 import { EquipmentCaption, IconCaption } from '../IconCaption.tsx';
 import { NumberedSteps } from '../NumberedSteps.tsx';
+
+const MAX_VIDEO_HEIGHT_FRACTION = 0.28;
 
 interface TestInstructionsProps {
   offer: TestOffer;
@@ -23,6 +26,7 @@ export function TestInstructions({
   offer: { test, exclusion },
   protocol,
 }: TestInstructionsProps): ReactNode {
+  const { height } = useWindowDimensions();
   const unscoredReason = findScreeningReason(test, protocol, useTestParticipant().flags);
   return (
     <>
@@ -30,9 +34,13 @@ export function TestInstructions({
         <AdviceBanner effect="This test is an all-out effort, so ask before you try it." />
       )}
       {unscoredReason !== null && (
-        <Notice title="Saved without a score" message={UNSCORED_EXPLANATIONS[unscoredReason]} />
+        <Notice title="You won’t get a score" message={UNSCORED_EXPLANATIONS[unscoredReason]} />
       )}
-      <DemoVideo clipCode={getTestClipCode(test.code, protocol.variant)} label={test.name} />
+      <DemoVideo
+        clipCode={getTestClipCode(test.code, protocol.variant)}
+        label={test.name}
+        style={{ maxHeight: height * MAX_VIDEO_HEIGHT_FRACTION }}
+      />
       <NumberedSteps steps={protocol.steps} color={domainStyles[test.domain].color} />
       <Column gap={spacing.sm}>
         <EquipmentCaption equipment={protocol.equipment} />

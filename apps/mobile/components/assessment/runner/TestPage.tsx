@@ -5,14 +5,18 @@ import { DomainIcon } from '../DomainIcon.tsx';
 
 interface TestPageProps {
   test: FitnessTest;
-  description: string;
-  headerAction?: ReactNode;
+  description?: string;
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-export function TestPage({ test, description, headerAction, children }: TestPageProps): ReactNode {
+export function TestPage({ test, description, footer, children }: TestPageProps): ReactNode {
   return (
-    <DetailScreen title={`${FITNESS_DOMAIN_LABELS[test.domain]} test`} headerAction={headerAction}>
+    <DetailScreen
+      title={`${FITNESS_DOMAIN_LABELS[test.domain]} test`}
+      footer={footer}
+      isFooterRaised={test.camera === null}
+    >
       <PageTitle
         title={test.name}
         description={description}

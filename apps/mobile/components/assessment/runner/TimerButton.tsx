@@ -2,7 +2,7 @@ import type { TimerPhase } from '@fettle/domain/assessment';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useServices } from '../../../providers/services-context.ts';
-import { Button, Sheet } from '../../ui/index.ts';
+import { Button, IconButton, Sheet } from '../../ui/index.ts';
 import { TimerDial } from './TimerDial.tsx';
 
 interface TimerButtonProps {
@@ -10,6 +10,7 @@ interface TimerButtonProps {
   phases: readonly TimerPhase[];
   color: string;
   isPrimary: boolean;
+  isIconOnly: boolean;
   onPhaseFinish: (phase: TimerPhase, elapsedSeconds: number) => void;
 }
 
@@ -19,6 +20,7 @@ export function TimerButton({
   phases,
   color,
   isPrimary,
+  isIconOnly,
   onPhaseFinish,
 }: TimerButtonProps): ReactNode {
   const { notifications, keepScreenAwake } = useServices();
@@ -35,14 +37,14 @@ export function TimerButton({
     setRemainingPhases(phases);
   }
 
+  const buttonProps = { label: 'Start timer', icon: 'stopwatch', onPress: startTimer } as const;
   return (
     <>
-      <Button
-        label={phases[0]?.type === 'stopwatch' ? 'Start stopwatch' : 'Start timer'}
-        icon="stopwatch"
-        variant={isPrimary ? 'primary' : 'outlined'}
-        onPress={startTimer}
-      />
+      {isIconOnly ? (
+        <IconButton {...buttonProps} shape="square" size={56} />
+      ) : (
+        <Button {...buttonProps} variant={isPrimary ? 'primary' : 'secondary'} flex={1} />
+      )}
       {phase && (
         <Sheet title={title} isScrollable={false} onClose={() => setRemainingPhases([])}>
           <TimerDial

@@ -4,8 +4,8 @@ import { Card, Divider, SectionHeader, Text } from '../../ui/index.ts';
 import { NumberedSteps } from '../NumberedSteps.tsx';
 
 const FORMULA_STEPS = [
-  { title: 'We average your scores', detail: 'Your latest in each area, from at least 3 areas.' },
-  { title: 'We compare that with 50', detail: 'A score of 50 is typical for your age and sex.' },
+  { title: 'We average your scores', detail: 'The latest one in each area.' },
+  { title: 'We compare that with 50', detail: 'That’s typical for your age and sex.' },
   {
     title: 'Each point is 0.3 years',
     detail: 'Above 50 takes years off and below adds them, up to 15 either way.',

@@ -2,6 +2,7 @@ import {
   findLargestGain,
   FITNESS_DOMAIN_LABELS,
   formatWellnessYears,
+  getFitnessTest,
   type ScoredResult,
 } from '@fettle/domain/assessment';
 import type { ReactNode } from 'react';
@@ -25,7 +26,7 @@ export function LargestGainCard({
       <Card gap={0} style={styles.card}>
         <ListRow
           leading={<DomainIcon domain={result.domain} />}
-          title={FITNESS_DOMAIN_LABELS[result.domain]}
+          title={`${FITNESS_DOMAIN_LABELS[result.domain]} · ${getFitnessTest(result.testCode).name}`}
           description={`Every 10 points here take about ${formatWellnessYears(yearsPerTenPoints)} off your estimate.`}
           onPress={() => openArea(result.domain)}
         />

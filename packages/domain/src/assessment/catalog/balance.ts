@@ -63,7 +63,7 @@ export const BALANCE_TESTS: FitnessTest[] = [
     protocols: [
       buildStanceProtocol(
         'Lift one foot and look ahead',
-        'When a foot moves or lands, or your arms uncross.',
+        'When you step, hop or uncross your arms.',
       ),
     ],
   },
@@ -79,7 +79,7 @@ export const BALANCE_TESTS: FitnessTest[] = [
       {
         ...buildStanceProtocol(
           'Lift one foot, close your eyes',
-          'When your eyes open, a foot moves or your arms uncross.',
+          'When you look, step or uncross your arms.',
         ),
         excludedBy: 'pregnancy',
       },

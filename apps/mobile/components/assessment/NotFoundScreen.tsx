@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { DetailScreen, EmptyState } from '../ui/index.ts';
 import { returnToHub } from './navigation.ts';
 
-interface UnavailableScreenProps {
+interface NotFoundScreenProps {
   screenTitle: string;
   title: string;
   message: string;
 }
 
-/** Replaces a test, result or area that does not exist or is not offered. */
-export function UnavailableScreen({ screenTitle, ...text }: UnavailableScreenProps): ReactNode {
+/** Replaces a test, result or area that does not exist. */
+export function NotFoundScreen({ screenTitle, ...text }: NotFoundScreenProps): ReactNode {
   return (
     <DetailScreen title={screenTitle}>
       <EmptyState
