@@ -1,4 +1,11 @@
-import { type AssessmentResult, FITNESS_TESTS } from '@fettle/domain/assessment';
+import {
+  type AssessmentResult,
+  computePercentile,
+  FITNESS_DOMAINS,
+  FITNESS_TESTS,
+  type ScoredResult,
+  type TestParticipant,
+} from '@fettle/domain/assessment';
 import { clampToRange } from '@fettle/domain/common';
 import { buildRecordFields, TEST_INSTANT } from './common.ts';
 
@@ -26,4 +33,22 @@ export function buildAssessmentResult(overrides: Partial<AssessmentResult> = {})
     takenOn: takenAt.slice(0, 10),
     ...overrides,
   };
+}
+
+/** Builds a result whose score follows from its raw value. */
+export function buildScoredResult(overrides: Partial<AssessmentResult> = {}): ScoredResult {
+  const result = buildAssessmentResult(overrides);
+  return { ...result, score: computePercentile(result)! };
+}
+
+/** Builds a result for each of `scores`, in domain order. */
+export function buildDomainScores(scores: readonly number[]): ScoredResult[] {
+  return scores.map((score, index) => ({
+    ...buildAssessmentResult({ domain: FITNESS_DOMAINS[index]! }),
+    score,
+  }));
+}
+
+export function buildParticipant(overrides: Partial<TestParticipant> = {}): TestParticipant {
+  return { sex: 'male', age: 40, heightCm: 180, weightKg: 80, flags: [], ...overrides };
 }

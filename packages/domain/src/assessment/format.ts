@@ -12,7 +12,7 @@ export function formatTestNumber(
   return formatNumber(toDisplayValue(rawValue, unit), unit.decimalCount).replace('-', '−');
 }
 
-/** Formats the absolute value of `rawAmount` with its unit: `1 push-up`, `3.5 cm`. */
+/** Formats `rawAmount` with its unit: `1 push-up`, `3.5 cm`. */
 export function formatTestAmount(
   testCode: TestCode,
   rawAmount: number,
@@ -20,7 +20,7 @@ export function formatTestAmount(
 ): string {
   const { displayUnits, singularSymbol } = getFitnessTest(testCode);
   const { symbol } = displayUnits[unitSystem];
-  const numeral = formatTestNumber(testCode, Math.abs(rawAmount), unitSystem);
+  const numeral = formatTestNumber(testCode, rawAmount, unitSystem);
   return `${numeral} ${numeral === '1' ? (singularSymbol ?? symbol) : symbol}`;
 }
 
@@ -31,8 +31,8 @@ export function formatTestValue(
   unitSystem: UnitSystem,
 ): string {
   const { signSuffixes } = getFitnessTest(testCode);
-  const amount = formatTestAmount(testCode, rawValue, unitSystem);
-  if (!signSuffixes || rawValue === 0) return amount;
+  if (!signSuffixes || rawValue === 0) return formatTestAmount(testCode, rawValue, unitSystem);
+  const amount = formatTestAmount(testCode, Math.abs(rawValue), unitSystem);
   return `${amount} ${rawValue < 0 ? signSuffixes.negative : signSuffixes.positive}`;
 }
 

@@ -1,0 +1,93 @@
+import { expect, test } from 'vitest';
+import { buildParticipant } from '../../../../test/support/records/assessment.ts';
+import { SCREENING_QUESTIONS, SEXES } from '../profile/index.ts';
+import {
+  listScorableTests,
+  listTestOffers,
+  resolveTestOffer,
+  selectTestProtocols,
+  type TestParticipant,
+} from './availability.ts';
+import { getFitnessTest } from './catalog/index.ts';
+import { FITNESS_DOMAINS, type FitnessDomain, type TestCode } from './fitness-test.ts';
+
+function listOfferedCodes(domain: FitnessDomain, overrides: Partial<TestParticipant>) {
+  return listTestOffers(domain, buildParticipant(overrides))
+    .filter((offer) => offer.protocols.length > 0)
+    .map((offer) => offer.test.code);
+}
+
+function resolveOffer(testCode: TestCode, overrides: Partial<TestParticipant>) {
+  const { protocols, exclusion } = resolveTestOffer(
+    getFitnessTest(testCode),
+    buildParticipant(overrides),
+  );
+  return { variants: protocols.map((protocol) => protocol.variant), exclusion };
+}
+
+test.each(FITNESS_DOMAINS)('every adult is offered a %s test, even with every flag', (domain) => {
+  for (const sex of SEXES) {
+    for (let age = 18; age <= 120; age++) {
+      expect(
+        listOfferedCodes(domain, { sex, age, flags: [...SCREENING_QUESTIONS, 'betaBlocker'] }),
+      ).not.toEqual([]);
+    }
+  }
+});
+
+test.each(FITNESS_DOMAINS)('%s tests without equipment are listed first', (domain) => {
+  const equipmentFlags = listTestOffers(domain, buildParticipant()).map((offer) =>
+    Math.sign(offer.test.protocols[0].equipment.length),
+  );
+
+  expect(equipmentFlags).toEqual([...equipmentFlags].sort((left, right) => left - right));
+});
+
+test.each([
+  ['strength', 59, ['pushUp', 'gripStrength']],
+  ['strength', 60, ['pushUp', 'armCurl', 'gripStrength']],
+  ['strength', 70, ['armCurl', 'gripStrength']],
+  ['cardio', 70, ['twoMinuteStep', 'restingHeartRate']],
+  ['balance', 59, ['singleLegStanceEyesClosed', 'functionalReach']],
+  ['balance', 60, ['singleLegStanceEyesOpen', 'functionalReach']],
+  ['functional', 40, ['sitToStand1Min', 'chairStand30s']],
+] as const)('the %s tests at age %d are %j', (domain, age, expected) => {
+  expect(listOfferedCodes(domain, { age })).toEqual(expected);
+});
+
+test.each([
+  ['male', ['toes']],
+  ['female', ['knees']],
+  ['unspecified', ['toes', 'knees']],
+] as const)('the push-up variants for sex %s are %j', (sex, expected) => {
+  expect(resolveOffer('pushUp', { sex }).variants).toEqual(expected);
+});
+
+test('a fixed variant applies to any sex and needs no norms', () => {
+  const offer = selectTestProtocols(
+    getFitnessTest('pushUp'),
+    buildParticipant({ age: 75 }),
+    'knees',
+  );
+
+  expect(offer.protocols).toMatchObject([{ variant: 'knees' }]);
+});
+
+test('any screening flag hides the 12-minute run and says why', () => {
+  expect(resolveOffer('vo2Max', { flags: ['injury'] })).toEqual({
+    variants: ['walk'],
+    exclusion:
+      'For your safety we’ve left out the 12-minute run, because you told us about an injury.',
+  });
+});
+
+test('pregnancy hides the eyes-closed balance test and says why', () => {
+  expect(resolveOffer('singleLegStanceEyesClosed', { flags: ['injury', 'pregnancy'] })).toEqual({
+    variants: [],
+    exclusion: 'For your safety we’ve left out this test, because you told us about pregnancy.',
+  });
+});
+
+test('no cardio test can be scored at 40 with a beta blocker', () => {
+  expect(listScorableTests('cardio', buildParticipant({ flags: ['betaBlocker'] }))).toEqual([]);
+});

@@ -1,0 +1,100 @@
+import { describe, expect, test } from 'vitest';
+import {
+  buildAssessmentResult,
+  buildDomainScores,
+  buildParticipant,
+} from '../../../../test/support/records/assessment.ts';
+import { TEST_DATE, TEST_INSTANT } from '../../../../test/support/records/common.ts';
+import { isCheckUpExpired, listCheckUpSteps, listPendingTests } from './check-up.ts';
+import { findWeakestDomain } from './domain-scores.ts';
+import { computeAssessmentOverview } from './overview.ts';
+import type { AssessmentResult } from './schema.ts';
+
+const CHECK_UP = { startedAt: TEST_INSTANT, skippedDomains: [] };
+
+function computeOverview(results: AssessmentResult[], participant = buildParticipant()) {
+  return computeAssessmentOverview(results, participant, TEST_DATE);
+}
+
+describe('suggestions', () => {
+  test('the first untested domain is suggested', () => {
+    expect(computeOverview(buildDomainScores([60, 70, 80])).suggestion?.domain).toBe('balance');
+  });
+
+  test('a domain that screening leaves unscored is not suggested', () => {
+    const overview = computeOverview(
+      buildDomainScores([60]),
+      buildParticipant({ flags: ['betaBlocker'] }),
+    );
+
+    expect(overview.suggestion?.domain).toBe('flexibility');
+  });
+
+  test.each([
+    ['2026-11-13', false],
+    ['2026-11-12', true],
+  ])('after a result on %s, a retest is due on 2027-01-07: %s', (takenOn, expected) => {
+    const [strength] = computeOverview([buildAssessmentResult({ takenOn })]).statuses;
+
+    expect(strength?.isRetestDue).toBe(expected);
+  });
+
+  test('with every domain tested, the most overdue test is suggested again', () => {
+    const { suggestion } = computeOverview([
+      ...buildDomainScores([60, 60, 60, 60]),
+      buildAssessmentResult({ testCode: 'bmi', takenOn: '2026-10-01' }),
+      buildAssessmentResult({ testCode: 'chairStand30s', takenOn: '2026-09-01' }),
+    ]);
+
+    expect(suggestion?.preferredTest?.code).toBe('chairStand30s');
+  });
+
+  test.each([
+    [[60, 20, 80], 'cardio'],
+    [[], null],
+  ])('the weakest domain of the scores %j is %s', (scores, expected) => {
+    expect(findWeakestDomain(buildDomainScores(scores))).toBe(expected);
+  });
+});
+
+describe('check-up', () => {
+  test('the resting pulse comes first and the maximal tests last', () => {
+    const steps = listCheckUpSteps(computeOverview([]).statuses, CHECK_UP);
+
+    expect(listPendingTests(steps).map(({ code }) => code)).toEqual([
+      'restingHeartRate',
+      'sitAndReach',
+      'singleLegStanceEyesClosed',
+      'waistToHeightRatio',
+      'pushUp',
+      'sitToStand1Min',
+    ]);
+  });
+
+  test.each([
+    ['2027-01-07T07:59:00.000Z', 'pending'],
+    ['2027-01-07T08:01:00.000Z', 'done'],
+  ])('for a start at 08:00, a result at %s leaves its step %s', (takenAt, state) => {
+    const { statuses } = computeOverview([buildAssessmentResult({ takenAt })]);
+
+    expect(listCheckUpSteps(statuses, CHECK_UP)).toContainEqual(
+      expect.objectContaining({ domain: 'strength', state }),
+    );
+  });
+
+  test('body composition is left out during pregnancy', () => {
+    const { statuses } = computeOverview([], buildParticipant({ flags: ['pregnancy'] }));
+
+    expect(listCheckUpSteps(statuses, CHECK_UP)).toContainEqual({
+      domain: 'bodyComposition',
+      state: 'unavailable',
+    });
+  });
+
+  test.each([
+    ['2027-01-20', false],
+    ['2027-01-23', true],
+  ])('on %s, a check-up from 7 January has expired: %s', (today, expected) => {
+    expect(isCheckUpExpired(CHECK_UP, today)).toBe(expected);
+  });
+});

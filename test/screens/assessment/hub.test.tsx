@@ -1,0 +1,100 @@
+import { describe, expect, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+import { buildAssessmentResult, buildDomainScores } from '../../support/records/assessment.ts';
+import { pressButton, renderApp } from '../support/app.tsx';
+import { renderWithResults, saveEntry } from './support.ts';
+
+describe('hub', () => {
+  test('a new member sees the empty state', async () => {
+    await renderApp('/assess');
+
+    expect(screen.getByText('No assessments yet — start with any test')).toBeOnTheScreen();
+  });
+
+  test('the start button opens the test of the first untested area', async () => {
+    await renderWithResults('/assess', buildDomainScores([60, 70]));
+    await pressButton('Start: Sit and reach');
+
+    expect(await screen.findByText('You need a ruler and a box.')).toBeOnTheScreen();
+  });
+
+  test('a tile prompts a retest after 8 weeks', async () => {
+    await renderWithResults('/assess', [buildAssessmentResult({ takenOn: '2026-11-01' })]);
+
+    expect(screen.getByLabelText('Strength, score 73, 1 Nov, Retest due')).toBeOnTheScreen();
+  });
+
+  test('an area says why a test is left out', async () => {
+    await renderApp('/areas/cardio', { profile: { screeningFlags: ['injury'] } });
+
+    expect(screen.getByText(/left out the 12-minute run, because .* an injury/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['/areas/speed', 'We can’t find that area'],
+    ['/tests/plank', 'We can’t find that test'],
+    ['/tests/armCurl', 'This test isn’t available'],
+    ['/results/unknown', 'This result isn’t here'],
+  ])('%s shows "%s"', async (path, expected) => {
+    await renderApp(path);
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+});
+
+describe('wellness age', () => {
+  test('two areas give no estimate', async () => {
+    await renderWithResults('/wellness-age', buildDomainScores([60, 70]));
+
+    expect(screen.getByText('Complete 3 areas to see your estimate')).toBeOnTheScreen();
+  });
+
+  test('each area shows the years that it adds or removes', async () => {
+    await renderWithResults('/wellness-age', buildDomainScores([30, 70, 80]));
+
+    expect(screen.getByLabelText('Strength, score 30, +2.0 years')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Flexibility, score 80, −3.0 years')).toBeOnTheScreen();
+  });
+});
+
+describe('check-up', () => {
+  async function completeFirstStep() {
+    const phone = await renderApp('/check-up');
+    await pressButton('Start check-up');
+    await saveEntry('Beats in 30 s', '31');
+    return phone;
+  }
+
+  test('a result leads to the next test', async () => {
+    await completeFirstStep();
+    await pressButton('Next: Flexibility');
+
+    expect(await screen.findByText('Flexibility test')).toBeOnTheScreen();
+  });
+
+  test('it resumes at the next test after a restart', async () => {
+    const phone = await completeFirstStep();
+    await phone.launchApp('/assess');
+    await pressButton(/Resume your check-up/);
+    await pressButton('Continue');
+
+    expect(await screen.findByText('Flexibility test')).toBeOnTheScreen();
+  });
+
+  test('a test can be skipped', async () => {
+    await completeFirstStep();
+    await pressButton('Back');
+    await pressButton('Skip: Sit and reach');
+
+    expect(screen.getByText('4 tests to go')).toBeOnTheScreen();
+  });
+
+  test('after it is ended, the hub offers a new one', async () => {
+    await completeFirstStep();
+    await pressButton('Back');
+    await pressButton('End check-up');
+    await pressButton('End now');
+
+    expect(await screen.findByText('Every area in about 20 minutes')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,170 @@
+import { describe, expect, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+import { advanceTimers, pressButton, pressControl, renderApp, typeText } from '../support/app.tsx';
+import { listStoredResults, saveEntry } from './support.ts';
+
+const LEAD_IN_MS = 5000;
+
+describe('entry', () => {
+  test('zero push-ups are saved and scored', async () => {
+    const phone = await renderApp('/tests/pushUp');
+    await saveEntry('Your count', '0');
+
+    expect(await listStoredResults(phone)).toMatchObject([
+      { rawValue: 0, score: 1, cameraVerified: false },
+    ]);
+  });
+
+  test('a negative reach is entered without a minus key, in the member’s units', async () => {
+    const phone = await renderApp('/tests/sitAndReach', { profile: { units: 'imperial' } });
+    await pressControl('radio', 'Short of toes');
+    await saveEntry('Distance from your toes', '1,5');
+
+    expect(await listStoredResults(phone)).toMatchObject([{ rawValue: -3.81 }]);
+  });
+
+  test('an implausible count shows the accepted range', async () => {
+    await renderApp('/tests/pushUp');
+    await saveEntry('Your count', '220');
+
+    expect(screen.getByText('Enter 0 to 150 push-ups')).toBeOnTheScreen();
+  });
+
+  test('correcting one field clears the error that it caused in another', async () => {
+    const phone = await renderApp('/tests/sitAndReach');
+    await saveEntry('Distance from your toes', '5');
+    await saveEntry('Distance from your toes', '0');
+
+    expect(await listStoredResults(phone)).toMatchObject([{ rawValue: 0 }]);
+  });
+
+  test('a link prefills the waist', async () => {
+    await renderApp('/tests/waistToHeightRatio?waistCm=84');
+
+    expect(screen.getByText('Your result: 0.47 × height')).toBeOnTheScreen();
+  });
+
+  test('a member of unspecified sex is asked for the push-up variant', async () => {
+    const phone = await renderApp('/tests/pushUp', { profile: { sex: 'unspecified' } });
+    await pressButton(/On knees/);
+    await saveEntry('Your count', '15');
+
+    expect(await listStoredResults(phone)).toMatchObject([{ variant: 'knees', score: 60 }]);
+  });
+
+  test('a failed save is shown and keeps the entry', async () => {
+    const phone = await renderApp('/tests/pushUp');
+    phone.keyValueStore.writeLimit = 0;
+    await saveEntry('Your count', '22');
+
+    expect(await screen.findByText(/That wasn’t saved/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your count')).toHaveDisplayValue('22');
+  });
+
+  test('leaving with an unsaved entry asks first', async () => {
+    await renderApp('/assess');
+    await pressButton('Start: Push-ups');
+    await typeText('Your count', '22');
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('screening', () => {
+  test('a flag shows the advice notice before a maximal test', async () => {
+    await renderApp('/tests/pushUp', { profile: { screeningFlags: ['injury'] } });
+
+    expect(screen.getByText('Check with a health professional')).toBeOnTheScreen();
+  });
+
+  test('the member is told beforehand that a test will have no score', async () => {
+    await renderApp('/tests/bmi', { profile: { screeningFlags: ['pregnancy'] } });
+
+    expect(screen.getByText(/isn’t scored during pregnancy/)).toBeOnTheScreen();
+  });
+});
+
+describe('timer', () => {
+  async function startTimer(path: string) {
+    const phone = await renderApp(path);
+    await pressButton('Start timer');
+    return phone;
+  }
+
+  /** Moves the clock without running the timers in between, as on a locked phone. */
+  async function skipTime(phone: Awaited<ReturnType<typeof renderApp>>, durationMs: number) {
+    phone.services.clock.advanceTime(durationMs - 100);
+    await advanceTimers(100);
+  }
+
+  test('a countdown plays three ticks, a start cue and a finish cue', async () => {
+    const phone = await startTimer('/tests/chairStand30s');
+    for (let second = 0; second < 35; second++) await skipTime(phone, 1000);
+
+    expect(phone.services.playedCues).toEqual(['tick', 'tick', 'tick', 'start', 'finish']);
+  });
+
+  test('a countdown keeps running while the phone is locked', async () => {
+    const phone = await startTimer('/tests/sitToStand1Min');
+    await skipTime(phone, LEAD_IN_MS + 40_000);
+
+    expect(screen.getByText('0:20')).toBeOnTheScreen();
+  });
+
+  test('the screen stays awake only while the timer is open', async () => {
+    const phone = await startTimer('/tests/sitToStand1Min');
+    expect(phone.services.wakeLocks.size).toBe(1);
+
+    await pressButton('Close');
+    expect(phone.services.wakeLocks.size).toBe(0);
+  });
+
+  test('a tap stops the stopwatch and fills the next empty attempt', async () => {
+    const phone = await renderApp('/tests/singleLegStanceEyesClosed');
+    await typeText('Try 1', '8');
+    await pressButton('Start timer');
+    await skipTime(phone, LEAD_IN_MS + 12_300);
+    await pressButton('Stop');
+
+    expect(screen.getByLabelText('Try 2')).toHaveDisplayValue('12.3');
+  });
+
+  test('the one-leg stand stops at 45 seconds', async () => {
+    const phone = await startTimer('/tests/singleLegStanceEyesClosed');
+    await skipTime(phone, 60_000);
+
+    expect(screen.getByLabelText('Try 1')).toHaveDisplayValue('45');
+  });
+
+  test('the rest before a pulse count can be skipped', async () => {
+    await startTimer('/tests/restingHeartRate');
+    await pressButton('I’m already rested');
+
+    expect(screen.getByText('Find your pulse')).toBeOnTheScreen();
+  });
+
+  test('the walk’s stopwatch fills the minutes and seconds', async () => {
+    const phone = await renderApp('/tests/vo2Max');
+    await pressButton(/1-mile walk/);
+    await pressButton('Start timer');
+    await skipTime(phone, LEAD_IN_MS + 930_000);
+    await pressButton('Stop');
+    await skipTime(phone, LEAD_IN_MS + 15_000);
+
+    expect(screen.getByLabelText('Walk minutes')).toHaveDisplayValue('15');
+    expect(screen.getByLabelText('Seconds')).toHaveDisplayValue('30');
+  });
+
+  test('the 12-minute run has a notification scheduled until its timer is closed', async () => {
+    const { services } = await renderApp('/tests/vo2Max');
+    await pressButton(/12-minute run/);
+    await pressButton('Start timer');
+    expect(services.notifications.scheduledById.get('test-timer')?.deliveryTime).toEqual(
+      new Date('2027-01-07T09:12:05'),
+    );
+
+    await pressButton('Close');
+    expect(services.notifications.scheduledById.size).toBe(0);
+  });
+});
