@@ -5,8 +5,9 @@ import {
   type WellnessDifference,
 } from '@fettle/domain/assessment';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAge } from '../../hooks/useProfile.ts';
-import { colors, spacing } from '../../theme.ts';
+import { colors, spacing, textStyles } from '../../theme.ts';
 import { Column, ProgressBar, Text } from '../ui/index.ts';
 
 export const DIFFERENCE_COLORS: Record<WellnessDifference['direction'], string> = {
@@ -28,7 +29,11 @@ export function WellnessFigure({ wellnessAge, align }: WellnessFigureProps): Rea
     <Column>
       <Text variant="display" align={align}>
         {figure}
-        {suffix !== '' && <Text variant="label">{suffix}</Text>}
+        {suffix !== '' && (
+          <Text variant="label" style={styles.suffix}>
+            {suffix}
+          </Text>
+        )}
       </Text>
       <Text variant="label" color={DIFFERENCE_COLORS[direction]} align={align}>
         {text}
@@ -52,3 +57,8 @@ export function WellnessRequirement({ scoredCount }: { scoredCount: number }): R
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // On a phone, the line height of nested text can apply to the whole line and clip the figure.
+  suffix: { lineHeight: textStyles.display.lineHeight },
+});

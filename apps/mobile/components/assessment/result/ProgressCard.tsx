@@ -26,17 +26,32 @@ export function ProgressCard({ result }: { result: AssessmentResult }): ReactNod
     () => computeTestProgress(result, results, units),
     [result, results, units],
   );
-  const { color } = domainStyles[result.domain];
+  const scores = listScoreHistory(history);
+  const chart = scores.length > 0 && (
+    <HistoryChart
+      title="Score over time"
+      history={scores}
+      color={domainStyles[result.domain].color}
+    />
+  );
 
-  if (!change) return null;
+  if (!change) {
+    return (
+      chart && (
+        <Card>
+          {chart}
+          <IconCaption icon="calendar-outline" text="Retest after 8 weeks to see your trend." />
+        </Card>
+      )
+    );
+  }
 
   const { displayUnits, plausibleRange } = getFitnessTest(result.testCode);
   const symbol = plausibleRange.isInteger ? undefined : displayUnits[units].symbol;
-  const scores = listScoreHistory(history);
   const isNewBest = personalBest?.id === result.id;
   return (
     <Card>
-      {scores.length > 0 && <HistoryChart title="Score over time" history={scores} color={color} />}
+      {chart}
       <Row>
         <MetricTile
           label="Change"

@@ -12,7 +12,7 @@ import { listKeys } from '@fettle/domain/common';
 import { useStore } from '@tanstack/react-form';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, domainStyles } from '../../../theme.ts';
+import { colors, domainStyles, spacing } from '../../../theme.ts';
 import { useAppForm, useUnsavedChangesGuard } from '../../form/index.ts';
 import { Row, Text } from '../../ui/index.ts';
 import { EntryField } from './EntryField.tsx';
@@ -31,9 +31,10 @@ function DerivedValue({
   entry: TestEntry;
   context: TestEntryContext;
 }): ReactNode {
+  // A count is its own result.
+  if ('count' in entry) return null;
   const { test, unitSystem } = context;
   const { outcome } = evaluateTestEntry(entry, context);
-  if ('count' in entry) return null;
   return (
     <Text color={colors.mutedText} aria-live="polite">
       Your result:{' '}
@@ -128,6 +129,6 @@ export function EntryForm({ context, knownValues, onSubmit }: EntryFormProps): R
 }
 
 const styles = StyleSheet.create({
-  grid: { flexWrap: 'wrap' },
+  grid: { flexWrap: 'wrap', paddingTop: spacing.xs },
   save: { minWidth: 96 },
 });

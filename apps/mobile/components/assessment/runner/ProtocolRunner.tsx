@@ -6,12 +6,13 @@ import {
   type TestOutcome,
   type TestProtocol,
 } from '@fettle/domain/assessment';
+import type { CameraTestResult } from '@fettle/domain/pose';
 import { type ReactNode, useState } from 'react';
 import { useTestParticipant } from '../../../hooks/assessment/useTestParticipant.ts';
 import { useProfile } from '../../../hooks/useProfile.ts';
 import { useRecords } from '../../../hooks/useRecords.ts';
 import { useToasts } from '../../../providers/toast-context.ts';
-import { type CameraTestResult, CameraTestScreen } from '../../camera/CameraTestScreen.tsx';
+import { CameraTestScreen } from '../../camera/CameraTestScreen.tsx';
 import { CameraOption } from './CameraOption.tsx';
 import { EntryForm } from './EntryForm.tsx';
 import { TestInstructions } from './TestInstructions.tsx';

@@ -36,17 +36,17 @@ export function TestInstructions({
       {unscoredReason !== null && (
         <Notice title="You won’t get a score" message={UNSCORED_EXPLANATIONS[unscoredReason]} />
       )}
+      <Column gap={spacing.xs}>
+        <EquipmentCaption equipment={protocol.equipment} />
+        <IconCaption icon="shield-checkmark-outline" text={protocol.safetyNote} />
+      </Column>
       <DemoVideo
         clipCode={getTestClipCode(test.code, protocol.variant)}
         label={test.name}
         style={{ maxHeight: height * MAX_VIDEO_HEIGHT_FRACTION }}
       />
       <NumberedSteps steps={protocol.steps} color={domainStyles[test.domain].color} />
-      <Column gap={spacing.sm}>
-        <EquipmentCaption equipment={protocol.equipment} />
-        <IconCaption icon="shield-checkmark-outline" text={protocol.safetyNote} />
-        {exclusion !== null && <IconCaption icon="eye-off-outline" text={exclusion} />}
-      </Column>
+      {exclusion !== null && <IconCaption icon="eye-off-outline" text={exclusion} />}
     </>
   );
 }
