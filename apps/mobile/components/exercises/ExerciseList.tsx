@@ -44,7 +44,7 @@ export function ExerciseList({ exercises, onSelect, filters }: ExerciseListProps
           <EmptyState
             icon="search"
             title="No exercises found"
-            message={filters ? 'Try fewer words, or clear a filter.' : 'Try fewer words.'}
+            message={filters ? 'Try another word, or clear a filter.' : 'Try another word.'}
           />
         }
         keyboardDismissMode="on-drag"

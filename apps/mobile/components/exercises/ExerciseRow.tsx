@@ -1,5 +1,5 @@
-import { formatEquipment } from '@fettle/domain/exercise-search';
-import { type Exercise, MUSCLE_LABELS } from '@fettle/domain/exercises';
+import { formatExerciseSubtitle } from '@fettle/domain/exercise-search';
+import type { Exercise } from '@fettle/domain/exercises';
 import type { ReactNode } from 'react';
 import { Poster } from '../media/Poster.tsx';
 import { ListRow } from '../ui/index.ts';
@@ -14,8 +14,8 @@ export function ExerciseRow({ exercise, trailing, onSelect }: ExerciseRowProps):
   return (
     <ListRow
       title={exercise.name}
-      description={`${MUSCLE_LABELS[exercise.muscles[0]]} · ${formatEquipment(exercise)}`}
-      leading={<Poster clipCode={exercise.code} size={56} />}
+      description={formatExerciseSubtitle(exercise)}
+      leading={<Poster clipCode={exercise.code} size={60} />}
       trailing={trailing}
       onPress={() => onSelect(exercise)}
     />

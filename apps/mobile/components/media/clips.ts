@@ -13,7 +13,7 @@ const CLIPS_BY_CODE = new Map<string, Clip>(Object.entries(CLIP_ASSETS));
 const TEST_CLIP_CODES = new Map([
   ['pushUp:knees', 'kneePushUp'],
   ['vo2Max', 'briskWalk'],
-  ['vo2Max:run', 'run'],
+  ['vo2Max:run', 'easyRun'],
   ['chairStand30s', 'chairSitToStand'],
   ['sitToStand1Min', 'chairSitToStand'],
   ['squat60s', 'bodyweightSquat'],

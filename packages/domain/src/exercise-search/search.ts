@@ -1,21 +1,36 @@
 import MiniSearch from 'minisearch';
 import { type Exercise, EXERCISES, MUSCLE_LABELS } from '../exercises/index.ts';
-import { EQUIPMENT_LABELS } from '../profile/index.ts';
+import {
+  EXERCISE_CATEGORY_LABELS,
+  formatExerciseEquipment,
+  getExerciseCategory,
+} from './filters.ts';
 
 export const MAX_EXERCISE_QUERY_LENGTH = 60;
 
-/** Maps gym slang and abbreviations, in the singular, to the words of the catalog. */
-const SYNONYMS = new Map([
-  ['ab', 'core'],
-  ['bb', 'barbell'],
-  ['db', 'dumbbell'],
-  ['delt', 'shoulder'],
-  ['kb', 'kettlebell'],
-  ['ohp', 'overhead press'],
-  ['pec', 'chest'],
-  ['pressup', 'push up'],
-  ['rdl', 'romanian deadlift'],
-]);
+/** Maps slang, abbreviations and split compounds, in the singular, to the words of the catalog. */
+const SYNONYMS = {
+  ab: 'core',
+  'bar bell': 'barbell',
+  bb: 'barbell',
+  'body weight': 'bodyweight',
+  db: 'dumbbell',
+  'dead lift': 'deadlift',
+  delt: 'shoulder',
+  'dumb bell': 'dumbbell',
+  kb: 'kettlebell',
+  'kettle bell': 'kettlebell',
+  'kick back': 'kickback',
+  ohp: 'overhead press',
+  'over head': 'overhead',
+  pec: 'chest',
+  'press up': 'push up',
+  pressup: 'push up',
+  'pull down': 'pulldown',
+  'pull over': 'pullover',
+  'push down': 'pushdown',
+  rdl: 'romanian deadlift',
+};
 
 let cachedIndex: MiniSearch | undefined;
 
@@ -23,6 +38,23 @@ let cachedIndex: MiniSearch | undefined;
 function splitWords(text: string): string[] {
   const words = text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
   return words.map((word) => word.replace(/([^s])s$/, '$1'));
+}
+
+function replaceSynonyms(words: string[]): string {
+  // The surrounding spaces restrict a match to whole words.
+  let text = ` ${words.join(' ')} `;
+  for (const [phrase, replacement] of Object.entries(SYNONYMS)) {
+    text = text.replace(` ${phrase} `, ` ${replacement} `);
+  }
+  return text;
+}
+
+function listKeywords(exercise: Exercise): string[] {
+  return [
+    EXERCISE_CATEGORY_LABELS[getExerciseCategory(exercise)],
+    formatExerciseEquipment(exercise),
+    ...exercise.muscles.map((muscle) => MUSCLE_LABELS[muscle]),
+  ];
 }
 
 function buildIndex(): MiniSearch {
@@ -38,33 +70,25 @@ function buildIndex(): MiniSearch {
       name: exercise.name,
       // Adjacent words are also indexed as one, so that "pushup" matches "Push-up".
       compounds: nameWords.map((word, index) => word + (nameWords[index + 1] ?? '')).join(' '),
-      keywords: `${formatMuscles(exercise)} ${formatEquipment(exercise)}`,
+      keywords: listKeywords(exercise).join(' '),
     });
   }
   return searchIndex;
 }
 
-export function formatMuscles(exercise: Exercise): string {
-  return exercise.muscles.map((muscle) => MUSCLE_LABELS[muscle]).join(', ');
-}
-
-export function formatEquipment(exercise: Exercise): string {
-  return exercise.equipment.map((item) => EQUIPMENT_LABELS[item]).join(', ') || 'Bodyweight';
-}
-
 /**
- * Returns the members of `exercises` whose name, muscles or equipment match every word of `query`,
- * best match first. A query without words returns `exercises` in their order.
+ * Returns the members of `exercises` whose name, category, muscles or equipment match every word
+ * of `query`, best match first. A query without words returns `exercises` in their order.
  */
 export function searchExercises(
   exercises: readonly Exercise[],
   query: string,
 ): readonly Exercise[] {
-  const words = splitWords(query.replace(/press[\s-]+up/i, 'pressup'));
+  const words = splitWords(query);
   if (words.length === 0) return exercises;
 
   const searchIndex = (cachedIndex ??= buildIndex());
-  const expandedQuery = words.map((word) => SYNONYMS.get(word) ?? word).join(' ');
+  const expandedQuery = replaceSynonyms(words);
   const exactResults = searchIndex.search(expandedQuery);
   const results =
     exactResults.length > 0 ? exactResults : searchIndex.search(expandedQuery, { fuzzy: 0.3 });

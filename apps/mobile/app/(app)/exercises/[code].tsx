@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ExerciseScreen } from '../../../components/exercises/ExerciseScreen.tsx';
+
+export default function ExerciseRoute(): ReactNode {
+  const { code } = useLocalSearchParams<{ code: string }>();
+  return <ExerciseScreen exerciseCode={code} />;
+}

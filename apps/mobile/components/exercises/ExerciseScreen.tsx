@@ -1,0 +1,37 @@
+import { formatExerciseSubtitle } from '@fettle/domain/exercise-search';
+import { findExercise } from '@fettle/domain/exercises';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ExerciseProgress } from '../history/ExerciseProgress.tsx';
+import { DemoVideo } from '../media/DemoVideo.tsx';
+import { DetailScreen, EmptyState, PageTitle } from '../ui/index.ts';
+import { SuitabilityNotice } from './SuitabilityNotice.tsx';
+import { TechniqueCard } from './TechniqueCard.tsx';
+import { Variations } from './Variations.tsx';
+
+export function ExerciseScreen({ exerciseCode }: { exerciseCode: string }): ReactNode {
+  const exercise = findExercise(exerciseCode);
+  if (!exercise) {
+    return (
+      <DetailScreen title="Exercise">
+        <EmptyState
+          icon="barbell"
+          title="We can’t find that exercise"
+          message="It may need a newer version of Fettle."
+          action={{ label: 'Browse exercises', onPress: () => router.replace('/exercises') }}
+        />
+      </DetailScreen>
+    );
+  }
+
+  return (
+    <DetailScreen title="Exercise">
+      <PageTitle title={exercise.name} description={formatExerciseSubtitle(exercise)} />
+      <SuitabilityNotice exercise={exercise} />
+      <DemoVideo clipCode={exercise.code} label={exercise.name} />
+      <TechniqueCard exercise={exercise} />
+      <ExerciseProgress exerciseCode={exercise.code} />
+      <Variations exercise={exercise} />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,32 @@
+import { type Exercise, getExercise } from '@fettle/domain/exercises';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ListCard, Pill, SectionHeader } from '../ui/index.ts';
+import { ExerciseRow } from './ExerciseRow.tsx';
+
+function VariationRow({ code, label }: { code: string; label: string }): ReactNode {
+  return (
+    <ExerciseRow
+      exercise={getExercise(code)}
+      trailing={<Pill label={label} />}
+      onSelect={() => router.push(`/exercises/${code}`)}
+    />
+  );
+}
+
+export function Variations({
+  exercise: { easierCode, harderCode },
+}: {
+  exercise: Exercise;
+}): ReactNode {
+  if (easierCode === undefined && harderCode === undefined) return null;
+  return (
+    <>
+      <SectionHeader title="Variations" />
+      <ListCard>
+        {easierCode !== undefined && <VariationRow code={easierCode} label="Easier" />}
+        {harderCode !== undefined && <VariationRow code={harderCode} label="Harder" />}
+      </ListCard>
+    </>
+  );
+}
