@@ -7,11 +7,14 @@ import { Hono } from 'hono';
 import { createRealBackend, type RealBackend } from '../../support/real-backend.ts';
 import { PREVIEW_DIRECTORY } from './build-preview.ts';
 
-/** Serves the exported preview on a loopback port, with the real API under `/api`. */
+/** Serves the exported preview on a loopback port, with the real API under `/api` and its web pages. */
 export async function startPreviewServer(overrides: Parameters<typeof createRealBackend>[0] = {}) {
   const app = new Hono();
   app.all('/api/*', (context) =>
     backend.app.request(context.req.url.replace('/api', ''), context.req.raw),
+  );
+  app.on(['GET', 'POST'], ['/delete-account/*', '/privacy', '/static/*'], (context) =>
+    backend.app.fetch(context.req.raw),
   );
   app.use(serveStatic({ root: PREVIEW_DIRECTORY }));
   app.use(serveStatic({ root: PREVIEW_DIRECTORY, path: 'index.html' }));
