@@ -1,4 +1,4 @@
-import { computeServingNutrients, type ServingChoices } from '@fettle/domain/nutrition';
+import { computeServingNutrients, formatServingAmount } from '@fettle/domain/nutrition';
 import { memo, type ReactNode } from 'react';
 import { useFoodSearch } from '../../hooks/nutrition/useFoodSearch.ts';
 import { EmptyState, ListCard, LoadingState, SectionHeader, Text } from '../ui/index.ts';
@@ -6,12 +6,6 @@ import { type FoodFormValues, prefillFoodForm } from './food-form.ts';
 import { FoodRow } from './FoodRow.tsx';
 
 const MIN_QUERY_LENGTH = 2;
-
-/** Formats `150 grams`, `1 slice` or `2 × slice`. */
-function describeAmount({ serving, quantity }: ServingChoices): string {
-  const isMultiple = serving.grams !== 1 && (quantity !== 1 || /^\d/.test(serving.label));
-  return `${quantity}${isMultiple ? ' ×' : ''} ${serving.label}`;
-}
 
 interface FoodSearchResultsProps {
   query: string;
@@ -47,7 +41,7 @@ export const FoodSearchResults = memo(function Results({
             <FoodRow
               key={food.name}
               name={food.name}
-              detail={describeAmount(choices)}
+              detail={formatServingAmount(choices.serving, choices.quantity)}
               nutrients={computeServingNutrients(choices.serving, choices.quantity)}
               onPress={() => onSelect(prefillFoodForm(food.name, choices))}
             />

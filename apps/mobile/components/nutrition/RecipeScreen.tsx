@@ -2,6 +2,7 @@ import { type LocalDate, localDateSchema } from '@fettle/domain/common';
 import { findRecipe, getRecipeDiet, MEAL_SLOT_LABELS } from '@fettle/domain/nutrition';
 import { DIET_LABELS } from '@fettle/domain/profile';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useMealPlan, useMealPlanContext } from '../../hooks/nutrition/useMealPlan.ts';
 import { useDatedRecords } from '../../hooks/useRecords.ts';
 import { colors } from '../../theme.ts';
@@ -18,7 +19,6 @@ import { formatDiaryDate, formatKcal, SLOT_STYLES } from './display.ts';
 import { NutrientsCard } from './NutrientsCard.tsx';
 import { EatenMealActions, UneatenMealActions } from './RecipeActions.tsx';
 import { RecipeDetails } from './RecipeDetails.tsx';
-import { StyleSheet } from 'react-native';
 
 function MissingMealScreen(): ReactNode {
   return (
@@ -68,7 +68,7 @@ function PlannedRecipeScreen({ date, mealCode }: { date: LocalDate; mealCode: st
         {log && (
           <Pill
             icon="checkmark-circle"
-            label={`Eaten · ${formatKcal(log.kcal)}`}
+            label={`${formatKcal(log.kcal)} logged`}
             color={colors.green}
           />
         )}

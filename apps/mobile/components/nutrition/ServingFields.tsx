@@ -1,23 +1,18 @@
-import { createUnit, formatNumber, listKeys, validateNumber } from '@fettle/domain/common';
+import { createUnit, listKeys, validateNumber } from '@fettle/domain/common';
 import {
   computeServingNutrients,
+  formatServingSuffix,
   type Serving,
   SERVING_QUANTITY_RANGE,
 } from '@fettle/domain/nutrition';
 import { useStore } from '@tanstack/react-form';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../theme.ts';
 import { buildNumberValidators, withForm } from '../form/index.ts';
-import { Chip, Column, Row } from '../ui/index.ts';
+import { Chip, Column } from '../ui/index.ts';
 import { EMPTY_FOOD_FORM } from './food-form.ts';
 
 const QUANTITY_UNIT = createUnit('', 2);
-
-/** Formats the unit after the quantity: `grams`, `× serving` or `× slice (36 g)`. */
-function describeUnit({ label, grams }: Serving): string {
-  if (grams === 1) return label;
-  return grams === null || label.includes(' ml ') ? `× ${label}` : `× ${formatNumber(grams, 1)} g`;
-}
 
 /** The amount of a known food. A change overwrites the nutrient fields. */
 export const ServingFields = withForm({
@@ -52,12 +47,20 @@ export const ServingFields = withForm({
               label="Amount"
               range={SERVING_QUANTITY_RANGE}
               unit={QUANTITY_UNIT}
-              suffix={describeUnit(selectedServing)}
+              suffix={formatServingSuffix(selectedServing)}
             />
           )}
         </form.AppField>
         {servings.length > 1 && (
-          <Row role="radiogroup" aria-label="Portion" style={styles.servings}>
+          <ScrollView
+            horizontal
+            role="radiogroup"
+            aria-label="Portion"
+            keyboardShouldPersistTaps="handled"
+            showsHorizontalScrollIndicator={false}
+            style={styles.scroller}
+            contentContainerStyle={styles.servings}
+          >
             {servings.map((serving) => (
               <Chip
                 key={serving.label}
@@ -67,7 +70,7 @@ export const ServingFields = withForm({
                 onPress={() => selectServing(serving)}
               />
             ))}
-          </Row>
+          </ScrollView>
         )}
       </Column>
     );
@@ -75,5 +78,6 @@ export const ServingFields = withForm({
 });
 
 const styles = StyleSheet.create({
-  servings: { flexWrap: 'wrap' },
+  scroller: { marginHorizontal: -spacing.gutter },
+  servings: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
 });

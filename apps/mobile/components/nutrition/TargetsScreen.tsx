@@ -25,7 +25,7 @@ import { NutritionAdviceBanner } from './NutritionAdviceBanner.tsx';
 
 const ADJUSTMENT_DESCRIPTIONS: Record<EnergyAdjustment['reason'], string> = {
   maintenance: 'Enough to keep your weight steady',
-  deficit: '20% less than you use, and 500 kcal less at most',
+  deficit: 'A 20% cut, up to 500 kcal',
   surplus: '10% extra to build with',
   pregnancy: 'No weight loss in pregnancy, and extra from the second trimester',
   glp1: 'No cut, as GLP-1 medication already lowers your appetite',
@@ -83,7 +83,7 @@ export function TargetsScreen(): ReactNode {
           icon="bed"
           color={colors.violet}
           title="At rest"
-          description={`For your sex and height, at ${age} and ${formatQuantity(profile.weightKg, massUnit)}`}
+          description={`Age ${age}, ${formatQuantity(profile.weightKg, massUnit)}, height and sex`}
           value={formatNumber(restingKcal)}
         />
         <EnergyRow
@@ -114,8 +114,17 @@ export function TargetsScreen(): ReactNode {
       </ListCard>
       <SectionHeader title="Macros" />
       <ListCard>
-        {MACRO_STYLES.map(({ field, label }) => (
-          <ListRow key={field} title={label} description={macroDescriptions[field]} />
+        {MACRO_STYLES.map(({ field, label, color }) => (
+          <ListRow
+            key={field}
+            title={label}
+            description={macroDescriptions[field]}
+            trailing={
+              <Text variant="heading" color={color}>
+                {formatNumber(targets[field])} g
+              </Text>
+            }
+          />
         ))}
       </ListCard>
       <Text variant="caption">

@@ -7,9 +7,9 @@ import {
 } from '@fettle/domain/common';
 import { type FoodLog, type MealPlan, summarizeIntake } from '@fettle/domain/nutrition';
 import type { ReactNode } from 'react';
+import { colors } from '../../theme.ts';
 import { ColumnChart } from '../charts/ColumnChart.tsx';
 import { Card, EmptyState, MetricTile, Row, SectionHeader, Text } from '../ui/index.ts';
-import { colors } from '../../theme.ts';
 import { formatKcal } from './display.ts';
 
 interface WeekTrendProps {

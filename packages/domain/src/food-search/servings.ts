@@ -2,44 +2,58 @@ import { GRAMS_PER_OUNCE } from '../nutrition/measures.ts';
 import { scaleNutrients } from '../nutrition/nutrients.ts';
 import type { Serving, ServingChoices } from '../nutrition/servings.ts';
 import type { Food, FoodPortion } from './food.ts';
-import { splitTerms } from './terms.ts';
+import { isQualifierTerm, splitTerms } from './terms.ts';
 
 const GRAM: FoodPortion = { label: 'grams', grams: 1 };
-const OUNCE: FoodPortion = { label: 'ounces', grams: GRAMS_PER_OUNCE };
 /** The drinks in the table are within 5% of the density of water. */
 const MILLILITER: FoodPortion = { label: 'ml', grams: 1 };
+const OUNCE: FoodPortion = { label: 'ounces', grams: GRAMS_PER_OUNCE };
+const UNITS = [GRAM, MILLILITER, OUNCE];
+
 const LEADING_NUMBER_PATTERN = /^\s*(\d+(?:[.,]\d{1,2})?)\s*[a-z]/i;
 
-function toServing(food: Food, portion: FoodPortion): Serving {
-  const { label, grams } = portion;
-  const defaultQuantity = portion === GRAM || portion === MILLILITER ? 100 : 1;
-  return { label, grams, defaultQuantity, nutrients: scaleNutrients(food, grams / 100) };
+function isVolumePortion({ label }: FoodPortion): boolean {
+  return label.includes(' ml ');
 }
 
-/** Returns the portion whose label shares the most terms with `query`, if any label shares one. */
-function findNamedPortion(portions: FoodPortion[], query: string): FoodPortion | undefined {
-  const queryTerms = splitTerms(query);
+function toServing(food: Food, portion: FoodPortion): Serving {
+  return {
+    label: portion.label,
+    isUnit: UNITS.includes(portion),
+    grams: isVolumePortion(portion) ? null : portion.grams,
+    defaultQuantity: portion === GRAM || portion === MILLILITER ? 100 : 1,
+    nutrients: scaleNutrients(food, portion.grams / 100),
+  };
+}
+
+/** Returns the portion whose label has the most of `terms`, if any label has one. */
+function findNamedPortion(portions: FoodPortion[], terms: string[]): FoodPortion | undefined {
   const matchCounts = portions.map(
-    ({ label }) => splitTerms(label).filter((term) => queryTerms.includes(term)).length,
+    ({ label }) => splitTerms(label).filter((term) => terms.includes(term)).length,
   );
   return portions[matchCounts.indexOf(Math.max(1, ...matchCounts))];
 }
 
 /**
- * Lists the servings of `food` and preselects the amount in `query`, such as `200g rice` or
- * `2 eggs`. A number is ignored unless the query names its unit: `10 cashews` is not 10 handfuls.
+ * Lists the servings of `food` and preselects the amount in `query`: `200g rice`, `2 eggs`, `large
+ * banana`. A number is ignored unless the query names its unit: `10 cashews` is not 10 handfuls.
  */
 export function listFoodServings(food: Food, query: string): ServingChoices {
-  const isDrink = food.portions.some(({ label }) => label.includes(' ml '));
-  const baseUnit = isDrink ? MILLILITER : GRAM;
-  const units = [baseUnit, OUNCE];
-  const servings = [...food.portions, ...units].map((portion) => toServing(food, portion));
+  const { portions } = food;
+  const terms = splitTerms(query);
+  const units = portions.some(isVolumePortion) ? UNITS : [GRAM, OUNCE];
+  // Grams follow the default portion, so that both are visible without scrolling.
+  const servings = [...new Set([...portions.slice(0, 1), GRAM, ...portions, ...units])].map(
+    (portion) => toServing(food, portion),
+  );
 
-  const typedQuantity = Number(LEADING_NUMBER_PATTERN.exec(query)?.[1]?.replace(',', '.'));
-  const namedPortion = findNamedPortion(units, query) ?? findNamedPortion(food.portions, query);
-  if (typedQuantity > 0 && namedPortion) {
-    return { servings, serving: toServing(food, namedPortion), quantity: typedQuantity };
+  const quantity = Number(LEADING_NUMBER_PATTERN.exec(query)?.[1]?.replace(',', '.'));
+  const countedPortion = findNamedPortion(units, terms) ?? findNamedPortion(portions, terms);
+  if (quantity > 0 && countedPortion) {
+    return { servings, serving: toServing(food, countedPortion), quantity };
   }
-  const serving = toServing(food, food.portions[0] ?? baseUnit);
+  const defaultPortion =
+    findNamedPortion(portions, terms.filter(isQualifierTerm)) ?? portions[0] ?? GRAM;
+  const serving = toServing(food, defaultPortion);
   return { servings, serving, quantity: serving.defaultQuantity };
 }

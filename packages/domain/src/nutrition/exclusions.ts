@@ -2,6 +2,7 @@ import { listKeys } from '../common/index.ts';
 import { type Allergen, ALLERGENS, type Diet, type Profile } from '../profile/index.ts';
 import { type IngredientCode, INGREDIENTS } from './ingredients/index.ts';
 import type { IngredientOrigin } from './ingredients/ingredient.ts';
+import { findRecipe } from './recipes/index.ts';
 import type { Recipe } from './recipes/recipe.ts';
 
 export type FoodPreferences = Pick<Profile, 'dietPref' | 'allergies' | 'screeningFlags'>;
@@ -29,6 +30,11 @@ function isIngredientAllowed(code: IngredientCode, preferences: FoodPreferences)
 
 export function isRecipeAllowed(recipe: Recipe, preferences: FoodPreferences): boolean {
   return listIngredientCodes(recipe).every((code) => isIngredientAllowed(code, preferences));
+}
+
+export function findAllowedRecipe(code: string, preferences: FoodPreferences): Recipe | undefined {
+  const recipe = findRecipe(code);
+  return recipe && isRecipeAllowed(recipe, preferences) ? recipe : undefined;
 }
 
 export function listRecipeAllergens(recipe: Recipe): Allergen[] {

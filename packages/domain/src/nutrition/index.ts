@@ -1,13 +1,12 @@
-export * from './alternatives.ts';
 export { describeIngredients } from './amounts.ts';
 export * from './diary.ts';
 export { getRecipeDiet, listRecipeAllergens } from './exclusions.ts';
-export { type Macros, type Nutrients, sumNutrients } from './nutrients.ts';
+export { type Nutrients, sumNutrients } from './nutrients.ts';
 export * from './plan-resolution.ts';
-export { generateMealPlan } from './planner.ts';
 export { findRecipe } from './recipes/index.ts';
 export type { Recipe } from './recipes/recipe.ts';
 export * from './schema.ts';
 export * from './servings.ts';
 export * from './shortfall.ts';
+export { listMealAlternatives } from './swaps.ts';
 export * from './targets.ts';

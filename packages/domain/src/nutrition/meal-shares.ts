@@ -1,11 +1,14 @@
-import type { MealCode, MealSlot } from './schema.ts';
+import { sumValues } from '../common/index.ts';
+import { sumNutrients } from './nutrients.ts';
+import type { MealTarget } from './portions.ts';
+import type { MealCode, MealPlan, MealSlot } from './schema.ts';
 
 export interface MealShare {
   code: MealCode;
   slot: MealSlot;
   /** The meal's share of the day's targets, relative to the other meals. */
   weight: number;
-  /** The lowest daily target that includes the meal. Extra snacks keep large days in portion. */
+  /** The lowest daily target that includes the meal. Extra snacks limit the portion sizes. */
   minKcalTarget: number;
   /** The most recipes that the meal rotates through. */
   rotationLength: number;
@@ -26,4 +29,19 @@ const MEAL_SHARES: readonly MealShare[] = [
 
 export function listMealShares(kcalTarget: number): MealShare[] {
   return MEAL_SHARES.filter((share) => kcalTarget >= share.minKcalTarget);
+}
+
+/** A meal's target is its share of what the earlier meals leave, which corrects their error. */
+export function computeMealTarget(plan: MealPlan, mealCode: MealCode): MealTarget {
+  const shares = listMealShares(plan.kcalTarget);
+  const remainingShares = shares.slice(shares.findIndex(({ code }) => code === mealCode));
+  const remainingWeight = sumValues(remainingShares, ({ weight }) => weight);
+  const fraction = (remainingShares[0]?.weight ?? 0) / remainingWeight;
+  const planned = sumNutrients(
+    plan.meals.filter((meal) => !remainingShares.some(({ code }) => code === meal.code)),
+  );
+  return {
+    kcal: (plan.kcalTarget - planned.kcal) * fraction,
+    proteinG: (plan.proteinG - planned.proteinG) * fraction,
+  };
 }

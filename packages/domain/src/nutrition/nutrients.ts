@@ -1,13 +1,10 @@
 import { roundToDecimals } from '../common/index.ts';
 
-export interface Macros {
+export interface Nutrients {
+  kcal: number;
   proteinG: number;
   carbsG: number;
   fatG: number;
-}
-
-export interface Nutrients extends Macros {
-  kcal: number;
 }
 
 export function sumNutrients(items: readonly Nutrients[]): Nutrients {

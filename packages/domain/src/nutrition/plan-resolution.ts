@@ -1,10 +1,10 @@
 import { addCalendarDays, computeAge, type LocalDate, sortByKey } from '../common/index.ts';
 import type { Profile } from '../profile/index.ts';
-import { isRecipeAllowed } from './exclusions.ts';
+import { findAllowedRecipe } from './exclusions.ts';
 import type { Nutrients } from './nutrients.ts';
-import { generateMealPlan, type MealSwap } from './planner.ts';
-import { findRecipe } from './recipes/index.ts';
+import { generateMealPlan } from './planner.ts';
 import type { MealPlan, PlannedMeal } from './schema.ts';
+import { applyMealSwaps, type MealSwap } from './swaps.ts';
 import { calculateNutritionTargets } from './targets.ts';
 
 export interface MealPlanContext {
@@ -44,11 +44,6 @@ function findPreviousDinner(date: LocalDate, context: MealPlanContext): PlannedM
   );
 }
 
-function isMealAllowed(meal: PlannedMeal, profile: Profile): boolean {
-  const recipe = findRecipe(meal.recipeCode);
-  return recipe !== undefined && isRecipeAllowed(recipe, profile);
-}
-
 /**
  * Returns the plan to display for `date`. A stored past day is kept, less the meals that are now
  * excluded. Any other day is generated from the current profile, its stored swaps and `newSwap`.
@@ -61,18 +56,18 @@ export function resolveMealPlan(
   const { profile, today } = context;
   const stored = findStoredMealPlan(date, context);
   if (stored && date < today) {
-    return { ...stored, meals: stored.meals.filter((meal) => isMealAllowed(meal, profile)) };
+    const meals = stored.meals.filter((meal) => findAllowedRecipe(meal.recipeCode, profile));
+    return { ...stored, meals };
   }
-  const keptSwaps =
-    stored?.meals.filter((meal) => meal.isSwapped && meal.code !== newSwap?.code) ?? [];
   const previousDinner = findPreviousDinner(date, context);
-  return generateMealPlan({
+  const plan = generateMealPlan({
     date,
     targets: resolveTargets(date, context),
     preferences: profile,
-    swaps: newSwap ? [...keptSwaps, newSwap] : keptSwaps,
     avoidedRecipeCodes: previousDinner ? [previousDinner.recipeCode] : [],
   });
+  const storedSwaps = stored?.meals.filter((meal) => meal.isSwapped) ?? [];
+  return applyMealSwaps(plan, newSwap ? [newSwap, ...storedSwaps] : storedSwaps, profile);
 }
 
 function buildPlanKey({ kcalTarget, proteinG, meals }: MealPlan): string {
