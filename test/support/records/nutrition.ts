@@ -1,5 +1,23 @@
-import type { FoodLog } from '@fettle/domain/nutrition';
-import { buildRecordFields, TEST_DATE } from './common.ts';
+import {
+  type FoodLog,
+  type MealSwap,
+  type NutritionPlan,
+  resolveMealPlan,
+} from '@fettle/domain/nutrition';
+import { buildProfile } from '../users.ts';
+import { buildRecordFields, TEST_DATE, TEST_INSTANT } from './common.ts';
+
+/** Builds the default test user's plan for `TEST_DATE`. */
+export function buildNutritionPlan(swap?: MealSwap): NutritionPlan {
+  const context = {
+    profile: buildProfile(),
+    birthDate: '1987-01-01',
+    today: TEST_DATE,
+    storedPlans: [],
+  };
+  const plan = resolveMealPlan(TEST_DATE, context, swap);
+  return { ...plan, id: TEST_DATE, updatedAt: TEST_INSTANT, isAutomatic: swap === undefined };
+}
 
 export function buildFoodLog(overrides: Partial<FoodLog> = {}): FoodLog {
   return {

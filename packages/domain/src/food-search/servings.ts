@@ -16,6 +16,11 @@ function isVolumePortion({ label }: FoodPortion): boolean {
   return label.includes(' ml ');
 }
 
+/** False for a label such as `0.5 cup`, which a typed `2 cups` must not multiply. */
+function isSingleItem(portion: FoodPortion): boolean {
+  return isVolumePortion(portion) || !/^\d/.test(portion.label);
+}
+
 function toServing(food: Food, portion: FoodPortion): Serving {
   return {
     label: portion.label,
@@ -48,7 +53,8 @@ export function listFoodServings(food: Food, query: string): ServingChoices {
   );
 
   const quantity = Number(LEADING_NUMBER_PATTERN.exec(query)?.[1]?.replace(',', '.'));
-  const countedPortion = findNamedPortion(units, terms) ?? findNamedPortion(portions, terms);
+  const countedPortion =
+    findNamedPortion(units, terms) ?? findNamedPortion(portions.filter(isSingleItem), terms);
   if (quantity > 0 && countedPortion) {
     return { servings, serving: toServing(food, countedPortion), quantity };
   }

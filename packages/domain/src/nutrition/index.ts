@@ -8,5 +8,5 @@ export type { Recipe } from './recipes/recipe.ts';
 export * from './schema.ts';
 export * from './servings.ts';
 export * from './shortfall.ts';
-export { listMealAlternatives } from './swaps.ts';
+export { listMealAlternatives, type MealSwap } from './swaps.ts';
 export * from './targets.ts';

@@ -16,7 +16,7 @@ export function describeMealPlanShortfall(plan: MealPlan): string | null {
     .map((share) => share.slot);
   if (missingSlots.length > 0) {
     const slotList = formatList([...new Set(missingSlots)]);
-    sentences.push(`No recipe for ${slotList} fits your diet and allergies.`);
+    sentences.push(`No recipe fits your diet and allergies for ${slotList}.`);
   }
 
   const kcalError = Math.abs(kcal - plan.kcalTarget);

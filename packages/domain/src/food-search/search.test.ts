@@ -1,0 +1,80 @@
+import * as fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { MAX_FOOD_NAME_LENGTH } from '../nutrition/index.ts';
+import { searchFoods } from './search.ts';
+import { FOOD_ROWS } from './tables.ts';
+
+const EXPECTED_FIRST_RESULTS = {
+  'an everyday name': {
+    egg: 'Egg, boiled',
+    chicken: 'Chicken breast, cooked',
+    RICE: 'White rice, cooked',
+    '2% milk': 'Milk, semi-skimmed (2%)',
+  },
+  'a British or American name': {
+    courgette: 'Courgette (zucchini)',
+    eggplant: 'Aubergine (eggplant)',
+    shrimp: 'Prawns, cooked',
+    crisps: 'Crisps (potato chips)',
+    'greek yogurt': 'Greek yoghurt',
+  },
+  'a singular or a plural': {
+    strawberry: 'Strawberries',
+    tomatoes: 'Tomato',
+    cookies: 'Chocolate chip cookie',
+    peaches: 'Peach',
+  },
+  'a misspelling': {
+    brocoli: 'Broccoli',
+    avacado: 'Avocado',
+    piza: 'Pizza, cheese',
+    'oragne juice': 'Orange juice',
+  },
+  'word order and spacing': {
+    'eggs scrambled': 'Scrambled eggs',
+    'milk chocolate': 'Milk chocolate',
+    'chocolate milk': 'Chocolate milk',
+    peanutbutter: 'Peanut butter',
+    'water melon': 'Watermelon',
+  },
+  accents: { 'creme fraiche': 'Crème fraîche', 'café latte': 'Latte' },
+  'a leading amount': {
+    '200g salmon': 'Salmon, cooked',
+    '½ banana': 'Banana',
+    'a can of coke': 'Cola',
+    '2 slices of toast': 'Toast, white',
+  },
+  'a prefix': { bana: 'Banana', can: 'Melon, cantaloupe' },
+  'a less common food': { 'black pepper': 'Spices, pepper, black', quince: 'Quinces, raw' },
+};
+
+describe.each(Object.entries(EXPECTED_FIRST_RESULTS))('%s', (_category, expectedNames) => {
+  test.each(Object.entries(expectedNames))('%s finds %s first', (query, expectedName) => {
+    expect(searchFoods(query)[0]?.name).toBe(expectedName);
+  });
+});
+
+test('nutrients are per 100 g', () => {
+  expect(searchFoods('banana')[0]).toMatchObject({
+    kcal: 89,
+    proteinG: 1.1,
+    carbsG: 22.8,
+    fatG: 0.3,
+  });
+});
+
+test.each(['', '  ', '200', 'xqzv', '🍌'])('the query "%s" has no results', (query) => {
+  expect(searchFoods(query)).toEqual([]);
+});
+
+test('any text returns at most 30 foods', async () => {
+  await fc.assert(fc.property(fc.string(), (query) => searchFoods(query).length <= 30));
+});
+
+test('food names are unique', () => {
+  expect(new Set(FOOD_ROWS.map(([name]) => name)).size).toBe(FOOD_ROWS.length);
+});
+
+test('each food name fits in a food log', () => {
+  expect(FOOD_ROWS.filter(([name]) => name.length > MAX_FOOD_NAME_LENGTH)).toEqual([]);
+});

@@ -1,0 +1,28 @@
+import { expect, test } from 'vitest';
+import { computeServingNutrients, formatServingAmount } from '../nutrition/index.ts';
+import { searchFoods } from './search.ts';
+import { listFoodServings } from './servings.ts';
+
+test.each([
+  ['banana', '1 medium banana', 105],
+  ['large banana', '1 large banana', 121],
+  ['2 eggs', '2 × large egg', 155],
+  ['1,5 slices of bread', '1.5 × slice', 144],
+  ['150g rice', '150 grams', 195],
+  ['6 oz chicken breast', '6 ounces', 281],
+  ['milk', '250 ml glass', 129],
+  ['300 ml milk', '300 ml', 150],
+  ['almonds', '1 handful', 162],
+  ['10 cashews', '1 handful', 155],
+])('"%s" preselects %s, which has %i kcal', (query, expectedAmount, expectedKcal) => {
+  const { serving, quantity } = listFoodServings(searchFoods(query)[0]!, query);
+
+  expect(formatServingAmount(serving, quantity)).toBe(expectedAmount);
+  expect(computeServingNutrients(serving, quantity).kcal).toBe(expectedKcal);
+});
+
+test('a typed count does not multiply a fractional portion', () => {
+  const food = { ...searchFoods('peas')[0]!, portions: [{ label: '0.5 cup', grams: 80 }] };
+
+  expect(listFoodServings(food, '2 cups of peas').quantity).toBe(1);
+});

@@ -1,0 +1,117 @@
+import { createUpsert } from '@fettle/domain/sync';
+import { expect, test } from '@jest/globals';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { buildNutritionPlan } from '../../support/records/nutrition.ts';
+import { pressButton, pressControl, renderApp } from '../support/app.tsx';
+
+const DAY_MS = 86_400_000;
+const SALMON_PLAN = createUpsert(
+  'nutritionPlans',
+  buildNutritionPlan({ code: 'dinner', recipeCode: 'salmonPotatoes' }),
+);
+
+async function changeGoalToFatLoss() {
+  await act(async () => router.push('/plan-settings'));
+  await pressControl('radio', /Fat loss/);
+  await pressButton('Save');
+}
+
+test('a new goal gives the same target on the tab and on the targets screen', async () => {
+  await renderApp('/nutrition');
+
+  await changeGoalToFatLoss();
+
+  expect(await screen.findByText('of 1,903 kcal')).toBeOnTheScreen();
+  await pressButton(/How this is worked out/);
+  expect(await screen.findByText('1,903 kcal')).toBeOnTheScreen();
+});
+
+test('yesterday keeps its target after a new goal', async () => {
+  const phone = await renderApp('/nutrition');
+  phone.services.clock.advanceTime(DAY_MS);
+  await phone.launchApp('/nutrition');
+
+  await changeGoalToFatLoss();
+  await pressButton('Previous day');
+
+  expect(await screen.findByText('of 2,379 kcal')).toBeOnTheScreen();
+});
+
+test('the day on which the goal changed keeps the new target', async () => {
+  const phone = await renderApp('/nutrition');
+  await changeGoalToFatLoss();
+
+  phone.services.clock.advanceTime(DAY_MS);
+  await phone.launchApp('/nutrition');
+  await pressButton('Previous day');
+
+  expect(await screen.findByText('of 1,903 kcal')).toBeOnTheScreen();
+});
+
+test('a new allergy removes a meal from today’s plan', async () => {
+  await renderApp('/nutrition', { changes: [SALMON_PLAN] });
+
+  await pressButton(/Diet and allergies/);
+  await pressControl('checkbox', 'Fish');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: /Dinner/ })).not.toHaveTextContent(/Salmon/);
+});
+
+test('a swap made offline is kept after a restart', async () => {
+  const phone = await renderApp('/meals/2027-01-08/dinner');
+  await act(async () => phone.services.connectivity.setOnline(false));
+
+  await pressButton('Swap');
+  await pressButton(/Lentil cottage pie/);
+  await phone.launchApp('/meals/week');
+
+  expect(await screen.findByText('Lentil cottage pie')).toBeOnTheScreen();
+});
+
+test('the week ahead has seven dinners', async () => {
+  await renderApp('/meals/week');
+
+  expect(await screen.findAllByText(/^Dinner ·/)).toHaveLength(7);
+});
+
+test('a recipe uses ounces for a user with imperial units', async () => {
+  await renderApp('/meals/2027-01-07/dinner', {
+    profile: { units: 'imperial' },
+    changes: [SALMON_PLAN],
+  });
+
+  expect(await screen.findAllByText(/ oz$/)).toHaveLength(3);
+});
+
+test('a future meal cannot be marked as eaten', async () => {
+  await renderApp('/nutrition');
+
+  await pressButton('Next day');
+
+  expect(screen.queryByRole('checkbox')).toBeNull();
+});
+
+test('a day that misses its targets says so', async () => {
+  await renderApp('/nutrition', {
+    profile: { goalPath: 'muscleGain', heightCm: 230, weightKg: 300 },
+  });
+
+  expect(await screen.findByText(/kcal under your target/)).toBeOnTheScreen();
+});
+
+test('a user with a screening flag sees the advice banner', async () => {
+  await renderApp('/nutrition', { profile: { screeningFlags: ['glp1'] } });
+
+  expect(await screen.findByText(/Ask a doctor or dietitian/)).toBeOnTheScreen();
+});
+
+test.each(['/meals/2027-01-07/brunch', '/meals/someday/dinner'])(
+  '%s explains that the meal does not exist',
+  async (path) => {
+    await renderApp(path);
+
+    expect(await screen.findByText('That meal isn’t in your plan')).toBeOnTheScreen();
+  },
+);
