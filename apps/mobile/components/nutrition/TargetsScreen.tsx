@@ -83,7 +83,7 @@ export function TargetsScreen(): ReactNode {
           icon="bed"
           color={colors.violet}
           title="At rest"
-          description={`Age ${age}, ${formatQuantity(profile.weightKg, massUnit)}, height and sex`}
+          description={`From your age, sex, height and weight of ${formatQuantity(profile.weightKg, massUnit)}`}
           value={formatNumber(restingKcal)}
         />
         <EnergyRow

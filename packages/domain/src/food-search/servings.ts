@@ -47,19 +47,20 @@ export function listFoodServings(food: Food, query: string): ServingChoices {
   const { portions } = food;
   const terms = splitTerms(query);
   const units = portions.some(isVolumePortion) ? UNITS : [GRAM, OUNCE];
-  // Grams follow the default portion, so that both are visible without scrolling.
-  const servings = [...new Set([...portions.slice(0, 1), GRAM, ...portions, ...units])].map(
-    (portion) => toServing(food, portion),
-  );
 
-  const quantity = Number(LEADING_NUMBER_PATTERN.exec(query)?.[1]?.replace(',', '.'));
-  const countedPortion =
+  const typedQuantity = Number(LEADING_NUMBER_PATTERN.exec(query)?.[1]?.replace(',', '.'));
+  const namedUnit =
     findNamedPortion(units, terms) ?? findNamedPortion(portions.filter(isSingleItem), terms);
-  if (quantity > 0 && countedPortion) {
-    return { servings, serving: toServing(food, countedPortion), quantity };
-  }
-  const defaultPortion =
-    findNamedPortion(portions, terms.filter(isQualifierTerm)) ?? portions[0] ?? GRAM;
-  const serving = toServing(food, defaultPortion);
-  return { servings, serving, quantity: serving.defaultQuantity };
+  const countedPortion = typedQuantity > 0 ? namedUnit : undefined;
+  const namedSize = findNamedPortion(portions, terms.filter(isQualifierTerm));
+  const selectedPortion = countedPortion ?? namedSize ?? portions[0] ?? GRAM;
+
+  // The selection and grams come first, so that both are visible without scrolling.
+  const orderedPortions = [...new Set([selectedPortion, GRAM, ...portions, ...units])];
+  const serving = toServing(food, selectedPortion);
+  return {
+    servings: orderedPortions.map((portion) => toServing(food, portion)),
+    serving,
+    quantity: countedPortion ? typedQuantity : serving.defaultQuantity,
+  };
 }
