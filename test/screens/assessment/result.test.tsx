@@ -71,6 +71,21 @@ test('a result shows its effect on the wellness age', async () => {
   expect(screen.getByText('1.0 year younger')).toBeOnTheScreen();
 });
 
+test('a first result in a fourth area says that the estimate now includes it', async () => {
+  const balance = buildAssessmentResult({ domain: 'balance', takenAt: LATER_INSTANT });
+  await renderResult(balance, buildDomainScores([60, 70, 80]));
+
+  expect(screen.getByText('Your estimate now includes this area.')).toBeOnTheScreen();
+});
+
+test('a result from before a pregnancy shows no weight target', async () => {
+  const result = buildScoredResult({ testCode: 'bmi', rawValue: 30 });
+  await renderWithResults(`/results/${result.id}`, [result], { screeningFlags: ['pregnancy'] });
+
+  expect(screen.getByText('30 kg/m²')).toBeOnTheScreen();
+  expect(screen.queryByText(/would reach/)).not.toBeOnTheScreen();
+});
+
 test('deleting a result recomputes the wellness age', async () => {
   const mistake = buildAssessmentResult({ score: 99, takenAt: LATER_INSTANT });
   const phone = await renderResult(mistake, buildDomainScores([60, 70, 80]));

@@ -1,5 +1,4 @@
-import { type DatedValue, sampleHistory } from '@fettle/domain/assessment';
-import { formatRelativeDate } from '@fettle/domain/common';
+import { type DatedValue, formatHistoryDate, sampleHistory } from '@fettle/domain/assessment';
 import type { ReactNode } from 'react';
 import { useToday } from '../../hooks/useClock.ts';
 import { spacing } from '../../theme.ts';
@@ -16,7 +15,7 @@ interface HistoryChartProps {
 export function HistoryChart({ title, history, color }: HistoryChartProps): ReactNode {
   const today = useToday();
   const points = sampleHistory(history).map(({ date, value }) => ({
-    label: formatRelativeDate(date, today),
+    label: formatHistoryDate(date, today),
     value,
   }));
   return (

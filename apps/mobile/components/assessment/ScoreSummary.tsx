@@ -1,6 +1,5 @@
 import {
   describePercentile,
-  describeScoreTarget,
   EVIDENCE_GRADE_LABELS,
   formatTestValue,
   isRoughEstimate,
@@ -9,10 +8,9 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../hooks/useProfile.ts';
-import { colors, domainStyles, spacing } from '../../theme.ts';
-import { Column, Icon, Pill, Row, Text } from '../ui/index.ts';
+import { colors, spacing } from '../../theme.ts';
+import { Column, Pill, Row, Text } from '../ui/index.ts';
 import { CameraVerifiedPill } from './CameraVerifiedPill.tsx';
-import { CardFooter } from './CardFooter.tsx';
 import { ScoreRing } from './ScoreRing.tsx';
 
 /** The score ring beside the raw value and the percentile sentence. */
@@ -35,17 +33,6 @@ export function ScoreSummary({ result }: { result: ScoredResult }): ReactNode {
         </Row>
       </Column>
     </Row>
-  );
-}
-
-/** A card footer that says what reaches the next ten. */
-export function TargetFooter({ result }: { result: ScoredResult }): ReactNode {
-  const { units } = useProfile();
-  return (
-    <CardFooter>
-      <Icon name="flag" size={18} color={domainStyles[result.domain].color} />
-      <Text variant="label">{describeScoreTarget(result, units)}</Text>
-    </CardFooter>
   );
 }
 

@@ -71,7 +71,7 @@ export function resolveTestOffer(test: FitnessTest, participant: TestParticipant
     return {
       test,
       protocols: [],
-      exclusion: 'We have no results for your age to compare it with.',
+      exclusion: 'There’s no comparison data for your age.',
     };
   }
   return selectTestProtocols(test, participant);

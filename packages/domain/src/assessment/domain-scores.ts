@@ -14,12 +14,12 @@ export function sortResultsByTime<Result extends AssessmentResult>(
   return [...results].sort((left, right) => (isEarlier(left, right) ? -1 : 1));
 }
 
-/** Returns those of `results` that precede `reference`, oldest first. */
+/** Returns those of `results` that precede `reference`, in their given order. */
 export function listResultsBefore(
   reference: AssessmentResult,
   results: readonly AssessmentResult[],
 ): AssessmentResult[] {
-  return sortResultsByTime(results.filter((result) => isEarlier(result, reference)));
+  return results.filter((result) => isEarlier(result, reference));
 }
 
 export function findLatestResult<Result extends AssessmentResult>(

@@ -10,7 +10,7 @@ import {
   listScoreNotes,
 } from './explanations.ts';
 import { formatTestValue } from './format.ts';
-import { findNormSource } from './norm-sources.ts';
+import { findNormSource, listNormCitations } from './norm-sources.ts';
 
 test.each([
   [{ age: 18 }, 'men aged 18–29'],
@@ -83,3 +83,7 @@ test.each([
     expect(formatTestValue(testCode, rawValue, unitSystem)).toBe(expected);
   },
 );
+
+test('a study that several tests share is cited once', () => {
+  expect(listNormCitations().filter((citation) => citation.startsWith('Rikli'))).toHaveLength(1);
+});

@@ -1,9 +1,15 @@
-import type { LocalDate } from '../common/index.ts';
+import {
+  countDaysBetween,
+  formatDate,
+  formatRelativeDate,
+  type LocalDate,
+} from '../common/index.ts';
 import { type AssessmentResult, isScoredResult } from './schema.ts';
 import type { WellnessAge } from './wellness-age.ts';
 import { toDisplayedWellnessAge } from './wellness-format.ts';
 
 const MAX_CHART_POINT_COUNT = 24;
+const MAX_RECENT_DATE_AGE_DAYS = 300;
 
 export interface DatedValue {
   date: LocalDate;
@@ -30,4 +36,10 @@ export function sampleHistory(history: readonly DatedValue[]): readonly DatedVal
     Math.round(index * stride),
   );
   return indexes.flatMap((index) => history[index] ?? []);
+}
+
+/** Formats `3 Jan`, or `Jan ’25` for an older date, whose full form is too wide for an axis. */
+export function formatHistoryDate(date: LocalDate, today: LocalDate): string {
+  const isRecent = countDaysBetween(date, today) <= MAX_RECENT_DATE_AGE_DAYS;
+  return isRecent ? formatRelativeDate(date, today) : formatDate(date, 'MMM ’yy');
 }

@@ -1,4 +1,5 @@
 import type { TestCode } from './fitness-test.ts';
+import { VO2_MAX_CITATIONS } from './vo2-max.ts';
 
 export const EVIDENCE_GRADE_LABELS = {
   A: 'Strong source',
@@ -174,4 +175,12 @@ export function findNormSource(testCode: TestCode, age: number): NormSource | un
 
 export function isRoughEstimate(testCode: TestCode, age: number): boolean {
   return findNormSource(testCode, age)?.evidenceGrade === 'C';
+}
+
+/** Returns the citation of every norm table and equation once, in alphabetical order. */
+export function listNormCitations(): string[] {
+  const citations = Object.values(NORM_SOURCES)
+    .flat()
+    .map((source) => source.citation);
+  return [...new Set([...citations, ...VO2_MAX_CITATIONS])].sort();
 }

@@ -3,11 +3,12 @@ import {
   buildAssessmentResult,
   buildDomainScores,
   buildParticipant,
+  buildScoredResult,
 } from '../../../../test/support/records/assessment.ts';
 import { TEST_DATE, TEST_INSTANT } from '../../../../test/support/records/common.ts';
 import { isCheckUpExpired, listCheckUpSteps, listPendingTests } from './check-up.ts';
 import { findWeakestDomain } from './domain-scores.ts';
-import { computeAssessmentOverview } from './overview.ts';
+import { computeAssessmentOverview, findLargestGain } from './overview.ts';
 import type { AssessmentResult } from './schema.ts';
 
 const CHECK_UP = { startedAt: TEST_INSTANT, skippedDomains: [] };
@@ -54,6 +55,39 @@ describe('suggestions', () => {
     [[], null],
   ])('the weakest domain of the scores %j is %s', (scores, expected) => {
     expect(findWeakestDomain(buildDomainScores(scores))).toBe(expected);
+  });
+});
+
+describe('largest gain', () => {
+  const pushUps = buildScoredResult({ rawValue: 33, age: 25 });
+  const highBmi = buildScoredResult({ testCode: 'bmi', rawValue: 30, takenOn: '2026-06-01' });
+
+  test('it is in the domain with the lowest score', () => {
+    expect(findLargestGain(computeOverview([pushUps, highBmi]))).toEqual({
+      result: highBmi,
+      yearsPerTenPoints: 1.5,
+    });
+  });
+
+  test('it is not in a body composition that is healthy already', () => {
+    const healthyBmi = buildScoredResult({ testCode: 'bmi', rawValue: 24.5, age: 25 });
+
+    expect(findLargestGain(computeOverview([pushUps, healthyBmi]))?.result).toBe(pushUps);
+  });
+
+  test('it is not in body composition during pregnancy', () => {
+    const overview = computeOverview(
+      [pushUps, highBmi],
+      buildParticipant({ flags: ['pregnancy'] }),
+    );
+
+    expect(findLargestGain(overview)?.result).toBe(pushUps);
+  });
+
+  test('it is not in body composition after an underweight result', () => {
+    const lowBmi = buildAssessmentResult({ testCode: 'bmi', rawValue: 18, score: null });
+
+    expect(findLargestGain(computeOverview([pushUps, highBmi, lowBmi]))?.result).toBe(pushUps);
   });
 });
 

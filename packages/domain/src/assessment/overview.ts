@@ -2,8 +2,9 @@ import { addCalendarDays, groupByKey, type LocalDate, sortByKey } from '../commo
 import { listScorableTests, type TestParticipant } from './availability.ts';
 import { findLatestResult } from './domain-scores.ts';
 import { FITNESS_DOMAINS, type FitnessDomain, type FitnessTest } from './fitness-test.ts';
+import { findScoreTarget } from './next-target.ts';
 import { type AssessmentResult, isScoredResult, type ScoredResult } from './schema.ts';
-import { deriveWellnessAge } from './wellness-age.ts';
+import { convertPointsToYears, deriveWellnessAge } from './wellness-age.ts';
 
 const RETEST_INTERVAL_DAYS = 8 * 7;
 
@@ -17,6 +18,8 @@ export interface DomainStatus {
   /** `null` if the domain is untested or has no `preferredTest`. */
   retestOn: LocalDate | null;
   isRetestDue: boolean;
+  /** False if screening or a later unscored result could make a target from the score unsafe. */
+  allowsTarget: boolean;
 }
 
 export interface AssessmentOverview {
@@ -47,7 +50,8 @@ export function computeDomainStatus(
       ? addCalendarDays(latestResult.takenOn, RETEST_INTERVAL_DAYS)
       : null;
   const isRetestDue = retestOn !== null && retestOn <= today;
-  return { domain, latestResult, scoredResult, preferredTest, retestOn, isRetestDue };
+  const allowsTarget = preferredTest !== undefined && latestResult === scoredResult;
+  return { domain, latestResult, scoredResult, preferredTest, retestOn, isRetestDue, allowsTarget };
 }
 
 function suggestDomain(statuses: readonly DomainStatus[]): DomainStatus | undefined {
@@ -75,4 +79,19 @@ export function computeAssessmentOverview(
     suggestion: suggestDomain(statuses),
     nextRetestOn: statuses.flatMap((status) => status.retestOn ?? []).sort()[0],
   };
+}
+
+/** Returns the lowest domain score that has a target, or `null` if none has. */
+export function findLargestGain({
+  statuses,
+  domainScores,
+}: AssessmentOverview): { result: ScoredResult; yearsPerTenPoints: number } | null {
+  const candidates = statuses
+    .filter((status) => status.allowsTarget)
+    .flatMap((status) => status.scoredResult ?? []);
+  const result = sortByKey(candidates, ({ score }) => score).find(
+    (candidate) => findScoreTarget(candidate, 'metric') !== null,
+  );
+  if (!result) return null;
+  return { result, yearsPerTenPoints: convertPointsToYears(10, domainScores.length) };
 }

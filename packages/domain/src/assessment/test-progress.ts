@@ -33,7 +33,7 @@ export function computeTestProgress(
   const comparableResults = allResults.filter(
     ({ testCode, variant }) => testCode === result.testCode && variant === result.variant,
   );
-  const earlierResults = listResultsBefore(result, comparableResults);
+  const earlierResults = sortResultsByTime(listResultsBefore(result, comparableResults));
   const history = [...earlierResults, result];
   const personalBest = isNeutral ? null : findPersonalBest(comparableResults, direction);
 

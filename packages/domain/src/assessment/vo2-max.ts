@@ -1,6 +1,11 @@
 import { POUND } from '../common/index.ts';
 import type { Sex } from '../profile/index.ts';
 
+export const VO2_MAX_CITATIONS = [
+  'Kline GM et al. Med Sci Sports Exerc 1987;19(3):253–259',
+  'Cooper KH. JAMA 1968;203(3):201–204',
+];
+
 /** The equation is linear in this term, so 0.5 gives the mean of the female and male estimates. */
 const MALE_INDICATORS: Record<Sex, number> = { female: 0, male: 1, unspecified: 0.5 };
 

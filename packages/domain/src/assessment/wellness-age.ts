@@ -1,8 +1,7 @@
 import { mean } from 'simple-statistics';
-import { clampToRange, type Instant, type LocalDate, sortByKey } from '../common/index.ts';
+import { clampToRange, type Instant, type LocalDate } from '../common/index.ts';
 import { listDomainScores, listResultsBefore, sortResultsByTime } from './domain-scores.ts';
 import type { FitnessDomain } from './fitness-test.ts';
-import { findScoreTarget } from './next-target.ts';
 import { roundHalfUp } from './percentile.ts';
 import { type AssessmentResult, isScoredResult, type ScoredResult } from './schema.ts';
 
@@ -78,11 +77,13 @@ export function listWellnessAges(
 export function computeWellnessEffect(
   result: AssessmentResult,
   allResults: readonly AssessmentResult[],
-): { before: number | null; after: number | null } {
+): { before: number | null; after: number | null; isNewDomain: boolean } {
   const earlierScores = listDomainScores(listResultsBefore(result, allResults));
   return {
     before: deriveWellnessAge(earlierScores, result.age),
     after: deriveWellnessAge([...earlierScores, result], result.age),
+    isNewDomain:
+      isScoredResult(result) && earlierScores.every(({ domain }) => domain !== result.domain),
   };
 }
 
@@ -98,20 +99,14 @@ export function listWellnessContributions(
   let totalYears = 0;
   for (const result of domainScores) {
     const previousTotal = roundWellnessYears(totalYears);
-    totalYears += ((TYPICAL_SCORE - result.score) * YEARS_PER_POINT) / domainScores.length;
+    totalYears += convertPointsToYears(TYPICAL_SCORE - result.score, domainScores.length);
     const years = roundWellnessYears(roundWellnessYears(totalYears) - previousTotal);
     contributions.push({ result, years });
   }
   return contributions;
 }
 
-/** Returns the lowest of `domainScores` that has a target, or `null` if none has. */
-export function findLargestGain(
-  domainScores: readonly ScoredResult[],
-): { result: ScoredResult; yearsPerTenPoints: number } | null {
-  const result = sortByKey(domainScores, ({ score }) => score).find(
-    (candidate) => findScoreTarget(candidate, 'metric') !== null,
-  );
-  if (!result) return null;
-  return { result, yearsPerTenPoints: (10 * YEARS_PER_POINT) / domainScores.length };
+/** Returns the years that `pointCount` more points in one of `domainCount` domains remove. */
+export function convertPointsToYears(pointCount: number, domainCount: number): number {
+  return (pointCount * YEARS_PER_POINT) / domainCount;
 }

@@ -6,7 +6,8 @@ import { Card, EmptyState, Notice } from '../../ui/index.ts';
 import { IconCaption } from '../IconCaption.tsx';
 import { openResult } from '../navigation.ts';
 import { ResultHeading } from '../ResultHeading.tsx';
-import { ScoreSummary, TargetFooter } from '../ScoreSummary.tsx';
+import { ScoreSummary } from '../ScoreSummary.tsx';
+import { TargetFooter } from '../TargetFooter.tsx';
 
 const DOMAIN_DESCRIPTIONS: Record<FitnessDomain, string> = {
   strength: 'See how much force your muscles give, and for how long.',

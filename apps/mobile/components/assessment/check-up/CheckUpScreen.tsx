@@ -1,21 +1,14 @@
 import { listTestEquipment } from '@fettle/domain/assessment';
 import { formatCount } from '@fettle/domain/common';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useAssessmentOverview } from '../../../hooks/assessment/useAssessmentOverview.ts';
 import { type CheckUpController, useCheckUp } from '../../../hooks/assessment/useCheckUp.ts';
 import { useTestParticipant } from '../../../hooks/assessment/useTestParticipant.ts';
-import {
-  Button,
-  ConfirmDialog,
-  DetailScreen,
-  ListCard,
-  PageTitle,
-  ProgressBar,
-  Row,
-} from '../../ui/index.ts';
+import { Button, DetailScreen, ListCard, PageTitle, ProgressBar } from '../../ui/index.ts';
 import { EquipmentCaption, IconCaption } from '../IconCaption.tsx';
-import { openTest, openWellnessAge, returnToHub } from '../navigation.ts';
+import { openWellnessAge, returnToHub } from '../navigation.ts';
 import { WellnessCard } from '../WellnessCard.tsx';
+import { EndCheckUpButton, StepActions } from './CheckUpActions.tsx';
 import { CheckUpStepRow } from './CheckUpStepRow.tsx';
 
 interface CheckUpProps {
@@ -58,56 +51,26 @@ function CheckUpHeading({ checkUp: { isStarted, steps, pendingTests } }: CheckUp
 export function CheckUpScreen(): ReactNode {
   const checkUp = useCheckUp();
   const participant = useTestParticipant();
-  const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
   const { isStarted, steps, pendingTests } = checkUp;
   const [nextTest] = pendingTests;
+  const isInProgress = isStarted && nextTest !== undefined;
 
   async function finishCheckUp(): Promise<void> {
     returnToHub();
     await checkUp.endCheckUp();
   }
 
-  function renderFooter(): ReactNode {
-    if (!nextTest) return <Button label="Done" onPress={finishCheckUp} />;
-    return (
-      <Row>
-        {isStarted && (
-          <Button
-            label="Skip"
-            aria-label={`Skip: ${nextTest.name}`}
-            variant="secondary"
-            flex={1}
-            onPress={() => checkUp.skipDomain(nextTest.domain)}
-          />
-        )}
-        <Button
-          label={isStarted ? 'Continue' : 'Start check-up'}
-          flex={2}
-          onPress={async () => {
-            if (!isStarted) await checkUp.startCheckUp();
-            openTest(nextTest.code);
-          }}
-        />
-      </Row>
-    );
-  }
-
   return (
     <DetailScreen
       title="Full check-up"
-      headerAction={
-        isStarted &&
-        nextTest && (
-          <Button
-            label="End"
-            aria-label="End check-up"
-            variant="text"
-            size="small"
-            onPress={() => setIsConfirmingEnd(true)}
-          />
+      headerAction={isInProgress && <EndCheckUpButton onConfirm={finishCheckUp} />}
+      footer={
+        nextTest ? (
+          <StepActions checkUp={checkUp} nextTest={nextTest} />
+        ) : (
+          <Button label="Done" onPress={finishCheckUp} />
         )
       }
-      footer={renderFooter()}
     >
       <CheckUpHeading checkUp={checkUp} />
       <ListCard>
@@ -121,17 +84,8 @@ export function CheckUpScreen(): ReactNode {
         ))}
       </ListCard>
       <EquipmentCaption equipment={listTestEquipment(pendingTests, participant)} />
-      {isStarted && nextTest && (
+      {isInProgress && (
         <IconCaption icon="swap-horizontal" text="Tap an area to do a different test for it." />
-      )}
-      {isConfirmingEnd && (
-        <ConfirmDialog
-          title="End this check-up?"
-          message="The results you’ve saved are kept. Your next check-up starts from the beginning."
-          confirmLabel="End now"
-          onConfirm={finishCheckUp}
-          onClose={() => setIsConfirmingEnd(false)}
-        />
       )}
     </DetailScreen>
   );

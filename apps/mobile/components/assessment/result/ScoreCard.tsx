@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { Card } from '../../ui/index.ts';
 import { IconCaption } from '../IconCaption.tsx';
 import { ResultHeading } from '../ResultHeading.tsx';
-import { ScoreSummary, TargetFooter } from '../ScoreSummary.tsx';
+import { ScoreSummary } from '../ScoreSummary.tsx';
+import { TargetFooter } from '../TargetFooter.tsx';
 import { DistributionCurve } from './DistributionCurve.tsx';
 
 export function ScoreCard({ result }: { result: ScoredResult }): ReactNode {

@@ -10,7 +10,7 @@ import { useAssessmentOverview } from '../../../hooks/assessment/useAssessmentOv
 import { useRecords } from '../../../hooks/useRecords.ts';
 import { colors, spacing } from '../../../theme.ts';
 import { Card, Icon, Pill, Row, Text } from '../../ui/index.ts';
-import { Disclaimer } from '../IconCaption.tsx';
+import { Disclaimer, IconCaption } from '../IconCaption.tsx';
 import { openWellnessAge } from '../navigation.ts';
 import { DIFFERENCE_COLORS, WellnessRequirement } from '../WellnessFigure.tsx';
 
@@ -57,7 +57,7 @@ function MissingEstimate(): ReactNode {
 
 export function WellnessEffectCard({ result }: { result: AssessmentResult }): ReactNode {
   const results = useRecords('assessmentResults');
-  const { before, after } = useMemo(
+  const { before, after, isNewDomain } = useMemo(
     () => computeWellnessEffect(result, results),
     [result, results],
   );
@@ -65,6 +65,9 @@ export function WellnessEffectCard({ result }: { result: AssessmentResult }): Re
     <Card gap={spacing.xs} onPress={openWellnessAge} style={styles.card}>
       <Text variant="overline">Wellness age</Text>
       {after === null ? <MissingEstimate /> : <WellnessChange before={before} after={after} />}
+      {before !== null && isNewDomain && (
+        <IconCaption icon="add-circle-outline" text="Your estimate now includes this area." />
+      )}
       <Disclaimer />
     </Card>
   );

@@ -10,7 +10,7 @@ interface CameraOptionProps {
 }
 
 export function CameraOption({ hasAlternative, onOpen }: CameraOptionProps): ReactNode {
-  const rule = (
+  const separator = (
     <Column flex={1}>
       <Divider />
     </Column>
@@ -23,9 +23,9 @@ export function CameraOption({ hasAlternative, onOpen }: CameraOptionProps): Rea
       </Column>
       {hasAlternative && (
         <Row gap={spacing.md}>
-          {rule}
+          {separator}
           <Text variant="overline">Or type your count</Text>
-          {rule}
+          {separator}
         </Row>
       )}
     </Column>

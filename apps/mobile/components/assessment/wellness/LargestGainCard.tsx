@@ -1,23 +1,19 @@
 import {
+  type AssessmentOverview,
   findLargestGain,
   FITNESS_DOMAIN_LABELS,
   formatWellnessYears,
   getFitnessTest,
-  type ScoredResult,
 } from '@fettle/domain/assessment';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, ListRow, SectionHeader } from '../../ui/index.ts';
 import { DomainIcon } from '../DomainIcon.tsx';
 import { openArea } from '../navigation.ts';
-import { TargetFooter } from '../ScoreSummary.tsx';
+import { TargetFooter } from '../TargetFooter.tsx';
 
-export function LargestGainCard({
-  domainScores,
-}: {
-  domainScores: readonly ScoredResult[];
-}): ReactNode {
-  const gain = findLargestGain(domainScores);
+export function LargestGainCard({ overview }: { overview: AssessmentOverview }): ReactNode {
+  const gain = findLargestGain(overview);
   if (!gain) return null;
   const { result, yearsPerTenPoints } = gain;
   return (

@@ -29,7 +29,7 @@ export function WellnessAgeScreen(): ReactNode {
     >
       <WellnessCard overview={overview} />
       <ContributionsCard wellnessAge={wellnessAge} domainScores={domainScores} />
-      <LargestGainCard domainScores={domainScores} />
+      <LargestGainCard overview={overview} />
       <WellnessHistoryCard />
       <FormulaCard />
     </DetailScreen>
