@@ -16,23 +16,35 @@ import { type BodyEstimates, bodyEstimatesSchema } from './schema.ts';
 import { findRowSpan, type Silhouette } from './silhouette.ts';
 
 /** A width outside this range means that the mask lost part of the body or included an object. */
-const PLAUSIBLE_WIDTH_CM = { front: { min: 19, max: 70 }, side: { min: 13, max: 55 } };
+const PLAUSIBLE_WIDTH_CM = { min: 13, max: 65 };
+const UNCERTAIN_PROBABILITY = { min: 0.2, max: 0.8 };
+const MAX_UNCERTAIN_WIDTH_CM = 5;
 
 /** Breadths for the front view, and depths for the side view. */
 export type SiteWidthsCm = Record<GirthSite, number>;
 
 export type PhotoMeasurement = { widthsCm: SiteWidthsCm } | { problem: PhotoProblem };
 
+/** Returns `null` if the mask has no distinct edges at `site`. */
 function measureWidthCm(
   site: GirthSite,
   silhouette: Silhouette,
   { shoulder, hip, floorY, staturePx }: Stance,
   subject: ScanSubject,
-): number {
+): number | null {
   const y = floorY - staturePx * getSiteHeightFraction(site, subject.sex);
   const x = shoulder.x + ((hip.x - shoulder.x) * (y - shoulder.y)) / (hip.y - shoulder.y);
-  const span = findRowSpan(silhouette, { x, y });
-  return span ? ((span.right - span.left) * subject.heightCm) / staturePx : 0;
+
+  function measureSpanCm(minProbability?: number): number {
+    const span = findRowSpan(silhouette, { x, y }, minProbability);
+    return span ? ((span.right - span.left) * subject.heightCm) / staturePx : 0;
+  }
+
+  const uncertainWidthCm =
+    measureSpanCm(UNCERTAIN_PROBABILITY.min) - measureSpanCm(UNCERTAIN_PROBABILITY.max);
+  const widthCm = measureSpanCm();
+  const isPlausible = widthCm >= PLAUSIBLE_WIDTH_CM.min && widthCm <= PLAUSIBLE_WIDTH_CM.max;
+  return isPlausible && uncertainWidthCm <= MAX_UNCERTAIN_WIDTH_CM ? widthCm : null;
 }
 
 /** Measures the width of the trunk at each site, or returns why the photo must be retaken. */
@@ -46,14 +58,12 @@ export function measurePhoto(
   const problem = findPoseProblem(view, silhouette, stance);
   if (problem) return { problem };
 
-  const chest = measureWidthCm('chest', silhouette, stance, subject);
+  // From the front, the chest row can include the upper arms. No equation uses that breadth.
+  const chest = view === 'front' ? 0 : measureWidthCm('chest', silhouette, stance, subject);
   const waist = measureWidthCm('waist', silhouette, stance, subject);
   const hip = measureWidthCm('hip', silhouette, stance, subject);
-  // From the front, the chest row can include the upper arms. No equation uses that width.
-  const usedWidthsCm = view === 'front' ? [waist, hip] : [chest, waist, hip];
-  const { min, max } = PLAUSIBLE_WIDTH_CM[view];
-  const isPlausible = usedWidthsCm.every((widthCm) => widthCm >= min && widthCm <= max);
-  return isPlausible ? { widthsCm: { chest, waist, hip } } : { problem: 'unclearOutline' };
+  if (chest === null || waist === null || hip === null) return { problem: 'unclearOutline' };
+  return { widthsCm: { chest, waist, hip } };
 }
 
 /** Returns `null` if an estimate is outside the range that a scan can store. */

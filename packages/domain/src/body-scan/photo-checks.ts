@@ -30,7 +30,7 @@ const MAX_LEAN = 0.1;
 const MIN_HIP_HEIGHT = 0.44;
 const MIN_FRONT_SHOULDER_SPAN = 0.15;
 const MAX_SIDE_SHOULDER_SPAN = 0.09;
-const MIN_SIDE_ELBOW_HEIGHT = 0.79;
+const MIN_SIDE_WRIST_HEIGHT = 0.85;
 
 /** The least stature, as a fraction of the photo's height. */
 const MIN_PHOTO_COVERAGE = 0.45;
@@ -43,17 +43,14 @@ export interface Stance {
   staturePx: number;
 }
 
-function findLowestKeypoint(pose: Pose, joint: 'ankle' | 'elbow'): ImagePoint | undefined {
-  return sortByKey(listKeypoints(pose, joint), ({ y }) => y).at(-1);
-}
-
 export function locateStance(silhouette: Silhouette): Stance | { problem: PhotoProblem } {
   const { pose, height } = silhouette;
   const shoulder = locateJoint(pose, 'shoulder');
   const hip = locateJoint(pose, 'hip');
   if (!shoulder || !hip) return { problem: 'noPerson' };
   const head = locateJoint(pose, 'ear');
-  const ankle = findLowestKeypoint(pose, 'ankle');
+  // The lower ankle is the reliable one: from the side, the other is hidden.
+  const ankle = sortByKey(listKeypoints(pose, 'ankle'), ({ y }) => y).at(-1);
   if (!head || !ankle || head.y <= 0) return { problem: 'outOfFrame' };
   const crownY = findColumnTop(silhouette, head);
   if (crownY === null) return { problem: 'unclearOutline' };
@@ -102,10 +99,9 @@ function findFrontProblem(silhouette: Silhouette, stance: Stance): PhotoProblem 
 
 function findSideProblem({ pose }: Silhouette, stance: Stance): PhotoProblem | null {
   if (measureShoulderSpan(pose, stance) > MAX_SIDE_SHOULDER_SPAN) return 'notSideways';
-  // A lower arm would cross the chest row and add to its depth.
-  const elbow = findLowestKeypoint(pose, 'elbow');
-  const maxElbowY = stance.floorY - stance.staturePx * MIN_SIDE_ELBOW_HEIGHT;
-  return elbow && elbow.y <= maxElbowY ? null : 'armsTooLow';
+  // Lower arms would add to the depth of the chest. The far arm is hidden, so one wrist suffices.
+  const maxWristY = stance.floorY - stance.staturePx * MIN_SIDE_WRIST_HEIGHT;
+  return listKeypoints(pose, 'wrist').some(({ y }) => y <= maxWristY) ? null : 'armsTooLow';
 }
 
 /** Returns why the direction or the arms of the person are wrong for `view`, or `null`. */

@@ -18,26 +18,31 @@ export interface RowSpan {
   right: number;
 }
 
-function isBodyPixel({ mask, width }: Silhouette, x: number, y: number): boolean {
-  return x >= 0 && x < width && (mask[y * width + x] ?? 0) >= MIN_BODY_PROBABILITY;
+/** Returns 0 outside the image. */
+function getProbability({ mask, width }: Silhouette, x: number, y: number): number {
+  return x >= 0 && x < width ? (mask[y * width + x] ?? 0) : 0;
 }
 
 /** Returns the span that contains `point`, or `null` if `point` is background. */
-export function findRowSpan(silhouette: Silhouette, point: ImagePoint): RowSpan | null {
+export function findRowSpan(
+  silhouette: Silhouette,
+  point: ImagePoint,
+  minProbability = MIN_BODY_PROBABILITY,
+): RowSpan | null {
   const x = Math.round(point.x);
   const y = Math.round(point.y);
-  if (!isBodyPixel(silhouette, x, y)) return null;
+  if (getProbability(silhouette, x, y) < minProbability) return null;
   const span = { left: x, right: x + 1 };
-  while (isBodyPixel(silhouette, span.left - 1, y)) span.left--;
-  while (isBodyPixel(silhouette, span.right, y)) span.right++;
+  while (getProbability(silhouette, span.left - 1, y) >= minProbability) span.left--;
+  while (getProbability(silhouette, span.right, y) >= minProbability) span.right++;
   return span;
 }
 
-/** Returns the top row of the body in the column of `point`, or `null` if `point` is background. */
+/** Returns the top row of the body in the column of `point`, or `null` if it is background. */
 export function findColumnTop(silhouette: Silhouette, point: ImagePoint): number | null {
   const x = Math.round(point.x);
   let y = Math.round(point.y);
-  if (!isBodyPixel(silhouette, x, y)) return null;
-  while (isBodyPixel(silhouette, x, y - 1)) y--;
+  if (getProbability(silhouette, x, y) < MIN_BODY_PROBABILITY) return null;
+  while (getProbability(silhouette, x, y - 1) >= MIN_BODY_PROBABILITY) y--;
   return y;
 }

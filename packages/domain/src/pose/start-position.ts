@@ -3,8 +3,8 @@ import { type CameraMovement, findEndPosition, MOVEMENT_RULES } from './movement
 
 export type PositionProblem = 'noPerson' | 'outOfFrame' | 'wrongPosture';
 
-/** The model places a joint that is outside the frame at the frame's edge. */
-const EDGE_MARGIN_PX = 4;
+/** The model reports a joint that is outside the frame at the frame's edge. */
+const EDGE_MARGIN_PX = 10;
 
 function isInsideFrame(point: ImagePoint | null): boolean {
   if (!point) return false;
