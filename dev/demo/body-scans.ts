@@ -14,14 +14,14 @@ export function buildBodyScanHistory({ profile, today, weekCount }: DemoMember):
     const at = new Date(`${addCalendarDays(today, -ageDays)}T07:30`).toISOString();
     const progress = (index + 1) / scanCount;
     const noiseCm = 0.5 * Math.sin(index * 2.4);
-    const waistCm = 91 - 4.5 * progress + noiseCm;
+    const waistCm = 86 - 4.5 * progress + noiseCm;
     return createUpsert('bodyScans', {
       id: crypto.randomUUID(),
       updatedAt: at,
       at,
       waistCm,
       hipCm: 100.5 - 1.2 * progress + noiseCm / 2,
-      chestCm: 101 + 2.4 * progress - noiseCm / 2,
+      chestCm: 96.5 + 2.4 * progress - noiseCm / 2,
       estBodyFatPct: estimateBodyFatPct(profile, waistCm),
     });
   });

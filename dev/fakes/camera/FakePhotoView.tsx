@@ -18,13 +18,9 @@ export function FakePhotoView({
   view,
   settings,
   onReady,
-  onError,
 }: PhotoViewProps & { settings: FakeCameraSettings }): ReactNode {
-  const startCamera = useEffectEvent(() => {
-    if (settings.phone === 'cameraInUse') onError(new Error('The camera is in use'));
-    else onReady();
-  });
-  useEffect(() => startCamera(), []);
+  const emitReady = useEffectEvent(onReady);
+  useEffect(() => emitReady(), []);
 
   useImperativeHandle(ref, () => ({
     async captureSilhouette() {

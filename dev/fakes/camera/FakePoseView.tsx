@@ -9,13 +9,11 @@ export function FakePoseView({
   movement,
   settings,
   onFrame,
-  onError,
 }: PoseViewProps & { settings: FakeCameraSettings }): ReactNode {
   const [getNextFrame] = useState(() => createFrameSource(movement, settings));
   const [frame, setFrame] = useState<FakeFrame | null>(null);
 
   const emitFrames = useEffectEvent(() => {
-    if (settings.phone === 'cameraInUse') return onError(new Error('The camera is in use'));
     for (let frameIndex = 0; frameIndex < settings.playbackRate; frameIndex++) {
       const nextFrame = getNextFrame();
       setFrame(nextFrame);

@@ -12,6 +12,7 @@ import { Button, Column, Text } from '../ui/index.ts';
 import { PoseExample } from './PoseExample.tsx';
 import { RETAKE_PROMPTS, VIEW_PROMPTS } from './prompts.ts';
 
+const PAUSE_MESSAGE = 'The scan is paused. Come back to your phone.';
 const CAPTURE_PROMPT = { title: 'Hold still', detail: 'Measuring your outline.' };
 
 interface ScanCameraProps {
@@ -32,7 +33,8 @@ export function ScanCamera({ camera, onComplete }: ScanCameraProps): ReactNode {
   const problem = step.problems.at(-1);
   const posePrompt = problem ? RETAKE_PROMPTS[problem] : VIEW_PROMPTS[step.view];
   const color = problem && !isCapturing ? colors.amber : colors.teal;
-  useSpokenPrompt(isCapturing ? null : formatSpokenPrompt(posePrompt));
+  const spokenText = isScanPaused(step) ? PAUSE_MESSAGE : formatSpokenPrompt(posePrompt);
+  useSpokenPrompt(isCapturing ? null : spokenText);
 
   return (
     <CameraStage
@@ -58,7 +60,7 @@ export function ScanCamera({ camera, onComplete }: ScanCameraProps): ReactNode {
           {isCapturing ? (
             <ActivityIndicator size="large" color={colors.teal} aria-hidden />
           ) : (
-            <Text variant="display" isTabular maxFontSizeMultiplier={1}>
+            <Text variant="display" maxFontSizeMultiplier={1}>
               {remainingSeconds}
             </Text>
           )}
@@ -69,15 +71,15 @@ export function ScanCamera({ camera, onComplete }: ScanCameraProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  example: { position: 'absolute', top: spacing.md, left: spacing.md, width: 80 },
+  example: { position: 'absolute', bottom: spacing.md, left: spacing.md, width: 80 },
   timer: {
     position: 'absolute',
-    top: spacing.md,
+    bottom: spacing.md,
     right: spacing.md,
     width: 88,
     height: 88,
     borderRadius: radii.lg,
     backgroundColor: colors.card,
   },
-  retakeButton: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: spacing.lg },
+  retakeButton: { alignSelf: 'center', paddingHorizontal: spacing.xl },
 });

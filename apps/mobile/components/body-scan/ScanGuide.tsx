@@ -29,11 +29,11 @@ export function ScanGuide({ onStart }: { onStart: () => void }): ReactNode {
         steps={[
           {
             title: 'Wear close-fitting clothes',
-            detail: 'Take off your shoes and tie back long hair.',
+            detail: 'Bare feet or flat shoes, and hair tied back.',
           },
           {
             title: 'Stand the phone upright at hip height',
-            detail: 'Screen facing you, sound on, a plain wall behind you.',
+            detail: 'Sound on, screen facing a plain wall.',
           },
           {
             title: `Step back ${CAMERA_DISTANCE_LABELS[units]}`,

@@ -20,7 +20,7 @@ export function ScanIntroduction(): ReactNode {
         <ListRow
           leading={<IconTile name="lock-closed" color={colors.teal} />}
           title="Photos never leave your phone"
-          description="They’re deleted as soon as they’re measured."
+          description="They’re measured, then deleted."
         />
         <ListRow
           leading={<IconTile name="timer" color={colors.teal} />}

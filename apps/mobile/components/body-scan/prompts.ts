@@ -2,8 +2,8 @@ import type { PhotoProblem, ScanView } from '@fettle/domain/body-scan';
 import type { Prompt } from '../camera/DistantText.tsx';
 
 export const VIEW_PROMPTS: Record<ScanView, Prompt> = {
-  front: { title: 'Face the phone', detail: 'Stand tall, with your arms out in an A shape.' },
-  side: { title: 'Turn sideways', detail: 'Reach forward, with your hands at eye level.' },
+  front: { title: 'Face the phone', detail: 'Arms away from your sides.' },
+  side: { title: 'Turn sideways', detail: 'Arms forward, hands at eye level.' },
 };
 
 export const RETAKE_PROMPTS: Record<PhotoProblem, Prompt> = {
@@ -17,6 +17,6 @@ export const RETAKE_PROMPTS: Record<PhotoProblem, Prompt> = {
     title: 'Arms further out',
     detail: 'Leave a clear gap on each side of your waist.',
   },
-  armsTooLow: { title: 'Arms higher', detail: 'Reach forward, with your hands at eye level.' },
+  armsTooLow: { title: 'Arms higher', detail: 'Arms forward, hands at eye level.' },
   unclearOutline: { title: 'Outline unclear', detail: 'Try more light, or a plainer background.' },
 };

@@ -8,7 +8,6 @@ import { spacing } from '../../theme.ts';
 import { CameraVerifiedPill } from '../assessment/CameraVerifiedPill.tsx';
 import {
   Button,
-  Card,
   Column,
   ConfirmDialog,
   DetailScreen,
@@ -17,9 +16,8 @@ import {
   ListRow,
   Pill,
   Row,
-  Text,
 } from '../ui/index.ts';
-import { DistantNumber } from './DistantText.tsx';
+import { CountBadge } from './CountBadge.tsx';
 
 interface CountReviewProps {
   title: string;
@@ -66,22 +64,19 @@ export function CountReview({
   );
   return (
     <DetailScreen title={title} onBack={openDiscardDialog} footer={footer}>
-      <Card style={styles.result}>
-        <Column align="center">
-          <Text variant="overline">Reps completed</Text>
-          <DistantNumber value={count} label={formatCount(count, 'rep')} />
-          {result.cameraVerified ? (
-            <CameraVerifiedPill />
-          ) : (
-            <Pill icon="pencil" label={`Edited. The camera counted ${cameraCount}`} />
-          )}
-        </Column>
-      </Card>
+      <Column align="center" justify="center" gap={spacing.lg} style={styles.result}>
+        <CountBadge count={count} color={result.cameraVerified ? colors.green : colors.mutedText} />
+        {result.cameraVerified ? (
+          <CameraVerifiedPill />
+        ) : (
+          <Pill icon="pencil" label={`Edited. The camera counted ${cameraCount}`} />
+        )}
+      </Column>
       {isEditable && (
         <ListCard>
           <ListRow
             title="Not quite right?"
-            description="Changing the count removes the badge."
+            description="Editing removes the badge."
             trailing={stepper}
           />
         </ListCard>
@@ -102,5 +97,5 @@ export function CountReview({
 }
 
 const styles = StyleSheet.create({
-  result: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.xl },
+  result: { flexGrow: 1 },
 });

@@ -44,11 +44,8 @@ export function DistantNumber({ value, label, color }: DistantNumberProps): Reac
       aria-label={label}
       align="center"
       color={color}
-      isTabular
-      numberOfLines={1}
-      adjustsFontSizeToFit
       maxFontSizeMultiplier={1}
-      style={styles.number}
+      style={[styles.number, value >= 100 && styles.threeDigitNumber]}
     >
       {value}
     </Text>
@@ -62,7 +59,7 @@ interface DistantTimerProps {
 
 export function DistantTimer({ remainingSeconds, totalSeconds }: DistantTimerProps): ReactNode {
   return (
-    <ProgressRing fraction={remainingSeconds / totalSeconds} size={124} color={colors.blue}>
+    <ProgressRing fraction={remainingSeconds / totalSeconds} size={116} color={colors.blue}>
       <Text
         variant="display"
         aria-label={`${remainingSeconds} seconds left`}
@@ -78,5 +75,6 @@ export function DistantTimer({ remainingSeconds, totalSeconds }: DistantTimerPro
 const styles = StyleSheet.create({
   prompt: { paddingHorizontal: spacing.sm },
   detail: { fontSize: 20, lineHeight: 26 },
-  number: { fontFamily: fonts.bold, fontSize: 152, lineHeight: 184, letterSpacing: -4 },
+  number: { fontFamily: fonts.bold, fontSize: 140, lineHeight: 170, letterSpacing: -3 },
+  threeDigitNumber: { fontSize: 104 },
 });

@@ -1,4 +1,4 @@
-import type { CameraMovement, CameraTestConfig, RunningCameraTest } from '@fettle/domain/pose';
+import type { CameraTestConfig, RunningCameraTest } from '@fettle/domain/pose';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCameraTest } from '../../hooks/camera/useCameraTest.ts';
@@ -21,7 +21,10 @@ function isTrackingLost(state: RunningCameraTest): boolean {
   return state.phase === 'counting' && state.counter.sample === null;
 }
 
-function getSpokenText(movement: CameraMovement, state: RunningCameraTest): string | null {
+function getSpokenText(
+  { movement, durationSeconds }: CameraTestConfig,
+  state: RunningCameraTest,
+): string | null {
   switch (state.phase) {
     case 'positioning':
       return formatSpokenPrompt(getPositionPrompt(movement, state.problem));
@@ -29,7 +32,8 @@ function getSpokenText(movement: CameraMovement, state: RunningCameraTest): stri
       return String(state.remainingSeconds);
     case 'counting':
       if (state.elapsedSeconds === 0) return 'Go';
-      return isTrackingLost(state) ? TRACKING_LOST_MESSAGE : null;
+      // Leaving the position is the normal way to end a test that has no duration.
+      return isTrackingLost(state) && durationSeconds !== null ? TRACKING_LOST_MESSAGE : null;
   }
 }
 
@@ -46,7 +50,7 @@ export function LiveCameraTest({ camera, onFinish, ...config }: LiveCameraTestPr
     onTooSlow: () => camera.reportProblem('tooSlow'),
   });
   const isPositioning = state.phase === 'positioning';
-  useSpokenPrompt(getSpokenText(movement, state), isPositioning ? POSITION_PROMPT_DELAY_MS : 0);
+  useSpokenPrompt(getSpokenText(config, state), isPositioning ? POSITION_PROMPT_DELAY_MS : 0);
 
   const isOutOfPosition = isPositioning && state.problem !== null;
   const color = isOutOfPosition || isTrackingLost(state) ? colors.amber : colors.green;

@@ -1,71 +1,58 @@
-import type { CameraMovement } from '@fettle/domain/pose';
+import { CAMERA_FRAME_SIZE, type CameraMovement } from '@fettle/domain/pose';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { colors } from '../../theme.ts';
-import { Card, Row, Text } from '../ui/index.ts';
+import { Card, Text } from '../ui/index.ts';
 import { START_POSITION_FIGURES, StartPositionFigure } from './StartPositionFigure.tsx';
 
-const WIDTH = 320;
-const HEIGHT = 180;
-const FLOOR_Y = 178;
-const FIGURE_X = 166;
-const FIGURE_SCALE = 0.64;
+// The origin is on the floor below the figure.
+const WIDTH = 280;
+const HEIGHT = 208;
+const FLOOR_Y = 124;
+const PHONE_Y = 44;
+const FIGURE_SCALES: Record<CameraMovement, number> = { pushUp: 0.9, squat: 0.5, sitToStand: 0.6 };
 
 interface PlacementDiagramProps {
   movement: CameraMovement;
   distanceLabel: string;
 }
 
-/** Shows a phone on the floor, its field of view, and the user in the start position. */
+/** Shows the start position from behind the phone, with the phone's field of view on the floor. */
 export function PlacementDiagram({ movement, distanceLabel }: PlacementDiagramProps): ReactNode {
-  const figureY = FLOOR_Y - START_POSITION_FIGURES[movement].floorY * FIGURE_SCALE;
+  const figureOffset = `${-CAMERA_FRAME_SIZE.width / 2} ${-START_POSITION_FIGURES[movement].floorY}`;
   return (
-    <Card>
-      <View aria-hidden style={styles.drawing}>
-        <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-          <Defs>
-            <LinearGradient id="fieldOfView" x1="0" y1="0" x2="1" y2="0">
-              <Stop offset="0" stopColor={colors.action} stopOpacity={0.4} />
-              <Stop offset="1" stopColor={colors.action} stopOpacity={0} />
-            </LinearGradient>
-          </Defs>
-          <Path d={`M24 134L270 0H${WIDTH}V${FLOOR_Y}H130Z`} fill="url(#fieldOfView)" />
-          <Path d={`M0 ${FLOOR_Y}H${WIDTH}`} stroke={colors.border} strokeWidth={2} />
-          <Rect
-            x={10}
-            y={124}
-            width={28}
-            height={52}
-            rx={6}
-            fill={colors.page}
-            stroke={colors.text}
-            strokeWidth={2.5}
-          />
-          <Circle cx={24} cy={134} r={3} fill={colors.action} />
-          <G transform={`translate(${FIGURE_X} ${figureY}) scale(${FIGURE_SCALE})`}>
-            <StartPositionFigure movement={movement} color={colors.text} />
-          </G>
-        </Svg>
-      </View>
-      <Row style={styles.dimension}>
-        <View style={styles.dimensionLine} />
-        <Text variant="smallLabel">{distanceLabel}</Text>
-        <View style={styles.dimensionLine} />
-      </Row>
+    <Card style={styles.card}>
+      <Svg
+        aria-hidden
+        width={WIDTH}
+        height={HEIGHT}
+        viewBox={`${-WIDTH / 2} ${-FLOOR_Y} ${WIDTH} ${HEIGHT}`}
+      >
+        <Defs>
+          <LinearGradient id="fieldOfView" x1="0" y1="1" x2="0" y2="0">
+            <Stop offset="0" stopColor={colors.action} stopOpacity={0.5} />
+            <Stop offset="1" stopColor={colors.action} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Path d={`M0 ${PHONE_Y + 8}L${-WIDTH / 2} -36h${WIDTH}Z`} fill="url(#fieldOfView)" />
+        <G transform={`scale(${FIGURE_SCALES[movement]}) translate(${figureOffset})`}>
+          <StartPositionFigure movement={movement} color={colors.text} />
+        </G>
+        <G stroke={colors.text} strokeWidth={2} strokeLinecap="round">
+          <Path d={`M0 8V${PHONE_Y - 4}`} strokeDasharray={[1, 6]} />
+          <Rect x={-11} y={PHONE_Y} width={22} height={38} rx={5} fill={colors.page} />
+        </G>
+        <Circle cy={PHONE_Y + 7} r={2.5} fill={colors.action} />
+      </Svg>
+      <Text variant="smallLabel" style={styles.distance}>
+        {distanceLabel} away
+      </Text>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  drawing: { aspectRatio: WIDTH / HEIGHT },
-  // Spans from the phone to the figure.
-  dimension: {
-    marginLeft: '7.5%',
-    marginRight: '23%',
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.outline,
-  },
-  dimensionLine: { flex: 1, height: 1, backgroundColor: colors.outline },
+  card: { alignItems: 'center' },
+  distance: { position: 'absolute', left: '57%', right: 0, bottom: 26 },
 });

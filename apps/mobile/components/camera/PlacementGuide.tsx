@@ -39,12 +39,12 @@ export function PlacementGuide({
         steps={[
           {
             title: 'Prop the phone upright',
-            detail: 'Low down, with the screen facing you and the sound on.',
+            detail: 'Low down, screen facing you, sound on.',
           },
           START_POSITION_PROMPTS[movement],
           {
             title: 'Wait for “Go”',
-            detail: `You’ll hear a tick for each rep. The test ends ${ending}.`,
+            detail: `Each rep ticks. It ends ${ending}.`,
           },
         ]}
       />

@@ -8,9 +8,9 @@ export const CAMERA_DISTANCE_LABELS: Record<UnitSystem, string> = {
 };
 
 export const START_POSITION_PROMPTS: Record<CameraMovement, Prompt> = {
-  pushUp: { title: 'Get into a plank', detail: 'Side-on to the phone, with your arms straight.' },
-  squat: { title: 'Stand up tall', detail: 'Side-on to the phone, with your legs straight.' },
-  sitToStand: { title: 'Take a seat', detail: 'Side-on to the phone, with your feet flat.' },
+  pushUp: { title: 'Get into a plank', detail: 'Side-on to the phone, arms straight.' },
+  squat: { title: 'Stand up tall', detail: 'Side-on to the phone, legs straight.' },
+  sitToStand: { title: 'Take a seat', detail: 'Side-on to the phone, feet flat.' },
 };
 
 export function getPositionPrompt(
@@ -21,7 +21,7 @@ export function getPositionPrompt(
     case 'noPerson':
       return {
         title: 'Step into view',
-        detail: 'The test starts by itself once you’re in position.',
+        detail: 'The test starts by itself.',
       };
     case 'outOfFrame':
       return { title: 'Move back', detail: 'Your whole body needs to be in the picture.' };

@@ -1,0 +1,171 @@
+import { beforeEach, expect, jest, test } from '@jest/globals';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { AppState, type AppStateStatus } from 'react-native';
+import type { FakeCameraSettings } from '../../../dev/fakes/camera/settings.ts';
+import { pressButton, renderApp } from '../support/app.tsx';
+import { advanceSeconds, openCamera, performCameraTest } from '../support/camera.ts';
+
+beforeEach(() => {
+  jest.mocked(AppState.addEventListener).mockClear();
+});
+
+async function changeAppState(state: AppStateStatus) {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  await act(() => calls.forEach(([, listener]) => listener(state)));
+}
+
+async function startTest(settings: Partial<FakeCameraSettings> = {}, testCode = 'pushUp') {
+  const phone = await renderApp(`/tests/${testCode}`);
+  phone.services.poseCamera.updateSettings(settings);
+  await openCamera();
+  return phone;
+}
+
+async function reviewPushUps(repetitionCount: number) {
+  const phone = await renderApp('/tests/pushUp');
+  await performCameraTest(phone.services, repetitionCount);
+  async function readResults() {
+    return (await phone.openStoredSession()).store.getRecords('assessmentResults');
+  }
+  return { ...phone, readResults };
+}
+
+function queryCameraImage() {
+  return screen.queryByTestId('camera-image', { includeHiddenElements: true });
+}
+
+test('saves a camera count as verified', async () => {
+  const { readResults } = await reviewPushUps(22);
+
+  await pressButton('Save result');
+
+  expect(await readResults()).toMatchObject([{ rawValue: 22, cameraVerified: true }]);
+});
+
+test('saves an edited count without the badge', async () => {
+  const { readResults } = await reviewPushUps(22);
+
+  await pressButton('One more');
+  await pressButton('Save result');
+
+  expect(await readResults()).toMatchObject([{ rawValue: 23, cameraVerified: false }]);
+});
+
+test('asks before discarding a count', async () => {
+  await reviewPushUps(22);
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Discard this count?')).toBeOnTheScreen();
+});
+
+test('speaks the countdown and the result', async () => {
+  const { services } = await startTest({ repetitionCount: 2 });
+
+  await advanceSeconds(16);
+
+  expect(services.speechSynthesizer.spokenTexts).toEqual([
+    '3',
+    '2',
+    '1',
+    'Go',
+    'Finished. 2 reps.',
+  ]);
+});
+
+test('plays one tick for each repetition', async () => {
+  const { services } = await reviewPushUps(3);
+
+  expect(services.playedCues).toEqual(['start', 'tick', 'tick', 'tick', 'finish']);
+});
+
+test('ends a timed test while the user is still moving', async () => {
+  await startTest({ repetitionCount: 100, playbackRate: 100 }, 'chairStand30s');
+
+  await advanceSeconds(2);
+
+  expect(screen.getByLabelText('23 reps')).toBeOnTheScreen();
+});
+
+test.each([
+  ['absent', 'Step into view'],
+  ['outOfFrame', 'Move back'],
+  ['badPose', 'Get into a plank'],
+] as const)('shows and speaks the prompt for a person who is %s', async (person, expectedTitle) => {
+  const { services } = await startTest({ person });
+
+  await advanceSeconds(4);
+
+  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  expect(services.speechSynthesizer.spokenTexts).toEqual([expect.stringContaining(expectedTitle)]);
+});
+
+test('warns when the user leaves the frame during a test', async () => {
+  const { services } = await startTest({}, 'chairStand30s');
+  await advanceSeconds(6);
+
+  services.poseCamera.updateSettings({ person: 'absent' });
+  await advanceSeconds(4);
+
+  expect(screen.getByText('Get back into position')).toBeOnTheScreen();
+});
+
+test.each([
+  ['failedCheck', 'This phone can’t track you reliably'],
+  ['slow', 'The camera can’t keep up'],
+] as const)('offers typed entry on a %s phone', async (phone, expectedTitle) => {
+  await startTest({ phone });
+
+  await advanceSeconds(5);
+
+  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Type my count instead' })).toBeOnTheScreen();
+});
+
+test('reopens the camera after an error', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  const { services } = await startTest({ phone: 'cameraInUse' });
+  services.poseCamera.updateSettings({ phone: 'working' });
+
+  await pressButton('Try again');
+  await advanceSeconds(1);
+
+  expect(queryCameraImage()).not.toBeNull();
+});
+
+test('links to the settings when the permission is denied', async () => {
+  const { services } = await startTest({ phone: 'denied' });
+
+  await pressButton('Open settings');
+
+  expect(services.poseCamera.hasOpenedSettings).toBe(true);
+});
+
+test('opens the camera on return from granting the permission', async () => {
+  const { services } = await startTest({ phone: 'denied' });
+  services.poseCamera.updateSettings({ phone: 'working' });
+
+  await changeAppState('active');
+  await advanceSeconds(2);
+
+  expect(queryCameraImage()).not.toBeNull();
+});
+
+test('keeps the screen awake while the camera runs', async () => {
+  const { services } = await startTest();
+
+  expect(services.wakeLocks.size).toBe(1);
+});
+
+test.each([
+  ['the app enters the background', () => changeAppState('background')],
+  ['another screen takes the focus', () => act(() => router.push('/body-scan'))],
+])('stops the camera when %s', async (_event, hideScreen) => {
+  const { services } = await startTest();
+
+  await hideScreen();
+
+  expect(queryCameraImage()).toBeNull();
+  expect(services.wakeLocks.size).toBe(0);
+});
