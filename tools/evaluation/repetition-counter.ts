@@ -7,7 +7,6 @@ import {
   countRepetitions,
   type PoseFrame,
 } from '@fettle/domain/pose';
-import { timeOperation } from '../bench/measure.ts';
 import { TRACE_VARIANTS } from './trace-variants.ts';
 
 interface TraceFile {
@@ -62,9 +61,3 @@ const rows = Object.entries(TRACE_VARIANTS).map(([variant, transforms]) => {
   };
 });
 console.table(rows);
-
-const allFrames = traces.flatMap((trace) => trace.frames);
-const durationMs = await timeOperation(() => {
-  for (const { frames } of traces) countRepetitions('pushUp', frames);
-});
-console.log(`Mean time per frame: ${(durationMs / allFrames.length).toFixed(3)} ms`);

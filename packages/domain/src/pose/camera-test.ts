@@ -97,6 +97,10 @@ function advanceCounting(
   return { ...state, counter, idleDeadlineMs, elapsedSeconds };
 }
 
+export function isTrackingLost(state: RunningCameraTest): boolean {
+  return state.phase === 'counting' && state.counter.tracking === null;
+}
+
 /** Applies one frame to a test. Frame timestamps are its only source of time. */
 export function advanceCameraTest(
   config: CameraTestConfig,

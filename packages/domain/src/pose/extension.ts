@@ -20,8 +20,15 @@ const MIN_THIGH_TO_TORSO_RATIO = 0.6;
 const MIN_TORSO_UPRIGHTNESS = 0.35;
 const MAX_THIGH_ASYMMETRY = 0.2;
 
-/** Returns the extension of the arms, or `null` unless `pose` is a plank on toes or knees. */
-export function measureArmExtension(pose: Pose): number | null {
+export interface BodyMeasurement {
+  extension: number;
+  // In pixels.
+  shoulderY: number;
+  torsoLength: number;
+}
+
+/** Measures the extension of the arms. Returns `null` unless `pose` is a plank on toes or knees. */
+export function measurePlank(pose: Pose): BodyMeasurement | null {
   const shoulder = locateJoint(pose, 'shoulder');
   const elbow = locateJoint(pose, 'elbow');
   const wrist = locateJoint(pose, 'wrist');
@@ -29,16 +36,17 @@ export function measureArmExtension(pose: Pose): number | null {
   const knee = locateJoint(pose, 'knee');
   if (!shoulder || !wrist || !hip) return null;
 
+  const torsoLength = measureDistance(shoulder, hip);
   // An arm that bends towards the camera is foreshortened. The torso is about as long as an arm.
   const armLength = Math.max(
     measureDistance(shoulder, elbow) + measureDistance(elbow, wrist),
     measureDistance(shoulder, wrist),
-    measureDistance(shoulder, hip),
+    torsoLength,
   );
   if (wrist.y - hip.y <= armLength * MIN_HIP_HEIGHT_ABOVE_WRISTS) return null;
   const hipHeight = knee ? (knee.y - hip.y) / armLength : 0;
   if (hipHeight < HIP_HEIGHT_ABOVE_KNEES.min || hipHeight > HIP_HEIGHT_ABOVE_KNEES.max) return null;
-  return (wrist.y - shoulder.y) / armLength;
+  return { extension: (wrist.y - shoulder.y) / armLength, shoulderY: shoulder.y, torsoLength };
 }
 
 function measureThighExtension(pose: Pose, side: BodySide, torsoLength: number): number | null {
@@ -54,8 +62,8 @@ function measureThighExtension(pose: Pose, side: BodySide, torsoLength: number):
   return (knee.y - hip.y) / thighLength;
 }
 
-/** Returns the extension of the thighs, or `null` unless the torso of `pose` is upright. */
-export function measureLegExtension(pose: Pose): number | null {
+/** Measures the extension of the thighs. Returns `null` unless the torso of `pose` is upright. */
+export function measureUprightBody(pose: Pose): BodyMeasurement | null {
   const shoulder = locateJoint(pose, 'shoulder');
   const hip = locateJoint(pose, 'hip');
   if (!shoulder || !hip) return null;
@@ -68,5 +76,6 @@ export function measureLegExtension(pose: Pose): number | null {
   if (extensions.length === 0) return null;
   const meanExtension = sumValues(extensions, (extension) => extension) / extensions.length;
   // One thigh stays vertical in a lunge or a step, which must not register as a squat.
-  return Math.max(meanExtension, Math.max(...extensions) - MAX_THIGH_ASYMMETRY);
+  const minExtension = Math.max(...extensions) - MAX_THIGH_ASYMMETRY;
+  return { extension: Math.max(meanExtension, minExtension), shoulderY: shoulder.y, torsoLength };
 }

@@ -1,14 +1,14 @@
-import { measureArmExtension, measureLegExtension } from './extension.ts';
+import { type BodyMeasurement, measurePlank, measureUprightBody } from './extension.ts';
 import type { Joint, Pose } from './keypoints.ts';
 
 export const CAMERA_MOVEMENTS = ['pushUp', 'squat', 'sitToStand'] as const;
 export type CameraMovement = (typeof CAMERA_MOVEMENTS)[number];
 
-export type EndPosition = 'bottom' | 'top';
+type EndPosition = 'bottom' | 'top';
 
 interface MovementRule {
   /** Returns `null` if `pose` does not have the posture of the movement. */
-  measureExtension: (pose: Pose) => number | null;
+  measureBody: (pose: Pose) => BodyMeasurement | null;
   /** The least extension that straight limbs can have, over all builds and camera angles. */
   minFullExtension: number;
   // The end positions, as fractions of the user's full extension.
@@ -20,7 +20,7 @@ interface MovementRule {
 }
 
 const SQUAT_RULE: MovementRule = {
-  measureExtension: measureLegExtension,
+  measureBody: measureUprightBody,
   minFullExtension: 0.92,
   maxBottomFraction: 0.63,
   minTopFraction: 0.83,
@@ -30,7 +30,7 @@ const SQUAT_RULE: MovementRule = {
 
 export const MOVEMENT_RULES: Record<CameraMovement, MovementRule> = {
   pushUp: {
-    measureExtension: measureArmExtension,
+    measureBody: measurePlank,
     minFullExtension: 0.85,
     maxBottomFraction: 0.79,
     minTopFraction: 0.92,

@@ -152,6 +152,17 @@ test.each([
   expect(countRepetitions('squat', alternatePoses(pose, buildSquatPose(0)))).toBe(0);
 });
 
+test('does not count lifted hands as push-ups while the shoulders stay still', () => {
+  const lifted = buildPose({
+    shoulder: [40, 140],
+    elbow: [65, 155],
+    wrist: [40, 175],
+    hip: [92, 158],
+  });
+
+  expect(countRepetitions('pushUp', alternatePoses(lifted, buildPushUpPose(0)))).toBe(0);
+});
+
 test('does not count bent-over rows as push-ups', () => {
   const pulled = buildPose({
     shoulder: [60, 150],

@@ -14,12 +14,12 @@ function isInsideFrame(point: ImagePoint | null): boolean {
 
 /** Returns why a test of `movement` cannot start from `pose`, or `null` if it can. */
 export function findPositionProblem(movement: CameraMovement, pose: Pose): PositionProblem | null {
-  const { requiredJoints, measureExtension, startPosition } = MOVEMENT_RULES[movement];
+  const { requiredJoints, measureBody, startPosition } = MOVEMENT_RULES[movement];
   const points = requiredJoints.map((joint) => locateJoint(pose, joint));
   if (!points.some(isInsideFrame)) return 'noPerson';
   if (!points.every(isInsideFrame)) return 'outOfFrame';
 
-  const extension = measureExtension(pose);
-  const isAtStart = extension !== null && findEndPosition(movement, extension) === startPosition;
+  const body = measureBody(pose);
+  const isAtStart = body !== null && findEndPosition(movement, body.extension) === startPosition;
   return isAtStart ? null : 'wrongPosture';
 }
