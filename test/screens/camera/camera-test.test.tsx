@@ -52,10 +52,13 @@ test('saves an edited count without the badge', async () => {
   expect(await readResults()).toMatchObject([{ rawValue: 23, cameraVerified: false }]);
 });
 
-test('asks before discarding a count', async () => {
+test.each([
+  ['the back button', () => pressButton('Back')],
+  ['a navigation', () => act(() => router.replace('/assess'))],
+])('asks before %s discards a count', async (_cause, leaveScreen) => {
   await reviewPushUps(22);
 
-  await pressButton('Back');
+  await leaveScreen();
 
   expect(screen.getByText('Discard this count?')).toBeOnTheScreen();
 });
@@ -72,6 +75,14 @@ test('speaks the countdown and the result', async () => {
     'Go',
     'Finished. 2 reps.',
   ]);
+});
+
+test('announces the last ten seconds of a timed test', async () => {
+  const { services } = await startTest({ playbackRate: 4 }, 'chairStand30s');
+
+  await advanceSeconds(8);
+
+  expect(services.speechSynthesizer.spokenTexts).toContain('Ten seconds left');
 });
 
 test('plays one tick for each repetition', async () => {

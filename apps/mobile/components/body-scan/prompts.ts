@@ -1,5 +1,5 @@
 import type { PhotoProblem, ScanView } from '@fettle/domain/body-scan';
-import type { Prompt } from '../camera/DistantText.tsx';
+import type { Prompt } from '../camera/prompts.ts';
 
 export const VIEW_PROMPTS: Record<ScanView, Prompt> = {
   front: { title: 'Face the phone', detail: 'Arms away from your sides.' },

@@ -1,10 +1,10 @@
 import { formatCount } from '@fettle/domain/common';
 import { buildCameraTestResult, type CameraTestResult } from '@fettle/domain/pose';
+import { usePreventRemove } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSpokenPrompt } from '../../hooks/camera/useSpokenPrompt.ts';
-import { useAndroidBack } from '../../hooks/useAndroidBack.ts';
-import { spacing } from '../../theme.ts';
+import { colors, spacing } from '../../theme.ts';
 import { CameraVerifiedPill } from '../assessment/CameraVerifiedPill.tsx';
 import {
   Button,
@@ -36,9 +36,16 @@ export function CountReview({
 }: CountReviewProps): ReactNode {
   const [count, setCount] = useState(cameraCount);
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
+  const [isSaving, setIsSaving] = useState(false);
   const result = buildCameraTestResult(cameraCount, count);
   useSpokenPrompt(`Finished. ${formatCount(cameraCount, 'rep')}.`);
-  useAndroidBack(openDiscardDialog);
+  // `onSave` navigates away, which must not be prevented.
+  usePreventRemove(!isSaving, openDiscardDialog);
+
+  function saveResult(): unknown {
+    setIsSaving(true);
+    return onSave(result);
+  }
 
   function openDiscardDialog(): void {
     setIsDiscardOpen(true);
@@ -47,7 +54,7 @@ export function CountReview({
   const footer = (
     <Row>
       <Button label="Try again" variant="secondary" flex={2} onPress={openDiscardDialog} />
-      <Button label="Save result" flex={3} onPress={() => onSave(result)} />
+      <Button label="Save result" flex={3} onPress={saveResult} />
     </Row>
   );
   const stepper = (

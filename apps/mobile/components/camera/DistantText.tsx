@@ -3,15 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, fonts, spacing } from '../../theme.ts';
 import { Column, ProgressRing, Text } from '../ui/index.ts';
-
-export interface Prompt {
-  title: string;
-  detail: string;
-}
-
-export function formatSpokenPrompt({ title, detail }: Prompt): string {
-  return `${title}. ${detail}`;
-}
+import type { Prompt } from './prompts.ts';
 
 export function DistantPrompt({ title, detail, color }: Prompt & { color?: string }): ReactNode {
   return (

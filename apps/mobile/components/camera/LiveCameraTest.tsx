@@ -1,4 +1,4 @@
-import type { CameraTestConfig, RunningCameraTest } from '@fettle/domain/pose';
+import { type CameraTestConfig, isTrackingLost } from '@fettle/domain/pose';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCameraTest } from '../../hooks/camera/useCameraTest.ts';
@@ -8,34 +8,12 @@ import { Button, Text } from '../ui/index.ts';
 import type { OpenCamera } from './CameraSession.tsx';
 import { CameraStage, FrameOverlay } from './CameraStage.tsx';
 import { CameraTestReadout } from './CameraTestReadout.tsx';
-import { formatSpokenPrompt } from './DistantText.tsx';
-import { getPositionPrompt } from './prompts.ts';
+import { getSpokenText, TRACKING_LOST_MESSAGE } from './prompts.ts';
 import { Skeleton } from './Skeleton.tsx';
 import { StartPositionFigure } from './StartPositionFigure.tsx';
 
 /** The problem changes quickly while the user walks into position. */
 const POSITION_PROMPT_DELAY_MS = 2000;
-const TRACKING_LOST_MESSAGE = 'Get back into position';
-
-function isTrackingLost(state: RunningCameraTest): boolean {
-  return state.phase === 'counting' && state.counter.sample === null;
-}
-
-function getSpokenText(
-  { movement, durationSeconds }: CameraTestConfig,
-  state: RunningCameraTest,
-): string | null {
-  switch (state.phase) {
-    case 'positioning':
-      return formatSpokenPrompt(getPositionPrompt(movement, state.problem));
-    case 'countdown':
-      return String(state.remainingSeconds);
-    case 'counting':
-      if (state.elapsedSeconds === 0) return 'Go';
-      // Leaving the position is the normal way to end a test that has no duration.
-      return isTrackingLost(state) && durationSeconds !== null ? TRACKING_LOST_MESSAGE : null;
-  }
-}
 
 interface LiveCameraTestProps extends CameraTestConfig {
   camera: OpenCamera;

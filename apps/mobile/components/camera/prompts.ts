@@ -1,6 +1,18 @@
 import type { UnitSystem } from '@fettle/domain/common';
-import type { CameraMovement, PositionProblem } from '@fettle/domain/pose';
-import type { Prompt } from './DistantText.tsx';
+import {
+  type CameraMovement,
+  type CameraTestConfig,
+  isTrackingLost,
+  type PositionProblem,
+  type RunningCameraTest,
+} from '@fettle/domain/pose';
+
+export interface Prompt {
+  title: string;
+  detail: string;
+}
+
+export const TRACKING_LOST_MESSAGE = 'Get back into position';
 
 export const CAMERA_DISTANCE_LABELS: Record<UnitSystem, string> = {
   metric: '2 to 3 metres',
@@ -30,4 +42,24 @@ export function getPositionPrompt(
     case null:
       return { title: 'Hold it there', detail: 'You’re in position.' };
   }
+}
+
+export function formatSpokenPrompt({ title, detail }: Prompt): string {
+  return `${title}. ${detail}`;
+}
+
+export function getSpokenText(
+  { movement, durationSeconds }: CameraTestConfig,
+  state: RunningCameraTest,
+): string | null {
+  if (state.phase === 'positioning') {
+    return formatSpokenPrompt(getPositionPrompt(movement, state.problem));
+  }
+  if (state.phase === 'countdown') return String(state.remainingSeconds);
+  if (state.elapsedSeconds === 0) return 'Go';
+  // Without a duration, leaving the position is the normal way to end a test.
+  if (durationSeconds === null) return null;
+  if (isTrackingLost(state)) return TRACKING_LOST_MESSAGE;
+  // The text lasts for two seconds, because a change of text interrupts the speech.
+  return [10, 9].includes(durationSeconds - state.elapsedSeconds) ? 'Ten seconds left' : null;
 }

@@ -5,7 +5,7 @@ import * as tf from '@tensorflow/tfjs-core';
 import modelJson from '../../../assets/models/selfie.json' with { type: 'json' };
 import { createModelHandler } from './model-io.ts';
 import type { PoseEstimator } from './pose-estimator.ts';
-import { consumeTensor, resizeImage } from './tensors.ts';
+import { resizeImage } from './tensors.ts';
 
 const MODEL_INPUT_SIZE: ImageSize = { width: 256, height: 256 };
 /** The space around the keypoints for the head, feet and belly, as a fraction of their height. */
@@ -52,8 +52,9 @@ export async function createSegmenter(
   return async function segmentImage(image) {
     const [height, width] = image.shape;
     const pose = await poseEstimator.estimateStillPose(image);
-    const maskTensor = tf.tidy(() => computeMask(image, findCrop(pose, { width, height })));
-    const mask = await consumeTensor(maskTensor, (tensor) => tensor.data<'float32'>());
+    const crop = findCrop(pose, { width, height });
+    // The asynchronous `data` throws on a GPU that cannot download float textures.
+    const mask = tf.tidy(() => computeMask(image, crop).dataSync<'float32'>());
     return { width, height, mask, pose };
   };
 }
