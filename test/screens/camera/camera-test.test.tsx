@@ -1,19 +1,10 @@
-import { beforeEach, expect, jest, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { AppState, type AppStateStatus } from 'react-native';
 import type { FakeCameraSettings } from '../../../dev/fakes/camera/settings.ts';
+import { changeAppState } from '../support/app-state.ts';
 import { pressButton, renderApp } from '../support/app.tsx';
 import { advanceSeconds, openCamera, performCameraTest } from '../support/camera.ts';
-
-beforeEach(() => {
-  jest.mocked(AppState.addEventListener).mockClear();
-});
-
-async function changeAppState(state: AppStateStatus) {
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  await act(() => calls.forEach(([, listener]) => listener(state)));
-}
 
 async function startTest(settings: Partial<FakeCameraSettings> = {}, testCode = 'pushUp') {
   const phone = await renderApp(`/tests/${testCode}`);

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { type CameraProblem, useCameraAccess } from '../../hooks/camera/useCameraAccess.ts';
-import { useIsScreenVisible } from '../../hooks/camera/useIsScreenVisible.ts';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible.ts';
 import { useAndroidBack } from '../../hooks/useAndroidBack.ts';
 import { useServices } from '../../providers/services-context.ts';
 import type { CameraViews } from '../../providers/services/pose-camera.ts';
