@@ -4,10 +4,11 @@ import type { PlannedExercise, TrainingSession } from '../workout/schema.ts';
 import { RECOVERY_DAY } from './goals.ts';
 import { getMovementGroup, isLift } from './movements.ts';
 import type { OfferedWorkout } from './schedule.ts';
+import type { PlannedWorkout } from './schema.ts';
 import { fillSlots } from './selection.ts';
 import type { Slot } from './slots.ts';
 import type { Trainee } from './trainee.ts';
-import { buildConditioningWorkout, buildLiftingWorkouts, nameBodyRegion } from './workouts.ts';
+import { buildConditioningWorkout, buildLiftingWorkout, nameBodyRegion } from './workouts.ts';
 
 const EXTRA_WORKOUT_SLOTS: Slot[] = [
   'squat',
@@ -35,6 +36,13 @@ function listLifts(exercises: readonly PlannedExercise[]): Exercise[] {
     .filter(isLift);
 }
 
+/** Builds a walk with stretches when `lifts` has no multi-joint lift. */
+function buildWorkout(lifts: readonly Exercise[], trainee: Trainee): PlannedWorkout {
+  if (!lifts.some(getMovementGroup)) return buildConditioningWorkout(RECOVERY_DAY, trainee);
+  const selection = { name: nameBodyRegion(lifts), lifts };
+  return buildLiftingWorkout(selection, [selection], trainee);
+}
+
 /** Plans the workout for "Train anyway". It avoids the muscles trained since yesterday. */
 export function planExtraWorkout({
   trainee,
@@ -57,13 +65,9 @@ export function planExtraWorkout({
   if (overdueWorkout && listLifts(overdueWorkout.exercises).every(isRecovered))
     return overdueWorkout;
 
-  const unfocusedTrainee = { ...trainee, weakestDomain: null };
   const lifts = fillSlots(EXTRA_WORKOUT_SLOTS, trainee).filter(isRecovered);
-  const selections = lifts.some(getMovementGroup) ? [{ name: nameBodyRegion(lifts), lifts }] : [];
-  const [workout = buildConditioningWorkout(RECOVERY_DAY, unfocusedTrainee)] = buildLiftingWorkouts(
-    selections,
-    unfocusedTrainee,
-  );
+  const workout = buildWorkout(lifts, { ...trainee, weakestDomain: null });
+  // The power work of the sport goal can use muscles that `lifts` avoids.
   const exercises = workout.exercises.filter((exercise) =>
     listLifts([exercise]).every(isRecovered),
   );

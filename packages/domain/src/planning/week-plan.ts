@@ -7,7 +7,7 @@ import type { PlanDraft, PlannedWorkout } from './schema.ts';
 import { fillSlots } from './selection.ts';
 import { countLiftingDays, listSplitTemplates } from './splits.ts';
 import { isOlderAdult, isPregnantTrainee, type Trainee } from './trainee.ts';
-import { buildConditioningWorkout, buildLiftingWorkouts, type LiftSelection } from './workouts.ts';
+import { buildConditioningWorkout, buildLiftingWorkout, type LiftSelection } from './workouts.ts';
 
 export interface WeekPlanInput {
   trainee: Trainee;
@@ -75,9 +75,13 @@ export function planWeekFromSelections(
   const conditioningWorkouts = GOAL_RULES[trainee.goalPath].conditioningDays.map((template) =>
     buildConditioningWorkout(template, trainee),
   );
+  const liftingWorkouts = selections.map((selection) =>
+    buildLiftingWorkout(selection, selections, trainee),
+  );
   const takeConditioningWorkout = createRotation(conditioningWorkouts, input);
-  const takeLiftingWorkout = createRotation(buildLiftingWorkouts(selections, trainee), input);
+  const takeLiftingWorkout = createRotation(liftingWorkouts, input);
 
+  // New weekdays do not apply to a day that is over or that already has a session.
   function isTrainingDay(date: LocalDate, dayIndex: number): boolean {
     const isClosed = date < today || sessions.some((session) => session.date === date);
     if (isClosed && storedPlan) return Boolean(storedPlan.days[dayIndex]?.workout);

@@ -53,37 +53,37 @@ function planPowerBlock(workoutIndex: number, trainee: Trainee): PlannedExercise
   );
 }
 
-/** Builds a week's lifting workouts: power work, lifts, the focus block, then conditioning. */
-export function buildLiftingWorkouts(
-  selections: readonly LiftSelection[],
+/** Builds power work, lifts, the focus block and conditioning for one of `weekSelections`. */
+export function buildLiftingWorkout(
+  selection: LiftSelection,
+  weekSelections: readonly LiftSelection[],
   trainee: Trainee,
-): PlannedWorkout[] {
+): PlannedWorkout {
   const { maxWeeklySetsPerMuscle, maxLiftCount, finisherSlots } = GOAL_RULES[trainee.goalPath];
 
   function getMaxSetCount(muscle: Muscle): number {
-    const workouts = selections.filter(({ lifts }) =>
+    const workouts = weekSelections.filter(({ lifts }) =>
       lifts.some((lift) => lift.muscles[0] === muscle),
     );
     return Math.floor(maxWeeklySetsPerMuscle / workouts.length);
   }
 
-  return selections.map(({ name, lifts }, workoutIndex) => {
-    const powerBlock = planPowerBlock(workoutIndex, trainee);
-    const focusBlock = planFocusBlock(lifts.filter(getMovementGroup), trainee);
-    const otherLifts = lifts.filter((lift) => !focusBlock.some(({ code }) => code === lift.code));
-    const availableSeconds =
-      trainee.sessionMin * 60 - estimateWorkoutSeconds([...powerBlock, ...focusBlock]);
-    const liftBlock = allocateSets(
-      otherLifts,
-      { availableSeconds, maxLiftCount, getMaxSetCount },
-      trainee,
-    );
-    const exercises = [...powerBlock, ...liftBlock, ...focusBlock];
-    return {
-      name,
-      exercises: [...exercises, ...planConditioning(finisherSlots, exercises, trainee)],
-    };
-  });
+  const powerBlock = planPowerBlock(weekSelections.indexOf(selection), trainee);
+  const focusBlock = planFocusBlock(selection.lifts.filter(getMovementGroup), trainee);
+  const lifts = selection.lifts.filter(
+    (lift) => !focusBlock.some(({ code }) => code === lift.code),
+  );
+  const availableSeconds =
+    trainee.sessionMin * 60 - estimateWorkoutSeconds([...powerBlock, ...focusBlock]);
+  const liftBlock = allocateSets(
+    lifts,
+    { availableSeconds, maxLiftCount, getMaxSetCount },
+    trainee,
+  );
+
+  const exercises = [...powerBlock, ...liftBlock, ...focusBlock];
+  const conditioning = planConditioning(finisherSlots, exercises, trainee);
+  return { name: selection.name, exercises: [...exercises, ...conditioning] };
 }
 
 export function buildConditioningWorkout(
