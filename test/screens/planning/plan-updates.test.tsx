@@ -63,11 +63,12 @@ test('a workout is offered although the new plan cannot be stored', async () => 
 });
 
 test('opening the tab reads no records that are over two years old', async () => {
-  const changes = Array.from(
-    { length: 60 },
-    (_, index) =>
-      buildFinishedWorkout({ date: addCalendarDays('2027-01-05', -30 * index) }).changes,
-  ).flat();
+  const dates = Array.from({ length: 60 }, (_, index) =>
+    addCalendarDays('2027-01-05', -30 * index),
+  );
+  const changes = dates.flatMap(
+    (date) => buildFinishedWorkout({ date, knownCodes: ['backSquat'] }).changes,
+  );
   const phone = await createSignedInPhone({ profile, changes });
   const multiGet = jest.spyOn(phone.keyValueStore, 'multiGet');
 

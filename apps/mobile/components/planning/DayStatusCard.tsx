@@ -21,7 +21,7 @@ const STATUS_CONTENTS: Record<UnplannedDay['status'], StatusContent> = {
   done: { title: 'Workout done', icon: 'checkmark', color: colors.green },
   skipped: {
     title: 'Skipped',
-    description: 'Nothing is lost: a missed workout moves to your next session.',
+    description: 'A missed workout moves to your next session.',
     icon: 'arrow-forward',
     color: colors.amber,
   },

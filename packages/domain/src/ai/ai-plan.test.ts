@@ -91,3 +91,15 @@ test('an AI plan fits the session length', () => {
 
   expect(estimateWorkoutSeconds(workout!.exercises)).toBeLessThanOrEqual(1200);
 });
+
+test('advanced lifts of an AI plan are replaced for an older adult', () => {
+  const codes = ['bulgarianSplitSquat', 'pushUp', 'doorwayRow', 'singleLegGluteBridge'];
+  const input = buildWeekPlanInput({ age: 72, equipment: [], trainingWeekdays: ['monday'] });
+
+  expect(listPlanCodes(planWeekWithAi(input, buildAiPlan(codes))).slice(0, 4)).toEqual([
+    'chairSitToStand',
+    'wallPushUp',
+    'doorwayRow',
+    'hipHinge',
+  ]);
+});

@@ -69,6 +69,14 @@ function createDisallowedReplacement(trainee: Trainee): Replacement {
   };
 }
 
+/** Returns `member` with the equipment that is available after `checkIns`. */
+export function withSessionEquipment<Member extends Trainee>(
+  member: Member,
+  checkIns: readonly CheckIn[],
+): Member {
+  return checkIns.includes('atHome') ? { ...member, equipment: member.homeEquipment } : member;
+}
+
 /**
  * Adapts `exercises` to all of a day's `checkIns`, and replaces any that is not allowed today.
  * An unaffected entry keeps its identity. No replacement has one of `completedCodes`.
@@ -79,8 +87,7 @@ export function applyCheckInsToExercises(
   member: Trainee,
   completedCodes: readonly string[] = [],
 ): PlannedExercise[] {
-  const isAtHome = checkIns.includes('atHome');
-  const trainee = isAtHome ? { ...member, equipment: member.homeEquipment } : member;
+  const trainee = withSessionEquipment(member, checkIns);
   const completed = completedCodes.map(getExercise);
 
   let adapted = [...exercises];

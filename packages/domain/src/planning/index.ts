@@ -1,4 +1,9 @@
-export * from './check-ins.ts';
+export {
+  applyCheckInsToExercises,
+  applyCheckInsToIntensity,
+  getDayCheckIns,
+  setDayCheckIns,
+} from './check-ins.ts';
 export * from './descriptions.ts';
 export { estimateWorkoutSeconds, fitToSessionLength } from './duration.ts';
 export * from './eligibility.ts';

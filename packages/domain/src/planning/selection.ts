@@ -21,7 +21,7 @@ const INTERMEDIATE_CODES = new Set([
 ]);
 
 /** Too hard as a first variant, unless the member trains the same pattern with a barbell. */
-const ADVANCED_CODES = new Set(['pushUp', 'pullUp']);
+const ADVANCED_CODES = new Set(['pushUp', 'pullUp', 'singleLegGluteBridge', 'bulgarianSplitSquat']);
 
 function prefersDumbbells(trainee: Trainee): boolean {
   if (!trainee.equipment.includes('dumbbells')) return false;

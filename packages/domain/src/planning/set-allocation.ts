@@ -1,4 +1,4 @@
-import { sortByKey, sumValues } from '../common/index.ts';
+import { groupByKey, sortByKey, sumValues } from '../common/index.ts';
 import { type Exercise, getExercise, type Muscle } from '../exercises/index.ts';
 import type { PlannedExercise } from '../workout/schema.ts';
 import { estimateExerciseSeconds } from './duration.ts';
@@ -70,6 +70,16 @@ function chooseRestSeconds(
   return longestFitting ?? Math.min(...restSecondsOptions);
 }
 
+function isWithinLimits(lifts: readonly PlannedExercise[], limits: LiftLimits): boolean {
+  if (lifts.length > limits.maxLiftCount) return false;
+  if (sumValues(lifts, estimateBudgetSeconds) > limits.availableSeconds) return false;
+  const liftsByMuscle = groupByKey(lifts, ({ code }) => getExercise(code).muscles[0]);
+  return [...liftsByMuscle].every(
+    ([muscle, muscleLifts]) =>
+      sumValues(muscleLifts, (lift) => lift.targetSets) <= limits.getMaxSetCount(muscle),
+  );
+}
+
 /** Adds each candidate that stays within `limits`, replacing the entry with the same code. */
 function addWithinLimits(
   allocated: readonly PlannedExercise[],
@@ -79,12 +89,7 @@ function addWithinLimits(
   let accepted = [...allocated];
   for (const candidate of candidates) {
     const proposed = [...accepted.filter(({ code }) => code !== candidate.code), candidate];
-    if (proposed.length > limits.maxLiftCount) continue;
-    const [muscle] = getExercise(candidate.code).muscles;
-    const sameMuscleLifts = proposed.filter(({ code }) => getExercise(code).muscles[0] === muscle);
-    if (sumValues(sameMuscleLifts, (lift) => lift.targetSets) > limits.getMaxSetCount(muscle))
-      continue;
-    if (sumValues(proposed, estimateBudgetSeconds) <= limits.availableSeconds) accepted = proposed;
+    if (isWithinLimits(proposed, limits)) accepted = proposed;
   }
   return accepted;
 }
@@ -101,17 +106,14 @@ export function allocateSets(
   limits: LiftLimits,
   trainee: Trainee,
 ): PlannedExercise[] {
-  const conditioningSeconds =
-    trainee.sessionMin * 60 * GOAL_RULES[trainee.goalPath].conditioningFraction;
-  const liftingSeconds = limits.availableSeconds - conditioningSeconds;
-  const fullLifts = planFullLifts(
-    lifts,
-    chooseRestSeconds(lifts, liftingSeconds * MAIN_LIFT_FRACTION, trainee),
-    trainee,
-  );
+  const { conditioningFraction } = GOAL_RULES[trainee.goalPath];
+  const liftingSeconds = limits.availableSeconds - trainee.sessionMin * 60 * conditioningFraction;
+  const restSeconds = chooseRestSeconds(lifts, liftingSeconds * MAIN_LIFT_FRACTION, trainee);
+  const fullLifts = planFullLifts(lifts, restSeconds, trainee);
   const mainLifts = fullLifts.filter((lift) => lift.role === 'main');
   const accessories = fullLifts.filter((lift) => lift.role === 'accessory');
 
+  // Only the first sets of the main lifts may use the time that is kept for conditioning.
   const minimum = addWithinLimits([], mainLifts.map(reduceToMinimumSets), limits);
   const allocated = addWithinLimits(minimum, [...mainLifts, ...accessories], {
     ...limits,

@@ -12,6 +12,7 @@ import type { Slot } from './slots.ts';
 import { planExercise } from './targets.ts';
 import type { Trainee } from './trainee.ts';
 
+/** Below this length, the power and focus blocks have one set fewer. */
 const SHORT_SESSION_MIN = 30;
 
 const FOCUS_SLOTS: Record<FitnessDomain, Slot> = {
@@ -47,7 +48,7 @@ function planFocusBlock(selected: readonly Exercise[], trainee: Trainee): Planne
 function planPowerBlock(workoutIndex: number, trainee: Trainee): PlannedExercise[] {
   if (!GOAL_RULES[trainee.goalPath].hasPowerWork) return [];
   const slot = workoutIndex % 2 === 0 ? 'verticalPower' : 'horizontalPower';
-  const targetSets = trainee.sessionMin <= SHORT_SESSION_MIN ? 2 : 3;
+  const targetSets = trainee.sessionMin < SHORT_SESSION_MIN ? 2 : 3;
   return fillSlots([slot], trainee).map((exercise) =>
     planExercise(exercise, { role: 'accessory', targetSets }, trainee),
   );
