@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCoach } from '../../hooks/coach/useCoach.ts';
 import { useCoachPreferences } from '../../hooks/coach/useCoachPreferences.ts';
+import { useServices } from '../../providers/services-context.ts';
 import { colors, spacing } from '../../theme.ts';
 import { IconButton } from '../ui/index.ts';
 import { CaptionCard } from './CaptionCard.tsx';
@@ -41,11 +42,16 @@ function performWorkoutAction(workout: CoachedWorkout, action: CoachAction): unk
 
 /** The first child of a workout's raised footer. It must stay mounted between sets and rests. */
 export function WorkoutCoach({ workout }: { workout: CoachedWorkout }): ReactNode {
+  const { playCue } = useServices();
   const { isListening, isMuted, setListening, setMuted } = useCoachPreferences();
   const { status, caption, dispatch, aiHelpNotice } = useCoach({
     session: { ...workout, status: 'inProgress' },
     isListening,
-    performAction: (action) => performWorkoutAction(workout, action),
+    async performAction(action) {
+      await performWorkoutAction(workout, action);
+      // The coach cannot speak during a set or after its screen has closed, so a tone confirms these.
+      if (action.type === 'start' || action.type === 'finish') playCue(action.type);
+    },
   });
 
   return (

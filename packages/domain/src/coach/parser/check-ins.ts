@@ -3,10 +3,10 @@ import { applyRules, buildPattern, hasMatch, type RewriteRule } from './patterns
 
 const LEGS = '(legs?|quads|thighs|hamstrings|hammies|glutes|calves|lower body)';
 const SORE =
-  '(sore(ness)?|ach(es?|ing|e?y)|hurt(s|ing)?|stiff|tight|dead|fried|shot|wrecked|trashed|toast|destroyed|killing|doms)';
+  '(sore(ness)?|ach(es?|ing|e?y)|hurt(s|ing)?|stiff|tight|dead|fried|shot|wrecked|trashed|toast|cooked|smoked|destroyed|killing|burning|heavy|jelly|doms)';
 /** The words between a subject and its state: `are still a bit`. */
 const LINKING_WORDS =
-  '( (am|are|is|feel|feels|feeling|still|really|very|so|too|pretty|quite|super|absolutely|totally|completely|kind of|kinda|a|bit|little|also))*';
+  '( (am|are|is|feel|feels|feeling|still|really|very|so|too|pretty|quite|super|absolutely|totally|completely|kind of|kinda|a|bit|little|also|they))*';
 
 /** Replaces each phrase with the name of its check-in, after a `#`. */
 const CHECK_IN_RULES: RewriteRule[] = [
@@ -17,9 +17,9 @@ const CHECK_IN_RULES: RewriteRule[] = [
   ],
   [
     buildPattern(
-      'tired|tyred|exhausted|knackered|shattered|drained|fatigued|sleepy|sluggish|weary|lethargic',
-      `worn out|wiped|run down|burn(t|ed) out|running on (empty|fumes)|i${LINKING_WORDS} (beat|spent)`,
-      '(no|low|low on|out of|0|not (have|got) (much|any|the)) energy|energy is( \\w+)? low',
+      'tired|tyred|exhausted|knackered|shattered|drained|fatigued|sleepy|sluggish|weary|lethargic|pooped',
+      `worn out|wiped|run down|burn(t|ed) out|running on (empty|fumes)|i${LINKING_WORDS} (beat|spent|flat|gassed|wrecked|fried)`,
+      '(no|low|low on|out of|0|not( have| got)? (much|any|the)) energy|energy is( \\w+)? low',
       'not (sleep|slept)( very| that)? (well|much|enough)|not (get|had) (much|enough|any) sleep',
       'did not sleep|(barely|hardly) slept|slept (badly|terribly|poorly)|no sleep|(bad|rough) night',
     ),
@@ -27,16 +27,16 @@ const CHECK_IN_RULES: RewriteRule[] = [
   ],
   [
     buildPattern(
-      '(a|this)( bit of a| bad| head| slight| nasty| little| stinking)? cold(?! (drink|shower|day|one|beer|morning|room|gym))',
+      '(a|this)( \\w+){0,2} cold(?! (drink|shower|day|one|beer|morning|room|gym))',
       `(^|(?<=\\b(i|feel|feeling|and|but|tired)${LINKING_WORDS} ))(cold|freezing|chilly)(?! (water|drink|shower|out|outside|weather|in here|hands))`,
-      'head cold|sick|ill|unwell|flu|sniffles|congested|bunged up|under the weather',
-      '(runny|stuffy|blocked) nose|sore throat|not feel(ing)?( very| too| so)? well',
+      'head cold|sick(?! (lift|set|song))|ill|unwell|poorly|flu|sniffl(es|y)|congested|(bunged|stuffed) up|under the weather',
+      '(runny|stuffy|blocked) nose|nose is (running|blocked)|sore throat|not feel(ing)?( very| too| so)? well',
     ),
     '#cold',
   ],
   [
     buildPattern(
-      '(at |from )?home|in (my|the) (living room|house|flat|apartment|bedroom)|at (my|the) (house|place)',
+      '(at |from )?home(?! (screen|page|run))|in (my|the) (living room|house|flat|apartment|bedroom)|at (my|the) (house|place)',
       'no gym|not (at|in|(get|go|going|make it) to) the gym',
     ),
     '#atHome',
@@ -46,7 +46,7 @@ const CHECK_IN_RULES: RewriteRule[] = [
 /** A question, a condition, or a second command that a check-in would silently drop. */
 const NON_STATEMENT_PATTERN = buildPattern(
   'what|why|how|when|where|who|if|should|not (think|say)',
-  'log|reps|kg|lb|undo|cancel|skip|finish|end|stop|done|play|call|remind',
+  'log|reps|kg|lb|undo|cancel|skip rest|finish|end|stop|done|play|call|remind',
 );
 
 /** Matches the space before a conjunction or a new subject. */
@@ -56,8 +56,8 @@ const CLAUSE_BOUNDARY_PATTERN =
 /** A clause about another person or time, or one in which home is not the user's location. */
 const UNRELATED_CLAUSE_PATTERN = buildPattern(
   'he|she|they|you|your|his|her|their|wife|husband|partner|friend|kids?|son|daughter|dog|everyone',
-  'was|were|will|yesterday|tomorrow|later|earlier|last week|next week|used to|over|gone|better',
-  'left|forgot|(go|going|heading|get|drive|driving|way|me) #atHome|#atHome (screen|page)',
+  'was|were|will(?!.* today)|yesterday|tomorrow|later|earlier|last week|next week|used to|over|gone|better',
+  'left|forgot|(go|going|heading|get|drive|driving|way|me) #atHome',
 );
 
 const NEGATED_TEXT_PATTERN = /\b(not|no|never|neither|hardly|without|less)\b.*/;

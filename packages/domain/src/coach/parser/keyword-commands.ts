@@ -34,39 +34,45 @@ const KEYWORD_COMMANDS: KeywordCommand[] = [
     ),
     optional: buildPattern(
       'timer?|period|short|early|enough|needed|ready|good|go|straight|start|next|set|move on|skip',
+      'of (that )?rest|feel|fine|recovered|keep going',
     ),
   },
   {
     type: 'undo',
     required: buildPattern(
-      'undo|revert|unlog|take (that |it |last |set )*back',
+      'undo|^and do( that)?$|revert|unlog|take (that |it |last |set )*(back|off)',
       '(scratch|scrap|strike|delete|remove|erase|cancel|discard|get rid of) (that|it|last|previous|set)',
       'that (was|is) (wrong|mistake|not right|incorrect)|made mistake',
     ),
-    optional: buildPattern('last|previous|set|log|entry|action|was|wrong|mistake|bad|never mind'),
+    optional: buildPattern(
+      'last|previous|set|log|entry|action|was|wrong|mistake|bad|never mind',
+      'what i (said|did)|did not mean|undo|delete|remove',
+    ),
   },
   {
     type: 'finish',
     required: buildPattern(
       `(end|stop|quit|close|save|${DONE})( with)?( that)? (workout|training|working out)`,
-      `workout (is )?${DONE}|finish|^finished$|^end$|(am|are|all) (done|finished)`,
+      `workout (is )?${DONE}|finish|^finished$|^end( it)?( here)?$|(am|are|all|me) (done|finished)`,
       `(${DONE}|it|all|enough|stop) for (today|day|tonight)`,
-      'call(ing)? it (day|night|quits)|wrap',
+      'call(ing)? it( day| night| quits|$)|wrap',
     ),
-    optional: buildPattern('workout|training|all|off|early|save|things|there|ready'),
+    optional: buildPattern('workout|training|all|off|early|save|things|there|ready|(had )?enough'),
   },
   {
     type: 'logSet',
     required: buildPattern(
-      `log|(save|count) (that|it|set)|set (is )?${DONE}|${DONE}( with)?( that| another)? set`,
+      `log|(save|count) (that|it|set)|mark set$|set (is )?${DONE}|${DONE}( with)?( that| another)? set`,
       `(mark|tick|check) (that |it |set |as )+(${DONE}|off)`,
     ),
-    optional: buildPattern(`set|last|in|${DONE}|(same )?(as|at) (planned|prescribed|target)`),
+    optional: buildPattern(
+      `set|last|another|in|${DONE}|(same as|as|at|hit) (planned|prescribed|target)|as`,
+    ),
   },
   {
     type: 'start',
     required: buildPattern(
-      'start|ready|go(?! (to|on))|get (it |that |workout )*(started|going|moving)',
+      'start|ready( when you are)?|time (that )?set|go(?! (to|on))|get (it |that |workout )*(started|going|moving)',
       'let us (do (it|that)|roll|workout|train|lift|get to (it|work))|kick (it |things )?off',
     ),
     optional: buildPattern('next|first|set|timer|timing|clock|workout|training|exercise|suggested'),
@@ -79,7 +85,7 @@ const KEYWORD_COMMANDS: KeywordCommand[] = [
     ),
     optional: buildPattern(
       'what|which|tell|show|give|remind|read|know|comes|coming|do|doing|should|got|go|on|onto',
-      'exercise|set|lift|move|movement|thing|list|plan|workout|in|again',
+      'exercise|set|lift|move|movement|thing|list|plan|workout|in|again|weight|target',
     ),
   },
 ];

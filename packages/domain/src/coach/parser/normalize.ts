@@ -1,5 +1,5 @@
 import { convertNumberWords } from './number-words.ts';
-import { applyRules, buildPattern, type RewriteRule } from './patterns.ts';
+import { applyRules, buildPattern, LOG_VERBS, type RewriteRule } from './patterns.ts';
 
 const SYMBOL_RULES: RewriteRule[] = [
   [/\s+/g, ' '],
@@ -9,8 +9,9 @@ const SYMBOL_RULES: RewriteRule[] = [
   // Recognizers format "135 pounds" as money, and "one thirty five" or "eight fifty" as a time.
   [/£ ?(\d+(?:\.\d+)?)/g, '$1 lb'],
   [/\b([1-4]):(?!00)(\d\d)\b/g, '$1$2'],
-  [/(\d):([1-9]\d)\b/g, '$1 $2'],
-  [/\b(at|reps) ([1-3]) (\d5)\b/g, '$1 $2$3'],
+  [/(?<!^\d?)(\d):([1-9]\d)\b/g, '$1 $2'],
+  [/(?<=\b(?:at|reps) )([1-3]) (\d5)\b/g, '$1$2'],
+  [/(?<!set )\b([1-3]) (\d5)(?= for )/g, '$1$2'],
   [/(\d),5(?!\d)/g, '$1.5'],
   [/@/g, ' at '],
   [/[×*]/g, ' x '],
@@ -34,6 +35,7 @@ const CONTRACTION_RULES: RewriteRule[] = [
   [buildPattern('(what|that|it)s'), '$1 is'],
   [buildPattern("(i|we)'?ve"), '$1 have'],
   [buildPattern('wanna'), 'want to'],
+  [buildPattern("(kilo|kg|rep|pound)'s"), '$1s'],
   [/'s\b/g, ' is'],
   [/'re\b/g, ' are'],
   [/'ll\b/g, ' will'],
@@ -45,13 +47,13 @@ const SYNONYM_RULES: RewriteRule[] = [
   [buildPattern('logs|logged|logging|lock(ed)?|[bv]log|lug|lag|record'), 'log'],
   [buildPattern('(log|lock|long|dog|look|lot) ?(sets?|said|sat|sit|sad|sent|seth)'), 'log set'],
   [buildPattern('rep|repetitions?|repeats|w?raps|refs|wrecks|rex|reds|rips|ribs|revs'), 'reps'],
-  [buildPattern('kgs|kilos?|kilo ?gram(me)?s?|k gs?|key lows?|keelos?'), 'kg'],
+  [buildPattern('kgs|kill?os?|kilo ?gram(me)?s?|k gs?|key lows?|keelos?'), 'kg'],
   [buildPattern('lbs|pounds?'), 'lb'],
-  [buildPattern('rp[aeig]?|(are|our) (pe|p e)|(rate of )?perceived exertion'), 'rpe'],
-  [buildPattern('effort|exertion|difficulty'), 'rpe'],
+  [buildPattern('rp[aeig]?|(are|our) (pe|p e|pee ee?)|(rate of )?perceived exertion'), 'rpe'],
+  [buildPattern('effort|exertion|difficulty|rated'), 'rpe'],
   [buildPattern('work out|(training )?session|routine'), 'workout'],
   [buildPattern('rests|resting|wrest|break|brake|breather'), 'rest'],
-  [buildPattern('skip(?:ped)? (?:the )?(?:rest|wrist|arrest|rust|dressed|pause)'), 'skip rest'],
+  [buildPattern('skip(ped|s)? ?(the )?(rest|wrist|arrest|breast|rust|dressed|pause)'), 'skip rest'],
   [buildPattern('necks|nex|nest|what now|now what(?! \\w)'), 'next'],
   [buildPattern('star|stark|starts|starting|begin|beginning|commence'), 'start'],
   [buildPattern('undue|un do'), 'undo'],
@@ -59,22 +61,25 @@ const SYNONYM_RULES: RewriteRule[] = [
   [buildPattern('soar|saw(?= legs?)|(?<=legs (are |feel )?)saw'), 'sore'],
 ];
 
+const REQUEST_PHRASES =
+  '((can|could|would|will) you( mind)?|(can|could|shall) (we|i)|i (want|need|would like)( you)? to|go ahead and)';
+
 const FILLER_RULES: RewriteRule[] = [
   [/(^| ),/g, ' '],
   [
     buildPattern(
       'u+[hm]+|er+m?|ah+|oh+|hm+|ugh|phew|(wh)?oops|ok(ay)?|alright|all right|yeah|yep|yes',
-      'please|thanks|thank you|cheers|hey|yo|coach|mate|buddy|man|dude|bro',
-      '(right )?now|just|then|quickly|honestly|i (think|guess|reckon)',
+      'please|(thanks|thank you)( very much| a lot)?|if you (can|could)|cheers',
+      'hey|yo|coach|mate|buddy|man|dude|bro',
+      '(right )?now|just|then|quickly|honestly|basically|literally|unfortunately|i (think|guess|reckon)',
+      'you know|(?<!(would|felt) )like',
     ),
     '',
   ],
-  [/^((so|well|right|and|cool|great|nice|good) )+/, ''],
+  [/^((so|well|right|and(?! do)|cool|great|nice|good) )+/, ''],
   [
-    buildPattern(
-      '(can|could|would|will) you|(can|could|shall) (we|i)',
-      'i (want|need|would like)( you)? to|go ahead and',
-    ),
+    // Before another verb and a number, these phrases state an intention: "I need to hit 10".
+    buildPattern(`(${REQUEST_PHRASES} )+(?=${LOG_VERBS}|\\D*$)`),
     '',
   ],
 ];

@@ -15,7 +15,10 @@ const HOMOPHONE_RULES: RewriteRule[] = [
   [buildPattern('(?<!\\b(i|just) )ate'), 'eight'],
   [buildPattern('fourty'), 'forty'],
   [buildPattern(`won${BEFORE_QUANTITY_WORD}`, `won(?= (${TENS}))`, '(?<=for )won$'), 'one'],
-  [buildPattern(`too?${BEFORE_QUANTITY_WORD}`, '(?<=for )too?$'), 'two'],
+  [
+    buildPattern(`too?${BEFORE_QUANTITY_WORD}`, '(?<=for )too?$', `(?<=at )too?(?= (${TENS}))`),
+    'two',
+  ],
   [buildPattern(`(tree|free)${BEFORE_QUANTITY_WORD}`), 'three'],
   [buildPattern(`fore?${BEFORE_QUANTITY_WORD}`, '(?<=rpe )for$'), 'four'],
   [buildPattern(`(sex|sicks|sick)${BEFORE_QUANTITY_WORD}`), 'six'],

@@ -7,7 +7,7 @@ import { parseSetReport } from './set-report.ts';
 export const MAX_VOICE_COMMAND_LENGTH = 200;
 
 const YES_NO_QUESTION_PATTERN =
-  /^((did|do|have|am|are) (i|we|you)|(is|was|are) (that|it|this|the|my|\d+))\b/;
+  /^((did|do|have|am|are) (i|we|you)|(is|was|are) (that|it|this|the|my|rest|workout|\d+))\b/;
 
 /** Parses the text after the wake phrase. Ambiguous text gives `unknown`. */
 export function parseVoiceCommand(transcript: string): VoiceCommand {
@@ -18,6 +18,8 @@ export function parseVoiceCommand(transcript: string): VoiceCommand {
   const checkIns = parseCheckIns(text);
   if (checkIns.length > 0) return { type: 'checkIn', checkIns };
 
-  const command = /\d/.test(text) ? parseSetReport(text) : parseKeywordCommand(text);
+  const command = /\d/.test(text)
+    ? parseSetReport(text, transcript.includes('?'))
+    : parseKeywordCommand(text);
   return command ?? { type: 'unknown' };
 }

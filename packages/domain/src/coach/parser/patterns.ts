@@ -1,3 +1,6 @@
+/** The verbs that ask for a set to be logged, as a regular expression. */
+export const LOG_VERBS = '(log|save|note|mark|write|jot|enter|put (me |that |it )?down)';
+
 export type RewriteRule = readonly [pattern: RegExp, replacement: string];
 
 /** Applies `rules` in order. Each rule receives words separated by single spaces. */

@@ -1,4 +1,4 @@
-import { applyRules, buildPattern, isCoveredBy, type RewriteRule } from './patterns.ts';
+import { applyRules, buildPattern, isCoveredBy, LOG_VERBS, type RewriteRule } from './patterns.ts';
 
 /** A number with the words around it: `at 60 kg`. */
 export interface Quantity {
@@ -12,13 +12,20 @@ export interface Quantity {
 const EXERCISE_PLURALS =
   '(?:push|pull|sit|chin|press|step) ?ups|squats|lunges|curls|rows|dips|deadlifts|presses|raises|swings';
 
+const EXERCISE_NOUNS =
+  '(?:press|squat|deadlift|row|curl|lunge|raise|pull ?down|extension|thrust|plank|bench)(?:e?s)?';
+
 /** Rewrites each quantity to the form `[correction] [connector] number [label]`. */
 const QUANTITY_RULES: RewriteRule[] = [
   [/\bset (number )?[1-6] (?=\d+ reps|done|was)/, 'set '],
+  [/^put (in )?(?=\d+ reps)/, 'log '],
   [/(\d) set\b(?! done)/, '$1 sets'],
-  [/(\d) k\b/, '$1 kg'],
-  [/(\d) (?:times|by|ex) (?=\d)/g, '$1 x '],
+  [/((?:reps|at) [\d.]+) k\b/, '$1 kg'],
+  [/\b(about|around|roughly|the) (?=(an? )?\d)|\b(clean|good|solid|full) (?=reps)/g, ''],
+  [/(\blog .*\d.*) not [\d.]+( reps| kg| lb)?/, '$1'],
+  [/\b(times|by|ex) (?=\d)/g, 'x '],
   [buildPattern(`(\\d+) (?:times|w?rap|${EXERCISE_PLURALS})`), '$1 reps'],
+  [buildPattern(`(on|of|for)( the)?( (?!not?\\b)[a-z]+){0,2} ${EXERCISE_NOUNS}`), ''],
   [/\breps (on )?(each|per|a) (side|leg|arm)\b/, 'reps'],
   [/(\d) (?:secs?|second)\b/, '$1 seconds'],
   [buildPattern('with|using'), 'at'],
@@ -26,8 +33,8 @@ const QUANTITY_RULES: RewriteRule[] = [
   [buildPattern('body ?weight|no (added |extra )?weights?|unweighted'), '0 weight'],
   [/\b(?:weight|load) (?:of |was |is )?([\d.]+)/, '$1 weight'],
   [/\bweight (kg|lb)\b/, '$1'],
-  [/\bfelt like (?=an? \d)/, 'rpe '],
-  [/\brpe (?:(?:of|was|is|at|an?|about|around|level|rating) )*([\d.]+)( out of 10)?/g, '$1 rpe'],
+  [/\bfelt like (?=an? \d)|(?<=\d.*\d.* )(that|it) was (?=an? \d+$)/, 'rpe '],
+  [/\brpe (?:(?:of|was|is|at|an?|level|rating) )*([\d.]+)( out of 10)?/g, '$1 rpe'],
   [/((?:reps|\d .*\d) (?:.* )?\d+) out of 10$/, '$1 rpe'],
   [/(?<!\d )\breps ([12]?\d)(?= |$)/, '$1 reps'],
   [
@@ -45,13 +52,16 @@ const QUANTITY_PATTERN = buildPattern(
 
 /** Any other word could change what the numbers mean: `add`, `should`, `yesterday`, `more`. */
 const SET_REPORT_PATTERN = buildPattern(
-  'log( (my |the |that )?last)?|save|note|mark|put|write|enter|track|down|add( a)? set',
+  `${LOG_VERBS}( in)?|chalk up|count (that|it)`,
+  'was able to do|managed to (do|get)|ended up doing|went',
+  'down|track|^add|let us|(knocked|banged|cranked|pumped) out|(i am )?done|(this|that) time',
   '(have )?(done|finished|completed)|complete|did|got|hit|managed|lifted|held|only',
-  'that is|was|set is|set|first|second|third|fourth|final|another',
-  'i|me|my|it|that|this|a|an|the|of|on|in|as|and|(at|for)(?= [a-z])|(each|per) hand|each',
+  'that is|was|set is|(last )?set|first|second|third|fourth|final|another',
+  'i|me|my|it|that|this|a|an|the|of|on|as|we|again|and|(at|for)(?= [a-z])|(in )?(each|per) hand|each|same as (before|last time)',
   'felt|pretty|really|very|easy|hard|heavy|light|good|great|tough|solid',
   EXERCISE_PLURALS,
-  'squat(ted)?|bench(ed)?|press(ed)?|deadlift(ed)?|row|curl|plank|hold',
+  EXERCISE_NOUNS,
+  'squatted|benched|pressed|deadlifted|pulled|hold',
   'back|front|goblet|overhead|romanian|barbell|dumbbells?|kettlebell|on the bar',
 );
 
@@ -70,6 +80,16 @@ function findCorrectedQuantity(quantities: Quantity[], correction: Quantity): Qu
   return candidates.length === 1 ? candidates[0] : undefined;
 }
 
+/** Returns the quantity that `restated` repeats, as `at 65` does in "8 at 60, no, 9 at 65". */
+function findRestatedQuantity(quantities: Quantity[], restated: Quantity): Quantity | undefined {
+  const { label, connector } = restated;
+  return quantities.find((quantity) =>
+    label
+      ? quantity.label === label
+      : connector && quantity.connector === connector && isWithinFactorOfTwo(quantity, restated),
+  );
+}
+
 function convertMinutes(text: string): string {
   return text.replace(
     MINUTES_PATTERN,
@@ -84,16 +104,16 @@ export function parseQuantities(normalizedText: string): Quantity[] | null {
   if (!isCoveredBy(text, QUANTITY_PATTERN, SET_REPORT_PATTERN)) return null;
 
   const quantities: Quantity[] = [];
+  let isAfterCorrection = false;
   for (const [, correction, connector, numeral, label] of text.matchAll(QUANTITY_PATTERN)) {
     const quantity = { value: Number(numeral), connector, label };
-    if (correction === undefined) {
-      quantities.push(quantity);
-      continue;
-    }
-    const corrected = findCorrectedQuantity(quantities, quantity);
-    if (!corrected) return null;
-    corrected.value = quantity.value;
-    corrected.label ??= label;
+    isAfterCorrection ||= correction !== undefined;
+    const findReplaced = correction ? findCorrectedQuantity : findRestatedQuantity;
+    const replaced = isAfterCorrection && findReplaced(quantities, quantity);
+    if (replaced)
+      Object.assign(replaced, { value: quantity.value, label: label ?? replaced.label });
+    else if (correction) return null;
+    else quantities.push(quantity);
   }
   return quantities;
 }

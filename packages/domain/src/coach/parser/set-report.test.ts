@@ -35,6 +35,10 @@ describe('a set report', () => {
     '7 reps, no, 8 reps at 60',
     'log seven sorry eight reps at sixty',
     '8 reps at 50 no wait 60',
+    '7 at 55, no, 8 at 60',
+    'log 8 reps, not 10, at 60',
+    'knocked out 8 reps of bicep curls at about 60',
+    'Can you log 8 at 60?',
     '9 reps at 60, actually make that 8',
   ])('reads 8 reps at 60 from "%s"', (transcript) => {
     expect(parseVoiceCommand(transcript)).toStrictEqual({ type: 'logSet', reps: 8, weight: 60 });
@@ -176,6 +180,10 @@ describe('text with numbers is unknown', () => {
     'was that 8 reps',
     'should I do 8 reps at 60',
     'can I do 10 reps',
+    'I need to hit 10 reps',
+    '10 reps?',
+    'add 2 reps',
+    'finished in 45 minutes',
     'last week I did 8 at 60',
     'he did 5 reps at 100',
     'next set 8 reps at 60',

@@ -1,4 +1,5 @@
 import type { LogSetCommand } from '../command.ts';
+import { buildPattern, hasMatch, LOG_VERBS } from './patterns.ts';
 import { parseQuantities, type Quantity } from './quantities.ts';
 
 const MAX_REPS = 100;
@@ -12,10 +13,13 @@ const MAX_SET_COUNT = 5;
 /** A second number from this up is a weight rather than a rep count. */
 const MIN_EVIDENT_WEIGHT = 20;
 
-const REPORT_VERB_PATTERN =
-  /\b(log|save|note|mark|down|did|done|finished|completed?|managed|held|that was|got \d+$)\b/;
-/** "Set 2" names a set, and "set the weight" changes a target. */
-const NON_REPORT_PATTERN = /^set \d+$|\bset [1-3]$|^set (the )?(weight|load|reps)\b/;
+const REQUEST_PATTERN = buildPattern(LOG_VERBS);
+const REPORT_VERB_PATTERN = buildPattern(
+  LOG_VERBS,
+  'did|done|finished|completed?|managed|held|that was|got \\d+(?! (kg|lb|min|sec))',
+);
+/** "Set 2" names a set. "Set the weight" and "add 2 reps" change a target. */
+const NON_REPORT_PATTERN = /^set \d+$|\bset [1-3]$|^set (the )?(weight|load|reps)\b|^add \d+\D*$/;
 /** The recognizer stopped inside a number: "a hundred and". */
 const TRUNCATED_PATTERN = /\band( a)?$/;
 
@@ -101,9 +105,10 @@ function buildCommand({ amount, weight, rpe }: QuantityRoles): LogSetCommand | n
 }
 
 /** Parses normalized text that contains numbers. Returns `null` unless it has one reading. */
-export function parseSetReport(text: string): LogSetCommand | null {
+export function parseSetReport(text: string, hasQuestionMark: boolean): LogSetCommand | null {
+  if (hasQuestionMark && !hasMatch(text, REQUEST_PATTERN)) return null;
   if (NON_REPORT_PATTERN.test(text) || TRUNCATED_PATTERN.test(text)) return null;
   const quantities = parseQuantities(text);
-  const roles = quantities && assignRoles(quantities, REPORT_VERB_PATTERN.test(text));
+  const roles = quantities && assignRoles(quantities, hasMatch(text, REPORT_VERB_PATTERN));
   return roles && buildCommand(roles);
 }
