@@ -156,7 +156,7 @@ describe('during a workout', () => {
   test.each([
     ['denied', 'Microphone access is off'],
     ['languageMissing', 'Offline English is needed'],
-    ['unsupported', 'No offline dictation on this phone'],
+    ['unsupported', 'Offline dictation is off or missing'],
   ] as const)('says why it cannot listen and still gives cues when %s', async (mode, message) => {
     const { services } = await renderWorkout(mode);
 

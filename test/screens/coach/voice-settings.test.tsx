@@ -5,7 +5,7 @@ import { pressButton, pressControl, renderApp } from '../support/app.tsx';
 test('saves the chosen voice in the profile', async () => {
   const { openStoredSession } = await renderApp('/settings/voice');
 
-  await pressControl('radio', 'Voice 2, British');
+  await pressControl('radio', 'Voice 4, British');
 
   const { store } = await openStoredSession();
   expect(store.getProfile()?.coachVoiceId).toBe('en-gb-x-rjs-local');

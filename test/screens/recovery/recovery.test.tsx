@@ -53,7 +53,7 @@ test('reads the health store while offline', async () => {
 test('says how many more days the baselines need', async () => {
   await renderLinkedApp('newWatch');
 
-  expect(await screen.findAllByText('4 more days to learn your usual')).toHaveLength(3);
+  expect(await screen.findAllByText('Your usual in 4 days')).toHaveLength(3);
 });
 
 test('offers the health settings when there is no data', async () => {

@@ -10,7 +10,7 @@ interface CaptionCardProps {
 
 export function CaptionCard({ text, onUndo }: CaptionCardProps): ReactNode {
   return (
-    <Row gap={spacing.md} style={styles.card}>
+    <Row gap={10} style={styles.card}>
       <Icon name="chatbubble-ellipses" color={colors.blue} />
       <Column accessible flex={1}>
         <Text variant="overline" color={colors.blue}>
@@ -37,9 +37,14 @@ const styles = StyleSheet.create({
     ...getTintStyle(colors.blue),
     minHeight: 64,
     padding: 9,
-    paddingLeft: spacing.lg,
+    paddingLeft: spacing.md,
     borderRadius: radii.lg,
     borderWidth: 1,
   },
-  undo: { backgroundColor: colors.page, borderColor: colors.page },
+  undo: {
+    gap: spacing.xs,
+    paddingHorizontal: 10,
+    backgroundColor: colors.page,
+    borderColor: colors.page,
+  },
 });

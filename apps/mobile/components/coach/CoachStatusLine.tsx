@@ -15,7 +15,7 @@ const BLOCKED = { icon: 'mic-off', color: colors.amber } as const;
 
 const STATUS_APPEARANCES: Record<CoachStatus, StatusAppearance> = {
   idle: { text: 'Say ‘Hey coach’', icon: 'mic', color: colors.blue },
-  hearing: { text: 'Listening…', icon: 'radio', color: colors.blue },
+  hearing: { text: 'Listening. Try ‘start’ or ‘next’', icon: 'radio', color: colors.blue },
   resolving: { text: 'One moment…', icon: 'mic', color: colors.mutedText },
   acting: { text: 'One moment…', icon: 'mic', color: colors.mutedText },
   speaking: { text: 'Coach is speaking', icon: 'mic', color: colors.mutedText },
@@ -23,7 +23,7 @@ const STATUS_APPEARANCES: Record<CoachStatus, StatusAppearance> = {
   interrupted: { ...BLOCKED, text: 'Waiting for the microphone…' },
   denied: { ...BLOCKED, text: 'Microphone access is off' },
   languageMissing: { ...BLOCKED, text: 'Offline English is needed' },
-  unsupported: { ...BLOCKED, text: 'No offline dictation on this phone' },
+  unsupported: { ...BLOCKED, text: 'Offline dictation is off or missing' },
 };
 
 interface CoachStatusLineProps {

@@ -8,8 +8,6 @@ import { Column, IconButton, Row } from '../ui/index.ts';
 import { CaptionCard } from './CaptionCard.tsx';
 import { CoachStatusLine } from './CoachStatusLine.tsx';
 
-const COMMAND_HINT = 'Try ‘start’, ‘I’m tired’ or ‘I’m at home’';
-
 interface SuggestionCoachProps {
   /** The reply to "next": `Full body A: 3 exercises, about 35 minutes.` */
   sessionSummary: string;
@@ -46,12 +44,8 @@ export function SuggestionCoach({
 
   return (
     <Column gap={spacing.xs}>
-      {isListening && (
-        <>
-          <CaptionCard text={caption?.text ?? COMMAND_HINT} />
-          <CoachStatusLine status={status} onToggle={toggleListening} />
-        </>
-      )}
+      {isListening && caption && <CaptionCard text={caption.text} />}
+      {isListening && <CoachStatusLine status={status} onToggle={toggleListening} />}
       <Row>
         {children}
         <IconButton

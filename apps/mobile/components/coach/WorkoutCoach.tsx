@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   coach: { marginVertical: -spacing.xs },
   // Covers the footer's padding and top border, so that the caption appears above the footer.
   captionArea: {
-    marginTop: -spacing.xs - 1,
+    marginTop: -spacing.xs - 2,
     marginBottom: spacing.xs,
     marginHorizontal: -spacing.gutter,
     paddingHorizontal: spacing.gutter,

@@ -43,7 +43,7 @@ export function RecoveryDetails({ status }: { status: RecoveryStatus }): ReactNo
       ))}
       <Text variant="caption">
         Sleep makes up 40% of the score, and each heart reading 30%. A missing reading is left out.
-        “Usual” is your average over the last 14 days. This is a wellness estimate, not a diagnosis.
+        ‘Usual’ is your average over the last 14 days. This is a wellness estimate, not a diagnosis.
       </Text>
     </>
   );

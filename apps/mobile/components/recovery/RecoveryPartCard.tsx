@@ -30,7 +30,7 @@ export function RecoveryPartCard({ part }: { part: RecoveryPart }): ReactNode {
           </Text>
           <Text variant="caption">
             {baseline === null
-              ? `${formatCount(missingDayCount, 'more day')} to learn your usual`
+              ? `Your usual in ${formatCount(missingDayCount, 'day')}`
               : `Usually ${formatHealthValue(metric, baseline)}`}
           </Text>
         </Column>

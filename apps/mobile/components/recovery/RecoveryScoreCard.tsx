@@ -5,9 +5,9 @@ import { Card, Column, ProgressRing, Row, Text } from '../ui/index.ts';
 import { RECOVERY_COLORS } from './appearance.ts';
 
 const RECOVERY_TEXTS: Record<Intensity, { title: string; advice: string }> = {
-  high: { title: 'Well recovered', advice: 'Ready for high intensity: the full session.' },
-  moderate: { title: 'Partly recovered', advice: 'Aim for moderate: same loads, fewer sets.' },
-  low: { title: 'Take it easy', advice: 'Keep the intensity low: two lighter sets of each lift.' },
+  high: { title: 'Well recovered', advice: 'Nothing here holds back today’s session.' },
+  moderate: { title: 'Getting there', advice: 'Aim for moderate: same loads, fewer sets.' },
+  low: { title: 'Take it easy', advice: 'Aim for low intensity: fewer, lighter sets.' },
 };
 
 interface RecoveryScoreCardProps {

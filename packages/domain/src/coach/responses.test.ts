@@ -46,7 +46,7 @@ describe('logging a set', () => {
     });
   });
 
-  test.each(['sixty eight reps', 'eight reps four sixty', 'log 45 seconds'])(
+  test.each(['forty eight reps', 'eight reps four sixty', 'log 45 seconds'])(
     'refuses "%s" for a squat with a target of 8 × 60 kg',
     (transcript) => {
       expect(respondTo(transcript)).toEqual({ reply: expect.stringMatching(/^Not logged/) });

@@ -7,7 +7,7 @@ import { describeCheckIns, describeLoggedSet, describeUpcomingSet } from './phra
 const FALLBACK_PHRASE = 'Sorry, try: next, log set, start';
 
 // A value above these limits is more likely to be two numbers that the recognizer joined.
-const MAX_LOADED_REPS = 50;
+const MAX_LOADED_REPS_OVER_TARGET = 15;
 const MAX_KG_OVER_TARGET = 150;
 
 const SPOKEN_UNITS = { kg: KILOGRAM, lb: POUND };
@@ -26,9 +26,10 @@ export interface CoachResponse {
 
 type SessionCommand = Exclude<VoiceCommand, { type: 'checkIn' }>;
 
-function isPlausibleSet({ reps, kg }: SpokenSet, { exercise, targetKg }: CoachedSet): boolean {
+function isPlausibleSet({ reps, kg }: SpokenSet, set: CoachedSet): boolean {
+  const { exercise, targetReps, targetKg } = set;
   const isLoadedLift = exercise.measure === 'reps' && exercise.loadType !== 'none';
-  if (isLoadedLift && reps > MAX_LOADED_REPS) return false;
+  if (isLoadedLift && reps > targetReps + MAX_LOADED_REPS_OVER_TARGET) return false;
   return kg <= Math.min(LOAD_KG_RANGE.max, targetKg + MAX_KG_OVER_TARGET);
 }
 

@@ -21,12 +21,12 @@ test('keeps the name of a named voice', () => {
   ]);
 });
 
-test('numbers unnamed voices within their accent', () => {
+test('numbers unnamed voices in order of accent', () => {
   const voices = [buildVoice('gb-b'), buildVoice('us-a', 'en-US'), buildVoice('gb-a')];
 
   expect(listCoachVoices(voices)).toEqual([
     { id: 'us-a', name: 'Voice 1', accent: 'American' },
-    { id: 'gb-a', name: 'Voice 1', accent: 'British' },
-    { id: 'gb-b', name: 'Voice 2', accent: 'British' },
+    { id: 'gb-a', name: 'Voice 2', accent: 'British' },
+    { id: 'gb-b', name: 'Voice 3', accent: 'British' },
   ]);
 });

@@ -1,4 +1,4 @@
-import { groupByKey, sortByKey } from '../common/index.ts';
+import { sortByKey } from '../common/index.ts';
 
 export interface Voice {
   id: string;
@@ -28,20 +28,12 @@ const ACCENT_LABELS: Record<string, string> = {
 /** Android's network voices send the text to a server. The iOS prefix marks novelty voices. */
 const EXCLUDED_ID_PATTERN = /network|^com\.apple\.speech\.synthesis\./i;
 
-/** Returns the on-device English voices, grouped by accent, each with a readable name. */
+/** Returns the on-device English voices in order of accent, each with a readable name. */
 export function listCoachVoices(voices: readonly Voice[]): CoachVoice[] {
-  const included = voices.filter(
-    ({ id, language }) => /^en\b/.test(language) && !EXCLUDED_ID_PATTERN.test(id),
-  );
-  const voicesByAccent = groupByKey(
-    sortByKey(included, ({ name }) => name),
-    ({ language }) => ACCENT_LABELS[language] ?? 'English',
-  );
-  return sortByKey([...voicesByAccent], ([accent]) => accent).flatMap(([accent, group]) =>
-    group.map(({ id, name }, index) => ({
-      id,
-      name: name === id ? `Voice ${index + 1}` : name,
-      accent,
-    })),
+  const coachVoices = voices
+    .filter(({ id, language }) => /^en\b/.test(language) && !EXCLUDED_ID_PATTERN.test(id))
+    .map(({ id, name, language }) => ({ id, name, accent: ACCENT_LABELS[language] ?? 'English' }));
+  return sortByKey(coachVoices, ({ accent, name }) => `${accent} ${name}`).map((voice, index) =>
+    voice.name === voice.id ? { ...voice, name: `Voice ${index + 1}` } : voice,
   );
 }

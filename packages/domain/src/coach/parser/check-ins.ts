@@ -17,8 +17,9 @@ const CHECK_IN_RULES: RewriteRule[] = [
   ],
   [
     buildPattern(
-      'tired|tyred|exhausted|knackered|shattered|drained|fatigued|sleepy|sluggish|weary|lethargic|pooped',
-      `worn out|wiped|run down|burn(t|ed) out|running on (empty|fumes)|i${LINKING_WORDS} (beat|spent|flat|gassed|wrecked|fried)`,
+      'tired|tyred|exhausted|knackered|shattered|drained|fatigued|sleepy|sluggish|weary|lethargic',
+      'pooped|worn out|wiped|run down|burn(t|ed) out|running on (empty|fumes)',
+      `i${LINKING_WORDS} (beat|spent|flat|gassed|wrecked|fried)`,
       '(no|low|low on|out of|0|not( have| got)? (much|any|the)) energy|energy is( \\w+)? low',
       'not (sleep|slept)( very| that)? (well|much|enough)|not (get|had) (much|enough|any) sleep',
       'did not sleep|(barely|hardly) slept|slept (badly|terribly|poorly)|no sleep|(bad|rough) night',
@@ -29,14 +30,16 @@ const CHECK_IN_RULES: RewriteRule[] = [
     buildPattern(
       '(a|this)( \\w+){0,2} cold(?! (drink|shower|day|one|beer|morning|room|gym))',
       `(^|(?<=\\b(i|feel|feeling|and|but|tired)${LINKING_WORDS} ))(cold|freezing|chilly)(?! (water|drink|shower|out|outside|weather|in here|hands))`,
-      'head cold|sick(?! (lift|set|song))|ill|unwell|poorly|flu|sniffl(es|y)|congested|(bunged|stuffed) up|under the weather',
-      '(runny|stuffy|blocked) nose|nose is (running|blocked)|sore throat|not feel(ing)?( very| too| so)? well',
+      'head cold|sick(?! (lift|set|song))|ill|unwell|poorly|flu|sniffl(es|y)|congested',
+      'under the weather|not feel(ing)?( very| too| so)? well',
+      '(runny|stuffy|blocked) nose|nose is (running|blocked)|sore throat|(bunged|stuffed) up',
     ),
     '#cold',
   ],
   [
     buildPattern(
-      '(at |from )?home(?! (screen|page|run))|in (my|the) (living room|house|flat|apartment|bedroom)|at (my|the) (house|place)',
+      '(at |from )?home(?! (screen|page|run))|at (my|the) (house|place)',
+      'in (my|the) (living room|house|flat|apartment|bedroom)',
       'no gym|not (at|in|(get|go|going|make it) to) the gym',
     ),
     '#atHome',
@@ -56,7 +59,8 @@ const CLAUSE_BOUNDARY_PATTERN =
 /** A clause about another person or time, or one in which home is not the user's location. */
 const UNRELATED_CLAUSE_PATTERN = buildPattern(
   'he|she|they|you|your|his|her|their|wife|husband|partner|friend|kids?|son|daughter|dog|everyone',
-  'was|were|will(?!.* today)|yesterday|tomorrow|later|earlier|last week|next week|used to|over|gone|better',
+  'was|were|will(?!.* today)|yesterday|tomorrow|later|earlier|last week|next week',
+  'used to|over|gone|better',
   'left|forgot|(go|going|heading|get|drive|driving|way|me) #atHome',
 );
 

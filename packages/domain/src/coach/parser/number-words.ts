@@ -35,6 +35,8 @@ const IDIOM_RULES: RewriteRule[] = [
     '$1 hundred $2',
   ],
   [buildPattern(`(${ONES}) (?:oh|o|zero) (${ONES})`), '$1 hundred $2'],
+  // "Sixty eight reps" is as likely to be 60 kg for 8, so it must not become a number.
+  [buildPattern(`(fifty|sixty|seventy|eighty|ninety) (${ONES}) reps`), 'ambiguous reps'],
   [buildPattern('(this|that|next|last|previous|another) one(?! (reps|hundred))'), '$1 set'],
   [buildPattern('one set'), 'set'],
   [buildPattern('a single( reps)?'), 'one reps'],

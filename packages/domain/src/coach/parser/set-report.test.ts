@@ -143,6 +143,7 @@ describe('text with numbers is unknown', () => {
     '8 or 9 reps',
     'I got 8 out of 10',
     'log three eighty kilos',
+    'log set sixty eight reps',
     'log for sixty kilos',
     '10 reps two twenty kilo dumbbells',
     '8 reps 20 kilos each side',
