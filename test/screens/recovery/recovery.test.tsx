@@ -31,7 +31,7 @@ test('shows each value with its baseline', async () => {
 
   const values = await screen.findAllByText(/^(Usually )?\d.* (min|bpm|ms)$/);
 
-  expect(values.map((value) => value.children.join(''))).toEqual([
+  expect(values.flatMap((value) => value.children)).toEqual([
     '7 h 40 min',
     'Usually 7 h 20 min',
     '61 bpm',

@@ -164,7 +164,12 @@ describe('speech', () => {
 
   test('never starts while the set timer runs', async () => {
     const steps = fc.constantFrom<string | CoachEvent>(
-      ...['next', 'start', 'log set', 'tired', 'finish', 'sing'],
+      'next',
+      'start',
+      'log set',
+      'tired',
+      'finish',
+      'sing',
       { type: 'actionSucceeded' },
       { type: 'actionFailed', message: 'Not saved' },
       { type: 'commandResolved', command: { type: 'unknown' } },

@@ -1,6 +1,5 @@
 /** The verbs that ask for a set to be logged, as a regular expression. */
-export const LOG_VERBS =
-  '(log|save|note|mark|write|jot|enter|put (me |that |it )?down|put(?=( in)? \\d+ reps))';
+export const LOG_VERBS = '(log|save|note|mark|write|jot|enter|put (me |that |it )?(down|in))';
 
 export type RewriteRule = readonly [pattern: RegExp, replacement: string];
 
