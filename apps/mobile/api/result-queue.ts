@@ -56,7 +56,7 @@ export async function sendSubmission(
   }
 }
 
-export function findQueuedDuelResult(
+function findQueuedDuelResult(
   results: readonly QueuedResult[],
   duelId: string,
 ): CompetitionResult | null {

@@ -1,10 +1,12 @@
-import type {
-  ChallengeEntry,
-  ChallengeView,
-  ListPage,
-  RankingBoard,
-  RankingsPage,
+import {
+  type ChallengeEntry,
+  type ChallengeView,
+  type ListPage,
+  type RankingBoard,
+  type RankingsPage,
+  sortChallengesByPhase,
 } from '@fettle/domain/social';
+import { useCurrentInstant } from './useCurrentInstant.ts';
 import {
   type PagedQuery,
   type SocialQuery,
@@ -18,10 +20,12 @@ export function useOpenChallenges(): SocialQuery<ChallengeView[]> {
 }
 
 export function useGroupChallenges(groupId: string): PagedQuery<ListPage<ChallengeView>> {
+  const currentTime = useCurrentInstant();
   return usePagedQuery({
     key: ['group-challenges', groupId],
     fetchPage: (client, offset) => client.listGroupChallenges(groupId, offset),
     getItemId: (challenge) => challenge.id,
+    transformItems: (challenges) => sortChallengesByPhase(challenges, currentTime),
   });
 }
 

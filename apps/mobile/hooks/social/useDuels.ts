@@ -17,14 +17,12 @@ const RIVAL_POLL_INTERVAL_MS = 10_000;
 /** Open duels come first. A queued result counts as submitted. */
 export function useDuels(): PagedQuery<ListPage<DuelView>> {
   const { pendingResults } = useResultQueue();
-  const query = usePagedQuery({
+  return usePagedQuery({
     key: ['duels'],
     fetchPage: (client, offset) => client.listDuels(offset),
     getItemId: (duel) => duel.id,
+    transformItems: (duels) => duels.map((duel) => applyQueuedResult(duel, pendingResults)),
   });
-  if (!query.data) return query;
-  const items = query.data.items.map((duel) => applyQueuedResult(duel, pendingResults));
-  return { ...query, data: { ...query.data, items } };
 }
 
 /** Polls while the duel waits for the rival's result. */

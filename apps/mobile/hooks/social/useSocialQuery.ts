@@ -47,6 +47,8 @@ interface PagedQueryOptions<Page extends ListPage<unknown>> {
   key: string[];
   fetchPage: (client: SocialClient, offset: number) => Promise<Page>;
   getItemId: (item: Page['items'][number]) => string;
+  /** Applies to the displayed items. The cache keeps the responses unchanged. */
+  transformItems?: (items: Page['items']) => Page['items'];
   /** Removes the data from the cache when it is no longer displayed. */
   isTransient?: boolean;
 }
@@ -55,6 +57,7 @@ export function usePagedQuery<Page extends ListPage<unknown>>({
   key,
   fetchPage,
   getItemId,
+  transformItems = (items) => items,
   isTransient,
 }: PagedQueryOptions<Page>): PagedQuery<Page> {
   const client = useSocialClient();
@@ -63,7 +66,7 @@ export function usePagedQuery<Page extends ListPage<unknown>>({
     // A row that is inserted between two requests moves an item onto the next page as well.
     const items = pages.flatMap((page) => page.items);
     const itemsById = new Map(items.map((item) => [getItemId(item), item]));
-    return pages[0] && { ...pages[0], items: [...itemsById.values()] };
+    return pages[0] && { ...pages[0], items: transformItems([...itemsById.values()]) };
   }
 
   const query = useInfiniteQuery({

@@ -7,6 +7,7 @@ import {
   type Instant,
   instantSchema,
   type LocalDate,
+  sortByKey,
   toLocalDate,
 } from '../common/index.ts';
 import {
@@ -66,11 +67,23 @@ export interface ChallengeEntry extends ChallengeEntryRequest {
 }
 
 type ChallengePeriod = Pick<Challenge, 'startAt' | 'endAt'>;
-export type ChallengePhase = 'upcoming' | 'live' | 'ended';
+
+/** In display order. */
+const CHALLENGE_PHASES = ['live', 'upcoming', 'ended'] as const;
+export type ChallengePhase = (typeof CHALLENGE_PHASES)[number];
 
 export function getChallengePhase(period: ChallengePeriod, currentTime: Instant): ChallengePhase {
   if (currentTime < period.startAt) return 'upcoming';
   return currentTime < period.endAt ? 'live' : 'ended';
+}
+
+export function sortChallengesByPhase(
+  challenges: readonly ChallengeView[],
+  currentTime: Instant,
+): ChallengeView[] {
+  return sortByKey(challenges, (challenge) =>
+    CHALLENGE_PHASES.indexOf(getChallengePhase(challenge, currentTime)),
+  );
 }
 
 /** Covers `dayCount` whole days in the process's time zone, beginning with `startDate`. */

@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
+import { describeDuel, formatTimeLeft } from './duel-descriptions.ts';
 import { listDuelReminders } from './duel-reminders.ts';
 import { applyDuelAction, createDuel, type DuelAction } from './duel-transitions.ts';
-import { type Duel, formatTimeLeft, getDuelOutcome, toDuelView } from './duels.ts';
+import { type Duel, findMostUrgentDuel, toDuelView } from './duels.ts';
 
 const CREATED_AT = '2027-01-07T09:00:00.000Z';
 const EXPIRES_AT = '2027-01-14T09:00:00.000Z';
@@ -88,16 +89,26 @@ test('hides the only result of an expired duel from the other participant', () =
 });
 
 test.each([
-  [21, 'won'],
-  [20, 'draw'],
-  [0, 'lost'],
-])('the outcome of %d against 20 is %s', (value, expectedOutcome) => {
+  [21, 'You won', 'You finished 1 push-up ahead.'],
+  [20, 'It’s a draw', 'A rematch would settle it.'],
+  [0, 'rower42 won', 'You finished 20 push-ups behind.'],
+])('describes %d against 20 as "%s"', (value, headline, detail) => {
   const view = buildOpponentView({
     challengerResult: buildResult(20),
     opponentResult: buildResult(value),
   });
 
-  expect(getDuelOutcome(view)).toBe(expectedOutcome);
+  expect(describeDuel(view, 'metric')).toEqual({ headline, detail });
+});
+
+test('the most urgent duel is the first to expire among those that require an action', () => {
+  const duels = [
+    buildOpponentView({ id: 'later' }),
+    buildOpponentView({ id: 'earlier', expiresAt: '2027-01-10T09:00:00.000Z' }),
+    buildOpponentView({ status: 'declined', expiresAt: '2027-01-09T09:00:00.000Z' }),
+  ];
+
+  expect(findMostUrgentDuel(duels)?.id).toBe('earlier');
 });
 
 test.each([

@@ -8,16 +8,13 @@ import {
   isCameraTest,
   RANKING_BOARD_LABELS,
 } from '@fettle/domain/social';
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useRankings } from '../../../hooks/social/useChallenges.ts';
 import { useCurrentInstant } from '../../../hooks/social/useCurrentInstant.ts';
 import { useUserSession } from '../../../providers/auth-context.ts';
-import { colors, spacing } from '../../../theme.ts';
+import { colors } from '../../../theme.ts';
 import {
   buildOptions,
-  Button,
   DetailScreen,
   EmptyState,
   SectionHeader,
@@ -28,6 +25,7 @@ import { useUpdateTime } from '../common/QueryStates.tsx';
 import { QueuedResultNotices } from '../common/QueuedResultNotices.tsx';
 import { ChallengeSummary } from './ChallengeSummary.tsx';
 import { DeleteChallengeButton } from './DeleteChallengeButton.tsx';
+import { OwnRankFooter } from './OwnRankFooter.tsx';
 import { RankRow } from './RankRow.tsx';
 
 const BOARD_OPTIONS = buildOptions(RANKING_BOARD_LABELS);
@@ -45,7 +43,6 @@ export function ChallengeScreen({ challenge }: { challenge: ChallengeView }): Re
   const [board, setBoard] = useState(getDefaultBoard(testCode));
   const rankings = useRankings(id, board);
   const updateTime = useUpdateTime(rankings);
-  const ownRow = rankings.data?.ownRow;
 
   const header = (
     <>
@@ -63,27 +60,16 @@ export function ChallengeScreen({ challenge }: { challenge: ChallengeView }): Re
       )}
     </>
   );
-  const footer = (ownRow || phase === 'live') && (
-    <>
-      {ownRow && (
-        <View role="group" aria-label="Your rank" style={styles.ownRow}>
-          <RankRow row={ownRow} testCode={testCode} />
-        </View>
-      )}
-      {phase === 'live' && (
-        <Button
-          label={ownRow ? 'Beat your result' : 'Take the test'}
-          size="medium"
-          onPress={() => router.push(`/challenges/${id}/enter`)}
-        />
-      )}
-    </>
-  );
   return (
     <DetailScreen
       title="Challenge"
       headerAction={isOwner && <DeleteChallengeButton challenge={challenge} />}
-      footer={footer}
+      footer={
+        phase !== 'upcoming' && (
+          <OwnRankFooter challengeId={id} rankings={rankings.data} isLive={phase === 'live'} />
+        )
+      }
+      isFooterRaised
       isScrollable={false}
     >
       <PagedList
@@ -103,5 +89,3 @@ export function ChallengeScreen({ challenge }: { challenge: ChallengeView }): Re
     </DetailScreen>
   );
 }
-
-const styles = StyleSheet.create({ ownRow: { paddingHorizontal: spacing.sm } });

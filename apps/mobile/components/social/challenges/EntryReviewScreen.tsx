@@ -69,7 +69,7 @@ export function EntryReviewScreen({
           description={
             entry.shared
               ? `Everyone in ${challenge.groupName} sees your name and this result.`
-              : 'Only you see this entry. You can share it later.'
+              : 'For now, only you can see this entry. You can share it later.'
           }
           value={entry.shared}
           onChange={(shared) => onChange({ ...entry, shared })}

@@ -4,6 +4,7 @@ import { useStore } from '@tanstack/react-form';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useFocusedNavigation } from '../../../hooks/social/useFocusedNavigation.ts';
 import { useSocialMutations } from '../../../hooks/social/useSocialMutations.ts';
 import { useToday } from '../../../hooks/useClock.ts';
 import { spacing } from '../../../theme.ts';
@@ -49,6 +50,7 @@ function ChallengeForm({
   initialGroupId: string;
 }): ReactNode {
   const { runMutation } = useSocialMutations();
+  const navigateIfFocused = useFocusedNavigation();
   const form = useAppForm({
     defaultValues: {
       groupId: initialGroupId,
@@ -67,7 +69,7 @@ function ChallengeForm({
   async function createChallenge(): Promise<void> {
     const request = { groupId, name, ...test, ...buildChallengePeriod(startDate, dayCount) };
     const challenge = await runMutation((client) => client.createChallenge(request));
-    leaveScreen(() => router.replace(`/challenges/${challenge.id}`));
+    navigateIfFocused(() => leaveScreen(() => router.replace(`/challenges/${challenge.id}`)));
   }
 
   const footer = (

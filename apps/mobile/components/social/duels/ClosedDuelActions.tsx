@@ -3,6 +3,7 @@ import type { DuelView, Person } from '@fettle/domain/social';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useDuelMutations } from '../../../hooks/social/useDuels.ts';
+import { useFocusedNavigation } from '../../../hooks/social/useFocusedNavigation.ts';
 import { useProfile } from '../../../hooks/useProfile.ts';
 import { ShareCardSheet } from '../../share/ShareCardSheet.tsx';
 import { Button, Column, Row, Text } from '../../ui/index.ts';
@@ -11,13 +12,14 @@ import { DuelScoreboard } from './DuelScoreboard.tsx';
 export function ClosedDuelActions({ duel, rival }: { duel: DuelView; rival: Person }): ReactNode {
   const { displayName } = useProfile();
   const { startDuel } = useDuelMutations();
+  const navigateIfFocused = useFocusedNavigation();
   const [isSharing, setIsSharing] = useState(false);
   const { testCode, variant } = duel;
   const isCompleted = duel.status === 'completed';
 
   async function startRematch(): Promise<void> {
     const rematch = await startDuel({ opponentId: rival.userId, testCode, variant });
-    router.replace(`/duels/${rematch.id}`);
+    navigateIfFocused(() => router.replace(`/duels/${rematch.id}`));
   }
 
   return (
@@ -25,6 +27,7 @@ export function ClosedDuelActions({ duel, rival }: { duel: DuelView; rival: Pers
       {isCompleted && (
         <Button
           label="Share"
+          aria-label="Share duel"
           icon="share-outline"
           variant="secondary"
           flex={1}

@@ -23,7 +23,7 @@ export function DuelCard({ duel }: { duel: DuelView }): ReactNode {
             </Text>
             <Text variant="heading">{headline}</Text>
             <Text variant="caption">
-              {formatTestName(duel.testCode, duel.variant)}, counted by camera
+              {formatTestName(duel.testCode, duel.variant)} · counted by camera
             </Text>
           </Column>
         </Row>

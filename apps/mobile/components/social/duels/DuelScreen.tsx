@@ -58,7 +58,7 @@ export function DuelScreen({ duel, query }: DuelScreenProps): ReactNode {
         )}
         <ListRow
           title="Counted by camera"
-          description="On each phone. No video is saved or sent."
+          description="No video is saved or sent"
           leading={<IconTile name="shield-checkmark" color={colors.green} size={44} />}
         />
       </ListCard>

@@ -2,6 +2,7 @@ import { DUEL_DAY_COUNT, isCameraTest, type Person } from '@fettle/domain/social
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useDuelMutations } from '../../../hooks/social/useDuels.ts';
+import { useFocusedNavigation } from '../../../hooks/social/useFocusedNavigation.ts';
 import { useAndroidBack } from '../../../hooks/useAndroidBack.ts';
 import { Avatar, Button, DetailScreen, PageTitle } from '../../ui/index.ts';
 import { DEFAULT_COMPETITION_TEST, TestPicker, VariantPicker } from '../common/TestPicker.tsx';
@@ -9,12 +10,13 @@ import { FriendList } from '../friends/FriendList.tsx';
 
 function TestStep({ opponent, onBack }: { opponent: Person; onBack: () => void }): ReactNode {
   const { startDuel } = useDuelMutations();
+  const navigateIfFocused = useFocusedNavigation();
   const [test, setTest] = useState(DEFAULT_COMPETITION_TEST);
   useAndroidBack(onBack);
 
   async function sendChallenge(): Promise<void> {
     const duel = await startDuel({ ...test, opponentId: opponent.userId });
-    router.replace(`/duels/${duel.id}`);
+    navigateIfFocused(() => router.replace(`/duels/${duel.id}`));
   }
 
   return (

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useFocusedNavigation } from '../../../hooks/social/useFocusedNavigation.ts';
 import { useSocialMutations } from '../../../hooks/social/useSocialMutations.ts';
 import { useToasts } from '../../../providers/toast-context.ts';
 import { navigateBack } from '../../ui/index.ts';
@@ -6,12 +7,13 @@ import { CodeEntryScreen } from '../common/CodeEntryScreen.tsx';
 
 export function AddFriendScreen(): ReactNode {
   const { runSyncedMutation } = useSocialMutations();
+  const navigateIfFocused = useFocusedNavigation();
   const { showToast } = useToasts();
 
   async function addFriend(code: string): Promise<void> {
     const friend = await runSyncedMutation((client) => client.addFriend(code));
     showToast({ message: `You and ${friend.displayName} are now friends.` });
-    navigateBack();
+    navigateIfFocused(navigateBack);
   }
 
   return (

@@ -1,14 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useFocusedNavigation } from '../../../hooks/social/useFocusedNavigation.ts';
 import { useSocialMutations } from '../../../hooks/social/useSocialMutations.ts';
 import { CodeEntryScreen } from '../common/CodeEntryScreen.tsx';
 
 export function JoinGroupScreen(): ReactNode {
   const { runSyncedMutation } = useSocialMutations();
+  const navigateIfFocused = useFocusedNavigation();
 
   async function joinGroup(code: string): Promise<void> {
     const group = await runSyncedMutation((client) => client.joinGroup(code));
-    router.replace(`/groups/${group.id}`);
+    navigateIfFocused(() => router.replace(`/groups/${group.id}`));
   }
 
   return (

@@ -2,6 +2,7 @@ import { groupRequestSchema } from '@fettle/domain/social';
 import { useStore } from '@tanstack/react-form';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useFocusedNavigation } from '../../../hooks/social/useFocusedNavigation.ts';
 import { useSocialMutations } from '../../../hooks/social/useSocialMutations.ts';
 import { colors } from '../../../theme.ts';
 import { useAppForm, useUnsavedChangesGuard } from '../../form/index.ts';
@@ -16,6 +17,7 @@ import {
 
 export function NewGroupScreen(): ReactNode {
   const { runSyncedMutation } = useSocialMutations();
+  const navigateIfFocused = useFocusedNavigation();
   const form = useAppForm({
     defaultValues: { name: '' },
     canSubmitWhenInvalid: true,
@@ -27,7 +29,7 @@ export function NewGroupScreen(): ReactNode {
 
   async function createGroup(name: string): Promise<void> {
     const group = await runSyncedMutation((client) => client.createGroup(name));
-    leaveScreen(() => router.replace(`/groups/${group.id}`));
+    navigateIfFocused(() => leaveScreen(() => router.replace(`/groups/${group.id}`)));
   }
 
   const footer = (
