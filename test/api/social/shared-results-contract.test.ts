@@ -47,6 +47,12 @@ describe.each(await setUpBothBackends())('$name', ({ backend }) => {
     ]);
   });
 
+  test.each(['bmi', 'restingHeartRate'] as const)('discloses no score for %s', async (testCode) => {
+    await shareResult({ testCode, score: 60 });
+
+    expect(await listSharedResults()).toMatchObject([{ score: null }]);
+  });
+
   test('hides a shared result from other members', async () => {
     const otherMember = await createSocialUser(backend, 'rower42');
     await otherMember.social.joinGroup(gym.group.inviteCode);

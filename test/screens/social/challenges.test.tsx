@@ -63,7 +63,7 @@ test('an entry is private by default', async () => {
 
   await pressButton('Submit privately');
 
-  expect(await screen.findByText('1 entry · none shared')).toBeOnTheScreen();
+  expect(await screen.findByText('1 of 30 used · none shared')).toBeOnTheScreen();
 });
 
 test('the share default presets the switch of an entry', async () => {

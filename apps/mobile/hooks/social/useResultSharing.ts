@@ -26,7 +26,7 @@ export function useResultSharing(result: AssessmentResult, groups: GroupView[]):
   const { clock } = useServices();
   const { localValues } = useUserSession();
   const { sharesResultsByDefault } = useProfile();
-  const { showError } = useToasts();
+  const { showError, showToast } = useToasts();
   const { runMutation, runSyncedMutation } = useSocialMutations();
   const isOnline = useIsOnline();
   const shares = useSocialQuery(['result-shares', result.id], (client) =>
@@ -43,7 +43,11 @@ export function useResultSharing(result: AssessmentResult, groups: GroupView[]):
     const currentTime = clock.getCurrentTime().toISOString();
     if (!isShareDefaultDue(result.takenAt, latestHandledTakenAt, currentTime)) return;
     await localValues.setValue(LATEST_HANDLED_TAKEN_AT, result.takenAt);
-    if (sharesResultsByDefault) await Promise.all(groups.map(({ id }) => setSharing(id, true)));
+    if (!sharesResultsByDefault) return;
+    await runSyncedMutation((client) =>
+      Promise.all(groups.map(({ id }) => client.setResultSharing(result.id, id, true))),
+    );
+    showToast({ message: 'Shared with your trainer. You can switch this off below.' });
   });
   useEffect(() => {
     if (isOnline) applyShareDefault().catch(showError);

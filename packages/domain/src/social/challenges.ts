@@ -77,6 +77,18 @@ export function getChallengePhase(period: ChallengePeriod, currentTime: Instant)
   return currentTime < period.endAt ? 'live' : 'ended';
 }
 
+/** Returns why a member with `entryCount` entries cannot submit another, or `null` if they can. */
+export function findEntryErrorCode(
+  period: ChallengePeriod,
+  entryCount: number,
+  currentTime: Instant,
+): 'challenge_not_started' | 'challenge_ended' | 'entry_limit' | null {
+  const phase = getChallengePhase(period, currentTime);
+  if (phase === 'upcoming') return 'challenge_not_started';
+  if (phase === 'ended') return 'challenge_ended';
+  return entryCount >= MAX_CHALLENGE_ENTRY_COUNT ? 'entry_limit' : null;
+}
+
 export function sortChallengesByPhase(
   challenges: readonly ChallengeView[],
   currentTime: Instant,

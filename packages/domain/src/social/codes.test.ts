@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { encodeSocialCode, formatSocialCode, socialCodeSchema } from './codes.ts';
+import { encodeSocialCode, formatInvitation, socialCodeSchema } from './codes.ts';
 
 test.each([
   'ACDE3467',
@@ -20,12 +20,12 @@ test.each([
   expect(socialCodeSchema.safeParse(text).error?.issues[0]?.message).toBe(expectedMessage);
 });
 
-test('parses the formatted form of every generated code', async () => {
+test('parses every generated code from its pasted invitation', async () => {
   await fc.assert(
     fc.property(fc.uint32Array({ minLength: 8, maxLength: 8 }), (integers) => {
       const code = encodeSocialCode(integers);
 
-      expect(socialCodeSchema.parse(formatSocialCode(code))).toBe(code);
+      expect(socialCodeSchema.parse(formatInvitation('Join Gym: 6am class', code))).toBe(code);
     }),
   );
 });

@@ -8,10 +8,18 @@ const CODE_ALPHABET = 'ACDEFGHJKMNPQRTUVWXY34679';
 /** Whitespace, dashes, and the invisible format characters that messaging apps insert. */
 const SEPARATOR_PATTERN = /[\s\p{Pd}\p{Cf}]/gu;
 
+/** Discards the text up to the last colon, so that a whole invitation can be pasted. */
+function normalizeCode(text: string): string {
+  return text
+    .slice(text.lastIndexOf(':') + 1)
+    .replace(SEPARATOR_PATTERN, '')
+    .toUpperCase();
+}
+
 /** An invite code or a friend code. */
 export const socialCodeSchema = z
   .string()
-  .overwrite((text) => text.replace(SEPARATOR_PATTERN, '').toUpperCase())
+  .overwrite(normalizeCode)
   .length(SOCIAL_CODE_LENGTH, `A code has ${SOCIAL_CODE_LENGTH} letters and numbers`)
   .regex(
     new RegExp(`^[${CODE_ALPHABET}]*$`),
@@ -30,4 +38,9 @@ export function encodeSocialCode(randomIntegers: Iterable<number>): string {
 /** Formats `ACDE FGHJ`. */
 export function formatSocialCode(code: string): string {
   return `${code.slice(0, SOCIAL_CODE_LENGTH / 2)} ${code.slice(SOCIAL_CODE_LENGTH / 2)}`;
+}
+
+/** Returns a message that `socialCodeSchema` parses as `code`. */
+export function formatInvitation(instructions: string, code: string): string {
+  return `${instructions}: ${formatSocialCode(code)}`;
 }

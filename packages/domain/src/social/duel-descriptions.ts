@@ -1,4 +1,4 @@
-import { formatTestAmount } from '../assessment/index.ts';
+import { formatTestValue } from '../assessment/index.ts';
 import { formatCount, type Instant, type UnitSystem } from '../common/index.ts';
 import { DUEL_DAY_COUNT, type DuelView, getDuelOutcome, getDuelStep } from './duels.ts';
 
@@ -26,7 +26,7 @@ function describeCompletedDuel(
   unitSystem: UnitSystem,
 ): DuelDescription {
   const outcome = getDuelOutcome(duel);
-  const margin = formatTestAmount(duel.testCode, difference, unitSystem);
+  const margin = formatTestValue(duel.testCode, Math.abs(difference), unitSystem);
   if (outcome === 'draw') return { headline: 'It’s a draw', detail: 'A rematch would settle it.' };
   if (outcome === 'won') return { headline: 'You won', detail: `You finished ${margin} ahead.` };
   return { headline: `${getRivalName(duel)} won`, detail: `You finished ${margin} behind.` };
@@ -42,7 +42,7 @@ function describeClosedDuel(duel: DuelView, unitSystem: UnitSystem): DuelDescrip
     return { headline: 'Duel declined', detail: `${subject} passed on this one.` };
   }
   const detail = duel.rival
-    ? `The ${DUEL_DAY_COUNT} days ran out before both results were in.`
+    ? `It wasn’t finished within ${DUEL_DAY_COUNT} days.`
     : 'The other person has left Fettle.';
   return { headline: 'Duel expired', detail };
 }

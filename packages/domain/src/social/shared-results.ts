@@ -1,5 +1,5 @@
 import { differenceInMinutes } from 'date-fns';
-import type { AssessmentResult } from '../assessment/index.ts';
+import { type AssessmentResult, getFitnessTest } from '../assessment/index.ts';
 import type { Instant } from '../common/index.ts';
 import type { Group } from './groups.ts';
 import type { Person } from './people.ts';
@@ -34,6 +34,14 @@ export interface SharedResultFilter {
 /** The owner reads every result shared with `group`. A member reads only their own. */
 export function getSharedResultFilter(group: Group, viewerId: string): SharedResultFilter {
   return { groupId: group.id, userId: group.ownerId === viewerId ? null : viewerId };
+}
+
+/**
+ * Removes the score of body composition and heart-rate tests. Pregnancy and beta blockers leave
+ * those unscored, so a score that is only sometimes missing would disclose them.
+ */
+export function redactSharedResult(result: SharedResult): SharedResult {
+  return getFitnessTest(result.testCode).isPerformanceTest ? result : { ...result, score: null };
 }
 
 /**

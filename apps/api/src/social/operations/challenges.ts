@@ -5,10 +5,10 @@ import {
   type ChallengeEntryRequest,
   type ChallengeRequest,
   type ChallengeView,
+  findEntryErrorCode,
   getChallengePhase,
   getPageRange,
   isCameraTest,
-  MAX_CHALLENGE_ENTRY_COUNT,
   MAX_OPEN_CHALLENGE_COUNT,
   type RankingBoard,
   type RankingsPage,
@@ -79,10 +79,8 @@ export function submitEntry(
     const storedEntry = entries.find(({ id }) => id === fields.id);
     if (storedEntry) return storedEntry;
 
-    const phase = getChallengePhase(challenge, currentTime);
-    if (phase === 'upcoming') throw createSocialError('challenge_not_started');
-    if (phase === 'ended') throw createSocialError('challenge_ended');
-    if (entries.length >= MAX_CHALLENGE_ENTRY_COUNT) throw createSocialError('entry_limit');
+    const errorCode = findEntryErrorCode(challenge, entries.length, currentTime);
+    if (errorCode) throw createSocialError(errorCode);
     if (!isPlausibleTestValue(challenge.testCode, fields.value)) {
       throw createSocialError('implausible_value');
     }

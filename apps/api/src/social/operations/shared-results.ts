@@ -3,6 +3,7 @@ import {
   getPageRange,
   getSharedResultFilter,
   type ListPage,
+  redactSharedResult,
   type SharedResult,
 } from '@fettle/domain/social';
 import { createSocialError } from '../errors.ts';
@@ -36,5 +37,6 @@ export async function getSharedResultsPage(
   offset: number,
 ): Promise<ListPage<SharedResult>> {
   const filter = getSharedResultFilter(await requireMembership(scope, groupId), scope.userId);
-  return buildListPage(await scope.store.listSharedResults(filter, getPageRange(offset)), offset);
+  const results = await scope.store.listSharedResults(filter, getPageRange(offset));
+  return buildListPage(results.map(redactSharedResult), offset);
 }

@@ -3,13 +3,14 @@ import { formatCount } from '@fettle/domain/common';
 import {
   type ChallengePhase,
   type ChallengeView,
+  findEntryErrorCode,
   getChallengePhase,
   getDefaultBoard,
   isCameraTest,
   RANKING_BOARD_LABELS,
 } from '@fettle/domain/social';
 import { type ReactNode, useState } from 'react';
-import { useRankings } from '../../../hooks/social/useChallenges.ts';
+import { useOwnEntries, useRankings } from '../../../hooks/social/useChallenges.ts';
 import { useCurrentInstant } from '../../../hooks/social/useCurrentInstant.ts';
 import { useUserSession } from '../../../providers/auth-context.ts';
 import { colors } from '../../../theme.ts';
@@ -39,7 +40,10 @@ const EMPTY_BOARD_MESSAGES: Record<ChallengePhase, string> = {
 export function ChallengeScreen({ challenge }: { challenge: ChallengeView }): ReactNode {
   const { id, testCode } = challenge;
   const isOwner = challenge.groupOwnerId === useUserSession().account.id;
-  const phase = getChallengePhase(challenge, useCurrentInstant());
+  const currentTime = useCurrentInstant();
+  const phase = getChallengePhase(challenge, currentTime);
+  const entries = useOwnEntries(id).data ?? [];
+  const canEnter = findEntryErrorCode(challenge, entries.length, currentTime) === null;
   const [board, setBoard] = useState(getDefaultBoard(testCode));
   const rankings = useRankings(id, board);
   const updateTime = useUpdateTime(rankings);
@@ -47,7 +51,7 @@ export function ChallengeScreen({ challenge }: { challenge: ChallengeView }): Re
   const header = (
     <>
       <QueuedResultNotices targetId={id} />
-      <ChallengeSummary challenge={challenge} />
+      <ChallengeSummary challenge={challenge} entries={entries} />
       <SectionHeader
         title="Rankings"
         hint={
@@ -66,7 +70,7 @@ export function ChallengeScreen({ challenge }: { challenge: ChallengeView }): Re
       headerAction={isOwner && <DeleteChallengeButton challenge={challenge} />}
       footer={
         phase !== 'upcoming' && (
-          <OwnRankFooter challengeId={id} rankings={rankings.data} isLive={phase === 'live'} />
+          <OwnRankFooter challengeId={id} rankings={rankings.data} canEnter={canEnter} />
         )
       }
       isFooterRaised

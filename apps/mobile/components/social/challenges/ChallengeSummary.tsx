@@ -1,11 +1,10 @@
-import { formatCount } from '@fettle/domain/common';
 import {
   type ChallengeEntry,
   type ChallengeView,
   formatChallengeTiming,
+  MAX_CHALLENGE_ENTRY_COUNT,
 } from '@fettle/domain/social';
 import { type ReactNode, useState } from 'react';
-import { useOwnEntries } from '../../../hooks/social/useChallenges.ts';
 import { useCurrentInstant } from '../../../hooks/social/useCurrentInstant.ts';
 import { colors } from '../../../theme.ts';
 import { HexagonBadge, IconTile, ListCard, ListRow, PageTitle } from '../../ui/index.ts';
@@ -14,12 +13,16 @@ import { OwnEntriesSheet } from './OwnEntriesSheet.tsx';
 
 function describeEntries(entries: ChallengeEntry[]): string {
   const sharedCount = entries.filter(({ shared }) => shared).length;
-  return `${formatCount(entries.length, 'entry', 'entries')} · ${sharedCount || 'none'} shared`;
+  return `${entries.length} of ${MAX_CHALLENGE_ENTRY_COUNT} used · ${sharedCount || 'none'} shared`;
 }
 
-export function ChallengeSummary({ challenge }: { challenge: ChallengeView }): ReactNode {
+interface ChallengeSummaryProps {
+  challenge: ChallengeView;
+  entries: ChallengeEntry[];
+}
+
+export function ChallengeSummary({ challenge, entries }: ChallengeSummaryProps): ReactNode {
   const timing = formatChallengeTiming(challenge, useCurrentInstant());
-  const entries = useOwnEntries(challenge.id).data ?? [];
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>

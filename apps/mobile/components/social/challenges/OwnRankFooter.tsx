@@ -25,14 +25,14 @@ function OwnRank({ rankings: { ownRow, rowCount } }: { rankings: RankingsPage })
 interface OwnRankFooterProps {
   challengeId: string;
   rankings: RankingsPage | undefined;
-  isLive: boolean;
+  canEnter: boolean;
 }
 
-export function OwnRankFooter({ challengeId, rankings, isLive }: OwnRankFooterProps): ReactNode {
+export function OwnRankFooter({ challengeId, rankings, canEnter }: OwnRankFooterProps): ReactNode {
   return (
     <Row style={styles.footer}>
       {rankings && <OwnRank rankings={rankings} />}
-      {isLive && (
+      {canEnter && (
         <Button
           label={rankings?.ownRow ? 'Beat your result' : 'Take the test'}
           size="medium"

@@ -1,4 +1,4 @@
-import { formatSocialCode } from '@fettle/domain/social';
+import { formatInvitation, formatSocialCode } from '@fettle/domain/social';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../../providers/services-context.ts';
@@ -16,13 +16,12 @@ interface CodeCardProps {
 export function CodeCard({ label, code, invitation, onRenew }: CodeCardProps): ReactNode {
   const { sharing } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
-  const formattedCode = formatSocialCode(code);
   return (
     <Card>
       <Column align="center" gap={2} style={styles.inset}>
         <Text variant="overline">{label}</Text>
         <Text variant="title" selectable style={styles.code}>
-          {formattedCode}
+          {formatSocialCode(code)}
         </Text>
       </Column>
       <Row>
@@ -40,7 +39,7 @@ export function CodeCard({ label, code, invitation, onRenew }: CodeCardProps): R
           variant="secondary"
           size="small"
           flex={1}
-          onPress={() => sharing.shareText(`${invitation} ${formattedCode}`)}
+          onPress={() => sharing.shareText(formatInvitation(invitation, code))}
         />
       </Row>
       {isConfirming && (

@@ -22,9 +22,7 @@ export function DuelCard({ duel }: { duel: DuelView }): ReactNode {
               Duel · {timeLeft}
             </Text>
             <Text variant="heading">{headline}</Text>
-            <Text variant="caption">
-              {formatTestName(duel.testCode, duel.variant)} · counted by camera
-            </Text>
+            <Text variant="caption">{formatTestName(duel.testCode, duel.variant)} · by camera</Text>
           </Column>
         </Row>
       </Touchable>

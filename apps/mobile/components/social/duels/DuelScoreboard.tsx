@@ -43,7 +43,7 @@ function ParticipantTile({
       style={[styles.tile, isWinner && getTintStyle(colors.amber)]}
     >
       {avatar}
-      <Text variant="label" numberOfLines={1}>
+      <Text variant="label" align="center" numberOfLines={2} style={styles.name}>
         {name}
       </Text>
       {result ? (
@@ -114,6 +114,7 @@ const styles = StyleSheet.create({
     borderColor: colors.page,
     backgroundColor: colors.page,
   },
+  name: { flexGrow: 1 },
   placeholder: { minHeight: textStyles.display.lineHeight },
   trophy: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

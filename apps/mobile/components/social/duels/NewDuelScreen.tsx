@@ -1,49 +1,12 @@
-import { DUEL_DAY_COUNT, isCameraTest, type Person } from '@fettle/domain/social';
-import { router } from 'expo-router';
+import type { Person } from '@fettle/domain/social';
 import { type ReactNode, useState } from 'react';
-import { useDuelMutations } from '../../../hooks/social/useDuels.ts';
-import { useFocusedNavigation } from '../../../hooks/social/useFocusedNavigation.ts';
-import { useAndroidBack } from '../../../hooks/useAndroidBack.ts';
-import { Avatar, Button, DetailScreen, PageTitle } from '../../ui/index.ts';
-import { DEFAULT_COMPETITION_TEST, TestPicker, VariantPicker } from '../common/TestPicker.tsx';
+import { DetailScreen, PageTitle } from '../../ui/index.ts';
 import { FriendList } from '../friends/FriendList.tsx';
-
-function TestStep({ opponent, onBack }: { opponent: Person; onBack: () => void }): ReactNode {
-  const { startDuel } = useDuelMutations();
-  const navigateIfFocused = useFocusedNavigation();
-  const [test, setTest] = useState(DEFAULT_COMPETITION_TEST);
-  useAndroidBack(onBack);
-
-  async function sendChallenge(): Promise<void> {
-    const duel = await startDuel({ ...test, opponentId: opponent.userId });
-    navigateIfFocused(() => router.replace(`/duels/${duel.id}`));
-  }
-
-  return (
-    <DetailScreen
-      title="New duel"
-      onBack={onBack}
-      footer={<Button label="Send challenge" icon="flash" onPress={sendChallenge} />}
-    >
-      <PageTitle
-        overline={`You vs ${opponent.displayName}`}
-        title="Pick a test"
-        description={`You both have ${DUEL_DAY_COUNT} days to record it.`}
-        trailing={<Avatar name={opponent.displayName} size={56} />}
-      />
-      <TestPicker
-        value={test}
-        onChange={setTest}
-        isTestAllowed={isCameraTest}
-        selectionDetail={<VariantPicker value={test} onChange={setTest} isLabelHidden />}
-      />
-    </DetailScreen>
-  );
-}
+import { DuelSetupScreen } from './DuelSetupScreen.tsx';
 
 export function NewDuelScreen(): ReactNode {
   const [opponent, setOpponent] = useState<Person | null>(null);
-  if (opponent) return <TestStep opponent={opponent} onBack={() => setOpponent(null)} />;
+  if (opponent) return <DuelSetupScreen opponent={opponent} onBack={() => setOpponent(null)} />;
   return (
     <DetailScreen title="New duel" isScrollable={false}>
       <FriendList

@@ -40,7 +40,7 @@ function GroupHeader({ group }: { group: GroupView }): ReactNode {
         <CodeCard
           label="Invite code"
           code={inviteCode}
-          invitation={`Join ${name} on Fettle. Open Social, tap “Join with code” and enter`}
+          invitation={`Join ${name} on Fettle. Open Social, tap “Join with code” and enter this code`}
           onRenew={() => runMutation((client) => client.renewInviteCode(id))}
         />
       )}

@@ -57,7 +57,7 @@ export function NewGroupScreen(): ReactNode {
         />
         <ListRow
           title="Follow their progress"
-          description="You see only what they choose to share."
+          description="You see only what they share."
           leading={<IconTile name="trending-up" color={colors.green} />}
         />
       </ListCard>

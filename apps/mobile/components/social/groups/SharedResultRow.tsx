@@ -1,5 +1,10 @@
-import { formatTestName, formatTestValue, getFitnessTest } from '@fettle/domain/assessment';
-import { formatRelativeDate, toLocalDate } from '@fettle/domain/common';
+import {
+  formatTestName,
+  formatTestNumber,
+  formatTestValue,
+  getFitnessTest,
+} from '@fettle/domain/assessment';
+import { formatRelativeDate, toLocalDate, type UnitSystem } from '@fettle/domain/common';
 import type { SharedResult } from '@fettle/domain/social';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,7 +13,7 @@ import { useToday } from '../../../hooks/useClock.ts';
 import { useProfile } from '../../../hooks/useProfile.ts';
 import { useUserSession } from '../../../providers/auth-context.ts';
 import { useToasts } from '../../../providers/toast-context.ts';
-import { colors, domainStyles, spacing } from '../../../theme.ts';
+import { domainStyles, spacing } from '../../../theme.ts';
 import { Avatar, Button, Column, IconTile, Row, Text } from '../../ui/index.ts';
 import { VerifiedMark } from '../common/TestValue.tsx';
 
@@ -36,10 +41,20 @@ function UnshareButton({ groupId, result }: SharedResultRowProps): ReactNode {
   return <Button label="Unshare" variant="outlined" size="small" onPress={unshareResult} />;
 }
 
+/** Formats `, up from 13`. Returns an empty string for a first or an unchanged value. */
+function describeChange(
+  { testCode, rawValue, previousValue }: SharedResult,
+  unitSystem: UnitSystem,
+): string {
+  if (previousValue === null || previousValue === rawValue) return '';
+  const direction = rawValue > previousValue ? 'up' : 'down';
+  return `, ${direction} from ${formatTestNumber(testCode, previousValue, unitSystem)}`;
+}
+
 export function SharedResultRow({ groupId, result }: SharedResultRowProps): ReactNode {
   const { units } = useProfile();
   const isOwnResult = result.userId === useUserSession().account.id;
-  const { testCode, previousValue, score } = result;
+  const { testCode, score } = result;
   const { icon, color } = domainStyles[getFitnessTest(testCode).domain];
   const date = formatRelativeDate(toLocalDate(result.takenAt), useToday());
   return (
@@ -58,11 +73,9 @@ export function SharedResultRow({ groupId, result }: SharedResultRowProps): Reac
           <Text variant="caption">{formatTestName(testCode, result.variant)}</Text>
           {result.cameraVerified && <VerifiedMark />}
         </Row>
-        <Text variant="smallLabel" color={colors.text}>
+        <Text variant="smallLabel">
           {formatTestValue(testCode, result.rawValue, units)}
-          {previousValue !== null && (
-            <Text variant="caption">, was {formatTestValue(testCode, previousValue, units)}</Text>
-          )}
+          <Text variant="caption">{describeChange(result, units)}</Text>
         </Text>
       </Column>
       {isOwnResult && <UnshareButton groupId={groupId} result={result} />}
