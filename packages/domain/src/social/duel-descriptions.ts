@@ -2,7 +2,7 @@ import { formatTestValue } from '../assessment/index.ts';
 import { formatCount, type Instant, type UnitSystem } from '../common/index.ts';
 import { DUEL_DAY_COUNT, type DuelView, getDuelOutcome, getDuelStep } from './duels.ts';
 
-export interface DuelDescription {
+interface DuelDescription {
   headline: string;
   detail: string;
 }

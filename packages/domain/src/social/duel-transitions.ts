@@ -9,7 +9,7 @@ export type DuelAction =
   | { type: 'decline' }
   | { type: 'submitResult'; result: CompetitionResult };
 
-export type DuelErrorCode =
+type DuelErrorCode =
   | 'duel_expired'
   | 'duel_declined'
   | 'duel_not_accepted'
@@ -19,7 +19,7 @@ export type DuelErrorCode =
   | 'implausible_value'
   | 'result_already_submitted';
 
-export type DuelTransition = { duel: Duel } | { errorCode: DuelErrorCode };
+type DuelTransition = { duel: Duel } | { errorCode: DuelErrorCode };
 
 export function createDuel(
   fields: DuelRequest & { id: string; challengerId: string },

@@ -94,6 +94,7 @@ test.each([
   [0, 'rower42 won', 'You finished 20 push-ups behind.'],
 ])('describes %d against 20 as "%s"', (value, headline, detail) => {
   const view = buildOpponentView({
+    status: 'completed',
     challengerResult: buildResult(20),
     opponentResult: buildResult(value),
   });

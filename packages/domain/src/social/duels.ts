@@ -16,7 +16,7 @@ export const MAX_OPEN_DUEL_COUNT = 20;
 export const OPEN_DUEL_STATUSES: readonly DuelStatus[] = ['pending', 'accepted'];
 
 export type DuelStatus = 'pending' | 'accepted' | 'completed' | 'expired' | 'declined';
-export type DuelOutcome = 'won' | 'lost' | 'draw';
+type DuelOutcome = 'won' | 'lost' | 'draw';
 
 export const duelRequestSchema = buildCompetitionTestSchema(
   isCameraTest,
@@ -54,7 +54,7 @@ export interface DuelView
 }
 
 /** What a duel requires next, from the perspective of one participant. */
-export type DuelStep = 'respond' | 'record' | 'wait' | 'closed';
+type DuelStep = 'respond' | 'record' | 'wait' | 'closed';
 
 type DuelLifetime = Pick<Duel, 'status' | 'expiresAt'>;
 

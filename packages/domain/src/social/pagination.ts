@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const SOCIAL_PAGE_SIZE = 50;
+const PAGE_SIZE = 50;
 const MAX_OFFSET = 1_000_000;
 
 export const pageQuerySchema = z.object({
@@ -20,13 +20,13 @@ export interface ListPage<Item> {
 
 /** The range includes one extra row, from which `buildListPage` detects a next page. */
 export function getPageRange(offset: number): RowRange {
-  return { offset, limit: SOCIAL_PAGE_SIZE + 1 };
+  return { offset, limit: PAGE_SIZE + 1 };
 }
 
 /** `rows` are those of `getPageRange(offset)`. */
 export function buildListPage<Item>(rows: Item[], offset: number): ListPage<Item> {
   return {
-    items: rows.slice(0, SOCIAL_PAGE_SIZE),
-    nextOffset: rows.length > SOCIAL_PAGE_SIZE ? offset + SOCIAL_PAGE_SIZE : null,
+    items: rows.slice(0, PAGE_SIZE),
+    nextOffset: rows.length > PAGE_SIZE ? offset + PAGE_SIZE : null,
   };
 }
