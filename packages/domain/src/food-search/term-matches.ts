@@ -10,47 +10,61 @@ export interface TermMatch {
 
 const MIN_PREFIX_LENGTH = 2;
 const MIN_FUZZY_LENGTH = 4;
+const MAX_EDIT_DISTANCE = 2;
 const MIN_TWO_EDIT_LENGTH = 6;
 const PREFIX_QUALITY = 0.8;
 const QUALITY_LOSS_PER_EDIT = 0.22;
 /** Transposed and doubled letters are the most likely errors: `piza` is pizza before it is pita. */
 const SAME_LETTERS_EDIT_COUNT = 0.95;
 
-let cachedPostings: SearchableMap<number[]> | undefined;
+const NAME_INDEXES_BY_TERM = new Map(FOOD_INDEX.postings);
+const INDEXED_TERMS = [...NAME_INDEXES_BY_TERM.keys()];
 
-function getPostings(): SearchableMap<number[]> {
-  return (cachedPostings ??= SearchableMap.from(FOOD_INDEX.postings));
+function createMatch(indexedTerm: string, quality: number): TermMatch {
+  return { nameIndexes: NAME_INDEXES_BY_TERM.get(indexedTerm) ?? [], quality };
 }
 
 function getDistinctLetters(term: string): string {
   return [...new Set(term)].sort().join('');
 }
 
+/** Indexing every term for edit distance exceeds a frame, so only similar terms are compared. */
+function indexSimilarTerms(term: string): SearchableMap<null> {
+  const suffix = term.slice(-3);
+  const similarTerms = INDEXED_TERMS.filter(
+    (candidate) =>
+      (candidate[0] === term[0] || candidate.endsWith(suffix)) &&
+      Math.abs(candidate.length - term.length) <= MAX_EDIT_DISTANCE,
+  );
+  return SearchableMap.from(similarTerms.map((candidate): [string, null] => [candidate, null]));
+}
+
 function findFuzzyMatches(term: string): TermMatch[] {
   if (term.length < MIN_FUZZY_LENGTH) return [];
-  const maxEditCount = term.length < MIN_TWO_EDIT_LENGTH ? 1 : 2;
+  const maxEditCount = term.length < MIN_TWO_EDIT_LENGTH ? 1 : MAX_EDIT_DISTANCE;
   const letters = getDistinctLetters(term);
-  return [...getPostings().fuzzyGet(term, 2)].flatMap(([candidate, [nameIndexes, distance]]) => {
+  const results = indexSimilarTerms(term).fuzzyGet(term, MAX_EDIT_DISTANCE);
+  return [...results].flatMap(([candidate, [, distance]]) => {
     const editCount =
       getDistinctLetters(candidate) === letters ? SAME_LETTERS_EDIT_COUNT : distance;
     if (editCount > maxEditCount) return [];
-    return { nameIndexes, quality: 1 - editCount * QUALITY_LOSS_PER_EDIT };
+    return createMatch(candidate, 1 - editCount * QUALITY_LOSS_PER_EDIT);
   });
 }
 
 function findPrefixMatches(term: string): TermMatch[] {
   if (term.length < MIN_PREFIX_LENGTH) return [];
-  const postings = [...getPostings().atPrefix(term).values()];
-  return postings.map((nameIndexes) => ({ nameIndexes, quality: PREFIX_QUALITY }));
+  const completions = INDEXED_TERMS.filter((candidate) => candidate.startsWith(term));
+  return completions.map((candidate) => createMatch(candidate, PREFIX_QUALITY));
 }
 
 export function findExactMatches(term: string): TermMatch[] {
-  const nameIndexes = getPostings().get(term);
-  return nameIndexes ? [{ nameIndexes, quality: 1 }] : [];
+  return NAME_INDEXES_BY_TERM.has(term) ? [createMatch(term, 1)] : [];
 }
 
 /** Returns matches in descending quality. An indexed `term` is not treated as a misspelling. */
 export function findTermMatches(term: string): TermMatch[] {
-  const matches = getPostings().has(term) ? findExactMatches(term) : findFuzzyMatches(term);
+  const exactMatches = findExactMatches(term);
+  const matches = exactMatches.length > 0 ? exactMatches : findFuzzyMatches(term);
   return sortByKey([...matches, ...findPrefixMatches(term)], (match) => -match.quality);
 }
