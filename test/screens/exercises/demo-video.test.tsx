@@ -1,6 +1,7 @@
+// This import is first because the mock factory below runs while the others load.
+import { expect, jest, test } from '@jest/globals';
 import { DemoVideo } from '@fettle/mobile/components/media/DemoVideo.tsx';
 import { AppProviders } from '@fettle/mobile/providers/AppProviders.tsx';
-import { expect, jest, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { router, Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';

@@ -1,6 +1,6 @@
 import { MAX_EXERCISE_QUERY_LENGTH, searchExercises } from '@fettle/domain/exercise-search';
 import type { Exercise } from '@fettle/domain/exercises';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme.ts';
 import { Column, Divider, EmptyState, TextInput } from '../ui/index.ts';
@@ -16,6 +16,14 @@ interface ExerciseListProps {
 /** A searchable list that fills a screen or a sheet with `isScrollable={false}`. */
 export function ExerciseList({ exercises, onSelect, filters }: ExerciseListProps): ReactNode {
   const [query, setQuery] = useState('');
+  const listRef = useRef<FlatList<Exercise>>(null);
+  const results = searchExercises(exercises, query);
+  const resultCodes = results.map((exercise) => exercise.code).join();
+
+  // The best match is first, so new results must not keep the previous scroll offset.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [resultCodes]);
 
   return (
     <Column flex={1} gap={spacing.sm}>
@@ -36,7 +44,8 @@ export function ExerciseList({ exercises, onSelect, filters }: ExerciseListProps
       </View>
       {filters}
       <FlatList
-        data={searchExercises(exercises, query)}
+        ref={listRef}
+        data={results}
         keyExtractor={(exercise) => exercise.code}
         renderItem={({ item }) => <ExerciseRow exercise={item} onSelect={onSelect} />}
         ItemSeparatorComponent={Divider}
