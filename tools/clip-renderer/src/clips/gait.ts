@@ -60,8 +60,13 @@ function getGaitLeg(gait: Gait, phase: number): LegPose {
 
 /** Returns the arm on the side of the leg at `phase`, which swings opposite to that leg. */
 function getGaitArm({ arm }: Gait, phase: number): ArmPose {
-  const angle = arm.meanAngle - arm.amplitude * cosDegrees(360 * phase);
-  return swingArm({ shape: 'fist', angle, elbowFlexion: arm.elbowFlexion, abduction: 9 });
+  const backswing = cosDegrees(360 * phase);
+  return swingArm({
+    shape: 'fist',
+    angle: arm.meanAngle - arm.amplitude * backswing,
+    elbowFlexion: arm.elbowFlexion,
+    abduction: 5 + 6 * backswing,
+  });
 }
 
 function createGaitClip(gait: Gait, durationSeconds: number): Clip {

@@ -41,7 +41,7 @@ export const JUMP_CLIPS: ClipsByCode = {
       const squat = getSquatPosture(Math.max(0, -hipRise) / SQUAT_DESCENT, 44);
       const height = Math.max(0, hipRise - TIPTOE_RISE);
       const pitch = 36 * MathUtils.clamp(hipRise / TIPTOE_RISE, 0, 1);
-      const armAngle = sampleCurve(progress, times, [0, 0, -50, 125, 45, 0, 0]);
+      const armAngle = sampleCurve(progress, times, [0, 0, -50, 80, 45, 0, 0]);
       return {
         ...squat,
         hips: movePoint(squat.hips, UP, Math.max(0, hipRise)),

@@ -49,7 +49,7 @@ export const SHOULDER_CLIPS: ClipsByCode = {
   },
   facePull: {
     durationSeconds: 3,
-    camera: { azimuth: 52, elevation: 20, cropHeight: 0.7 },
+    camera: { azimuth: 46, elevation: 30, cropHeight: 0.7 },
     props: [createCableRope(PULLEY)],
     scenery: [createCableTower(PULLEY, 1.27)],
     getPose: (progress) => ({
