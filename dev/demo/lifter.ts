@@ -63,6 +63,6 @@ export function simulateSets(prescription: SessionExercise, dayIndex: number): S
     if (!isProgressive(prescription)) return { kg, reps: targetReps, rpe: CONDITIONING_RPE };
     const possibleReps = Math.max(1, Math.round(freshReps - setIndex / 2));
     const reps = Math.min(targetReps, possibleReps);
-    return { kg, reps, rpe: clampToRange(10 - (possibleReps - reps), { min: 5, max: 10 }) };
+    return { kg, reps, rpe: clampToRange(9 - (possibleReps - targetReps), { min: 5, max: 10 }) };
   });
 }

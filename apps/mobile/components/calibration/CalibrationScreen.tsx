@@ -65,8 +65,8 @@ export function CalibrationScreen(): ReactNode {
     >
       <AdviceBanner effect="Use a set you’ve already done, and don’t test your limit." />
       <Text color={colors.mutedText}>
-        Enter a recent hard set of up to 10 reps. You’ll start at 60% of your estimated one-rep max
-        (1RM). Skip any lift you don’t know.
+        Enter a recent hard set of up to 10 reps, and skip any lift you don’t know. Each lift you
+        change starts again from 60% of your estimated one-rep max (1RM).
       </Text>
       {lifts.map((lift, index) => (
         <LiftFields key={lift.exerciseCode} form={form} lift={lift} index={index} />

@@ -8,11 +8,12 @@ import { getExercise } from '@fettle/domain/exercises';
 import { CALIBRATION_KG_RANGE, CALIBRATION_REPS_RANGE } from '@fettle/domain/loads';
 import { getLoadUnit } from '@fettle/domain/workout';
 import { useProfile } from '../../hooks/useProfile.ts';
+import type { LiftValues } from '../../hooks/workout/useSaveCalibrations.ts';
 import { spacing } from '../../theme.ts';
 import { withForm } from '../form/index.ts';
 import { Poster } from '../media/Poster.tsx';
 import { Card, Column, Row, Text } from '../ui/index.ts';
-import { EMPTY_CALIBRATION_FORM, type LiftValues } from './calibration-form.ts';
+import { EMPTY_CALIBRATION_FORM } from './calibration-form.ts';
 import { LiftResult } from './LiftResult.tsx';
 
 const REPS_UNIT = createUnit('reps');

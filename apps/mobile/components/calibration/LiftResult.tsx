@@ -10,9 +10,9 @@ import { formatEstimateValue } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
 import { useProfile } from '../../hooks/useProfile.ts';
 import { useExerciseSetting } from '../../hooks/workout/useExerciseSetting.ts';
+import type { LiftValues } from '../../hooks/workout/useSaveCalibrations.ts';
 import { colors } from '../../theme.ts';
 import { MetricTile, Notice, Row } from '../ui/index.ts';
-import type { LiftValues } from './calibration-form.ts';
 
 /** The estimate and the start load of `lift`, once both of its fields are valid. */
 export function LiftResult({ lift }: { lift: LiftValues }): ReactNode {

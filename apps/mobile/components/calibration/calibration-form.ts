@@ -1,12 +1,6 @@
 import type { Exercise } from '@fettle/domain/exercises';
 import { type Calibration, findLatestCalibration } from '@fettle/domain/loads';
-
-/** A lift whose two fields are blank is not calibrated. */
-export interface LiftValues {
-  exerciseCode: string;
-  weightKg: number | null;
-  reps: number | null;
-}
+import type { LiftValues } from '../../hooks/workout/useSaveCalibrations.ts';
 
 export const EMPTY_CALIBRATION_FORM: { lifts: LiftValues[] } = { lifts: [] };
 

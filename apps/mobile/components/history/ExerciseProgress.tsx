@@ -29,8 +29,8 @@ import {
   Row,
   SectionHeader,
 } from '../ui/index.ts';
+import { LoadSettings } from '../workout/LoadSettings.tsx';
 import { NextTargets } from '../workout/summary/NextTargets.tsx';
-import { LoadSettings } from './LoadSettings.tsx';
 import { ProgressChart } from './ProgressChart.tsx';
 
 const RECENT_SESSION_COUNT = 5;

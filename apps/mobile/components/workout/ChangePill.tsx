@@ -8,11 +8,10 @@ import { Pill } from '../ui/index.ts';
 export const CHANGE_COLORS: Record<TargetChange['direction'], string> = {
   up: colors.green,
   down: colors.amber,
-  hold: colors.mutedText,
-  new: colors.blue,
 };
 
 export function ChangePill({ prescription }: { prescription: SessionExercise }): ReactNode {
-  const { direction, label } = describeTargetChange(prescription, useProfile().units);
-  return direction === 'new' ? null : <Pill label={label} color={CHANGE_COLORS[direction]} />;
+  const change = describeTargetChange(prescription, useProfile().units);
+  if (change) return <Pill label={change.label} color={CHANGE_COLORS[change.direction]} />;
+  return prescription.previous && <Pill label="Hold" />;
 }

@@ -1,9 +1,15 @@
 import { findLatestCalibration } from '@fettle/domain/loads';
 import { createDeletion } from '@fettle/domain/sync';
-import type { LiftValues } from '../../components/calibration/calibration-form.ts';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { useServices } from '../../providers/services-context.ts';
 import { createSave, type Mutation } from '../../storage/record-store.ts';
+
+/** A lift whose two fields are blank is not calibrated. */
+export interface LiftValues {
+  exerciseCode: string;
+  weightKg: number | null;
+  reps: number | null;
+}
 
 /** Returns a function that replaces the calibration of each changed lift. */
 export function useSaveCalibrations(): (lifts: readonly LiftValues[]) => Promise<void> {

@@ -1,6 +1,7 @@
 import type { Exercise } from '@fettle/domain/exercises';
 import {
   addSessionExercise,
+  applySessionCheckIns,
   type CheckIn,
   MAX_SESSION_EXERCISE_COUNT,
   MAX_SET_NO,
@@ -12,7 +13,6 @@ import { type Toast, useToasts } from '../../providers/toast-context.ts';
 import { updateSession } from './session-store.ts';
 import type { ActiveWorkout } from './useActiveWorkout.ts';
 import { useLoadContextReader } from './useLoadContext.ts';
-import { useSessionCheckIns } from './useSessionCheckIns.ts';
 
 const EXERCISE_LIMIT_TOAST: Toast = {
   message: `A workout holds at most ${MAX_SESSION_EXERCISE_COUNT} exercises.`,
@@ -39,7 +39,6 @@ export function useSessionEdits({
 }: ActiveWorkout): SessionEdits {
   const { store } = useUserSession();
   const readLoadContext = useLoadContextReader();
-  const applySessionCheckIns = useSessionCheckIns();
   const { showToast } = useToasts();
   const isFull = session.exercises.length >= MAX_SESSION_EXERCISE_COUNT;
 
@@ -72,7 +71,8 @@ export function useSessionEdits({
       await selectExercise(code);
     },
     async applyCheckIns(checkIns) {
-      await applySessionCheckIns(session, checkIns);
+      const context = await readLoadContext(checkIns);
+      await updateSession(store, session, (stored) => applySessionCheckIns(stored, context));
       await selectExercise(null);
     },
   };

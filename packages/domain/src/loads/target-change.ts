@@ -5,11 +5,11 @@ import { formatLoad, formatLoadValue, formatReps } from './format.ts';
 import { isLighter } from './steps.ts';
 
 export interface TargetChange {
-  direction: 'up' | 'down' | 'hold' | 'new';
-  /** `+5 kg`, `−1 rep`, `Hold` or `New`. */
+  direction: 'up' | 'down';
+  /** `+5 kg` or `−1 rep`. */
   label: string;
-  /** The previous value without its unit, or `null` if nothing changed. */
-  from: string | null;
+  /** The previous value without its unit. */
+  from: string;
   /** The new value with its unit. */
   to: string;
 }
@@ -23,24 +23,36 @@ function describeDifference(
     : { direction: 'down', label: `−${amount}` };
 }
 
-/** Describes the change of load or, at an equal load, the change of reps. */
+/** Formats the target load, or the target reps of an exercise without a load. */
+export function formatTargetValue(
+  { code, targetKg, targetReps }: SessionExercise,
+  units: UnitSystem,
+): string {
+  const exercise = getExercise(code);
+  return exercise.loadType === 'none'
+    ? formatReps(exercise, targetReps)
+    : formatLoad(targetKg, units);
+}
+
+/** Describes the change of load or, at an equal load, of reps. Returns `null` if neither changed. */
 export function describeTargetChange(
   { code, targetKg, targetReps, previous }: SessionExercise,
   units: UnitSystem,
-): TargetChange {
+): TargetChange | null {
+  if (!previous) return null;
   const exercise = getExercise(code);
-  const isLoaded = exercise.loadType !== 'none';
-  const to = isLoaded ? formatLoad(targetKg, units) : formatReps(exercise, targetReps);
-  if (!previous) return { direction: 'new', label: 'New', from: null, to };
-
   const differenceKg = targetKg - previous.kg;
-  if (isLoaded && isLighter(0, Math.abs(differenceKg))) {
+  if (exercise.loadType !== 'none' && isLighter(0, Math.abs(differenceKg))) {
     const change = describeDifference(differenceKg, formatLoad(Math.abs(differenceKg), units));
-    return { ...change, from: formatLoadValue(previous.kg, units), to };
+    return {
+      ...change,
+      from: formatLoadValue(previous.kg, units),
+      to: formatLoad(targetKg, units),
+    };
   }
-  const repDifference = targetReps - previous.reps;
-  if (repDifference === 0) return { direction: 'hold', label: 'Hold', from: null, to };
 
+  const repDifference = targetReps - previous.reps;
+  if (repDifference === 0) return null;
   const change = describeDifference(repDifference, formatReps(exercise, Math.abs(repDifference)));
   return { ...change, from: String(previous.reps), to: formatReps(exercise, targetReps) };
 }

@@ -39,7 +39,7 @@ export const plannedExerciseSchema = z.object({
 export type PlannedExercise = z.infer<typeof plannedExerciseSchema>;
 
 /** An exercise with its targets for one session. Its `code` is unique within the session. */
-export const sessionExerciseSchema = plannedExerciseSchema.extend({
+const sessionExerciseSchema = plannedExerciseSchema.extend({
   targetKg: loadKgSchema,
   /** What the plan prescribed, before progression selected the variant and the targets. */
   planned: plannedExerciseSchema.pick({ code: true, targetReps: true }),

@@ -118,14 +118,12 @@ function replaceUnsuitedExercises(session: TrainingSession, context: LoadContext
   );
 
   const exercises = [...closed, ...replacedLogs.flatMap(closeExercise)];
+  const intensity = getLoadIntensity(session);
   for (const planned of adapted) {
     const kept = session.exercises.find(({ code }) => code === planned.code);
     const reservedCodes = [...exercises, ...adapted].map(({ code }) => code);
     if (kept) exercises.push(kept);
-    else
-      exercises.push(
-        ...prescribeExercises([planned], getLoadIntensity(session), context, reservedCodes),
-      );
+    else exercises.push(...prescribeExercises([planned], intensity, context, reservedCodes));
   }
   return { ...session, exercises };
 }

@@ -1,10 +1,12 @@
+import { isProgressive } from '@fettle/domain/loads';
 import type { CurrentSet, SetLog } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ActiveWorkout } from '../../../hooks/workout/useActiveWorkout.ts';
 import { useIsShortScreen } from '../../../hooks/workout/useIsShortScreen.ts';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../../theme.ts';
-import { Button, Card, Column, Row, Text } from '../../ui/index.ts';
+import { TechniqueCard } from '../../exercises/TechniqueCard.tsx';
+import { Button, Column, Row, Text } from '../../ui/index.ts';
 import { ChangePill } from '../ChangePill.tsx';
 import { SetList } from '../sets/SetList.tsx';
 import { ExerciseActions } from './ExerciseActions.tsx';
@@ -37,7 +39,7 @@ export function ExerciseView({
     <>
       <ExerciseCard prescription={prescription} />
       {!isShortScreen && loggedSets}
-      {sets.length === 0 && (
+      {sets.length === 0 && isProgressive(prescription) && (
         <Column style={styles.panel}>
           <Row style={styles.reason}>
             <ChangePill prescription={prescription} />
@@ -60,12 +62,7 @@ export function ExerciseView({
       ) : (
         <ExerciseActions workout={workout} exercise={exercise} />
       )}
-      <Card gap={spacing.sm}>
-        <Text variant="overline">How to do it</Text>
-        {exercise.cues.map((cue) => (
-          <Text key={cue}>{cue}</Text>
-        ))}
-      </Card>
+      <TechniqueCard exercise={exercise} />
     </>
   );
 }

@@ -1,7 +1,8 @@
-import { countSets } from '@fettle/domain/workout';
+import { countSets, getTimerSeconds, type SetTimer } from '@fettle/domain/workout';
 import { useStore } from '@tanstack/react-form';
 import type { ReactNode } from 'react';
 import type { ActiveWorkout } from '../../../hooks/workout/useActiveWorkout.ts';
+import { useTimerValue } from '../../../hooks/workout/useTimerValue.ts';
 import { withForm } from '../../form/index.ts';
 import { Button, Row } from '../../ui/index.ts';
 import { FinishButton } from '../FinishButton.tsx';
@@ -40,6 +41,26 @@ function RestActions({ restSeconds, onChange }: RestActionsProps): ReactNode {
   );
 }
 
+/** Cancels the set timer or, after the first side of an exercise, restarts it. */
+function TimerButton({ workout, timer }: { workout: ActiveWorkout; timer: SetTimer }): ReactNode {
+  const { durationSeconds } = timer;
+  const hasEnded = useTimerValue((timeMs) => getTimerSeconds(timer, timeMs) === durationSeconds);
+  if (hasEnded && workout.currentSet?.log.exercise.isPerSide) {
+    return (
+      <Button
+        label="Other side"
+        icon="play"
+        variant="secondary"
+        flex={1}
+        onPress={() => workout.startSetTimer(durationSeconds)}
+      />
+    );
+  }
+  return (
+    <Button label="Reset timer" variant="secondary" flex={1} onPress={workout.cancelSetTimer} />
+  );
+}
+
 export const WorkoutActions = withForm({
   defaultValues: EMPTY_SET_FORM,
   props: {} as { workout: ActiveWorkout },
@@ -64,14 +85,7 @@ export const WorkoutActions = withForm({
     const canStartTimer = currentSet.log.exercise.measure === 'seconds' && !setTimer;
     return (
       <Row>
-        {setTimer && (
-          <Button
-            label="Reset timer"
-            variant="secondary"
-            flex={1}
-            onPress={workout.cancelSetTimer}
-          />
-        )}
+        {setTimer && <TimerButton workout={workout} timer={setTimer} />}
         {canStartTimer && (
           <Button
             label="Start timer"

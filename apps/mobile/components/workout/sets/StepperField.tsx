@@ -7,7 +7,7 @@ import { useFieldContext, useFieldError } from '../../form/index.ts';
 import { Column, FieldFrame, IconButton, Row, Text } from '../../ui/index.ts';
 
 const MAX_FONT_SIZE = 28;
-const DIGIT_WIDTH_PER_FONT_SIZE = 0.62;
+const DIGIT_WIDTH_PER_FONT_SIZE = 0.66;
 
 /** A number between minus and plus buttons. A tap on the number selects it for typing. */
 export function StepperField({ rules }: { rules: StepperRules }): ReactNode {

@@ -28,7 +28,7 @@ export const TargetFields = withForm({
       <>
         <Row align="flex-start">
           {(purpose === 'set' || !isLoaded) && (
-            <Column flex={4}>
+            <Column flex={6}>
               <form.AppField
                 name="reps"
                 validators={buildNumberValidators(repsRules.range, repsRules.unit)}
@@ -38,7 +38,7 @@ export const TargetFields = withForm({
             </Column>
           )}
           {isLoaded && (
-            <Column flex={5}>
+            <Column flex={7}>
               <form.AppField
                 name="kg"
                 validators={buildNumberValidators(loadRules.range, loadRules.unit)}

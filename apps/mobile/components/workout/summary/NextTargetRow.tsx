@@ -2,6 +2,7 @@ import { getExercise } from '@fettle/domain/exercises';
 import {
   describeTargetChange,
   findEasierOffer,
+  formatTargetValue,
   hasActiveOverride,
   isLatestVariant,
   type LoadContext,
@@ -24,20 +25,21 @@ interface NextTargetRowProps {
 }
 
 function ChangeText({ next, context }: NextTargetRowProps): ReactNode {
-  const { direction, from, to } = describeTargetChange(next, context.member.units);
-  if (from === null) {
+  const { units } = context.member;
+  const change = describeTargetChange(next, units);
+  if (!change) {
     return (
       <Text variant="heading" style={styles.change}>
-        {direction === 'hold' ? 'Hold' : 'Start'} at {to}
+        {next.previous ? 'Hold' : 'Start'} at {formatTargetValue(next, units)}
       </Text>
     );
   }
   return (
-    <Text variant="heading" color={CHANGE_COLORS[direction]} style={styles.change}>
+    <Text variant="heading" color={CHANGE_COLORS[change.direction]} style={styles.change}>
       <Text color={colors.mutedText} style={styles.change}>
-        {`${from} → `}
+        {`${change.from} → `}
       </Text>
-      {to}
+      {change.to}
     </Text>
   );
 }

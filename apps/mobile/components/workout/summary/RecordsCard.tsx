@@ -4,15 +4,21 @@ import {
   type ExerciseLog,
   findPersonalRecord,
 } from '@fettle/domain/workout';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../hooks/useProfile.ts';
 import { colors, spacing } from '../../../theme.ts';
-import { Card, Column, HexagonBadge, Row, Text } from '../../ui/index.ts';
+import { Button, Card, Column, HexagonBadge, Row, Text } from '../../ui/index.ts';
+
+const COLLAPSED_RECORD_COUNT = 3;
 
 export function RecordsCard({ exerciseLogs }: { exerciseLogs: readonly ExerciseLog[] }): ReactNode {
   const { units } = useProfile();
   const records = exerciseLogs.flatMap((log) => findPersonalRecord(log) ?? []);
+  const [isExpanded, setIsExpanded] = useState(false);
   if (records.length === 0) return null;
+
+  const visibleRecords = isExpanded ? records : records.slice(0, COLLAPSED_RECORD_COUNT);
   return (
     <Card tint={colors.amber}>
       <Row gap={spacing.md} align="flex-start">
@@ -22,7 +28,7 @@ export function RecordsCard({ exerciseLogs }: { exerciseLogs: readonly ExerciseL
             {records.length === 1 ? 'Personal record' : `${records.length} personal records`}
           </Text>
           <Column gap={spacing.sm}>
-            {records.map((record) => (
+            {visibleRecords.map((record) => (
               <Column key={record.exercise.code} gap={1}>
                 <Text variant="label">
                   {record.exercise.name}, {formatSet(record.exercise, record.set, units)}
@@ -33,6 +39,19 @@ export function RecordsCard({ exerciseLogs }: { exerciseLogs: readonly ExerciseL
           </Column>
         </Column>
       </Row>
+      {visibleRecords.length < records.length && (
+        <Button
+          label="Show all records"
+          variant="text"
+          size="small"
+          style={styles.expandButton}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  expandButton: { marginVertical: -spacing.sm },
+});

@@ -7,7 +7,7 @@ import { useProfile } from '../../hooks/useProfile.ts';
 import { useExerciseSetting } from '../../hooks/workout/useExerciseSetting.ts';
 import { buildNumberValidators, useAppForm } from '../form/index.ts';
 import { IconTile, ListCard, ListRow } from '../ui/index.ts';
-import { FormSheet } from '../workout/FormSheet.tsx';
+import { FormSheet } from './FormSheet.tsx';
 
 function LoadSettingsEditor({
   exercise,
