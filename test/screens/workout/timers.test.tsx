@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { buildSessionExercise } from '../../support/records/workout.ts';
-import { advanceTimers, pressButton, typeText } from '../support/app.tsx';
+import { advanceTimers, pressButton, pressControl, typeText } from '../support/app.tsx';
 import { listSyncedRecords, openWorkout, pressAndWait } from './support.ts';
 
 const TICK_MS = 200;
@@ -112,6 +112,17 @@ test('the timer of a two-sided exercise restarts for the other side', async () =
   await pressButton('Other side');
 
   expect(screen.getByText('0:20')).toBeOnTheScreen();
+});
+
+test('a check-in that keeps the exercise keeps its timer running', async () => {
+  await openWorkout(PLANK_WORKOUT);
+  await pressButton('Start timer');
+
+  await pressButton('Workout overview');
+  await pressControl('checkbox', 'Tired');
+  await pressButton('Adjust');
+
+  expect(screen.getByText('0:30')).toBeOnTheScreen();
 });
 
 test('a set timer survives a restart', async () => {

@@ -2,7 +2,7 @@ import { listCalibratableLifts, listKeyLifts } from '@fettle/domain/loads';
 import { useStore } from '@tanstack/react-form';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useAge, useProfile } from '../../hooks/useProfile.ts';
+import { useMember } from '../../hooks/workout/useMember.ts';
 import { useRecords } from '../../hooks/useRecords.ts';
 import { useSaveCalibrations } from '../../hooks/workout/useSaveCalibrations.ts';
 import { useToasts } from '../../providers/toast-context.ts';
@@ -10,7 +10,7 @@ import { colors } from '../../theme.ts';
 import { useAppForm, useUnsavedChangesGuard } from '../form/index.ts';
 import { AdviceBanner } from '../profile/AdviceNotice.tsx';
 import { Button, DetailScreen, EmptyState, navigateBack, Text } from '../ui/index.ts';
-import { ExercisePicker } from '../workout/ExercisePicker.tsx';
+import { ExercisePickerButton } from '../workout/ExercisePickerButton.tsx';
 import { listLiftValues } from './calibration-form.ts';
 import { LiftFields } from './LiftFields.tsx';
 
@@ -30,14 +30,13 @@ function NoLiftsScreen(): ReactNode {
 }
 
 export function CalibrationScreen(): ReactNode {
-  const trainee = { ...useProfile(), age: useAge() };
+  const trainee = useMember();
   const calibrations = useRecords('calibrations');
   const saveCalibrations = useSaveCalibrations();
   const { showToast } = useToasts();
   const [defaultValues] = useState(() => ({
     lifts: listLiftValues(listKeyLifts(trainee), calibrations),
   }));
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const form = useAppForm({
     defaultValues,
     canSubmitWhenInvalid: true,
@@ -72,22 +71,12 @@ export function CalibrationScreen(): ReactNode {
         <LiftFields key={lift.exerciseCode} form={form} lift={lift} index={index} />
       ))}
       {otherLifts.length > 0 && (
-        <Button
+        <ExercisePickerButton
           label="Add another lift"
-          icon="add"
-          variant="outlined"
-          size="medium"
-          onPress={() => setIsPickerOpen(true)}
-        />
-      )}
-      {isPickerOpen && (
-        <ExercisePicker
-          title="Add another lift"
           exercises={otherLifts}
           onSelect={({ code }) =>
             form.pushFieldValue('lifts', { exerciseCode: code, weightKg: null, reps: null })
           }
-          onClose={() => setIsPickerOpen(false)}
         />
       )}
       {discardDialog}

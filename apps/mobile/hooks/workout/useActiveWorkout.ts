@@ -56,6 +56,7 @@ export function useActiveWorkout(
   const anchorId = lastSet?.id ?? session.id;
   const cursor = storedCursor?.anchorId === anchorId ? storedCursor : createCursor(anchorId);
   const currentSet = findCurrentSet(exerciseLogs, lastSet, cursor, session.intensity);
+  const exerciseCode = currentSet?.log.exercise.code;
   const rest = currentSet && findRest(exerciseLogs, lastSet, cursor);
   const isResting = useTimerValue(
     (currentTimeMs) => rest !== null && currentTimeMs < rest.endsAtMs,
@@ -68,7 +69,7 @@ export function useActiveWorkout(
     currentSet,
     rest,
     isResting,
-    setTimer: cursor.setTimer,
+    setTimer: cursor.setTimer?.exerciseCode === exerciseCode ? cursor.setTimer : null,
     async logSet(set) {
       if (!currentSet) return;
       await store.saveRecord('setLogs', {
@@ -93,11 +94,13 @@ export function useActiveWorkout(
         restSeconds: 0,
       });
     },
-    selectExercise: (selectedCode) => saveCursor({ ...cursor, selectedCode, setTimer: null }),
+    selectExercise: (selectedCode) => saveCursor({ ...cursor, selectedCode }),
     setRestSeconds: (restSeconds) => saveCursor({ ...cursor, restSeconds }),
-    startSetTimer(durationSeconds) {
-      const setTimer = { startedAtMs: clock.getCurrentTime().getTime(), durationSeconds };
-      return saveCursor({ ...cursor, restSeconds: 0, setTimer });
+    async startSetTimer(durationSeconds) {
+      if (!exerciseCode) return;
+      const startedAtMs = clock.getCurrentTime().getTime();
+      const setTimer = { exerciseCode, startedAtMs, durationSeconds };
+      await saveCursor({ ...cursor, restSeconds: 0, setTimer });
     },
     cancelSetTimer: () => saveCursor({ ...cursor, setTimer: null }),
   };

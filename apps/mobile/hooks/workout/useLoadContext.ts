@@ -9,14 +9,14 @@ import type { CheckIn } from '@fettle/domain/workout';
 import { useMemo } from 'react';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { useToday } from '../useClock.ts';
-import { useAge, useProfile } from '../useProfile.ts';
+import { useMember } from './useMember.ts';
 import { useLatestRecords, useRecords } from '../useRecords.ts';
 import { loadTrainingHistory } from './session-store.ts';
 import { useSessionSetLogs } from './useSessionSetLogs.ts';
 
 function useUndatedContext(): Omit<LoadContext, 'history' | 'checkIns'> {
   return {
-    member: { ...useProfile(), age: useAge() },
+    member: useMember(),
     today: useToday(),
     calibrations: useRecords('calibrations'),
     settings: useRecords('exerciseSettings'),

@@ -14,11 +14,3 @@ export interface LoadContext {
   calibrations: readonly Calibration[];
   settings: readonly ExerciseSetting[];
 }
-
-/** Returns `member` with the equipment that is available after `checkIns`. */
-export function withSessionEquipment<Member extends Profile>(
-  member: Member,
-  checkIns: readonly CheckIn[],
-): Member {
-  return checkIns.includes('atHome') ? { ...member, equipment: member.homeEquipment } : member;
-}

@@ -1,7 +1,8 @@
 import { type Exercise, getExercise } from '../exercises/index.ts';
+import { withSessionEquipment } from '../planning/check-ins.ts';
 import { isExerciseSuitable } from '../planning/index.ts';
 import type { Intensity, PlannedExercise, SessionExercise } from '../workout/schema.ts';
-import { type LoadContext, withSessionEquipment } from './context.ts';
+import type { LoadContext } from './context.ts';
 import { isProgressive } from './history.ts';
 import { clampLoad, countWeights, getLoadLimits } from './limits.ts';
 import { getStartReps } from './progression.ts';

@@ -3,6 +3,8 @@ import { type ExerciseLog, getNextSetPosition, type SetPosition } from './progre
 import type { Intensity, SetLog } from './schema.ts';
 
 export interface SetTimer {
+  /** The timer applies only while this is the current exercise. */
+  exerciseCode: string;
   startedAtMs: number;
   /** `null` for a timer that counts up. */
   durationSeconds: number | null;

@@ -1,12 +1,11 @@
 import { type Exercise, EXERCISES } from '../exercises/index.ts';
-import { withSessionEquipment } from '../loads/index.ts';
-import { isExerciseAllowed, listAlternatives } from '../planning/index.ts';
-import type { Profile } from '../profile/index.ts';
+import { withSessionEquipment } from '../planning/check-ins.ts';
+import { isExerciseAllowed, listAlternatives, type Trainee } from '../planning/index.ts';
 import type { TrainingSession } from './schema.ts';
 
-/** Returns the exercises that `profile` allows in `session` and that it does not have yet. */
-export function listAddableExercises(session: TrainingSession, profile: Profile): Exercise[] {
-  const limits = withSessionEquipment(profile, session.adjustments);
+/** Returns the exercises that `trainee` allows in `session` and that it does not have yet. */
+export function listAddableExercises(session: TrainingSession, trainee: Trainee): Exercise[] {
+  const limits = withSessionEquipment(trainee, session.adjustments);
   const usedCodes = new Set(session.exercises.map(({ code }) => code));
   return EXERCISES.filter(
     (exercise) => !usedCodes.has(exercise.code) && isExerciseAllowed(exercise, limits),
@@ -17,12 +16,12 @@ export function listAddableExercises(session: TrainingSession, profile: Profile)
 export function listSwapOptions(
   session: TrainingSession,
   replaced: Exercise,
-  profile: Profile,
+  trainee: Trainee,
 ): Exercise[] {
-  const addable = listAddableExercises(session, profile);
+  const addable = listAddableExercises(session, trainee);
   const alternatives = listAlternatives(
     replaced,
-    withSessionEquipment(profile, session.adjustments),
+    withSessionEquipment(trainee, session.adjustments),
   );
   return [
     ...new Set([...alternatives.filter((exercise) => addable.includes(exercise)), ...addable]),

@@ -1,12 +1,13 @@
 import type { Exercise } from '@fettle/domain/exercises';
 import { listSwapOptions } from '@fettle/domain/workout';
-import { type ReactNode, useState } from 'react';
-import { useProfile } from '../../../hooks/useProfile.ts';
+import type { ReactNode } from 'react';
+import { useMember } from '../../../hooks/workout/useMember.ts';
 import type { ActiveWorkout } from '../../../hooks/workout/useActiveWorkout.ts';
 import { useSessionEdits } from '../../../hooks/workout/useSessionEdits.ts';
 import { useToasts } from '../../../providers/toast-context.ts';
 import { Button, Row } from '../../ui/index.ts';
-import { ExercisePicker } from '../ExercisePicker.tsx';
+import { ExercisePickerButton } from '../ExercisePickerButton.tsx';
+import { TapGuard } from '../TapGuard.tsx';
 
 interface ExerciseActionsProps {
   workout: ActiveWorkout;
@@ -14,10 +15,9 @@ interface ExerciseActionsProps {
 }
 
 export function ExerciseActions({ workout, exercise }: ExerciseActionsProps): ReactNode {
-  const profile = useProfile();
+  const trainee = useMember();
   const { showToast } = useToasts();
   const edits = useSessionEdits(workout);
-  const [isSwapping, setIsSwapping] = useState(false);
 
   async function skipExercise(): Promise<void> {
     await edits.skipExercise(exercise.code);
@@ -28,33 +28,28 @@ export function ExerciseActions({ workout, exercise }: ExerciseActionsProps): Re
   }
 
   return (
-    <Row>
-      <Button
-        label="Swap"
-        aria-label="Swap exercise"
-        icon="swap-horizontal"
-        variant="outlined"
-        size="small"
-        flex={1}
-        onPress={() => setIsSwapping(true)}
-      />
-      <Button
-        label="Skip"
-        aria-label="Skip exercise"
-        icon="play-skip-forward-outline"
-        variant="outlined"
-        size="small"
-        flex={1}
-        onPress={skipExercise}
-      />
-      {isSwapping && (
-        <ExercisePicker
-          title={`Swap ${exercise.pluralName}`}
-          exercises={listSwapOptions(workout.session, exercise, profile)}
+    <TapGuard contentKey={exercise.code}>
+      <Row>
+        <ExercisePickerButton
+          label="Swap"
+          aria-label="Swap exercise"
+          icon="swap-horizontal"
+          size="small"
+          flex={1}
+          sheetTitle={`Swap ${exercise.pluralName}`}
+          exercises={listSwapOptions(workout.session, exercise, trainee)}
           onSelect={(replacement) => edits.swapExercise(exercise.code, replacement)}
-          onClose={() => setIsSwapping(false)}
         />
-      )}
-    </Row>
+        <Button
+          label="Skip"
+          aria-label="Skip exercise"
+          icon="play-skip-forward-outline"
+          variant="outlined"
+          size="small"
+          flex={1}
+          onPress={skipExercise}
+        />
+      </Row>
+    </TapGuard>
   );
 }
