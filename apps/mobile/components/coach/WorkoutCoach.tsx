@@ -49,7 +49,7 @@ export function WorkoutCoach({ workout }: { workout: CoachedWorkout }): ReactNod
     isListening,
     async performAction(action) {
       await performWorkoutAction(workout, action);
-      // The coach cannot speak during a set or after its screen has closed, so a tone confirms these.
+      // A tone confirms these, because the coach is silent in a set and after its screen closes.
       if (action.type === 'start' || action.type === 'finish') playCue(action.type);
     },
   });

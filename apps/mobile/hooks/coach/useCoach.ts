@@ -10,10 +10,10 @@ import {
 } from '@fettle/domain/coach';
 import { type ReactNode, useEffect, useReducer } from 'react';
 import { useAiCommand } from '../ai/useAiCommand.tsx';
+import { useIsScreenVisible } from '../useIsScreenVisible.ts';
 import { useProfile } from '../useProfile.ts';
 import { useCoachActivity } from './useCoachActivity.ts';
 import { useCoachPreferences } from './useCoachPreferences.ts';
-import { useIsScreenVisible } from './useIsScreenVisible.ts';
 import { type RecognitionProblem, useSpeechRecognition } from './useSpeechRecognition.ts';
 
 const CAPTION_DURATION_MS = 15_000;
