@@ -115,7 +115,7 @@ test('with consent an unrecognised command is interpreted by AI help', async () 
 test('the switch in Settings withdraws consent', async () => {
   const phone = await renderApp('/settings', { profile: { aiHelpConsent: true } });
 
-  await fireEvent(await screen.findByRole('switch', { name: 'AI help' }), 'valueChange', false);
+  await fireEvent(await screen.findByLabelText('AI help'), 'valueChange', false);
   await advanceTimers(0);
 
   expect((await phone.openStoredSession()).store.getProfile()?.aiHelpConsent).toBe(false);

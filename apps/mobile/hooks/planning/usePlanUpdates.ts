@@ -10,7 +10,7 @@ import { useAiConsent } from '../ai/useAiConsent.tsx';
 import type { WeekPlan } from './useWeekPlan.ts';
 
 const OUTCOME_MESSAGES: Record<AiPlanOutcome, string> = {
-  stored: 'AI help chose your exercises for this week.',
+  stored: 'AI help chose this week’s exercises.',
   noConsent: 'Your plan is up to date with your settings and history.',
   unavailable: 'AI help isn’t available right now, so this is your standard plan.',
   superseded: 'Your plan changed in the meantime, so we kept the newer one.',

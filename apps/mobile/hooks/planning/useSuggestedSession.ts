@@ -1,4 +1,4 @@
-import { getDayCheckIns, type OfferedWorkout } from '@fettle/domain/planning';
+import { getDayCheckIns, nameAdaptedWorkout, type OfferedWorkout } from '@fettle/domain/planning';
 import type { NewWorkout } from '../workout/useStartWorkout.ts';
 import { type TodayIntensity, useTodayIntensity } from './useTodayIntensity.ts';
 import type { WeekPlan } from './useWeekPlan.ts';
@@ -16,7 +16,14 @@ export function useSuggestedSession(week: WeekPlan, workout: OfferedWorkout): Su
   const exercises = useWorkoutTargets(workout, { trainee: week.trainee, intensity, checkIns });
   if (!decision || !exercises) return { session: undefined, decision };
   return {
-    session: { ...workout, planId: week.plan.id, intensity, adjustments: checkIns, exercises },
+    session: {
+      name: nameAdaptedWorkout(workout, checkIns),
+      planId: week.plan.id,
+      plannedDate: workout.plannedDate,
+      intensity,
+      adjustments: checkIns,
+      exercises,
+    },
     decision,
   };
 }

@@ -14,6 +14,8 @@ import type { OfferedWorkout } from './schedule.ts';
 import type { PlannedWorkout } from './schema.ts';
 import type { Trainee } from './trainee.ts';
 
+const MOBILITY_WORKOUT_NAME = 'Gentle mobility';
+
 export const CHECK_IN_EFFECTS: Record<CheckIn, string> = {
   tired: 'Easier, because you’re tired.',
   soreLegs: 'No leg work, because your legs are sore.',
@@ -34,6 +36,16 @@ function estimateMinutes({ exercises }: PlannedWorkout): number {
 /** True for a workout without main lifts, running or jumping, such as a walk with stretches. */
 export function isEasyWorkout({ exercises }: PlannedWorkout): boolean {
   return exercises.every(({ role, code }) => role !== 'main' && !getExercise(code).isJumping);
+}
+
+/** Renames `workout` when `checkIns` replace the work that its name describes. */
+export function nameAdaptedWorkout(workout: PlannedWorkout, checkIns: readonly CheckIn[]): string {
+  if (checkIns.includes('cold')) return MOBILITY_WORKOUT_NAME;
+  if (!checkIns.includes('soreLegs')) return workout.name;
+
+  const mainLifts = workout.exercises.filter(({ role }) => role === 'main');
+  if (mainLifts.length === 0) return MOBILITY_WORKOUT_NAME;
+  return mainLifts.some(({ code }) => getExercise(code).isLowerBody) ? 'Upper body' : workout.name;
 }
 
 /** Formats `3 exercises · 9 sets · about 35 min`. */
