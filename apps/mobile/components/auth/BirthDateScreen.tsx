@@ -32,10 +32,7 @@ export function BirthDateScreen({ signIn, code }: BirthDateScreenProps): ReactNo
   );
   return (
     <DetailScreen title="New account" onBack={signIn.restartSignIn} footer={footer}>
-      <PageTitle
-        title="When were you born?"
-        description="Your results are compared with people of your age."
-      />
+      <PageTitle title="When were you born?" description="We compare you with people your age." />
       <FieldFrame
         label="Date of birth"
         hint="Check it carefully: it can’t be changed later."

@@ -40,7 +40,7 @@ export const PROFILE_SECTIONS = {
   screening: {
     name: 'Health check',
     question: 'Do any of these apply?',
-    description: 'Your answers keep tests and plans on the safe side.',
+    description: 'We adapt your tests and plans to suit.',
     Fields: ScreeningFields,
   },
 };

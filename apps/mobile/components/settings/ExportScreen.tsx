@@ -40,7 +40,7 @@ export function ExportScreen(): ReactNode {
       <ListCard>
         <ListRow
           title="Everything"
-          description="Every record in your account, as JSON"
+          description="All your records, as JSON"
           leading={<IconTile name="archive" color={colors.blue} />}
           onPress={shareJsonExport}
         />

@@ -1,5 +1,6 @@
 import { formatCount } from '@fettle/domain/common';
 import { type ReactNode, useState } from 'react';
+import { useResultQueue } from '../../hooks/social/useResultQueue.ts';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus.ts';
 import { useAuthController, useUserSession } from '../../providers/auth-context.ts';
 import { Button, ConfirmDialog } from '../ui/index.ts';
@@ -9,7 +10,8 @@ export function SignOutButton(): ReactNode {
   const { syncClient } = useUserSession();
   const { pendingChangeCount, rejectedChanges } = useSyncStatus();
   const [isConfirming, setIsConfirming] = useState(false);
-  const unsyncedCount = pendingChangeCount + rejectedChanges.length;
+  const { pendingResults } = useResultQueue();
+  const unsyncedCount = pendingChangeCount + rejectedChanges.length + pendingResults.length;
 
   function openDialog(): void {
     void syncClient.runSync();
