@@ -17,8 +17,11 @@ export async function removeUserFromSocial(
   transaction: Transaction,
   userId: string,
 ): Promise<void> {
-  const ownedGroups = await transaction.select().from(groups).where(eq(groups.ownerId, userId));
-  await acquireLocks(transaction, [userId, ...ownedGroups.map((group) => group.id)]);
+  const memberships = await transaction
+    .select()
+    .from(groupMembers)
+    .where(eq(groupMembers.userId, userId));
+  await acquireLocks(transaction, [userId, ...memberships.map(({ groupId }) => groupId)]);
 
   await transaction.delete(groups).where(eq(groups.ownerId, userId));
   await transaction.delete(groupMembers).where(eq(groupMembers.userId, userId));

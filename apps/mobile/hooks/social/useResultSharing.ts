@@ -34,8 +34,8 @@ export function useResultSharing(result: AssessmentResult, groups: GroupView[]):
   );
 
   function setSharing(groupId: string, isShared: boolean): Promise<unknown> {
-    const run = isShared ? runSyncedMutation : runMutation;
-    return run((client) => client.setResultSharing(result.id, groupId, isShared));
+    const runRequest = isShared ? runSyncedMutation : runMutation;
+    return runRequest((client) => client.setResultSharing(result.id, groupId, isShared));
   }
 
   const applyShareDefault = useEffectEvent(async () => {

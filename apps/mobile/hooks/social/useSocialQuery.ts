@@ -89,8 +89,10 @@ export function usePagedQuery<Page extends ListPage<unknown>>({
 /** Returns a function that marks every social query as stale and refetches the displayed ones. */
 export function useSocialRefresh(): () => Promise<void> {
   const queryClient = useQueryClient();
-  return useCallback(
-    () => queryClient.invalidateQueries({ queryKey: [QUERY_KEY_PREFIX] }),
-    [queryClient],
-  );
+  return useCallback(async () => {
+    const filters = { queryKey: [QUERY_KEY_PREFIX] };
+    // Invalidation alone reuses a first request in flight, whose response can predate a change.
+    await queryClient.cancelQueries(filters);
+    await queryClient.invalidateQueries(filters);
+  }, [queryClient]);
 }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { NewChallengeScreen } from '../../../components/social/challenges/NewChallengeScreen.tsx';
-import { QueryScreen } from '../../../components/social/common/QueryStates.tsx';
+import { QueryScreen } from '../../../components/social/common/QueryScreen.tsx';
 import { useGroups } from '../../../hooks/social/useGroups.ts';
 
 export default function NewChallengeRoute(): ReactNode {

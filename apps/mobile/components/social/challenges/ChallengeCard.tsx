@@ -10,9 +10,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRankings } from '../../../hooks/social/useChallenges.ts';
 import { useCurrentInstant } from '../../../hooks/social/useCurrentInstant.ts';
+import { useUpdateTime } from '../../../hooks/social/useUpdateTime.ts';
 import { colors, spacing } from '../../../theme.ts';
 import { Card, Column, Icon, Row, Text } from '../../ui/index.ts';
-import { useUpdateTime } from '../common/QueryStates.tsx';
 import { RankRow } from './RankRow.tsx';
 
 const PREVIEW_ROW_COUNT = 4;

@@ -12,6 +12,7 @@ import {
 import { type ReactNode, useState } from 'react';
 import { useOwnEntries, useRankings } from '../../../hooks/social/useChallenges.ts';
 import { useCurrentInstant } from '../../../hooks/social/useCurrentInstant.ts';
+import { useUpdateTime } from '../../../hooks/social/useUpdateTime.ts';
 import { useUserSession } from '../../../providers/auth-context.ts';
 import { colors } from '../../../theme.ts';
 import {
@@ -22,7 +23,6 @@ import {
   SegmentedControl,
 } from '../../ui/index.ts';
 import { PagedList } from '../common/PagedList.tsx';
-import { useUpdateTime } from '../common/QueryStates.tsx';
 import { QueuedResultNotices } from '../common/QueuedResultNotices.tsx';
 import { ChallengeSummary } from './ChallengeSummary.tsx';
 import { DeleteChallengeButton } from './DeleteChallengeButton.tsx';

@@ -18,7 +18,7 @@ import {
   FieldFrame,
   Row,
 } from '../../ui/index.ts';
-import { returnToSocialTab } from '../common/QueryStates.tsx';
+import { returnToSocialTab } from '../navigation.ts';
 import { DEFAULT_COMPETITION_TEST } from '../common/TestPicker.tsx';
 import { ChallengeTestField } from './ChallengeTestField.tsx';
 

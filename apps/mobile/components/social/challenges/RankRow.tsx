@@ -7,7 +7,8 @@ import { useUserSession } from '../../../providers/auth-context.ts';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../../theme.ts';
 import { Avatar, Column, Icon, Row, Text } from '../../ui/index.ts';
 import { OwnAvatar } from '../common/OwnAvatar.tsx';
-import { TestValue, VerifiedMark } from '../common/TestValue.tsx';
+import { TestValue } from '../common/TestValue.tsx';
+import { VerifiedMark } from '../common/VerifiedMark.tsx';
 
 export function RankRow({ row, testCode }: { row: RankingRow; testCode: TestCode }): ReactNode {
   const isOwnRow = row.userId === useUserSession().account.id;

@@ -1,9 +1,8 @@
 import { formatTestNumber, getFitnessTest, type TestCode } from '@fettle/domain/assessment';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../hooks/useProfile.ts';
-import { colors } from '../../../theme.ts';
-import { Icon, Text } from '../../ui/index.ts';
+import { Text } from '../../ui/index.ts';
 
 /** A value with its shortest unit: `41 reps`, `−3.5 cm`. */
 export function TestValue({ testCode, value }: { testCode: TestCode; value: number }): ReactNode {
@@ -16,14 +15,6 @@ export function TestValue({ testCode, value }: { testCode: TestCode; value: numb
       {formatTestNumber(testCode, value, units)}
       <Text variant="caption"> {symbol}</Text>
     </Text>
-  );
-}
-
-export function VerifiedMark(): ReactNode {
-  return (
-    <View accessible role="img" aria-label="Camera verified">
-      <Icon name="shield-checkmark" size={15} color={colors.green} />
-    </View>
   );
 }
 

@@ -2,7 +2,7 @@ import { formatTestName } from '@fettle/domain/assessment';
 import type { DuelView, Person } from '@fettle/domain/social';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useDuelMutations } from '../../../hooks/social/useDuels.ts';
+import { useDuelMutations } from '../../../hooks/social/useDuelMutations.ts';
 import { useFocusedNavigation } from '../../../hooks/social/useFocusedNavigation.ts';
 import { useProfile } from '../../../hooks/useProfile.ts';
 import { ShareCardSheet } from '../../share/ShareCardSheet.tsx';

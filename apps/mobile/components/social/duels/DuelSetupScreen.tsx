@@ -1,7 +1,7 @@
 import { DUEL_DAY_COUNT, isCameraTest, type Person } from '@fettle/domain/social';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useDuelMutations } from '../../../hooks/social/useDuels.ts';
+import { useDuelMutations } from '../../../hooks/social/useDuelMutations.ts';
 import { useFocusedNavigation } from '../../../hooks/social/useFocusedNavigation.ts';
 import { useAndroidBack } from '../../../hooks/useAndroidBack.ts';
 import { Avatar, Button, DetailScreen, PageTitle } from '../../ui/index.ts';

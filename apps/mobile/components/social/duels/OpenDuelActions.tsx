@@ -1,7 +1,7 @@
 import { type DuelView, getDuelStep, getRivalName } from '@fettle/domain/social';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useDuelMutations } from '../../../hooks/social/useDuels.ts';
+import { useDuelMutations } from '../../../hooks/social/useDuelMutations.ts';
 import { Button, type ButtonProps, ConfirmDialog, Row } from '../../ui/index.ts';
 
 interface OpenDuelActionsProps extends Pick<ButtonProps, 'size'> {

@@ -4,7 +4,7 @@ import { useFriendCode } from '../../../hooks/social/useFriends.ts';
 import { useSocialMutations } from '../../../hooks/social/useSocialMutations.ts';
 import { Button, DetailScreen, Row } from '../../ui/index.ts';
 import { CodeCard } from '../common/CodeCard.tsx';
-import { QueryScreen } from '../common/QueryStates.tsx';
+import { QueryScreen } from '../common/QueryScreen.tsx';
 import { RemovePersonButton } from '../common/RemovePersonButton.tsx';
 import { DuelSetupScreen } from '../duels/DuelSetupScreen.tsx';
 import { FriendList } from './FriendList.tsx';

@@ -15,7 +15,7 @@ import { useUserSession } from '../../../providers/auth-context.ts';
 import { useToasts } from '../../../providers/toast-context.ts';
 import { domainStyles, spacing } from '../../../theme.ts';
 import { Avatar, Button, Column, IconTile, Row, Text } from '../../ui/index.ts';
-import { VerifiedMark } from '../common/TestValue.tsx';
+import { VerifiedMark } from '../common/VerifiedMark.tsx';
 
 interface SharedResultRowProps {
   groupId: string;

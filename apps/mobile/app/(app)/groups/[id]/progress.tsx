@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { QueryScreen } from '../../../../components/social/common/QueryStates.tsx';
+import { QueryScreen } from '../../../../components/social/common/QueryScreen.tsx';
 import { SharedProgressScreen } from '../../../../components/social/groups/SharedProgressScreen.tsx';
 import { useGroup } from '../../../../hooks/social/useGroups.ts';
 
