@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, type Query, QueryClient } from '@tanstack/react-query';
 import { type Persister, PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { type ReactNode, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
@@ -13,6 +13,11 @@ const MAX_RETRY_COUNT = 2;
 function shouldRetryQuery(failureCount: number, error: Error): boolean {
   const isRefusal = error instanceof ApiError && error.status !== null && error.status < 500;
   return !isRefusal && failureCount < MAX_RETRY_COUNT;
+}
+
+/** Unlike the default, keeps data whose last refetch failed. A query opts out with `gcTime` 0. */
+function shouldDehydrateQuery(query: Query): boolean {
+  return query.state.data !== undefined && query.gcTime > 0;
 }
 
 function createQueryClient(): QueryClient {
@@ -57,8 +62,7 @@ export function ServerStateProvider({ children }: { children: ReactNode }): Reac
       persistOptions={{
         persister,
         maxAge: Infinity,
-        // By default a query whose last refetch failed is not persisted, although it has data.
-        dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
+        dehydrateOptions: { shouldDehydrateQuery },
       }}
     >
       {children}

@@ -5,6 +5,7 @@ export * from './body-scan/index.ts';
 export * from './coach/index.ts';
 export * from './common/index.ts';
 export * from './data-export/index.ts';
+export * from './exercise-search/index.ts';
 export * from './exercises/index.ts';
 export * from './food-search/index.ts';
 export * from './loads/index.ts';

@@ -20,6 +20,8 @@ export interface PageProps {
   isScrollable?: boolean;
   /** The height of a tab bar below the page, including the bottom inset. */
   tabBarHeight?: number;
+  /** A new value returns the page to the top. */
+  scrollKey?: string;
   /** Enables pull to refresh. */
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
@@ -32,6 +34,7 @@ export function Page({
   isFooterRaised,
   isScrollable = true,
   tabBarHeight = 0,
+  scrollKey,
   onRefresh,
   isActive,
   children,
@@ -48,6 +51,7 @@ export function Page({
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          key={scrollKey}
           bottomOffset={(hasFooter ? footerHeight - bottomInset : 0) + FOCUSED_FIELD_MARGIN}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
