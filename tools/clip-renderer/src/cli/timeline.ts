@@ -29,7 +29,9 @@ function buildReversingLoop(frameCount: number): Timeline {
   };
 }
 
-export function buildTimeline(clip: Clip): Timeline {
+export function buildTimeline(
+  clip: Pick<Clip, 'durationSeconds' | 'isCyclic' | 'posterProgress'>,
+): Timeline {
   const frameCount = Math.round(clip.durationSeconds * FRAMES_PER_SECOND);
   const buildLoop = clip.isCyclic ? buildCyclicLoop : buildReversingLoop;
   const { progressValues, frameIndices } = buildLoop(frameCount);

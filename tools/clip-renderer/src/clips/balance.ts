@@ -19,7 +19,7 @@ function getSupportedArms(release: number): LimbPair<ArmPose> {
   return { left: RELAXED_ARM, right };
 }
 
-/** The weight shifts to the right foot, then the left foot rises to `footHeight` and stays there. */
+/** The weight shifts to the right foot, then the left foot rises to `footHeight`. */
 function getOneLegPosture(progress: number, footHeight: number): Posture {
   const lift = smoothstep(progress, 0.05, 0.45);
   return {
@@ -35,10 +35,10 @@ function createStanceTestClip({ areEyesClosed }: { areEyesClosed: boolean }): Cl
   return {
     durationSeconds: 5,
     isBarefoot: true,
-    camera: { azimuth: 22 },
+    camera: { azimuth: 26, elevation: 4 },
     scenery: [WORKTOP],
     getPose: (progress) => ({
-      ...getOneLegPosture(progress, 0.1),
+      ...getOneLegPosture(progress, 0.16),
       ...CROSSED_ARMS,
       eyeClosure: areEyesClosed ? smoothstep(progress, 0.3, 0.45) : 0,
     }),

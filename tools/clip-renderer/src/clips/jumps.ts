@@ -14,8 +14,9 @@ import { getSquatPosture } from '../motion/postures.ts';
 import type { LegPose } from '../pose/types.ts';
 import type { ClipsByCode } from './types.ts';
 
-/** How far the hips descend in a full squat, and how far they rise before the toes leave the floor. */
+/** The distance that the hips descend in a full squat. */
 const SQUAT_DESCENT = 0.48;
+/** The distance that the hips rise before the toes leave the floor. */
 const TIPTOE_RISE = 0.06;
 
 /** `phase` is 1 while the leg supports the body and -1 while it trails behind the other leg. */

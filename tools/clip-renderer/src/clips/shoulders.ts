@@ -49,9 +49,8 @@ export const SHOULDER_CLIPS: ClipsByCode = {
   },
   facePull: {
     durationSeconds: 3,
-    camera: { azimuth: 46, elevation: 30, cropHeight: 0.7 },
-    props: [createCableRope(PULLEY)],
-    scenery: [createCableTower(PULLEY, 1.27)],
+    camera: { azimuth: 56, elevation: 16 },
+    props: [createCableRope(PULLEY), createCableTower(PULLEY, 1.27)],
     getPose: (progress) => ({
       ...STAGGERED_STANCE,
       shoulderRetraction: lerp(-6, 14, progress),

@@ -43,7 +43,7 @@ function getPullUpPose(lift: number, barHeight: number): Pose {
 }
 
 /** The foot leaves the step, descends with the body, and steps up from `stepStart` to `stepEnd`. */
-function getNegativeFoot(progress: number, stepStart: number, stepEnd: number): LegPose {
+function getStepUpLeg(progress: number, stepStart: number, stepEnd: number): LegPose {
   const stepTop = lerp(stepStart, stepEnd, 0.65);
   const times = [0, 0.05, 0.12, 0.56, stepStart, stepTop, stepEnd, 1];
   const raisedHeight = STEP_HEIGHT + 0.05;
@@ -83,8 +83,8 @@ export const VERTICAL_PULL_CLIPS: ClipsByCode = {
     scenery: [placeModel(createPullUpBar(LOW_BAR_HEIGHT), [0, 0, 0])],
     getPose(progress) {
       const lift = sampleCurve(progress, [0, 0.12, 0.56, 0.78, 0.96, 1], [1, 1, 0, 0, 1, 1]);
-      const left = getNegativeFoot(progress, 0.58, 0.78);
-      const right = getNegativeFoot(progress, 0.79, 0.99);
+      const left = getStepUpLeg(progress, 0.58, 0.78);
+      const right = getStepUpLeg(progress, 0.79, 0.99);
       return { ...getPullUpPose(lift, LOW_BAR_HEIGHT), legs: { left, right } };
     },
   },

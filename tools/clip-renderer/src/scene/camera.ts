@@ -8,7 +8,7 @@ const DEFAULT_ELEVATION = 8;
 const INITIAL_DISTANCE = 6;
 const FIT_ITERATION_COUNT = 6;
 
-export interface Framing {
+interface Framing {
   target: Vector3;
   distance: number;
   aspectRatio: number;
