@@ -89,6 +89,18 @@ test('editing a set does not restart the rest', async () => {
   expect(screen.getByText('0:30')).toBeOnTheScreen();
 });
 
+test('an edit in progress is kept when the rest runs out', async () => {
+  const { services } = await startRest();
+  await pressButton(/Set 1 logged/);
+  await typeText('Reps', '7');
+
+  services.clock.advanceTime(90_000);
+  await advanceTimers(TICK_MS);
+  await pressButton('Save');
+
+  expect(screen.getByText('7 reps at 60 kg')).toBeOnTheScreen();
+});
+
 test.each([
   [22, 22],
   [40, 30],

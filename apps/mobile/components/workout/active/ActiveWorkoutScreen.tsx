@@ -69,13 +69,21 @@ export function ActiveWorkoutScreen({ session, setLogs }: LoggedWorkout): ReactN
       </TapGuard>
     </>
   );
+  // The editor is outside `Screen`, whose children remount when `scrollKey` changes.
   return (
-    <Screen header={<WorkoutHeader workout={workout} />} footer={footer} isFooterRaised>
-      <Column gap={spacing.sm} style={styles.content}>
-        {renderContent()}
-      </Column>
+    <>
+      <Screen
+        header={<WorkoutHeader workout={workout} />}
+        footer={footer}
+        isFooterRaised
+        scrollKey={`${currentSet?.log.exercise.code}:${isResting}`}
+      >
+        <Column gap={spacing.sm} style={styles.content}>
+          {renderContent()}
+        </Column>
+      </Screen>
       {editedSet && <SetEditor set={editedSet} onClose={() => setEditedSet(null)} />}
-    </Screen>
+    </>
   );
 }
 

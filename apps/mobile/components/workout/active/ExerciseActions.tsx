@@ -7,7 +7,6 @@ import { useSessionEdits } from '../../../hooks/workout/useSessionEdits.ts';
 import { useToasts } from '../../../providers/toast-context.ts';
 import { Button, Row } from '../../ui/index.ts';
 import { ExercisePickerButton } from '../ExercisePickerButton.tsx';
-import { TapGuard } from '../TapGuard.tsx';
 
 interface ExerciseActionsProps {
   workout: ActiveWorkout;
@@ -28,28 +27,26 @@ export function ExerciseActions({ workout, exercise }: ExerciseActionsProps): Re
   }
 
   return (
-    <TapGuard contentKey={exercise.code}>
-      <Row>
-        <ExercisePickerButton
-          label="Swap"
-          aria-label="Swap exercise"
-          icon="swap-horizontal"
-          size="small"
-          flex={1}
-          sheetTitle={`Swap ${exercise.pluralName}`}
-          exercises={listSwapOptions(workout.session, exercise, trainee)}
-          onSelect={(replacement) => edits.swapExercise(exercise.code, replacement)}
-        />
-        <Button
-          label="Skip"
-          aria-label="Skip exercise"
-          icon="play-skip-forward-outline"
-          variant="outlined"
-          size="small"
-          flex={1}
-          onPress={skipExercise}
-        />
-      </Row>
-    </TapGuard>
+    <Row>
+      <ExercisePickerButton
+        label="Swap"
+        aria-label="Swap exercise"
+        icon="swap-horizontal"
+        size="small"
+        flex={1}
+        sheetTitle={`Swap ${exercise.pluralName}`}
+        exercises={listSwapOptions(workout.session, exercise, trainee)}
+        onSelect={(replacement) => edits.swapExercise(exercise.code, replacement)}
+      />
+      <Button
+        label="Skip"
+        aria-label="Skip exercise"
+        icon="play-skip-forward-outline"
+        variant="outlined"
+        size="small"
+        flex={1}
+        onPress={skipExercise}
+      />
+    </Row>
   );
 }
