@@ -13,7 +13,7 @@ export function SuitabilityNotice({ exercise }: { exercise: Exercise }): ReactNo
     <Notice
       tone="warning"
       title="Left out of your plan during pregnancy"
-      message="Ask your midwife or doctor before you try this one."
+      message="Ask your midwife or doctor first."
     />
   );
 }

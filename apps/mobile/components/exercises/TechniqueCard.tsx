@@ -26,7 +26,7 @@ export function TechniqueCard({ exercise }: { exercise: Exercise }): ReactNode {
           Muscles
         </Text>
         <Row style={styles.muscles}>
-          <Pill label={MUSCLE_LABELS[primaryMuscle]} color={colors.orange} icon="body" />
+          <Pill label={MUSCLE_LABELS[primaryMuscle]} color={colors.orange} />
           {secondaryMuscles.map((muscle) => (
             <Pill key={muscle} label={MUSCLE_LABELS[muscle]} />
           ))}
