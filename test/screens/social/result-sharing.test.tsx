@@ -40,10 +40,10 @@ test('the switch shares a result with the trainer', async () => {
   expect(await listSharedResults()).toMatchObject([{ rawValue: 22 }]);
 });
 
-test('the share default switches a new result on', async () => {
-  await openResult({ sharesResultsByDefault: true });
+test('the share default shares a new result', async () => {
+  const { listSharedResults } = await openResult({ sharesResultsByDefault: true });
 
-  expect(screen.getByRole('switch', { name: 'Northside Gym' })).toBeChecked();
+  expect(await listSharedResults()).toMatchObject([{ rawValue: 22 }]);
 });
 
 test('the share default does not apply to an earlier result', async () => {

@@ -17,7 +17,7 @@ export async function createSocialPhone(options?: Parameters<typeof createSigned
   return { ...phone, user: toSocialUser(phone.user), setOnline };
 }
 
-export async function setSwitch(name: string, value: boolean) {
-  await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+export async function setSwitch(label: string, value: boolean) {
+  await fireEvent(await screen.findByLabelText(label), 'valueChange', value);
   await advanceTimers(0);
 }
