@@ -10,6 +10,7 @@ import {
   type Pose,
 } from './keypoints.ts';
 
+const ARM_TO_TORSO_RATIO = 1.1;
 // The height of the hips in a plank, in arm lengths.
 const MIN_HIP_HEIGHT_ABOVE_WRISTS = 0.15;
 const HIP_HEIGHT_ABOVE_KNEES = { min: -0.25, max: 0.65 };
@@ -37,11 +38,11 @@ export function measurePlank(pose: Pose): BodyMeasurement | null {
   if (!shoulder || !wrist || !hip) return null;
 
   const torsoLength = measureDistance(shoulder, hip);
-  // An arm that bends towards the camera is foreshortened. The torso is about as long as an arm.
+  // An arm that bends towards the camera is foreshortened, so the torso bounds its length.
   const armLength = Math.max(
     measureDistance(shoulder, elbow) + measureDistance(elbow, wrist),
     measureDistance(shoulder, wrist),
-    torsoLength,
+    torsoLength * ARM_TO_TORSO_RATIO,
   );
   if (wrist.y - hip.y <= armLength * MIN_HIP_HEIGHT_ABOVE_WRISTS) return null;
   const hipHeight = knee ? (knee.y - hip.y) / armLength : 0;

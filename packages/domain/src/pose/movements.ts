@@ -31,9 +31,9 @@ const SQUAT_RULE: MovementRule = {
 export const MOVEMENT_RULES: Record<CameraMovement, MovementRule> = {
   pushUp: {
     measureBody: measurePlank,
-    minFullExtension: 0.85,
-    maxBottomFraction: 0.79,
-    minTopFraction: 0.92,
+    minFullExtension: 0.78,
+    maxBottomFraction: 0.75,
+    minTopFraction: 0.86,
     startPosition: 'top',
     requiredJoints: ['wrist', 'shoulder', 'hip', 'knee'],
   },
