@@ -1,4 +1,5 @@
-// The real models' output for the images in frames/, from tools/camera/record-fake-camera.ts.
+// The images in frames/ show the figure of tools/clip-renderer. The tables hold the real models'
+// output for them, from tools/camera/record-fake-camera.ts.
 import { SCAN_PHOTO_SIZE, type Silhouette } from '@fettle/domain/body-scan';
 import type { CameraMovement, Pose } from '@fettle/domain/pose';
 import poseRows from './poses.table.json' with { type: 'json' };

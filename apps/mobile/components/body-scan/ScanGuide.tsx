@@ -45,7 +45,7 @@ export function ScanGuide({ onStart }: { onStart: () => void }): ReactNode {
         <ListRow
           leading={<IconTile name="scale" color={colors.teal} />}
           title={`${height} · ${weight}`}
-          description="Still right? Your estimates use both."
+          description="Still right? The scan uses both."
           onPress={() => router.push('/settings/body')}
         />
       </ListCard>

@@ -18,7 +18,7 @@ export function ScanSummary({ scans }: { scans: readonly BodyScan[] }): ReactNod
         <ListRow
           leading={<IconTile name="scale" color={colors.teal} />}
           title="Score this waist"
-          description="Use it in the body composition test"
+          description="In the body composition test"
           onPress={() => router.push(`/tests/waistToHeightRatio?waistCm=${latest.waistCm}`)}
         />
       </ListCard>

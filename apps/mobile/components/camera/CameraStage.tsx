@@ -1,13 +1,22 @@
 import { CAMERA_FRAME_SIZE } from '@fettle/domain/pose';
-import { type ReactNode, useState } from 'react';
-import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg from 'react-native-svg';
 import { colors, radii, spacing } from '../../theme.ts';
 import { Column } from '../ui/index.ts';
 
 const ASPECT_RATIO = CAMERA_FRAME_SIZE.width / CAMERA_FRAME_SIZE.height;
-/** Fixed, because resizing the camera view on Android reallocates its texture. */
-const READOUT_HEIGHT = 188;
+/** The height of the screen's header and the readout. */
+const RESERVED_HEIGHT = 250;
+
+/** Does not use `onLayout`, because a GL context keeps the size of the first layout. */
+function useViewportWidth(): number {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const maxHeight = height - insets.top - insets.bottom - RESERVED_HEIGHT;
+  return Math.min(width - 2 * spacing.md, maxHeight * ASPECT_RATIO);
+}
 
 interface CameraStageProps {
   /** The colour of the border, which shows the state from a distance. */
@@ -23,14 +32,9 @@ export function CameraStage({
   readout,
   children,
 }: CameraStageProps): ReactNode {
-  const [width, setWidth] = useState(CAMERA_FRAME_SIZE.width);
-
-  function fitViewport({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    setWidth(Math.min(layout.width, (layout.height - READOUT_HEIGHT) * ASPECT_RATIO));
-  }
-
+  const width = useViewportWidth();
   return (
-    <Column flex={1} onLayout={fitViewport} style={styles.stage}>
+    <Column flex={1} style={styles.stage}>
       <View style={[styles.viewport, { width, height: width / ASPECT_RATIO }]}>
         {children}
         <View style={[StyleSheet.absoluteFill, styles.border, { borderColor: color }]} />

@@ -36,7 +36,7 @@ export function getPositionPrompt(
         detail: 'The test starts by itself.',
       };
     case 'outOfFrame':
-      return { title: 'Move back', detail: 'Your whole body needs to be in the picture.' };
+      return { title: 'Move back', detail: 'Get your whole body in view.' };
     case 'wrongPosture':
       return START_POSITION_PROMPTS[movement];
     case null:

@@ -14,7 +14,7 @@ import { useRef, useState } from 'react';
 import { useServices } from '../../providers/services-context.ts';
 import type { SoundCue } from '../../providers/services/app-services.ts';
 
-export interface CameraTestOptions extends CameraTestConfig {
+interface CameraTestOptions extends CameraTestConfig {
   onFinish: (count: number) => void;
   onTooSlow: () => void;
 }

@@ -23,7 +23,7 @@ const MAX_UNCERTAIN_WIDTH_CM = 5;
 /** Breadths for the front view, and depths for the side view. */
 export type SiteWidthsCm = Record<GirthSite, number>;
 
-export type PhotoMeasurement = { widthsCm: SiteWidthsCm } | { problem: PhotoProblem };
+type PhotoMeasurement = { widthsCm: SiteWidthsCm } | { problem: PhotoProblem };
 
 /** Returns `null` if the mask has no distinct edges at `site`. */
 function measureWidthCm(

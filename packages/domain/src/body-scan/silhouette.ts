@@ -13,7 +13,7 @@ export interface Silhouette extends ImageSize {
 }
 
 /** Consecutive body pixels of one row. `right` is exclusive. */
-export interface RowSpan {
+interface RowSpan {
   left: number;
   right: number;
 }
