@@ -32,7 +32,7 @@ function readRenderedImage(name: CameraMovement | PhotoName): tf.Tensor3D {
   return readJpeg(join(FAKE_CAMERA_DIRECTORY, 'frames', `${name}.jpg`));
 }
 
-/** Returns the frames from the start of `movement` to its turnaround, at the size of live frames. */
+/** Returns the frames from the start of `movement` to its turnaround, at the live frame size. */
 export function readMovementFrames(movement: CameraMovement): tf.Tensor3D[] {
   return tf.tidy(() => {
     const spriteSheet = readRenderedImage(movement);

@@ -13,7 +13,7 @@ export function FrontCamera({ ref, onReady, onError }: FrontCameraProps): ReactN
     <CameraView
       ref={ref}
       facing="front"
-      // The models need no more pixels. On iOS this selects a 4:3 preset, as `ratio` does on Android.
+      // On iOS this selects a 4:3 preset, as `ratio` does on Android.
       pictureSize="640x480"
       ratio="4:3"
       animateShutter={false}

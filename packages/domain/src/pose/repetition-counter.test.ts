@@ -30,6 +30,12 @@ describe.each([
     expect(countRepetitions(movement, frames)).toBe(10);
   });
 
+  test('counts a fast repetition whose top is in one frame only', () => {
+    const frames = buildFrames((timeMs) => getPose(timeMs === 500 ? 0 : 1), 1000, 6);
+
+    expect(countRepetitions(movement, frames)).toBe(1);
+  });
+
   test('counts 0 without frames', () => {
     expect(countRepetitions(movement, [])).toBe(0);
   });

@@ -4,6 +4,8 @@ import { type CameraMovement, findEndPosition, MOVEMENT_RULES } from './movement
 
 /** A faster change is a detection error, and is limited to this rate. */
 const MAX_EXTENSION_CHANGE_PER_SECOND = 2;
+/** Below every bottom position. More depth would only delay the rate-limited rise. */
+const MIN_TRACKED_EXTENSION = 0.55;
 /** The peak decays, so that it follows a user who changes position. */
 const PEAK_DECAY_PER_SECOND = 0.01;
 /** In torso lengths. A moved or misdetected hand changes the extension without any rise. */
@@ -58,7 +60,8 @@ export function advanceCounter(
   const body = MOVEMENT_RULES[movement].measureBody(keypoints);
   if (!body) return { count, tracking: previous };
 
-  const current = trackExtension(previous, body.extension, timestampMs);
+  const extension = Math.max(body.extension, MIN_TRACKED_EXTENSION);
+  const current = trackExtension(previous, extension, timestampMs);
   const bottomShoulderY = Math.max(current.bottomShoulderY ?? body.shoulderY, body.shoulderY);
   switch (findEndPosition(movement, current.extension, current.peakExtension)) {
     case 'bottom':
