@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 import { withGradleProperties } from 'expo/config-plugins';
+import { withHealthConnectRationale } from './plugins/health-connect-rationale.ts';
 
 const APP_ID = process.env.APP_ID ?? 'app.fettle';
 const BACKGROUND_COLOR = '#0a0a0a';
@@ -11,6 +12,8 @@ const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const passkeyDomains = apiUrl?.startsWith('https://')
   ? [`webcredentials:${new URL(apiUrl).hostname}`]
   : [];
+// A development build gets its API address from Metro, after prebuild.
+const privacyUrl = apiUrl ? `${apiUrl.replace(/\/+$/, '')}/privacy` : 'fettle://settings/privacy';
 
 const config: ExpoConfig = {
   name: 'Fettle',
@@ -89,15 +92,17 @@ const config: ExpoConfig = {
         healthUpdatePermission: 'Fettle never writes to Apple Health.',
       },
     ],
-    'react-native-health-connect',
   ],
 };
 
-export default withGradleProperties(config, (gradleConfig) => {
-  const key = 'AsyncStorage_db_size_in_MB';
-  gradleConfig.modResults = [
-    ...gradleConfig.modResults.filter((item) => item.type !== 'property' || item.key !== key),
-    { type: 'property', key, value: String(ASYNC_STORAGE_SIZE_MB) },
-  ];
-  return gradleConfig;
-});
+export default withGradleProperties(
+  withHealthConnectRationale(config, privacyUrl),
+  (gradleConfig) => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    gradleConfig.modResults = [
+      ...gradleConfig.modResults.filter((item) => item.type !== 'property' || item.key !== key),
+      { type: 'property', key, value: String(ASYNC_STORAGE_SIZE_MB) },
+    ];
+    return gradleConfig;
+  },
+);

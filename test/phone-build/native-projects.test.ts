@@ -12,7 +12,7 @@ const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 const projectDirectory = mkdtempSync(join(tmpdir(), 'fettle-prebuild-'));
 
 beforeAll(() => {
-  for (const path of ['app.config.ts', 'package.json', 'assets/brand']) {
+  for (const path of ['app.config.ts', 'package.json', 'plugins', 'assets/brand']) {
     cpSync(join('apps/mobile', path), join(projectDirectory, path), { recursive: true });
   }
   symlinkSync(resolve('node_modules'), join(projectDirectory, 'node_modules'));
@@ -69,6 +69,24 @@ test('Android requests only the permissions that the app uses', () => {
 
 test('Android excludes the app’s data from backups', () => {
   expect(readProjectFile(MANIFEST)).toContain('android:allowBackup="false"');
+});
+
+test('Health Connect’s privacy link starts the rationale activity on Android 13', () => {
+  expect(readProjectFile(MANIFEST)).toMatch(
+    /PermissionsRationaleActivity"[^>]*>\s*<intent-filter>\s*<action [^>]*SHOW_PERMISSIONS_RATIONALE/,
+  );
+});
+
+test('Health Connect’s privacy link starts the rationale activity on Android 14', () => {
+  expect(readProjectFile(MANIFEST)).toMatch(
+    /PermissionsRationaleActivity"[^>]*>\s*<intent-filter>\s*<action [^>]*VIEW_PERMISSION_USAGE/,
+  );
+});
+
+test('the rationale activity opens the privacy notice', () => {
+  const path = 'android/app/src/main/java/app/fettle/health/PermissionsRationaleActivity.kt';
+
+  expect(readProjectFile(path)).toContain('Uri.parse("https://api.example.com/privacy")');
 });
 
 test.each(['android.minSdkVersion=26', 'AsyncStorage_db_size_in_MB=200'])(
