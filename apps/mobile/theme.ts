@@ -38,6 +38,8 @@ export const domainStyles = {
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;
 export const radii = { sm: 6, md: 10, lg: 16, xl: 20, round: 999 } as const;
 export const MIN_TOUCH_SIZE = 44;
+/** The largest font scale for text that shares a row and has no room to wrap. */
+export const COMPACT_FONT_SCALE = 1.3;
 
 export const fonts = {
   regular: 'Inter_400Regular',

@@ -1,14 +1,16 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { BackHandler } from 'react-native';
 
-/** Replaces the Android back action with `onBack`. With `undefined`, the default applies. */
+/** Replaces the focused screen's Android back action. With `undefined`, the default applies. */
 export function useAndroidBack(onBack: (() => void) | undefined): void {
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (!onBack) return undefined;
+    if (!onBack || !isFocused) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onBack();
       return true;
     });
     return () => subscription.remove();
-  }, [onBack]);
+  }, [onBack, isFocused]);
 }

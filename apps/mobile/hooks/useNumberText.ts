@@ -18,6 +18,8 @@ interface NumberText {
   value: string;
   onChangeText: (text: string) => void;
   inputMode: 'numeric' | 'decimal';
+  /** The number pads of iOS have no return key. With this prop they get a Done button. */
+  enterKeyHint: 'done';
 }
 
 function formatValue(value: number | null, unit: DisplayUnit): string {
@@ -33,6 +35,7 @@ export function useNumberText({ value, onChange, range, unit }: NumberTextOption
   return {
     value: isTypedValue ? typedText : formatValue(value, unit),
     inputMode: range.isInteger ? 'numeric' : 'decimal',
+    enterKeyHint: 'done',
     onChangeText(text) {
       setTypedText(text);
       onChange(parseNumberInput(text, range, unit));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, getTintStyle, radii, spacing } from '../../theme.ts';
+import { colors, COMPACT_FONT_SCALE, getTintStyle, radii, spacing } from '../../theme.ts';
 import { Button, Column, Icon, Row, Text } from '../ui/index.ts';
 
 interface CaptionCardProps {
@@ -16,7 +16,9 @@ export function CaptionCard({ text, onUndo }: CaptionCardProps): ReactNode {
         <Text variant="overline" color={colors.blue}>
           Coach
         </Text>
-        <Text variant="label">{text}</Text>
+        <Text variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {text}
+        </Text>
       </Column>
       {onUndo && (
         <Button

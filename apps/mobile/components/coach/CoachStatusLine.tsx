@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CoachStatus } from '../../hooks/coach/useCoach.ts';
 import { useServices } from '../../providers/services-context.ts';
-import { colors } from '../../theme.ts';
+import { colors, COMPACT_FONT_SCALE } from '../../theme.ts';
 import { Button, Icon, type IconName, Row, Text, Touchable } from '../ui/index.ts';
 
 interface StatusAppearance {
@@ -49,7 +49,7 @@ export function CoachStatusLine({ status, onToggle, trailing }: CoachStatusLineP
       >
         <Row>
           <Icon name={icon} size={18} color={color} />
-          <Text>{text}</Text>
+          <Text maxFontSizeMultiplier={COMPACT_FONT_SCALE}>{text}</Text>
         </Row>
       </Touchable>
       {status === 'denied' && <Button {...actionProps} label="Allow" onPress={openSettings} />}

@@ -9,7 +9,7 @@ export function VoiceSettings(): ReactNode {
       title="Voice coach"
       description="Choose a voice and see what to say"
       leading={<IconTile name="mic" color={colors.blue} />}
-      onPress={() => router.push('/settings/voice')}
+      onPress={() => router.navigate('/settings/voice')}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { formatCount } from '@fettle/domain/common';
 import { formatHealthValue, type RecoveryPart } from '@fettle/domain/recovery';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { colors, spacing } from '../../theme.ts';
 import { Card, Column, IconTile, Pill, Row, Text } from '../ui/index.ts';
 import { METRIC_APPEARANCES, RECOVERY_COLORS } from './appearance.ts';
@@ -14,8 +15,10 @@ export function RecoveryPartCard({ part }: { part: RecoveryPart }): ReactNode {
       <Row accessible gap={spacing.md}>
         <IconTile name={icon} color={color} />
         <Column flex={1}>
-          <Row justify="space-between">
-            <Text variant="label">{title}</Text>
+          <Row>
+            <Text variant="label" style={styles.title}>
+              {title}
+            </Text>
             {rating && (
               <Pill label={`${rating.score}/100`} color={RECOVERY_COLORS[rating.intensity]} />
             )}
@@ -39,3 +42,7 @@ export function RecoveryPartCard({ part }: { part: RecoveryPart }): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { flex: 1 },
+});

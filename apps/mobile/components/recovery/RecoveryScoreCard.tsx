@@ -1,6 +1,6 @@
 import type { Intensity } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
-import { spacing } from '../../theme.ts';
+import { COMPACT_FONT_SCALE, spacing } from '../../theme.ts';
 import { Card, Column, ProgressRing, Row, Text } from '../ui/index.ts';
 import { RECOVERY_COLORS } from './appearance.ts';
 
@@ -23,7 +23,7 @@ export function RecoveryScoreCard({ score, intensity }: RecoveryScoreCardProps):
       <Row accessible gap={spacing.lg}>
         <ProgressRing fraction={score / 100} size={108} color={color}>
           <Text variant="figure">{score}</Text>
-          <Text variant="caption" maxFontSizeMultiplier={1.3}>
+          <Text variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             of 100
           </Text>
         </ProgressRing>

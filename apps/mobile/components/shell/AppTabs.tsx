@@ -19,7 +19,8 @@ export function AppTabs(): ReactNode {
     <Tabs
       screenOptions={{
         headerShown: false,
-        tabBarHideOnKeyboard: true,
+        // The bar has a fixed height.
+        tabBarAllowFontScaling: false,
         tabBarActiveTintColor: colors.orange,
         tabBarInactiveTintColor: colors.mutedText,
         tabBarLabelStyle: styles.label,

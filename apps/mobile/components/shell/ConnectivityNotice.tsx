@@ -19,7 +19,7 @@ export function ConnectivityNotice(): ReactNode {
   const message = getMessage(useIsOnline(), useSyncStatus());
   if (message === null) return null;
   return (
-    <Touchable onPress={() => router.push('/settings/sync')}>
+    <Touchable onPress={() => router.navigate('/settings/sync')}>
       <Notice tone="warning" icon="cloud-offline" message={message} />
     </Touchable>
   );

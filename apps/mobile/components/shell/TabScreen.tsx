@@ -12,7 +12,11 @@ export const TAB_BAR_HEIGHT = 56;
 
 function SettingsButton(): ReactNode {
   return (
-    <Touchable aria-label="Settings" onPress={() => router.push('/settings')} style={styles.avatar}>
+    <Touchable
+      aria-label="Settings"
+      onPress={() => router.navigate('/settings')}
+      style={styles.avatar}
+    >
       <Icon name="person" />
       <View style={styles.badge}>
         <Icon name="settings-sharp" size={12} color={colors.mutedText} />

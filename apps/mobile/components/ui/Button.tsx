@@ -1,7 +1,14 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction.ts';
-import { colors, getTintStyle, MIN_TOUCH_SIZE, radii, spacing } from '../../theme.ts';
+import {
+  colors,
+  COMPACT_FONT_SCALE,
+  getTintStyle,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+} from '../../theme.ts';
 import { Icon, type IconName } from './Icon.tsx';
 import { Text } from './Text.tsx';
 import { Touchable, type TouchableProps } from './Touchable.tsx';
@@ -71,7 +78,12 @@ export function Button({
       ) : (
         iconElement
       )}
-      <Text variant={size === 'large' ? 'heading' : 'label'} color={color} align="center">
+      <Text
+        variant={size === 'large' ? 'heading' : 'label'}
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,11 +1,13 @@
 import { type ReactNode, useState } from 'react';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { describeError } from '../../providers/toast-context.ts';
 import { colors, radii, spacing } from '../../theme.ts';
 import { Button } from './Button.tsx';
 import { Card } from './Card.tsx';
 import { Column } from './Layout.tsx';
 import { Notice } from './Notice.tsx';
+import { Overlay } from './Overlay.tsx';
 import { Text } from './Text.tsx';
 
 interface ConfirmDialogProps {
@@ -20,7 +22,7 @@ interface ConfirmDialogProps {
   onClose: () => void;
 }
 
-/** A modal question, open while it is mounted. Inside a `Sheet`, render it as a child. */
+/** A modal question, open while it is mounted. */
 export function ConfirmDialog({
   title,
   message,
@@ -30,6 +32,7 @@ export function ConfirmDialog({
   onConfirm,
   onClose,
 }: ConfirmDialogProps): ReactNode {
+  const insets = useSafeAreaInsets();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   async function confirmAction(): Promise<void> {
@@ -42,21 +45,17 @@ export function ConfirmDialog({
   }
 
   return (
-    <Modal
-      aria-label={title}
-      transparent
-      animationType="fade"
-      onRequestClose={onClose}
-      statusBarTranslucent
-      navigationBarTranslucent
-    >
+    <Overlay type="dialog" label={title} onClose={onClose}>
       <ScrollView
         style={styles.backdrop}
         contentContainerStyle={styles.content}
         bounces={false}
         keyboardShouldPersistTaps="handled"
       >
-        <Card gap={spacing.lg} style={styles.dialog}>
+        <Card
+          gap={spacing.lg}
+          style={[styles.dialog, { marginTop: insets.top, marginBottom: insets.bottom }]}
+        >
           <Column gap={spacing.sm}>
             <Text variant="headline" role="heading">
               {title}
@@ -75,7 +74,7 @@ export function ConfirmDialog({
           </Column>
         </Card>
       </ScrollView>
-    </Modal>
+    </Overlay>
   );
 }
 

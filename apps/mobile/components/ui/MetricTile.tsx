@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radii, spacing } from '../../theme.ts';
+import { colors, COMPACT_FONT_SCALE, radii, spacing } from '../../theme.ts';
 import { Column } from './Layout.tsx';
 import { Text } from './Text.tsx';
 
@@ -17,12 +17,18 @@ interface MetricTileProps {
 export function MetricTile({ label, value, unit, hint, color }: MetricTileProps): ReactNode {
   return (
     <Column accessible gap={2} style={styles.tile}>
-      <Text variant="overline">{label}</Text>
+      <Text variant="overline" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        {label}
+      </Text>
       <Text variant="headline" color={color}>
         {value ?? '–'}
         {value !== null && unit !== undefined && <Text variant="caption"> {unit}</Text>}
       </Text>
-      {hint !== undefined && <Text variant="caption">{hint}</Text>}
+      {hint !== undefined && (
+        <Text variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {hint}
+        </Text>
+      )}
     </Column>
   );
 }

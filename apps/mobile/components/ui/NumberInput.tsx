@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { type NumberTextOptions, useNumberText } from '../../hooks/useNumberText.ts';
-import { fonts } from '../../theme.ts';
+import { COMPACT_FONT_SCALE, fonts } from '../../theme.ts';
 import { TextInput, type TextInputProps } from './TextInput.tsx';
 
 export type NumberInputProps = NumberTextOptions &
@@ -21,6 +21,7 @@ export function NumberInput({
       suffix={unit.symbol}
       selectTextOnFocus
       maxLength={16}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       style={styles.input}
       {...numberText}
       {...props}

@@ -1,6 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAsyncAction } from '../../hooks/useAsyncAction.ts';
 import { colors, spacing } from '../../theme.ts';
@@ -45,6 +49,7 @@ export function Page({
   const bottomInset = tabBarHeight > 0 ? 0 : insets.bottom;
   const keyboardOffset = { opened: bottomInset + tabBarHeight };
   const hasFooter = Boolean(footer);
+  const footerHeightAboveKeyboard = hasFooter ? footerHeight - bottomInset : 0;
 
   return (
     <View style={[styles.page, { paddingTop: insets.top }]}>
@@ -52,7 +57,7 @@ export function Page({
       {isScrollable ? (
         <KeyboardAwareScrollView
           key={scrollKey}
-          bottomOffset={(hasFooter ? footerHeight - bottomInset : 0) + FOCUSED_FIELD_MARGIN}
+          bottomOffset={footerHeightAboveKeyboard + FOCUSED_FIELD_MARGIN}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,
@@ -71,7 +76,13 @@ export function Page({
           {children}
         </KeyboardAwareScrollView>
       ) : (
-        <View style={[styles.page, !hasFooter && { paddingBottom: bottomInset }]}>{children}</View>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={footerHeightAboveKeyboard}
+          style={[styles.page, !hasFooter && { marginBottom: bottomInset }]}
+        >
+          {children}
+        </KeyboardAvoidingView>
       )}
       {hasFooter && (
         <KeyboardStickyView offset={keyboardOffset}>

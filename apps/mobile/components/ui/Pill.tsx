@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, getTintStyle, radii, spacing } from '../../theme.ts';
+import { colors, COMPACT_FONT_SCALE, getTintStyle, radii, spacing } from '../../theme.ts';
 import { Icon, type IconName } from './Icon.tsx';
 import { Row } from './Layout.tsx';
 import { Text } from './Text.tsx';
@@ -16,7 +16,7 @@ export function Pill({ label, color = colors.mutedText, icon }: PillProps): Reac
   return (
     <Row gap={spacing.xs} style={[styles.pill, getTintStyle(color)]}>
       {icon && <Icon name={icon} size={13} color={color} />}
-      <Text variant="smallLabel" color={color}>
+      <Text variant="smallLabel" color={color} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {label}
       </Text>
     </Row>

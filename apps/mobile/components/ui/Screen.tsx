@@ -1,7 +1,7 @@
 import { router, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, spacing } from '../../theme.ts';
+import { colors, COMPACT_FONT_SCALE, spacing } from '../../theme.ts';
 import { IconButton } from './IconButton.tsx';
 import { Column, Row } from './Layout.tsx';
 import { Page, type PageProps } from './Page.tsx';
@@ -41,6 +41,7 @@ export function DetailScreen({
         role="heading"
         align="center"
         numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.headerTitle}
       >
         {title}

@@ -14,7 +14,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, hint, action }: SectionHeaderProps): ReactNode {
   return (
-    <Row justify="space-between" style={action ? styles.headerWithAction : styles.header}>
+    <Row justify="space-between" style={[styles.header, action && styles.headerWithAction]}>
       <Text variant="heading" role="heading">
         {title}
       </Text>
@@ -25,7 +25,7 @@ export function SectionHeader({ title, hint, action }: SectionHeaderProps): Reac
 }
 
 const styles = StyleSheet.create({
-  header: { marginTop: spacing.xs, marginBottom: -2 },
+  header: { flexWrap: 'wrap', rowGap: 0, marginTop: spacing.xs, marginBottom: -2 },
   // Offsets the height of the button's touch target, so that both variants look the same.
   headerWithAction: { marginTop: -6, marginBottom: -12 },
   action: { gap: spacing.xs, paddingHorizontal: 0 },

@@ -1,7 +1,7 @@
 import { listKeys } from '@fettle/domain/common';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { colors, radii, spacing } from '../../theme.ts';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { colors, COMPACT_FONT_SCALE, radii, spacing } from '../../theme.ts';
 import { Row } from './Layout.tsx';
 import { Text } from './Text.tsx';
 import { Touchable } from './Touchable.tsx';
@@ -29,8 +29,15 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
-    <Row role="radiogroup" aria-label={label} gap={0} align="stretch" style={styles.track}>
+    <Row
+      role="radiogroup"
+      aria-label={label}
+      gap={0}
+      align="stretch"
+      style={[styles.track, fontScale > 1 && styles.wrappingTrack]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -44,6 +51,7 @@ export function SegmentedControl<Value>({
             <Text
               variant="label"
               align="center"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               color={isSelected ? colors.inverseText : colors.mutedText}
             >
               {option.label}
@@ -57,6 +65,7 @@ export function SegmentedControl<Value>({
 
 const styles = StyleSheet.create({
   track: { padding: 2, borderRadius: radii.md + 2, backgroundColor: colors.fill },
+  wrappingTrack: { flexWrap: 'wrap' },
   segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm, borderRadius: radii.md },
   selected: { backgroundColor: colors.text },
 });

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Modal, StyleSheet } from 'react-native';
-import { colors, spacing } from '../../theme.ts';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme.ts';
 import { IconButton } from './IconButton.tsx';
 import { Row } from './Layout.tsx';
+import { Overlay } from './Overlay.tsx';
 import { Page, type PageProps } from './Page.tsx';
 import { Text } from './Text.tsx';
 
@@ -22,16 +23,9 @@ export function Sheet({ title, onClose, ...props }: SheetProps): ReactNode {
     </Row>
   );
   return (
-    <Modal
-      aria-label={title}
-      animationType="slide"
-      backdropColor={colors.page}
-      onRequestClose={onClose}
-      statusBarTranslucent
-      navigationBarTranslucent
-    >
+    <Overlay type="sheet" label={title} onClose={onClose}>
       <Page {...props} header={header} isActive />
-    </Modal>
+    </Overlay>
   );
 }
 

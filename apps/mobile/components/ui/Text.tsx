@@ -1,8 +1,22 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 import { colors, textStyles } from '../../theme.ts';
 
-const LARGE_FONT_SIZE = 22;
+/** Limits the system's font scale. Text that is already large grows less. */
+const MAX_FONT_SCALES: Record<keyof typeof textStyles, number> = {
+  display: 1,
+  figure: 1,
+  title: 1.2,
+  headline: 1.3,
+  heading: 1.6,
+  label: 1.7,
+  body: 2,
+  smallLabel: 2,
+  caption: 2,
+  overline: 1.6,
+};
+
+const IsInsideTextContext = createContext(false);
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof textStyles;
@@ -23,18 +37,24 @@ export function Text({
 }: TextProps): ReactNode {
   const isMuted = variant === 'caption' || variant === 'overline';
   const defaultColor = isMuted ? colors.mutedText : colors.text;
+  const { lineHeight, ...fontStyle } = textStyles[variant];
+  const isNested = use(IsInsideTextContext);
   return (
-    <NativeText
-      maxFontSizeMultiplier={textStyles[variant].fontSize >= LARGE_FONT_SIZE ? 1.3 : 2}
-      {...props}
-      style={[
-        styles.text,
-        textStyles[variant],
-        { color: color ?? defaultColor, textAlign: align },
-        isTabular && styles.tabular,
-        style,
-      ]}
-    />
+    <IsInsideTextContext value>
+      <NativeText
+        maxFontSizeMultiplier={isNested ? undefined : MAX_FONT_SCALES[variant]}
+        {...props}
+        style={[
+          styles.text,
+          fontStyle,
+          // Android applies a nested line height to the whole line, which clips the larger text.
+          !isNested && { lineHeight },
+          { color: color ?? defaultColor, textAlign: align },
+          isTabular && styles.tabular,
+          style,
+        ]}
+      />
+    </IsInsideTextContext>
   );
 }
 

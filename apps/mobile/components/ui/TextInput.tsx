@@ -4,7 +4,7 @@ import {
   type TextInputProps as NativeTextInputProps,
   StyleSheet,
 } from 'react-native';
-import { colors, fonts, radii, spacing } from '../../theme.ts';
+import { colors, COMPACT_FONT_SCALE, fonts, radii, spacing } from '../../theme.ts';
 import { Icon, type IconName } from './Icon.tsx';
 import { Column, Row } from './Layout.tsx';
 import { Text } from './Text.tsx';
@@ -83,7 +83,11 @@ export function TextInput({
           style={[styles.input, style]}
         />
         {suffix !== undefined && (
-          <Text color={colors.mutedText} style={styles.suffix}>
+          <Text
+            color={colors.mutedText}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.suffix}
+          >
             {suffix}
           </Text>
         )}
