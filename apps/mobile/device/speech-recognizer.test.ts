@@ -137,3 +137,14 @@ test('starts a session only after the aborted one has ended', async () => {
   await jest.advanceTimersByTimeAsync(0);
   expect(nativeModule.start).toHaveBeenCalledTimes(2);
 });
+
+test('looks up an installed locale only once', async () => {
+  const { recognizer } = await startSession();
+  nativeModule.emitEvent('start');
+  nativeModule.emitEvent('end');
+
+  await startSession(recognizer);
+
+  expect(nativeModule.start).toHaveBeenCalledTimes(2);
+  expect(nativeModule.getSupportedLocales).toHaveBeenCalledTimes(1);
+});

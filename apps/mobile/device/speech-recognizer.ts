@@ -91,6 +91,8 @@ function runNativeSession(
 export function createSpeechRecognizer(): SpeechRecognizer {
   let lastSession: Promise<RecognitionEndReason> = Promise.resolve('ended');
   let hasPrompted = false;
+  // Cached, because on Android each lookup connects a second recognizer to the speech service.
+  let locale: string | undefined;
 
   /** Prompts once a launch: Android's prompt backgrounds the app, which starts another session. */
   async function checkPermission(): Promise<boolean> {
@@ -102,7 +104,7 @@ export function createSpeechRecognizer(): SpeechRecognizer {
 
   async function runSession(request: RecognitionRequest): Promise<RecognitionEndReason> {
     if (!isPlatformSupported()) return 'unsupported';
-    const locale = await findInstalledLocale();
+    locale ??= await findInstalledLocale();
     if (locale === undefined) return 'languageMissing';
     if (!(await checkPermission())) return 'denied';
     return request.signal.aborted ? 'ended' : runNativeSession(locale, request);
