@@ -65,9 +65,9 @@ for (const [location, deleteAccount] of Object.entries({
   }) => {
     const { owner, challenge } = await deleteAccount(page, backend);
 
-    const { rows } = await owner.social.getRankings(challenge.id, 'all');
+    const { items } = await owner.social.getRankings(challenge.id, 'all');
 
-    expect(rows.map((row) => row.displayName)).toEqual(['coach7']);
+    expect(items.map((row) => row.displayName)).toEqual(['coach7']);
   });
 }
 

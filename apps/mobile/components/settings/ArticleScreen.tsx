@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { colors, spacing } from '../../theme.ts';
 import { Card, DetailScreen, Text } from '../ui/index.ts';
 
@@ -11,12 +12,15 @@ export function ArticleScreen({ title, sections }: ArticleScreenProps): ReactNod
   return (
     <DetailScreen title={title}>
       {sections.map((section) => (
-        <Card key={section.title} gap={spacing.xs}>
-          <Text variant="heading" role="heading">
-            {section.title}
-          </Text>
-          <Text color={colors.mutedText}>{section.text}</Text>
-        </Card>
+        // A focusable section lets a keyboard or a switch scroll the page.
+        <View key={section.title} tabIndex={0}>
+          <Card gap={spacing.xs}>
+            <Text variant="heading" role="heading">
+              {section.title}
+            </Text>
+            <Text color={colors.mutedText}>{section.text}</Text>
+          </Card>
+        </View>
       ))}
     </DetailScreen>
   );

@@ -31,6 +31,7 @@ export function PagedList<Page extends ListPage<unknown>>({
 
   return (
     <FlatList
+      tabIndex={0}
       data={items}
       keyExtractor={query.getItemId}
       renderItem={({ item, index }) => (
