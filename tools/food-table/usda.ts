@@ -24,7 +24,11 @@ function readRows(path: string): string[][] {
 
 /** Shortens `1 steak (yield from 134 g raw meat)` to `steak`, and `.5 cup` becomes `0.5 cup`. */
 function formatPortionLabel(description: string): string {
-  return description.replace(/\(.*/, '').replace(/^1 /, '').replace(/^\./, '0.').trim();
+  return description
+    .replace(/,? *\(.*/, '')
+    .replace(/^1 /, '')
+    .replace(/^\./, '0.')
+    .trim();
 }
 
 /** The app offers ounces for every food, so that portion is omitted. */

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { MAX_FOOD_NAME_LENGTH } from '../nutrition/index.ts';
+import { decodeFoodRow } from './food.ts';
 import { searchFoods } from './search.ts';
 import { FOOD_ROWS } from './tables.ts';
 
@@ -40,10 +41,13 @@ const EXPECTED_FIRST_RESULTS = {
   accents: { 'creme fraiche': 'Crème fraîche', 'café latte': 'Latte' },
   'a leading amount': {
     '200g salmon': 'Salmon, cooked',
+    '150gr rice': 'White rice, cooked',
+    '8 fl oz milk': 'Milk, semi-skimmed (2%)',
     '½ banana': 'Banana',
     'a can of coke': 'Cola',
     '2 slices of toast': 'Toast, white',
   },
+  'an amount word in a name': { 'pound cake': 'Pound cake', 'quarter pounder': 'Cheeseburger' },
   'a prefix': { bana: 'Banana', can: 'Melon, cantaloupe' },
   'a less common food': { 'black pepper': 'Spices, pepper, black', quince: 'Quinces, raw' },
 };
@@ -73,6 +77,14 @@ test('any text returns at most 30 foods', async () => {
 
 test('food names are unique', () => {
   expect(new Set(FOOD_ROWS.map(([name]) => name)).size).toBe(FOOD_ROWS.length);
+});
+
+test('no portion label ends with a comma', () => {
+  const labels = FOOD_ROWS.map(decodeFoodRow).flatMap((food) =>
+    food.portions.map(({ label }) => label),
+  );
+
+  expect(labels.filter((label) => label.endsWith(','))).toEqual([]);
 });
 
 test('each food name fits in a food log', () => {

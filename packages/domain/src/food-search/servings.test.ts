@@ -21,6 +21,28 @@ test.each([
   expect(computeServingNutrients(serving, quantity).kcal).toBe(expectedKcal);
 });
 
+test.each([
+  ['rice 150g', '150 grams'],
+  ['150gr rice', '150 grams'],
+  ['2 chicken breasts 300g', '300 grams'],
+  ['0.5kg potatoes', '500 grams'],
+  ['0,250 kg potatoes', '250 grams'],
+  ['half a kilo of potatoes', '500 grams'],
+  ['1 lb beef mince', '16 ounces'],
+  ['1,000 ml milk', '1000 ml'],
+  ['10 fl oz milk', '295.7 ml'],
+  ['Two eggs', '2 × large egg'],
+  ['eggs x2', '2 × large egg'],
+  ['1/2 banana', '0.5 × medium banana'],
+  ['1½ bananas', '1.5 × medium banana'],
+  ['half a pint of beer', '0.5 × 568 ml pint'],
+  ['2% milk', '250 ml glass'],
+])('the amount in "%s" is %s', (query, expectedAmount) => {
+  const { serving, quantity } = listFoodServings(searchFoods(query)[0]!, query);
+
+  expect(formatServingAmount(serving, quantity)).toBe(expectedAmount);
+});
+
 test('a typed count does not multiply a fractional portion', () => {
   const food = { ...searchFoods('peas')[0]!, portions: [{ label: '0.5 cup', grams: 80 }] };
 

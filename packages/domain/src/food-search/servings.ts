@@ -1,16 +1,26 @@
+import { roundToDecimals } from '../common/index.ts';
 import { GRAMS_PER_OUNCE } from '../nutrition/measures.ts';
 import { scaleNutrients } from '../nutrition/nutrients.ts';
 import type { Serving, ServingChoices } from '../nutrition/servings.ts';
 import type { Food, FoodPortion } from './food.ts';
+import {
+  findQueryCount,
+  findQueryMeasure,
+  type FoodUnit,
+  normalizeQueryNumbers,
+} from './query-amount.ts';
 import { isQualifierTerm, splitTerms } from './terms.ts';
 
 const GRAM: FoodPortion = { label: 'grams', grams: 1 };
 /** The drinks in the table are within 5% of the density of water. */
 const MILLILITER: FoodPortion = { label: 'ml', grams: 1 };
 const OUNCE: FoodPortion = { label: 'ounces', grams: GRAMS_PER_OUNCE };
-const UNITS = [GRAM, MILLILITER, OUNCE];
-
-const LEADING_NUMBER_PATTERN = /^\s*(\d+(?:[.,]\d{1,2})?)\s*[a-z]/i;
+const UNIT_PORTIONS: Record<FoodUnit, FoodPortion> = {
+  gram: GRAM,
+  milliliter: MILLILITER,
+  ounce: OUNCE,
+};
+const UNITS = Object.values(UNIT_PORTIONS);
 
 function isVolumePortion({ label }: FoodPortion): boolean {
   return label.includes(' ml ');
@@ -39,21 +49,29 @@ function findNamedPortion(portions: FoodPortion[], terms: string[]): FoodPortion
   return portions[matchCounts.indexOf(Math.max(1, ...matchCounts))];
 }
 
-/**
- * Lists the servings of `food` and preselects the amount in `query`: `200g rice`, `2 eggs`, `large
- * banana`. A number is ignored unless the query names its unit: `10 cashews` is not 10 handfuls.
- */
+/** A count is ignored unless the query names its portion: `10 cashews` is not 10 handfuls. */
+function findTypedAmount(
+  normalizedQuery: string,
+  portions: FoodPortion[],
+  units: FoodPortion[],
+): { portion: FoodPortion; quantity: number } | undefined {
+  const measure = findQueryMeasure(normalizedQuery);
+  if (measure) {
+    const portion = UNIT_PORTIONS[measure.unit];
+    return units.includes(portion) ? { portion, quantity: measure.quantity } : undefined;
+  }
+  const quantity = findQueryCount(normalizedQuery);
+  const portion = findNamedPortion(portions.filter(isSingleItem), splitTerms(normalizedQuery));
+  return quantity && portion ? { portion, quantity } : undefined;
+}
+
+/** Lists the servings of `food`, and preselects the amount or the size that `query` names. */
 export function listFoodServings(food: Food, query: string): ServingChoices {
   const { portions } = food;
-  const terms = splitTerms(query);
   const units = portions.some(isVolumePortion) ? UNITS : [GRAM, OUNCE];
-
-  const typedQuantity = Number(LEADING_NUMBER_PATTERN.exec(query)?.[1]?.replace(',', '.'));
-  const namedUnit =
-    findNamedPortion(units, terms) ?? findNamedPortion(portions.filter(isSingleItem), terms);
-  const countedPortion = typedQuantity > 0 ? namedUnit : undefined;
-  const namedSize = findNamedPortion(portions, terms.filter(isQualifierTerm));
-  const selectedPortion = countedPortion ?? namedSize ?? portions[0] ?? GRAM;
+  const typedAmount = findTypedAmount(normalizeQueryNumbers(query), portions, units);
+  const namedSize = findNamedPortion(portions, splitTerms(query).filter(isQualifierTerm));
+  const selectedPortion = typedAmount?.portion ?? namedSize ?? portions[0] ?? GRAM;
 
   // The selection and grams come first, so that both are visible without scrolling.
   const orderedPortions = [...new Set([selectedPortion, GRAM, ...portions, ...units])];
@@ -61,6 +79,6 @@ export function listFoodServings(food: Food, query: string): ServingChoices {
   return {
     servings: orderedPortions.map((portion) => toServing(food, portion)),
     serving,
-    quantity: countedPortion ? typedQuantity : serving.defaultQuantity,
+    quantity: typedAmount ? roundToDecimals(typedAmount.quantity, 2) : serving.defaultQuantity,
   };
 }

@@ -10,8 +10,9 @@ const CANONICAL_SPELLINGS = new Map([
 ]);
 
 const AMOUNT_WORDS = `one two three four five six half quarter some x small medium large big gram kg
-  ml l litre liter ounce lb pound cup mug glass pint bottle can tin bowl plate pot bag pack packet
-  slice piece portion serving handful scoop shot spoon spoonful tablespoon teaspoon square rasher`;
+  gr kilo ml l litre liter fl ounce lb pound cup mug glass pint bottle can tin bowl plate pot bag
+  pack packet slice piece portion serving handful scoop shot spoon spoonful tablespoon teaspoon
+  square rasher`;
 
 const PREPARATION_WORDS = `raw fresh frozen plain organic homemade ripe cooked boiled steamed grilled
   baked roast roasted fried sauteed toasted chopped sliced diced skinless boneless canned tinned`;

@@ -1,8 +1,9 @@
 import { formatCount, formatNumber, POUND, type UnitSystem } from '../common/index.ts';
 import type { Measure } from './ingredients/ingredient.ts';
 
-export const GRAMS_PER_OUNCE = (POUND.metricFactor * 1000) / 16;
-const MILLILITERS_PER_FLUID_OUNCE = 29.57;
+export const OUNCES_PER_POUND = 16;
+export const GRAMS_PER_OUNCE = (POUND.metricFactor * 1000) / OUNCES_PER_POUND;
+export const MILLILITERS_PER_FLUID_OUNCE = 29.57;
 const TEASPOONS_PER_TABLESPOON = 3;
 const QUARTER_SYMBOLS = ['', '¼', '½', '¾'];
 
