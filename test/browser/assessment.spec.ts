@@ -63,6 +63,6 @@ test('a result saved offline reaches another phone after reconnecting', async ({
 
   const otherPage = await browser.newPage();
   await openApp(otherPage, user, '/assess');
-  await expect(otherPage.getByLabel('Strength, score 60, Today')).toBeVisible();
+  await expect(otherPage.getByRole('button', { name: 'Strength 60 Today' })).toBeVisible();
   await otherPage.close();
 });

@@ -1,5 +1,6 @@
 import { describe, expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { openArea } from '../../../apps/mobile/components/assessment/navigation.ts';
 import { buildAssessmentResult, buildDomainScores } from '../../support/records/assessment.ts';
 import { pressButton, renderApp } from '../support/app.tsx';
 import { renderWithResults, saveEntry } from './support.ts';
@@ -21,13 +22,30 @@ describe('hub', () => {
   test('a tile prompts a retest after 8 weeks', async () => {
     await renderWithResults('/assess', [buildAssessmentResult({ takenOn: '2026-11-01' })]);
 
-    expect(screen.getByLabelText('Strength, score 73, 1 Nov, Retest due')).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /^Strength\s*73\s*1 Nov\s*Retest due$/ }),
+    ).toBeOnTheScreen();
   });
 
   test('an area says why a test is left out', async () => {
     await renderApp('/areas/cardio', { profile: { screeningFlags: ['injury'] } });
 
     expect(screen.getByText(/left out the 12-minute run, because .* an injury/)).toBeOnTheScreen();
+  });
+
+  test('an area says why its tests have no score', async () => {
+    await renderApp('/areas/bodyComposition', { profile: { screeningFlags: ['pregnancy'] } });
+
+    expect(screen.getByText(/isn’t scored during pregnancy/)).toBeOnTheScreen();
+  });
+
+  test('an area that a double tap opens twice is on the stack once', async () => {
+    await renderApp('/assess');
+    await act(async () => openArea('cardio'));
+    await act(async () => openArea('cardio'));
+    await pressButton('Back');
+
+    expect(screen.queryByRole('button', { name: 'Back' })).not.toBeOnTheScreen();
   });
 
   test.each([
@@ -47,6 +65,13 @@ describe('wellness age', () => {
     await renderWithResults('/wellness-age', buildDomainScores([60, 70]));
 
     expect(screen.getByText('Complete 3 areas to see your estimate')).toBeOnTheScreen();
+  });
+
+  test('the share card is in the first person', async () => {
+    await renderWithResults('/wellness-age', buildDomainScores([60, 70, 80]));
+    await pressButton('Share wellness age');
+
+    expect(screen.getByText('than my age')).toBeOnTheScreen();
   });
 
   test('each area shows the years that it adds or removes', async () => {

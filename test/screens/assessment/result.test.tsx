@@ -96,6 +96,15 @@ test('deleting a result recomputes the wellness age', async () => {
   expect(screen.getByText('34.0')).toBeOnTheScreen();
 });
 
+test('a failed deletion is reported', async () => {
+  const phone = await renderResult(buildScoredResult());
+  phone.keyValueStore.writeLimit = 0;
+  await pressButton('Delete result');
+  await pressButton('Delete');
+
+  expect(await screen.findByText(/That wasn’t saved/)).toBeOnTheScreen();
+});
+
 test('the share card carries the fixed wording', async () => {
   await renderResult(buildScoredResult());
   await pressButton('Share result');

@@ -92,31 +92,43 @@ describe('timer', () => {
     return phone;
   }
 
+  async function startVo2MaxTimer(variantName: RegExp) {
+    const phone = await renderApp('/tests/vo2Max');
+    await pressButton(variantName);
+    await pressButton('Start timer');
+    return phone;
+  }
+
   /** Moves the clock without running the timers in between, as on a locked phone. */
-  async function skipTime(phone: Awaited<ReturnType<typeof renderApp>>, durationMs: number) {
+  async function advanceClock(phone: Awaited<ReturnType<typeof renderApp>>, durationMs: number) {
     phone.services.clock.advanceTime(durationMs - 100);
     await advanceTimers(100);
   }
 
   test('a countdown plays three ticks, a start cue and a finish cue', async () => {
     const phone = await startTimer('/tests/chairStand30s');
-    for (let second = 0; second < 35; second++) await skipTime(phone, 1000);
+    for (let second = 0; second < 35; second++) await advanceClock(phone, 1000);
 
     expect(phone.services.playedCues).toEqual(['tick', 'tick', 'tick', 'start', 'finish']);
   });
 
   test('a countdown keeps running while the phone is locked', async () => {
     const phone = await startTimer('/tests/sitToStand1Min');
-    await skipTime(phone, LEAD_IN_MS + 40_000);
+    await advanceClock(phone, LEAD_IN_MS + 40_000);
 
     expect(screen.getByText('0:20')).toBeOnTheScreen();
   });
 
-  test('the screen stays awake only while the timer is open', async () => {
+  test('a running timer holds a wake lock', async () => {
     const phone = await startTimer('/tests/sitToStand1Min');
-    expect(phone.services.wakeLocks.size).toBe(1);
 
+    expect(phone.services.wakeLocks.size).toBe(1);
+  });
+
+  test('closing the timer releases its wake lock', async () => {
+    const phone = await startTimer('/tests/sitToStand1Min');
     await pressButton('Close');
+
     expect(phone.services.wakeLocks.size).toBe(0);
   });
 
@@ -124,7 +136,7 @@ describe('timer', () => {
     const phone = await renderApp('/tests/singleLegStanceEyesClosed');
     await typeText('Try 1', '8');
     await pressButton('Start timer');
-    await skipTime(phone, LEAD_IN_MS + 12_300);
+    await advanceClock(phone, LEAD_IN_MS + 12_300);
     await pressButton('Stop');
 
     expect(screen.getByLabelText('Try 2')).toHaveDisplayValue('12.3');
@@ -132,7 +144,7 @@ describe('timer', () => {
 
   test('the one-leg stand stops at 45 seconds', async () => {
     const phone = await startTimer('/tests/singleLegStanceEyesClosed');
-    await skipTime(phone, 60_000);
+    await advanceClock(phone, 60_000);
 
     expect(screen.getByLabelText('Try 1')).toHaveDisplayValue('45');
   });
@@ -145,26 +157,37 @@ describe('timer', () => {
   });
 
   test('the walk’s stopwatch fills the minutes and seconds', async () => {
-    const phone = await renderApp('/tests/vo2Max');
-    await pressButton(/1-mile walk/);
-    await pressButton('Start timer');
-    await skipTime(phone, LEAD_IN_MS + 930_000);
+    const phone = await startVo2MaxTimer(/1-mile walk/);
+    await advanceClock(phone, LEAD_IN_MS + 930_000);
     await pressButton('Stop');
-    await skipTime(phone, LEAD_IN_MS + 15_000);
+    await advanceClock(phone, LEAD_IN_MS + 15_000);
 
     expect(screen.getByLabelText('Walk minutes')).toHaveDisplayValue('15');
     expect(screen.getByLabelText('Seconds')).toHaveDisplayValue('30');
   });
 
-  test('the 12-minute run has a notification scheduled until its timer is closed', async () => {
-    const { services } = await renderApp('/tests/vo2Max');
-    await pressButton(/12-minute run/);
-    await pressButton('Start timer');
+  test('the walk’s stopwatch keeps running after a cancelled close', async () => {
+    const phone = await startVo2MaxTimer(/1-mile walk/);
+    await advanceClock(phone, LEAD_IN_MS + 600_000);
+    await pressButton('Close');
+    await pressButton('Keep going');
+
+    expect(screen.getByText('10:00')).toBeOnTheScreen();
+  });
+
+  test('the 12-minute run schedules a notification for its end', async () => {
+    const { services } = await startVo2MaxTimer(/12-minute run/);
+
     expect(services.notifications.scheduledById.get('test-timer')?.deliveryTime).toEqual(
       new Date('2027-01-07T09:12:05'),
     );
+  });
 
+  test('discarding the 12-minute run cancels its notification', async () => {
+    const { services } = await startVo2MaxTimer(/12-minute run/);
     await pressButton('Close');
+    await pressButton('Discard');
+
     expect(services.notifications.scheduledById.size).toBe(0);
   });
 });

@@ -10,9 +10,10 @@ interface HistoryChartProps {
   /** At least one value, oldest first. */
   history: readonly DatedValue[];
   color?: string;
+  minSpan?: number;
 }
 
-export function HistoryChart({ title, history, color }: HistoryChartProps): ReactNode {
+export function HistoryChart({ title, history, ...chartProps }: HistoryChartProps): ReactNode {
   const today = useToday();
   const points = sampleHistory(history).map(({ date, value }) => ({
     label: formatHistoryDate(date, today),
@@ -21,7 +22,7 @@ export function HistoryChart({ title, history, color }: HistoryChartProps): Reac
   return (
     <Column gap={spacing.xs}>
       <Text variant="overline">{title}</Text>
-      <TrendChart label={title} points={points} color={color} />
+      <TrendChart {...chartProps} label={title} points={points} />
     </Column>
   );
 }

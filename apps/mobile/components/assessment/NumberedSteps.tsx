@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { getTintStyle, radii, spacing } from '../../theme.ts';
+import { COMPACT_FONT_SCALE, getTintStyle, radii, spacing } from '../../theme.ts';
 import { Column, Row, Text } from '../ui/index.ts';
 
 interface NumberedStepsProps {
@@ -14,7 +14,7 @@ export function NumberedSteps({ steps, color }: NumberedStepsProps): ReactNode {
       {steps.map(({ title, detail }, index) => (
         <Row key={title} accessible gap={spacing.md}>
           <Column align="center" justify="center" style={[styles.number, getTintStyle(color)]}>
-            <Text variant="label" color={color} maxFontSizeMultiplier={1.3}>
+            <Text variant="label" color={color} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
               {index + 1}
             </Text>
           </Column>

@@ -6,7 +6,7 @@ import { colors, spacing } from '../../theme.ts';
 import { Card, Column, Icon, Row, Text } from '../ui/index.ts';
 import { CardFooter } from './CardFooter.tsx';
 import { DomainRadar } from './DomainRadar.tsx';
-import { Disclaimer } from './IconCaption.tsx';
+import { Disclaimer } from './Disclaimer.tsx';
 import { WellnessFigure, WellnessRequirement } from './WellnessFigure.tsx';
 
 const RADAR_RADIUS_RANGE = { min: 44, max: 72 };

@@ -18,11 +18,13 @@ export const DIFFERENCE_COLORS: Record<WellnessDifference['direction'], string> 
 
 interface WellnessFigureProps {
   wellnessAge: number;
-  align?: 'left' | 'center';
+  /** Centres the figure and words it in the first person. */
+  isOnShareCard?: boolean;
 }
 
 /** The wellness age and its difference from the user's age. */
-export function WellnessFigure({ wellnessAge, align }: WellnessFigureProps): ReactNode {
+export function WellnessFigure({ wellnessAge, isOnShareCard }: WellnessFigureProps): ReactNode {
+  const align = isOnShareCard ? 'center' : 'left';
   const { figure, suffix } = splitWellnessAge(wellnessAge);
   const { direction, text } = describeWellnessDifference(wellnessAge, useAge());
   return (
@@ -39,7 +41,7 @@ export function WellnessFigure({ wellnessAge, align }: WellnessFigureProps): Rea
         {text}
       </Text>
       <Text color={colors.mutedText} align={align}>
-        {direction === 'same' ? 'as your age' : 'than your age'}
+        {direction === 'same' ? 'as' : 'than'} {isOnShareCard ? 'my' : 'your'} age
       </Text>
     </Column>
   );

@@ -2,19 +2,19 @@ import type { FitnessDomain, TestCode } from '@fettle/domain/assessment';
 import { router } from 'expo-router';
 
 export function openArea(domain: FitnessDomain): void {
-  router.push(`/areas/${domain}`);
+  router.navigate(`/areas/${domain}`);
 }
 
 export function openTest(testCode: TestCode): void {
-  router.push(`/tests/${testCode}`);
+  router.navigate(`/tests/${testCode}`);
 }
 
 export function openResult(resultId: string): void {
-  router.push(`/results/${resultId}`);
+  router.navigate(`/results/${resultId}`);
 }
 
 export function openWellnessAge(): void {
-  router.push('/wellness-age');
+  router.navigate('/wellness-age');
 }
 
 export function returnToHub(): void {

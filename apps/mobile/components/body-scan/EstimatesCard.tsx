@@ -14,7 +14,8 @@ import { StyleSheet } from 'react-native';
 import { useProfile } from '../../hooks/useProfile.ts';
 import { colors, radii, spacing } from '../../theme.ts';
 import { CardFooter } from '../assessment/CardFooter.tsx';
-import { Disclaimer, IconCaption } from '../assessment/IconCaption.tsx';
+import { Disclaimer } from '../assessment/Disclaimer.tsx';
+import { IconCaption } from '../assessment/IconCaption.tsx';
 import { Card, Column, Pill, Row, Text } from '../ui/index.ts';
 import { BODY_DIAGRAM_HEIGHT, BodyDiagram } from './BodyDiagram.tsx';
 

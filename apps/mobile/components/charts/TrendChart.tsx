@@ -13,11 +13,18 @@ interface TrendChartProps {
   /** At least one point, oldest first. The points are equally spaced. */
   points: readonly ChartPoint[];
   color?: string;
+  /** The least range of the y axis, so that a small change is not drawn as a large one. */
+  minSpan?: number;
 }
 
-export function TrendChart({ label, points, color = colors.action }: TrendChartProps): ReactNode {
+export function TrendChart({
+  label,
+  points,
+  color = colors.action,
+  minSpan,
+}: TrendChartProps): ReactNode {
   const values = points.map((point) => point.value);
-  const axis = computeTrendAxis(values);
+  const axis = computeTrendAxis(values, minSpan);
   const lastIndex = points.length - 1;
   const data = values.map((value, index) => ({
     value: value - axis.min,

@@ -20,11 +20,13 @@ export function computeAxis(minValue: number, maxValue: number): Axis {
 }
 
 /** Leaves a margin below the lowest of `values`, because the x axis would clip its marker. */
-export function computeTrendAxis(values: readonly number[]): Axis {
+export function computeTrendAxis(values: readonly number[], minSpan = 0): Axis {
   const minValue = Math.min(...values);
   const maxValue = Math.max(...values);
-  const lowerBound = minValue - Math.max(0.2, (maxValue - minValue) / 10);
-  return computeAxis(minValue < 0 ? lowerBound : Math.max(0, lowerBound), maxValue);
+  const margin = Math.max(0.2, (maxValue - minValue) / 10);
+  const paddedMin = Math.min(minValue - margin, maxValue - minSpan);
+  const lowerBound = minValue < 0 ? paddedMin : Math.max(0, paddedMin);
+  return computeAxis(lowerBound, Math.max(maxValue, lowerBound + minSpan));
 }
 
 /** Returns the label of each tick, from the bottom: `0`, `5k`, `10k`. */

@@ -63,6 +63,17 @@ test.each([
   expect(resolveOffer('pushUp', { sex }).variants).toEqual(expected);
 });
 
+test.each([
+  [40, []],
+  [70, ['pushUp']],
+])('the strength tests listed as excluded at age %d are %j', (age, expected) => {
+  const offers = listTestOffers('strength', buildParticipant({ age }));
+
+  expect(offers.filter((offer) => offer.exclusion).map((offer) => offer.test.code)).toEqual(
+    expected,
+  );
+});
+
 test('a fixed variant applies to any sex and needs no norms', () => {
   const offer = selectTestProtocols(
     getFitnessTest('pushUp'),

@@ -13,8 +13,7 @@ import {
   type TestSubject,
   type TestVariant,
 } from './fitness-test.ts';
-import { findNormSource } from './norm-sources.ts';
-import { listNormTables } from './norms.ts';
+import { getMinNormAge, listNormTables } from './norms.ts';
 import type { UnscoredReason } from './schema.ts';
 
 export interface TestParticipant extends TestSubject {
@@ -77,10 +76,10 @@ export function resolveTestOffer(test: FitnessTest, participant: TestParticipant
   return selectTestProtocols(test, participant);
 }
 
-/** Returns an offer for each test of `domain` that has norms at any age. */
+/** Returns an offer for each test of `domain`, except those whose norms begin at a later age. */
 export function listTestOffers(domain: FitnessDomain, participant: TestParticipant): TestOffer[] {
   return FITNESS_TESTS.filter((test) => test.domain === domain)
-    .filter((test) => findNormSource(test.code, participant.age) !== undefined)
+    .filter((test) => getMinNormAge(test.code) <= participant.age)
     .map((test) => resolveTestOffer(test, participant));
 }
 
@@ -93,6 +92,18 @@ export function findScreeningReason(
   if (test.domain === 'bodyComposition' && flags.includes('pregnancy')) return 'pregnancy';
   if (protocol.usesHeartRate && flags.includes('betaBlocker')) return 'betaBlocker';
   return null;
+}
+
+/** Returns the screening flag that leaves an offered test of `domain` unscored, if any. */
+export function findDomainScreeningReason(
+  domain: FitnessDomain,
+  participant: TestParticipant,
+): UnscoredReason | undefined {
+  return listTestOffers(domain, participant)
+    .flatMap(({ test, protocols }) =>
+      protocols.map((protocol) => findScreeningReason(test, protocol, participant.flags)),
+    )
+    .find((reason) => reason !== null);
 }
 
 /** Returns the offered tests of `domain` that can give a score, in order of preference. */

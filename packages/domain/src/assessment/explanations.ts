@@ -31,13 +31,13 @@ const PROFESSIONAL_ADVICE: Partial<Record<UnscoredReason, string>> = {
 };
 
 /** The parts of `Better than 70% of men aged 40–49`. */
-export interface PercentileSentence {
+interface PercentileSentence {
   comparison: string;
   percentage: string;
   group: string;
 }
 
-export interface ScoreDistribution {
+interface ScoreDistribution {
   /** The position of the score on a standard normal curve. */
   zScore: number;
   worstLabel: string;

@@ -84,7 +84,7 @@ export interface NumberTestInput {
 }
 
 /** The sign of a reach. It is a separate input because the iOS number pad has no minus key. */
-export interface SignTestInput {
+interface SignTestInput {
   type: 'sign';
   key: TestInputKey;
   label: string;
@@ -105,6 +105,8 @@ export interface TimerPhase {
   durationSeconds: number;
   /** For a countdown that is long enough for the user to lock the phone. */
   hasEndNotification?: boolean;
+  /** For an effort that is too long to repeat after an accidental tap. */
+  requiresCancelConfirmation?: boolean;
   /** Makes the whole screen the stop button, for a user who cannot look at it. */
   isStoppedByAnyTap?: boolean;
   /** Returns the inputs that a stopwatch reading fills, given the `current` ones. */

@@ -41,10 +41,3 @@ export function formatTestName(testCode: TestCode, variant: TestVariant | null):
   const { name } = getFitnessTest(testCode);
   return variant === null ? name : `${name}, ${TEST_VARIANT_LABELS[variant].toLowerCase()}`;
 }
-
-/** Formats `+5`, `−1.0`. Zero has no sign. */
-export function formatSignedNumber(value: number, decimalCount: number): string {
-  const numeral = Math.abs(value).toFixed(decimalCount);
-  if (value === 0) return numeral;
-  return `${value < 0 ? '−' : '+'}${numeral}`;
-}

@@ -12,7 +12,7 @@ import { getScoringLimits, isInHealthyRange } from './scoring-limits.ts';
 
 const SCORE_INTERVAL = 10;
 
-export interface ScoreTarget {
+interface ScoreTarget {
   /** The next multiple of ten above the result's score. */
   score: number;
   /** The nearest raw value, at the precision of the display unit, that gets at least `score`. */

@@ -8,7 +8,7 @@ export const EVIDENCE_GRADE_LABELS = {
 };
 export type EvidenceGrade = keyof typeof EVIDENCE_GRADE_LABELS;
 
-export interface NormSource {
+interface NormSource {
   name: string;
   citation: string;
   population: string;

@@ -27,6 +27,12 @@ export function listNormTables(testCode: TestCode, age: number): NormTable[] {
   );
 }
 
+/** Returns `Infinity` for a test without norms. */
+export function getMinNormAge(testCode: TestCode): number {
+  const tables = NORM_TABLES.filter((table) => table.testCode === testCode);
+  return Math.min(...tables.map((table) => table.minAge));
+}
+
 /** Evaluates the polyline through `points` at `x`. The first and last segments are extended. */
 function interpolateLinearly(points: readonly Point[], x: number): number {
   const nextIndex = points.findIndex(([pointX]) => pointX >= x);

@@ -15,8 +15,6 @@ export interface PercentileInput {
   age: number;
   /** Selects the table of a test whose variants were measured on one sex each. */
   variant?: TestVariant | null;
-  /** Enables the low-weight guard of the waist test. */
-  bmi?: number;
 }
 
 /** Rounds to an integer. A half rounds up even if floating-point error left it just below. */
@@ -47,9 +45,9 @@ function computeTableScore(table: NormTable, rawValue: number): number {
 
 /** Returns the score from 1 to 99, or `null` if no table applies or a guard excludes the value. */
 export function computePercentile(input: PercentileInput): number | null {
-  const { testCode, rawValue, bmi } = input;
+  const { testCode, rawValue } = input;
   if (!Number.isFinite(rawValue)) throw new RangeError(`rawValue must be finite, got ${rawValue}`);
   const tables = selectNormTables(input);
-  if (tables.length === 0 || findGuardReason(testCode, rawValue, bmi) !== null) return null;
+  if (tables.length === 0 || findGuardReason(testCode, rawValue) !== null) return null;
   return roundHalfUp(mean(tables.map((table) => computeTableScore(table, rawValue))));
 }

@@ -1,7 +1,6 @@
+import { MIN_HEALTHY_BMI } from '../profile/index.ts';
 import type { TestCode } from './fitness-test.ts';
 import type { UnscoredReason } from './schema.ts';
-
-const MIN_HEALTHY_BMI = 18.5;
 
 interface ScoringLimits {
   /** A raw value beyond these bounds is scored as the bound. */

@@ -3,7 +3,7 @@ import { getFitnessTest } from './catalog/index.ts';
 import { listResultsBefore, sortResultsByTime } from './domain-scores.ts';
 import { type AssessmentResult, isScoredResult } from './schema.ts';
 
-export interface TestProgress {
+interface TestProgress {
   /** The results of the same test and variant up to and including this one, oldest first. */
   history: AssessmentResult[];
   /** `null` for the first result. `amount` is in the display unit. */

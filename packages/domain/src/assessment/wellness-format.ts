@@ -2,7 +2,7 @@ import { roundWellnessYears } from './wellness-age.ts';
 
 const MIN_DISPLAYED_AGE = 18;
 
-export interface WellnessAgeText {
+interface WellnessAgeText {
   figure: string;
   /** ` or younger`, or empty. */
   suffix: string;

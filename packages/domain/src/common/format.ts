@@ -11,6 +11,14 @@ export function formatNumber(value: number, maxDecimalCount = 0): string {
   return fractionPart === undefined ? groupedPart : `${groupedPart}.${fractionPart}`;
 }
 
+/** Formats `+1,250`, `−1.0`. Zero has no sign. */
+export function formatSignedNumber(value: number, decimalCount = 0): string {
+  const magnitude = Math.abs(value);
+  const numeral = decimalCount === 0 ? formatNumber(magnitude) : magnitude.toFixed(decimalCount);
+  if (value === 0) return numeral;
+  return `${value < 0 ? '−' : '+'}${numeral}`;
+}
+
 /** Formats a stored metric value in `unit`: `62.5 kg`, `135 lb`. */
 export function formatQuantity(metricValue: number, unit: DisplayUnit): string {
   return `${formatNumber(toDisplayValue(metricValue, unit), unit.decimalCount)} ${unit.symbol}`;

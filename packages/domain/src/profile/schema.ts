@@ -99,6 +99,8 @@ export const PROFILE_DEFAULTS: Omit<
   hasDuelReminders: true,
 };
 
+export const MIN_HEALTHY_BMI = 18.5;
+
 export function computeBmi(body: Pick<Profile, 'heightCm' | 'weightKg'>): number {
   return body.weightKg / (body.heightCm / 100) ** 2;
 }

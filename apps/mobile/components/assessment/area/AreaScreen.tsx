@@ -10,9 +10,9 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useTestParticipant } from '../../../hooks/assessment/useTestParticipant.ts';
 import { useToday } from '../../../hooks/useClock.ts';
 import { useRecords } from '../../../hooks/useRecords.ts';
-import { domainStyles, spacing } from '../../../theme.ts';
+import { spacing } from '../../../theme.ts';
 import { Card, Column, DetailScreen, Divider, SectionHeader } from '../../ui/index.ts';
-import { HistoryChart } from '../HistoryChart.tsx';
+import { ScoreHistoryChart } from '../ScoreHistoryChart.tsx';
 import { StartTestButton } from '../StartTestButton.tsx';
 import { AreaSummary } from './AreaSummary.tsx';
 import { ResultRow } from './ResultRow.tsx';
@@ -38,11 +38,7 @@ export function AreaScreen({ domain }: { domain: FitnessDomain }): ReactNode {
       {results.length > 0 && <SectionHeader title="History" />}
       {scores.length > 1 && (
         <Card>
-          <HistoryChart
-            title={`${name} score over time`}
-            history={scores}
-            color={domainStyles[domain].color}
-          />
+          <ScoreHistoryChart title={`${name} score over time`} history={scores} domain={domain} />
         </Card>
       )}
     </Column>

@@ -1,9 +1,15 @@
-import { describeTestOffer, type FitnessDomain, listTestOffers } from '@fettle/domain/assessment';
+import {
+  describeTestOffer,
+  findDomainScreeningReason,
+  type FitnessDomain,
+  listTestOffers,
+  UNSCORED_EXPLANATIONS,
+} from '@fettle/domain/assessment';
 import type { ReactNode } from 'react';
 import { useTestParticipant } from '../../../hooks/assessment/useTestParticipant.ts';
 import { getTestClipCode } from '../../media/clips.ts';
 import { Poster } from '../../media/Poster.tsx';
-import { ListCard, ListRow, SectionHeader } from '../../ui/index.ts';
+import { ListCard, ListRow, Notice, SectionHeader } from '../../ui/index.ts';
 import { IconCaption } from '../IconCaption.tsx';
 import { openTest } from '../navigation.ts';
 
@@ -11,9 +17,11 @@ import { openTest } from '../navigation.ts';
 export function TestList({ domain }: { domain: FitnessDomain }): ReactNode {
   const participant = useTestParticipant();
   const offers = listTestOffers(domain, participant);
+  const unscoredReason = findDomainScreeningReason(domain, participant);
   return (
     <>
       <SectionHeader title="Tests" />
+      {unscoredReason && <Notice message={UNSCORED_EXPLANATIONS[unscoredReason]} />}
       <ListCard>
         {offers.map(
           ({ test, protocols: [protocol] }) =>

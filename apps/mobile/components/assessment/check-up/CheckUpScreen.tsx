@@ -5,7 +5,8 @@ import { useAssessmentOverview } from '../../../hooks/assessment/useAssessmentOv
 import { type CheckUpController, useCheckUp } from '../../../hooks/assessment/useCheckUp.ts';
 import { useTestParticipant } from '../../../hooks/assessment/useTestParticipant.ts';
 import { Button, DetailScreen, ListCard, PageTitle, ProgressBar } from '../../ui/index.ts';
-import { EquipmentCaption, IconCaption } from '../IconCaption.tsx';
+import { EquipmentCaption } from '../EquipmentCaption.tsx';
+import { IconCaption } from '../IconCaption.tsx';
 import { openWellnessAge, returnToHub } from '../navigation.ts';
 import { WellnessCard } from '../WellnessCard.tsx';
 import { EndCheckUpButton, StepActions } from './CheckUpActions.tsx';

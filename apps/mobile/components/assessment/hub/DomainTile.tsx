@@ -4,7 +4,7 @@ import {
   type FitnessTest,
 } from '@fettle/domain/assessment';
 import { formatRelativeDate } from '@fettle/domain/common';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../../hooks/useClock.ts';
 import { colors, domainStyles, radii, spacing } from '../../../theme.ts';
@@ -12,10 +12,16 @@ import { Card, Column, Icon, ProgressBar, Row, Text, Touchable } from '../../ui/
 import { openArea, openTest } from '../navigation.ts';
 
 const START_BUTTON_WIDTH = 54;
+/** Larger text does not fit a tile that is half the screen wide. */
+const MAX_FONT_SCALE = 1.2;
 
 interface DomainTileProps {
   status: DomainStatus;
   isSuggested: boolean;
+}
+
+function TileText(props: ComponentProps<typeof Text>): ReactNode {
+  return <Text {...props} maxFontSizeMultiplier={MAX_FONT_SCALE} />;
 }
 
 /** Overlays the tile, because a screen reader cannot reach a button that is nested in another. */
@@ -27,16 +33,41 @@ function StartButton({ test }: { test: FitnessTest }): ReactNode {
       style={styles.start}
     >
       <View style={styles.startPill}>
-        <Text
-          variant="smallLabel"
-          color={colors.inverseText}
-          align="center"
-          maxFontSizeMultiplier={1.3}
-        >
+        <TileText variant="smallLabel" color={colors.inverseText} align="center">
           Start
-        </Text>
+        </TileText>
       </View>
     </Touchable>
+  );
+}
+
+function TileScore({ status }: { status: DomainStatus }): ReactNode {
+  if (!status.scoredResult) {
+    return (
+      <TileText color={colors.mutedText}>
+        {status.latestResult ? 'No score' : 'Not tested'}
+      </TileText>
+    );
+  }
+  return (
+    <TileText variant="headline" color={domainStyles[status.domain].color} style={styles.score}>
+      {status.scoredResult.score}
+    </TileText>
+  );
+}
+
+function TileDate({ text, isRetestDue }: { text: string; isRetestDue: boolean }): ReactNode {
+  return (
+    <Column align="flex-end" flex={1}>
+      <TileText variant="caption" style={isRetestDue && styles.compact}>
+        {text}
+      </TileText>
+      {isRetestDue && (
+        <TileText variant="smallLabel" color={colors.amber} style={styles.compact}>
+          Retest due
+        </TileText>
+      )}
+    </Column>
   );
 }
 
@@ -44,54 +75,28 @@ export function DomainTile({ status, isSuggested }: DomainTileProps): ReactNode 
   const { domain, latestResult, scoredResult, preferredTest, isRetestDue } = status;
   const { icon, color } = domainStyles[domain];
   const today = useToday();
-  const name = FITNESS_DOMAIN_LABELS[domain];
   const datedResult = scoredResult ?? latestResult;
-  const date = datedResult && formatRelativeDate(datedResult.takenOn, today);
-  const retestPrompt = isRetestDue && 'Retest due';
-  const placeholder = latestResult ? 'No score' : 'Not tested';
-  const labelParts = [
-    name,
-    scoredResult ? `score ${scoredResult.score}` : placeholder,
-    date,
-    retestPrompt,
-  ];
+  const dateText = datedResult && formatRelativeDate(datedResult.takenOn, today);
   const testToStart = isSuggested && !latestResult ? preferredTest : undefined;
 
   return (
     <View style={styles.cell}>
       <Card
         gap={2}
-        label={labelParts.filter(Boolean).join(', ')}
+
         onPress={() => openArea(domain)}
         style={styles.tile}
       >
         <Row gap={6}>
           <Icon name={icon} size={18} color={color} />
-          <Text variant="smallLabel" style={styles.name}>
-            {name}
-          </Text>
+          <TileText variant="smallLabel" style={styles.name}>
+            {FITNESS_DOMAIN_LABELS[domain]}
+          </TileText>
         </Row>
         <Column gap={6}>
           <Row justify="space-between" style={[styles.figures, testToStart && styles.besideStart]}>
-            {scoredResult ? (
-              <Text variant="headline" color={color} style={styles.score}>
-                {scoredResult.score}
-              </Text>
-            ) : (
-              <Text color={colors.mutedText}>{placeholder}</Text>
-            )}
-            {latestResult && (
-              <Column align="flex-end" flex={1}>
-                <Text variant="caption" style={isRetestDue && styles.compact}>
-                  {date}
-                </Text>
-                {isRetestDue && (
-                  <Text variant="smallLabel" color={colors.amber} style={styles.compact}>
-                    {retestPrompt}
-                  </Text>
-                )}
-              </Column>
-            )}
+            <TileScore status={status} />
+            {dateText !== undefined && <TileDate text={dateText} isRetestDue={isRetestDue} />}
             {!latestResult && !testToStart && (
               <Icon name="chevron-forward" size={16} color={colors.mutedText} />
             )}

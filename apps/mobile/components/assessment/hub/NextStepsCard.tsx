@@ -31,7 +31,7 @@ export function NextStepsCard({ overview, checkUp }: NextStepsCardProps): ReactN
       <ListRow
         {...describeCheckUp(checkUp)}
         leading={<IconTile name="clipboard" color={colors.action} />}
-        onPress={() => router.push('/check-up')}
+        onPress={() => router.navigate('/check-up')}
       />
     </ListCard>
   );

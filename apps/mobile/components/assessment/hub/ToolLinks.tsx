@@ -12,7 +12,7 @@ interface ToolLinkProps {
 
 function ToolLink({ label, icon, path }: ToolLinkProps): ReactNode {
   return (
-    <Touchable aria-label={label} onPress={() => router.push(path)} style={styles.link}>
+    <Touchable aria-label={label} onPress={() => router.navigate(path)} style={styles.link}>
       <Icon name={icon} size={22} />
       <Text variant="smallLabel" style={styles.label}>
         {label}

@@ -8,14 +8,16 @@ import { Button, ConfirmDialog, navigateBack } from '../../ui/index.ts';
 
 export function DeleteResultButton({ result }: { result: AssessmentResult }): ReactNode {
   const { store } = useUserSession();
-  const { showToast } = useToasts();
+  const { showToast, showError } = useToasts();
   const [isConfirming, setIsConfirming] = useState(false);
   const value = formatTestValue(result.testCode, result.rawValue, useProfile().units);
 
-  async function deleteResult(): Promise<void> {
-    await store.deleteRecord('assessmentResults', result);
+  /** Closes the screen first, which would otherwise show its not-found state while it closes. */
+  function deleteResult(): void {
     navigateBack();
-    showToast({ message: 'Result deleted' });
+    store
+      .deleteRecord('assessmentResults', result)
+      .then(() => showToast({ message: 'Result deleted' }), showError);
   }
 
   return (

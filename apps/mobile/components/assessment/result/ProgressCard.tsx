@@ -1,20 +1,19 @@
 import {
   type AssessmentResult,
   computeTestProgress,
-  formatSignedNumber,
   formatTestNumber,
   getFitnessTest,
   hasSameComparisonGroup,
   listScoreHistory,
 } from '@fettle/domain/assessment';
-import { formatRelativeDate } from '@fettle/domain/common';
+import { formatRelativeDate, formatSignedNumber } from '@fettle/domain/common';
 import { type ReactNode, useMemo } from 'react';
 import { useToday } from '../../../hooks/useClock.ts';
 import { useProfile } from '../../../hooks/useProfile.ts';
 import { useRecords } from '../../../hooks/useRecords.ts';
-import { colors, domainStyles } from '../../../theme.ts';
+import { colors } from '../../../theme.ts';
 import { Card, MetricTile, Row } from '../../ui/index.ts';
-import { HistoryChart } from '../HistoryChart.tsx';
+import { ScoreHistoryChart } from '../ScoreHistoryChart.tsx';
 import { IconCaption } from '../IconCaption.tsx';
 
 /** The test's score history, the change since the previous result and the personal best. */
@@ -28,11 +27,7 @@ export function ProgressCard({ result }: { result: AssessmentResult }): ReactNod
   );
   const scores = listScoreHistory(history);
   const chart = scores.length > 0 && (
-    <HistoryChart
-      title="Score over time"
-      history={scores}
-      color={domainStyles[result.domain].color}
-    />
+    <ScoreHistoryChart title="Score over time" history={scores} domain={result.domain} />
   );
 
   if (!change) {

@@ -3,6 +3,7 @@ import {
   FITNESS_DOMAIN_LABELS,
   type FitnessTest,
   isScoredResult,
+  type ScoredResult,
 } from '@fettle/domain/assessment';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -26,29 +27,42 @@ function ContinueCheckUpButton({ nextTest }: { nextTest: FitnessTest | undefined
   );
 }
 
-/** Sharing is the main action, unless `result` is a step of the check-up in progress. */
-export function ResultActions({ result }: { result: AssessmentResult }): ReactNode {
-  const { steps, pendingTests } = useCheckUp();
+interface ShareResultButtonProps {
+  result: ScoredResult;
+  isIconOnly?: boolean;
+}
+
+function ShareResultButton({ result, isIconOnly }: ShareResultButtonProps): ReactNode {
   const [isSharing, setIsSharing] = useState(false);
-  const isCheckUpStep = steps.some((step) => step.state === 'done' && step.result.id === result.id);
-  const isScored = isScoredResult(result);
-  const shareProps = {
+  const buttonProps = {
     label: 'Share result',
     icon: 'share-outline',
     onPress: () => setIsSharing(true),
   } as const;
-
   return (
-    <Row>
-      {isCheckUpStep && isScored && <IconButton {...shareProps} shape="square" size={56} />}
-      {isCheckUpStep && <ContinueCheckUpButton nextTest={pendingTests[0]} />}
-      {!isCheckUpStep && isScored && <Button {...shareProps} flex={1} />}
-      {!isCheckUpStep && !isScored && (
-        <Button label="See all areas" flex={1} onPress={returnToHub} />
+    <>
+      {isIconOnly ? (
+        <IconButton {...buttonProps} shape="square" size={56} />
+      ) : (
+        <Button {...buttonProps} />
       )}
-      {isSharing && isScored && (
-        <ResultShareSheet result={result} onClose={() => setIsSharing(false)} />
-      )}
-    </Row>
+      {isSharing && <ResultShareSheet result={result} onClose={() => setIsSharing(false)} />}
+    </>
   );
+}
+
+/** Sharing is the main action, unless `result` is a step of the check-up in progress. */
+export function ResultActions({ result }: { result: AssessmentResult }): ReactNode {
+  const { steps, pendingTests } = useCheckUp();
+  const isCheckUpStep = steps.some((step) => step.state === 'done' && step.result.id === result.id);
+  if (isCheckUpStep) {
+    return (
+      <Row>
+        {isScoredResult(result) && <ShareResultButton result={result} isIconOnly />}
+        <ContinueCheckUpButton nextTest={pendingTests[0]} />
+      </Row>
+    );
+  }
+  if (isScoredResult(result)) return <ShareResultButton result={result} />;
+  return <Button label="See all areas" onPress={returnToHub} />;
 }

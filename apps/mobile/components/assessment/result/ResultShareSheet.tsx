@@ -3,7 +3,7 @@ import { formatDate } from '@fettle/domain/common';
 import type { ReactNode } from 'react';
 import { ShareCardSheet } from '../../share/ShareCardSheet.tsx';
 import { Column, Text } from '../../ui/index.ts';
-import { Disclaimer } from '../IconCaption.tsx';
+import { Disclaimer } from '../Disclaimer.tsx';
 import { ScoreSummary } from '../ScoreSummary.tsx';
 import { DistributionCurve } from './DistributionCurve.tsx';
 

@@ -10,7 +10,8 @@ import { useAssessmentOverview } from '../../../hooks/assessment/useAssessmentOv
 import { useRecords } from '../../../hooks/useRecords.ts';
 import { colors, spacing } from '../../../theme.ts';
 import { Card, Icon, Pill, Row, Text } from '../../ui/index.ts';
-import { Disclaimer, IconCaption } from '../IconCaption.tsx';
+import { Disclaimer } from '../Disclaimer.tsx';
+import { IconCaption } from '../IconCaption.tsx';
 import { openWellnessAge } from '../navigation.ts';
 import { DIFFERENCE_COLORS, WellnessRequirement } from '../WellnessFigure.tsx';
 

@@ -18,6 +18,9 @@ import { EntryForm } from './EntryForm.tsx';
 import { TestInstructions } from './TestInstructions.tsx';
 import { TestPage } from './TestPage.tsx';
 
+/** A footer with more inputs does not fit above the keyboard of a small phone. */
+const MAX_FOOTER_INPUT_COUNT = 3;
+
 export interface RunnerOptions {
   isCameraOnly?: boolean;
   prefilledEntry?: TestEntry;
@@ -62,7 +65,8 @@ export function ProtocolRunner({
     );
   }
 
-  const footer = (
+  const fitsInFooter = protocol.inputs.length <= MAX_FOOTER_INPUT_COUNT;
+  const controls = (
     <>
       {test.camera && (
         <CameraOption hasAlternative={!isCameraOnly} onOpen={() => setIsCameraOpen(true)} />
@@ -77,8 +81,13 @@ export function ProtocolRunner({
     </>
   );
   return (
-    <TestPage test={test} description={describeTestAttempt(context, results)} footer={footer}>
+    <TestPage
+      test={test}
+      description={describeTestAttempt(context, results)}
+      footer={fitsInFooter && controls}
+    >
       <TestInstructions offer={offer} protocol={protocol} />
+      {!fitsInFooter && controls}
     </TestPage>
   );
 }

@@ -5,17 +5,15 @@ import {
   UNSCORED_EXPLANATIONS,
 } from '@fettle/domain/assessment';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useTestParticipant } from '../../../hooks/assessment/useTestParticipant.ts';
 import { domainStyles, spacing } from '../../../theme.ts';
 import { getTestClipCode } from '../../media/clips.ts';
 import { DemoVideo } from '../../media/DemoVideo.tsx';
 import { AdviceBanner } from '../../profile/AdviceNotice.tsx';
 import { Column, Notice } from '../../ui/index.ts';
-import { EquipmentCaption, IconCaption } from '../IconCaption.tsx';
+import { EquipmentCaption } from '../EquipmentCaption.tsx';
+import { IconCaption } from '../IconCaption.tsx';
 import { NumberedSteps } from '../NumberedSteps.tsx';
-
-const MAX_VIDEO_HEIGHT_FRACTION = 0.28;
 
 interface TestInstructionsProps {
   offer: TestOffer;
@@ -26,7 +24,6 @@ export function TestInstructions({
   offer: { test, exclusion },
   protocol,
 }: TestInstructionsProps): ReactNode {
-  const { height } = useWindowDimensions();
   const unscoredReason = findScreeningReason(test, protocol, useTestParticipant().flags);
   return (
     <>
@@ -40,11 +37,7 @@ export function TestInstructions({
         <EquipmentCaption equipment={protocol.equipment} />
         <IconCaption icon="shield-checkmark-outline" text={protocol.safetyNote} />
       </Column>
-      <DemoVideo
-        clipCode={getTestClipCode(test.code, protocol.variant)}
-        label={test.name}
-        style={{ maxHeight: height * MAX_VIDEO_HEIGHT_FRACTION }}
-      />
+      <DemoVideo clipCode={getTestClipCode(test.code, protocol.variant)} label={test.name} />
       <NumberedSteps steps={protocol.steps} color={domainStyles[test.domain].color} />
       {exclusion !== null && <IconCaption icon="eye-off-outline" text={exclusion} />}
     </>

@@ -1,40 +1,24 @@
-import type { TimerPhase } from '@fettle/domain/assessment';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useServices } from '../../../providers/services-context.ts';
-import { Button, IconButton, Sheet } from '../../ui/index.ts';
-import { TimerDial } from './TimerDial.tsx';
+import { Button, IconButton } from '../../ui/index.ts';
+import { type TimerProps, TimerSheet } from './TimerSheet.tsx';
 
-interface TimerButtonProps {
-  title: string;
-  phases: readonly TimerPhase[];
-  color: string;
+interface TimerButtonProps extends TimerProps {
   isPrimary: boolean;
   isIconOnly: boolean;
-  onPhaseFinish: (phase: TimerPhase, elapsedSeconds: number) => void;
 }
 
-/** Opens a sheet that runs `phases` in order, and closes it after the last one. */
-export function TimerButton({
-  title,
-  phases,
-  color,
-  isPrimary,
-  isIconOnly,
-  onPhaseFinish,
-}: TimerButtonProps): ReactNode {
-  const { notifications, keepScreenAwake } = useServices();
-  const [remainingPhases, setRemainingPhases] = useState<readonly TimerPhase[]>([]);
-  const [phase, ...laterPhases] = remainingPhases;
-  const isOpen = phase !== undefined;
-  useEffect(() => (isOpen ? keepScreenAwake() : undefined), [isOpen, keepScreenAwake]);
+export function TimerButton({ isPrimary, isIconOnly, ...timerProps }: TimerButtonProps): ReactNode {
+  const { notifications } = useServices();
+  const [isOpen, setIsOpen] = useState(false);
 
   async function startTimer(): Promise<void> {
     Keyboard.dismiss();
-    if (phases.some(({ hasEndNotification }) => hasEndNotification)) {
+    if (timerProps.phases.some(({ hasEndNotification }) => hasEndNotification)) {
       await notifications.requestPermission();
     }
-    setRemainingPhases(phases);
+    setIsOpen(true);
   }
 
   const buttonProps = { label: 'Start timer', icon: 'stopwatch', onPress: startTimer } as const;
@@ -45,19 +29,7 @@ export function TimerButton({
       ) : (
         <Button {...buttonProps} variant={isPrimary ? 'primary' : 'secondary'} flex={1} />
       )}
-      {phase && (
-        <Sheet title={title} isScrollable={false} onClose={() => setRemainingPhases([])}>
-          <TimerDial
-            key={laterPhases.length}
-            phase={phase}
-            color={color}
-            onFinish={(elapsedSeconds) => {
-              onPhaseFinish(phase, elapsedSeconds);
-              setRemainingPhases(laterPhases);
-            }}
-          />
-        </Sheet>
-      )}
+      {isOpen && <TimerSheet {...timerProps} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -1,16 +1,16 @@
 import {
   FITNESS_DOMAIN_LABELS,
-  formatSignedNumber,
   formatWellnessAge,
   getWellnessDirection,
   listWellnessContributions,
   type ScoredResult,
   type WellnessContribution,
 } from '@fettle/domain/assessment';
+import { formatSignedNumber } from '@fettle/domain/common';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAge } from '../../../hooks/useProfile.ts';
-import { colors, domainStyles, spacing } from '../../../theme.ts';
+import { COMPACT_FONT_SCALE, colors, domainStyles, spacing } from '../../../theme.ts';
 import {
   Card,
   Column,
@@ -50,14 +50,25 @@ function ContributionRow({
       <Row>
         <Icon name={icon} color={color} />
         <Column flex={1}>
-          <Text variant="smallLabel">{name}</Text>
-          <Text variant="caption">Score {result.score}</Text>
+          <Text variant="smallLabel" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {name}
+          </Text>
+          <Text variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            Score {result.score}
+          </Text>
         </Column>
         <View style={styles.plot}>
           <View style={[styles.bar, { left, width, backgroundColor: yearsColor }]} />
           <View style={styles.axis} />
         </View>
-        <Text variant="label" color={yearsColor} align="right" isTabular style={styles.years}>
+        <Text
+          variant="label"
+          color={yearsColor}
+          align="right"
+          isTabular
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.years}
+        >
           {yearsText}
         </Text>
       </Row>

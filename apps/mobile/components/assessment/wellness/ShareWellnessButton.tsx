@@ -4,7 +4,7 @@ import { spacing } from '../../../theme.ts';
 import { ShareCardSheet } from '../../share/ShareCardSheet.tsx';
 import { Button, Column, Text } from '../../ui/index.ts';
 import { DomainRadar } from '../DomainRadar.tsx';
-import { Disclaimer } from '../IconCaption.tsx';
+import { Disclaimer } from '../Disclaimer.tsx';
 import { WellnessFigure } from '../WellnessFigure.tsx';
 
 interface ShareWellnessButtonProps {
@@ -25,7 +25,7 @@ export function ShareWellnessButton({
           <Column align="center" gap={spacing.md}>
             <Column align="center">
               <Text variant="overline">Wellness age</Text>
-              <WellnessFigure wellnessAge={wellnessAge} align="center" />
+              <WellnessFigure wellnessAge={wellnessAge} isOnShareCard />
             </Column>
             <DomainRadar domainScores={domainScores} radius={72} />
             <Disclaimer />

@@ -47,6 +47,7 @@ const WALK_PROTOCOL: TestProtocol = {
       instruction: 'Walk one mile',
       leadInInstruction: 'Get ready',
       durationSeconds: MAX_WALK_MIN * 60,
+      requiresCancelConfirmation: true,
       recordTime: (elapsedSeconds) => ({
         minutes: Math.floor(elapsedSeconds / 60),
         seconds: Math.floor(elapsedSeconds % 60),
@@ -96,7 +97,13 @@ const RUN_PROTOCOL: TestProtocol = {
   ],
   safetyNote:
     'This is an all-out effort for regular runners. Stop if you feel dizzy or have chest pain.',
-  timerPhases: [{ ...buildCountdown('Run as far as you can', 720), hasEndNotification: true }],
+  timerPhases: [
+    {
+      ...buildCountdown('Run as far as you can', 720),
+      hasEndNotification: true,
+      requiresCancelConfirmation: true,
+    },
+  ],
   inputs: [buildNumberInput('distanceM', 'Distance', { min: 750, max: 4500 }, DISTANCE_UNITS)],
   deriveValue: (measurements) => estimateRunVo2Max(getMeasurement(measurements, 'distanceM')),
   isMaximal: true,
