@@ -63,6 +63,10 @@ export class RecordStore {
     return this.replica.profile?.fields ?? null;
   }
 
+  getProfileUpdateTime(): Instant | undefined {
+    return this.replica.profile?.updatedAt;
+  }
+
   getRecords<Name extends UndatedCollection>(collection: Name): readonly RecordOf<Name>[] {
     return this.getPartition(collection, null) ?? [];
   }

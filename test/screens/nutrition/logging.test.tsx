@@ -83,6 +83,19 @@ test('a new portion and amount recompute the calories', async () => {
   expect(screen.getByLabelText('Calories')).toHaveDisplayValue('178');
 });
 
+test('an amount typed before its unit is kept', async () => {
+  await renderApp('/nutrition');
+  await pressButton('Add food');
+  await typeText('Search foods', 'banana');
+  await pressButton(/medium banana/);
+
+  await typeText('Amount', '200');
+  await pressControl('radio', 'grams');
+  await pressButton('Add to log');
+
+  await expectEatenKcal(178);
+});
+
 test('a recent food can be logged again', async () => {
   await renderApp('/nutrition', { changes: [CROISSANT] });
 

@@ -49,6 +49,19 @@ test('the day on which the goal changed keeps the new target', async () => {
   expect(await screen.findByText('of 1,903 kcal')).toBeOnTheScreen();
 });
 
+test('yesterday has the target of a goal that changed while the tab was closed', async () => {
+  const phone = await renderApp('/nutrition');
+  phone.services.clock.advanceTime(DAY_MS);
+  await phone.launchApp('/assess');
+  await changeGoalToFatLoss();
+
+  phone.services.clock.advanceTime(2 * DAY_MS);
+  await phone.launchApp('/nutrition');
+  await pressButton('Previous day');
+
+  expect(await screen.findByText('of 1,903 kcal')).toBeOnTheScreen();
+});
+
 test('a new allergy removes a meal from today’s plan', async () => {
   await renderApp('/nutrition', { changes: [SALMON_PLAN] });
 
@@ -105,6 +118,14 @@ test('a user with a screening flag sees the advice banner', async () => {
   await renderApp('/nutrition', { profile: { screeningFlags: ['glp1'] } });
 
   expect(await screen.findByText(/Ask a doctor or dietitian/)).toBeOnTheScreen();
+});
+
+test('a fat loss goal is labelled as a pregnancy plan during pregnancy', async () => {
+  await renderApp('/nutrition', {
+    profile: { goalPath: 'fatLoss', screeningFlags: ['pregnancy'] },
+  });
+
+  expect(await screen.findByText('Pregnancy plan')).toBeOnTheScreen();
 });
 
 test.each(['/meals/2027-01-07/brunch', '/meals/someday/dinner'])(

@@ -18,7 +18,7 @@ function MacroBar({ label, color, eatenGrams, targetGrams }: MacroBarProps): Rea
   const targetText = `${formatNumber(targetGrams)} g`;
   return (
     <Column accessible role="img" aria-label={`${label}: ${eatenText} of ${targetText}`} gap={5}>
-      <Row justify="space-between" gap={spacing.xs}>
+      <Row justify="space-between" gap={0} style={styles.macroHeading}>
         <Text variant="smallLabel">{label}</Text>
         <Text variant="caption" align="right">
           <Text variant="smallLabel">{eatenText}</Text> / {targetText}
@@ -57,4 +57,5 @@ export function DayTotals({ plan, eaten }: { plan: MealPlan; eaten: Nutrients })
 const styles = StyleSheet.create({
   totals: { paddingHorizontal: spacing.lg, paddingVertical: 14 },
   kcal: { fontSize: 30 },
+  macroHeading: { flexWrap: 'wrap', columnGap: spacing.xs },
 });

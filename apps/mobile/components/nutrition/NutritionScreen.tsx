@@ -1,6 +1,10 @@
 import { addCalendarDays, getWeekStart } from '@fettle/domain/common';
-import { type FoodLog, getLastMealPlanDate, sumNutrients } from '@fettle/domain/nutrition';
-import { GOAL_PATH_LABELS } from '@fettle/domain/profile';
+import {
+  type FoodLog,
+  getLastMealPlanDate,
+  getNutritionGoalLabel,
+  sumNutrients,
+} from '@fettle/domain/nutrition';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -22,7 +26,7 @@ import { WeekTrend } from './WeekTrend.tsx';
 
 export function NutritionScreen(): ReactNode {
   useTodayPlanSnapshot();
-  const { goalPath } = useProfile();
+  const goalLabel = getNutritionGoalLabel(useProfile());
   const today = useToday();
   const [date, selectDate] = useSelectedDate(today);
   const [editedLog, setEditedLog] = useState<FoodLog | null>(null);
@@ -42,11 +46,11 @@ export function NutritionScreen(): ReactNode {
         label="Add food"
         icon="add"
         size="medium"
-        onPress={() => router.push(date === today ? '/food/add' : `/food/add?date=${date}`)}
+        onPress={() => router.navigate(date === today ? '/food/add' : `/food/add?date=${date}`)}
       />
     );
   return (
-    <TabScreen overline={`${GOAL_PATH_LABELS[goalPath]} plan`} title="Nutrition" footer={footer}>
+    <TabScreen overline={`${goalLabel} plan`} title="Nutrition" footer={footer}>
       <NutritionAdviceBanner />
       <Card gap={0} style={styles.dayCard}>
         <DateStepper date={date} maxDate={getLastMealPlanDate(today)} onChange={selectDate} />

@@ -18,19 +18,19 @@ export function PlanLinks(): ReactNode {
           leading={<IconTile name="calendar" />}
           title="Week ahead"
           description="See and swap the next seven days"
-          onPress={() => router.push('/meals/week')}
+          onPress={() => router.navigate('/meals/week')}
         />
         <ListRow
           leading={<IconTile name="calculator" color={colors.blue} />}
           title="How this is worked out"
           description="The sums behind your targets"
-          onPress={() => router.push('/meals/targets')}
+          onPress={() => router.navigate('/meals/targets')}
         />
         <ListRow
           leading={<IconTile name="leaf" color={colors.teal} />}
           title="Diet and allergies"
           description={`${DIET_LABELS[dietPref]} · ${allergyText}`}
-          onPress={() => router.push('/settings/diet')}
+          onPress={() => router.navigate('/settings/diet')}
         />
       </ListCard>
     </>

@@ -13,7 +13,7 @@ interface MealRowProps {
 }
 
 function openRecipe({ meal, date }: MealRowProps): void {
-  router.push(`/meals/${date}/${meal.code}`);
+  router.navigate(`/meals/${date}/${meal.code}`);
 }
 
 /** A meal that opens its recipe. */

@@ -28,10 +28,13 @@ export const ServingFields = withForm({
       for (const name of listKeys(nutrients)) form.setFieldValue(name, nutrients[name]);
     }
 
+    /** Keeps a typed quantity, because many users enter the number before they choose its unit. */
     function selectServing(serving: Serving): void {
       form.setFieldValue('serving', serving);
-      form.setFieldValue('quantity', serving.defaultQuantity);
-      fillNutrients(serving, serving.defaultQuantity);
+      if (!form.getFieldMeta('quantity')?.isDirty) {
+        form.setFieldValue('quantity', serving.defaultQuantity, { dontUpdateMeta: true });
+      }
+      fillNutrients(serving, form.getFieldValue('quantity'));
     }
 
     if (!selectedServing) return null;
@@ -58,7 +61,7 @@ export const ServingFields = withForm({
             aria-label="Portion"
             keyboardShouldPersistTaps="handled"
             showsHorizontalScrollIndicator={false}
-            style={styles.scroller}
+            style={styles.scrollView}
             contentContainerStyle={styles.servings}
           >
             {servings.map((serving) => (
@@ -78,6 +81,6 @@ export const ServingFields = withForm({
 });
 
 const styles = StyleSheet.create({
-  scroller: { marginHorizontal: -spacing.gutter },
+  scrollView: { marginHorizontal: -spacing.gutter },
   servings: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
 });

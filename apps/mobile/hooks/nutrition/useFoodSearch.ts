@@ -2,7 +2,7 @@ import type * as FoodSearchModule from '@fettle/domain/food-search';
 import { useEffect, useState } from 'react';
 import { useToasts } from '../../providers/toast-context.ts';
 
-export type FoodSearch = typeof FoodSearchModule;
+type FoodSearch = typeof FoodSearchModule;
 
 /** Loads the food table after the first render. Returns `undefined` until it has loaded. */
 export function useFoodSearch(): FoodSearch | undefined {

@@ -1,4 +1,4 @@
-import type { LocalDate } from '@fettle/domain/common';
+import { type LocalDate, toLocalDate } from '@fettle/domain/common';
 import { type MealPlan, type MealPlanContext, resolveMealPlan } from '@fettle/domain/nutrition';
 import { useMemo } from 'react';
 import { useUserSession } from '../../providers/auth-context.ts';
@@ -14,14 +14,17 @@ export function createMealPlanSave(plan: MealPlan, options: { isAutomatic: boole
 /** Returns the inputs of the plans from `firstDate` on, or `undefined` while storage is read. */
 export function useMealPlanContext(firstDate: LocalDate): MealPlanContext | undefined {
   const profile = useProfile();
-  const { birthDate } = useUserSession().account;
+  const { account, store } = useUserSession();
+  const { birthDate } = account;
+  const profileUpdateTime = store.getProfileUpdateTime();
+  const profileUpdatedOn = profileUpdateTime && toLocalDate(profileUpdateTime);
   const today = useToday();
   const { records: storedPlans, isLoading } = useLatestRecords('nutritionPlans', (plans) =>
     plans.some((plan) => plan.date <= firstDate),
   );
   return useMemo(
-    () => (isLoading ? undefined : { profile, birthDate, today, storedPlans }),
-    [isLoading, profile, birthDate, today, storedPlans],
+    () => (isLoading ? undefined : { profile, profileUpdatedOn, birthDate, today, storedPlans }),
+    [isLoading, profile, profileUpdatedOn, birthDate, today, storedPlans],
   );
 }
 

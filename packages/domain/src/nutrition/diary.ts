@@ -64,7 +64,7 @@ export function suggestMealSlot(hour: number): MealSlot {
   return hour >= 18 && hour < 22 ? 'dinner' : 'snack';
 }
 
-export interface IntakeSummary {
+interface IntakeSummary {
   days: { date: LocalDate; kcal: number }[];
   /** The mean of the logged days before `today`, or `null` if there are none. */
   dailyMean: Nutrients | null;

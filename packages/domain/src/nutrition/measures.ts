@@ -7,8 +7,8 @@ export const MILLILITERS_PER_FLUID_OUNCE = 29.57;
 const TEASPOONS_PER_TABLESPOON = 3;
 const QUARTER_SYMBOLS = ['', '¼', '½', '¾'];
 
-/** Rounds to a positive multiple of `step`, so that no ingredient is rounded away. */
-function roundToStep(value: number, step: number): number {
+/** The result is at least `step`, so that no amount rounds to zero. */
+function roundToPositiveMultiple(value: number, step: number): number {
   return Math.max(1, Math.round(value / step)) * step;
 }
 
@@ -22,19 +22,22 @@ function getTeaspoonStep(teaspoonCount: number): number {
 export function roundToMeasure(grams: number, measure: Measure): number {
   switch (measure.type) {
     case 'weight':
-      return roundToStep(grams, grams < 100 ? 5 : 10);
+      return roundToPositiveMultiple(grams, grams < 100 ? 5 : 10);
     case 'volume':
-      return roundToStep(grams, 25);
+      return roundToPositiveMultiple(grams, 25);
     case 'spoon':
-      return roundToStep(grams, measure.unitGrams * getTeaspoonStep(grams / measure.unitGrams));
+      return roundToPositiveMultiple(
+        grams,
+        measure.unitGrams * getTeaspoonStep(grams / measure.unitGrams),
+      );
     case 'count':
-      return roundToStep(grams, measure.unitGrams * measure.step);
+      return roundToPositiveMultiple(grams, measure.unitGrams * measure.step);
   }
 }
 
 /** Formats `value` to the nearest `step`, which is a multiple of a quarter: `½`, `2`, `1¾`. */
 function formatFraction(value: number, step: number): string {
-  const quarterCount = roundToStep(value, step) * 4;
+  const quarterCount = roundToPositiveMultiple(value, step) * 4;
   const wholeCount = Math.floor(quarterCount / 4);
   return `${wholeCount === 0 ? '' : wholeCount}${QUARTER_SYMBOLS[quarterCount % 4]}`;
 }

@@ -46,6 +46,16 @@ test('a past day without a plan has the targets last stored before it', () => {
   expect(resolveMealPlan(YESTERDAY, buildContext(storedPlans)).kcalTarget).toBe(2617);
 });
 
+test('a past day without a plan has the targets of a profile that was saved before it', () => {
+  const oldPlan = resolveMealPlan('2027-01-02', buildContext());
+  const context = {
+    ...buildContext([oldPlan], { goalPath: 'fatLoss' }),
+    profileUpdatedOn: '2027-01-04',
+  };
+
+  expect(resolveMealPlan(YESTERDAY, context).kcalTarget).toBe(1903);
+});
+
 test('a past day omits a meal that a new allergy excludes', () => {
   const context = buildContext([swapDinner(YESTERDAY, 'salmonPotatoes')], { allergies: ['fish'] });
 

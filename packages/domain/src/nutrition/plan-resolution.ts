@@ -5,10 +5,12 @@ import type { Nutrients } from './nutrients.ts';
 import { generateMealPlan } from './planner.ts';
 import type { MealPlan, PlannedMeal } from './schema.ts';
 import { applyMealSwaps, type MealSwap } from './swaps.ts';
-import { calculateNutritionTargets } from './targets.ts';
+import { computeNutritionTargets } from './targets.ts';
 
 export interface MealPlanContext {
   profile: Profile;
+  /** The day of the last change to `profile`. The default is `today`. */
+  profileUpdatedOn?: LocalDate;
   birthDate: LocalDate;
   today: LocalDate;
   storedPlans: readonly MealPlan[];
@@ -26,14 +28,18 @@ export function findStoredMealPlan(
   return context.storedPlans.find((plan) => plan.date === date);
 }
 
-/** A past day takes the targets last stored before it, or else those first stored after it. */
+/**
+ * A past day before the last profile change takes the targets last stored before it, or else those
+ * first stored after it. Any other day takes those of the current profile.
+ */
 function resolveTargets(date: LocalDate, context: MealPlanContext): Nutrients {
-  if (date < context.today) {
+  const { today, profileUpdatedOn = today } = context;
+  if (date < today && date < profileUpdatedOn) {
     const plans = sortByKey(context.storedPlans, (plan) => plan.date);
     const source = plans.filter((plan) => plan.date < date).at(-1) ?? plans[0];
     if (source) return { ...source, kcal: source.kcalTarget };
   }
-  return calculateNutritionTargets(context.profile, computeAge(context.birthDate, date)).targets;
+  return computeNutritionTargets(context.profile, computeAge(context.birthDate, date)).targets;
 }
 
 /** Returns the previous day's dinner if it is past or swapped, and so outside the rotation. */

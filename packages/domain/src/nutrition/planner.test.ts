@@ -22,7 +22,7 @@ import type { Recipe } from './recipes/recipe.ts';
 import { type MealPlan, nutritionPlanSchema } from './schema.ts';
 import { describeMealPlanShortfall } from './shortfall.ts';
 import { listMealAlternatives } from './swaps.ts';
-import { calculateNutritionTargets } from './targets.ts';
+import { computeNutritionTargets } from './targets.ts';
 
 const EXCLUDED_ORIGINS = {
   none: [],
@@ -60,7 +60,7 @@ const anyScenario = buildScenarioArbitrary(anyBody, ALLERGENS.length);
 const typicalScenario = buildScenarioArbitrary(typicalBody, 2);
 
 function planDay({ profile, age, date }: { profile: Profile; age: number; date: string }) {
-  const { targets } = calculateNutritionTargets(profile, age);
+  const { targets } = computeNutritionTargets(profile, age);
   return generateMealPlan({ date, targets, preferences: profile });
 }
 

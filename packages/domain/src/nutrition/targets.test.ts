@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 import { buildProfile } from '../../../../test/support/users.ts';
 import { type Profile, suggestTrainingWeekdays } from '../profile/index.ts';
-import { calculateNutritionTargets } from './targets.ts';
+import { computeNutritionTargets } from './targets.ts';
 
 /** The default is a man of 40, 180 cm and 80 kg who trains three days a week. */
 function getTargets(overrides: Partial<Profile>, age = 40) {
-  return calculateNutritionTargets(buildProfile(overrides), age).targets;
+  return computeNutritionTargets(buildProfile(overrides), age).targets;
 }
 
 test.each([
@@ -13,7 +13,7 @@ test.each([
   ['female', 1564],
   ['unspecified', 1647],
 ] as const)('resting energy for sex %s is %i kcal', (sex, expectedKcal) => {
-  expect(calculateNutritionTargets(buildProfile({ sex }), 40).restingKcal).toBe(expectedKcal);
+  expect(computeNutritionTargets(buildProfile({ sex }), 40).restingKcal).toBe(expectedKcal);
 });
 
 test.each([
@@ -37,7 +37,7 @@ test.each([
 test('limits the deficit to 500 kcal', () => {
   const profile = buildProfile({ goalPath: 'fatLoss', weightKg: 130 });
 
-  expect(calculateNutritionTargets(profile, 40).adjustment.kcal).toBe(-500);
+  expect(computeNutritionTargets(profile, 40).adjustment.kcal).toBe(-500);
 });
 
 test.each<[string, Partial<Profile>]>([
@@ -48,7 +48,7 @@ test.each<[string, Partial<Profile>]>([
 ])('fat loss has no deficit for reason %s', (reason, overrides) => {
   const profile = buildProfile({ goalPath: 'fatLoss', ...overrides });
 
-  expect(calculateNutritionTargets(profile, 40).adjustment).toEqual({ kcal: 0, reason });
+  expect(computeNutritionTargets(profile, 40).adjustment).toEqual({ kcal: 0, reason });
 });
 
 test.each([

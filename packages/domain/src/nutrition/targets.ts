@@ -1,8 +1,10 @@
 import { clampToRange } from '../common/index.ts';
 import {
   computeBmi,
+  GOAL_PATH_LABELS,
   type GoalPath,
   listScreeningFlags,
+  MIN_HEALTHY_BMI,
   type Profile,
   type Sex,
 } from '../profile/index.ts';
@@ -15,7 +17,6 @@ const PREGNANCY_KCAL_BY_TRIMESTER = { 1: 0, 2: 340, 3: 450 };
 const MAX_DEFICIT_KCAL = 500;
 const MAX_DEFICIT_FRACTION = 0.2;
 const SURPLUS_FRACTION = 0.1;
-const MIN_DEFICIT_BMI = 18.5;
 
 const PROTEIN_GRAMS_PER_KG: Record<GoalPath, number> = {
   fatLoss: 1.6,
@@ -68,7 +69,7 @@ function computeEnergyAdjustment(profile: Profile, maintenanceKcal: number): Ene
   }
   if (profile.goalPath !== 'fatLoss') return { kcal: 0, reason: 'maintenance' };
   if (flags.includes('glp1')) return { kcal: 0, reason: 'glp1' };
-  if (computeBmi(profile) < MIN_DEFICIT_BMI) return { kcal: 0, reason: 'lowWeight' };
+  if (computeBmi(profile) < MIN_HEALTHY_BMI) return { kcal: 0, reason: 'lowWeight' };
   const deficitKcal = Math.min(MAX_DEFICIT_KCAL, maintenanceKcal * MAX_DEFICIT_FRACTION);
   return { kcal: -Math.round(deficitKcal), reason: 'deficit' };
 }
@@ -84,8 +85,13 @@ function computeProteinTarget(profile: Profile): ProteinTarget {
   return { grams: Math.round(weightKg * gramsPerKg), gramsPerKg, basis };
 }
 
+/** Pregnancy replaces the goal's energy adjustment, so it also replaces the goal's label. */
+export function getNutritionGoalLabel({ screeningFlags, goalPath }: Profile): string {
+  return screeningFlags.includes('pregnancy') ? 'Pregnancy' : GOAL_PATH_LABELS[goalPath];
+}
+
 /** Computes the daily targets for `profile` at `age` completed years. */
-export function calculateNutritionTargets(profile: Profile, age: number): TargetCalculation {
+export function computeNutritionTargets(profile: Profile, age: number): TargetCalculation {
   const { weightKg, heightCm, sex, trainingWeekdays } = profile;
   const restingKcal = Math.round(
     10 * weightKg + 6.25 * heightCm - 5 * age + RESTING_KCAL_OFFSETS[sex],

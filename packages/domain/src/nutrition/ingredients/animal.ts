@@ -1,7 +1,7 @@
 import {
   BY_VOLUME,
   BY_WEIGHT,
-  countWhole,
+  measureByItem,
   defineIngredients,
   measureBySpoon,
 } from './ingredient.ts';
@@ -34,7 +34,7 @@ export const ANIMAL_PRODUCT_INGREDIENTS = defineIngredients('animalProduct', {
   creamCheese: ['Cream cheese', '01017', BY_WEIGHT, 'milk'],
   butter: ['Butter', '01001', measureBySpoon(5), 'milk'],
   eggNoodles: ['Egg noodles, dry', '20109', BY_WEIGHT, 'eggs', 'gluten'],
-  eggs: ['Eggs', '01123', countWhole(50), 'eggs'],
+  eggs: ['Eggs', '01123', measureByItem(50), 'eggs'],
   feta: ['Feta', '01019', BY_WEIGHT, 'milk'],
   greekYogurt: ['Low-fat Greek yoghurt', '01287', BY_WEIGHT, 'milk'],
   honey: ['Honey', '19296', measureBySpoon(7)],

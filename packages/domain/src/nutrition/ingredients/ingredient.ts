@@ -28,11 +28,11 @@ export function measureBySpoon(teaspoonGrams: number): Measure {
   return { type: 'spoon', unitGrams: teaspoonGrams };
 }
 
-export function countWhole(unitGrams: number, unitName?: string): Measure {
+export function measureByItem(unitGrams: number, unitName?: string): Measure {
   return { type: 'count', unitGrams, step: 1, unitName };
 }
 
-export function countHalves(unitGrams: number): Measure {
+export function measureByHalfItem(unitGrams: number): Measure {
   return { type: 'count', unitGrams, step: 0.5 };
 }
 

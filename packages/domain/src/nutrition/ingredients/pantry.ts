@@ -1,8 +1,8 @@
 import {
   BY_VOLUME,
   BY_WEIGHT,
-  countHalves,
-  countWhole,
+  measureByHalfItem,
+  measureByItem,
   defineIngredients,
   measureBySpoon,
 } from './ingredient.ts';
@@ -13,20 +13,20 @@ const SOY_YOGURT_LABEL = { kcal: 46, proteinG: 4, carbsG: 2.1, fatG: 2.3 };
 
 export const PANTRY_INGREDIENTS = defineIngredients('plant', {
   // Grains
-  bagel: ['Bagel', '18001', countHalves(90), 'gluten', 'sesame', 'soy'],
-  bread: ['Wholemeal bread', '18075', countWhole(36, 'slice'), 'gluten', 'soy'],
-  cornTortillas: ['Corn tortillas (100% corn)', '18363', countWhole(24)],
+  bagel: ['Bagel', '18001', measureByHalfItem(90), 'gluten', 'sesame', 'soy'],
+  bread: ['Wholemeal bread', '18075', measureByItem(36, 'slice'), 'gluten', 'soy'],
+  cornTortillas: ['Corn tortillas (100% corn)', '18363', measureByItem(24)],
   couscous: ['Couscous, dry', '20028', BY_WEIGHT, 'gluten'],
   oats: ['Rolled oats', '08120', BY_WEIGHT, 'gluten'],
   pasta: ['Egg-free pasta, dry', '20120', BY_WEIGHT, 'gluten'],
-  pita: ['Wholemeal pitta', '18042', countHalves(60), 'gluten'],
+  pita: ['Wholemeal pitta', '18042', measureByHalfItem(60), 'gluten'],
   quinoa: ['Quinoa, dry', '20035', BY_WEIGHT],
   rice: ['Rice, dry', '20044', BY_WEIGHT],
-  riceCakes: ['Plain rice cakes', '19816', countWhole(9), 'sesame'],
+  riceCakes: ['Plain rice cakes', '19816', measureByItem(9), 'sesame'],
   riceNoodles: ['Rice noodles, dry', '20133', BY_WEIGHT],
-  ryeBread: ['Rye bread', '18060', countWhole(32, 'slice'), 'gluten', 'soy', 'sesame', 'lupin'],
-  sourdough: ['Sourdough bread', '18029', countWhole(40, 'slice'), 'gluten'],
-  wrap: ['Wholemeal wraps', '28295', countWhole(41), 'gluten', 'soy'],
+  ryeBread: ['Rye bread', '18060', measureByItem(32, 'slice'), 'gluten', 'soy', 'sesame', 'lupin'],
+  sourdough: ['Sourdough bread', '18029', measureByItem(40, 'slice'), 'gluten'],
+  wrap: ['Wholemeal wraps', '28295', measureByItem(41), 'gluten', 'soy'],
 
   // Pulses and plant proteins
   blackBeans: ['Tinned black beans, drained', '16015', BY_WEIGHT],

@@ -1,0 +1,88 @@
+import {
+  formatCount,
+  formatNumber,
+  formatQuantity,
+  formatSignedNumber,
+  getMassUnit,
+} from '@fettle/domain/common';
+import {
+  type EnergyAdjustment,
+  getNutritionGoalLabel,
+  type TargetCalculation,
+} from '@fettle/domain/nutrition';
+import type { ReactNode } from 'react';
+import { useProfile } from '../../hooks/useProfile.ts';
+import { colors } from '../../theme.ts';
+import { type IconName, IconTile, ListCard, ListRow, SectionHeader, Text } from '../ui/index.ts';
+import { formatKcal } from './display.ts';
+
+const ADJUSTMENT_DESCRIPTIONS: Record<EnergyAdjustment['reason'], string> = {
+  maintenance: 'Enough to keep your weight steady',
+  deficit: 'A 20% cut, up to 500 kcal',
+  surplus: '10% extra to build with',
+  pregnancy: 'No weight loss in pregnancy, and extra from the second trimester',
+  glp1: 'No cut, as GLP-1 medication already lowers your appetite',
+  lowWeight: 'No cut, as your weight is already low for your height',
+};
+
+interface EnergyRowProps {
+  icon: IconName;
+  color: string;
+  title: string;
+  description: string;
+  value: string;
+}
+
+function EnergyRow({ icon, color, value, ...rowProps }: EnergyRowProps): ReactNode {
+  return (
+    <ListRow
+      {...rowProps}
+      leading={<IconTile name={icon} color={color} />}
+      trailing={<Text variant="heading">{value}</Text>}
+    />
+  );
+}
+
+/** The terms that add up to the calorie target. */
+export function EnergyBreakdown({ calculation }: { calculation: TargetCalculation }): ReactNode {
+  const { restingKcal, activityKcal, adjustment, floorKcal, targets } = calculation;
+  const profile = useProfile();
+  const massUnit = getMassUnit(profile.units);
+  return (
+    <>
+      <SectionHeader title="Calories" hint="kcal a day" />
+      <ListCard>
+        <EnergyRow
+          icon="bed"
+          color={colors.violet}
+          title="At rest"
+          description={`From your age, sex, height and weight of ${formatQuantity(profile.weightKg, massUnit)}`}
+          value={formatNumber(restingKcal)}
+        />
+        <EnergyRow
+          icon="walk"
+          color={colors.lime}
+          title="Activity"
+          description={`Daily life and ${formatCount(profile.trainingWeekdays.length, 'workout')} a week`}
+          value={formatSignedNumber(activityKcal)}
+        />
+        <EnergyRow
+          icon="flag"
+          color={colors.orange}
+          title={getNutritionGoalLabel(profile)}
+          description={ADJUSTMENT_DESCRIPTIONS[adjustment.reason]}
+          value={formatSignedNumber(adjustment.kcal)}
+        />
+        {floorKcal > 0 && (
+          <EnergyRow
+            icon="shield-checkmark"
+            color={colors.green}
+            title="Safe minimum"
+            description={`We never plan less than ${formatKcal(targets.kcal)} for you`}
+            value={formatSignedNumber(floorKcal)}
+          />
+        )}
+      </ListCard>
+    </>
+  );
+}
