@@ -1,8 +1,13 @@
+import { EXERCISES } from '@fettle/domain/exercises';
 import { createUpsert } from '@fettle/domain/sync';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { TEST_INSTANT } from '../support/records/common.ts';
 import { buildFoodLog } from '../support/records/nutrition.ts';
-import { buildSetLog, buildTrainingSession } from '../support/records/workout.ts';
+import {
+  buildSessionExercise,
+  buildSetLog,
+  buildTrainingSession,
+} from '../support/records/workout.ts';
 import { buildProfile } from '../support/users.ts';
 import { createClientPair, NETWORK_FAULTS } from './support/client.ts';
 
@@ -37,6 +42,30 @@ test('a week offline with 4 workouts and 28 meals syncs in two requests', async 
   await syncClient.runSync();
 
   expect(network.requestCount).toBe(2);
+});
+
+test('a queue that exceeds the body limit of a proxy is sent in several requests', async () => {
+  const [{ store, syncStore, syncClient }] = await createClientPair();
+  const session = buildTrainingSession({
+    exercises: EXERCISES.slice(0, 20).map(({ code }) => buildSessionExercise({ code })),
+  });
+  for (let index = 0; index < 300; index++) await store.saveRecord('trainingSessions', session);
+
+  await syncClient.runSync();
+
+  expect(syncStore.countPendingChanges()).toBe(0);
+});
+
+test('a response that arrives after sign-out does not change the stored queue', async () => {
+  const [client] = await createClientPair();
+  await client.store.saveRecord('setLogs', buildSetLog());
+
+  const syncRun = client.syncClient.runSync();
+  client.storage.close();
+  await syncRun;
+
+  await client.restartApp();
+  expect(client.syncStore.countPendingChanges()).toBe(1);
 });
 
 test('the sets of two offline phones are all kept', async () => {

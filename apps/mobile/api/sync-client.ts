@@ -38,7 +38,7 @@ export class SyncClient extends Observable {
   startScheduling(): () => void {
     this.isScheduling = true;
     const unsubscribe = this.store.subscribe(() => {
-      if (this.store.getNextBatch()) this.scheduleRun(WRITE_DEBOUNCE_MS);
+      if (this.store.countPendingChanges() > 0) this.scheduleRun(WRITE_DEBOUNCE_MS);
     });
     void this.runSync();
     return () => {

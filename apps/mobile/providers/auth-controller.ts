@@ -1,7 +1,8 @@
 import type { Account, Credentials } from '@fettle/domain/auth';
-import { ACCOUNT_KEY } from '../storage/key-value-store.ts';
+import { ACCOUNT_KEY, type KeyValueStore } from '../storage/key-value-store.ts';
 import { Observable } from '../storage/observable.ts';
 import { CHECKPOINT_KEY } from '../storage/replica.ts';
+import { UserStorage } from '../storage/user-storage.ts';
 import type { AppServices } from './services/app-services.ts';
 import { openUserSession, type UserSession } from './user-session.ts';
 
@@ -13,6 +14,13 @@ export type AuthState =
   | { status: 'unreadable' }
   | { status: 'signedOut'; reason: SignOutReason | null }
   | { status: 'signedIn'; userSession: UserSession };
+
+async function eraseUserData(keyValueStore: KeyValueStore, userId: string): Promise<void> {
+  const storage = new UserStorage(keyValueStore, userId);
+  // Without its checkpoint, a partly erased replica is downloaded again in full.
+  await storage.removeKeys([CHECKPOINT_KEY]);
+  await storage.removeKeys(await storage.listKeys());
+}
 
 /** Opens and closes the `UserSession`, and persists its credentials. */
 export class AuthController extends Observable {
@@ -51,18 +59,14 @@ export class AuthController extends Observable {
 
   async signOut(reason: SignOutReason): Promise<void> {
     if (this.state.status !== 'signedIn') return;
-    const { api, storage } = this.state.userSession;
+    const { account, api, storage } = this.state.userSession;
     const { keyValueStore, notifications, tokenStore } = this.services;
     storage.close();
     this.setState({ status: 'signedOut', reason });
 
     // Sign-out works offline. A token that is not revoked here expires unused.
     if (reason === 'requested') api.sendRequest('POST', '/auth/sign-out').catch(() => undefined);
-    if (reason !== 'expired') {
-      // Without its checkpoint, a partly erased replica is downloaded again in full.
-      await storage.removeKeys([CHECKPOINT_KEY]);
-      await storage.removeKeys(await storage.listKeys());
-    }
+    if (reason !== 'expired') await eraseUserData(keyValueStore, account.id);
     await tokenStore.removeToken();
     await keyValueStore.multiRemove([ACCOUNT_KEY]);
     await notifications.cancelAllNotifications();

@@ -3,6 +3,9 @@ import type { UserStorage } from './user-storage.ts';
 
 const ENTRY_KEY_PREFIX = 'queue:';
 
+/** At 3 bytes a character, this is under the 1 MiB default body limit of common reverse proxies. */
+const MAX_BATCH_JSON_LENGTH = 300_000;
+
 /** Consecutive queue entries that are sent in one request. */
 export interface Batch {
   entryKeys: string[];
@@ -50,8 +53,12 @@ export class ChangeQueue {
   /** Returns the oldest entries that fit in one request, or `null` if the queue is empty. */
   getNextBatch(): Batch | null {
     const batch: Batch = { entryKeys: [], changes: [] };
+    let jsonLength = 0;
     for (const [key, changes] of this.entries) {
-      if (batch.changes.length + changes.length > MAX_PUSH_CHANGE_COUNT) break;
+      jsonLength += JSON.stringify(changes).length;
+      const changeCount = batch.changes.length + changes.length;
+      const isOverLimit = changeCount > MAX_PUSH_CHANGE_COUNT || jsonLength > MAX_BATCH_JSON_LENGTH;
+      if (isOverLimit && batch.entryKeys.length > 0) break;
       batch.entryKeys.push(key);
       batch.changes.push(...changes);
     }

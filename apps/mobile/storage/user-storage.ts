@@ -65,12 +65,13 @@ export class UserStorage {
   }
 
   async removeKeys(keys: readonly string[]): Promise<void> {
+    if (this.isClosed) throw new StorageWriteError('Cannot remove keys: storage is closed');
     // AsyncStorage on Android rejects an empty key list.
     if (keys.length === 0) return;
     await this.keyValueStore.multiRemove(keys.map((key) => this.prefix + key));
   }
 
-  /** Rejects later writes, so that a request in flight cannot store data after sign-out. */
+  /** Rejects later writes and removals, so that a request in flight at sign-out changes nothing. */
   close(): void {
     this.isClosed = true;
   }

@@ -6,6 +6,9 @@ import { FakeClock } from '../../../dev/fakes/clock.ts';
 import { FakeKeyValueStore } from '../../../dev/fakes/key-value-store.ts';
 import { createUser, type UserOptions } from '../../support/users.ts';
 
+/** The default limit of nginx. */
+const PROXY_MAX_BODY_BYTES = 1024 * 1024;
+
 export const NETWORK_FAULTS = ['offline', 'droppedResponse', 401, 429, 500] as const;
 export type NetworkFault = (typeof NETWORK_FAULTS)[number];
 export type TestClient = Awaited<ReturnType<typeof createClient>>;
@@ -18,6 +21,8 @@ export async function createClient(backend: Backend, user: SignedInUser) {
     const { fault } = network;
     network.requestCount += 1;
     if (fault === 'offline') throw new TypeError('Network request failed');
+    if ((await new Response(request[1].body).blob()).size > PROXY_MAX_BODY_BYTES)
+      return new Response('Request Entity Too Large', { status: 413 });
     if (typeof fault === 'number')
       return Response.json({ code: 'error', message: 'Error' }, { status: fault });
     const response = await createBackendFetch(backend)(...request);
