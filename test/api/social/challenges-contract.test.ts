@@ -56,9 +56,18 @@ describe.each(await setUpBothBackends())('$name', ({ backend }) => {
   );
 
   test('rejects the 11th open challenge of a group', async () => {
-    for (let index = 1; index < 10; index++) await createChallenge();
+    for (let index = 1; index < 10; index++) await createChallenge({ name: `Challenge ${index}` });
 
-    await expect(createChallenge()).rejects.toMatchObject({ code: 'challenge_limit' });
+    await expect(createChallenge({ name: 'Challenge 10' })).rejects.toMatchObject({
+      code: 'challenge_limit',
+    });
+  });
+
+  test('creates one challenge for a repeated request', async () => {
+    const request = buildChallengeRequest(backend, gym.group.id, { name: 'Spring push-ups' });
+    const challenge = await gym.owner.social.createChallenge(request);
+
+    expect(await gym.owner.social.createChallenge(request)).toEqual(challenge);
   });
 
   test('lists an ended challenge in its group only', async () => {

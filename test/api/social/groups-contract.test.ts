@@ -18,6 +18,20 @@ describe.each(await setUpBothBackends())('$name', ({ backend }) => {
     expect(group).toMatchObject({ name: 'Sunday Runners', isOwner: true, memberCount: 1 });
   });
 
+  test('creates one group for a repeated request', async () => {
+    const trainer = await createTrainer(backend);
+    const group = await trainer.social.createGroup('Sunday Runners');
+
+    expect(await trainer.social.createGroup('Sunday Runners')).toEqual(group);
+  });
+
+  test('creates a group with the name of one that the trainer has only joined', async () => {
+    const trainer = await createTrainer(backend);
+    const { group } = await createGym(backend, trainer);
+
+    expect(await trainer.social.createGroup(group.name)).toMatchObject({ isOwner: true });
+  });
+
   test('requires trainer mode to create a group', async () => {
     const user = await createSocialUser(backend, 'rower42');
 

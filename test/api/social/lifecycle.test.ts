@@ -90,6 +90,21 @@ describe('removeUserFromSocial', () => {
       challengerResult: null,
     });
   });
+
+  test('leaves the rival of a completed duel only their own result', async () => {
+    const { challenger, opponent, duelId } = await createAcceptedDuel(backend);
+    await submitCount(challenger, duelId, 34);
+    await submitCount(opponent, duelId, 41);
+
+    await removeUser(challenger);
+
+    expect(await opponent.social.getDuel(duelId)).toMatchObject({
+      status: 'expired',
+      rival: null,
+      ownResult: { value: 41 },
+      rivalResult: null,
+    });
+  });
 });
 
 test('the export contains the social data of the caller', async () => {

@@ -3,7 +3,7 @@ import { createDeletion, createUpsert } from '@fettle/domain/sync';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { setUpBothBackends } from '../../support/backends.ts';
 import { buildAssessmentResult } from '../../support/records/assessment.ts';
-import { createGroup, createGym, createSocialUser } from '../../support/social.ts';
+import { createGym, createSocialUser } from '../../support/social.ts';
 import { pushChanges } from '../../support/sync-requests.ts';
 
 describe.each(await setUpBothBackends())('$name', ({ backend }) => {
@@ -63,7 +63,8 @@ describe.each(await setUpBothBackends())('$name', ({ backend }) => {
   });
 
   test('hides a result from the groups that it is not shared with', async () => {
-    const otherGroup = await createGroup(gym.owner, gym.member);
+    const otherGroup = await gym.owner.social.createGroup('Sunday Runners');
+    await gym.member.social.joinGroup(otherGroup.inviteCode!);
 
     await shareResult();
 

@@ -1,4 +1,5 @@
 import { getFitnessTest, isPlausibleTestValue } from '@fettle/domain/assessment';
+import { listKeys } from '@fettle/domain/common';
 import {
   buildListPage,
   type ChallengeEntry,
@@ -40,6 +41,7 @@ async function runWithChallengeLock<Result>(
   );
 }
 
+/** Returns the stored challenge that has all of `fields` if there is one, so a retry is safe. */
 export function createChallenge(
   request: RequestScope,
   fields: ChallengeRequest,
@@ -51,6 +53,11 @@ export function createChallenge(
       throw createSocialError('challenge_ended');
     }
     const openChallenges = await store.listChallengesEndingAfter(userId, currentTime);
+    const storedChallenge = openChallenges.find((challenge) =>
+      listKeys(fields).every((fieldName) => challenge[fieldName] === fields[fieldName]),
+    );
+    if (storedChallenge) return storedChallenge;
+
     const openCount = openChallenges.filter(({ groupId }) => groupId === fields.groupId).length;
     if (openCount >= MAX_OPEN_CHALLENGE_COUNT) throw createSocialError('challenge_limit');
 

@@ -34,10 +34,14 @@ async function addMembership(
   await store.insertMembership({ groupId, userId, joinedAt: currentTime });
 }
 
+/** Returns the caller's own group named `name` if there is one, so a retry creates no second. */
 export function createGroup(request: RequestScope, { name }: GroupRequest): Promise<GroupView> {
   return runWithLocks(request, [request.userId], async (scope) => {
     const { role } = await requireProfile(scope);
     if (role !== 'trainer') throw createSocialError('trainer_required');
+    const groups = await listGroupViews(scope);
+    const storedGroup = groups.find((group) => group.isOwner && group.name === name);
+    if (storedGroup) return storedGroup;
 
     const id = crypto.randomUUID();
     const inviteCode = await generateUnusedCode(scope.store.findGroupByInviteCode);
