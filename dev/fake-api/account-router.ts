@@ -1,5 +1,5 @@
 import { requireAdult } from '@fettle/api/auth/age-gate';
-import { RequestError } from '@fettle/api/http/errors';
+import { createInvalidCodeError } from '@fettle/api/http/errors';
 import { codeRequestSchema, codeVerificationSchema } from '@fettle/domain/auth';
 import type { LocalDate } from '@fettle/domain/common';
 import { Hono } from 'hono';
@@ -34,9 +34,7 @@ export function createFakeAccountRouter(state: FakeApiState): Hono {
 
   router.post('/auth/code/verify', async (context) => {
     const { email, code, birthDate } = codeVerificationSchema.parse(await context.req.json());
-    if (code !== state.mailer.findLatestCode(email)) {
-      throw new RequestError(400, 'invalid_code', 'That code isn’t right. Check the latest email.');
-    }
+    if (code !== state.mailer.findLatestCode(email)) throw createInvalidCodeError();
     return context.json(issueCredentials(state, findOrCreateUser(state, email, birthDate)));
   });
 

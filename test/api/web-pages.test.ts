@@ -38,6 +38,12 @@ test('markup in the email field is returned as text', async () => {
   );
 });
 
+test('the deletion form links to a new code', async () => {
+  expect(await submitForm('/delete-account', { email: generateEmail() })).toContain(
+    '<a href="/delete-account">Ask for a new code</a>',
+  );
+});
+
 test('the deletion form requires the confirmation word', async () => {
   const fields = await requestDeletionCode((await createUser(backend)).account.email);
 

@@ -1,5 +1,5 @@
 import type { Ranking, RankingQuery } from '@fettle/api/social/store';
-import { sortByKey } from '@fettle/domain/common';
+import { foldText, sortByKey } from '@fettle/domain/common';
 import {
   type Challenge,
   type ChallengeView,
@@ -17,10 +17,6 @@ import type { FakeSocialTables } from './tables.ts';
 
 export function sliceRange<Row>(rows: Row[], { offset, limit }: RowRange): Row[] {
   return rows.slice(offset, offset + limit);
-}
-
-function foldText(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 }
 
 export function searchPeople<Row extends Person>(people: Row[], search: string): Row[] {

@@ -2,7 +2,7 @@ import { SIGN_IN_CODE_LIFETIME_MIN } from '@fettle/domain/auth';
 import { isAPIError } from 'better-auth/api';
 import type { Context } from 'hono';
 import type { AppDependencies } from '../dependencies.ts';
-import { RequestError } from '../http/errors.ts';
+import { createInvalidCodeError, RequestError } from '../http/errors.ts';
 import { createRateLimiter, type RateLimiter } from '../http/rate-limit.ts';
 import type { Auth } from './better-auth.ts';
 
@@ -27,7 +27,7 @@ function getAuthErrorCode(error: unknown): string | undefined {
 export function throwCodeError(error: unknown): never {
   switch (getAuthErrorCode(error)) {
     case 'INVALID_OTP':
-      throw new RequestError(400, 'invalid_code', 'That code isn’t right. Check the latest email.');
+      throw createInvalidCodeError();
     case 'OTP_EXPIRED':
       throw new RequestError(400, 'expired_code', 'That code has expired. Ask for a new one.');
     case 'TOO_MANY_ATTEMPTS':

@@ -20,6 +20,12 @@ export function createUnauthorizedError(): RequestError {
   return new RequestError(401, 'unauthorized', 'Sign in again to continue.');
 }
 
+export function createInvalidCodeError(): RequestError {
+  const message =
+    'That code isn’t right, or has been used. Check the latest email, or ask for a new one.';
+  return new RequestError(400, 'invalid_code', message);
+}
+
 export function createAccountDeletedError(): RequestError {
   return new RequestError(410, 'account_deleted', 'This account has been deleted.');
 }

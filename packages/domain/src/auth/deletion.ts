@@ -6,7 +6,7 @@ export const ERASURE_DELAY_DAYS = 7;
 /** Shown before deletion, in the app and on the web page. */
 export const DELETION_CONSEQUENCES = [
   'You are signed out on every phone and can’t sign in again.',
-  'You leave every group and ranking, and your open duels expire.',
+  'You leave every group and ranking, and your duels expire.',
   'Groups that you run are closed.',
   'Your tests, workouts, meals and scans are erased within 30 days.',
 ];

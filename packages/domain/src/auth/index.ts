@@ -1,3 +1,4 @@
+export * from './age.ts';
 export * from './deletion.ts';
 export * from './errors.ts';
 export * from './passkeys.ts';

@@ -1,11 +1,16 @@
 import { z } from 'zod';
-import { type LocalDate, localDateSchema, normalizeDigits } from '../common/index.ts';
+import {
+  type LocalDate,
+  localDateSchema,
+  normalizeDigits,
+  removeInvisibleCharacters,
+} from '../common/index.ts';
 
-export const MIN_AGE = 18;
 export const SIGN_IN_CODE_LIFETIME_MIN = 10;
 
 export const emailSchema = z
   .string()
+  .overwrite((text) => removeInvisibleCharacters(text).normalize('NFKC'))
   .trim()
   .toLowerCase()
   .max(254, 'Use at most 254 characters')
@@ -13,7 +18,7 @@ export const emailSchema = z
 
 export const signInCodeSchema = z
   .string()
-  .overwrite((text) => normalizeDigits(text).replace(/[\s-]/g, ''))
+  .overwrite((text) => normalizeDigits(removeInvisibleCharacters(text)).replace(/[\s.-]/g, ''))
   .regex(/^\d{6}$/, 'Enter the 6 digits from the email');
 
 export const codeRequestSchema = z.object({ email: emailSchema });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { NumberRange } from './number-input.ts';
+import { removeInvisibleCharacters } from './text.ts';
 
 // PostgreSQL rejects year 0000, which is a valid ISO 8601 year.
 const SUPPORTED_YEAR_PATTERN = /^(19|2\d)\d\d-/;
@@ -27,7 +28,7 @@ export const recordFields = { id: idSchema, updatedAt: instantSchema };
 export function buildTextSchema(maxLength: number, emptyMessage = 'Fill this in'): z.ZodString {
   return z
     .string()
-    .overwrite((text) => text.replace(/\s+/g, ' ').trim())
+    .overwrite((text) => removeInvisibleCharacters(text).replace(/\s+/g, ' ').trim())
     .min(1, emptyMessage)
     .max(maxLength, `Use at most ${maxLength} characters`)
     .refine(

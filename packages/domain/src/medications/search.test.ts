@@ -15,7 +15,14 @@ test.each([
 test.each([
   ['wegovy 0.5mg weekly', ['glp1']],
   ['Bisoprolol5mg', ['betaBlocker']],
+  ['ozempick', ['glp1']],
+  ['monjaro pen', ['glp1']],
+  ['sémaglutide', ['glp1']],
+  ['propanolol 10mg', ['betaBlocker']],
+  ['GLP-1 injections', ['glp1']],
+  ['beta blockers', ['betaBlocker']],
   ['fish oil', []],
+  ['core vitamins', []],
 ])('the free text %j has the classes %j', (text, expected) => {
   expect(createTypedMedication(text).classes).toEqual(expected);
 });

@@ -1,8 +1,20 @@
 import MiniSearch from 'minisearch';
+import { foldText, listKeys } from '../common/index.ts';
 import type { Medication, MedicationClass } from '../profile/index.ts';
 import medicationTable from './medications.table.json' with { type: 'json' };
 
 const MAX_RESULT_COUNT = 6;
+
+/** The greatest edit distance of a misspelling, as a fraction of the word's length. */
+const MAX_EDIT_RATIO = 0.2;
+
+/** A shorter word is often one edit from an unrelated brand name, as `core` is from `Coreg`. */
+const MIN_CORRECTED_WORD_LENGTH = 6;
+
+const CLASS_NAME_PATTERNS: Record<MedicationClass, RegExp> = {
+  glp1: /glp\W?1/i,
+  betaBlocker: /beta\W?block/i,
+};
 
 /** One entry per generic name and per brand name. `name` is the text that is displayed. */
 interface NameEntry extends Medication {
@@ -33,25 +45,42 @@ function buildIndex(): MedicationIndex {
 }
 
 function splitWords(text: string): string[] {
-  return text.toLowerCase().match(/[a-z]+/g) ?? [];
+  return foldText(text).match(/[a-z]+/g) ?? [];
+}
+
+function getIndex(): MedicationIndex {
+  cachedIndex ??= buildIndex();
+  return cachedIndex;
+}
+
+/** Returns the words of known names that `word` can stand for. An exact match excludes others. */
+function listKnownSpellings(word: string): string[] {
+  const fuzzy = word.length >= MIN_CORRECTED_WORD_LENGTH && MAX_EDIT_RATIO;
+  const spellings = getIndex()
+    .searchIndex.search(word, { fuzzy })
+    .flatMap((result) => result.terms);
+  return spellings.includes(word) ? [word] : spellings;
 }
 
 /** Searches generic and brand names by prefix, tolerating misspellings. Best match first. */
 export function searchMedications(query: string): Medication[] {
-  const { entries, searchIndex } = (cachedIndex ??= buildIndex());
+  const { entries, searchIndex } = getIndex();
   return searchIndex
-    .search(query, { prefix: true, fuzzy: 0.2 })
+    .search(query, { prefix: true, fuzzy: MAX_EDIT_RATIO })
     .slice(0, MAX_RESULT_COUNT)
     .flatMap((result) => entries[result.id] ?? [])
     .map(({ rxcui, name, classes }) => ({ rxcui, name, classes }));
 }
 
-/** Creates a free-text entry with the classes of every known name that `text` contains. */
+/** Creates a free-text entry with each class that `text` names, directly or by a medication. */
 export function createTypedMedication(text: string): Medication {
-  const { entries } = (cachedIndex ??= buildIndex());
-  const typedWords = new Set(splitWords(text));
-  const classes = entries
-    .filter((entry) => splitWords(entry.searchName).every((word) => typedWords.has(word)))
+  const typedWords = new Set(splitWords(text).flatMap(listKnownSpellings));
+  const medicationClasses = getIndex()
+    .entries.filter((entry) => splitWords(entry.searchName).every((word) => typedWords.has(word)))
     .flatMap((entry) => entry.classes);
-  return { rxcui: null, name: text.trim(), classes: [...new Set(classes)] };
+  const namedClasses = listKeys(CLASS_NAME_PATTERNS).filter((className) =>
+    CLASS_NAME_PATTERNS[className].test(text),
+  );
+  const classes = [...new Set([...medicationClasses, ...namedClasses])];
+  return { rxcui: null, name: text.trim(), classes };
 }

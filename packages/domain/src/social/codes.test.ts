@@ -8,6 +8,8 @@ test.each([
   ' ACDE 3467\n',
   'acde-3467',
   'ACDE–3467',
+  '“ACDE 3467”.',
+  'ＡＣＤＥ３４６７',
   '\u200eACDE\u00a03467',
 ])('parses %j as ACDE3467', (text) => {
   expect(socialCodeSchema.parse(text)).toBe('ACDE3467');

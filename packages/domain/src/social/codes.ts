@@ -5,13 +5,14 @@ export const SOCIAL_CODE_LENGTH = 8;
 /** Excludes the visually ambiguous sets 0/O, 1/I/L, 2/Z, 5/S and 8/B. */
 const CODE_ALPHABET = 'ACDEFGHJKMNPQRTUVWXY34679';
 
-/** Whitespace, dashes, and the invisible format characters that messaging apps insert. */
-const SEPARATOR_PATTERN = /[\s\p{Pd}\p{Cf}]/gu;
+/** Whitespace, punctuation, and the invisible format characters that messaging apps insert. */
+const SEPARATOR_PATTERN = /[\s\p{P}\p{Cf}]/gu;
 
 /** Discards the text up to the last colon, so that a whole invitation can be pasted. */
 function normalizeCode(text: string): string {
   return text
     .slice(text.lastIndexOf(':') + 1)
+    .normalize('NFKC')
     .replace(SEPARATOR_PATTERN, '')
     .toUpperCase();
 }
