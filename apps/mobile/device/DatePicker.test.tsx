@@ -11,14 +11,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
-async function openNativePicker() {
-  if (Platform.OS === 'ios') return jest.mocked(DateTimePicker).mock.lastCall![0];
-  await fireEvent.press(screen.getByRole('button', { name: 'Choose a date' }));
-  return jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0];
-}
-
-test('reports the local calendar day of the picked time', async () => {
-  const onChange = jest.fn();
+async function openNativePicker(onChange = jest.fn()) {
   await render(
     <ToastContext value={new ToastController()}>
       <DatePicker
@@ -30,8 +23,21 @@ test('reports the local calendar day of the picked time', async () => {
       />
     </ToastContext>,
   );
+  if (Platform.OS === 'ios') return jest.mocked(DateTimePicker).mock.lastCall![0];
+  await fireEvent.press(screen.getByRole('button', { name: 'Choose a date' }));
+  return jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0];
+}
 
-  (await openNativePicker()).onValueChange!({} as never, new Date(1986, 3, 2, 0, 30));
+test('reports the local calendar day of the picked time', async () => {
+  const onChange = jest.fn();
+
+  (await openNativePicker(onChange)).onValueChange!({} as never, new Date(1986, 3, 2, 0, 30));
 
   expect(onChange).toHaveBeenCalledWith('1986-04-02');
+});
+
+test('allows dates before 1970', async () => {
+  const { minimumDate } = await openNativePicker();
+
+  expect(minimumDate?.getFullYear()).toBe(1900);
 });
