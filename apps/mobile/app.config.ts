@@ -29,6 +29,10 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     associatedDomains: passkeyDomains,
     config: { usesNonExemptEncryption: false },
+    // The share sheet's Save Image action requires this string.
+    infoPlist: {
+      NSPhotoLibraryAddUsageDescription: 'Fettle saves the result card that you chose.',
+    },
   },
   android: {
     package: APP_ID,

@@ -25,14 +25,18 @@ function readProjectFile(path: string) {
   return readFileSync(join(projectDirectory, path), 'utf8');
 }
 
-test.each(['Camera', 'Microphone', 'SpeechRecognition', 'HealthShare', 'HealthUpdate'])(
-  'iOS has its own purpose string for %s',
-  (name) => {
-    expect(readProjectFile(INFO_PLIST)).toMatch(
-      new RegExp(`NS${name}UsageDescription</key>\\s*<string>(?!Allow)`),
-    );
-  },
-);
+test.each([
+  'Camera',
+  'Microphone',
+  'SpeechRecognition',
+  'HealthShare',
+  'HealthUpdate',
+  'PhotoLibraryAdd',
+])('iOS has its own purpose string for %s', (name) => {
+  expect(readProjectFile(INFO_PLIST)).toMatch(
+    new RegExp(`NS${name}UsageDescription</key>\\s*<string>(?!Allow)`),
+  );
+});
 
 test.each(['com.apple.developer.healthkit', 'webcredentials:api.example.com'])(
   'iOS has the entitlement %s',
