@@ -54,6 +54,16 @@ test.each([
   expect(screen.getByText('Discard this count?')).toBeOnTheScreen();
 });
 
+test('asks before a navigation discards a count whose save has failed', async () => {
+  const { keyValueStore } = await reviewPushUps(22);
+  keyValueStore.writeLimit = 0;
+  await pressButton('Save result');
+
+  await act(() => router.replace('/assess'));
+
+  expect(screen.getByText('Discard this count?')).toBeOnTheScreen();
+});
+
 test('speaks the countdown and the result', async () => {
   const { services } = await startTest({ repetitionCount: 2 });
 

@@ -42,9 +42,14 @@ export function CountReview({
   // `onSave` navigates away, which must not be prevented.
   usePreventRemove(!isSaving, openDiscardDialog);
 
-  function saveResult(): unknown {
+  async function saveResult(): Promise<void> {
     setIsSaving(true);
-    return onSave(result);
+    try {
+      await onSave(result);
+    } catch (error) {
+      setIsSaving(false);
+      throw error;
+    }
   }
 
   function openDiscardDialog(): void {
