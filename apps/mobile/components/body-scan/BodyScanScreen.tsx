@@ -12,7 +12,7 @@ import { ScanSummary } from './ScanSummary.tsx';
 export function BodyScanScreen(): ReactNode {
   const scans = sortScans(useRecords('bodyScans'));
   const footer = isBodyScanAllowed(useProfile()) ? (
-    <Button label="New scan" icon="scan" onPress={() => router.push('/body-scan/new')} />
+    <Button label="New scan" icon="scan" onPress={() => router.navigate('/body-scan/new')} />
   ) : (
     <Notice
       title="Scans are paused during pregnancy"

@@ -12,7 +12,7 @@ import { formatDate, toLocalDate } from '@fettle/domain/common';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../hooks/useProfile.ts';
-import { colors, radii, spacing } from '../../theme.ts';
+import { colors, COMPACT_FONT_SCALE, radii, spacing } from '../../theme.ts';
 import { CardFooter } from '../assessment/CardFooter.tsx';
 import { Disclaimer } from '../assessment/Disclaimer.tsx';
 import { IconCaption } from '../assessment/IconCaption.tsx';
@@ -34,8 +34,10 @@ function EstimateRow({
   return (
     <Row accessible justify="space-between" style={styles.row}>
       <Column flex={1}>
-        <Text variant="overline">{SCAN_METRIC_LABELS[metric]}</Text>
-        <Text variant="title">
+        <Text variant="overline" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {SCAN_METRIC_LABELS[metric]}
+        </Text>
+        <Text variant="title" maxFontSizeMultiplier={1}>
           {formatScanValue(estimates[metric], unit)}
           <Text variant="caption"> {unit.symbol}</Text>
         </Text>

@@ -22,7 +22,13 @@ export function PoseExample({ view, style }: PoseExampleProps): ReactNode {
   return (
     <View style={[styles.frame, style]}>
       <Image aria-hidden source={image} style={styles.image} />
-      <Text variant="overline" align="center" color={colors.text} style={styles.label}>
+      <Text
+        variant="overline"
+        align="center"
+        color={colors.text}
+        maxFontSizeMultiplier={1}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -61,9 +61,7 @@ export function ScanCamera({ camera, onComplete }: ScanCameraProps): ReactNode {
           {isCapturing ? (
             <ActivityIndicator size="large" color={colors.teal} aria-hidden />
           ) : (
-            <Text variant="display" maxFontSizeMultiplier={1}>
-              {remainingSeconds}
-            </Text>
+            <Text variant="display">{remainingSeconds}</Text>
           )}
         </Column>
       )}

@@ -46,7 +46,7 @@ export function ScanGuide({ onStart }: { onStart: () => void }): ReactNode {
           leading={<IconTile name="scale" color={colors.teal} />}
           title={`${height} · ${weight}`}
           description="Still right? The scan uses both."
-          onPress={() => router.push('/settings/body')}
+          onPress={() => router.navigate('/settings/body')}
         />
       </ListCard>
       <IconCaption

@@ -19,7 +19,7 @@ export function ScanSummary({ scans }: { scans: readonly BodyScan[] }): ReactNod
           leading={<IconTile name="scale" color={colors.teal} />}
           title="Score this waist"
           description="In the body composition test"
-          onPress={() => router.push(`/tests/waistToHeightRatio?waistCm=${latest.waistCm}`)}
+          onPress={() => router.navigate(`/tests/waistToHeightRatio?waistCm=${latest.waistCm}`)}
         />
       </ListCard>
       {scans.length > 1 && <ScanTrendCard scans={scans} />}

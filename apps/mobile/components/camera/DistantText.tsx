@@ -1,20 +1,20 @@
 // Text for a user who stands three metres from the phone.
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, fonts, spacing } from '../../theme.ts';
+import { colors, COMPACT_FONT_SCALE, fonts, spacing } from '../../theme.ts';
 import { Column, ProgressRing, Text } from '../ui/index.ts';
 import type { Prompt } from './prompts.ts';
 
 export function DistantPrompt({ title, detail, color }: Prompt & { color?: string }): ReactNode {
   return (
     <Column accessible gap={spacing.xs} style={styles.prompt}>
-      <Text variant="figure" align="center" color={color} maxFontSizeMultiplier={1}>
+      <Text variant="figure" align="center" color={color}>
         {title}
       </Text>
       <Text
         align="center"
         color={colors.mutedText}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.detail}
       >
         {detail}
@@ -52,12 +52,7 @@ interface DistantTimerProps {
 export function DistantTimer({ remainingSeconds, totalSeconds }: DistantTimerProps): ReactNode {
   return (
     <ProgressRing fraction={remainingSeconds / totalSeconds} size={116} color={colors.blue}>
-      <Text
-        variant="display"
-        aria-label={`${remainingSeconds} seconds left`}
-        isTabular
-        maxFontSizeMultiplier={1}
-      >
+      <Text variant="display" aria-label={`${remainingSeconds} seconds left`} isTabular>
         {remainingSeconds}
       </Text>
     </ProgressRing>

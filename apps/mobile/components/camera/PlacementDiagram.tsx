@@ -2,7 +2,7 @@ import { CAMERA_FRAME_SIZE, type CameraMovement } from '@fettle/domain/pose';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
-import { colors } from '../../theme.ts';
+import { colors, COMPACT_FONT_SCALE } from '../../theme.ts';
 import { Card, Text } from '../ui/index.ts';
 import { START_POSITION_FIGURES, StartPositionFigure } from './StartPositionFigure.tsx';
 
@@ -45,7 +45,7 @@ export function PlacementDiagram({ movement, distanceLabel }: PlacementDiagramPr
         </G>
         <Circle cy={PHONE_Y + 7} r={2.5} fill={colors.action} />
       </Svg>
-      <Text variant="smallLabel" style={styles.distance}>
+      <Text variant="smallLabel" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.distance}>
         {distanceLabel} away
       </Text>
     </Card>

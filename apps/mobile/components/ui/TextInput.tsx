@@ -1,13 +1,22 @@
 import { type ReactNode, useState } from 'react';
 import {
+  Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
   StyleSheet,
 } from 'react-native';
-import { colors, COMPACT_FONT_SCALE, fonts, radii, spacing } from '../../theme.ts';
+import { applyOpacity, colors, COMPACT_FONT_SCALE, fonts, radii, spacing } from '../../theme.ts';
 import { Icon, type IconName } from './Icon.tsx';
 import { Column, Row } from './Layout.tsx';
 import { Text } from './Text.tsx';
+
+export const INPUT_APPEARANCE_PROPS = {
+  keyboardAppearance: 'dark',
+  cursorColor: colors.action,
+  selectionHandleColor: colors.action,
+  // Android draws this colour behind the selected text as it is. iOS makes it translucent.
+  selectionColor: Platform.OS === 'android' ? applyOpacity(colors.action, 0.4) : colors.action,
+} as const;
 
 export interface FieldFrameProps {
   label: string;
@@ -73,10 +82,9 @@ export function TextInput({
         {icon && <Icon name={icon} color={colors.mutedText} />}
         <NativeTextInput
           aria-label={label}
-          keyboardAppearance="dark"
           maxFontSizeMultiplier={1.6}
           placeholderTextColor={colors.mutedText}
-          selectionColor={colors.action}
+          {...INPUT_APPEARANCE_PROPS}
           {...props}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}

@@ -21,5 +21,5 @@ export { buildOptions, type Option, SegmentedControl } from './SegmentedControl.
 export { Sheet } from './Sheet.tsx';
 export { EmptyState, ErrorState, LoadingState } from './States.tsx';
 export { Text } from './Text.tsx';
-export { FieldFrame, TextInput } from './TextInput.tsx';
+export { FieldFrame, INPUT_APPEARANCE_PROPS, TextInput } from './TextInput.tsx';
 export { Touchable } from './Touchable.tsx';
