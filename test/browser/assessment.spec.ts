@@ -66,3 +66,11 @@ test('a result saved offline reaches another phone after reconnecting', async ({
   await expect(otherPage.getByRole('button', { name: 'Strength 60 Today' })).toBeVisible();
   await otherPage.close();
 });
+
+test('the walk’s form does not cover its steps on a small phone', async ({ page, backend }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openApp(page, await createUser(backend), '/tests/vo2Max');
+  await pressButton(page, /1-mile walk/);
+
+  await expect(page.getByText('Walk a mile as fast as you can')).toBeInViewport();
+});

@@ -136,3 +136,9 @@ test.each(['/meals/2027-01-07/brunch', '/meals/someday/dinner'])(
     expect(await screen.findByText('That meal isn’t in your plan')).toBeOnTheScreen();
   },
 );
+
+test('a goal adjustment of zero has no sign', async () => {
+  await renderApp('/meals/targets', { profile: { goalPath: 'general' } });
+
+  expect(await screen.findByText('0')).toBeOnTheScreen();
+});

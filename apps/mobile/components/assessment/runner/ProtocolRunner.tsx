@@ -14,12 +14,9 @@ import { useRecords } from '../../../hooks/useRecords.ts';
 import { useToasts } from '../../../providers/toast-context.ts';
 import { CameraTestScreen } from '../../camera/CameraTestScreen.tsx';
 import { CameraOption } from './CameraOption.tsx';
-import { EntryForm } from './EntryForm.tsx';
+import { EntryPage } from './EntryPage.tsx';
 import { TestInstructions } from './TestInstructions.tsx';
 import { TestPage } from './TestPage.tsx';
-
-/** A footer with more inputs does not fit above the keyboard of a small phone. */
-const MAX_FOOTER_INPUT_COUNT = 3;
 
 export interface RunnerOptions {
   isCameraOnly?: boolean;
@@ -65,29 +62,27 @@ export function ProtocolRunner({
     );
   }
 
-  const fitsInFooter = protocol.inputs.length <= MAX_FOOTER_INPUT_COUNT;
-  const controls = (
-    <>
-      {test.camera && (
-        <CameraOption hasAlternative={!isCameraOnly} onOpen={() => setIsCameraOpen(true)} />
-      )}
-      {!isCameraOnly && (
-        <EntryForm
-          context={context}
-          knownValues={{ weightKg, ...prefilledEntry }}
-          onSubmit={onComplete}
-        />
-      )}
-    </>
+  const description = describeTestAttempt(context, results);
+  const instructions = <TestInstructions offer={offer} protocol={protocol} />;
+  const cameraOption = (
+    <CameraOption hasAlternative={!isCameraOnly} onOpen={() => setIsCameraOpen(true)} />
   );
+  if (isCameraOnly) {
+    return (
+      <TestPage test={test} description={description} footer={cameraOption}>
+        {instructions}
+      </TestPage>
+    );
+  }
   return (
-    <TestPage
-      test={test}
-      description={describeTestAttempt(context, results)}
-      footer={fitsInFooter && controls}
+    <EntryPage
+      context={context}
+      description={description}
+      cameraOption={cameraOption}
+      knownValues={{ weightKg, ...prefilledEntry }}
+      onSubmit={onComplete}
     >
-      <TestInstructions offer={offer} protocol={protocol} />
-      {!fitsInFooter && controls}
-    </TestPage>
+      {instructions}
+    </EntryPage>
   );
 }

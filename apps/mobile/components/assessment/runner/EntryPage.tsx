@@ -1,7 +1,6 @@
 import {
   buildTestEntry,
   evaluateTestEntry,
-  formatTestValue,
   removeBlankInputs,
   type TestEntry,
   type TestEntryContext,
@@ -12,41 +11,37 @@ import { listKeys } from '@fettle/domain/common';
 import { useStore } from '@tanstack/react-form';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, domainStyles, spacing } from '../../../theme.ts';
+import { domainStyles, spacing } from '../../../theme.ts';
 import { useAppForm, useUnsavedChangesGuard } from '../../form/index.ts';
-import { Row, Text } from '../../ui/index.ts';
+import { Row } from '../../ui/index.ts';
+import { DerivedValue } from './DerivedValue.tsx';
 import { EntryField } from './EntryField.tsx';
+import { TestPage } from './TestPage.tsx';
 import { TimerButton } from './TimerButton.tsx';
 
-interface EntryFormProps {
+/** A footer with more inputs does not fit above the keyboard of a small phone. */
+const MAX_FOOTER_INPUT_COUNT = 3;
+
+interface EntryPageProps {
   context: TestEntryContext;
+  description: string;
+  /** Rendered only if the camera can count the test. */
+  cameraOption: ReactNode;
   knownValues: TestEntry;
   onSubmit: (outcome: TestOutcome) => unknown;
+  /** The instructions. */
+  children: ReactNode;
 }
 
-function DerivedValue({
-  entry,
+/** A test page with the timer, the inputs and the save button of a protocol. */
+export function EntryPage({
   context,
-}: {
-  entry: TestEntry;
-  context: TestEntryContext;
-}): ReactNode {
-  // A count is its own result.
-  if ('count' in entry) return null;
-  const { test, unitSystem } = context;
-  const { outcome } = evaluateTestEntry(entry, context);
-  return (
-    <Text color={colors.mutedText} aria-live="polite">
-      Your result:{' '}
-      <Text variant="label">
-        {outcome ? formatTestValue(test.code, outcome.rawValue, unitSystem) : '–'}
-      </Text>
-    </Text>
-  );
-}
-
-/** The timer and the inputs of a protocol, the value derived from them, and the save button. */
-export function EntryForm({ context, knownValues, onSubmit }: EntryFormProps): ReactNode {
+  description,
+  cameraOption,
+  knownValues,
+  onSubmit,
+  children,
+}: EntryPageProps): ReactNode {
   const { test, protocol } = context;
   const { inputs, timerPhases } = protocol;
   const form = useAppForm({
@@ -103,27 +98,41 @@ export function EntryForm({ context, knownValues, onSubmit }: EntryFormProps): R
     />
   );
 
+  const fieldGrid = (
+    <>
+      <Row align="flex-start" style={styles.grid}>
+        {fields}
+      </Row>
+      <DerivedValue entry={values} context={context} />
+    </>
+  );
+  const fitsInFooter = inputs.length <= MAX_FOOTER_INPUT_COUNT;
+  const footer = test.camera ? (
+    <>
+      {cameraOption}
+      <Row align="flex-start">
+        {timerButton}
+        {fields}
+        {saveButton}
+      </Row>
+    </>
+  ) : (
+    <>
+      {fitsInFooter && fieldGrid}
+      <Row align="stretch">
+        {timerButton}
+        {saveButton}
+      </Row>
+    </>
+  );
+
   return (
     <form.AppForm>
-      {test.camera ? (
-        <Row align="flex-start">
-          {timerButton}
-          {fields}
-          {saveButton}
-        </Row>
-      ) : (
-        <>
-          <Row align="flex-start" style={styles.grid}>
-            {fields}
-          </Row>
-          <DerivedValue entry={values} context={context} />
-          <Row align="stretch">
-            {timerButton}
-            {saveButton}
-          </Row>
-        </>
-      )}
-      {discardDialog}
+      <TestPage test={test} description={description} footer={footer}>
+        {children}
+        {!fitsInFooter && fieldGrid}
+        {discardDialog}
+      </TestPage>
     </form.AppForm>
   );
 }
