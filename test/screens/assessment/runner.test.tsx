@@ -38,6 +38,14 @@ describe('entry', () => {
     expect(await listStoredResults(phone)).toMatchObject([{ rawValue: 0 }]);
   });
 
+  test('an invalid walk entry is also reported beside the save button', async () => {
+    await renderApp('/tests/vo2Max');
+    await pressButton(/1-mile walk/);
+    await pressButton('Save');
+
+    expect(screen.getByText('Check your figures below the steps.')).toBeOnTheScreen();
+  });
+
   test('a link prefills the waist', async () => {
     await renderApp('/tests/waistToHeightRatio?waistCm=84');
 

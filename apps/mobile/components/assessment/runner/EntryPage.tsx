@@ -13,7 +13,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { domainStyles, spacing } from '../../../theme.ts';
 import { useAppForm, useUnsavedChangesGuard } from '../../form/index.ts';
-import { Row } from '../../ui/index.ts';
+import { Notice, Row } from '../../ui/index.ts';
 import { DerivedValue } from './DerivedValue.tsx';
 import { EntryField } from './EntryField.tsx';
 import { TestPage } from './TestPage.tsx';
@@ -58,10 +58,8 @@ export function EntryPage({
       if (outcome) await onSubmit(outcome);
     },
   });
-  const { values, isDefaultValue, isSubmitting, isSubmitted } = useStore(
-    form.store,
-    (state) => state,
-  );
+  const { values, isDefaultValue, isValid, isSubmitting, isSubmitted, submissionAttempts } =
+    useStore(form.store, (state) => state);
   // `onSubmit` may navigate, so the guard is off from the start of a submission until it fails.
   const { discardDialog } = useUnsavedChangesGuard(
     !isDefaultValue && !isSubmitting && !isSubmitted,
@@ -119,6 +117,9 @@ export function EntryPage({
   ) : (
     <>
       {fitsInFooter && fieldGrid}
+      {!fitsInFooter && submissionAttempts > 0 && !isValid && (
+        <Notice tone="error" message="Check your figures below the steps." />
+      )}
       <Row align="stretch">
         {timerButton}
         {saveButton}
