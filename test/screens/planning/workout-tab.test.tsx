@@ -140,7 +140,7 @@ test('a check-in survives a restart', async () => {
   expect(await screen.findByText('Bodyweight squat')).toBeOnTheScreen();
 });
 
-test('a check-in can be taken back before the workout starts', async () => {
+test('a check-in can be removed before the workout starts', async () => {
   await renderApp('/', { profile });
   await pressControl('checkbox', 'At home');
 
@@ -156,4 +156,18 @@ test('a check-in ends at midnight', async () => {
   await advanceTimers(70_000);
 
   expect(screen.getByRole('checkbox', { name: 'Tired' })).not.toBeChecked();
+});
+
+test('a rest day says that it offers the workout of the next day', async () => {
+  await renderApp('/');
+
+  expect(await screen.findByText(/^This is tomorrow’s workout/)).toBeOnTheScreen();
+});
+
+test('a check-in renames the workout that a rest day offers', async () => {
+  await renderApp('/');
+
+  await pressControl('checkbox', 'I have a cold');
+
+  expect(await screen.findByText('Gentle mobility')).toBeOnTheScreen();
 });

@@ -86,3 +86,11 @@ test('a member without weights has nothing to calibrate', async () => {
 
   expect(await screen.findByText('Nothing to calibrate')).toBeOnTheScreen();
 });
+
+test('a start load is never under the lightest dumbbell', async () => {
+  await renderApp('/calibration', { profile: { equipment: ['dumbbells'] } });
+
+  await enterLift('Goblet squat', '3', '8');
+
+  expect(screen.getByText('2.5 kg')).toBeOnTheScreen();
+});

@@ -109,7 +109,7 @@ test('an exercise charts its estimated maximum for each session', async () => {
 
 test('a 5 kg load step raises 40 kg to 45 kg', async () => {
   await openWith('/exercises/latPulldown', [
-    buildPerformance({ code: 'latPulldown', targetKg: 40 }),
+    buildPerformance({ code: 'latPulldown', targetReps: 10, targetKg: 40 }),
   ]);
 
   await pressButton(/Your weights/);

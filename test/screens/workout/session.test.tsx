@@ -169,3 +169,19 @@ test.each(['workout', 'summary', 'history'])('/%s with an unknown id says so', a
 
   expect(await screen.findByText('This workout isn’t here')).toBeOnTheScreen();
 });
+
+test('the clock of a workout left overnight stops at its last set', async () => {
+  const startedAt = new Date('2027-01-06T18:00').toISOString();
+
+  await openWorkout({ date: '2027-01-06', startedAt, sets: [{}, {}] });
+
+  expect(await screen.findByText('02:00')).toBeOnTheScreen();
+});
+
+test('the overview shows the logged sets of a completed exercise', async () => {
+  await openWorkout({ sets: [{ kg: 70 }, { kg: 70 }, { kg: 70, reps: 6 }] });
+
+  await pressButton('Workout overview');
+
+  expect(screen.getByText('8, 8, 6 · 70 kg')).toBeOnTheScreen();
+});

@@ -61,6 +61,30 @@ test('rating unrated sets raises the next load', async () => {
   expect(screen.getByText('60 → 65 kg')).toBeOnTheScreen();
 });
 
+test('the next load is for the rep target of the current goal', async () => {
+  await openSummary(buildPerformance({ targetReps: 5, targetKg: 95 }));
+
+  expect(await screen.findByText('95 → 90 kg')).toBeOnTheScreen();
+});
+
+test('the second tap of a double tap on Finish does not close the summary', async () => {
+  await openWorkout({ sets: [{}, {}, {}] });
+
+  await pressButton('Finish workout');
+  await pressButton('Done');
+
+  expect(screen.getByText('Workout complete')).toBeOnTheScreen();
+});
+
+test('the Workout tab reopens the summary of an unrated workout', async () => {
+  const { changes } = buildPerformance({}, { date: '2027-01-07', sets: [{ rpe: null }] });
+  await renderApp('/', { changes });
+
+  await pressButton('Rate your effort');
+
+  expect(await screen.findByText('1 to rate')).toBeOnTheScreen();
+});
+
 test('the user can change the next load', async () => {
   await openSummary();
 

@@ -1,11 +1,6 @@
 import { getMassUnit } from '@fettle/domain/common';
 import { getExercise } from '@fettle/domain/exercises';
-import {
-  calibrateLift,
-  calibrationInputSchema,
-  formatLoadValue,
-  isUnderEmptyBar,
-} from '@fettle/domain/loads';
+import { calibrateExercise, calibrationInputSchema, formatLoadValue } from '@fettle/domain/loads';
 import { formatEstimateValue } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
 import { useProfile } from '../../hooks/useProfile.ts';
@@ -18,12 +13,12 @@ import { MetricTile, Notice, Row } from '../ui/index.ts';
 export function LiftResult({ lift }: { lift: LiftValues }): ReactNode {
   const { units } = useProfile();
   const exercise = getExercise(lift.exerciseCode);
-  const { stepKg } = useExerciseSetting(exercise).limits;
+  const { limits } = useExerciseSetting(exercise);
   const input = calibrationInputSchema.safeParse(lift);
   if (!input.success) return null;
 
   const { symbol } = getMassUnit(units);
-  const { est1RM, startLoadKg } = calibrateLift({ ...input.data, stepKg });
+  const { est1RM, startLoadKg, isUnderEmptyBar } = calibrateExercise(exercise, input.data, limits);
   return (
     <>
       <Row aria-live="polite">
@@ -39,7 +34,7 @@ export function LiftResult({ lift }: { lift: LiftValues }): ReactNode {
           color={colors.green}
         />
       </Row>
-      {isUnderEmptyBar(exercise, startLoadKg, units) && (
+      {isUnderEmptyBar && (
         <Notice message="That’s lighter than the empty bar, so you’ll start with an easier version, such as dumbbells." />
       )}
     </>

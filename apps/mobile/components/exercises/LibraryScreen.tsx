@@ -42,7 +42,7 @@ export function LibraryScreen(): ReactNode {
       <ExerciseList
         exercises={filterExercises(filter, profile.equipment)}
         filters={filters}
-        onSelect={({ code }) => router.push(`/exercises/${code}`)}
+        onSelect={({ code }) => router.navigate(`/exercises/${code}`)}
       />
     </DetailScreen>
   );

@@ -9,7 +9,7 @@ function VariationRow({ code, label }: { code: string; label: string }): ReactNo
     <ExerciseRow
       exercise={getExercise(code)}
       trailing={<Pill label={label} />}
-      onSelect={() => router.push(`/exercises/${code}`)}
+      onSelect={() => router.navigate(`/exercises/${code}`)}
     />
   );
 }

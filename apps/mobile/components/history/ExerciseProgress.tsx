@@ -1,5 +1,5 @@
 import { formatRelativeDate, getMassUnit } from '@fettle/domain/common';
-import { type Exercise, getExercise } from '@fettle/domain/exercises';
+import { type Exercise, getExercise, hasLoad } from '@fettle/domain/exercises';
 import {
   findLastEntry,
   formatLoadValue,
@@ -47,7 +47,7 @@ function RecordTiles({
   const { units } = useProfile();
   const today = useToday();
   const { symbol } = getMassUnit(units);
-  if (exercise.loadType === 'none') {
+  if (!hasLoad(exercise)) {
     return (
       <Row>
         <MetricTile
@@ -90,7 +90,7 @@ function RecentSessions({ exercise, history }: HistoryProps): ReactNode {
             key={sessionId}
             title={formatSets(exercise, sets, units)}
             description={formatRelativeDate(date, today)}
-            onPress={() => router.push(`/history/${sessionId}`)}
+            onPress={() => router.navigate(`/history/${sessionId}`)}
           />
         ))}
       </ListCard>

@@ -1,5 +1,5 @@
 import { formatDate, getMassUnit, toDisplayValue } from '@fettle/domain/common';
-import type { Exercise } from '@fettle/domain/exercises';
+import { type Exercise, hasLoad } from '@fettle/domain/exercises';
 import { type ExerciseSession, getRepsRules, listMonthlyBests } from '@fettle/domain/workout';
 import { type ReactNode, useState } from 'react';
 import { useProfile } from '../../hooks/useProfile.ts';
@@ -18,7 +18,7 @@ interface ProgressChartProps {
 export function ProgressChart({ exercise, sessions }: ProgressChartProps): ReactNode {
   const { units } = useProfile();
   const [period, setPeriod] = useState<'recent' | 'monthly'>('recent');
-  const isLoaded = exercise.loadType !== 'none';
+  const isLoaded = hasLoad(exercise);
   const unit = isLoaded ? getMassUnit(units) : getRepsRules(exercise, 'set').unit;
   const label = `${isLoaded ? 'Estimated 1RM' : 'Best set'} in ${unit.symbol}`;
   const chartedSessions =

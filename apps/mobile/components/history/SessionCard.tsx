@@ -33,7 +33,7 @@ export const SessionCard = memo(function SessionCard({
       <Card
         gap={spacing.sm}
         style={styles.card}
-        onPress={() => router.push(`/history/${session.id}`)}
+        onPress={() => router.navigate(`/history/${session.id}`)}
       >
         <Column style={styles.heading}>
           <Text variant="heading">

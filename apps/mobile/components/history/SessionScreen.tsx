@@ -37,7 +37,7 @@ function ExerciseLogCard({ log, onEditSet, onAddSet }: ExerciseLogCardProps): Re
         title={exercise.name}
         description={prescription.isPerformed ? `Target ${target}` : 'Skipped'}
         leading={<Poster clipCode={exercise.code} size={44} />}
-        onPress={() => router.push(`/exercises/${exercise.code}`)}
+        onPress={() => router.navigate(`/exercises/${exercise.code}`)}
       />
       {sets.length > 0 && <SetList exercise={exercise} sets={sets} onEdit={onEditSet} />}
       {prescription.isPerformed && (

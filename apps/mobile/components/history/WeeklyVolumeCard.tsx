@@ -44,7 +44,7 @@ export function WeeklyVolumeCard({ today }: { today: LocalDate }): ReactNode {
   return (
     <Card gap={spacing.sm}>
       <Row justify="space-between">
-        <Column>
+        <Column flex={1}>
           <Text variant="overline">Weekly volume</Text>
           <Text variant="title">
             {formatVolumeValue(currentKg, units)}

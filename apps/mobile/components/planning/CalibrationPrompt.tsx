@@ -12,7 +12,7 @@ export function CalibrationPrompt({ week }: { week: WeekPlan }): ReactNode {
         leading={<IconTile name="speedometer" />}
         title="Find your starting loads"
         description="Lifted before? Tell us a recent set."
-        onPress={() => router.push('/calibration')}
+        onPress={() => router.navigate('/calibration')}
       />
     </ListCard>
   );

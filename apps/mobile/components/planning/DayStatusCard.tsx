@@ -14,7 +14,7 @@ interface StatusContent {
 const STATUS_CONTENTS: Record<UnplannedDay['status'], StatusContent> = {
   rest: {
     title: 'Rest day',
-    description: 'Time to recover.',
+    description: 'No workout planned.',
     icon: 'moon',
     color: colors.green,
   },

@@ -15,16 +15,16 @@ import { StartControls } from './StartControls.tsx';
 
 interface ExtraWorkoutOfferProps extends Pick<ButtonProps, 'label' | 'variant'> {
   week: WeekPlan;
-  overdueWorkout: OfferedWorkout | null;
+  movableWorkout: OfferedWorkout | null;
 }
 
 export function ExtraWorkoutOffer({
   week,
-  overdueWorkout,
+  movableWorkout,
   ...buttonProps
 }: ExtraWorkoutOfferProps): ReactNode {
-  const workout = planExtraWorkout({ ...week, overdueWorkout });
-  const { session, decision } = useSuggestedSession(week, workout);
+  const workout = planExtraWorkout({ ...week, movableWorkout });
+  const { session, decision, notes } = useSuggestedSession(week, workout);
   return (
     <Column gap={spacing.md}>
       <Divider />
@@ -33,12 +33,13 @@ export function ExtraWorkoutOffer({
           <Text variant="overline">If you feel like it</Text>
           {session && <IntensityPill session={session} />}
         </Row>
-        <Text variant="heading">{workout.name}</Text>
+        <Text variant="heading">{(session ?? workout).name}</Text>
         <Text variant="caption">{describeWorkoutSize(session ?? workout)}</Text>
       </Column>
       {decision?.recovery && <IntensityReason decision={decision} />}
       <PrescriptionList exercises={session?.exercises} collapsedRowCount={0} />
       <StartControls {...buttonProps} week={week} session={session} />
+      {notes.length > 0 && <Text variant="caption">{notes.join(' ')}</Text>}
     </Column>
   );
 }

@@ -17,7 +17,7 @@ export function IntensityReason({ decision }: { decision: TodayIntensity }): Rea
   return (
     <Touchable
       accessibilityHint="Opens Recovery"
-      onPress={() => router.push('/recovery')}
+      onPress={() => router.navigate('/recovery')}
       style={[styles.strip, getTintStyle(color)]}
     >
       <Icon name={recovery ? 'pulse' : 'speedometer-outline'} size={18} color={color} />

@@ -41,14 +41,14 @@ export function PlanSummary({
             }
             title={`${FITNESS_DOMAIN_LABELS[weakestDomain]} focus`}
             description="Your lowest-scoring area"
-            onPress={() => router.push(`/areas/${weakestDomain}`)}
+            onPress={() => router.navigate(`/areas/${weakestDomain}`)}
           />
         )}
         <ListRow
           leading={<IconTile name="play-circle" />}
           title="Exercise library"
           description={`${EXERCISES.length} exercises with videos`}
-          onPress={() => router.push('/exercises')}
+          onPress={() => router.navigate('/exercises')}
         />
       </ListCard>
       <Button

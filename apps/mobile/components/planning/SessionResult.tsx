@@ -2,6 +2,7 @@ import { formatCount } from '@fettle/domain/common';
 import {
   countSets,
   getDurationMin,
+  hasUnratedSets,
   listExerciseLogs,
   type TrainingSession,
 } from '@fettle/domain/workout';
@@ -10,7 +11,7 @@ import type { ReactNode } from 'react';
 import { useSessionSetLogs } from '../../hooks/workout/useSessionSetLogs.ts';
 import { colors, spacing } from '../../theme.ts';
 import { SessionLines } from '../history/SessionLines.tsx';
-import { Column, IconTile, ListRow } from '../ui/index.ts';
+import { Button, Column, IconTile, ListRow } from '../ui/index.ts';
 import { Inset } from './Inset.tsx';
 
 export function SessionResult({ session }: { session: TrainingSession }): ReactNode {
@@ -25,10 +26,18 @@ export function SessionResult({ session }: { session: TrainingSession }): ReactN
           leading={<IconTile name="barbell" color={colors.green} />}
           title={session.name}
           description={`${formatCount(doneCount, 'set')} · ${getDurationMin(session)} min`}
-          onPress={() => router.push(`/history/${session.id}`)}
+          onPress={() => router.navigate(`/history/${session.id}`)}
         />
       </Inset>
       <SessionLines exerciseLogs={exerciseLogs} />
+      {exerciseLogs.some(hasUnratedSets) && (
+        <Button
+          label="Rate your effort"
+          icon="speedometer-outline"
+          size="medium"
+          onPress={() => router.navigate(`/summary/${session.id}`)}
+        />
+      )}
     </Column>
   );
 }

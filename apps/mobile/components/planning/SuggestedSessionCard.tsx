@@ -1,4 +1,4 @@
-import { listSessionNotes, type OfferedWorkout } from '@fettle/domain/planning';
+import type { OfferedWorkout } from '@fettle/domain/planning';
 import { hasScreeningFlag } from '@fettle/domain/profile';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -20,8 +20,7 @@ interface SuggestedSessionCardProps {
 
 export function SuggestedSessionCard({ week, workout }: SuggestedSessionCardProps): ReactNode {
   const { height } = useWindowDimensions();
-  const { session, decision } = useSuggestedSession(week, workout);
-  const notes = session ? listSessionNotes(session, { ...week, isCapped: decision.isCapped }) : [];
+  const { session, decision, notes } = useSuggestedSession(week, workout);
 
   // A short window or the advice banner would push the button off the screen.
   const isStartFirst = height < TALL_WINDOW_HEIGHT || hasScreeningFlag(week.trainee);

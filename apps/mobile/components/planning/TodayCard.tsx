@@ -8,10 +8,10 @@ import { SuggestedSessionCard } from './SuggestedSessionCard.tsx';
 interface TodayCardProps {
   week: WeekPlan;
   day: ScheduledDay;
-  overdueWorkout: OfferedWorkout | null;
+  movableWorkout: OfferedWorkout | null;
 }
 
-export function TodayCard({ week, day, overdueWorkout }: TodayCardProps): ReactNode {
+export function TodayCard({ week, day, movableWorkout }: TodayCardProps): ReactNode {
   if (day.status === 'planned') return <SuggestedSessionCard week={week} workout={day.workout} />;
   const isRestDay = day.status === 'rest';
   return (
@@ -20,7 +20,7 @@ export function TodayCard({ week, day, overdueWorkout }: TodayCardProps): ReactN
         label={isRestDay ? 'Train anyway' : 'Train again'}
         variant={isRestDay ? 'primary' : 'secondary'}
         week={week}
-        overdueWorkout={overdueWorkout}
+        movableWorkout={movableWorkout}
       />
     </DayStatusCard>
   );

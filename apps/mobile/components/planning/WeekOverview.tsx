@@ -20,7 +20,7 @@ function WeekContent({ week }: { week: WeekPlan }): ReactNode {
   const planUpdates = usePlanUpdates(week);
   const sessionInProgress = useSessionInProgress();
   const [selectedDate, setSelectedDate] = useState(week.today);
-  const { days, overdueWorkout } = buildWeekSchedule(week.plan, week.sessions, week.today);
+  const { days, movableWorkout } = buildWeekSchedule(week.plan, week.sessions, week.today);
   const day = days.find(({ date }) => date === selectedDate);
   if (!day)
     throw new RangeError(
@@ -40,20 +40,20 @@ function WeekContent({ week }: { week: WeekPlan }): ReactNode {
       {!isToday && <OtherDayCard key={day.date} week={week} day={day} />}
       {isToday && sessionInProgress && <ResumeCard session={sessionInProgress} />}
       {isToday && !sessionInProgress && (
-        <TodayCard week={week} day={day} overdueWorkout={overdueWorkout} />
+        <TodayCard week={week} day={day} movableWorkout={movableWorkout} />
       )}
       <Row align="stretch">
         <Button
           {...LINK_BUTTON_PROPS}
           label="Plan settings"
           icon="options-outline"
-          onPress={() => router.push('/plan-settings')}
+          onPress={() => router.navigate('/plan-settings')}
         />
         <Button
           {...LINK_BUTTON_PROPS}
           label="History"
           icon="time-outline"
-          onPress={() => router.push('/history')}
+          onPress={() => router.navigate('/history')}
         />
       </Row>
       <CalibrationPrompt week={week} />

@@ -1,5 +1,5 @@
 import { validateNumber } from '@fettle/domain/common';
-import type { Exercise } from '@fettle/domain/exercises';
+import { type Exercise, hasLoad } from '@fettle/domain/exercises';
 import { formatLoad, getStepRange } from '@fettle/domain/loads';
 import { getLoadUnit, LOAD_KG_RANGE } from '@fettle/domain/workout';
 import { type ReactNode, useState } from 'react';
@@ -66,7 +66,7 @@ export function LoadSettings({ exercise }: { exercise: Exercise }): ReactNode {
   const { units } = useProfile();
   const { setting, limits } = useExerciseSetting(exercise);
   const [isEditing, setIsEditing] = useState(false);
-  if (exercise.loadType === 'none') return null;
+  if (!hasLoad(exercise)) return null;
 
   const limit =
     setting.maxLoadKg === null ? 'no upper limit' : `up to ${formatLoad(limits.maxLoadKg, units)}`;

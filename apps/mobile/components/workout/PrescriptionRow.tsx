@@ -37,7 +37,7 @@ export function PrescriptionRow({ prescription }: { prescription: SessionExercis
             aria-label={`Details of ${name}`}
             variant="text"
             size="small"
-            onPress={() => router.push(`/exercises/${code}`)}
+            onPress={() => router.navigate(`/exercises/${code}`)}
           />
         </Row>
       )}

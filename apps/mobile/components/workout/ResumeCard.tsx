@@ -33,7 +33,7 @@ export function ResumeCard({ session }: { session: TrainingSession }): ReactNode
           label="Resume"
           icon="play"
           flex={2}
-          onPress={() => router.push(`/workout/${session.id}`)}
+          onPress={() => router.navigate(`/workout/${session.id}`)}
         />
         <FinishButton
           label="Finish"
@@ -41,7 +41,7 @@ export function ResumeCard({ session }: { session: TrainingSession }): ReactNode
           flex={1}
           session={session}
           setCounts={setCounts}
-          onFinished={() => router.push(`/summary/${session.id}`)}
+          onFinished={() => router.navigate(`/summary/${session.id}`)}
         />
       </Row>
     </Card>

@@ -1,12 +1,20 @@
-import { getDayCheckIns, nameAdaptedWorkout, type OfferedWorkout } from '@fettle/domain/planning';
+import {
+  getDayCheckIns,
+  listSessionNotes,
+  nameAdaptedWorkout,
+  type OfferedWorkout,
+} from '@fettle/domain/planning';
 import type { NewWorkout } from '../workout/useStartWorkout.ts';
 import { type TodayIntensity, useTodayIntensity } from './useTodayIntensity.ts';
 import type { WeekPlan } from './useWeekPlan.ts';
 import { useWorkoutTargets } from './useWorkoutTargets.ts';
 
-type SuggestedSession =
-  | { session: NewWorkout; decision: TodayIntensity }
-  | { session: undefined; decision: TodayIntensity | undefined };
+interface SuggestedSession {
+  session: NewWorkout | undefined;
+  decision: TodayIntensity | undefined;
+  /** The sentences that explain how `session` was adapted. */
+  notes: string[];
+}
 
 /** Adapts `workout` to today's intensity and check-ins. `session` is unset while records load. */
 export function useSuggestedSession(week: WeekPlan, workout: OfferedWorkout): SuggestedSession {
@@ -14,16 +22,16 @@ export function useSuggestedSession(week: WeekPlan, workout: OfferedWorkout): Su
   const decision = useTodayIntensity(week);
   const intensity = decision?.intensity ?? 'moderate';
   const exercises = useWorkoutTargets(workout, { trainee: week.trainee, intensity, checkIns });
-  if (!decision || !exercises) return { session: undefined, decision };
-  return {
-    session: {
-      name: nameAdaptedWorkout(workout, checkIns),
-      planId: week.plan.id,
-      plannedDate: workout.plannedDate,
-      intensity,
-      adjustments: checkIns,
-      exercises,
-    },
-    decision,
+  if (!decision || !exercises) return { session: undefined, decision, notes: [] };
+
+  const session = {
+    name: nameAdaptedWorkout(workout, checkIns),
+    planId: week.plan.id,
+    plannedDate: workout.plannedDate,
+    intensity,
+    adjustments: checkIns,
+    exercises,
   };
+  const notes = listSessionNotes(session, { ...week, isCapped: decision.isCapped, workout });
+  return { session, decision, notes };
 }

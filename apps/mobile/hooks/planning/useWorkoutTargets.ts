@@ -1,3 +1,4 @@
+import { isCatalogExercise } from '@fettle/domain/exercises';
 import {
   applyCheckInsToExercises,
   fitToSessionLength,
@@ -18,7 +19,8 @@ export function useWorkoutTargets(
   workout: PlannedWorkout,
   { trainee, intensity, checkIns }: WorkoutConditions,
 ): SessionExercise[] | undefined {
-  const exercises = applyCheckInsToExercises(workout.exercises, checkIns, trainee);
+  const catalogExercises = workout.exercises.filter(isCatalogExercise);
+  const exercises = applyCheckInsToExercises(catalogExercises, checkIns, trainee);
   const prescriptions = usePrescriptions({ exercises, intensity, checkIns });
   return prescriptions && fitToSessionLength(prescriptions, trainee.sessionMin);
 }

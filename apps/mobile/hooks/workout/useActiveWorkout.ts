@@ -7,7 +7,9 @@ import {
   findLastSet,
   findRest,
   listExerciseLogs,
+  measureActivity,
   type Rest,
+  type SessionActivity,
   type SetLog,
   type SetTimer,
   type TrainingSession,
@@ -27,6 +29,7 @@ const WORKOUT_CURSOR: LocalValue<WorkoutCursor | null> = {
 export interface ActiveWorkout {
   session: TrainingSession;
   exerciseLogs: ExerciseLog[];
+  activity: SessionActivity;
   lastSet: SetLog | undefined;
   currentSet: CurrentSet | null;
   /** The rest before `currentSet`, also after it has run out. */
@@ -65,6 +68,7 @@ export function useActiveWorkout(
   return {
     session,
     exerciseLogs,
+    activity: measureActivity(session, setLogs),
     lastSet,
     currentSet,
     rest,

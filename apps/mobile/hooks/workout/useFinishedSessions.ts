@@ -1,5 +1,4 @@
-import { listFinishedSessions } from '@fettle/domain/loads';
-import type { TrainingSession } from '@fettle/domain/workout';
+import { listFinishedSessions, type TrainingSession } from '@fettle/domain/workout';
 import { useState } from 'react';
 import { useLatestRecords } from '../useRecords.ts';
 

@@ -26,6 +26,6 @@ export function useStartWorkout(): (workout: NewWorkout) => Promise<void> {
       idleMin: 0,
       knownCodes: null,
     });
-    router.push(`/workout/${id}`);
+    router.navigate(`/workout/${id}`);
   };
 }

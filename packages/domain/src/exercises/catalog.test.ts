@@ -33,6 +33,12 @@ test('gives every barbell lift a dumbbell lift as its easier variant', () => {
   }
 });
 
-test('names an unknown code in the error', () => {
-  expect(() => getExercise('moonWalk')).toThrow('got "moonWalk"');
+test('links only to variants that are in the catalog', () => {
+  const codes = EXERCISES.flatMap(({ easierCode, harderCode }) => [easierCode, harderCode]);
+
+  expect(codes.filter((code) => code && !findExercise(code))).toEqual([]);
+});
+
+test('names the placeholder of an unknown exercise after its code', () => {
+  expect(getExercise('heavySledPush').name).toBe('Heavy sled push');
 });

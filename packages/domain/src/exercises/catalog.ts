@@ -10,6 +10,7 @@ import { DUMBBELL_EXERCISES } from './catalog/dumbbell.ts';
 import { KETTLEBELL_EXERCISES } from './catalog/kettlebell.ts';
 import { MOBILITY_EXERCISES } from './catalog/mobility.ts';
 import type { Exercise } from './exercise.ts';
+import { buildUnknownExercise } from './unknown-exercise.ts';
 
 export const EXERCISES: readonly Exercise[] = [
   ...BARBELL_EXERCISES,
@@ -31,9 +32,12 @@ export function findExercise(code: string): Exercise | undefined {
   return EXERCISES_BY_CODE.get(code);
 }
 
-/** Throws a `RangeError` when `code` is not in the catalog. */
+/** False for a code in a record that a newer version of the app has synced. */
+export function isCatalogExercise({ code }: Pick<Exercise, 'code'>): boolean {
+  return EXERCISES_BY_CODE.has(code);
+}
+
+/** Returns a placeholder if `code` is not in the catalog, so that its records stay usable. */
 export function getExercise(code: string): Exercise {
-  const exercise = findExercise(code);
-  if (!exercise) throw new RangeError(`code must identify a catalog exercise, got "${code}"`);
-  return exercise;
+  return findExercise(code) ?? buildUnknownExercise(code);
 }

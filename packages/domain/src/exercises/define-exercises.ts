@@ -6,12 +6,9 @@ type ExerciseDefinition = Pick<Exercise, RequiredField> & ExerciseOptions;
 
 const LOWER_BODY_MUSCLES = new Set<Muscle>(['quadriceps', 'hamstrings', 'glutes', 'calves']);
 
-/** Completes `definitions`. An omitted field takes `sharedOptions`, then the bodyweight default. */
-export function defineExercises(
-  sharedOptions: ExerciseOptions,
-  definitions: readonly ExerciseDefinition[],
-): Exercise[] {
-  return definitions.map((definition) => ({
+/** Completes `definition`. An omitted field takes the bodyweight default. */
+export function defineExercise(definition: ExerciseDefinition): Exercise {
+  return {
     equipment: [],
     loadType: 'none',
     measure: 'reps',
@@ -20,7 +17,14 @@ export function defineExercises(
     isSupine: false,
     isJumping: false,
     hasFallRisk: false,
-    ...sharedOptions,
     ...definition,
-  }));
+  };
+}
+
+/** Completes `definitions`, with `sharedOptions` for the fields that they omit. */
+export function defineExercises(
+  sharedOptions: ExerciseOptions,
+  definitions: readonly ExerciseDefinition[],
+): Exercise[] {
+  return definitions.map((definition) => defineExercise({ ...sharedOptions, ...definition }));
 }

@@ -60,3 +60,7 @@ export interface Exercise {
   easierCode?: string;
   harderCode?: string;
 }
+
+export function hasLoad(exercise: Exercise): boolean {
+  return exercise.loadType !== 'none';
+}

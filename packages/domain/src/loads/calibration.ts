@@ -1,8 +1,9 @@
 import { sortByKey } from '../common/index.ts';
-import { DEFAULT_STEP_KG } from './limits.ts';
+import type { Exercise } from '../exercises/index.ts';
+import { clampLoad, DEFAULT_STEP_KG, type LoadLimits } from './limits.ts';
 import { estimateOneRepMaxKg } from './one-rep-max.ts';
 import { type Calibration, CALIBRATION_REPS_RANGE } from './schema.ts';
-import { roundDownToStep } from './steps.ts';
+import { isLighter, roundDownToStep } from './steps.ts';
 
 const START_LOAD_FRACTION = 0.6;
 
@@ -32,6 +33,22 @@ export function calibrateLift({
   }
   const est1RM = estimateOneRepMaxKg(weightKg, reps);
   return { est1RM, startLoadKg: roundDownToStep(est1RM * START_LOAD_FRACTION, stepKg) };
+}
+
+/** Like `calibrateLift`, within `limits`. A start load under the empty bar selects a variant. */
+export function calibrateExercise(
+  exercise: Exercise,
+  { weightKg, reps }: Pick<Calibration, 'weightKg' | 'reps'>,
+  limits: LoadLimits,
+): LiftCalibration & { isUnderEmptyBar: boolean } {
+  const { est1RM, startLoadKg } = calibrateLift({ weightKg, reps, stepKg: limits.stepKg });
+  const isUnderEmptyBar =
+    exercise.loadType === 'barbell' && isLighter(startLoadKg, limits.minLoadKg);
+  return {
+    est1RM,
+    startLoadKg: isUnderEmptyBar ? startLoadKg : clampLoad(startLoadKg, limits),
+    isUnderEmptyBar,
+  };
 }
 
 export function findLatestCalibration(

@@ -23,3 +23,9 @@ test.each([
 
   expect(formatSets(getExercise(code), sets, 'metric')).toBe(expected);
 });
+
+test('formats unequal loads as a range', () => {
+  const sets = [20, 40, 60].map((kg) => ({ reps: 8, kg }));
+
+  expect(formatSets(getExercise('backSquat'), sets, 'metric')).toBe('3 × 8 · 20–60 kg');
+});

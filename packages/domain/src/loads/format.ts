@@ -7,6 +7,7 @@ import {
 } from '../common/index.ts';
 import { type Exercise, getExercise } from '../exercises/index.ts';
 import type { SessionExercise } from '../workout/schema.ts';
+import { isLighter } from './steps.ts';
 
 /** A duration from this length is displayed in minutes. */
 const LONG_DURATION_SECONDS = 120;
@@ -41,7 +42,16 @@ export function formatSet(exercise: Exercise, { reps, kg }: SetTarget, units: Un
   return kg > 0 ? `${repsText} at ${formatLoad(kg, units)}` : repsText;
 }
 
-/** Formats `3 × 8 · 60 kg`, or `8, 8, 6 · 60 kg` for unequal sets. The load is the heaviest. */
+/** Formats `60 kg`, or `40–60 kg` for unequal loads. */
+function formatLoadRange(loadKgs: readonly number[], units: UnitSystem): string {
+  const lightestKg = Math.min(...loadKgs);
+  const heaviestKg = Math.max(...loadKgs);
+  const heaviest = formatLoad(heaviestKg, units);
+  if (!isLighter(lightestKg, heaviestKg)) return heaviest;
+  return `${formatLoadValue(lightestKg, units)}–${heaviest}`;
+}
+
+/** Formats `3 × 8 · 60 kg`, or `8, 8, 6 · 40–60 kg` for unequal sets. */
 export function formatSets(
   exercise: Exercise,
   sets: readonly SetTarget[],
@@ -51,8 +61,9 @@ export function formatSets(
   const amounts = sets.map(({ reps }) => (isTimed ? formatReps(exercise, reps) : String(reps)));
   const isList = new Set(amounts).size > 1 || (isTimed && sets.length === 1);
   const setsText = isList ? amounts.join(', ') : `${sets.length} × ${amounts[0]}`;
-  const heaviestKg = Math.max(...sets.map((set) => set.kg));
-  return heaviestKg > 0 ? `${setsText} · ${formatLoad(heaviestKg, units)}` : setsText;
+  const loadKgs = sets.map((set) => set.kg);
+  if (loadKgs.every((kg) => kg === 0)) return setsText;
+  return `${setsText} · ${formatLoadRange(loadKgs, units)}`;
 }
 
 /** Formats `3 × 8 · 60 kg` or `3 × 10 · each side`. */

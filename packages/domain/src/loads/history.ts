@@ -1,5 +1,6 @@
 import { groupByKey, sortByKey } from '../common/index.ts';
 import { getExercise } from '../exercises/index.ts';
+import { listFinishedSessions } from '../workout/ordering.ts';
 import type { SessionExercise, SetLog, TrainingSession } from '../workout/schema.ts';
 
 /** An exercise that was performed in a finished session. */
@@ -27,12 +28,6 @@ export interface HistoryQuery {
   plannedCodes: readonly string[];
   /** The exercises whose targets are to be computed. */
   codes: readonly string[];
-}
-
-/** Returns the finished ones of `sessions`, newest first. */
-export function listFinishedSessions(sessions: readonly TrainingSession[]): TrainingSession[] {
-  const finishedSessions = sessions.filter((session) => session.status === 'done');
-  return sortByKey(finishedSessions, (session) => session.startedAt).reverse();
 }
 
 export function indexSessions(sessions: readonly TrainingSession[]): SessionIndex {

@@ -6,10 +6,10 @@ import {
   toMetricValue,
   type UnitSystem,
 } from '../common/index.ts';
-import type { Exercise, LoadType } from '../exercises/index.ts';
+import { type Exercise, hasLoad, type LoadType } from '../exercises/index.ts';
 import { LOAD_KG_RANGE } from '../workout/schema.ts';
 import type { ExerciseSetting } from './schema.ts';
-import { isLighter, removeFloatError, roundToStep } from './steps.ts';
+import { removeFloatError, roundToStep } from './steps.ts';
 
 export const DEFAULT_STEP_KG = { metric: 2.5, imperial: toMetricValue(5, POUND) };
 export const BAR_KG = { metric: 20, imperial: toMetricValue(45, POUND) };
@@ -43,15 +43,11 @@ export function getLoadLimits(
 ): LoadLimits {
   const setting = findSetting(settings, exercise.code);
   const stepKg = setting?.stepKg ?? DEFAULT_STEP_KG[units];
-  if (exercise.loadType === 'none') return { stepKg, minLoadKg: 0, maxLoadKg: 0 };
+  if (!hasLoad(exercise)) return { stepKg, minLoadKg: 0, maxLoadKg: 0 };
 
   const minLoadKg = getMinLoadKg(exercise.loadType, stepKg, units);
   const maxLoadKg = Math.max(minLoadKg, setting?.maxLoadKg ?? LOAD_KG_RANGE.max);
   return { stepKg, minLoadKg, maxLoadKg };
-}
-
-export function isUnderEmptyBar(exercise: Exercise, loadKg: number, units: UnitSystem): boolean {
-  return exercise.loadType === 'barbell' && isLighter(loadKg, BAR_KG[units]);
 }
 
 /** Returns the steps that the user can set for an exercise. */

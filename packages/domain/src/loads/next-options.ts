@@ -1,12 +1,21 @@
-import type { Exercise } from '../exercises/index.ts';
-import { isExerciseSuitable } from '../planning/index.ts';
-import type { SessionExercise } from '../workout/schema.ts';
+import { type Exercise, getExercise, isCatalogExercise } from '../exercises/index.ts';
+import { isExerciseSuitable, planExercise, type Trainee } from '../planning/index.ts';
+import type { PlannedExercise, SessionExercise } from '../workout/schema.ts';
 import { findLatestCalibration } from './calibration.ts';
 import type { LoadContext } from './context.ts';
-import { findLastEntry, findLastVariantEntry } from './history.ts';
+import { findLastEntry, findLastVariantEntry, isProgressive } from './history.ts';
 import { findSetting } from './limits.ts';
 import { computeProgression } from './progression.ts';
 import { findVariant } from './variants.ts';
+
+export function hasNextTarget(performed: SessionExercise): boolean {
+  return isProgressive(performed) && [performed, performed.planned].every(isCatalogExercise);
+}
+
+/** Plans `performed` again, with the rep target of the current goal and screening of `trainee`. */
+export function replanExercise(performed: SessionExercise, trainee: Trainee): PlannedExercise {
+  return planExercise(getExercise(performed.planned.code), performed, trainee);
+}
 
 /** True when the last counted session of its planned exercise used the variant of `performed`. */
 export function isLatestVariant(performed: SessionExercise, context: LoadContext): boolean {

@@ -65,6 +65,21 @@ describe('source of the load', () => {
 });
 
 describe('progression', () => {
+  test('explains a target that is lighter than the heaviest set', () => {
+    const workout = buildPerformance(SQUAT, { sets: [{ kg: 60 }, { kg: 70 }, { kg: 80 }] });
+
+    expect(prescribeLift(SQUAT, { workouts: [workout] }).reason).toBe(
+      'Every set at effort 8 or below, counting from your lightest set',
+    );
+  });
+
+  test('does not prescribe a variant that is not in the catalog', () => {
+    const planned = { code: 'backSquat', targetReps: 8 };
+    const workout = buildPerformance({ code: 'sledPush', targetKg: 10, planned });
+
+    expect(prescribeLift(SQUAT, { workouts: [workout] }).code).toBe('backSquat');
+  });
+
   test('raises a lower-body lift with two dumbbells by 2.5 kg a hand', () => {
     const lift = { code: 'dumbbellRomanianDeadlift', targetKg: 15 };
 
@@ -154,7 +169,7 @@ describe('time without an exercise', () => {
   test.each([
     ['2026-12-11', 100],
     ['2026-12-10', 90],
-  ])('after a session on %s that earned 100 kg, prescribes %d kg', (date, expected) => {
+  ])('after a session on %s whose next load is 100 kg, prescribes %d kg', (date, expected) => {
     const workout = buildPerformance({ targetKg: 95 }, { date });
 
     expect(prescribeLift(SQUAT, { workouts: [workout], today: '2027-01-07' }).targetKg).toBe(

@@ -1,6 +1,5 @@
-import { type Exercise, getExercise } from '../exercises/index.ts';
-import { withSessionEquipment } from '../planning/check-ins.ts';
-import { isExerciseSuitable } from '../planning/index.ts';
+import { type Exercise, getExercise, hasLoad, isCatalogExercise } from '../exercises/index.ts';
+import { isExerciseSuitable, applyCheckInsToEquipment } from '../planning/index.ts';
 import type { Intensity, PlannedExercise, SessionExercise } from '../workout/schema.ts';
 import type { LoadContext } from './context.ts';
 import { isProgressive } from './history.ts';
@@ -15,8 +14,8 @@ const LOW_INTENSITY_FACTOR = 0.8;
 
 function describeFirstTarget(planned: PlannedExercise, exercise: Exercise): string {
   if (!isProgressive(planned)) return 'Fitted to your goal and session length';
-  if (exercise.loadType === 'none') return 'Your first session sets the baseline';
-  return 'Pick a load you can lift well: your first session sets the baseline';
+  if (!hasLoad(exercise)) return 'Your first session sets the baseline';
+  return 'Pick a load you can lift well in every set. It becomes your baseline';
 }
 
 function prescribeExercise(
@@ -54,7 +53,8 @@ export function applyIntensity(
   if (intensity !== 'low') return prescription;
 
   const targetSets = Math.min(LOW_INTENSITY_SET_COUNT, prescription.targetSets);
-  if (!isProgressive(prescription)) return { ...prescription, targetSets };
+  const keepsTarget = !isProgressive(prescription) || !isCatalogExercise(prescription);
+  if (keepsTarget) return { ...prescription, targetSets };
 
   const exercise = getExercise(prescription.code);
   const limits = getLoadLimits(exercise, context.settings, context.member.units);
@@ -76,7 +76,7 @@ export function prescribeExercises(
   context: LoadContext,
   reservedCodes: readonly string[] = [],
 ): SessionExercise[] {
-  const member = withSessionEquipment(context.member, context.checkIns);
+  const member = applyCheckInsToEquipment(context.member, context.checkIns);
   const usedCodes = new Set([...reservedCodes, ...plannedExercises.map(({ code }) => code)]);
   function isAvailable(exercise: Exercise): boolean {
     return !usedCodes.has(exercise.code) && isExerciseSuitable(exercise, member);

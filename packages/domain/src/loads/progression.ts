@@ -32,7 +32,7 @@ export function getStartReps(
   return planExercise(exercise, planned, context.member).targetReps;
 }
 
-export function toPlannedExercise(prescription: SessionExercise): PlannedExercise {
+function toPlannedExercise(prescription: SessionExercise): PlannedExercise {
   const { planned, role, targetSets, restSeconds } = prescription;
   return { ...planned, role, targetSets, restSeconds };
 }
@@ -55,7 +55,8 @@ export function computeProgression(entry: ExerciseEntry, context: LoadContext): 
     isLowerBody: exercise.isLowerBody && countWeights(exercise) === 1,
     minReps: isIsolation ? Math.min(ISOLATION_MIN_REPS, targetReps) : targetReps,
   };
-  const { loadKg, baseKg, reason } = computeNextLoad(input);
+  const nextLoad = computeNextLoad(input);
+  const { loadKg, baseKg, reason } = nextLoad;
 
   const range = exercise.targetRange ?? {
     min: getStartReps(exercise, toPlannedExercise(entry.prescription), context),
@@ -73,7 +74,7 @@ export function computeProgression(entry: ExerciseEntry, context: LoadContext): 
     previous: { kg: baseKg, reps: targetReps },
     reason: hasReachedCap
       ? 'You’re at the top target for this exercise'
-      : describeProgression(reason, exercise, input),
+      : describeProgression(nextLoad, exercise, input),
     hasReachedCap,
     hasMissedMinimum:
       reason === 'missedTarget' && !isRepChange && !isLighter(limits.minLoadKg, baseKg),

@@ -1,6 +1,11 @@
 import type { Exercise } from '../exercises/index.ts';
 import { formatReps } from './format.ts';
-import { MAX_RPE_FOR_INCREASE, type NextLoadInput, type ProgressionReason } from './next-load.ts';
+import {
+  MAX_RPE_FOR_INCREASE,
+  type NextLoad,
+  type NextLoadInput,
+  type ProgressionReason,
+} from './next-load.ts';
 import { isLighter } from './steps.ts';
 
 function describeMiss(exercise: Exercise, input: NextLoadInput): string {
@@ -14,8 +19,7 @@ function describeMiss(exercise: Exercise, input: NextLoadInput): string {
   return `Set ${lightSetNo} was lighter than the target`;
 }
 
-/** Returns the sentence that explains why `input` led to `reason`. */
-export function describeProgression(
+function describeOutcome(
   reason: ProgressionReason,
   exercise: Exercise,
   input: NextLoadInput,
@@ -38,4 +42,18 @@ export function describeProgression(
     case 'completed':
       return `Every set at effort ${MAX_RPE_FOR_INCREASE} or below`;
   }
+}
+
+/** Returns the sentence that explains why `input` led to `nextLoad`. */
+export function describeProgression(
+  nextLoad: NextLoad,
+  exercise: Exercise,
+  input: NextLoadInput,
+): string {
+  const { reason, loadKg, baseKg } = nextLoad;
+  const outcome = describeOutcome(reason, exercise, input);
+  if (reason === 'missedTarget' || reason === 'fewerSets') return outcome;
+
+  const hasHeavierSet = input.sets.some((set) => isLighter(Math.max(loadKg, baseKg), set.kg));
+  return hasHeavierSet ? `${outcome}, counting from your lightest set` : outcome;
 }

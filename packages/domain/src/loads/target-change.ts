@@ -1,5 +1,5 @@
 import type { UnitSystem } from '../common/index.ts';
-import { getExercise } from '../exercises/index.ts';
+import { getExercise, hasLoad } from '../exercises/index.ts';
 import type { SessionExercise } from '../workout/schema.ts';
 import { formatLoad, formatLoadValue, formatReps } from './format.ts';
 import { isLighter } from './steps.ts';
@@ -29,9 +29,7 @@ export function formatTargetValue(
   units: UnitSystem,
 ): string {
   const exercise = getExercise(code);
-  return exercise.loadType === 'none'
-    ? formatReps(exercise, targetReps)
-    : formatLoad(targetKg, units);
+  return hasLoad(exercise) ? formatLoad(targetKg, units) : formatReps(exercise, targetReps);
 }
 
 /** Describes the change of load or, at an equal load, of reps. Returns `null` if neither changed. */
@@ -42,7 +40,7 @@ export function describeTargetChange(
   if (!previous) return null;
   const exercise = getExercise(code);
   const differenceKg = targetKg - previous.kg;
-  if (exercise.loadType !== 'none' && isLighter(0, Math.abs(differenceKg))) {
+  if (hasLoad(exercise) && isLighter(0, Math.abs(differenceKg))) {
     const change = describeDifference(differenceKg, formatLoad(Math.abs(differenceKg), units));
     return {
       ...change,

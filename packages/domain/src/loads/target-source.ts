@@ -1,6 +1,6 @@
 import { type Instant, type LocalDate, sortByKey, toLocalDate } from '../common/index.ts';
 import type { Exercise } from '../exercises/index.ts';
-import { calibrateLift, findLatestCalibration } from './calibration.ts';
+import { calibrateExercise, findLatestCalibration } from './calibration.ts';
 import type { LoadContext } from './context.ts';
 import type { SetTarget } from './format.ts';
 import { findLastEntry } from './history.ts';
@@ -32,9 +32,9 @@ export function findTargetSource(
 
   const calibration = findLatestCalibration(context.calibrations, exercise.code);
   if (calibration) {
-    const { stepKg } = getLoadLimits(exercise, context.settings, context.member.units);
+    const limits = getLoadLimits(exercise, context.settings, context.member.units);
     sources.push({
-      kg: calibrateLift({ ...calibration, stepKg }).startLoadKg,
+      kg: calibrateExercise(exercise, calibration, limits).startLoadKg,
       reps: startReps,
       reason: 'The starting load from your calibration',
       at: calibration.at,

@@ -1,5 +1,5 @@
 import { countDaysBetween, type LocalDate } from '../common/index.ts';
-import type { Exercise } from '../exercises/index.ts';
+import { type Exercise, hasLoad } from '../exercises/index.ts';
 import type { LoadContext } from './context.ts';
 import type { SetTarget } from './format.ts';
 import { alignLoadToUnits, clampLoad, getLoadLimits, type LoadLimits } from './limits.ts';
@@ -17,7 +17,7 @@ export function reduceTarget(
   factor: number,
   limits: LoadLimits,
 ): SetTarget {
-  if (exercise.loadType === 'none') return { kg, reps: Math.round(reps * factor) };
+  if (!hasLoad(exercise)) return { kg, reps: Math.round(reps * factor) };
   return { kg: clampLoad(reduceLoad(kg, factor, limits.stepKg), limits), reps };
 }
 
@@ -43,10 +43,10 @@ function hasLayoffSince(startDate: LocalDate, code: string, context: LoadContext
   return false;
 }
 
-function easeAfterLayoff(exercise: Exercise, target: Target, limits: LoadLimits): Target {
+function reduceAfterLayoff(exercise: Exercise, target: Target, limits: LoadLimits): Target {
   const { kg, reps } = reduceTarget(exercise, target, LAYOFF_FACTOR, limits);
-  const isEased = isLighter(kg, target.kg) || reps < target.reps;
-  return isEased
+  const isReduced = isLighter(kg, target.kg) || reps < target.reps;
+  return isReduced
     ? { kg, reps, reason: 'Eased by 10% after four weeks or more without it' }
     : target;
 }
@@ -62,10 +62,10 @@ export function computeTarget(
 
   const { units } = context.member;
   const limits = getLoadLimits(exercise, context.settings, units);
-  const isLoaded = exercise.loadType !== 'none';
+  const isLoaded = hasLoad(exercise);
   let target = isLoaded ? convertToReps(source, startReps, limits) : source;
   if (source.layoffStartDate && hasLayoffSince(source.layoffStartDate, exercise.code, context)) {
-    target = easeAfterLayoff(exercise, target, limits);
+    target = reduceAfterLayoff(exercise, target, limits);
   }
 
   const kg = clampLoad(alignLoadToUnits(target.kg, limits.stepKg, units), limits);

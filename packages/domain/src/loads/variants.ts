@@ -1,8 +1,8 @@
 import { type Exercise, getExercise } from '../exercises/index.ts';
-import { calibrateLift, findLatestCalibration } from './calibration.ts';
+import { calibrateExercise, findLatestCalibration } from './calibration.ts';
 import type { LoadContext } from './context.ts';
 import { type ExerciseEntry, findLastVariantEntry } from './history.ts';
-import { BAR_KG, countWeights, findSetting, getLoadLimits, isUnderEmptyBar } from './limits.ts';
+import { BAR_KG, countWeights, findSetting, getLoadLimits } from './limits.ts';
 import { computeProgression } from './progression.ts';
 import type { Calibration } from './schema.ts';
 import { isLighter } from './steps.ts';
@@ -35,10 +35,9 @@ function selectAfterCalibration(
   isAvailable: ExerciseFilter,
   { settings, member: { units } }: LoadContext,
 ): VariantSelection {
-  const { stepKg } = getLoadLimits(exercise, settings, units);
-  const { startLoadKg } = calibrateLift({ ...calibration, stepKg });
-  const isUnderBar = isUnderEmptyBar(exercise, startLoadKg, units);
-  const easier = isUnderBar && findVariant(exercise, 'easierCode', isAvailable);
+  const limits = getLoadLimits(exercise, settings, units);
+  const { startLoadKg, isUnderEmptyBar } = calibrateExercise(exercise, calibration, limits);
+  const easier = isUnderEmptyBar && findVariant(exercise, 'easierCode', isAvailable);
   if (!easier) return { exercise };
   return { exercise: easier, startLoadKg, reason: 'Your starting load is under the empty bar' };
 }

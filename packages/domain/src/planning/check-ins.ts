@@ -70,7 +70,7 @@ function createDisallowedReplacement(trainee: Trainee): Replacement {
 }
 
 /** Returns `member` with the equipment that is available after `checkIns`. */
-export function withSessionEquipment<Member extends Trainee>(
+export function applyCheckInsToEquipment<Member extends Trainee>(
   member: Member,
   checkIns: readonly CheckIn[],
 ): Member {
@@ -87,7 +87,7 @@ export function applyCheckInsToExercises(
   member: Trainee,
   completedCodes: readonly string[] = [],
 ): PlannedExercise[] {
-  const trainee = withSessionEquipment(member, checkIns);
+  const trainee = applyCheckInsToEquipment(member, checkIns);
   const completed = completedCodes.map(getExercise);
 
   let adapted = [...exercises];

@@ -6,7 +6,7 @@ import {
   type LocalDate,
   sumValues,
 } from '../common/index.ts';
-import { getExercise } from '../exercises/index.ts';
+import { getExercise, isCatalogExercise } from '../exercises/index.ts';
 import type { CheckIn, Intensity } from '../workout/schema.ts';
 import { estimateWorkoutSeconds } from './duration.ts';
 import type { SessionEffort } from './intensity.ts';
@@ -76,23 +76,35 @@ interface SessionContext {
   today: LocalDate;
   trainee: Pick<Trainee, 'weakestDomain'>;
   isCapped: boolean;
+  /** The workout before it was adapted. */
+  workout: PlannedWorkout;
+}
+
+function describeMove(plannedDate: LocalDate, today: LocalDate): string {
+  return plannedDate < today
+    ? `Moved from ${formatDate(plannedDate, 'EEEE')}.`
+    : 'This is tomorrow’s workout. Do it today, and you rest tomorrow.';
 }
 
 /** Returns one sentence for each way in which `session` was adapted to the member. */
 export function listSessionNotes(
   session: OfferedWorkout & { adjustments: readonly CheckIn[] },
-  { today, trainee: { weakestDomain }, isCapped }: SessionContext,
+  { today, trainee: { weakestDomain }, isCapped, workout }: SessionContext,
 ): string[] {
   const notes: string[] = [];
-  if (session.plannedDate && session.plannedDate < today) {
-    notes.push(`Moved from ${formatDate(session.plannedDate, 'EEEE')}.`);
-  }
+  const { plannedDate } = session;
+  if (plannedDate && plannedDate !== today) notes.push(describeMove(plannedDate, today));
   if (isCapped) notes.push('Kept below high intensity because of your health check.');
   notes.push(...session.adjustments.map((checkIn) => CHECK_IN_EFFECTS[checkIn]));
 
   if (weakestDomain && session.exercises.some(({ role }) => role === 'focus')) {
     const area = FITNESS_DOMAIN_LABELS[weakestDomain].toLowerCase();
     notes.push(`Includes a short block for ${area}, your lowest-scoring area.`);
+  }
+
+  const unknownCount = workout.exercises.filter((exercise) => !isCatalogExercise(exercise)).length;
+  if (unknownCount > 0) {
+    notes.push(`Update Fettle to get ${formatCount(unknownCount, 'more exercise')}.`);
   }
   return notes;
 }

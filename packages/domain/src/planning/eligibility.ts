@@ -1,4 +1,4 @@
-import { type Exercise, EXERCISES } from '../exercises/index.ts';
+import { type Exercise, EXERCISES, isCatalogExercise } from '../exercises/index.ts';
 import { hasScreeningFlag } from '../profile/index.ts';
 import { filterSimilarExercises } from './movements.ts';
 import { isOlderAdult, isPregnantTrainee, type Trainee } from './trainee.ts';
@@ -20,7 +20,7 @@ export function isExerciseSuitable(
   exercise: Exercise,
   limits: ExerciseLimits & Pick<Trainee, 'medications' | 'age'>,
 ): boolean {
-  if (!isExerciseAllowed(exercise, limits)) return false;
+  if (!isCatalogExercise(exercise) || !isExerciseAllowed(exercise, limits)) return false;
   if (!exercise.isJumping && !exercise.hasFallRisk) return true;
   return !isOlderAdult(limits) && !hasScreeningFlag(limits);
 }

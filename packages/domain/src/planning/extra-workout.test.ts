@@ -22,7 +22,7 @@ function planAfter(
     trainee: buildTrainee(),
     today: '2027-01-07',
     sessions: [session],
-    overdueWorkout: null,
+    movableWorkout: null,
     ...overrides,
   });
 }
@@ -36,6 +36,12 @@ test.each([
   expect(planAfter(codes).name).toBe(expected);
 });
 
+test('ignores the exercises that were skipped yesterday', () => {
+  const { session } = buildFinishedWorkout({ date: '2027-01-06', sets: [] });
+
+  expect(planAfter([], { sessions: [session] }).name).toBe('Full body');
+});
+
 test('omits the jumps of the sport goal after leg work', () => {
   const { exercises } = planAfter(['backSquat'], { trainee: buildTrainee({ goalPath: 'sport' }) });
 
@@ -43,9 +49,9 @@ test('omits the jumps of the sport goal after leg work', () => {
 });
 
 test('offers an overdue workout whose muscles have recovered', () => {
-  expect(planAfter(['benchPress'], { overdueWorkout: overdueSquats })).toBe(overdueSquats);
+  expect(planAfter(['benchPress'], { movableWorkout: overdueSquats })).toBe(overdueSquats);
 });
 
 test('leaves an overdue workout for later if its muscles were trained yesterday', () => {
-  expect(planAfter(['gobletSquat'], { overdueWorkout: overdueSquats }).plannedDate).toBeNull();
+  expect(planAfter(['gobletSquat'], { movableWorkout: overdueSquats }).plannedDate).toBeNull();
 });

@@ -25,7 +25,7 @@ interface ExtraWorkoutInput {
   trainee: Trainee;
   today: LocalDate;
   sessions: readonly TrainingSession[];
-  overdueWorkout: OfferedWorkout | null;
+  movableWorkout: OfferedWorkout | null;
 }
 
 /** Omits the focus block, which is too short to need a day of recovery. */
@@ -48,12 +48,12 @@ export function planExtraWorkout({
   trainee,
   today,
   sessions,
-  overdueWorkout,
+  movableWorkout,
 }: ExtraWorkoutInput): OfferedWorkout {
   const yesterday = addCalendarDays(today, -1);
   const recentLifts = sessions
     .filter(({ date }) => date >= yesterday)
-    .flatMap(({ exercises }) => listLifts(exercises));
+    .flatMap(({ exercises }) => listLifts(exercises.filter(({ isPerformed }) => isPerformed)));
   const trainedMuscles = new Set(recentLifts.flatMap((lift) => lift.muscles));
 
   // The core stabilizes most lifts, so it counts only as a primary muscle.
@@ -62,8 +62,8 @@ export function planExtraWorkout({
     return muscles.every((muscle) => muscle === 'core' || !trainedMuscles.has(muscle));
   }
 
-  if (overdueWorkout && listLifts(overdueWorkout.exercises).every(isRecovered))
-    return overdueWorkout;
+  if (movableWorkout && listLifts(movableWorkout.exercises).every(isRecovered))
+    return movableWorkout;
 
   const lifts = fillSlots(EXTRA_WORKOUT_SLOTS, trainee).filter(isRecovered);
   const workout = buildWorkout(lifts, { ...trainee, weakestDomain: null });

@@ -1,5 +1,5 @@
 import { addCalendarDays, getWeekStart, type LocalDate } from '../common/index.ts';
-import { findExercise } from '../exercises/index.ts';
+import { getExercise, hasLoad } from '../exercises/index.ts';
 import type { TrainingSession } from '../workout/schema.ts';
 import type { PlanDraft } from './schema.ts';
 import { listFamiliarCodes, type Trainee } from './trainee.ts';
@@ -16,15 +16,11 @@ export function listPerformedCodes(sessions: readonly TrainingSession[]): string
   return [...new Set(exercises.filter(({ isPerformed }) => isPerformed).map(({ code }) => code))];
 }
 
-function isLoadedLift(code: string): boolean {
-  return (findExercise(code)?.loadType ?? 'none') !== 'none';
-}
-
 /** True when `plan` has loaded lifts, and `trainee` has neither calibrated nor performed any. */
 export function needsCalibration(plan: PlanDraft, trainee: Trainee): boolean {
   const exercises = plan.days.flatMap(({ workout }) => workout?.exercises ?? []);
   return (
-    exercises.some(({ code }) => isLoadedLift(code)) &&
-    !listFamiliarCodes(trainee).some(isLoadedLift)
+    exercises.some(({ code }) => hasLoad(getExercise(code))) &&
+    !listFamiliarCodes(trainee).map(getExercise).some(hasLoad)
   );
 }

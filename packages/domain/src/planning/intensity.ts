@@ -1,5 +1,6 @@
-import { sortByKey, sumValues } from '../common/index.ts';
+import { sumValues } from '../common/index.ts';
 import { hasScreeningFlag, type ScreeningAnswers } from '../profile/index.ts';
+import { findLastSet, listFinishedSessions } from '../workout/ordering.ts';
 import type { CheckIn, Intensity, SetLog, TrainingSession } from '../workout/schema.ts';
 import { applyCheckInsToIntensity } from './check-ins.ts';
 
@@ -26,15 +27,14 @@ export function findLastEffort(
   setLogs: readonly SetLog[],
   currentTimeMs: number,
 ): SessionEffort | null {
-  const finishedSessions = sessions.filter(({ status }) => status === 'done');
-  const session = sortByKey(finishedSessions, ({ startedAt }) => startedAt).at(-1);
+  const [session] = listFinishedSessions(sessions);
   if (!session) return null;
 
   const sets = setLogs.filter(
     ({ sessionId, kind }) => sessionId === session.id && kind !== 'warmUp',
   );
   // `finishedAt` can be days after the training, if the session was left open.
-  const trainedAt = sortByKey(sets, ({ at }) => at).at(-1)?.at ?? session.startedAt;
+  const trainedAt = findLastSet(sets)?.at ?? session.startedAt;
   const elapsedHours = (currentTimeMs - Date.parse(trainedAt)) / MS_PER_HOUR;
   const meanRpe = computeMeanRpe(sets);
   if (meanRpe === null || elapsedHours > EFFORT_WINDOW_DAYS * 24) return null;

@@ -41,11 +41,23 @@ test('restores the order after a missed workout is done on a rest day', () => {
 });
 
 test.each([
-  ['2027-01-05', undefined],
-  ['2027-01-07', 'Full body B'],
-])('on %s the overdue workout is %s', (today, expected) => {
-  expect(buildWeekSchedule(plan, [mondaySession], today).overdueWorkout?.name).toBe(expected);
+  ['an overdue workout', '2027-01-07', '2027-01-06'],
+  ['the next day’s workout on a rest day', '2027-01-05', '2027-01-06'],
+  ['no planned workout after a finished one', '2027-01-04', undefined],
+])('an extra session can perform %s', (_description, today, expected) => {
+  const { movableWorkout } = buildWeekSchedule(plan, [mondaySession], today);
+
+  expect(movableWorkout?.plannedDate).toBe(expected);
 });
+
+test.each(['2027-01-05', '2027-01-06', '2027-01-07'])(
+  'on %s, a day whose workout was done early is a rest day',
+  (today) => {
+    const { session } = buildFinishedWorkout({ date: '2027-01-05', plannedDate: '2027-01-06' });
+
+    expect(buildWeekSchedule(plan, [mondaySession, session], today).days[2]!.status).toBe('rest');
+  },
+);
 
 test('lists two sessions of one day', () => {
   const secondSession = buildFinishedWorkout({ date: '2027-01-04', plannedDate: null }).session;

@@ -37,8 +37,18 @@ export function listPendingWorkouts(
 
 interface WeekSchedule {
   days: ScheduledDay[];
-  /** The next workout, if missed days have left more workouts than training days. */
-  overdueWorkout: OfferedWorkout | null;
+  /** The planned workout that an extra session may perform: an overdue one, or tomorrow's. */
+  movableWorkout: OfferedWorkout | null;
+}
+
+/** An extra session of its own would train the same muscles on two consecutive days. */
+function findTomorrowsLifting(
+  days: readonly ScheduledDay[],
+  today: LocalDate,
+): OfferedWorkout | null {
+  const [currentDay, nextDay] = days.filter(({ date }) => date >= today);
+  if (currentDay?.status !== 'rest' || nextDay?.status !== 'planned') return null;
+  return nextDay.workout.exercises.some(({ role }) => role === 'main') ? nextDay.workout : null;
 }
 
 /** Derives each day's status. The workout of a missed day moves to the next training day. */
@@ -57,11 +67,16 @@ export function buildWeekSchedule(
     const day = { date, finishedSessions };
     if (daySessions.length > finishedSessions.length) return { ...day, status: 'inProgress' };
     if (finishedSessions.length > 0) return { ...day, status: 'done' };
+    const isDoneEarly = sessions.some(
+      (session) => session.plannedDate === date && session.date < date,
+    );
+    if (isDoneEarly) return { ...day, status: 'rest' };
     if (workout && date < today) return { ...day, status: 'skipped' };
 
     const offeredWorkout = workout && queue.shift();
     if (!offeredWorkout) return { ...day, status: 'rest' };
     return { date, status: 'planned', workout: offeredWorkout };
   });
-  return { days, overdueWorkout: queue.length > 0 ? nextWorkout : null };
+  const isOverdue = queue.length > 0;
+  return { days, movableWorkout: isOverdue ? nextWorkout : findTomorrowsLifting(days, today) };
 }

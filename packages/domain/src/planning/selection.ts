@@ -1,4 +1,4 @@
-import { type Exercise, findExercise, getExercise } from '../exercises/index.ts';
+import { type Exercise, getExercise } from '../exercises/index.ts';
 import { hasScreeningFlag } from '../profile/index.ts';
 import { isExerciseSuitable } from './eligibility.ts';
 import { filterSimilarExercises, getMovementGroup } from './movements.ts';
@@ -38,8 +38,8 @@ function isWithinAbility(exercise: Exercise, trainee: Trainee): boolean {
   if (!ADVANCED_CODES.has(exercise.code)) return true;
   if (needsEasiestVariant) return false;
   return familiarCodes
-    .map(findExercise)
-    .some((familiar) => familiar?.loadType === 'barbell' && familiar.pattern === exercise.pattern);
+    .map(getExercise)
+    .some((familiar) => familiar.loadType === 'barbell' && familiar.pattern === exercise.pattern);
 }
 
 /** Bodyweight variants of one movement progress into each other, so a workout has only one. */

@@ -1,5 +1,5 @@
 import { groupByKey, sortByKey, sumValues } from '../common/index.ts';
-import { type Exercise, getExercise, type Muscle } from '../exercises/index.ts';
+import { type Exercise, getExercise, hasLoad, type Muscle } from '../exercises/index.ts';
 import type { PlannedExercise } from '../workout/schema.ts';
 import { estimateExerciseSeconds } from './duration.ts';
 import { GOAL_RULES } from './goals.ts';
@@ -45,7 +45,7 @@ function planFullLifts(
     const planned = isMain
       ? planExercise(lift, { role: 'main', targetSets: mainSetCount }, trainee)
       : planExercise(lift, { role: 'accessory', targetSets: accessorySetCount }, trainee);
-    if (lift.loadType === 'none' || !getMovementGroup(lift)) return planned;
+    if (!hasLoad(lift) || !getMovementGroup(lift)) return planned;
     return { ...planned, restSeconds: isMain ? mainRestSeconds : accessoryRestSeconds };
   });
 }

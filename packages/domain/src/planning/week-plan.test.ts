@@ -47,6 +47,17 @@ test('starts a new week with the workout that was missed', () => {
   expect(listDayNames(plan)).toBe('C-A-B--');
 });
 
+test('starts a new week after the last workout of a completed partial week', () => {
+  const partialPlan = planWeek(buildWeekPlanInput({}, { today: '2027-01-07' }));
+  const sessions = buildSessions('2027-01-08');
+
+  const plan = planWeek(
+    buildWeekPlanInput({}, { today: '2027-01-11', latestPlan: partialPlan, sessions }),
+  );
+
+  expect(listDayNames(plan)).toBe('B-C-A--');
+});
+
 test('keeps a started workout after a change of equipment', () => {
   const sessions = buildSessions('2027-01-04');
 

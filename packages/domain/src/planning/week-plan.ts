@@ -2,7 +2,7 @@ import { getWeekStart, type Instant, listWeekDates, type LocalDate } from '../co
 import { hasScreeningFlag, WEEKDAYS } from '../profile/index.ts';
 import type { TrainingSession } from '../workout/schema.ts';
 import { GOAL_RULES } from './goals.ts';
-import { listPendingWorkouts } from './schedule.ts';
+import { createConditioningRotation, createLiftingRotation } from './rotation.ts';
 import type { PlanDraft, PlannedWorkout } from './schema.ts';
 import { fillSlots } from './selection.ts';
 import { countLiftingDays, listSplitTemplates } from './splits.ts';
@@ -50,18 +50,6 @@ function listDayKinds(trainee: Trainee): DayKind[] {
   });
 }
 
-/** Returns a function that cycles through `workouts`, from the first that is still pending. */
-function createRotation(
-  workouts: readonly PlannedWorkout[],
-  { latestPlan, sessions }: WeekPlanInput,
-): () => PlannedWorkout | null {
-  const names = workouts.map(({ name }) => name);
-  const pendingWorkouts = latestPlan ? listPendingWorkouts(latestPlan, sessions) : [];
-  const firstPending = pendingWorkouts.find(({ name }) => names.includes(name));
-  let nextIndex = firstPending ? names.indexOf(firstPending.name) : 0;
-  return () => workouts[nextIndex++ % workouts.length] ?? null;
-}
-
 /** Plans the week of `input.today` around `selections`. Started days and check-ins are kept. */
 export function planWeekFromSelections(
   input: WeekPlanInput,
@@ -78,8 +66,9 @@ export function planWeekFromSelections(
   const liftingWorkouts = selections.map((selection) =>
     buildLiftingWorkout(selection, selections, trainee),
   );
-  const takeConditioningWorkout = createRotation(conditioningWorkouts, input);
-  const takeLiftingWorkout = createRotation(liftingWorkouts, input);
+  const previous = { days: latestPlan?.days ?? [], sessions };
+  const takeConditioningWorkout = createConditioningRotation(conditioningWorkouts, previous);
+  const takeLiftingWorkout = createLiftingRotation(liftingWorkouts, previous);
 
   // New weekdays do not apply to a day that is over or that already has a session.
   function isTrainingDay(date: LocalDate, dayIndex: number): boolean {

@@ -1,3 +1,4 @@
+import { hasLoad } from '../exercises/index.ts';
 import type { SetTarget } from '../loads/index.ts';
 import { type ExerciseLog, getNextSetPosition, type SetPosition } from './progress.ts';
 import type { Intensity, SetLog } from './schema.ts';
@@ -67,7 +68,7 @@ export function findCurrentSet(
   if (!log) return null;
   const { targetSets, targetReps } = log.prescription;
   const { setNo, kind } = getNextSetPosition(log);
-  const kg = log.exercise.loadType === 'none' ? 0 : getPrefillKg(log, intensity);
+  const kg = !hasLoad(log.exercise) ? 0 : getPrefillKg(log, intensity);
   return {
     log,
     setNo,

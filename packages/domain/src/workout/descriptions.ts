@@ -6,10 +6,21 @@ import {
   sumValues,
   type UnitSystem,
 } from '../common/index.ts';
-import { formatLoad, formatReps, formatSet } from '../loads/index.ts';
+import { hasLoad } from '../exercises/index.ts';
+import {
+  formatLoad,
+  formatPrescription,
+  formatReps,
+  formatSet,
+  formatSets,
+} from '../loads/index.ts';
 import type { PersonalRecord } from './personal-records.ts';
 import type { ExerciseLog } from './progress.ts';
 import type { SetLog } from './schema.ts';
+
+function isExerciseDone({ remainingSetCount, sets }: ExerciseLog): boolean {
+  return remainingSetCount === 0 && sets.length > 0;
+}
 
 export function formatSetName({ kind, setNo }: SetLog): string {
   return kind === 'warmUp' ? 'Warm-up' : `Set ${setNo}`;
@@ -23,13 +34,20 @@ export function formatSessionDate(date: LocalDate, today: LocalDate): string {
   );
 }
 
+/** Formats the logged sets of an exercise that has none left, and otherwise its targets. */
+export function formatSetsOrTargets(log: ExerciseLog, units: UnitSystem): string {
+  return isExerciseDone(log)
+    ? formatSets(log.exercise, log.sets, units)
+    : formatPrescription(log.prescription, units);
+}
+
 /** Describes `lastSet`, or the whole exercise once it has no set left. */
 export function describeLastSet(
   log: ExerciseLog,
   lastSet: SetLog,
   units: UnitSystem,
 ): { title: string; description: string } {
-  if (log.remainingSetCount === 0 && log.sets.length > 0) {
+  if (isExerciseDone(log)) {
     return {
       title: `${log.exercise.name} done`,
       description: `${formatCount(log.sets.length, 'set')}, ${describeTopSet(log, units)}`,
@@ -76,7 +94,7 @@ export function describePersonalRecord(
   { exercise, score, previousScore }: PersonalRecord,
   units: UnitSystem,
 ): string {
-  if (exercise.loadType === 'none') return `Up from ${formatReps(exercise, previousScore)}`;
+  if (!hasLoad(exercise)) return `Up from ${formatReps(exercise, previousScore)}`;
   const { symbol } = getMassUnit(units);
   const gain = formatEstimateValue(score - previousScore, units);
   return `Estimated 1RM ${formatEstimateValue(score, units)} ${symbol}, up ${gain} ${symbol}`;

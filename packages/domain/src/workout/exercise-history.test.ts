@@ -10,7 +10,7 @@ const SET_LOGS = [
 ].flatMap((workout) => workout.setLogs);
 const HISTORY = summarizeExerciseHistory(getExercise('backSquat'), SET_LOGS)!;
 
-test('tells the best estimated maximum from the heaviest load', () => {
+test('distinguishes the best estimated maximum from the heaviest load', () => {
   expect(HISTORY).toMatchObject({ bestSet: { score: 100 }, heaviestSet: { kg: 90 } });
 });
 

@@ -1,11 +1,15 @@
 import { type Exercise, EXERCISES } from '../exercises/index.ts';
-import { withSessionEquipment } from '../planning/check-ins.ts';
-import { isExerciseAllowed, listAlternatives, type Trainee } from '../planning/index.ts';
+import {
+  isExerciseAllowed,
+  listAlternatives,
+  type Trainee,
+  applyCheckInsToEquipment,
+} from '../planning/index.ts';
 import type { TrainingSession } from './schema.ts';
 
 /** Returns the exercises that `trainee` allows in `session` and that it does not have yet. */
 export function listAddableExercises(session: TrainingSession, trainee: Trainee): Exercise[] {
-  const limits = withSessionEquipment(trainee, session.adjustments);
+  const limits = applyCheckInsToEquipment(trainee, session.adjustments);
   const usedCodes = new Set(session.exercises.map(({ code }) => code));
   return EXERCISES.filter(
     (exercise) => !usedCodes.has(exercise.code) && isExerciseAllowed(exercise, limits),
@@ -21,7 +25,7 @@ export function listSwapOptions(
   const addable = listAddableExercises(session, trainee);
   const alternatives = listAlternatives(
     replaced,
-    withSessionEquipment(trainee, session.adjustments),
+    applyCheckInsToEquipment(trainee, session.adjustments),
   );
   return [
     ...new Set([...alternatives.filter((exercise) => addable.includes(exercise)), ...addable]),

@@ -6,11 +6,11 @@ import {
 } from '../../../../test/support/records/workout.ts';
 import { indexSessions } from '../loads/index.ts';
 import { describePersonalRecord } from './descriptions.ts';
+import { getDurationMin } from './active-time.ts';
 import { finishSession } from './finish.ts';
 import { findPersonalRecord } from './personal-records.ts';
 import { listExerciseLogs } from './progress.ts';
 import type { SetLog, TrainingSession } from './schema.ts';
-import { getDurationMin } from './summary.ts';
 
 const FINISH_TIME = new Date('2027-01-07T08:34:00Z');
 

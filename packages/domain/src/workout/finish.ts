@@ -1,23 +1,8 @@
-import { differenceInMinutes } from 'date-fns';
-import type { Instant } from '../common/index.ts';
 import { listKnownCodes, type TrainingHistory } from '../loads/index.ts';
+import { getActiveEndMs, measureActivity, MS_PER_MINUTE } from './active-time.ts';
 import { findBestSet } from './personal-records.ts';
-import { findLastSet, listExerciseLogs } from './progress.ts';
+import { listExerciseLogs } from './progress.ts';
 import type { TrainingSession } from './schema.ts';
-
-/** A longer gap between two sets is idle time. It exceeds the longest planned set. */
-const MAX_ACTIVE_GAP_MIN = 60;
-
-function countIdleMinutes(startedAt: Instant, laterTimes: readonly Instant[]): number {
-  let idleMin = 0;
-  let previousAt = startedAt;
-  for (const at of [...laterTimes].sort()) {
-    const gapMin = differenceInMinutes(at, previousAt);
-    if (gapMin > MAX_ACTIVE_GAP_MIN) idleMin += gapMin;
-    previousAt = at;
-  }
-  return idleMin;
-}
 
 /** Returns `session` as finished at `currentTime`. `history` must hold all records. */
 export function finishSession(
@@ -29,16 +14,12 @@ export function finishSession(
   const earlierSets = history.setLogs.filter(
     (set) => set.sessionId !== session.id && set.at < session.startedAt,
   );
-  const lastActivityAt = findLastSet(ownSets)?.at ?? session.startedAt;
-  const wasIdle = differenceInMinutes(currentTime, lastActivityAt) > MAX_ACTIVE_GAP_MIN;
+  const activity = measureActivity(session, ownSets);
   return {
     ...session,
     status: 'done',
-    finishedAt: wasIdle ? lastActivityAt : currentTime.toISOString(),
-    idleMin: countIdleMinutes(
-      session.startedAt,
-      ownSets.map((set) => set.at),
-    ),
+    finishedAt: new Date(getActiveEndMs(activity, currentTime.getTime())).toISOString(),
+    idleMin: Math.floor(activity.idleMs / MS_PER_MINUTE),
     knownCodes: listKnownCodes(history.index),
     exercises: listExerciseLogs(session, ownSets).map(({ exercise, prescription, sets }) => ({
       ...prescription,

@@ -1,3 +1,9 @@
+export {
+  getActiveSeconds,
+  getDurationMin,
+  measureActivity,
+  type SessionActivity,
+} from './active-time.ts';
 export * from './cursor.ts';
 export * from './descriptions.ts';
 export * from './effort.ts';
@@ -5,6 +11,7 @@ export * from './exercise-history.ts';
 export * from './exercise-options.ts';
 export * from './finish.ts';
 export * from './inputs.ts';
+export * from './ordering.ts';
 export * from './personal-records.ts';
 export * from './progress.ts';
 export * from './schema.ts';

@@ -10,7 +10,7 @@ import type { Exercise } from '../exercises/index.ts';
 import { getTargetRange, type LoadLimits } from '../loads/limits.ts';
 import { REP_STEPS } from '../loads/next-reps.ts';
 import { removeFloatError } from '../loads/steps.ts';
-import { isSteadyCardio } from '../planning/movements.ts';
+import { isSteadyCardio } from '../planning/index.ts';
 import { LOAD_KG_RANGE, REPS_RANGE, SECONDS_RANGE } from './schema.ts';
 
 const MEASURE_RULES = {

@@ -1,4 +1,4 @@
-import type { Exercise } from '../exercises/index.ts';
+import { type Exercise, hasLoad } from '../exercises/index.ts';
 import { isProgressive } from '../loads/index.ts';
 import { estimateOneRepMaxKg } from '../loads/one-rep-max.ts';
 import { removeFloatError } from '../loads/steps.ts';
@@ -17,7 +17,7 @@ export interface PersonalRecord extends ScoredSet {
 }
 
 function scoreSet(exercise: Exercise, { kg, reps }: SetLog): number {
-  if (exercise.loadType === 'none' || reps === 0) return reps;
+  if (!hasLoad(exercise) || reps === 0) return reps;
   return removeFloatError(estimateOneRepMaxKg(kg, reps));
 }
 

@@ -78,7 +78,3 @@ export function draftNextSet(session: TrainingSession, log: ExerciseLog, id: str
     at,
   };
 }
-
-export function findLastSet(setLogs: readonly SetLog[]): SetLog | undefined {
-  return sortByKey(setLogs, (set) => set.at).at(-1);
-}

@@ -43,7 +43,7 @@ test('a swap replaces an exercise that has no sets', () => {
   ]);
 });
 
-test('a swap keeps logged sets and hands over the remaining ones', () => {
+test('a swap keeps logged sets and transfers the remaining ones', () => {
   expect(swapSquat(buildStartedWorkout(1)).exercises).toMatchObject([
     { code: 'backSquat', isSkipped: true },
     { code: 'gobletSquat', targetSets: 2 },

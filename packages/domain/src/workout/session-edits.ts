@@ -5,13 +5,14 @@ import {
   prescribeChosenExercise,
   prescribeExercises,
 } from '../loads/index.ts';
-import { planConditioningExercise } from '../planning/conditioning.ts';
 import {
   applyCheckInsToExercises,
   applyCheckInsToIntensity,
+  isLift,
+  isSteadyCardio,
+  planConditioningExercise,
   planExercise,
 } from '../planning/index.ts';
-import { isLift, isSteadyCardio } from '../planning/movements.ts';
 import { type ExerciseLog, listExerciseLogs } from './progress.ts';
 import type { Intensity, PlannedExercise, SessionExercise, TrainingSession } from './schema.ts';
 

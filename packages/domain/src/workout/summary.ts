@@ -1,5 +1,6 @@
 import { formatNumber, getMassUnit, sumValues, type UnitSystem } from '../common/index.ts';
 import { isProgressive } from '../loads/index.ts';
+import { getDurationMin } from './active-time.ts';
 import type { ExerciseLog } from './progress.ts';
 import type { SetLog, TrainingSession } from './schema.ts';
 
@@ -11,12 +12,6 @@ export function computeVolumeKg(setLogs: readonly SetLog[]): number {
 /** Formats `volumeKg` in the display unit, without the symbol: `3,290`. */
 export function formatVolumeValue(volumeKg: number, units: UnitSystem): string {
   return formatNumber(volumeKg / getMassUnit(units).metricFactor);
-}
-
-/** Returns the active length of a finished session in minutes, at least 1. */
-export function getDurationMin({ startedAt, finishedAt, idleMin }: TrainingSession): number {
-  const durationMs = Date.parse(finishedAt ?? startedAt) - Date.parse(startedAt);
-  return Math.max(1, Math.round(durationMs / 60_000) - idleMin);
 }
 
 /** Formats `34 min · 3,290 kg`, or only the duration if no load was lifted. */
@@ -35,4 +30,8 @@ export function formatSessionTotals(
 export function listUnratedSets({ prescription, sets }: ExerciseLog): SetLog[] {
   if (!isProgressive(prescription)) return [];
   return sets.filter((set) => set.kind === 'working' && set.rpe === null);
+}
+
+export function hasUnratedSets(log: ExerciseLog): boolean {
+  return listUnratedSets(log).length > 0;
 }

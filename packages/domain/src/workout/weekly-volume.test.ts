@@ -15,7 +15,7 @@ test('sums reps × load for each of six weeks that start on Monday', () => {
   expect(weeks.map((week) => week.volumeKg)).toEqual([0, 0, 0, 0, 500, 480]);
 });
 
-test('leaves warm-ups out', () => {
+test('excludes warm-ups', () => {
   expect(computeWeeklyVolume([buildSetLog({ kind: 'warmUp' })], THURSDAY).currentKg).toBe(0);
 });
 

@@ -1,5 +1,5 @@
 import { addCalendarDays, getWeekStart, type LocalDate } from '../common/index.ts';
-import { findLastSet } from './progress.ts';
+import { findLastSet } from './ordering.ts';
 import type { SetLog } from './schema.ts';
 import { computeVolumeKg } from './summary.ts';
 

@@ -1,6 +1,7 @@
+import { isCatalogExercise } from '@fettle/domain/exercises';
 import { isProgressive } from '@fettle/domain/loads';
 import type { CurrentSet, SetLog } from '@fettle/domain/workout';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ActiveWorkout } from '../../../hooks/workout/useActiveWorkout.ts';
 import { useIsShortScreen } from '../../../hooks/workout/useIsShortScreen.ts';
@@ -12,6 +13,30 @@ import { SetList } from '../sets/SetList.tsx';
 import { ExerciseActions } from './ExerciseActions.tsx';
 import { ExerciseCard } from './ExerciseCard.tsx';
 import { WarmUps } from './WarmUps.tsx';
+
+/** The logged sets or, before the first one, the reason for the target and the warm-ups. */
+function SetsPanel({ log, onLog, onEdit }: ComponentProps<typeof WarmUps>): ReactNode {
+  const { exercise, prescription, sets } = log;
+  if (sets.length > 0) {
+    return (
+      <Column style={styles.panel}>
+        <SetList exercise={exercise} sets={sets} onEdit={onEdit} />
+      </Column>
+    );
+  }
+  if (!isProgressive(prescription)) return null;
+  return (
+    <Column style={styles.panel}>
+      <Row style={styles.reason}>
+        <ChangePill prescription={prescription} />
+        <Text variant="caption" style={styles.reasonText}>
+          {prescription.reason}
+        </Text>
+      </Row>
+      <WarmUps log={log} onLog={onLog} onEdit={onEdit} />
+    </Column>
+  );
+}
 
 interface ExerciseViewProps {
   workout: ActiveWorkout;
@@ -28,30 +53,15 @@ export function ExerciseView({
   children,
 }: ExerciseViewProps): ReactNode {
   const { log } = currentSet;
-  const { exercise, prescription, sets } = log;
+  const { exercise, prescription } = log;
   const isShortScreen = useIsShortScreen();
-  const loggedSets = sets.length > 0 && (
-    <Column style={styles.panel}>
-      <SetList exercise={exercise} sets={sets} onEdit={onEditSet} />
-    </Column>
-  );
+  const setsPanel = <SetsPanel log={log} onLog={workout.logSet} onEdit={onEditSet} />;
   return (
     <>
       <ExerciseCard prescription={prescription} />
-      {!isShortScreen && loggedSets}
-      {sets.length === 0 && isProgressive(prescription) && (
-        <Column style={styles.panel}>
-          <Row style={styles.reason}>
-            <ChangePill prescription={prescription} />
-            <Text variant="caption" style={styles.reasonText}>
-              {prescription.reason}
-            </Text>
-          </Row>
-          <WarmUps log={log} onLog={workout.logSet} onEdit={onEditSet} />
-        </Column>
-      )}
+      {!isShortScreen && setsPanel}
       {children}
-      {isShortScreen && loggedSets}
+      {isShortScreen && setsPanel}
       {currentSet.kind === 'extra' ? (
         <Button
           label="Cancel this set"
@@ -62,7 +72,7 @@ export function ExerciseView({
       ) : (
         <ExerciseActions workout={workout} exercise={exercise} />
       )}
-      <TechniqueCard exercise={exercise} />
+      {isCatalogExercise(exercise) && <TechniqueCard exercise={exercise} />}
     </>
   );
 }

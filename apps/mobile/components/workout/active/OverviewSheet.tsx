@@ -1,5 +1,4 @@
-import { formatPrescription } from '@fettle/domain/loads';
-import { countSets, type ExerciseLog } from '@fettle/domain/workout';
+import { countSets, type ExerciseLog, formatSetsOrTargets } from '@fettle/domain/workout';
 import { type ReactNode, useState } from 'react';
 import { useProfile } from '../../../hooks/useProfile.ts';
 import type { ActiveWorkout } from '../../../hooks/workout/useActiveWorkout.ts';
@@ -56,7 +55,7 @@ export function OverviewSheet({ workout, onClose }: OverviewSheetProps): ReactNo
           <ListRow
             key={log.exercise.code}
             title={log.exercise.name}
-            description={formatPrescription(log.prescription, units)}
+            description={formatSetsOrTargets(log, units)}
             leading={<Poster clipCode={log.exercise.code} size={44} />}
             trailing={<StatusPill log={log} isCurrent={log === currentSet?.log} />}
             onPress={() => openExercise(log.exercise.code)}

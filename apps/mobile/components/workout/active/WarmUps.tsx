@@ -8,6 +8,8 @@ import { useExerciseSetting } from '../../../hooks/workout/useExerciseSetting.ts
 import { colors, getTintStyle, radii } from '../../../theme.ts';
 import { Column, Divider, Row, Text, Touchable } from '../../ui/index.ts';
 
+const MAX_FONT_SCALE = 1.2;
+
 interface WarmUpsProps {
   log: ExerciseLog;
   onLog: ActiveWorkout['logSet'];
@@ -26,8 +28,12 @@ export function WarmUps({ log, onLog, onEdit }: WarmUpsProps): ReactNode {
       <Divider />
       <Row gap={6} style={styles.row}>
         <Column flex={1}>
-          <Text variant="overline">Warm-up</Text>
-          <Text variant="caption">Tap to log</Text>
+          <Text variant="overline" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            Warm-up
+          </Text>
+          <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            Tap to log
+          </Text>
         </Column>
         {suggestions.map((suggestion, index) => {
           const setNo = index + 1;
@@ -44,10 +50,16 @@ export function WarmUps({ log, onLog, onEdit }: WarmUpsProps): ReactNode {
               }
               style={[styles.warmUp, logged && getTintStyle(colors.green)]}
             >
-              <Text variant="smallLabel" color={logged ? colors.green : colors.text}>
+              <Text
+                variant="smallLabel"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                color={logged ? colors.green : colors.text}
+              >
                 {formatLoad(set.kg, units)}
               </Text>
-              <Text variant="caption">{logged ? 'Done' : formatReps(exercise, set.reps)}</Text>
+              <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                {logged ? 'Done' : formatReps(exercise, set.reps)}
+              </Text>
             </Touchable>
           );
         })}

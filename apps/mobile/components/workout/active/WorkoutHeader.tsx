@@ -1,5 +1,5 @@
 import { formatTimer } from '@fettle/domain/common';
-import { countSets } from '@fettle/domain/workout';
+import { countSets, getActiveSeconds, type SessionActivity } from '@fettle/domain/workout';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ActiveWorkout } from '../../../hooks/workout/useActiveWorkout.ts';
@@ -10,8 +10,8 @@ import { FinishButton } from '../FinishButton.tsx';
 import { SetProgressBar } from '../SetProgressBar.tsx';
 import { OverviewSheet } from './OverviewSheet.tsx';
 
-function ElapsedTime({ startedAtMs }: { startedAtMs: number }): ReactNode {
-  const seconds = useTimerValue((timeMs) => Math.max(0, Math.floor((timeMs - startedAtMs) / 1000)));
+function ActiveTime({ activity }: { activity: SessionActivity }): ReactNode {
+  const seconds = useTimerValue((timeMs) => getActiveSeconds(activity, timeMs));
   return (
     <Text variant="headline" role="timer" isTabular>
       {formatTimer(seconds).padStart(5, '0')}
@@ -35,7 +35,7 @@ export function WorkoutHeader({ workout }: { workout: ActiveWorkout }): ReactNod
           />
         </Column>
         <Column align="center" style={styles.status}>
-          <ElapsedTime startedAtMs={Date.parse(session.startedAt)} />
+          <ActiveTime activity={workout.activity} />
           <Text variant="caption" numberOfLines={1} ellipsizeMode="head">
             {session.name} · {setCounts.doneCount} of {setCounts.totalCount} sets
           </Text>

@@ -1,4 +1,4 @@
-import type { Exercise } from '@fettle/domain/exercises';
+import { type Exercise, hasLoad } from '@fettle/domain/exercises';
 import { getLoadRules, getRepsRules, type InputPurpose } from '@fettle/domain/workout';
 import { useStore } from '@tanstack/react-form';
 import { useProfile } from '../../../hooks/useProfile.ts';
@@ -23,7 +23,7 @@ export const TargetFields = withForm({
     const repsRules = getRepsRules(exercise, purpose);
     const loadRules = getLoadRules(exercise, purpose, limits, useProfile().units);
     const loadKg = useStore(form.store, (state) => state.values.kg) ?? 0;
-    const isLoaded = exercise.loadType !== 'none';
+    const isLoaded = hasLoad(exercise);
     return (
       <>
         <Row align="flex-start">

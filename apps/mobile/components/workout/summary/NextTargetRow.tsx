@@ -18,6 +18,8 @@ import { Button, Column, Row, Text } from '../../ui/index.ts';
 import { CHANGE_COLORS } from '../ChangePill.tsx';
 import { TargetEditor } from './TargetEditor.tsx';
 
+const MAX_FONT_SCALE = 1.3;
+
 interface NextTargetRowProps {
   last: SessionExercise;
   next: SessionExercise;
@@ -29,14 +31,19 @@ function ChangeText({ next, context }: NextTargetRowProps): ReactNode {
   const change = describeTargetChange(next, units);
   if (!change) {
     return (
-      <Text variant="heading" style={styles.change}>
+      <Text variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.change}>
         {next.previous ? 'Hold' : 'Start'} at {formatTargetValue(next, units)}
       </Text>
     );
   }
   return (
-    <Text variant="heading" color={CHANGE_COLORS[change.direction]} style={styles.change}>
-      <Text color={colors.mutedText} style={styles.change}>
+    <Text
+      variant="heading"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      color={CHANGE_COLORS[change.direction]}
+      style={styles.change}
+    >
+      <Text color={colors.mutedText} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.change}>
         {`${change.from} → `}
       </Text>
       {change.to}
@@ -83,7 +90,9 @@ export function NextTargetRow(props: NextTargetRowProps): ReactNode {
         <Column flex={1} gap={spacing.xs}>
           <Row gap={spacing.xs}>
             <Column flex={1}>
-              <Text variant="label">{name}</Text>
+              <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                {name}
+              </Text>
               <ChangeText {...props} />
             </Column>
             <Button

@@ -1,7 +1,8 @@
-import { isProgressive, toPlannedExercise } from '@fettle/domain/loads';
+import { hasNextTarget, replanExercise } from '@fettle/domain/loads';
 import type { SessionExercise } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
 import { useLoadContext } from '../../../hooks/workout/useLoadContext.ts';
+import { useMember } from '../../../hooks/workout/useMember.ts';
 import { usePrescriptions } from '../../../hooks/workout/usePrescriptions.ts';
 import { ListCard, LoadingState, SectionHeader } from '../../ui/index.ts';
 import { NextTargetRow } from './NextTargetRow.tsx';
@@ -13,8 +14,9 @@ interface NextTargetsProps {
 
 /** What follows each of the `performed` exercises, with its reason and a way to change it. */
 export function NextTargets({ performed, hint }: NextTargetsProps): ReactNode {
-  const progressive = performed.filter(isProgressive);
-  const exercises = progressive.map(toPlannedExercise);
+  const member = useMember();
+  const progressive = performed.filter(hasNextTarget);
+  const exercises = progressive.map((exercise) => replanExercise(exercise, member));
   const prescriptions = usePrescriptions({ exercises, intensity: 'high', checkIns: [] });
   const codes = [...progressive, ...(prescriptions ?? [])].map(({ code }) => code);
   const context = useLoadContext({ plannedCodes: exercises.map(({ code }) => code), codes });

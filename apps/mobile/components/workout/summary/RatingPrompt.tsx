@@ -1,12 +1,16 @@
-import { type ExerciseLog, listUnratedSets, type SetLog } from '@fettle/domain/workout';
+import {
+  type ExerciseLog,
+  hasUnratedSets,
+  listUnratedSets,
+  type SetLog,
+} from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
 import { useUserSession } from '../../../providers/auth-context.ts';
 import { useToasts } from '../../../providers/toast-context.ts';
 import { createSave } from '../../../storage/record-store.ts';
-import { Text } from '../../ui/index.ts';
+import { TapGuard, Text } from '../../ui/index.ts';
 import { EffortPicker } from '../sets/EffortPicker.tsx';
 import { SetCard } from '../sets/SetCard.tsx';
-import { TapGuard } from '../TapGuard.tsx';
 
 /** Asks for one rating for each exercise that has unrated sets, one exercise at a time. */
 export function RatingPrompt({
@@ -16,7 +20,7 @@ export function RatingPrompt({
 }): ReactNode {
   const { store } = useUserSession();
   const { showToast } = useToasts();
-  const unratedLogs = exerciseLogs.filter((log) => listUnratedSets(log).length > 0);
+  const unratedLogs = exerciseLogs.filter(hasUnratedSets);
   const [currentLog] = unratedLogs;
   if (!currentLog) return null;
   const { exercise } = currentLog;

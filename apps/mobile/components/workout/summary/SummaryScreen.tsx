@@ -3,7 +3,16 @@ import { listExerciseLogs } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
 import { colors } from '../../../theme.ts';
 import { ConnectivityNotice } from '../../shell/ConnectivityNotice.tsx';
-import { Button, HexagonBadge, navigateBack, PageTitle, Row, Screen } from '../../ui/index.ts';
+import {
+  Button,
+  Column,
+  HexagonBadge,
+  navigateBack,
+  PageTitle,
+  Row,
+  Screen,
+  TapGuard,
+} from '../../ui/index.ts';
 import type { LoggedWorkout } from '../SessionRoute.tsx';
 import { WorkoutTotals } from '../WorkoutTotals.tsx';
 import { NextTargets } from './NextTargets.tsx';
@@ -16,7 +25,11 @@ export function SummaryScreen(workout: LoggedWorkout): ReactNode {
   const exerciseLogs = listExerciseLogs(session, setLogs);
   const footer = (
     <Row>
-      <Button label="Done" flex={1} onPress={navigateBack} />
+      <Column flex={1}>
+        <TapGuard contentKey={session.id} isActiveOnMount>
+          <Button label="Done" onPress={navigateBack} />
+        </TapGuard>
+      </Column>
       <ShareWorkoutButton workout={workout} shape="square" size={56} />
     </Row>
   );
