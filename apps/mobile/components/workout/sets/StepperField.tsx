@@ -4,7 +4,14 @@ import { StyleSheet, TextInput } from 'react-native';
 import { useNumberText } from '../../../hooks/useNumberText.ts';
 import { colors, fonts, radii, spacing } from '../../../theme.ts';
 import { useFieldContext, useFieldError } from '../../form/index.ts';
-import { Column, FieldFrame, IconButton, Row, Text } from '../../ui/index.ts';
+import {
+  Column,
+  FieldFrame,
+  IconButton,
+  INPUT_APPEARANCE_PROPS,
+  Row,
+  Text,
+} from '../../ui/index.ts';
 
 const MAX_FONT_SIZE = 28;
 const DIGIT_WIDTH_PER_FONT_SIZE = 0.66;
@@ -46,8 +53,7 @@ export function StepperField({ rules }: { rules: StepperRules }): ReactNode {
             selectTextOnFocus
             maxLength={9}
             allowFontScaling={false}
-            keyboardAppearance="dark"
-            selectionColor={colors.action}
+            {...INPUT_APPEARANCE_PROPS}
             style={[styles.input, { fontSize: Math.min(MAX_FONT_SIZE, fittedSize) }]}
           />
           <Text variant="caption" align="center" maxFontSizeMultiplier={1.2} style={styles.caption}>

@@ -12,13 +12,11 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useExerciseSetting } from '../../../hooks/workout/useExerciseSetting.ts';
 import { useIsShortScreen } from '../../../hooks/workout/useIsShortScreen.ts';
-import { colors, spacing } from '../../../theme.ts';
+import { colors, COMPACT_FONT_SCALE, spacing } from '../../../theme.ts';
 import { Poster } from '../../media/Poster.tsx';
 import { Button, Column, Row, Text } from '../../ui/index.ts';
 import { CHANGE_COLORS } from '../ChangePill.tsx';
 import { TargetEditor } from './TargetEditor.tsx';
-
-const MAX_FONT_SCALE = 1.3;
 
 interface NextTargetRowProps {
   last: SessionExercise;
@@ -31,7 +29,7 @@ function ChangeText({ next, context }: NextTargetRowProps): ReactNode {
   const change = describeTargetChange(next, units);
   if (!change) {
     return (
-      <Text variant="heading" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.change}>
+      <Text variant="heading" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.change}>
         {next.previous ? 'Hold' : 'Start'} at {formatTargetValue(next, units)}
       </Text>
     );
@@ -39,11 +37,15 @@ function ChangeText({ next, context }: NextTargetRowProps): ReactNode {
   return (
     <Text
       variant="heading"
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       color={CHANGE_COLORS[change.direction]}
       style={styles.change}
     >
-      <Text color={colors.mutedText} maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.change}>
+      <Text
+        color={colors.mutedText}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.change}
+      >
         {`${change.from} → `}
       </Text>
       {change.to}
@@ -90,7 +92,7 @@ export function NextTargetRow(props: NextTargetRowProps): ReactNode {
         <Column flex={1} gap={spacing.xs}>
           <Row gap={spacing.xs}>
             <Column flex={1}>
-              <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              <Text variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
                 {name}
               </Text>
               <ChangeText {...props} />
