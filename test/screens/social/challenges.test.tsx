@@ -66,6 +66,14 @@ test('an entry is private by default', async () => {
   expect(await screen.findByText('1 of 30 used · none shared')).toBeOnTheScreen();
 });
 
+test('a typed entry in a camera test says which board it ranks on', async () => {
+  await (await createMemberPhone()).openChallenge();
+
+  await typeCount('26');
+
+  expect(await screen.findByText(/ranks under “All entries”/)).toBeOnTheScreen();
+});
+
 test('the share default presets the switch of an entry', async () => {
   const phone = await createMemberPhone({ sharesEntriesByDefault: true });
   await phone.openChallenge();

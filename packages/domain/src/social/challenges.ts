@@ -1,8 +1,10 @@
 import { addDays, differenceInDays, endOfDay, parseISO } from 'date-fns';
 import { z } from 'zod';
 import {
+  addCalendarDays,
   buildTextSchema,
   formatDate,
+  getWeekStart,
   idSchema,
   type Instant,
   instantSchema,
@@ -96,6 +98,18 @@ export function sortChallengesByPhase(
   return sortByKey(challenges, (challenge) =>
     CHALLENGE_PHASES.indexOf(getChallengePhase(challenge, currentTime)),
   );
+}
+
+export const CHALLENGE_START_LABELS = {
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  nextMonday: 'Next Monday',
+};
+export type ChallengeStart = keyof typeof CHALLENGE_START_LABELS;
+
+export function getChallengeStartDate(start: ChallengeStart, today: LocalDate): LocalDate {
+  if (start === 'nextMonday') return addCalendarDays(getWeekStart(today), 7);
+  return start === 'today' ? today : addCalendarDays(today, 1);
 }
 
 /** Covers `dayCount` whole days in the process's time zone, beginning with `startDate`. */

@@ -44,15 +44,7 @@ export function redactSharedResult(result: SharedResult): SharedResult {
   return getFitnessTest(result.testCode).isPerformanceTest ? result : { ...result, score: null };
 }
 
-/**
- * The share default applies once, to a result that was just saved. `latestHandledTakenAt` is
- * `takenAt` of the last result to which it was applied.
- */
-export function isShareDefaultDue(
-  takenAt: Instant,
-  latestHandledTakenAt: Instant | null,
-  currentTime: Instant,
-): boolean {
-  const isUnhandled = latestHandledTakenAt === null || takenAt > latestHandledTakenAt;
-  return isUnhandled && differenceInMinutes(currentTime, takenAt) < NEW_RESULT_MAX_AGE_MIN;
+/** The share default applies only to a result that was just saved. */
+export function isShareDefaultApplicable(takenAt: Instant, currentTime: Instant): boolean {
+  return differenceInMinutes(currentTime, takenAt) < NEW_RESULT_MAX_AGE_MIN;
 }

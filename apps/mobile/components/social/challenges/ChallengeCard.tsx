@@ -34,7 +34,7 @@ function RankingsPreview({ challenge }: { challenge: ChallengeView }): ReactNode
           <Text style={styles.emptyMessage}>Nobody is on the board yet. Be the first.</Text>
         )}
       </Column>
-      <Row justify="space-between">
+      <Row justify="space-between" style={styles.footer}>
         <Row gap={spacing.xs}>
           {board === 'verified' && <Icon name="shield-checkmark" size={13} color={colors.green} />}
           <Text variant="caption">{RANKING_BOARD_LABELS[board]}</Text>
@@ -48,7 +48,11 @@ function RankingsPreview({ challenge }: { challenge: ChallengeView }): ReactNode
 export function ChallengeCard({ challenge }: { challenge: ChallengeView }): ReactNode {
   const timing = formatChallengeTiming(challenge, useCurrentInstant());
   return (
-    <Card gap={6} onPress={() => router.push(`/challenges/${challenge.id}`)} style={styles.card}>
+    <Card
+      gap={6}
+      onPress={() => router.navigate(`/challenges/${challenge.id}`)}
+      style={styles.card}
+    >
       <Row>
         <Column flex={1}>
           <Text variant="heading">{challenge.name}</Text>
@@ -65,5 +69,6 @@ export function ChallengeCard({ challenge }: { challenge: ChallengeView }): Reac
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md },
+  footer: { flexWrap: 'wrap' },
   emptyMessage: { paddingVertical: spacing.sm },
 });

@@ -28,7 +28,7 @@ export function ChallengeRow({ challenge, context }: ChallengeRowProps): ReactNo
       title={challenge.name}
       description={`${context} · ${formatChallengeTiming(challenge, currentTime)}`}
       leading={<IconTile {...PHASE_ICONS[getChallengePhase(challenge, currentTime)]} />}
-      onPress={() => router.push(`/challenges/${challenge.id}`)}
+      onPress={() => router.navigate(`/challenges/${challenge.id}`)}
     />
   );
 }

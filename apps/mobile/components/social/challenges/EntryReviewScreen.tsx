@@ -1,5 +1,9 @@
 import { formatTestValue } from '@fettle/domain/assessment';
-import type { ChallengeEntryRequest, ChallengeView } from '@fettle/domain/social';
+import {
+  type ChallengeEntryRequest,
+  type ChallengeView,
+  getDefaultBoard,
+} from '@fettle/domain/social';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,6 +18,7 @@ import {
   DetailScreen,
   HexagonBadge,
   ListCard,
+  Notice,
   Pill,
   SwitchRow,
   Text,
@@ -75,6 +80,9 @@ export function EntryReviewScreen({
           onChange={(shared) => onChange({ ...entry, shared })}
         />
       </ListCard>
+      {!entry.cameraVerified && getDefaultBoard(challenge.testCode) === 'verified' && (
+        <Notice message="A typed result ranks under “All entries”. Count with the camera to join the verified board." />
+      )}
       {discardDialog}
     </DetailScreen>
   );

@@ -1,5 +1,12 @@
-import { addCalendarDays, formatDate, getWeekStart, type LocalDate } from '@fettle/domain/common';
-import { buildChallengePeriod, challengeNameSchema, type GroupView } from '@fettle/domain/social';
+import { addCalendarDays, formatDate, type LocalDate } from '@fettle/domain/common';
+import {
+  buildChallengePeriod,
+  CHALLENGE_START_LABELS,
+  challengeNameSchema,
+  type ChallengeStart,
+  getChallengeStartDate,
+  type GroupView,
+} from '@fettle/domain/social';
 import { useStore } from '@tanstack/react-form';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -22,20 +29,13 @@ import { returnToSocialTab } from '../navigation.ts';
 import { DEFAULT_COMPETITION_TEST } from '../common/TestPicker.tsx';
 import { ChallengeTestField } from './ChallengeTestField.tsx';
 
-const START_LABELS = { today: 'Today', tomorrow: 'Tomorrow', nextMonday: 'Next Monday' };
-type StartChoice = keyof typeof START_LABELS;
-
+const START_OPTIONS = buildOptions(CHALLENGE_START_LABELS);
 const LENGTH_OPTIONS = [
   { value: 7, label: '7 days' },
   { value: 14, label: '14 days' },
   { value: 30, label: '30 days' },
   { value: 90, label: '90 days' },
 ];
-
-function getStartDate(choice: StartChoice, today: LocalDate): LocalDate {
-  if (choice === 'nextMonday') return addCalendarDays(getWeekStart(today), 7);
-  return choice === 'today' ? today : addCalendarDays(today, 1);
-}
 
 function describePeriod(startDate: LocalDate, dayCount: number): string {
   const endDate = addCalendarDays(startDate, dayCount - 1);
@@ -56,7 +56,7 @@ function ChallengeForm({
       groupId: initialGroupId,
       name: '',
       test: DEFAULT_COMPETITION_TEST,
-      start: 'today' as StartChoice,
+      start: 'today' as ChallengeStart,
       dayCount: 14,
     },
     canSubmitWhenInvalid: true,
@@ -64,7 +64,7 @@ function ChallengeForm({
   });
   const { groupId, name, test, start, dayCount } = useStore(form.store, (state) => state.values);
   const { discardDialog, leaveScreen } = useUnsavedChangesGuard(name !== '');
-  const startDate = getStartDate(start, useToday());
+  const startDate = getChallengeStartDate(start, useToday());
 
   async function createChallenge(): Promise<void> {
     const request = { groupId, name, ...test, ...buildChallengePeriod(startDate, dayCount) };
@@ -98,7 +98,7 @@ function ChallengeForm({
         </FieldFrame>
         <ChallengeTestField value={test} onChange={(value) => form.setFieldValue('test', value)} />
         <form.AppField name="start">
-          {(field) => <field.SegmentedField label="Starts" options={buildOptions(START_LABELS)} />}
+          {(field) => <field.SegmentedField label="Starts" options={START_OPTIONS} />}
         </form.AppField>
         <form.AppField name="dayCount">
           {(field) => (

@@ -37,7 +37,7 @@ export function OwnRankFooter({ challengeId, rankings, canEnter }: OwnRankFooter
           label={rankings?.ownRow ? 'Beat your result' : 'Take the test'}
           size="medium"
           flex={1}
-          onPress={() => router.push(`/challenges/${challengeId}/enter`)}
+          onPress={() => router.navigate(`/challenges/${challengeId}/enter`)}
         />
       )}
     </Row>

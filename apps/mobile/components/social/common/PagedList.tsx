@@ -68,7 +68,6 @@ export function PagedList<Page extends ListPage<unknown>>({
       }
       onEndReached={query.loadNextPage}
       initialNumToRender={15}
-      automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

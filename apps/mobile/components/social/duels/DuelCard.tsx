@@ -14,7 +14,7 @@ export function DuelCard({ duel }: { duel: DuelView }): ReactNode {
   const { headline } = describeDuel(duel, useProfile().units);
   return (
     <Card>
-      <Touchable onPress={() => router.push(`/duels/${duel.id}`)}>
+      <Touchable onPress={() => router.navigate(`/duels/${duel.id}`)}>
         <Row gap={spacing.md}>
           <Avatar name={getRivalName(duel)} size={44} />
           <Column flex={1}>

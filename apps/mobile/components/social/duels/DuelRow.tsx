@@ -47,7 +47,7 @@ export function DuelRow({ duel }: { duel: DuelView }): ReactNode {
       description={`${getFitnessTest(duel.testCode).name} · ${progress}`}
       leading={<Avatar name={rivalName} size={40} />}
       trailing={<Pill {...STATUS_PILLS[getPillKey(duel)]} />}
-      onPress={() => router.push(`/duels/${duel.id}`)}
+      onPress={() => router.navigate(`/duels/${duel.id}`)}
     />
   );
 }

@@ -43,7 +43,13 @@ function ParticipantTile({
       style={[styles.tile, isWinner && getTintStyle(colors.amber)]}
     >
       {avatar}
-      <Text variant="label" align="center" numberOfLines={2} style={styles.name}>
+      <Text
+        variant="label"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.2}
+        style={styles.name}
+      >
         {name}
       </Text>
       {result ? (
@@ -57,7 +63,9 @@ function ParticipantTile({
             size={26}
             color={colors.mutedText}
           />
-          <Text variant="caption">{isResultHidden ? 'Hidden' : 'No result'}</Text>
+          <Text variant="caption" align="center">
+            {isResultHidden ? 'Hidden' : 'No result'}
+          </Text>
         </Column>
       )}
       {isWinner && (

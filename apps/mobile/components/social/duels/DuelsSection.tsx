@@ -11,7 +11,7 @@ const MIN_ROW_COUNT = 3;
 export const NEW_DUEL_ACTION = {
   label: 'New duel',
   icon: 'add',
-  onPress: () => router.push('/duels/new'),
+  onPress: () => router.navigate('/duels/new'),
 } as const;
 
 interface DuelsSectionProps {
@@ -44,14 +44,14 @@ export function DuelsSection({ duels, featuredDuel }: DuelsSectionProps): ReactN
           <ListRow
             title="All duels"
             leading={<IconTile name="flash" color={colors.amber} />}
-            onPress={() => router.push('/duels')}
+            onPress={() => router.navigate('/duels')}
           />
         )}
         <ListRow
           title="Friends"
           description="Add a friend or share your code"
           leading={<IconTile name="person-add" color={colors.blue} />}
-          onPress={() => router.push('/friends')}
+          onPress={() => router.navigate('/friends')}
         />
       </ListCard>
     </>

@@ -19,7 +19,7 @@ export function OpenDuelActions({ duel, size }: OpenDuelActionsProps): ReactNode
         label="Record your result"
         icon="videocam"
         size={size}
-        onPress={() => router.push(`/duels/${duel.id}/record`)}
+        onPress={() => router.navigate(`/duels/${duel.id}/record`)}
       />
     );
   }

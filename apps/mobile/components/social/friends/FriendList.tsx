@@ -10,7 +10,7 @@ import { PagedList } from '../common/PagedList.tsx';
 const ADD_FRIEND_ACTION = {
   label: 'Add by code',
   icon: 'add',
-  onPress: () => router.push('/friends/add'),
+  onPress: () => router.navigate('/friends/add'),
 } as const;
 
 function NoFriends(): ReactNode {

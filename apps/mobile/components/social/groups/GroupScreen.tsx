@@ -27,7 +27,7 @@ function GroupHeader({ group }: { group: GroupView }): ReactNode {
   const newChallengeAction = {
     label: 'New challenge',
     icon: 'add',
-    onPress: () => router.push(`/challenges/new?groupId=${id}`),
+    onPress: () => router.navigate(`/challenges/new?groupId=${id}`),
   } as const;
   return (
     <>
@@ -49,13 +49,13 @@ function GroupHeader({ group }: { group: GroupView }): ReactNode {
           title="Members"
           description={formatCount(group.memberCount, 'person', 'people')}
           leading={<IconTile name="people" color={colors.blue} />}
-          onPress={() => router.push(`/groups/${id}/members`)}
+          onPress={() => router.navigate(`/groups/${id}/members`)}
         />
         <ListRow
           title="Shared progress"
           description={isOwner ? 'Results members chose to share' : 'What your trainer can see'}
           leading={<IconTile name="trending-up" color={colors.green} />}
-          onPress={() => router.push(`/groups/${id}/progress`)}
+          onPress={() => router.navigate(`/groups/${id}/progress`)}
         />
       </ListCard>
       <SectionHeader title="Challenges" action={isOwner ? newChallengeAction : undefined} />

@@ -8,7 +8,7 @@ import { GroupIcon } from './GroupIcon.tsx';
 const JOIN_ACTION = {
   label: 'Join with code',
   icon: 'add',
-  onPress: () => router.push('/groups/join'),
+  onPress: () => router.navigate('/groups/join'),
 } as const;
 
 function describeGroup(group: GroupView, challenges: ChallengeView[]): string {
@@ -45,7 +45,7 @@ export function GroupsSection({ groups, challenges }: GroupsSectionProps): React
             title={group.name}
             description={describeGroup(group, challenges)}
             leading={<GroupIcon name={group.name} />}
-            onPress={() => router.push(`/groups/${group.id}`)}
+            onPress={() => router.navigate(`/groups/${group.id}`)}
           />
         ))}
       </ListCard>

@@ -17,12 +17,16 @@ export function TrainerCard({ hasOwnGroup }: { hasOwnGroup: boolean }): ReactNod
         </Column>
       </Row>
       <Row>
-        <Button {...BUTTON_PROPS} label="New group" onPress={() => router.push('/groups/new')} />
+        <Button
+          {...BUTTON_PROPS}
+          label="New group"
+          onPress={() => router.navigate('/groups/new')}
+        />
         {hasOwnGroup && (
           <Button
             {...BUTTON_PROPS}
             label="New challenge"
-            onPress={() => router.push('/challenges/new')}
+            onPress={() => router.navigate('/challenges/new')}
           />
         )}
       </Row>
