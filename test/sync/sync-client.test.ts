@@ -128,6 +128,16 @@ test('a rejected change is listed with its reason after a restart', async () => 
   ]);
 });
 
+test('deleting a record removes its rejected change', async () => {
+  const { store, syncStore, syncClient } = await createClientWithRejection();
+  const [setLog] = await store.loadRecords('setLogs');
+
+  await store.deleteRecord('setLogs', setLog!);
+  await syncClient.runSync();
+
+  expect(syncStore.getCheckpoint().rejectedChanges).toEqual([]);
+});
+
 test('discarding a rejected change restores the server’s version', async () => {
   const { store, syncStore, syncClient } = await createClientWithRejection();
 

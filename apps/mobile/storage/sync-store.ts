@@ -10,6 +10,26 @@ import type { Batch } from './change-queue.ts';
 import { buildPartitionKey } from './partition-cache.ts';
 import type { Checkpoint, RejectedChange, Replica } from './replica.ts';
 
+function isSameRecord(left: Change, right: Change): boolean {
+  if (left.type === 'profile' || right.type === 'profile') return false;
+  return getRecordKey(left) === getRecordKey(right);
+}
+
+/** Adds the `rejections` of `batch`. A change supersedes an earlier rejection of its record. */
+function mergeRejections(
+  rejectedChanges: readonly RejectedChange[],
+  batch: Batch,
+  rejections: readonly Rejection[],
+): RejectedChange[] {
+  let merged = [...rejectedChanges];
+  for (const [changeIndex, change] of batch.changes.entries()) {
+    merged = merged.filter((rejected) => !isSameRecord(rejected.change, change));
+    const rejection = rejections.find(({ index }) => index === changeIndex);
+    if (rejection) merged.push({ change, reason: rejection.reason });
+  }
+  return merged;
+}
+
 /** The operations on the replica that sync needs. */
 export class SyncStore {
   readonly subscribe: Replica['subscribe'];
@@ -37,13 +57,10 @@ export class SyncStore {
     const { replica } = this;
     return replica.runExclusively(async () => {
       await replica.writeDirtyValues();
-      const added = rejections.flatMap(({ index, reason }) => {
-        const change = batch.changes[index];
-        return change ? [{ change, reason }] : [];
-      });
-      if (added.length > 0) {
+      const { rejectedChanges } = replica.checkpoint;
+      if (rejectedChanges.length > 0 || rejections.length > 0) {
         await replica.updateCheckpoint({
-          rejectedChanges: [...replica.checkpoint.rejectedChanges, ...added],
+          rejectedChanges: mergeRejections(rejectedChanges, batch, rejections),
         });
       }
       await replica.queue.removeBatch(batch);

@@ -29,14 +29,12 @@ export type SyncedRecord = RecordOf<CollectionName>;
 export type Draft<StoredRecord> = Omit<StoredRecord, 'updatedAt'>;
 
 /** Collections that are partitioned by month. The date of a stored record is immutable. */
-export const DATED_COLLECTIONS = [
-  'plans',
-  'trainingSessions',
-  'setLogs',
-  'nutritionPlans',
-  'foodLogs',
-] as const;
-export type DatedCollection = (typeof DATED_COLLECTIONS)[number];
+export type DatedCollection =
+  | 'plans'
+  | 'trainingSessions'
+  | 'setLogs'
+  | 'nutritionPlans'
+  | 'foodLogs';
 export type UndatedCollection = Exclude<CollectionName, DatedCollection>;
 
 /** Collections keyed by UUID. A deletion is final, so a reusable key must not be deleted. */

@@ -24,7 +24,7 @@ export interface SyncState {
   records: Map<string, RecordChange>;
 }
 
-export interface MergeResult {
+interface MergeResult {
   /** What the server stores under new versions. `profile` is `null` if the batch has none. */
   writes: SyncState;
   rejections: Rejection[];
