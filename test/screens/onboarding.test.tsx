@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressButton, pressControl, renderApp, typeText } from './support/app.tsx';
+import { advanceTimers, pressButton, pressControl, renderApp, typeText } from './support/app.tsx';
 
 async function startOnboarding() {
   const phone = await renderApp('/', { profile: null });
@@ -12,10 +12,21 @@ async function startOnboarding() {
   return phone;
 }
 
-async function continueToScreening() {
+/** Also waits for the end of the double-tap interval. */
+async function openNextStep() {
   await pressButton('Continue');
+  await advanceTimers(500);
+}
+
+async function continueToDiet() {
+  await openNextStep();
   await pressControl('radio', /Fat loss/);
-  for (let stepIndex = 1; stepIndex < 5; stepIndex++) await pressButton('Continue');
+  for (let stepIndex = 1; stepIndex < 4; stepIndex++) await openNextStep();
+}
+
+async function continueToScreening() {
+  await continueToDiet();
+  await openNextStep();
 }
 
 async function readStoredProfile(phone: Awaited<ReturnType<typeof renderApp>>) {
@@ -65,6 +76,39 @@ test('a body weight of 935 gets an inline message with the range', async () => {
   await pressButton('Continue');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter 30 to 300 kg');
+});
+
+test('a toast names the invalid fields of a step', async () => {
+  await startOnboarding();
+  await typeText('Height', '');
+  await typeText('Weight', '');
+
+  await pressButton('Continue');
+
+  expect(screen.getByText('Check your answer for height and weight.')).toBeOnTheScreen();
+});
+
+test('a double tap does not skip the health check', async () => {
+  const phone = await startOnboarding();
+  await continueToDiet();
+
+  await pressButton('Continue');
+  await pressButton('Finish');
+
+  expect(await readStoredProfile(phone)).toBeNull();
+});
+
+test('onboarding keeps its answers when the token expires', async () => {
+  const phone = await startOnboarding();
+  phone.backend.usersByToken.clear();
+  await phone.launchApp();
+
+  await typeText('Email', phone.user.account.email);
+  await pressButton('Email me a code');
+  await typeText('Code', phone.backend.mailer.findLatestCode()!);
+  await pressButton('Continue');
+
+  expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('rower42');
 });
 
 test('a trailing comma stays in a number field', async () => {

@@ -23,6 +23,13 @@ async function enterMailedCode(phone: ReturnType<typeof createPhone>) {
   await pressButton('Continue');
 }
 
+async function enterWrongCode() {
+  const phone = createPhone();
+  await requestCode(phone);
+  await typeText('Code', phone.backend.mailer.findLatestCode() === '000000' ? '111111' : '000000');
+  await pressButton('Continue');
+}
+
 async function signUp(birthDate: string) {
   await enterMailedCode(createPhone());
   await typeText('Date of birth', birthDate);
@@ -59,13 +66,40 @@ test('a malformed email address gets an inline message', async () => {
 });
 
 test('a wrong code gets an inline message', async () => {
-  const phone = createPhone();
-  await requestCode(phone);
-
-  await typeText('Code', phone.backend.mailer.findLatestCode() === '000000' ? '111111' : '000000');
-  await pressButton('Continue');
+  await enterWrongCode();
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/That code isn’t right/);
+});
+
+test('editing a wrong code removes its message', async () => {
+  await enterWrongCode();
+  await screen.findByRole('alert');
+
+  await typeText('Code', '222222');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('the birth date step shows the age of the chosen date', async () => {
+  await enterMailedCode(createPhone());
+
+  await typeText('Date of birth', '1990-05-01');
+
+  expect(screen.getByText(/That makes you 36\./)).toBeOnTheScreen();
+});
+
+test('a user can sign out while the first sync keeps failing', async () => {
+  const phone = createPhone();
+  const { fetch } = phone.services;
+  phone.services.fetch = async (url, init) =>
+    url.startsWith('/sync') ? new Response('Bad Gateway', { status: 502 }) : fetch(url, init);
+  await enterMailedCode(phone);
+
+  await pressButton('Sign out');
+  await advanceTimers(10_000);
+  await pressButton('Yes, sign out');
+
+  expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
 });
 
 test('an unreachable server is reported inline', async () => {

@@ -18,7 +18,7 @@ export class ApiError extends Error {
 
 export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
 
-export interface ApiConnection {
+interface ApiConnection {
   apiUrl: string;
   fetch: Fetch;
   token?: string;

@@ -9,14 +9,11 @@ const WRITE_DEBOUNCE_MS = 1000;
 const MIN_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
 
-export type SyncPhase = 'idle' | 'running' | 'failed';
-
 /** Pushes the queue and pulls the server's changes, one run at a time. */
 export class SyncClient extends Observable {
   private readonly store: SyncStore;
   private readonly api: ApiClient;
   private readonly clock: Clock;
-  private phase: SyncPhase = 'idle';
   private failureCount = 0;
   private isScheduling = false;
   private timerId: ReturnType<typeof setTimeout> | undefined;
@@ -30,8 +27,9 @@ export class SyncClient extends Observable {
     this.clock = clock;
   }
 
-  getPhase(): SyncPhase {
-    return this.phase;
+  /** Returns whether the last finished run failed. It stays `true` during a retry. */
+  hasFailed(): boolean {
+    return this.failureCount > 0;
   }
 
   /** Syncs now, after each write, and with backoff after a failure. Returns the stop function. */
@@ -60,19 +58,18 @@ export class SyncClient extends Observable {
 
   private async performRun(): Promise<boolean> {
     this.cancelScheduledRun();
-    this.setPhase('running');
     try {
       await this.pushQueue();
       await this.pullPages();
       this.failureCount = 0;
-      this.setPhase('idle');
       return true;
     } catch {
       this.cancelScheduledRun();
       this.scheduleRun(Math.min(MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS * 2 ** this.failureCount));
       this.failureCount += 1;
-      this.setPhase('failed');
       return false;
+    } finally {
+      this.notifyListeners();
     }
   }
 
@@ -106,10 +103,5 @@ export class SyncClient extends Observable {
   private cancelScheduledRun(): void {
     clearTimeout(this.timerId);
     this.timerId = undefined;
-  }
-
-  private setPhase(phase: SyncPhase): void {
-    this.phase = phase;
-    this.notifyListeners();
   }
 }

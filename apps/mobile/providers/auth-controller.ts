@@ -7,7 +7,7 @@ import type { AppServices } from './services/app-services.ts';
 import { openUserSession, type UserSession } from './user-session.ts';
 
 /** `expired` keeps the user's data and queue on the phone. The other reasons erase them. */
-export type SignOutReason = 'requested' | 'expired' | 'accountDeleted';
+type SignOutReason = 'requested' | 'expired' | 'accountDeleted';
 
 export type AuthState =
   | { status: 'loading' }

@@ -1,5 +1,5 @@
-import { type Clock, type Instant, listKeys } from '@fettle/domain/common';
-import { type Profile, profileSchema } from '@fettle/domain/profile';
+import type { Clock, Instant } from '@fettle/domain/common';
+import { pickChangedFields, type Profile, profileSchema } from '@fettle/domain/profile';
 import {
   type Change,
   type CollectionName,
@@ -135,15 +135,11 @@ export class RecordStore {
     return this.replica.runExclusively(async () => {
       const stored = this.replica.profile;
       const profile = parseOrReject(profileSchema, { ...stored?.fields, ...fields });
-      const changedEntries = listKeys(fields)
-        .filter((name) => JSON.stringify(profile[name]) !== JSON.stringify(stored?.fields[name]))
-        .map((name) => [name, profile[name]]);
-      if (changedEntries.length === 0) return;
+      const changedFields = pickChangedFields(stored?.fields ?? {}, profile);
+      if (Object.keys(changedFields).length === 0) return;
 
       const updatedAt = this.getTimeAfter(stored?.updatedAt);
-      await this.replica.commitChanges([
-        { type: 'profile', fields: Object.fromEntries(changedEntries), updatedAt },
-      ]);
+      await this.replica.commitChanges([{ type: 'profile', fields: changedFields, updatedAt }]);
     });
   }
 

@@ -5,7 +5,7 @@ import { buildFoodLog } from '../../support/records/nutrition.ts';
 import { createSignedInPhone, pressButton, renderApp } from '../support/app.tsx';
 
 async function openSyncScreenWithRejection() {
-  const foodLog = buildFoodLog({ date: '2027-01-05' });
+  const foodLog = buildFoodLog({ name: 'Banana', date: '2027-01-05' });
   const phone = await createSignedInPhone({ changes: [createUpsert('foodLogs', foodLog)] });
   await (
     await phone.openStoredSession()
@@ -58,6 +58,12 @@ test('a rejected change is listed on the sync screen', async () => {
   await openSyncScreenWithRejection();
 
   expect(await screen.findByText('Food entry, 6 January')).toBeOnTheScreen();
+});
+
+test('a rejected food entry is listed by its name', async () => {
+  await openSyncScreenWithRejection();
+
+  expect(await screen.findByText('Banana')).toBeOnTheScreen();
 });
 
 test('discarding the only rejected change leaves everything synced', async () => {

@@ -14,7 +14,7 @@ const CODE_PURPOSES = {
   deletion: { type: 'email-verification', subject: 'Your code to delete your Fettle account' },
 } as const;
 
-export interface MailedCodes {
+interface MailedCodes {
   sendCode: (context: Context, email: string) => Promise<void>;
   /** Verifies `code` without consuming it, then reports whether `email` has an account. */
   checkCode: (context: Context, email: string, code: string) => Promise<{ hasAccount: boolean }>;

@@ -1,12 +1,10 @@
-import { MIN_AGE } from '@fettle/domain/auth';
-import type { LocalDate } from '@fettle/domain/common';
+import { getInitialBirthDate, MIN_AGE } from '@fettle/domain/auth';
+import { computeAge, type LocalDate } from '@fettle/domain/common';
 import { type ReactNode, useState } from 'react';
 import type { CodeSignIn } from '../../hooks/auth/useCodeSignIn.ts';
 import { useToday } from '../../hooks/useClock.ts';
 import { useServices } from '../../providers/services-context.ts';
 import { Button, DetailScreen, FieldFrame, PageTitle, Text } from '../ui/index.ts';
-
-const INITIAL_PICKER_DATE = '1990-01-01';
 
 interface BirthDateScreenProps {
   signIn: CodeSignIn;
@@ -22,6 +20,14 @@ export function BirthDateScreen({ signIn, code }: BirthDateScreenProps): ReactNo
     if (birthDate) await signIn.verifyCode({ email: signIn.step.email, code, birthDate });
   }
 
+  function changeBirthDate(date: LocalDate): void {
+    signIn.clearError();
+    setBirthDate(date);
+  }
+
+  const hint = birthDate
+    ? `That makes you ${computeAge(birthDate, today)}. It can’t be changed later.`
+    : 'Check it carefully: it can’t be changed later.';
   const footer = (
     <>
       <Text variant="caption" align="center">
@@ -33,17 +39,13 @@ export function BirthDateScreen({ signIn, code }: BirthDateScreenProps): ReactNo
   return (
     <DetailScreen title="New account" onBack={signIn.restartSignIn} footer={footer}>
       <PageTitle title="When were you born?" description="We compare you with people your age." />
-      <FieldFrame
-        label="Date of birth"
-        hint="Check it carefully: it can’t be changed later."
-        error={signIn.error?.message}
-      >
+      <FieldFrame label="Date of birth" hint={hint} error={signIn.error?.message}>
         <DatePicker
           label="Date of birth"
           value={birthDate}
-          initialDate={INITIAL_PICKER_DATE}
+          initialDate={getInitialBirthDate(today)}
           maxDate={today}
-          onChange={setBirthDate}
+          onChange={changeBirthDate}
         />
       </FieldFrame>
     </DetailScreen>

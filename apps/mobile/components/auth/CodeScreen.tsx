@@ -12,6 +12,7 @@ export function CodeScreen({ signIn }: { signIn: CodeSignIn }): ReactNode {
   const { showToast } = useToasts();
   const form = useAppForm({
     defaultValues: { code: '' },
+    listeners: { onChange: signIn.clearError },
     onSubmit: ({ value }) => signIn.verifyCode({ email, code: value.code }),
   });
 

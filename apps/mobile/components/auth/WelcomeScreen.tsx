@@ -1,4 +1,4 @@
-import { emailSchema } from '@fettle/domain/auth';
+import { emailSchema, MIN_AGE } from '@fettle/domain/auth';
 import { clampToRange } from '@fettle/domain/common';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -30,23 +30,37 @@ export function WelcomeScreen({ signIn }: { signIn: CodeSignIn }): ReactNode {
   const { height } = useWindowDimensions();
   const form = useAppForm({
     defaultValues: { email: signIn.step.email },
+    listeners: { onChange: signIn.clearError },
     onSubmit: ({ value }) => signIn.requestCode(emailSchema.parse(value.email)),
   });
 
+  const footer = (
+    <>
+      <form.AppForm>
+        <form.SubmitButton
+          label={signIn.error?.status === null ? 'Try again' : 'Email me a code'}
+        />
+      </form.AppForm>
+      <PasskeySignInButton />
+    </>
+  );
   return (
-    <Screen>
+    <Screen footer={footer}>
       <Column align="center" justify="center" gap={spacing.xs} style={styles.hero}>
         <WelcomeArtwork size={clampToRange(height - CONTENT_HEIGHT, { min: 180, max: 320 })} />
         <Text variant="figure" role="heading" style={styles.name}>
           Fettle
         </Text>
-        <Text color={colors.mutedText}>Know your fitness. Train to match.</Text>
+        <Text color={colors.mutedText} align="center">
+          Know your fitness. Train to match.
+        </Text>
       </Column>
       <SignOutNotice />
       <form.AppField name="email" validators={{ onChange: emailSchema }}>
         {(field) => (
           <field.TextField
             label="Email"
+            hint={`For adults ${MIN_AGE} and over. Your data is never sold.`}
             icon="mail-outline"
             placeholder="you@example.com"
             inputMode="email"
@@ -59,15 +73,6 @@ export function WelcomeScreen({ signIn }: { signIn: CodeSignIn }): ReactNode {
           />
         )}
       </form.AppField>
-      <form.AppForm>
-        <form.SubmitButton
-          label={signIn.error?.status === null ? 'Try again' : 'Email me a code'}
-        />
-      </form.AppForm>
-      <PasskeySignInButton />
-      <Text variant="caption" align="center">
-        For adults 18 and over. Your data is never sold.
-      </Text>
     </Screen>
   );
 }

@@ -13,9 +13,13 @@ import type { LocalValue } from '../../storage/local-value-store.ts';
 import { spacing } from '../../theme.ts';
 import { useAppForm } from '../form/index.ts';
 import { AdviceSheet } from '../profile/AdviceNotice.tsx';
-import { EMPTY_PROFILE_FORM, type ProfileFormValues } from '../profile/profile-form.ts';
+import {
+  buildInvalidFieldsToast,
+  EMPTY_PROFILE_FORM,
+  type ProfileFormValues,
+} from '../profile/profile-form.ts';
 import { PROFILE_SECTIONS } from '../profile/sections.ts';
-import { Button, Column, ConfirmDialog, PageTitle, Screen } from '../ui/index.ts';
+import { Button, Column, ConfirmDialog, PageTitle, Screen, TapGuard } from '../ui/index.ts';
 import { StepHeader } from './StepHeader.tsx';
 
 const STEPS = Object.values(PROFILE_SECTIONS);
@@ -31,7 +35,7 @@ export function OnboardingScreen({
   onComplete: (profile: Profile) => Promise<void>;
 }): ReactNode {
   const authController = useAuthController();
-  const { showError } = useToasts();
+  const { hideToast, showError, showToast } = useToasts();
   const [draft, setDraft] = useLocalValue(ONBOARDING_DRAFT);
   const [openModal, setOpenModal] = useState<'advice' | 'signOut' | null>(null);
   const { stepIndex } = draft;
@@ -40,6 +44,7 @@ export function OnboardingScreen({
     listeners: { onChange: () => saveDraft(stepIndex) },
     canSubmitWhenInvalid: true,
     onSubmit: submitStep,
+    onSubmitInvalid: ({ formApi }) => showToast(buildInvalidFieldsToast(formApi)),
   });
 
   function saveDraft(nextStepIndex: number): void {
@@ -49,6 +54,7 @@ export function OnboardingScreen({
   function openStep(nextStepIndex: number): void {
     // Clears the errors and the submission count of the current step.
     form.reset(form.state.values);
+    hideToast();
     saveDraft(nextStepIndex);
   }
 
@@ -72,15 +78,17 @@ export function OnboardingScreen({
   const { name, question, description, Fields } = STEPS[stepIndex] ?? PROFILE_SECTIONS.body;
   return (
     <Screen
-      key={stepIndex}
+      scrollKey={name}
       header={
         <StepHeader stepIndex={stepIndex} stepCount={STEPS.length} onBack={openPreviousStep} />
       }
       footer={
-        <Button
-          label={stepIndex < STEPS.length - 1 ? 'Continue' : 'Finish'}
-          onPress={() => form.handleSubmit()}
-        />
+        <TapGuard contentKey={name}>
+          <Button
+            label={stepIndex < STEPS.length - 1 ? 'Continue' : 'Finish'}
+            onPress={() => form.handleSubmit()}
+          />
+        </TapGuard>
       }
     >
       <Column gap={spacing.xl}>

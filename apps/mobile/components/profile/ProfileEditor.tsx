@@ -1,5 +1,9 @@
-import { listKeys } from '@fettle/domain/common';
-import { listScreeningFlags, type Profile, profileSchema } from '@fettle/domain/profile';
+import {
+  listScreeningFlags,
+  pickChangedFields,
+  type Profile,
+  profileSchema,
+} from '@fettle/domain/profile';
 import { useStore } from '@tanstack/react-form';
 import { Fragment, type ReactNode, useState } from 'react';
 import { useProfile } from '../../hooks/useProfile.ts';
@@ -8,16 +12,8 @@ import { useToasts } from '../../providers/toast-context.ts';
 import { useAppForm, useUnsavedChangesGuard } from '../form/index.ts';
 import { Button, DetailScreen, navigateBack, SectionHeader } from '../ui/index.ts';
 import { AdviceSheet } from './AdviceNotice.tsx';
-import type { ProfileFormValues } from './profile-form.ts';
+import { buildInvalidFieldsToast, type ProfileFormValues } from './profile-form.ts';
 import { PROFILE_SECTIONS, type ProfileSectionName } from './sections.ts';
-
-/** Leaves out unedited fields, so that a change synced while the form was open is preserved. */
-function pickEditedFields(initial: Profile, edited: Profile): Partial<Profile> {
-  const names = listKeys(edited).filter(
-    (name) => JSON.stringify(edited[name]) !== JSON.stringify(initial[name]),
-  );
-  return Object.fromEntries(names.map((name) => [name, edited[name]]));
-}
 
 interface ProfileEditorProps {
   title: string;
@@ -36,6 +32,7 @@ export function ProfileEditor({ title, sectionNames, children }: ProfileEditorPr
     defaultValues: initialProfile as ProfileFormValues,
     canSubmitWhenInvalid: true,
     onSubmit: submitProfile,
+    onSubmitInvalid: ({ formApi }) => showToast(buildInvalidFieldsToast(formApi)),
   });
   const hasUnsavedChanges = useStore(form.store, (state) => !state.isDefaultValue);
   const { discardDialog, leaveScreen } = useUnsavedChangesGuard(hasUnsavedChanges);
@@ -48,8 +45,9 @@ export function ProfileEditor({ title, sectionNames, children }: ProfileEditorPr
   }
 
   async function saveProfile(): Promise<void> {
+    // Unedited fields are omitted, so that a change synced while the form was open is preserved.
     await store.updateProfile(
-      pickEditedFields(initialProfile, profileSchema.parse(form.state.values)),
+      pickChangedFields(initialProfile, profileSchema.parse(form.state.values)),
     );
     setIsAdviceOpen(false);
     showToast({ message: 'Saved.' });

@@ -1,4 +1,6 @@
 import { SCREENING_QUESTIONS, type ScreeningQuestion } from '@fettle/domain/profile';
+import { Fragment } from 'react';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme.ts';
 import { withForm } from '../form/index.ts';
 import { Column, ListCard, SwitchRow } from '../ui/index.ts';
@@ -28,11 +30,10 @@ export const ScreeningFields = withForm({
     <Column gap={spacing.lg}>
       <form.AppField name="screeningFlags">
         {({ state: { value: answers }, handleChange }) => (
-          <>
-            <ListCard>
-              {SCREENING_QUESTIONS.map((question) => (
+          <ListCard>
+            {SCREENING_QUESTIONS.map((question) => (
+              <Fragment key={question}>
                 <SwitchRow
-                  key={question}
                   {...QUESTION_TEXTS[question]}
                   value={answers.includes(question)}
                   onChange={(isYes) =>
@@ -43,17 +44,23 @@ export const ScreeningFields = withForm({
                     )
                   }
                 />
-              ))}
-            </ListCard>
-            {answers.includes('pregnancy') && (
-              <form.AppField name="pregnancyTrimester">
-                {(field) => <field.SegmentedField label="Trimester" options={TRIMESTER_OPTIONS} />}
-              </form.AppField>
-            )}
-          </>
+                {question === 'pregnancy' && answers.includes(question) && (
+                  <Column style={styles.trimester}>
+                    <form.AppField name="pregnancyTrimester">
+                      {(field) => (
+                        <field.SegmentedField label="Trimester" options={TRIMESTER_OPTIONS} />
+                      )}
+                    </form.AppField>
+                  </Column>
+                )}
+              </Fragment>
+            ))}
+          </ListCard>
         )}
       </form.AppField>
       <form.AppField name="medications">{() => <MedicationsField />}</form.AppField>
     </Column>
   ),
 });
+
+const styles = StyleSheet.create({ trimester: { paddingBottom: spacing.md } });

@@ -45,7 +45,7 @@ export function DeleteAccountScreen(): ReactNode {
         icon="download-outline"
         variant="outlined"
         size="medium"
-        onPress={() => router.push('/settings/export')}
+        onPress={() => router.navigate('/settings/export')}
       />
       <TextInput
         label={`Type ${DELETION_CONFIRMATION_WORD} to confirm`}

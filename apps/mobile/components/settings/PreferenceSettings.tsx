@@ -55,13 +55,13 @@ export function GroupSettings(): ReactNode {
       <ListCard>
         <SwitchRow
           title="Share challenge entries"
-          description="Presets the switch on each entry"
+          description="The switch starts on. You confirm each entry."
           value={profile.sharesEntriesByDefault}
           onChange={(sharesEntriesByDefault) => store.updateProfile({ sharesEntriesByDefault })}
         />
         <SwitchRow
           title="Share test results"
-          description="Presets the switch on each result"
+          description="The switch starts on. You confirm each result."
           value={profile.sharesResultsByDefault}
           onChange={(sharesResultsByDefault) => store.updateProfile({ sharesResultsByDefault })}
         />

@@ -1,8 +1,11 @@
+import { getFitnessTest } from '@fettle/domain/assessment';
 import { formatDate } from '@fettle/domain/common';
+import { findExercise } from '@fettle/domain/exercises';
 import { type Change, type CollectionName, getRecordDate } from '@fettle/domain/sync';
 import { type ReactNode, useState } from 'react';
 import { useUserSession } from '../../providers/auth-context.ts';
 import type { RejectedChange } from '../../storage/replica.ts';
+import { spacing } from '../../theme.ts';
 import { Button, Card, Column, ConfirmDialog, Row, Text } from '../ui/index.ts';
 
 const RECORD_LABELS: Record<CollectionName, string> = {
@@ -25,15 +28,30 @@ function describeChange(change: Change): string {
   return date ? `${label}, ${formatDate(date, 'd MMMM')}` : label;
 }
 
+/** Returns the name of the food, workout, exercise or test that `change` saves, if any. */
+function findRecordName(change: Change): string | undefined {
+  if (change.type !== 'upsert') return undefined;
+  const { record } = change;
+  if ('exerciseCode' in record) return findExercise(record.exerciseCode)?.name;
+  if ('testCode' in record) return getFitnessTest(record.testCode).name;
+  return 'name' in record ? record.name : undefined;
+}
+
 export function RejectedChangeCard({ rejected }: { rejected: RejectedChange }): ReactNode {
   const { syncStore } = useUserSession();
   const [isConfirming, setIsConfirming] = useState(false);
+  const recordName = findRecordName(rejected.change);
   return (
     <Card>
-      <Column gap={2}>
-        <Text variant="label">{describeChange(rejected.change)}</Text>
-        <Text variant="caption">
-          It is on this phone only. The server refused it ({rejected.reason}).
+      <Column gap={spacing.xs}>
+        <Text variant="overline">{describeChange(rejected.change)}</Text>
+        {recordName !== undefined && <Text variant="heading">{recordName}</Text>}
+        <Text>
+          This change is only on this phone. If trying again doesn’t help, discard it and make it
+          again.
+        </Text>
+        <Text variant="caption" selectable>
+          Technical detail: {rejected.reason}
         </Text>
       </Column>
       <Row>

@@ -15,7 +15,7 @@ export function SettingsLink({ path, icon, color, ...texts }: SettingsLinkProps)
     <ListRow
       {...texts}
       leading={<IconTile name={icon} color={color} />}
-      onPress={() => router.push(path)}
+      onPress={() => router.navigate(path)}
     />
   );
 }

@@ -22,15 +22,14 @@ export function SignOutButton(): ReactNode {
     unsyncedCount > 0
       ? {
           title: `${formatCount(unsyncedCount, 'change')} not synced`,
-          message:
-            'If you sign out now, whatever hasn’t synced is lost. Go online first to keep it.',
+          message: 'Whatever hasn’t synced is only on this phone. If you sign out now, it is lost.',
           confirmLabel: 'Discard and sign out',
           cancelLabel: 'Stay signed in',
         }
       : {
           title: 'Sign out?',
           message:
-            'Everything is synced. Your data is removed from this phone and comes back when you sign in.',
+            'Your data is saved in your account. It is removed from this phone and comes back when you sign in.',
           confirmLabel: 'Yes, sign out',
         };
   return (

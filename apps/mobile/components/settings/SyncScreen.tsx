@@ -9,7 +9,7 @@ import { RejectedChangeCard } from './RejectedChangeCard.tsx';
 
 export function SyncScreen(): ReactNode {
   const { syncClient } = useUserSession();
-  const { phase, lastSyncedAt, rejectedChanges } = useSyncStatus();
+  const { hasFailed, lastSyncedAt, rejectedChanges } = useSyncStatus();
   const summary = useSyncSummary();
   const today = useToday();
   return (
@@ -21,7 +21,7 @@ export function SyncScreen(): ReactNode {
         }
         action={{ label: 'Sync now', icon: 'sync', onPress: () => syncClient.runSync() }}
       />
-      {phase === 'failed' && (
+      {hasFailed && (
         <Notice
           tone="warning"
           message="We can’t reach Fettle right now. What you log is saved on this phone, and we keep trying."

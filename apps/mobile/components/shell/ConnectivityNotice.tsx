@@ -12,7 +12,7 @@ function getMessage(isOnline: boolean, status: SyncStatus): string | null {
   }
   if (status.pendingChangeCount === 0) return isOnline ? null : 'Offline. You can keep logging.';
   if (!isOnline) return `Offline. ${pendingChanges} saved on this phone.`;
-  return status.phase === 'failed' ? `${pendingChanges} saved here, waiting to sync.` : null;
+  return status.hasFailed ? `${pendingChanges} saved here, waiting to sync.` : null;
 }
 
 export function ConnectivityNotice(): ReactNode {

@@ -15,6 +15,7 @@ export interface CodeSignIn {
   error: ApiError | null;
   requestCode: (email: string) => Promise<boolean>;
   verifyCode: (verification: CodeVerification) => Promise<void>;
+  clearError: () => void;
   restartSignIn: () => void;
 }
 
@@ -64,5 +65,5 @@ export function useCodeSignIn(): CodeSignIn {
     setStep({ name: 'email', email: step.email });
   }
 
-  return { step, error, requestCode, verifyCode, restartSignIn };
+  return { step, error, requestCode, verifyCode, clearError: () => setError(null), restartSignIn };
 }

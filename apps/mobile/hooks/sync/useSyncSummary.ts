@@ -5,7 +5,7 @@ import { useIsOnline } from '../useIsOnline.ts';
 import { useSyncStatus } from './useSyncStatus.ts';
 
 export function useSyncSummary(): { title: string; icon: IconName; color: string } {
-  const { phase, pendingChangeCount, rejectedChanges } = useSyncStatus();
+  const { hasFailed, pendingChangeCount, rejectedChanges } = useSyncStatus();
   const isOnline = useIsOnline();
 
   if (rejectedChanges.length > 0) {
@@ -22,7 +22,7 @@ export function useSyncSummary(): { title: string; icon: IconName; color: string
       color: colors.amber,
     };
   }
-  if (!isOnline || phase === 'failed') {
+  if (!isOnline || hasFailed) {
     return { title: 'Not connected, nothing waiting', icon: 'cloud-offline', color: colors.amber };
   }
   return { title: 'Everything is synced', icon: 'cloud-done', color: colors.green };

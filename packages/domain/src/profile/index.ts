@@ -1,3 +1,4 @@
+export * from './changed-fields.ts';
 export * from './options.ts';
 export * from './schema.ts';
 export * from './screening.ts';
