@@ -76,3 +76,16 @@ test('trainer mode reaches the server', async () => {
 
   expect(phone.serverLog.state.profile?.fields.role).toBe('trainer');
 });
+
+test('toggled training days are stored in the order of the week', async () => {
+  const phone = await renderApp('/plan-settings', {
+    profile: { trainingWeekdays: ['monday', 'friday'] },
+  });
+  await pressControl('checkbox', 'Mon');
+  await pressControl('checkbox', 'Tue');
+
+  await pressButton('Save');
+
+  const profile = (await phone.openStoredSession()).store.getProfile();
+  expect(profile?.trainingWeekdays).toEqual(['tuesday', 'friday']);
+});

@@ -1,8 +1,7 @@
 import { ALLERGEN_LABELS, DIET_LABELS, DIETS } from '@fettle/domain/profile';
-import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme.ts';
 import { withForm } from '../form/index.ts';
-import { buildOptions, Chip, Column, FieldFrame, Row } from '../ui/index.ts';
+import { buildOptions, Chip, ChipGrid, Column, FieldFrame } from '../ui/index.ts';
 import { EMPTY_PROFILE_FORM } from './profile-form.ts';
 
 const ALLERGEN_OPTIONS = buildOptions(ALLERGEN_LABELS);
@@ -14,7 +13,7 @@ export const DietFields = withForm({
       <form.AppField name="dietPref">
         {(field) => (
           <FieldFrame label="Diet">
-            <Row role="radiogroup" aria-label="Diet" style={styles.diets}>
+            <ChipGrid role="radiogroup" label="Diet">
               {DIETS.map((diet) => (
                 <Chip
                   key={diet}
@@ -24,7 +23,7 @@ export const DietFields = withForm({
                   onPress={() => field.handleChange(diet)}
                 />
               ))}
-            </Row>
+            </ChipGrid>
           </FieldFrame>
         )}
       </form.AppField>
@@ -39,8 +38,4 @@ export const DietFields = withForm({
       </form.AppField>
     </Column>
   ),
-});
-
-const styles = StyleSheet.create({
-  diets: { flexWrap: 'wrap' },
 });

@@ -4,7 +4,13 @@ import { withForm } from '../form/index.ts';
 import { buildOptions, Button, Column } from '../ui/index.ts';
 import { EMPTY_PROFILE_FORM } from './profile-form.ts';
 
-const EQUIPMENT_OPTIONS = buildOptions(EQUIPMENT_LABELS);
+// These labels fit half the width of a small phone.
+const EQUIPMENT_OPTIONS = buildOptions({
+  ...EQUIPMENT_LABELS,
+  barbell: 'Barbell & rack',
+  cable: 'Cables',
+  bands: 'Bands',
+});
 
 export const EquipmentFields = withForm({
   defaultValues: EMPTY_PROFILE_FORM,

@@ -3,16 +3,15 @@ import {
   profileSchema,
   SESSION_MIN_RANGE,
   suggestTrainingWeekdays,
-  WEEKDAY_LABELS,
   WEEKDAYS,
 } from '@fettle/domain/profile';
 import { spacing } from '../../theme.ts';
 import { buildNumberValidators, withForm } from '../form/index.ts';
-import { buildOptions, Column, FieldFrame, SegmentedControl } from '../ui/index.ts';
+import { Column, FieldFrame, SegmentedControl } from '../ui/index.ts';
 import { EMPTY_PROFILE_FORM } from './profile-form.ts';
+import { WeekdaysField } from './WeekdaysField.tsx';
 
 const MINUTE = createUnit('min');
-const WEEKDAY_OPTIONS = buildOptions(WEEKDAY_LABELS);
 const DAY_COUNT_OPTIONS = WEEKDAYS.map((_, index) => ({ value: index + 1, label: `${index + 1}` }));
 const LENGTH_OPTIONS = [20, 30, 45, 60, 75, 90].map((value) => ({ value, label: `${value}` }));
 
@@ -34,7 +33,7 @@ export const ScheduleFields = withForm({
                 onChange={(dayCount) => field.handleChange(suggestTrainingWeekdays(dayCount))}
               />
             </FieldFrame>
-            <field.ChecklistField label="Which days" options={WEEKDAY_OPTIONS} />
+            <WeekdaysField />
           </>
         )}
       </form.AppField>

@@ -1,3 +1,4 @@
+import { toggleSelection } from '@fettle/domain/common';
 import { SCREENING_QUESTIONS, type ScreeningQuestion } from '@fettle/domain/profile';
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
@@ -36,12 +37,8 @@ export const ScreeningFields = withForm({
                 <SwitchRow
                   {...QUESTION_TEXTS[question]}
                   value={answers.includes(question)}
-                  onChange={(isYes) =>
-                    handleChange(
-                      isYes
-                        ? [...answers, question]
-                        : answers.filter((answer) => answer !== question),
-                    )
+                  onChange={() =>
+                    handleChange(toggleSelection(SCREENING_QUESTIONS, answers, question))
                   }
                 />
                 {question === 'pregnancy' && answers.includes(question) && (

@@ -1,11 +1,14 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { toggleSelection } from '@fettle/domain/common';
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { applyOpacity, colors, radii, spacing } from '../../theme.ts';
 import { Icon, type IconName } from './Icon.tsx';
 import { Row } from './Layout.tsx';
 import type { Option } from './SegmentedControl.tsx';
 import { Text } from './Text.tsx';
 import { Touchable } from './Touchable.tsx';
+
+const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
 
 interface ChipProps {
   label: string;
@@ -41,7 +44,25 @@ export function Chip({
   );
 }
 
-export interface ChipGroupProps<Value> {
+interface ChipGridProps {
+  label: string;
+  role: 'group' | 'radiogroup';
+  children: ReactNode;
+}
+
+/** Arranges chips in two equal columns, or in one when the text is large. */
+export function ChipGrid({ label, role, children }: ChipGridProps): ReactNode {
+  const width = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '50%';
+  return (
+    <Row role={role} aria-label={label} gap={0} align="stretch" style={styles.grid}>
+      {Children.map(children, (chip) => (
+        <View style={[styles.cell, { width }]}>{chip}</View>
+      ))}
+    </Row>
+  );
+}
+
+interface ChipGroupProps<Value> {
   label: string;
   options: readonly Option<Value>[];
   values: readonly Value[];
@@ -49,35 +70,31 @@ export interface ChipGroupProps<Value> {
   onChange: (values: Value[]) => unknown;
 }
 
-/** A checklist that wraps onto several lines. */
+/** A checklist in a `ChipGrid`. */
 export function ChipGroup<Value>({
   label,
   options,
   values,
   onChange,
 }: ChipGroupProps<Value>): ReactNode {
-  function toggleValue(toggledValue: Value): unknown {
-    const selection = new Set(values);
-    if (!selection.delete(toggledValue)) selection.add(toggledValue);
-    return onChange(options.map((option) => option.value).filter((value) => selection.has(value)));
-  }
-
+  const allValues = options.map((option) => option.value);
   return (
-    <Row role="group" aria-label={label} style={styles.group}>
+    <ChipGrid role="group" label={label}>
       {options.map((option) => (
         <Chip
           key={option.label}
           label={option.label}
           isSelected={values.includes(option.value)}
-          onPress={() => toggleValue(option.value)}
+          onPress={() => onChange(toggleSelection(allValues, values, option.value))}
         />
       ))}
-    </Row>
+    </ChipGrid>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { flexWrap: 'wrap' },
+  grid: { flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { padding: spacing.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,7 @@
 export { Avatar } from './Avatar.tsx';
 export { Button, type ButtonProps } from './Button.tsx';
 export { Card } from './Card.tsx';
-export { Chip, ChipGroup } from './Chip.tsx';
+export { Chip, ChipGrid, ChipGroup } from './Chip.tsx';
 export { ConfirmDialog } from './ConfirmDialog.tsx';
 export { HexagonBadge } from './HexagonBadge.tsx';
 export { Icon, type IconName, IconTile } from './Icon.tsx';

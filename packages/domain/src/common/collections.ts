@@ -32,6 +32,18 @@ export function sumValues<Item>(items: readonly Item[], getValue: (item: Item) =
   return total;
 }
 
+/** Adds `item` to `selectedItems` or removes it. The result is in the order of `allItems`. */
+export function toggleSelection<Item>(
+  allItems: readonly Item[],
+  selectedItems: readonly Item[],
+  item: Item,
+): Item[] {
+  const selection = new Set(selectedItems);
+  if (selection.has(item)) selection.delete(item);
+  else selection.add(item);
+  return allItems.filter((candidate) => selection.has(candidate));
+}
+
 /** `Object.keys` with the key type of `record`. */
 export function listKeys<Key extends string>(record: Partial<Record<Key, unknown>>): Key[] {
   return Object.keys(record) as Key[];
