@@ -90,6 +90,7 @@ test('the birth date step shows the age of the chosen date', async () => {
 
 test('a user can sign out while the first sync keeps failing', async () => {
   const phone = createPhone();
+  await createUser(phone.backend, { email: EMAIL });
   const { fetch } = phone.services;
   phone.services.fetch = async (url, init) =>
     url.startsWith('/sync') ? new Response('Bad Gateway', { status: 502 }) : fetch(url, init);
