@@ -85,7 +85,7 @@ test('a toast names the invalid fields of a step', async () => {
 
   await pressButton('Continue');
 
-  expect(screen.getByText('Check your answer for height and weight.')).toBeOnTheScreen();
+  expect(screen.getByText('Please check: height and weight.')).toBeOnTheScreen();
 });
 
 test('a double tap does not skip the health check', async () => {
@@ -94,6 +94,17 @@ test('a double tap does not skip the health check', async () => {
 
   await pressButton('Continue');
   await pressButton('Finish');
+
+  expect(await readStoredProfile(phone)).toBeNull();
+});
+
+test('a double tap does not acknowledge the advice notice', async () => {
+  const phone = await startOnboarding();
+  await continueToScreening();
+  await fireEvent(screen.getByLabelText('I have an injury'), 'valueChange', true);
+
+  await pressButton('Finish');
+  await pressButton('I understand');
 
   expect(await readStoredProfile(phone)).toBeNull();
 });

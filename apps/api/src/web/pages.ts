@@ -89,8 +89,8 @@ export function renderConfirmationForm(
         /></label>
         ${renderError(errorMessage)}
         <button>Delete my account</button>
-      </form>
-      <p><a href="/delete-account">Ask for a new code</a></p>`,
+        <a href="/delete-account">Ask for a new code</a>
+      </form>`,
   );
 }
 

@@ -5,6 +5,7 @@ import {
   profileSchema,
 } from '@fettle/domain/profile';
 import { type ReactNode, useState } from 'react';
+import { useInvalidFieldsToast } from '../../hooks/profile/useInvalidFieldsToast.ts';
 import { useAndroidBack } from '../../hooks/useAndroidBack.ts';
 import { useLocalValue } from '../../hooks/useLocalValue.ts';
 import { useAuthController } from '../../providers/auth-context.ts';
@@ -13,11 +14,7 @@ import type { LocalValue } from '../../storage/local-value-store.ts';
 import { spacing } from '../../theme.ts';
 import { useAppForm } from '../form/index.ts';
 import { AdviceSheet } from '../profile/AdviceNotice.tsx';
-import {
-  buildInvalidFieldsToast,
-  EMPTY_PROFILE_FORM,
-  type ProfileFormValues,
-} from '../profile/profile-form.ts';
+import { EMPTY_PROFILE_FORM, type ProfileFormValues } from '../profile/profile-form.ts';
 import { PROFILE_SECTIONS } from '../profile/sections.ts';
 import { Button, Column, ConfirmDialog, PageTitle, Screen, TapGuard } from '../ui/index.ts';
 import { StepHeader } from './StepHeader.tsx';
@@ -35,16 +32,17 @@ export function OnboardingScreen({
   onComplete: (profile: Profile) => Promise<void>;
 }): ReactNode {
   const authController = useAuthController();
-  const { hideToast, showError, showToast } = useToasts();
+  const { hideToast, showError } = useToasts();
   const [draft, setDraft] = useLocalValue(ONBOARDING_DRAFT);
   const [openModal, setOpenModal] = useState<'advice' | 'signOut' | null>(null);
   const { stepIndex } = draft;
+  const showInvalidFields = useInvalidFieldsToast();
   const form = useAppForm({
     defaultValues: draft.values,
     listeners: { onChange: () => saveDraft(stepIndex) },
     canSubmitWhenInvalid: true,
     onSubmit: submitStep,
-    onSubmitInvalid: ({ formApi }) => showToast(buildInvalidFieldsToast(formApi)),
+    onSubmitInvalid: showInvalidFields,
   });
 
   function saveDraft(nextStepIndex: number): void {

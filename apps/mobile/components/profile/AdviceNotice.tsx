@@ -16,6 +16,7 @@ import {
   Notice,
   SectionHeader,
   Sheet,
+  TapGuard,
   Text,
 } from '../ui/index.ts';
 
@@ -44,7 +45,11 @@ export function AdviceSheet({ flags, onAcknowledge, onClose }: AdviceSheetProps)
     <Sheet
       title="Before you start"
       onClose={onClose}
-      footer={<Button label="I understand" onPress={onAcknowledge} />}
+      footer={
+        <TapGuard contentKey="advice" isActiveOnMount>
+          <Button label="I understand" onPress={onAcknowledge} />
+        </TapGuard>
+      }
     >
       <Card tint={colors.amber}>
         <HexagonBadge icon="medkit" color={colors.amber} />

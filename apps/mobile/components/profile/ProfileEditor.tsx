@@ -1,18 +1,14 @@
-import {
-  listScreeningFlags,
-  pickChangedFields,
-  type Profile,
-  profileSchema,
-} from '@fettle/domain/profile';
+import { listScreeningFlags, pickChangedFields, profileSchema } from '@fettle/domain/profile';
 import { useStore } from '@tanstack/react-form';
 import { Fragment, type ReactNode, useState } from 'react';
+import { useInvalidFieldsToast } from '../../hooks/profile/useInvalidFieldsToast.ts';
 import { useProfile } from '../../hooks/useProfile.ts';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { useToasts } from '../../providers/toast-context.ts';
 import { useAppForm, useUnsavedChangesGuard } from '../form/index.ts';
 import { Button, DetailScreen, navigateBack, SectionHeader } from '../ui/index.ts';
 import { AdviceSheet } from './AdviceNotice.tsx';
-import { buildInvalidFieldsToast, type ProfileFormValues } from './profile-form.ts';
+import type { ProfileFormValues } from './profile-form.ts';
 import { PROFILE_SECTIONS, type ProfileSectionName } from './sections.ts';
 
 interface ProfileEditorProps {
@@ -28,11 +24,12 @@ export function ProfileEditor({ title, sectionNames, children }: ProfileEditorPr
   const { showToast } = useToasts();
   const [initialProfile] = useState(useProfile());
   const [isAdviceOpen, setIsAdviceOpen] = useState(false);
+  const showInvalidFields = useInvalidFieldsToast();
   const form = useAppForm({
     defaultValues: initialProfile as ProfileFormValues,
     canSubmitWhenInvalid: true,
     onSubmit: submitProfile,
-    onSubmitInvalid: ({ formApi }) => showToast(buildInvalidFieldsToast(formApi)),
+    onSubmitInvalid: showInvalidFields,
   });
   const hasUnsavedChanges = useStore(form.store, (state) => !state.isDefaultValue);
   const { discardDialog, leaveScreen } = useUnsavedChangesGuard(hasUnsavedChanges);

@@ -55,13 +55,13 @@ export function GroupSettings(): ReactNode {
       <ListCard>
         <SwitchRow
           title="Share challenge entries"
-          description="The switch starts on. You confirm each entry."
+          description="Preselected. You confirm each entry."
           value={profile.sharesEntriesByDefault}
           onChange={(sharesEntriesByDefault) => store.updateProfile({ sharesEntriesByDefault })}
         />
         <SwitchRow
           title="Share test results"
-          description="The switch starts on. You confirm each result."
+          description="Preselected. You confirm each result."
           value={profile.sharesResultsByDefault}
           onChange={(sharesResultsByDefault) => store.updateProfile({ sharesResultsByDefault })}
         />

@@ -44,14 +44,10 @@ export function RejectedChangeCard({ rejected }: { rejected: RejectedChange }): 
   return (
     <Card>
       <Column gap={spacing.xs}>
-        <Text variant="overline">{describeChange(rejected.change)}</Text>
-        {recordName !== undefined && <Text variant="heading">{recordName}</Text>}
-        <Text>
-          This change is only on this phone. If trying again doesn’t help, discard it and make it
-          again.
-        </Text>
+        <Text variant="heading">{describeChange(rejected.change)}</Text>
+        {recordName !== undefined && <Text>{recordName}</Text>}
         <Text variant="caption" selectable>
-          Technical detail: {rejected.reason}
+          Technical reason · {rejected.reason}
         </Text>
       </Column>
       <Row>

@@ -4,7 +4,8 @@ import { useSyncStatus } from '../../hooks/sync/useSyncStatus.ts';
 import { useSyncSummary } from '../../hooks/sync/useSyncSummary.ts';
 import { useToday } from '../../hooks/useClock.ts';
 import { useUserSession } from '../../providers/auth-context.ts';
-import { DetailScreen, EmptyState, Notice, SectionHeader } from '../ui/index.ts';
+import { colors } from '../../theme.ts';
+import { DetailScreen, EmptyState, Notice, SectionHeader, Text } from '../ui/index.ts';
 import { RejectedChangeCard } from './RejectedChangeCard.tsx';
 
 export function SyncScreen(): ReactNode {
@@ -27,7 +28,14 @@ export function SyncScreen(): ReactNode {
           message="We can’t reach Fettle right now. What you log is saved on this phone, and we keep trying."
         />
       )}
-      {rejectedChanges.length > 0 && <SectionHeader title="Couldn’t sync" />}
+      {rejectedChanges.length > 0 && (
+        <>
+          <SectionHeader title="Couldn’t sync" />
+          <Text color={colors.mutedText}>
+            What’s listed here is only on this phone. Try again, or discard it and enter it afresh.
+          </Text>
+        </>
+      )}
       {rejectedChanges.map((rejected, index) => (
         <RejectedChangeCard key={index} rejected={rejected} />
       ))}

@@ -98,6 +98,7 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'flex-start',
     gap: 6,
     paddingHorizontal: spacing.md,
     borderRadius: radii.md,

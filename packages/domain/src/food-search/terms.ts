@@ -1,3 +1,5 @@
+import { foldText } from '../common/index.ts';
+
 const STOP_WORDS = new Set(['a', 'an', 'and', 'in', 'n', 'of', 'on', 'or', 'the', 'with']);
 
 const CANONICAL_SPELLINGS = new Map([
@@ -27,10 +29,8 @@ function stemWord(word: string): string {
 
 /** Splits `text` into search terms, ignoring case, accents, plurals and numbers other than `2%`. */
 export function splitTerms(text: string): string[] {
-  const words = text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase()
+  const words = foldText(text)
+    .replace(/['’]/g, '')
     .match(/\d+%|[a-z]+/g);
   return (words ?? [])
     .filter((word) => !STOP_WORDS.has(word))

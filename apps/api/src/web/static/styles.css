@@ -95,3 +95,6 @@ a {
   padding: 10px 0;
   color: #fb923c;
 }
+form a {
+  justify-self: center;
+}

@@ -10,7 +10,6 @@ import {
 import { useStore } from '@tanstack/react-form';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useFocusedNavigation } from '../../../hooks/social/useFocusedNavigation.ts';
 import { useSocialMutations } from '../../../hooks/social/useSocialMutations.ts';
 import { useToday } from '../../../hooks/useClock.ts';
@@ -23,7 +22,6 @@ import {
   DetailScreen,
   EmptyState,
   FieldFrame,
-  Row,
 } from '../../ui/index.ts';
 import { returnToSocialTab } from '../navigation.ts';
 import { DEFAULT_COMPETITION_TEST } from '../common/TestPicker.tsx';
@@ -84,7 +82,7 @@ function ChallengeForm({
           {(field) => <field.TextField label="Challenge name" />}
         </form.AppField>
         <FieldFrame label="Group">
-          <Row role="radiogroup" aria-label="Group" style={styles.groups}>
+          <Column role="radiogroup" aria-label="Group" gap={spacing.sm}>
             {groups.map((group) => (
               <Chip
                 key={group.id}
@@ -94,7 +92,7 @@ function ChallengeForm({
                 onPress={() => form.setFieldValue('groupId', group.id)}
               />
             ))}
-          </Row>
+          </Column>
         </FieldFrame>
         <ChallengeTestField value={test} onChange={(value) => form.setFieldValue('test', value)} />
         <form.AppField name="start">
@@ -138,5 +136,3 @@ export function NewChallengeScreen({
     </DetailScreen>
   );
 }
-
-const styles = StyleSheet.create({ groups: { flexWrap: 'wrap' } });

@@ -1,0 +1,26 @@
+import { formatList, listKeys } from '@fettle/domain/common';
+import type { Profile } from '@fettle/domain/profile';
+import type { AnyFormApi } from '@tanstack/react-form';
+import { useToasts } from '../../providers/toast-context.ts';
+
+/** The fields whose inline error can be scrolled out of view. */
+const FIELD_LABELS = {
+  displayName: 'display name',
+  sex: 'sex',
+  heightCm: 'height',
+  weightKg: 'weight',
+  trainingWeekdays: 'training days',
+  sessionMin: 'session length',
+} satisfies Partial<Record<keyof Profile, string>>;
+
+/** Returns an `onSubmitInvalid` handler that names the invalid fields of a profile form. */
+export function useInvalidFieldsToast(): (submission: { formApi: AnyFormApi }) => void {
+  const { showToast } = useToasts();
+  return ({ formApi }) => {
+    const labels = listKeys(FIELD_LABELS)
+      .filter((fieldName) => formApi.getFieldMeta(fieldName)?.isValid === false)
+      .map((fieldName) => FIELD_LABELS[fieldName]);
+    if (labels.length === 0) return;
+    showToast({ message: `Please check: ${formatList(labels)}.`, isError: true });
+  };
+}
