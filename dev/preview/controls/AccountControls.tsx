@@ -2,12 +2,18 @@ import type { Credentials } from '@fettle/domain/auth';
 import { ApiClient } from '@fettle/mobile/api/client.ts';
 import { describeError } from '@fettle/mobile/providers/toast-context.ts';
 import { type ReactNode, useState } from 'react';
+import type { FakeServices } from '../../fakes/services.ts';
 import { listCredentialEntries } from '../../fakes/stored-credentials.ts';
 import { DEMO_MEMBER_EMAIL, DEMO_TRAINER_EMAIL } from '../../settings.ts';
 import { usePolledValue } from './usePolledValue.ts';
 
-export function AccountControls({ appWindow }: { appWindow: Window }): ReactNode {
-  const api = new ApiClient({ apiUrl: appWindow.fakeServices.apiUrl, fetch });
+interface AccountControlsProps {
+  services: FakeServices;
+  onSignIn: () => void;
+}
+
+export function AccountControls({ services, onSignIn }: AccountControlsProps): ReactNode {
+  const api = new ApiClient({ apiUrl: services.apiUrl, fetch });
   const [errorMessage, setErrorMessage] = useState('');
 
   async function fetchLatestCode(): Promise<string | null> {
@@ -22,7 +28,7 @@ export function AccountControls({ appWindow }: { appWindow: Window }): ReactNode
       const credentials = await api.sendRequest<Credentials>('POST', '/auth/code/verify', { body });
       for (const [key, value] of listCredentialEntries(credentials))
         localStorage.setItem(key, value);
-      appWindow.location.assign('/');
+      onSignIn();
     } catch (error) {
       setErrorMessage(describeError(error));
     }

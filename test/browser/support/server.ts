@@ -10,6 +10,9 @@ import { PREVIEW_DIRECTORY } from './build-preview.ts';
 /** Serves the exported preview on a loopback port, with the real API under `/api` and its web pages. */
 export async function startPreviewServer(overrides: Parameters<typeof createRealBackend>[0] = {}) {
   const app = new Hono();
+  app.get('/api/dev/latest-code', (context) =>
+    context.json({ code: backend.mailer.findLatestCode() }),
+  );
   app.all('/api/*', (context) =>
     backend.app.request(context.req.url.replace('/api', ''), context.req.raw),
   );
