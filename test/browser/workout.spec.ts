@@ -107,3 +107,20 @@ test('the focused load and the log button fit above a keyboard on a small phone'
   await expect(loadField).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('button', { name: 'Log set' })).toBeInViewport({ ratio: 1 });
 });
+
+test.describe('the first set on a 360 × 640 screen', () => {
+  test.use({ viewport: { width: 360, height: 640 } });
+
+  test.beforeEach(async ({ page, backend }) => {
+    await openApp(page, await createLifter(backend));
+    await pressButton(page, 'Start workout');
+  });
+
+  test('shows every effort key without scrolling', async ({ page }) => {
+    await expect(page.getByRole('radio', { name: 'Effort 10' })).toBeInViewport({ ratio: 1 });
+  });
+
+  test('says that the warm-ups are below the form', async ({ page }) => {
+    await expect(page.getByText('Warm-ups are below')).toBeInViewport();
+  });
+});

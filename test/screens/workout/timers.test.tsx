@@ -106,7 +106,7 @@ test.each([
   [40, 30],
 ])('a 30 s timed set logged after %d s stores %d s', async (elapsedSeconds, expected) => {
   const phone = await openWorkout(PLANK_WORKOUT);
-  await pressButton('Start timer');
+  await pressAndWait('Start timer');
 
   phone.services.clock.advanceTime(elapsedSeconds * 1000);
   await pressButton('Log set');
@@ -118,7 +118,7 @@ test('the timer of a two-sided exercise restarts for the other side', async () =
   const { services } = await openWorkout({
     exercises: [buildSessionExercise({ code: 'sidePlank', targetReps: 20, targetKg: 0 })],
   });
-  await pressButton('Start timer');
+  await pressAndWait('Start timer');
   services.clock.advanceTime(20_000);
 
   await pressButton('Other side');
@@ -128,7 +128,7 @@ test('the timer of a two-sided exercise restarts for the other side', async () =
 
 test('a check-in that keeps the exercise keeps its timer running', async () => {
   await openWorkout(PLANK_WORKOUT);
-  await pressButton('Start timer');
+  await pressAndWait('Start timer');
 
   await pressButton('Workout overview');
   await pressControl('checkbox', 'Tired');
@@ -137,9 +137,18 @@ test('a check-in that keeps the exercise keeps its timer running', async () => {
   expect(screen.getByText('0:30')).toBeOnTheScreen();
 });
 
+test('the second tap of a double tap on Start timer does not reset it', async () => {
+  await openWorkout(PLANK_WORKOUT);
+
+  await pressButton('Start timer');
+  await pressButton('Reset timer');
+
+  expect(screen.getByText('0:30')).toBeOnTheScreen();
+});
+
 test('a set timer survives a restart', async () => {
   const { services, restartApp } = await openWorkout(PLANK_WORKOUT);
-  await pressButton('Start timer');
+  await pressAndWait('Start timer');
 
   services.clock.advanceTime(10_000);
   await restartApp();

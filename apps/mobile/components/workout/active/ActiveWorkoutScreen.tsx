@@ -63,7 +63,7 @@ export function ActiveWorkoutScreen({ session, setLogs }: LoggedWorkout): ReactN
   const footer = (
     <>
       <CoachBar workout={workout} loggedSetCount={setLogs.length} />
-      <TapGuard contentKey={`${formId}:${isResting}`}>
+      <TapGuard contentKey={`${formId}:${isResting}:${setTimer?.startedAtMs}`}>
         <WorkoutActions form={form} workout={workout} />
       </TapGuard>
     </>

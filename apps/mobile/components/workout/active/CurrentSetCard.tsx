@@ -1,7 +1,15 @@
 import { formatTimer } from '@fettle/domain/common';
-import { type CurrentSet, getTimerSeconds, type SetTimer } from '@fettle/domain/workout';
+import { suggestWarmUps } from '@fettle/domain/loads';
+import {
+  type CurrentSet,
+  type ExerciseLog,
+  getTimerSeconds,
+  type SetTimer,
+} from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useExerciseSetting } from '../../../hooks/workout/useExerciseSetting.ts';
+import { useIsShortScreen } from '../../../hooks/workout/useIsShortScreen.ts';
 import { useTimerValue } from '../../../hooks/workout/useTimerValue.ts';
 import { colors, radii, spacing } from '../../../theme.ts';
 import { withForm } from '../../form/index.ts';
@@ -32,18 +40,36 @@ function Countdown({ timer, totalSeconds }: { timer: SetTimer; totalSeconds: num
   );
 }
 
+/** Names the rest or, where the form hides them on a short screen, the warm-ups. */
+function SetHint({
+  log: { exercise, prescription, sets, warmUps },
+}: {
+  log: ExerciseLog;
+}): ReactNode {
+  const isShortScreen = useIsShortScreen();
+  const { limits } = useExerciseSetting(exercise);
+  const hasPendingWarmUps =
+    sets.length === 0 && warmUps.length < suggestWarmUps(prescription, limits).length;
+  if (isShortScreen && hasPendingWarmUps) return 'Warm-ups are below';
+  return prescription.restSeconds > 0 && `Then rest ${formatTimer(prescription.restSeconds)}`;
+}
+
 export const CurrentSetCard = withForm({
   defaultValues: EMPTY_SET_FORM,
   props: {} as { currentSet: CurrentSet; setTimer: SetTimer | null },
   render: function Fields({ form, currentSet, setTimer }) {
     const { log, setNo, setCount, kind } = currentSet;
-    const { exercise, prescription } = log;
-    const restHint =
-      prescription.restSeconds > 0 && `Then rest ${formatTimer(prescription.restSeconds)}`;
+    const { exercise } = log;
     return (
       <SetCard
         title={kind === 'extra' ? `Set ${setNo} (added)` : `Set ${setNo} of ${setCount}`}
-        hint={setTimer?.durationSeconds === null ? <Stopwatch timer={setTimer} /> : restHint}
+        hint={
+          setTimer?.durationSeconds === null ? (
+            <Stopwatch timer={setTimer} />
+          ) : (
+            <SetHint log={log} />
+          )
+        }
       >
         {setTimer?.durationSeconds ? (
           <Countdown timer={setTimer} totalSeconds={setTimer.durationSeconds} />

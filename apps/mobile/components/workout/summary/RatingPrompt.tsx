@@ -41,7 +41,7 @@ export function RatingPrompt({
   return (
     <TapGuard contentKey={exercise.code}>
       <SetCard title={exercise.name} hint={`${unratedLogs.length} to rate`}>
-        <Text>How hard was it? A target only goes up once you’ve rated it.</Text>
+        <Text>How hard was it? Fettle needs your rating to adjust your next workout.</Text>
         <EffortPicker measure={exercise.measure} value={null} onChange={rateExercise} />
       </SetCard>
     </TapGuard>
