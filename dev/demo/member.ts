@@ -3,8 +3,13 @@ import {
   EQUIPMENT,
   type Profile,
   PROFILE_DEFAULTS,
-  suggestTrainingWeekdays,
+  type Weekday,
+  WEEKDAYS,
 } from '@fettle/domain/profile';
+import { getISODay, parseISO } from 'date-fns';
+
+/** In days after today, so that the demo always opens on a workout. */
+const TRAINING_DAY_OFFSETS = [0, 2, 4, 5];
 
 /** The person and the period for which a demo history is generated. */
 export interface DemoMember {
@@ -13,6 +18,12 @@ export interface DemoMember {
   /** The history ends on this day. */
   today: LocalDate;
   weekCount: number;
+}
+
+function listTrainingWeekdays(today: LocalDate): Weekday[] {
+  const todayIndex = getISODay(parseISO(today)) - 1;
+  const dayIndexes = TRAINING_DAY_OFFSETS.map((offset) => (todayIndex + offset) % WEEKDAYS.length);
+  return WEEKDAYS.filter((_, dayIndex) => dayIndexes.includes(dayIndex));
 }
 
 export function buildDemoMember(today: LocalDate): DemoMember {
@@ -29,7 +40,7 @@ export function buildDemoMember(today: LocalDate): DemoMember {
       goalPath: 'muscleGain',
       equipment: EQUIPMENT,
       homeEquipment: ['dumbbells', 'bands'],
-      trainingWeekdays: suggestTrainingWeekdays(4),
+      trainingWeekdays: listTrainingWeekdays(today),
       sessionMin: 50,
     },
   };
