@@ -16,7 +16,7 @@ import { Touchable, type TouchableProps } from './Touchable.tsx';
 /** A local write completes within this time, so its button does not flicker. */
 const SPINNER_DELAY_MS = 200;
 
-export const BUTTON_VARIANTS = {
+const BUTTON_VARIANTS = {
   primary: {
     color: colors.inverseText,
     backgroundColor: colors.action,
