@@ -53,8 +53,8 @@ export function applyIntensity(
   if (intensity !== 'low') return prescription;
 
   const targetSets = Math.min(LOW_INTENSITY_SET_COUNT, prescription.targetSets);
-  const keepsTarget = !isProgressive(prescription) || !isCatalogExercise(prescription);
-  if (keepsTarget) return { ...prescription, targetSets };
+  const isTargetFixed = !isProgressive(prescription) || !isCatalogExercise(prescription);
+  if (isTargetFixed) return { ...prescription, targetSets };
 
   const exercise = getExercise(prescription.code);
   const limits = getLoadLimits(exercise, context.settings, context.member.units);

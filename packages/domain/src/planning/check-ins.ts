@@ -35,10 +35,10 @@ function replaceExercises(
   trainee: Trainee,
   completed: readonly Exercise[],
 ): PlannedExercise[] {
-  const kept = exercises
+  const unchangedExercises = exercises
     .map(({ code }) => getExercise(code))
     .filter((exercise) => !shouldReplace(exercise));
-  const selected = [...completed, ...kept];
+  const selected = [...completed, ...unchangedExercises];
   return exercises.flatMap((planned) => {
     const exercise = getExercise(planned.code);
     if (!shouldReplace(exercise)) return [planned];

@@ -44,8 +44,8 @@ function planReplacement(
   if (isLift(exercise)) {
     return { ...planned, role, restSeconds, targetSets: Math.max(1, log.remainingSetCount) };
   }
-  const keepsDuration = isSteadyCardio(exercise) && isSteadyCardio(log.exercise);
-  return keepsDuration ? { ...planned, targetReps } : planned;
+  const inheritsDuration = isSteadyCardio(exercise) && isSteadyCardio(log.exercise);
+  return inheritsDuration ? { ...planned, targetReps } : planned;
 }
 
 export function setExerciseSkipped(
@@ -121,9 +121,9 @@ function replaceUnsuitedExercises(session: TrainingSession, context: LoadContext
   const exercises = [...closed, ...replacedLogs.flatMap(closeExercise)];
   const intensity = getLoadIntensity(session);
   for (const planned of adapted) {
-    const kept = session.exercises.find(({ code }) => code === planned.code);
+    const existingExercise = session.exercises.find(({ code }) => code === planned.code);
     const reservedCodes = [...exercises, ...adapted].map(({ code }) => code);
-    if (kept) exercises.push(kept);
+    if (existingExercise) exercises.push(existingExercise);
     else exercises.push(...prescribeExercises([planned], intensity, context, reservedCodes));
   }
   return { ...session, exercises };
