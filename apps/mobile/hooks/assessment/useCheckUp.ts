@@ -13,7 +13,7 @@ import { useToday } from '../useClock.ts';
 import { useLocalValue } from '../useLocalValue.ts';
 import { useAssessmentOverview } from './useAssessmentOverview.ts';
 
-const STORED_CHECK_UP: LocalValue<CheckUp | null> = { key: 'checkUp', defaultValue: null };
+const STORED_CHECK_UP: LocalValue<CheckUp | null> = { key: 'check-up', defaultValue: null };
 
 export interface CheckUpController {
   isStarted: boolean;

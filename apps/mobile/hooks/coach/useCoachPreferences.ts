@@ -1,8 +1,8 @@
 import type { LocalValue } from '../../storage/local-value-store.ts';
 import { useLocalValue } from '../useLocalValue.ts';
 
-const IS_LISTENING: LocalValue<boolean> = { key: 'coachListening', defaultValue: true };
-const IS_MUTED: LocalValue<boolean> = { key: 'coachMuted', defaultValue: false };
+const IS_LISTENING: LocalValue<boolean> = { key: 'coach-listening', defaultValue: true };
+const IS_MUTED: LocalValue<boolean> = { key: 'coach-muted', defaultValue: false };
 
 interface CoachPreferences {
   /** Whether the microphone is on during workouts. */

@@ -1,0 +1,78 @@
+import { readFileSync } from 'node:fs';
+import { migrateDatabase } from '@fettle/db';
+import { sortByKey } from '@fettle/domain/common';
+import { COLLECTION_NAMES, type CollectionName, type DatedCollection } from '@fettle/domain/sync';
+import { openUserSession, type UserSession } from '@fettle/mobile/providers/user-session.ts';
+import { expect, test } from 'vitest';
+import { createBackendFetch } from '../../dev/backend.ts';
+import { FakeKeyValueStore } from '../../dev/fakes/key-value-store.ts';
+import { setUpRealBackend } from '../support/backends.ts';
+import { toSocialUser } from '../support/social.ts';
+import { createUser } from '../support/users.ts';
+import { createClient } from '../sync/support/client.ts';
+import { FIXTURE_ACCOUNT, FIXTURE_ENTRIES, listFixtureRecords } from './phone-storage.ts';
+
+const backend = await setUpRealBackend();
+await backend.database.$client.query('drop schema public, drizzle cascade; create schema public');
+await backend.database.$client.query(
+  readFileSync(`${import.meta.dirname}/fixtures/database-0000.sql`, 'utf8'),
+);
+await migrateDatabase(backend.database);
+const member = await createUser(backend, { email: FIXTURE_ACCOUNT.email, profile: null });
+
+function openFixturePhone() {
+  const keyValueStore = new FakeKeyValueStore();
+  for (const [key, text] of FIXTURE_ENTRIES) keyValueStore.values.set(key, text);
+  return openUserSession(
+    { apiUrl: '', fetch: createBackendFetch(backend), clock: backend.clock, keyValueStore },
+    member,
+  );
+}
+
+async function loadSortedRecords({ store }: UserSession, collection: CollectionName) {
+  return sortByKey(await store.loadRecords(collection as DatedCollection), (record) => record.id);
+}
+
+test.each(COLLECTION_NAMES)('the phone fixture contains %s', (collection) => {
+  expect(listFixtureRecords(collection)).not.toEqual([]);
+});
+
+test.each(COLLECTION_NAMES)('storage format 1 opens with all its %s', async (collection) => {
+  expect(await loadSortedRecords(await openFixturePhone(), collection)).toMatchObject(
+    listFixtureRecords(collection),
+  );
+});
+
+test('the server accepts the queue of storage format 1', async () => {
+  const { syncClient, syncStore } = await openFixturePhone();
+
+  await syncClient.runSync();
+
+  expect([syncStore.countPendingChanges(), syncStore.getCheckpoint().rejectedChanges]).toEqual([
+    0,
+    [],
+  ]);
+});
+
+test.each(COLLECTION_NAMES)(
+  'a new phone gets all %s from a database of migration 0000',
+  async (collection) => {
+    await (await openFixturePhone()).syncClient.runSync();
+
+    const newPhone = await createClient(backend, member);
+
+    expect(await loadSortedRecords(newPhone, collection)).toMatchObject(
+      listFixtureRecords(collection),
+    );
+  },
+);
+
+test('a database of migration 0000 keeps its accounts', () => {
+  expect(member.account).toEqual(FIXTURE_ACCOUNT);
+});
+
+test('a database of migration 0000 keeps its groups', async () => {
+  const groups = await toSocialUser(member).social.listGroups();
+
+  expect(groups.map((group) => group.name)).toEqual(['Northside Gym', 'Sunday Runners']);
+});
