@@ -1,4 +1,6 @@
 import { startJobs } from '@fettle/api';
+import { createAiModel } from '@fettle/api/ai/model';
+import { aiConfigSchema, readConfig } from '@fettle/api/config';
 import { connectDatabase, migrateDatabase, users } from '@fettle/db';
 import { serve } from '@hono/node-server';
 import { seedDemoAccounts } from '../demo/seed.ts';
@@ -11,7 +13,9 @@ const databaseUrl = await ensureDatabase(DATABASE_NAME);
 const database = connectDatabase(databaseUrl, console.error);
 await migrateDatabase(database);
 
-const dependencies = createDevDependencies(database);
+const aiConfig = readConfig(aiConfigSchema);
+const aiModel = aiConfig && createAiModel(aiConfig);
+const dependencies = { ...createDevDependencies(database), aiModel };
 const app = createDevApp(dependencies);
 if ((await database.$count(users)) === 0) await seedDemoAccounts({ app, ...dependencies });
 

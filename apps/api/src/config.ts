@@ -19,30 +19,31 @@ export const databaseConfigSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
 });
 
-export const serverConfigSchema = databaseConfigSchema
-  .extend({
-    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-    HOST: z.string().optional(),
-    PUBLIC_URL: z
-      .url({ protocol: /^https?$/ })
-      .refine(
-        (url) => url.startsWith('https://') || isLoopbackUrl(url),
-        'Expected an https:// URL',
-      ),
-    AUTH_SECRET: z.string().min(32),
-    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-    MAIL_FROM: z.string().includes('@'),
-    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).max(10).default(0),
-    APP_ID: z.string().default('app.fettle'),
-    APPLE_TEAM_ID: z
-      .string()
-      .regex(/^[A-Z\d]{10}$/)
-      .optional(),
-    ANDROID_CERTIFICATE_FINGERPRINTS: z
-      .string()
-      .transform((text) => text.split(','))
-      .pipe(z.array(fingerprintSchema))
-      .default([]),
+export const serverConfigSchema = databaseConfigSchema.extend({
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  HOST: z.string().optional(),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/ })
+    .refine((url) => url.startsWith('https://') || isLoopbackUrl(url), 'Expected an https:// URL'),
+  AUTH_SECRET: z.string().min(32),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().includes('@'),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).max(10).default(0),
+  APP_ID: z.string().default('app.fettle'),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}$/)
+    .optional(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(z.array(fingerprintSchema))
+    .default([]),
+});
+
+/** The output is `null` when no model is configured. */
+export const aiConfigSchema = z
+  .object({
     AI_BASE_URL: z.url({ protocol: /^https?$/ }).optional(),
     AI_MODEL_ID: z.string().optional(),
     AI_API_KEY: z.string().optional(),
@@ -50,6 +51,9 @@ export const serverConfigSchema = databaseConfigSchema
   .refine(
     (config) => Boolean(config.AI_BASE_URL) === Boolean(config.AI_MODEL_ID),
     'Set both AI_BASE_URL and AI_MODEL_ID, or neither',
+  )
+  .transform(({ AI_BASE_URL: baseUrl, AI_MODEL_ID: modelId, AI_API_KEY: apiKey }) =>
+    baseUrl && modelId ? { baseUrl, modelId, apiKey } : null,
   );
 
 /** Parses `process.env`, in which an empty value counts as unset. Exits if it is invalid. */

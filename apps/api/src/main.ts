@@ -4,7 +4,7 @@ import { connectDatabase } from '@fettle/db';
 import { serve } from '@hono/node-server';
 import { createAiModel } from './ai/model.ts';
 import { createApp } from './app.ts';
-import { readConfig, serverConfigSchema } from './config.ts';
+import { aiConfigSchema, readConfig, serverConfigSchema } from './config.ts';
 import type { AppDependencies } from './dependencies.ts';
 import { getClientAddress } from './http/client-address.ts';
 import { startJobs } from './jobs.ts';
@@ -12,7 +12,7 @@ import { createLogger } from './logger.ts';
 import { createSmtpMailer } from './smtp-mailer.ts';
 
 const config = readConfig(serverConfigSchema);
-const { AI_BASE_URL: baseUrl, AI_MODEL_ID: modelId, AI_API_KEY: apiKey } = config;
+const aiConfig = readConfig(aiConfigSchema);
 const logger = createLogger();
 const database = connectDatabase(config.DATABASE_URL, (error) =>
   logger.warn({ error }, 'database connection lost'),
@@ -23,7 +23,7 @@ const dependencies: AppDependencies = {
   logger,
   mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
   clock: { getCurrentTime: () => new Date() },
-  aiModel: baseUrl && modelId ? createAiModel({ baseUrl, modelId, apiKey }) : null,
+  aiModel: aiConfig && createAiModel(aiConfig),
   authSecret: config.AUTH_SECRET,
   publicUrl: config.PUBLIC_URL,
   appIdentity: {
