@@ -3,11 +3,9 @@ import { AiHelpSettings } from '../../../components/ai/AiHelpSettings.tsx';
 import { VoiceSettings } from '../../../components/coach/VoiceSettings.tsx';
 import { HealthSettings } from '../../../components/recovery/HealthSettings.tsx';
 import { AccountSettings } from '../../../components/settings/AccountSettings.tsx';
-import {
-  GroupSettings,
-  ReminderSettings,
-} from '../../../components/settings/PreferenceSettings.tsx';
+import { GroupSettings } from '../../../components/settings/GroupSettings.tsx';
 import { ProfileSettings } from '../../../components/settings/ProfileSettings.tsx';
+import { ReminderSettings } from '../../../components/settings/ReminderSettings.tsx';
 import { SignOutButton } from '../../../components/settings/SignOutButton.tsx';
 import { DetailScreen, ListCard, SectionHeader } from '../../../components/ui/index.ts';
 

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { useProfile } from '../../hooks/useProfile.ts';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { useServices } from '../../providers/services-context.ts';
 import { useToasts } from '../../providers/toast-context.ts';
-import { ListCard, SectionHeader, SwitchRow } from '../ui/index.ts';
+import { ListCard, ListRow, SectionHeader, SwitchRow } from '../ui/index.ts';
+
+/** From Android 14, exact alarms are denied by default and a notification can be minutes late. */
+const NEEDS_EXACT_ALARM_PERMISSION = Platform.OS === 'android' && Platform.Version >= 34;
 
 export function ReminderSettings(): ReactNode {
   const { store } = useUserSession();
@@ -41,36 +44,13 @@ export function ReminderSettings(): ReactNode {
           value={profile.hasDuelReminders}
           onChange={(isEnabled) => setReminders('hasDuelReminders', isEnabled)}
         />
-      </ListCard>
-    </>
-  );
-}
-
-export function GroupSettings(): ReactNode {
-  const { store } = useUserSession();
-  const profile = useProfile();
-  return (
-    <>
-      <SectionHeader title="Groups" />
-      <ListCard>
-        <SwitchRow
-          title="Share challenge entries"
-          description="Preselected. You confirm each entry."
-          value={profile.sharesEntriesByDefault}
-          onChange={(sharesEntriesByDefault) => store.updateProfile({ sharesEntriesByDefault })}
-        />
-        <SwitchRow
-          title="Share test results"
-          description="Preselected. You confirm each result."
-          value={profile.sharesResultsByDefault}
-          onChange={(sharesResultsByDefault) => store.updateProfile({ sharesResultsByDefault })}
-        />
-        <SwitchRow
-          title="Trainer mode"
-          description="Create groups and run challenges"
-          value={profile.role === 'trainer'}
-          onChange={(isTrainer) => store.updateProfile({ role: isTrainer ? 'trainer' : 'member' })}
-        />
+        {NEEDS_EXACT_ALARM_PERMISSION && profile.hasRestReminders && (
+          <ListRow
+            title="Get them on time"
+            description="Allow “Alarms & reminders” for Fettle"
+            onPress={() => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')}
+          />
+        )}
       </ListCard>
     </>
   );
