@@ -47,6 +47,14 @@
 * {
   text-rendering: geometricPrecision;
 }
+button,
+[role='radio'],
+[role='checkbox'] {
+  user-select: none;
+}
+::selection {
+  background: #ef6f4f66;
+}
 div:has(+ input[role='switch']) {
   background-color: #fafafa !important;
 }

@@ -34,7 +34,7 @@ function getPillKey(duel: DuelView): keyof typeof STATUS_PILLS {
 function describeProgress(duel: DuelView, currentTime: Instant): string {
   const { ownResult, rivalResult } = duel;
   if (getDuelStep(duel) !== 'closed') return formatTimeLeft(duel.expiresAt, currentTime);
-  if (ownResult && rivalResult) return `${ownResult.value}–${rivalResult.value}`;
+  if (ownResult && rivalResult) return `${ownResult.value}\u00a0to\u00a0${rivalResult.value}`;
   return formatRelativeDate(toLocalDate(duel.createdAt), toLocalDate(currentTime));
 }
 
