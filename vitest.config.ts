@@ -11,6 +11,9 @@ export default defineConfig({
           exclude: ['**/node_modules/**', 'apps/mobile/device/**', 'test/phone-build/**'],
           testTimeout: 120_000,
           hookTimeout: 120_000,
+          // No test mocks a module, so the files of a worker can share their imports.
+          isolate: false,
+          unstubEnvs: true,
           setupFiles: ['test/support/seed-properties.ts'],
         },
       },
