@@ -11,7 +11,7 @@ import {
   type RecordChange,
   type SyncState,
 } from '@fettle/domain/sync';
-import { inArray, sql } from 'drizzle-orm';
+import { type Column, type SQL, sql } from 'drizzle-orm';
 import { selectProfile, selectRecords, selectTombstones, type UserTransaction } from './queries.ts';
 import { writeState } from './writes.ts';
 
@@ -35,6 +35,11 @@ async function reserveVersions(
   return counter.version - versionCount + 1;
 }
 
+/** Like `inArray`, but with one parameter for all `ids`, which is faster to build. */
+function buildIdCondition(column: Column, ids: string[]): SQL {
+  return sql`${column} = any(${sql.param(ids)})`;
+}
+
 /** Returns the ids whose tombstone would cancel `change`. */
 function listTombstoneIds(change: RecordChange): string[] {
   if (!DELETABLE_COLLECTIONS.some((collection) => collection === change.collection)) return [];
@@ -48,10 +53,10 @@ async function loadState(scope: UserTransaction, changes: Change[]): Promise<Syn
   const tombstoneIds = recordChanges.flatMap(listTombstoneIds);
   const stored: RecordChange[] = await selectTombstones(
     scope,
-    inArray(tombstones.id, tombstoneIds),
+    buildIdCondition(tombstones.id, tombstoneIds),
   );
   for (const [collection, group] of groupByKey(recordChanges, (change) => change.collection)) {
-    const condition = inArray(RECORD_TABLES[collection].id, group.map(getRecordId));
+    const condition = buildIdCondition(RECORD_TABLES[collection].id, group.map(getRecordId));
     stored.push(...(await selectRecords(scope, collection, condition)));
   }
 

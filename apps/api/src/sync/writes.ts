@@ -12,9 +12,17 @@ function buildReplacement(table: Table): Record<string, SQL> {
   return Object.fromEntries(
     Object.keys(getTableColumns(table)).map((fieldName) => [
       fieldName,
-      sql`excluded.${sql.identifier(toSnakeCase(fieldName))}`,
+      sql.raw(`excluded."${toSnakeCase(fieldName)}"`),
     ]),
   );
+}
+
+/** Passes `rows` as one JSON parameter. Drizzle is slow to build a parameter for each value. */
+function buildRowSource(table: Table, rows: object[]): SQL {
+  const columnDefinitions = Object.entries(getTableColumns(table))
+    .map(([fieldName, column]) => `"${fieldName}" ${column.getSQLType()}`)
+    .join(', ');
+  return sql`select * from jsonb_to_recordset(${JSON.stringify(rows)}) as (${sql.raw(columnDefinitions)})`;
 }
 
 async function upsertRecords(
@@ -23,9 +31,10 @@ async function upsertRecords(
   upserts: Versioned<Upsert>[],
 ): Promise<void> {
   const table = RECORD_TABLES[collection];
+  const rows = upserts.map(({ record, version }) => ({ ...record, userId, version }));
   await transaction
     .insert(table)
-    .values(upserts.map(({ record, version }) => ({ ...record, userId, version })))
+    .select(buildRowSource(table, rows))
     .onConflictDoUpdate({ target: [table.userId, table.id], set: buildReplacement(table) });
 }
 
