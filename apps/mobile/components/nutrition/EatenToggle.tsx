@@ -6,9 +6,7 @@ import { useFoodLogActions } from '../../hooks/nutrition/useFoodLogActions.ts';
 import { useServices } from '../../providers/services-context.ts';
 import { colors, getTintStyle, radii, spacing } from '../../theme.ts';
 import { Icon, Text, Touchable } from '../ui/index.ts';
-
-/** A second tap within this interval is accidental, and would undo the first. */
-const DOUBLE_TAP_INTERVAL_MS = 400;
+import { DOUBLE_TAP_INTERVAL_MS } from '../ui/TapGuard.tsx';
 
 interface EatenToggleProps {
   meal: PlannedMeal;

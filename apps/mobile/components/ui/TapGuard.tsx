@@ -1,7 +1,8 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-const GUARD_DURATION_MS = 400;
+/** A second tap within this interval is accidental. */
+export const DOUBLE_TAP_INTERVAL_MS = 400;
 
 interface TapGuardProps {
   contentKey: string;
@@ -14,7 +15,7 @@ interface TapGuardProps {
 export function TapGuard({ contentKey, isActiveOnMount, children }: TapGuardProps): ReactNode {
   const [settledKey, setSettledKey] = useState(isActiveOnMount ? null : contentKey);
   useEffect(() => {
-    const timerId = setTimeout(() => setSettledKey(contentKey), GUARD_DURATION_MS);
+    const timerId = setTimeout(() => setSettledKey(contentKey), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timerId);
   }, [contentKey]);
   // A change of `pointerEvents` on a collapsable view would remount its native children.
