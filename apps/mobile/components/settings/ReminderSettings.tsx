@@ -7,7 +7,9 @@ import { useToasts } from '../../providers/toast-context.ts';
 import { ListCard, ListRow, SectionHeader, SwitchRow } from '../ui/index.ts';
 
 /** From Android 14, exact alarms are denied by default and a notification can be minutes late. */
-const NEEDS_EXACT_ALARM_PERMISSION = Platform.OS === 'android' && Platform.Version >= 34;
+function needsExactAlarmPermission(): boolean {
+  return Platform.OS === 'android' && Platform.Version >= 34;
+}
 
 export function ReminderSettings(): ReactNode {
   const { store } = useUserSession();
@@ -44,7 +46,7 @@ export function ReminderSettings(): ReactNode {
           value={profile.hasDuelReminders}
           onChange={(isEnabled) => setReminders('hasDuelReminders', isEnabled)}
         />
-        {NEEDS_EXACT_ALARM_PERMISSION && profile.hasRestReminders && (
+        {needsExactAlarmPermission() && profile.hasRestReminders && (
           <ListRow
             title="Get them on time"
             description="Allow “Alarms & reminders” for Fettle"
