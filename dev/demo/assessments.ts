@@ -1,5 +1,5 @@
 import {
-  buildTestParticipant,
+  buildAssessedMember,
   createAssessmentResult,
   evaluateTestEntry,
   getFitnessTest,
@@ -65,11 +65,11 @@ function buildResult(
   date: LocalDate,
 ): Change {
   const test = getFitnessTest(testCode);
-  const participant = buildTestParticipant(member.profile, computeAge(member.birthDate, date));
-  const [protocol] = selectTestProtocols(test, participant).protocols;
+  const assessedMember = buildAssessedMember(member.profile, computeAge(member.birthDate, date));
+  const [protocol] = selectTestProtocols(test, assessedMember).protocols;
   const outcome =
     protocol &&
-    evaluateTestEntry(entry, { test, protocol, subject: participant, unitSystem: 'metric' })
+    evaluateTestEntry(entry, { test, protocol, subject: assessedMember, unitSystem: 'metric' })
       .outcome;
   if (!outcome)
     throw new Error(`The demo entry for ${testCode} on ${date} is not valid for member`);
@@ -78,7 +78,7 @@ function buildResult(
     id: crypto.randomUUID(),
     testCode,
     outcome: { ...outcome, cameraVerified: test.camera !== null },
-    participant,
+    member: assessedMember,
     time: new Date(`${date}T07:30`),
   });
   return createUpsert('assessmentResults', result);

@@ -1,7 +1,7 @@
 import { clampToRange } from '@fettle/domain/common';
 import { type Exercise, getExercise } from '@fettle/domain/exercises';
 import { isProgressive, type SetValues } from '@fettle/domain/loads';
-import type { SessionExercise } from '@fettle/domain/workout';
+import type { SessionExercise } from '@fettle/domain/training-records';
 
 /** The sets of five with which the simulated member calibrates. */
 export const CALIBRATION_WEIGHTS_KG: Record<string, number> = {
@@ -60,7 +60,8 @@ export function simulateSets(prescription: SessionExercise, dayIndex: number): S
     : 30 * (maxKg / kg - 1);
 
   return Array.from({ length: targetSets }, (_, setIndex) => {
-    if (!isProgressive(prescription)) return { kg, reps: targetReps, rpe: CONDITIONING_RPE };
+    if (!isProgressive(exercise, prescription.role))
+      return { kg, reps: targetReps, rpe: CONDITIONING_RPE };
     const possibleReps = Math.max(1, Math.round(freshReps - setIndex / 2));
     const reps = Math.min(targetReps, possibleReps);
     return { kg, reps, rpe: clampToRange(9 - (possibleReps - targetReps), { min: 5, max: 10 }) };

@@ -7,29 +7,21 @@ import {
   type Instant,
   type LocalDate,
 } from '@fettle/domain/common';
-import { getExercise } from '@fettle/domain/exercises';
-import {
-  type Calibration,
-  indexSessions,
-  prescribeExercises,
-  type TrainingHistory,
-} from '@fettle/domain/loads';
+import { indexSessions, type TrainingHistory } from '@fettle/domain/exercise-history';
+import { BUILT_IN_CATALOG } from '@fettle/domain/exercises';
+import { prescribeExercises } from '@fettle/domain/loads';
 import {
   estimateWorkoutSeconds,
   fitToSessionLength,
+  type Member,
   type Plan,
   type PlannedWorkout,
   planWeek,
-  type Trainee,
 } from '@fettle/domain/planning';
 import type { Profile } from '@fettle/domain/profile';
 import { type Change, createUpsert } from '@fettle/domain/sync';
-import {
-  findBestSet,
-  finishSession,
-  type SetLog,
-  type TrainingSession,
-} from '@fettle/domain/workout';
+import type { Calibration, SetLog, TrainingSession } from '@fettle/domain/training-records';
+import { finishSession } from '@fettle/domain/workout';
 import { buildAssessmentHistory } from './assessments.ts';
 import { CALIBRATION_WEIGHTS_KG, simulateSets } from './lifter.ts';
 import type { DemoMember } from './member.ts';
@@ -39,12 +31,10 @@ const RECENT_SESSION_COUNT = 21;
 const LOW_INTENSITY_INTERVAL = 17;
 
 interface Simulation {
-  member: Profile & Trainee;
+  member: Profile & Member;
   startDate: LocalDate;
   calibrations: Calibration[];
   workouts: { session: TrainingSession; setLogs: SetLog[] }[];
-  /** The best set of each exercise so far. */
-  bestSets: Map<string, SetLog>;
 }
 
 function toInstant(date: LocalDate, localTime: string): Instant {
@@ -72,15 +62,15 @@ function createSimulation(demoMember: DemoMember): Simulation {
     weakestDomain: findWeakestDomain(results),
     calibratedCodes: Object.keys(CALIBRATION_WEIGHTS_KG),
   };
-  return { member, startDate, calibrations, workouts: [], bestSets: new Map() };
+  return { member, startDate, calibrations, workouts: [] };
 }
 
 function getRecentHistory({ workouts }: Simulation): TrainingHistory {
   const recentWorkouts = workouts.slice(-RECENT_SESSION_COUNT);
-  return {
-    index: indexSessions(recentWorkouts.map(({ session }) => session)),
-    setLogs: recentWorkouts.flatMap(({ setLogs }) => setLogs),
-  };
+  return indexSessions(
+    recentWorkouts.map(({ session }) => session),
+    recentWorkouts.flatMap(({ setLogs }) => setLogs),
+  );
 }
 
 function startSession(
@@ -90,7 +80,15 @@ function startSession(
 ): TrainingSession {
   const { member, calibrations, workouts } = simulation;
   const history = getRecentHistory(simulation);
-  const context = { member, today: date, checkIns: [], history, calibrations, settings: [] };
+  const context = {
+    member,
+    today: date,
+    checkIns: [],
+    catalog: BUILT_IN_CATALOG,
+    history,
+    calibrations,
+    settings: [],
+  };
   const intensity = (workouts.length + 1) % LOW_INTENSITY_INTERVAL === 0 ? 'low' : 'high';
   const prescriptions = prescribeExercises(workout.exercises, intensity, context);
   const startedAt = toInstant(date, '18:00');
@@ -108,7 +106,6 @@ function startSession(
     startedAt,
     finishedAt: null,
     idleMin: 0,
-    knownCodes: null,
   };
 }
 
@@ -140,14 +137,8 @@ function buildSetLogs(session: TrainingSession, dayIndex: number): SetLog[] {
 function performWorkout(simulation: Simulation, workout: PlannedWorkout, date: LocalDate): void {
   const started = startSession(simulation, workout, date);
   const setLogs = buildSetLogs(started, countDaysBetween(simulation.startDate, date));
-  const candidateSets = [...simulation.bestSets.values(), ...setLogs];
   const finishTime = new Date(setLogs.at(-1)?.at ?? started.startedAt);
-  const history = { ...getRecentHistory(simulation), setLogs: candidateSets };
-  simulation.workouts.push({ session: finishSession(started, history, finishTime), setLogs });
-  for (const { code } of started.exercises) {
-    const best = findBestSet(getExercise(code), candidateSets);
-    if (best) simulation.bestSets.set(code, best.set);
-  }
+  simulation.workouts.push({ session: finishSession(started, setLogs, finishTime), setLogs });
 }
 
 /** Follows the real planner and progression up to yesterday. Today's workout is not started. */
@@ -162,7 +153,7 @@ export function buildTrainingHistory(demoMember: DemoMember): Change[] {
   ) {
     const createdAt = toInstant(date, '00:00');
     const plan = planWeek({
-      trainee: simulation.member,
+      member: simulation.member,
       today: date,
       createdAt,
       latestPlan: plans.at(-1) ?? null,

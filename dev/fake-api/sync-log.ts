@@ -1,7 +1,7 @@
 import {
   type Change,
   type CollectionName,
-  getParentSessionId,
+  findParent,
   mergeBatch,
   PULL_PAGE_VERSION_COUNT,
   type PullResponse,
@@ -61,7 +61,10 @@ export class FakeSyncLog {
 
   private removeChildRecords(parentId: string): void {
     for (const [key, change] of this.state.records) {
-      if (change.type === 'upsert' && getParentSessionId(change.record) === parentId) {
+      if (
+        change.type === 'upsert' &&
+        findParent(change.collection, change.record)?.id === parentId
+      ) {
         this.state.records.delete(key);
       }
     }

@@ -6,10 +6,10 @@ import type { SignedInUser } from '../../dev/backend.ts';
 import { setUpRealBackend } from '../support/backends.ts';
 import { buildCannedAiPlan } from '../support/canned-ai-plans.ts';
 import { buildCompletion, startFakeAiServer } from '../support/fake-ai-server.ts';
-import { buildTrainee } from '../support/records/planning.ts';
+import { buildMember } from '../support/records/planning.ts';
 import { createUser } from '../support/users.ts';
 
-const PLAN_REQUEST = buildAiPlanRequest(buildTrainee({ equipment: [] }), []);
+const PLAN_REQUEST = buildAiPlanRequest(buildMember({ equipment: [] }), []);
 const COMMAND_REQUEST = { transcript: 'managed eight with sixty on the bar' };
 const UNKNOWN_ANSWER = {
   type: 'unknown',

@@ -14,10 +14,14 @@ export const FIXTURE_ENTRIES = Object.entries(fixture).map(([key, value]): [stri
   JSON.stringify(value),
 ]);
 
+function removeDerivedField(name: string, value: unknown) {
+  return ['knownCodes', 'previousBestScore', 'isPerformed'].includes(name) ? undefined : value;
+}
+
 export function listFixtureRecords(collection: CollectionName) {
   const partitions = FIXTURE_ENTRIES.filter(([key]) => key.includes(`:records:${collection}:`));
   return sortByKey(
-    partitions.flatMap(([, text]) => JSON.parse(text)),
+    partitions.flatMap(([, text]) => JSON.parse(text, removeDerivedField)),
     (record) => record.id,
   );
 }

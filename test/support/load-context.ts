@@ -1,11 +1,14 @@
-import {
-  type Calibration,
-  type ExerciseSetting,
-  indexSessions,
-  type LoadContext,
-  prescribeExercises,
-} from '@fettle/domain/loads';
-import type { Intensity, PlannedExercise, SessionExercise } from '@fettle/domain/workout';
+import { indexSessions } from '@fettle/domain/exercise-history';
+import { BUILT_IN_CATALOG } from '@fettle/domain/exercises';
+import { type LoadContext, prescribeExercises } from '@fettle/domain/loads';
+import type {
+  Calibration,
+  ExerciseSetting,
+  Intensity,
+  PlannedExercise,
+  SessionExercise,
+} from '@fettle/domain/training-records';
+import type { SessionContext } from '@fettle/domain/workout';
 import { buildRecordFields, TEST_DATE, TEST_INSTANT } from './records/common.ts';
 import {
   buildFinishedWorkout,
@@ -20,19 +23,25 @@ interface ContextOptions extends Partial<Omit<LoadContext, 'member' | 'history'>
   workouts?: Workout[];
 }
 
+export function buildHistory(workouts: Workout[]) {
+  return indexSessions(
+    workouts.map(({ session }) => session),
+    workouts.flatMap(({ setLogs }) => setLogs),
+  );
+}
+
 export function buildLoadContext({
   member,
   workouts = [],
   ...overrides
-}: ContextOptions = {}): LoadContext {
+}: ContextOptions = {}): SessionContext {
   return {
     member: { ...buildProfile(), age: 40, ...member },
     today: TEST_DATE,
     checkIns: [],
-    history: {
-      index: indexSessions(workouts.map(({ session }) => session)),
-      setLogs: workouts.flatMap(({ setLogs }) => setLogs),
-    },
+    catalog: BUILT_IN_CATALOG,
+    history: buildHistory(workouts),
+    setLogs: workouts.flatMap(({ setLogs }) => setLogs),
     calibrations: [],
     settings: [],
     ...overrides,

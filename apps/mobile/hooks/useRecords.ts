@@ -2,9 +2,8 @@ import type { LocalDate } from '@fettle/domain/common';
 import type { DatedCollection, RecordOf, UndatedCollection } from '@fettle/domain/sync';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { useUserSession } from '../providers/auth-context.ts';
-import type { DateRange } from '../storage/partition-cache.ts';
+import { type DateRange, PRELOADED_MONTH_COUNT } from '../storage/partition-cache.ts';
 import { filterByDate, type RecordStore } from '../storage/record-store.ts';
-import { PRELOADED_MONTH_COUNT } from '../storage/replica.ts';
 
 const NO_RECORDS: readonly never[] = [];
 
@@ -32,6 +31,7 @@ function createRangeSelector<Name extends DatedCollection>(
     if (partitions.some((partition, index) => partition !== cachedPartitions[index])) {
       cachedPartitions = partitions;
       cachedRecords = filterByDate(
+        collection,
         partitions.flatMap((partition) => partition ?? []),
         range,
       );

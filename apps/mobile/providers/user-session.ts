@@ -2,6 +2,7 @@ import type { Account, Credentials } from '@fettle/domain/auth';
 import { ApiClient, type ApiError } from '../api/client.ts';
 import { SyncClient } from '../api/sync-client.ts';
 import { LocalValueStore } from '../storage/local-value-store.ts';
+import { migrateStorage } from '../storage/migrations.ts';
 import { RecordStore } from '../storage/record-store.ts';
 import { Replica } from '../storage/replica.ts';
 import { SyncStore } from '../storage/sync-store.ts';
@@ -30,6 +31,7 @@ export async function openUserSession(
   onErrorResponse?: (error: ApiError) => void,
 ): Promise<UserSession> {
   const storage = new UserStorage(keyValueStore, account.id);
+  await migrateStorage(storage);
   const storedKeys = await storage.listKeys();
   const [replica, localValues] = await Promise.all([
     Replica.open(storage, storedKeys),

@@ -1,6 +1,7 @@
 import { listWellnessAges } from '@fettle/domain/assessment';
 import { type Instant, sortByKey, toLocalDate } from '@fettle/domain/common';
 import { formatCsv } from '@fettle/domain/data-export';
+import { COLLECTION_NAMES, type CollectionName } from '@fettle/domain/sync';
 import type { SharedFile } from '../providers/services/app-services.ts';
 import type { UserSession } from '../providers/user-session.ts';
 import type { RecordStore } from './record-store.ts';
@@ -14,22 +15,17 @@ export async function buildJsonExport(
   social: unknown,
   exportedAt: Instant,
 ): Promise<SharedFile> {
-  const assessmentResults = store.getRecords('assessmentResults');
+  const recordsByCollection: Partial<Record<CollectionName, unknown[]>> = {};
+  for (const collection of COLLECTION_NAMES) {
+    recordsByCollection[collection] = await store.loadRecords(collection);
+  }
   const data = {
     formatVersion: 1,
     exportedAt,
     account,
     profile: store.getProfile(),
-    assessmentResults,
-    wellnessAges: listWellnessAges(account.id, assessmentResults),
-    bodyScans: store.getRecords('bodyScans'),
-    calibrations: store.getRecords('calibrations'),
-    exerciseSettings: store.getRecords('exerciseSettings'),
-    plans: await store.loadRecords('plans'),
-    trainingSessions: await store.loadRecords('trainingSessions'),
-    setLogs: await store.loadRecords('setLogs'),
-    nutritionPlans: await store.loadRecords('nutritionPlans'),
-    foodLogs: await store.loadRecords('foodLogs'),
+    ...recordsByCollection,
+    wellnessAges: listWellnessAges(account.id, store.getRecords('assessmentResults')),
     social,
   };
   return {

@@ -6,7 +6,7 @@ export interface KeyValueStore {
   multiRemove: (keys: readonly string[]) => Promise<void>;
 }
 
-/** The start of every key. `v1` is the version of the storage format. */
+/** The start of every key, in every storage format. */
 export const KEY_PREFIX = 'fettle:v1:';
 
 /** Holds the signed-in `Account`. Every other key continues with a user id. */

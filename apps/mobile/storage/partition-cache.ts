@@ -1,15 +1,21 @@
 import { getMonth, type LocalDate } from '@fettle/domain/common';
 import {
   type CollectionName,
-  getParentSessionId,
+  findParent,
   getRecordMonth,
+  listChildCollections,
   type RecordChange,
+  type RecordOf,
   type SyncedRecord,
 } from '@fettle/domain/sync';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import type { UserStorage } from './user-storage.ts';
 
 const PARTITION_KEY_PREFIX = 'records:';
+
+/** The number of partitions of each collection that are read at launch, newest first. */
+export const PRELOADED_MONTH_COUNT = 2;
+
 const NO_RECORDS: readonly SyncedRecord[] = [];
 
 /** Both bounds are inclusive. An omitted bound is open. */
@@ -25,11 +31,11 @@ export function buildPartitionKey(collection: CollectionName, month: string | nu
 /** Returns the keys of the partitions that `change` modifies. */
 export function listAffectedKeys(change: RecordChange): string[] {
   if (change.type === 'upsert') {
-    return [buildPartitionKey(change.collection, getRecordMonth(change.record))];
+    return [buildPartitionKey(change.collection, getRecordMonth(change.collection, change.record))];
   }
-  const key = buildPartitionKey(change.collection, change.month);
-  if (change.collection !== 'trainingSessions') return [key];
-  return [key, buildPartitionKey('setLogs', change.month)];
+  return [change, ...listChildCollections(change.collection)].map(({ collection }) =>
+    buildPartitionKey(collection, change.month),
+  );
 }
 
 interface Partition {
@@ -64,6 +70,10 @@ export class PartitionCache {
     return !this.unloadedKeys.has(key);
   }
 
+  isDirty(key: string): boolean {
+    return this.dirtyKeys.has(key);
+  }
+
   async loadPartitions(keys: readonly string[], onUnreadable: () => Promise<void>): Promise<void> {
     const missingKeys = [...new Set(keys)].filter((key) => !this.isLoaded(key));
     const values = await this.storage.readValues<SyncedRecord[]>(missingKeys, onUnreadable);
@@ -82,16 +92,37 @@ export class PartitionCache {
     return partition.snapshot;
   }
 
+  /** The partitions of `months` must be loaded. */
+  listRecords<Name extends CollectionName>(
+    collection: Name,
+    months: readonly string[],
+  ): RecordOf<Name>[] {
+    return months.flatMap((month) =>
+      this.getRecords(buildPartitionKey(collection, month)),
+    ) as RecordOf<Name>[];
+  }
+
   findRecord(key: string, id: string): SyncedRecord | undefined {
     return this.partitions.get(key)?.recordsById.get(id);
   }
 
   /** Applies `change` in memory. The partitions in `listAffectedKeys(change)` must be loaded. */
   applyChange(change: RecordChange): void {
-    for (const key of listAffectedKeys(change)) {
-      if (change.type === 'upsert') this.putRecord(key, change.record);
-      else this.removeRecords(key, change.id);
+    if (change.type === 'upsert') {
+      for (const key of listAffectedKeys(change)) this.putRecord(key, change.record);
+      return;
     }
+    this.removeRecord(buildPartitionKey(change.collection, change.month), change.id);
+    for (const { collection } of listChildCollections(change.collection)) {
+      const key = buildPartitionKey(collection, change.month);
+      for (const record of this.getRecords(key)) {
+        if (findParent(collection, record)?.id === change.id) this.removeRecord(key, record.id);
+      }
+    }
+  }
+
+  removeRecord(key: string, id: string): void {
+    if (this.findRecord(key, id)) this.modifyPartition(key).delete(id);
   }
 
   async writeDirtyPartitions(): Promise<void> {
@@ -105,15 +136,6 @@ export class PartitionCache {
     const stored = this.findRecord(key, record.id);
     const isUnchanged = replaceEqualDeep(stored, record) === stored;
     if (!isUnchanged) this.modifyPartition(key).set(record.id, record);
-  }
-
-  /** Removes the record with `id` and the records whose parent it is. */
-  removeRecords(key: string, id: string): void {
-    for (const record of this.getRecords(key)) {
-      if (record.id === id || getParentSessionId(record) === id) {
-        this.modifyPartition(key).delete(record.id);
-      }
-    }
   }
 
   private modifyPartition(key: string): Partition['recordsById'] {

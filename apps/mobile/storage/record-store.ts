@@ -1,18 +1,19 @@
 import type { Clock, Instant } from '@fettle/domain/common';
+import type { TrainingHistory } from '@fettle/domain/exercise-history';
 import { pickChangedFields, type Profile, profileSchema } from '@fettle/domain/profile';
 import {
   type Change,
   type CollectionName,
   createDeletion,
-  type DatedCollection,
   type DeletableCollection,
   type Deletion,
   type Draft,
   getRecordDate,
   getRecordMonth,
   parseOrReject,
-  RECORD_SCHEMAS,
+  parseRecord,
   type RecordOf,
+  restoreUnknownFields,
   shouldReplaceRecord,
   type SyncedRecord,
   type UndatedCollection,
@@ -23,7 +24,7 @@ import type { Replica } from './replica.ts';
 interface Save {
   type: 'save';
   collection: CollectionName;
-  draft: object;
+  draft: { id: string };
 }
 
 /** One element of an atomic write, from `createSave` or `createDeletion`. */
@@ -37,11 +38,12 @@ export function createSave<Name extends CollectionName>(
 }
 
 export function filterByDate<Item extends SyncedRecord>(
+  collection: CollectionName,
   records: readonly Item[],
   { from, to }: DateRange,
 ): Item[] {
   return records.filter((record) => {
-    const date = getRecordDate(record) ?? '';
+    const date = getRecordDate(collection, record) ?? '';
     return (!from || date >= from) && (!to || date <= to);
   });
 }
@@ -67,12 +69,16 @@ export class RecordStore {
     return this.replica.profile?.updatedAt;
   }
 
+  getTrainingHistory(): TrainingHistory {
+    return this.replica.historyIndex.getHistory();
+  }
+
   getRecords<Name extends UndatedCollection>(collection: Name): readonly RecordOf<Name>[] {
     return this.getPartition(collection, null) ?? [];
   }
 
   /** Returns the months of `collection` that overlap `range`, oldest first. */
-  listMonths(collection: DatedCollection, range?: DateRange): string[] {
+  listMonths(collection: CollectionName, range?: DateRange): string[] {
     return this.replica.partitions.listMonths(collection, range);
   }
 
@@ -87,7 +93,7 @@ export class RecordStore {
   }
 
   /** Returns the records in `range` after earlier writes have settled, reading storage if needed. */
-  loadRecords<Name extends DatedCollection>(
+  loadRecords<Name extends CollectionName>(
     collection: Name,
     range: DateRange = {},
   ): Promise<RecordOf<Name>[]> {
@@ -97,7 +103,8 @@ export class RecordStore {
         months.map((month) => buildPartitionKey(collection, month)),
       );
       return filterByDate(
-        months.flatMap((month) => this.getPartition(collection, month) ?? []),
+        collection,
+        this.replica.partitions.listRecords(collection, months),
         range,
       );
     });
@@ -145,14 +152,13 @@ export class RecordStore {
 
   /** Returns `null` if the stored version takes precedence over `draft`. */
   private async prepareUpsert({ collection, draft }: Save): Promise<Change | null> {
-    const input = { ...draft, updatedAt: this.clock.getCurrentTime().toISOString() };
-    const parsed = parseOrReject<SyncedRecord>(RECORD_SCHEMAS[collection], input);
-    const key = buildPartitionKey(collection, getRecordMonth(parsed));
+    const key = buildPartitionKey(collection, getRecordMonth(collection, draft));
     await this.replica.loadPartitions([key]);
 
-    const stored = this.replica.partitions.findRecord(key, parsed.id);
-    const record = { ...parsed, updatedAt: this.getTimeAfter(stored?.updatedAt) };
-    if (stored && !shouldReplaceRecord(stored, record)) return null;
+    const stored = this.replica.partitions.findRecord(key, draft.id);
+    const input = { ...stored, ...draft, updatedAt: this.getTimeAfter(stored?.updatedAt) };
+    const record = restoreUnknownFields(parseRecord(collection, input), input, stored);
+    if (stored && !shouldReplaceRecord(collection, stored, record)) return null;
     return { type: 'upsert', collection, record };
   }
 

@@ -2,12 +2,15 @@ import type { Instant } from '@fettle/domain/common';
 import type { Profile } from '@fettle/domain/profile';
 import { type Change, COLLECTION_NAMES } from '@fettle/domain/sync';
 import { ChangeQueue } from './change-queue.ts';
+import { HistoryIndex } from './history-index.ts';
 import { Observable } from './observable.ts';
-import { buildPartitionKey, listAffectedKeys, PartitionCache } from './partition-cache.ts';
-import type { UserStorage } from './user-storage.ts';
-
-/** The number of partitions of each collection that are read at launch, newest first. */
-export const PRELOADED_MONTH_COUNT = 2;
+import {
+  buildPartitionKey,
+  listAffectedKeys,
+  PartitionCache,
+  PRELOADED_MONTH_COUNT,
+} from './partition-cache.ts';
+import { StorageWriteError, type UserStorage } from './user-storage.ts';
 
 const PROFILE_KEY = 'profile';
 export const CHECKPOINT_KEY = 'checkpoint';
@@ -28,6 +31,7 @@ export interface Checkpoint {
 export class Replica extends Observable {
   readonly partitions: PartitionCache;
   readonly queue: ChangeQueue;
+  readonly historyIndex: HistoryIndex;
   profile: { fields: Profile; updatedAt: Instant } | undefined;
   checkpoint: Checkpoint = { cursor: 0, lastSyncedAt: null, rejectedChanges: [] };
 
@@ -40,6 +44,7 @@ export class Replica extends Observable {
     this.storage = storage;
     this.partitions = new PartitionCache(storage, storedKeys);
     this.queue = new ChangeQueue(storage);
+    this.historyIndex = new HistoryIndex(storage, this.partitions);
   }
 
   static async open(storage: UserStorage, storedKeys: readonly string[]): Promise<Replica> {
@@ -48,11 +53,16 @@ export class Replica extends Observable {
       (await storage.readValue<Checkpoint>(CHECKPOINT_KEY)) ?? replica.checkpoint;
     replica.profile = await storage.readValue(PROFILE_KEY, () => replica.resetCursor());
     await replica.queue.loadEntries(storedKeys);
-    await replica.loadPartitions(replica.listPreloadedKeys());
+    await replica.historyIndex.loadArchive();
+    await replica.loadPartitions([
+      ...replica.listPreloadedKeys(),
+      ...replica.historyIndex.listRequiredKeys(),
+    ]);
     // The process may have ended between a queue write and the partition write that follows it.
     const pendingChanges = replica.queue.listChanges();
     await replica.loadAffectedPartitions(pendingChanges);
     replica.applyChanges(pendingChanges);
+    await replica.updateHistoryIndex();
     return replica;
   }
 
@@ -100,10 +110,21 @@ export class Replica extends Observable {
   }
 
   async writeDirtyValues(): Promise<void> {
+    await this.historyIndex.discardOutdatedArchive((keys) => this.loadPartitions(keys));
     await this.partitions.writeDirtyPartitions();
     if (!this.isProfileDirty) return;
     await this.storage.writeValue(PROFILE_KEY, this.profile);
     this.isProfileDirty = false;
+  }
+
+  /** Ignores a failed write, because the index can be rebuilt from the partitions. */
+  async updateHistoryIndex(): Promise<void> {
+    try {
+      await this.writeDirtyValues();
+      await this.historyIndex.extendArchive();
+    } catch (error) {
+      if (!(error instanceof StorageWriteError)) throw error;
+    }
   }
 
   async updateCheckpoint(fields: Partial<Checkpoint>): Promise<void> {

@@ -80,6 +80,7 @@ export class SyncStore {
       if (wasCursorReset) return;
       const lastSyncedAt = page.hasMore ? replica.checkpoint.lastSyncedAt : currentTime;
       await replica.updateCheckpoint({ cursor: page.cursor, lastSyncedAt });
+      if (!page.hasMore) await replica.updateHistoryIndex();
     });
   }
 
@@ -97,9 +98,12 @@ export class SyncStore {
     return replica.runExclusively(async () => {
       await replica.resetCursor();
       if (change.type === 'upsert') {
-        const key = buildPartitionKey(change.collection, getRecordMonth(change.record));
+        const key = buildPartitionKey(
+          change.collection,
+          getRecordMonth(change.collection, change.record),
+        );
         await replica.loadPartitions([key]);
-        replica.partitions.removeRecords(key, change.record.id);
+        replica.partitions.removeRecord(key, change.record.id);
         replica.applyChanges(replica.queue.listChanges());
         await replica.writeDirtyValues();
       }

@@ -64,11 +64,30 @@ export class UserStorage {
     }
   }
 
+  /** Writes the value of `key` again, parsed with `reviver`. Leaves invalid JSON to `readValues`. */
+  async rewriteValue(
+    key: string,
+    reviver: (name: string, value: unknown) => unknown,
+  ): Promise<void> {
+    const [entry] = await this.keyValueStore.multiGet([this.prefix + key]);
+    let value: unknown;
+    try {
+      value = JSON.parse(entry?.[1] ?? '', reviver);
+    } catch {
+      return;
+    }
+    await this.writeValue(key, value);
+  }
+
   async removeKeys(keys: readonly string[]): Promise<void> {
     if (this.isClosed) throw new StorageWriteError('Cannot remove keys: storage is closed');
     // AsyncStorage on Android rejects an empty key list.
     if (keys.length === 0) return;
-    await this.keyValueStore.multiRemove(keys.map((key) => this.prefix + key));
+    try {
+      await this.keyValueStore.multiRemove(keys.map((key) => this.prefix + key));
+    } catch (cause) {
+      throw new StorageWriteError(`Cannot remove ${keys.length} keys`, { cause });
+    }
   }
 
   /** Rejects later writes and removals, so that a request in flight at sign-out changes nothing. */

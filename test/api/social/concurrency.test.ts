@@ -114,7 +114,7 @@ test('one of several concurrent different results is stored', async () => {
   expect(duels).toEqual([await opponent.social.getDuel(duelId)]);
 });
 
-test('concurrent results of both participants complete the duel', async () => {
+test('concurrent results of both members complete the duel', async () => {
   const { challenger, opponent, duelId } = await createAcceptedDuel(backend);
 
   await Promise.all([

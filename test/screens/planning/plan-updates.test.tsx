@@ -66,9 +66,7 @@ test('opening the tab reads no records that are over two years old', async () =>
   const dates = Array.from({ length: 60 }, (_, index) =>
     addCalendarDays('2027-01-05', -30 * index),
   );
-  const changes = dates.flatMap(
-    (date) => buildFinishedWorkout({ date, knownCodes: ['backSquat'] }).changes,
-  );
+  const changes = dates.flatMap((date) => buildFinishedWorkout({ date }).changes);
   const phone = await createSignedInPhone({ profile, changes });
   const multiGet = jest.spyOn(phone.keyValueStore, 'multiGet');
 

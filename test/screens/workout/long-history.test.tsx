@@ -10,11 +10,11 @@ const FRIDAY_MORNING = '2027-01-08T09:00';
 const FIRST_HALF_OF_2026_PATTERN = /records:\w+:2026-0[1-6]$/;
 
 /** Builds a session of face pulls for every third day of the past year. */
-function buildYearOfWorkouts(knownCodes = ['facePull']) {
+function buildYearOfWorkouts() {
   return Array.from({ length: 120 }, (_, index) =>
     buildPerformance(
       { code: 'facePull' },
-      { date: addCalendarDays('2027-01-02', -3 * index), sets: [{}], knownCodes },
+      { date: addCalendarDays('2027-01-02', -3 * index), sets: [{}] },
     ),
   );
 }
@@ -41,10 +41,7 @@ test('the Workout tab reads no old month for exercises that were never performed
 
 test('a workout starts with the load from a session many months ago, less 10%', async () => {
   const oldSquats = buildPerformance({ targetKg: 95, targetReps: 8 }, { date: '2026-02-01' });
-  const phone = await launchWith('/', [
-    oldSquats,
-    ...buildYearOfWorkouts(['facePull', 'backSquat']),
-  ]);
+  const phone = await launchWith('/', [oldSquats, ...buildYearOfWorkouts()]);
 
   await pressButton('Start workout');
 

@@ -1,10 +1,10 @@
 import {
+  type AssessedMember,
   type AssessmentResult,
   computePercentile,
   FITNESS_DOMAINS,
   FITNESS_TESTS,
   type ScoredResult,
-  type TestParticipant,
 } from '@fettle/domain/assessment';
 import { clampToRange } from '@fettle/domain/common';
 import { buildRecordFields, TEST_INSTANT } from './common.ts';
@@ -49,6 +49,6 @@ export function buildDomainScores(scores: readonly number[]): ScoredResult[] {
   }));
 }
 
-export function buildParticipant(overrides: Partial<TestParticipant> = {}): TestParticipant {
+export function buildTestMember(overrides: Partial<AssessedMember> = {}): AssessedMember {
   return { sex: 'male', age: 40, heightCm: 180, weightKg: 80, flags: [], ...overrides };
 }

@@ -1,9 +1,9 @@
 import { listWeekDates } from '@fettle/domain/common';
 import type {
+  Member,
   Plan,
   PlanDraft,
   PlannedWorkout,
-  Trainee,
   WeekPlanInput,
 } from '@fettle/domain/planning';
 import { EQUIPMENT, PROFILE_DEFAULTS } from '@fettle/domain/profile';
@@ -25,17 +25,17 @@ export function buildPlan(overrides: Partial<Plan> = {}): Plan {
 }
 
 /** Builds a 40-year-old with all equipment who trains for 45 minutes on three days. */
-export function buildTrainee(overrides: Partial<Trainee> = {}): Trainee {
+export function buildMember(overrides: Partial<Member> = {}): Member {
   return { ...PROFILE_DEFAULTS, goalPath: 'general', equipment: EQUIPMENT, age: 40, ...overrides };
 }
 
 /** Builds the input of a first plan on Monday 4 January 2027. */
 export function buildWeekPlanInput(
-  trainee: Partial<Trainee> = {},
+  member: Partial<Member> = {},
   overrides: Partial<WeekPlanInput> = {},
 ): WeekPlanInput {
   return {
-    trainee: buildTrainee(trainee),
+    member: buildMember(member),
     today: '2027-01-04',
     createdAt: '2027-01-04T08:00:00.000Z',
     latestPlan: null,

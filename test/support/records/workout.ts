@@ -1,6 +1,6 @@
 import { getWeekStart } from '@fettle/domain/common';
 import { type Change, createUpsert } from '@fettle/domain/sync';
-import type { SessionExercise, SetLog, TrainingSession } from '@fettle/domain/workout';
+import type { SessionExercise, SetLog, TrainingSession } from '@fettle/domain/training-records';
 import { buildRecordFields, TEST_DATE, TEST_INSTANT } from './common.ts';
 
 export function buildSessionExercise(overrides: Partial<SessionExercise> = {}): SessionExercise {
@@ -16,8 +16,6 @@ export function buildSessionExercise(overrides: Partial<SessionExercise> = {}): 
     previous: null,
     reason: 'You chose this target',
     isSkipped: false,
-    isPerformed: false,
-    previousBestScore: null,
     ...overrides,
   };
 }
@@ -36,7 +34,6 @@ export function buildTrainingSession(overrides: Partial<TrainingSession> = {}): 
     startedAt: TEST_INSTANT,
     finishedAt: null,
     idleMin: 0,
-    knownCodes: null,
     ...overrides,
   };
 }
@@ -111,7 +108,7 @@ export function buildFinishedWorkout({
     status: 'done',
     startedAt: `${date}T08:00:00.000Z`,
     finishedAt: `${date}T08:30:00.000Z`,
-    exercises: exercises.map((exercise) => ({ ...exercise, isPerformed: sets?.length !== 0 })),
+    exercises,
     ...overrides,
   });
   return buildWorkout(session, sets);

@@ -1,5 +1,5 @@
 import { type VoiceCommand, voiceCommandSchema } from '@fettle/domain/coach';
-import { CHECK_INS } from '@fettle/domain/workout';
+import { CHECK_INS } from '@fettle/domain/training-records';
 import { z } from 'zod';
 import { type AiModel, queryModel } from './model.ts';
 

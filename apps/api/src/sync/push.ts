@@ -1,12 +1,13 @@
 import { type Database, RECORD_TABLES, syncCounters, tombstones } from '@fettle/db';
-import { groupByKey } from '@fettle/domain/common';
+import { groupByKey, idSchema } from '@fettle/domain/common';
 import {
-  type Change,
-  DELETABLE_COLLECTIONS,
-  getParentSessionId,
+  COLLECTIONS,
+  findParent,
   getRecordId,
   getRecordKey,
   mergeBatch,
+  type PushedChange,
+  type PushedRecordChange,
   type PushResponse,
   type RecordChange,
   type SyncState,
@@ -41,14 +42,16 @@ function buildIdCondition(column: Column, ids: string[]): SQL {
 }
 
 /** Returns the ids whose tombstone would cancel `change`. */
-function listTombstoneIds(change: RecordChange): string[] {
-  if (!DELETABLE_COLLECTIONS.some((collection) => collection === change.collection)) return [];
-  const sessionId = change.type === 'upsert' ? getParentSessionId(change.record) : null;
-  return sessionId ? [getRecordId(change), sessionId] : [getRecordId(change)];
+function listTombstoneIds(change: PushedRecordChange): string[] {
+  if (!COLLECTIONS[change.collection].isDeletable) return [];
+  const parent = change.type === 'upsert' ? findParent(change.collection, change.record) : null;
+  // The record is not validated yet, and PostgreSQL rejects a malformed UUID.
+  const parentId = idSchema.safeParse(parent?.id).data;
+  return parentId ? [getRecordId(change), parentId] : [getRecordId(change)];
 }
 
 /** Loads the rows that `changes` can conflict with. */
-async function loadState(scope: UserTransaction, changes: Change[]): Promise<SyncState> {
+async function loadState(scope: UserTransaction, changes: PushedChange[]): Promise<SyncState> {
   const recordChanges = changes.filter((change) => change.type !== 'profile');
   const tombstoneIds = recordChanges.flatMap(listTombstoneIds);
   const stored: RecordChange[] = await selectTombstones(

@@ -1,6 +1,12 @@
-import { profiles, RECORD_TABLES, setLogs, tombstones } from '@fettle/db';
+import { profiles, RECORD_TABLES, tombstones } from '@fettle/db';
 import { groupByKey } from '@fettle/domain/common';
-import type { CollectionName, Deletion, SyncState, Upsert } from '@fettle/domain/sync';
+import {
+  type CollectionName,
+  type Deletion,
+  listChildCollections,
+  type SyncState,
+  type Upsert,
+} from '@fettle/domain/sync';
 import { and, eq, getTableColumns, inArray, type SQL, sql, type Table } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { UserTransaction } from './queries.ts';
@@ -43,13 +49,11 @@ async function deleteRecords(
   collection: CollectionName,
   deletions: Versioned<Deletion>[],
 ): Promise<void> {
-  const table = RECORD_TABLES[collection];
   const ids = deletions.map((deletion) => deletion.id);
-  await transaction.delete(table).where(and(eq(table.userId, userId), inArray(table.id, ids)));
-  if (collection === 'trainingSessions') {
-    await transaction
-      .delete(setLogs)
-      .where(and(eq(setLogs.userId, userId), inArray(setLogs.sessionId, ids)));
+  for (const target of [{ collection, idField: 'id' }, ...listChildCollections(collection)]) {
+    const table = RECORD_TABLES[target.collection];
+    const idColumn = sql.identifier(toSnakeCase(target.idField));
+    await transaction.delete(table).where(and(eq(table.userId, userId), inArray(idColumn, ids)));
   }
   await transaction
     .insert(tombstones)

@@ -5,7 +5,7 @@ import {
   type TestVariant,
 } from '@fettle/domain/assessment';
 import { type ReactNode, useState } from 'react';
-import { useTestParticipant } from '../../hooks/assessment/useTestParticipant.ts';
+import { useAssessedMember } from '../../hooks/assessment/useAssessedMember.ts';
 import { ExcludedTestScreen } from './runner/ExcludedTestScreen.tsx';
 import { ProtocolRunner, type RunnerOptions } from './runner/ProtocolRunner.tsx';
 import { VariantChoice } from './runner/VariantChoice.tsx';
@@ -18,7 +18,7 @@ interface TestRunnerProps extends RunnerOptions {
 
 /** A screen that guides the user through one test. It stores nothing. */
 export function TestRunner({ testCode, variant, ...options }: TestRunnerProps): ReactNode {
-  const offer = selectTestProtocols(getFitnessTest(testCode), useTestParticipant(), variant);
+  const offer = selectTestProtocols(getFitnessTest(testCode), useAssessedMember(), variant);
   const [chosenVariant, setChosenVariant] = useState<TestVariant | null>(null);
   const { protocols } = offer;
   if (protocols.length === 0) return <ExcludedTestScreen offer={offer} />;

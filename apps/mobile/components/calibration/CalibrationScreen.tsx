@@ -2,8 +2,8 @@ import { listCalibratableLifts, listKeyLifts } from '@fettle/domain/loads';
 import { useStore } from '@tanstack/react-form';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useMember } from '../../hooks/workout/useMember.ts';
 import { useRecords } from '../../hooks/useRecords.ts';
+import { useMember } from '../../hooks/workout/useMember.ts';
 import { useSaveCalibrations } from '../../hooks/workout/useSaveCalibrations.ts';
 import { useToasts } from '../../providers/toast-context.ts';
 import { colors } from '../../theme.ts';
@@ -30,12 +30,12 @@ function NoLiftsScreen(): ReactNode {
 }
 
 export function CalibrationScreen(): ReactNode {
-  const trainee = useMember();
+  const member = useMember();
   const calibrations = useRecords('calibrations');
   const saveCalibrations = useSaveCalibrations();
   const { showToast } = useToasts();
   const [defaultValues] = useState(() => ({
-    lifts: listLiftValues(listKeyLifts(trainee), calibrations),
+    lifts: listLiftValues(listKeyLifts(member), calibrations),
   }));
   const form = useAppForm({
     defaultValues,
@@ -46,7 +46,7 @@ export function CalibrationScreen(): ReactNode {
   const lifts = useStore(form.store, (state) => state.values.lifts);
   const hasChanges = JSON.stringify(lifts) !== JSON.stringify(defaultValues.lifts);
   const { discardDialog, leaveScreen } = useUnsavedChangesGuard(hasChanges);
-  const otherLifts = listCalibratableLifts(trainee).filter(
+  const otherLifts = listCalibratableLifts(member).filter(
     ({ code }) => !lifts.some((lift) => lift.exerciseCode === code),
   );
 

@@ -4,10 +4,10 @@ import {
   type NumberRange,
   validateNumber,
 } from '@fettle/domain/common';
-import { getExercise } from '@fettle/domain/exercises';
-import { CALIBRATION_KG_RANGE, CALIBRATION_REPS_RANGE } from '@fettle/domain/loads';
+import { CALIBRATION_KG_RANGE, CALIBRATION_REPS_RANGE } from '@fettle/domain/training-records';
 import { getLoadUnit } from '@fettle/domain/workout';
 import { useProfile } from '../../hooks/useProfile.ts';
+import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import type { LiftValues } from '../../hooks/workout/useSaveCalibrations.ts';
 import { spacing } from '../../theme.ts';
 import { withForm } from '../form/index.ts';
@@ -22,7 +22,7 @@ export const LiftFields = withForm({
   defaultValues: EMPTY_CALIBRATION_FORM,
   props: {} as { lift: LiftValues; index: number },
   render: function Fields({ form, lift, index }) {
-    const exercise = getExercise(lift.exerciseCode);
+    const exercise = useCatalog().getExercise(lift.exerciseCode);
     const loadUnit = getLoadUnit(useProfile().units);
     const weightName = `lifts[${index}].weightKg` as const;
     const repsName = `lifts[${index}].reps` as const;

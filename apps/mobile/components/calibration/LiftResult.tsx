@@ -1,9 +1,10 @@
 import { getMassUnit } from '@fettle/domain/common';
-import { getExercise } from '@fettle/domain/exercises';
-import { calibrateExercise, calibrationInputSchema, formatLoadValue } from '@fettle/domain/loads';
+import { calibrateExercise } from '@fettle/domain/loads';
+import { calibrationInputSchema, formatLoadValue } from '@fettle/domain/training-records';
 import { formatEstimateValue } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
 import { useProfile } from '../../hooks/useProfile.ts';
+import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { useExerciseSetting } from '../../hooks/workout/useExerciseSetting.ts';
 import type { LiftValues } from '../../hooks/workout/useSaveCalibrations.ts';
 import { colors } from '../../theme.ts';
@@ -12,7 +13,7 @@ import { MetricTile, Notice, Row } from '../ui/index.ts';
 /** The estimate and the start load of `lift`, once both of its fields are valid. */
 export function LiftResult({ lift }: { lift: LiftValues }): ReactNode {
   const { units } = useProfile();
-  const exercise = getExercise(lift.exerciseCode);
+  const exercise = useCatalog().getExercise(lift.exerciseCode);
   const { limits } = useExerciseSetting(exercise);
   const input = calibrationInputSchema.safeParse(lift);
   if (!input.success) return null;

@@ -1,4 +1,4 @@
-import type { CheckIn } from '@fettle/domain/workout';
+import type { CheckIn } from '@fettle/domain/training-records';
 import { useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';

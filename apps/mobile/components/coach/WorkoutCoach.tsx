@@ -1,5 +1,5 @@
 import type { CoachAction, CoachedWorkoutState, SpokenSet } from '@fettle/domain/coach';
-import type { CheckIn } from '@fettle/domain/workout';
+import type { CheckIn } from '@fettle/domain/training-records';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCoach } from '../../hooks/coach/useCoach.ts';

@@ -1,7 +1,7 @@
 import { formatExerciseSubtitle } from '@fettle/domain/exercise-search';
-import { findExercise } from '@fettle/domain/exercises';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { ExerciseProgress } from '../history/ExerciseProgress.tsx';
 import { DemoVideo } from '../media/DemoVideo.tsx';
 import { DetailScreen, EmptyState, PageTitle } from '../ui/index.ts';
@@ -10,7 +10,7 @@ import { TechniqueCard } from './TechniqueCard.tsx';
 import { Variations } from './Variations.tsx';
 
 export function ExerciseScreen({ exerciseCode }: { exerciseCode: string }): ReactNode {
-  const exercise = findExercise(exerciseCode);
+  const exercise = useCatalog().findExercise(exerciseCode);
   if (!exercise) {
     return (
       <DetailScreen title="Exercise">

@@ -7,6 +7,7 @@ import {
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useProfile } from '../../hooks/useProfile.ts';
+import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { buildOptions, Column, DetailScreen } from '../ui/index.ts';
 import { ExerciseList } from './ExerciseList.tsx';
 import { FilterBar } from './FilterBar.tsx';
@@ -18,6 +19,7 @@ const EQUIPMENT_OPTIONS = [
 ];
 
 export function LibraryScreen(): ReactNode {
+  const catalog = useCatalog();
   const profile = useProfile();
   const [filter, setFilter] = useState<ExerciseFilter>({ category: null, equipment: null });
 
@@ -40,7 +42,7 @@ export function LibraryScreen(): ReactNode {
   return (
     <DetailScreen title="Exercise library" isScrollable={false}>
       <ExerciseList
-        exercises={filterExercises(filter, profile.equipment)}
+        exercises={filterExercises(filter, profile.equipment, catalog)}
         filters={filters}
         onSelect={({ code }) => router.navigate(`/exercises/${code}`)}
       />

@@ -1,13 +1,14 @@
-import { type Exercise, getExercise } from '@fettle/domain/exercises';
+import type { Exercise } from '@fettle/domain/exercises';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { ListCard, Pill, SectionHeader } from '../ui/index.ts';
 import { ExerciseRow } from './ExerciseRow.tsx';
 
 function VariationRow({ code, label }: { code: string; label: string }): ReactNode {
   return (
     <ExerciseRow
-      exercise={getExercise(code)}
+      exercise={useCatalog().getExercise(code)}
       trailing={<Pill label={label} />}
       onSelect={() => router.navigate(`/exercises/${code}`)}
     />

@@ -2,6 +2,7 @@ import { formatCount } from '@fettle/domain/common';
 import { countSets, formatSessionDate, listExerciseLogs } from '@fettle/domain/workout';
 import { type ReactNode, useState } from 'react';
 import { useToday } from '../../hooks/useClock.ts';
+import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { colors } from '../../theme.ts';
 import { ConfirmDialog, IconButton } from '../ui/index.ts';
@@ -11,7 +12,7 @@ export function DeleteSessionButton({ session, setLogs }: LoggedWorkout): ReactN
   const { store } = useUserSession();
   const date = formatSessionDate(session.date, useToday());
   const [isConfirming, setIsConfirming] = useState(false);
-  const { doneCount } = countSets(listExerciseLogs(session, setLogs));
+  const { doneCount } = countSets(listExerciseLogs(session, setLogs, useCatalog()));
   return (
     <>
       <IconButton

@@ -1,30 +1,28 @@
 import { formatRelativeDate, getMassUnit } from '@fettle/domain/common';
-import { type Exercise, getExercise, hasLoad } from '@fettle/domain/exercises';
 import {
+  type ExerciseSummary,
   findLastEntry,
+  summarizeExerciseHistory,
+} from '@fettle/domain/exercise-history';
+import { type Exercise, hasLoad } from '@fettle/domain/exercises';
+import { isLatestVariant } from '@fettle/domain/loads';
+import {
   formatLoadValue,
   formatReps,
   formatSet,
   formatSets,
-  isLatestVariant,
-} from '@fettle/domain/loads';
-import {
-  type ExerciseHistory,
-  formatEstimateValue,
-  summarizeExerciseHistory,
-} from '@fettle/domain/workout';
+} from '@fettle/domain/training-records';
+import { formatEstimateValue } from '@fettle/domain/workout';
 import { router } from 'expo-router';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useToday } from '../../hooks/useClock.ts';
 import { useProfile } from '../../hooks/useProfile.ts';
-import { useDatedRecords } from '../../hooks/useRecords.ts';
 import { useLoadContext } from '../../hooks/workout/useLoadContext.ts';
 import {
   Card,
   EmptyState,
   ListCard,
   ListRow,
-  LoadingState,
   MetricTile,
   Row,
   SectionHeader,
@@ -37,12 +35,12 @@ const RECENT_SESSION_COUNT = 5;
 
 interface HistoryProps {
   exercise: Exercise;
-  history: ExerciseHistory;
+  history: ExerciseSummary;
 }
 
 function RecordTiles({
   exercise,
-  history: { bestSet, heaviestSet, sessions },
+  history: { bestSet, heaviestSet, entryCount },
 }: HistoryProps): ReactNode {
   const { units } = useProfile();
   const today = useToday();
@@ -55,7 +53,7 @@ function RecordTiles({
           value={formatReps(exercise, bestSet.score)}
           hint={formatRelativeDate(bestSet.set.date, today)}
         />
-        <MetricTile label="Sessions" value={String(sessions.length)} />
+        <MetricTile label="Sessions" value={String(entryCount)} />
       </Row>
     );
   }
@@ -80,17 +78,17 @@ function RecordTiles({
 function RecentSessions({ exercise, history }: HistoryProps): ReactNode {
   const { units } = useProfile();
   const today = useToday();
-  const recentSessions = history.sessions.slice(-RECENT_SESSION_COUNT).reverse();
+  const recentSessions = history.recentEntries.slice(0, RECENT_SESSION_COUNT);
   return (
     <>
       <SectionHeader title="Recent sessions" />
       <ListCard>
-        {recentSessions.map(({ sessionId, date, sets }) => (
+        {recentSessions.map(({ session, sets }) => (
           <ListRow
-            key={sessionId}
+            key={session.id}
             title={formatSets(exercise, sets, units)}
-            description={formatRelativeDate(date, today)}
-            onPress={() => router.navigate(`/history/${sessionId}`)}
+            description={formatRelativeDate(session.date, today)}
+            onPress={() => router.navigate(`/history/${session.id}`)}
           />
         ))}
       </ListCard>
@@ -100,18 +98,13 @@ function RecentSessions({ exercise, history }: HistoryProps): ReactNode {
 
 /** The user's records, chart, next target, recent sessions and load settings for one exercise. */
 export function ExerciseProgress({ exerciseCode }: { exerciseCode: string }): ReactNode {
-  const exercise = getExercise(exerciseCode);
-  const setLogs = useDatedRecords('setLogs');
-  const history = useMemo(
-    () => setLogs && summarizeExerciseHistory(exercise, setLogs),
-    [exercise, setLogs],
-  );
-  const context = useLoadContext({ plannedCodes: [], codes: [exerciseCode] });
-  const lastEntry = context && findLastEntry(context.history.index, exerciseCode);
+  const context = useLoadContext();
+  const exercise = context.catalog.getExercise(exerciseCode);
+  const history = summarizeExerciseHistory(exercise, context.history);
+  const lastEntry = findLastEntry(context.history, exerciseCode);
   return (
     <>
       <SectionHeader title="Your progress" />
-      {history === undefined && <LoadingState />}
       {history === null && (
         <EmptyState
           icon="trending-up"
@@ -122,7 +115,7 @@ export function ExerciseProgress({ exerciseCode }: { exerciseCode: string }): Re
       {history && (
         <Card>
           <RecordTiles exercise={exercise} history={history} />
-          <ProgressChart exercise={exercise} sessions={history.sessions} />
+          <ProgressChart exercise={exercise} history={history} />
         </Card>
       )}
       {lastEntry && isLatestVariant(lastEntry.prescription, context) && (

@@ -1,10 +1,6 @@
 import type { LocalDate } from '@fettle/domain/common';
-import {
-  formatSessionDate,
-  formatSessionTotals,
-  listExerciseLogs,
-  type TrainingSession,
-} from '@fettle/domain/workout';
+import type { TrainingSession } from '@fettle/domain/training-records';
+import { formatSessionDate, formatSessionTotals } from '@fettle/domain/workout';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -44,7 +40,7 @@ export const SessionCard = memo(function SessionCard({
           </Text>
         </Column>
         <Divider />
-        <SessionLines exerciseLogs={listExerciseLogs(session, setLogs)} />
+        <SessionLines session={session} setLogs={setLogs} />
       </Card>
       <View style={styles.deleteButton}>
         <DeleteSessionButton session={session} setLogs={setLogs} />

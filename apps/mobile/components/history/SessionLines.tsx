@@ -1,14 +1,22 @@
-import { describeExerciseLog, type ExerciseLog, findPersonalRecord } from '@fettle/domain/workout';
+import {
+  describeExerciseLog,
+  type ExerciseLog,
+  findPersonalRecord,
+  listExerciseLogs,
+} from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useProfile } from '../../hooks/useProfile.ts';
+import { useCatalog } from '../../hooks/workout/useCatalog.ts';
+import { useTrainingHistory } from '../../hooks/workout/useTrainingHistory.ts';
 import { colors, fonts } from '../../theme.ts';
 import { Column, Icon, Row, Text } from '../ui/index.ts';
+import type { LoggedWorkout } from '../workout/SessionRoute.tsx';
 
 /** The space before the final unit, where a line must not break. */
 const UNIT_SPACE_PATTERN = / (?=\w+$)/;
 
-function SessionLine({ log }: { log: ExerciseLog }): ReactNode {
+function SessionLine({ log, isRecord }: { log: ExerciseLog; isRecord: boolean }): ReactNode {
   const { prefix, suffix } = describeExerciseLog(log, useProfile().units);
   return (
     <Row gap={6}>
@@ -17,7 +25,7 @@ function SessionLine({ log }: { log: ExerciseLog }): ReactNode {
         <Text style={[styles.text, styles.name]}>{log.exercise.pluralName}</Text>
         {suffix.replace(UNIT_SPACE_PATTERN, '\u00a0')}
       </Text>
-      {findPersonalRecord(log) && (
+      {isRecord && (
         <View accessible role="img" aria-label="Personal record">
           <Icon name="trophy" size={14} color={colors.amber} />
         </View>
@@ -27,16 +35,20 @@ function SessionLine({ log }: { log: ExerciseLog }): ReactNode {
 }
 
 /** One plain sentence for each exercise that has a set. */
-export function SessionLines({
-  exerciseLogs,
-}: {
-  exerciseLogs: readonly ExerciseLog[];
-}): ReactNode {
+export function SessionLines({ session, setLogs }: LoggedWorkout): ReactNode {
+  const history = useTrainingHistory();
+  const logs = listExerciseLogs(session, setLogs, useCatalog()).filter(
+    (log) => log.sets.length > 0,
+  );
   return (
     <Column gap={2}>
-      {exerciseLogs.map(
-        (log) => log.sets.length > 0 && <SessionLine key={log.exercise.code} log={log} />,
-      )}
+      {logs.map((log) => (
+        <SessionLine
+          key={log.exercise.code}
+          log={log}
+          isRecord={findPersonalRecord(log, session, history) !== undefined}
+        />
+      ))}
     </Column>
   );
 }

@@ -1,15 +1,15 @@
+import { formatPrescription, type SetLog } from '@fettle/domain/training-records';
 import {
   draftNextSet,
   type ExerciseLog,
   formatSessionDate,
   listExerciseLogs,
-  type SetLog,
 } from '@fettle/domain/workout';
-import { formatPrescription } from '@fettle/domain/loads';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useToday } from '../../hooks/useClock.ts';
 import { useProfile } from '../../hooks/useProfile.ts';
+import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { useServices } from '../../providers/services-context.ts';
 import { Poster } from '../media/Poster.tsx';
 import { Button, DetailScreen, ListCard, ListRow, PageTitle } from '../ui/index.ts';
@@ -29,18 +29,18 @@ interface ExerciseLogCardProps {
 
 function ExerciseLogCard({ log, onEditSet, onAddSet }: ExerciseLogCardProps): ReactNode {
   const { exercise, prescription } = log;
-  const target = formatPrescription(prescription, useProfile().units);
+  const target = formatPrescription(exercise, prescription, useProfile().units);
   const sets = [...log.warmUps, ...log.sets];
   return (
     <ListCard>
       <ListRow
         title={exercise.name}
-        description={prescription.isPerformed ? `Target ${target}` : 'Skipped'}
+        description={log.sets.length > 0 ? `Target ${target}` : 'Skipped'}
         leading={<Poster clipCode={exercise.code} size={44} />}
         onPress={() => router.navigate(`/exercises/${exercise.code}`)}
       />
       {sets.length > 0 && <SetList exercise={exercise} sets={sets} onEdit={onEditSet} />}
-      {prescription.isPerformed && (
+      {log.sets.length > 0 && (
         <Button
           label="Add a set"
           aria-label={`Add a set of ${exercise.pluralName}`}
@@ -59,7 +59,7 @@ export function SessionScreen(workout: LoggedWorkout): ReactNode {
   const { generateId } = useServices();
   const today = useToday();
   const [editedSet, setEditedSet] = useState<SetLog | null>(null);
-  const exerciseLogs = listExerciseLogs(session, setLogs);
+  const exerciseLogs = listExerciseLogs(session, setLogs, useCatalog());
   return (
     <DetailScreen title="Workout" headerAction={<DeleteSessionButton {...workout} />}>
       <PageTitle
@@ -69,7 +69,7 @@ export function SessionScreen(workout: LoggedWorkout): ReactNode {
         trailing={<ShareWorkoutButton workout={workout} shape="circle" />}
       />
       <WorkoutTotals {...workout} />
-      <RecordsCard exerciseLogs={exerciseLogs} />
+      <RecordsCard session={session} exerciseLogs={exerciseLogs} />
       {exerciseLogs.map((log) => (
         <ExerciseLogCard
           key={log.exercise.code}

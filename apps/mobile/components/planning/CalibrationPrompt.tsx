@@ -2,10 +2,12 @@ import { needsCalibration } from '@fettle/domain/planning';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { WeekPlan } from '../../hooks/planning/useWeekPlan.ts';
+import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { IconTile, ListCard, ListRow } from '../ui/index.ts';
 
 export function CalibrationPrompt({ week }: { week: WeekPlan }): ReactNode {
-  if (!needsCalibration(week.plan, week.trainee)) return null;
+  const catalog = useCatalog();
+  if (!needsCalibration(week.plan, week.member, catalog)) return null;
   return (
     <ListCard>
       <ListRow

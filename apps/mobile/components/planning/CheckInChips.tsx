@@ -1,4 +1,4 @@
-import { CHECK_INS, type CheckIn } from '@fettle/domain/workout';
+import { CHECK_INS, type CheckIn } from '@fettle/domain/training-records';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, type IconName, Row, SectionHeader } from '../ui/index.ts';

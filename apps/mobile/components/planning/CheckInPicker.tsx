@@ -1,5 +1,5 @@
 import { CHECK_IN_EFFECTS } from '@fettle/domain/planning';
-import type { CheckIn } from '@fettle/domain/workout';
+import type { CheckIn } from '@fettle/domain/training-records';
 import type { ReactNode } from 'react';
 import { useTodayCheckIns } from '../../hooks/planning/useTodayCheckIns.ts';
 import type { WeekPlan } from '../../hooks/planning/useWeekPlan.ts';

@@ -6,6 +6,8 @@ import {
 import type { ReactNode } from 'react';
 import { useSuggestedSession } from '../../hooks/planning/useSuggestedSession.ts';
 import type { WeekPlan } from '../../hooks/planning/useWeekPlan.ts';
+import { useCatalog } from '../../hooks/workout/useCatalog.ts';
+import { useTrainingHistory } from '../../hooks/workout/useTrainingHistory.ts';
 import { spacing } from '../../theme.ts';
 import { type ButtonProps, Column, Divider, Row, Text } from '../ui/index.ts';
 import { IntensityPill } from './IntensityPill.tsx';
@@ -23,7 +25,9 @@ export function ExtraWorkoutOffer({
   movableWorkout,
   ...buttonProps
 }: ExtraWorkoutOfferProps): ReactNode {
-  const workout = planExtraWorkout({ ...week, movableWorkout });
+  const catalog = useCatalog();
+  const history = useTrainingHistory();
+  const workout = planExtraWorkout({ ...week, catalog, history, movableWorkout });
   const { session, decision, notes } = useSuggestedSession(week, workout);
   return (
     <Column gap={spacing.md}>
@@ -34,7 +38,7 @@ export function ExtraWorkoutOffer({
           {session && <IntensityPill session={session} />}
         </Row>
         <Text variant="heading">{(session ?? workout).name}</Text>
-        <Text variant="caption">{describeWorkoutSize(session ?? workout)}</Text>
+        <Text variant="caption">{describeWorkoutSize(session ?? workout, catalog)}</Text>
       </Column>
       {decision?.recovery && <IntensityReason decision={decision} />}
       <PrescriptionList exercises={session?.exercises} collapsedRowCount={0} />

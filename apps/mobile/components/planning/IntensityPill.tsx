@@ -1,6 +1,7 @@
 import { isEasyWorkout, type PlannedWorkout } from '@fettle/domain/planning';
-import type { Intensity } from '@fettle/domain/workout';
+import type { Intensity } from '@fettle/domain/training-records';
 import type { ComponentProps, ReactNode } from 'react';
+import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { colors } from '../../theme.ts';
 import { Pill } from '../ui/index.ts';
 
@@ -15,8 +16,9 @@ export function IntensityPill({
 }: {
   session: PlannedWorkout & { intensity: Intensity };
 }): ReactNode {
+  const catalog = useCatalog();
   // `high` means the full session, which would be a misleading label for a walk.
-  if (session.intensity === 'high' && isEasyWorkout(session)) {
+  if (session.intensity === 'high' && isEasyWorkout(session, catalog)) {
     return <Pill label="Full session" color={colors.green} />;
   }
   return <Pill {...INTENSITY_PILLS[session.intensity]} />;

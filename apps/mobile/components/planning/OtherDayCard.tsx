@@ -1,14 +1,14 @@
 import { formatDate } from '@fettle/domain/common';
 import {
   capIntensity,
+  type Member,
   type PlannedWorkout,
   type ScheduledDay,
-  type Trainee,
 } from '@fettle/domain/planning';
 import type { ReactNode } from 'react';
 import type { WeekPlan } from '../../hooks/planning/useWeekPlan.ts';
 import { useWorkoutTargets } from '../../hooks/planning/useWorkoutTargets.ts';
-import { Card, LoadingState, Pill, Text } from '../ui/index.ts';
+import { Card, Pill, Text } from '../ui/index.ts';
 import { DayStatusCard } from './DayStatusCard.tsx';
 import { PrescriptionList } from './PrescriptionList.tsx';
 import { WorkoutHeading } from './WorkoutHeading.tsx';
@@ -16,13 +16,12 @@ import { WorkoutHeading } from './WorkoutHeading.tsx';
 interface UpcomingWorkoutCardProps {
   overline: string;
   workout: PlannedWorkout;
-  trainee: Trainee;
+  member: Member;
 }
 
-function UpcomingWorkoutCard({ overline, workout, trainee }: UpcomingWorkoutCardProps): ReactNode {
-  const intensity = capIntensity('high', trainee);
-  const exercises = useWorkoutTargets(workout, { trainee, intensity, checkIns: [] });
-  if (!exercises) return <LoadingState />;
+function UpcomingWorkoutCard({ overline, workout, member }: UpcomingWorkoutCardProps): ReactNode {
+  const intensity = capIntensity('high', member);
+  const exercises = useWorkoutTargets(workout, { member, intensity, checkIns: [] });
   return (
     <Card>
       <WorkoutHeading
@@ -40,5 +39,5 @@ function UpcomingWorkoutCard({ overline, workout, trainee }: UpcomingWorkoutCard
 export function OtherDayCard({ week, day }: { week: WeekPlan; day: ScheduledDay }): ReactNode {
   const overline = formatDate(day.date, 'EEEE d MMMM');
   if (day.status !== 'planned') return <DayStatusCard overline={overline} day={day} />;
-  return <UpcomingWorkoutCard overline={overline} workout={day.workout} trainee={week.trainee} />;
+  return <UpcomingWorkoutCard overline={overline} workout={day.workout} member={week.member} />;
 }

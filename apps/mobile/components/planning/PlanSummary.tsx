@@ -1,11 +1,11 @@
 import { FITNESS_DOMAIN_LABELS } from '@fettle/domain/assessment';
 import { formatCount } from '@fettle/domain/common';
-import { EXERCISES } from '@fettle/domain/exercises';
 import { GOAL_PATH_LABELS } from '@fettle/domain/profile';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { PlanUpdates } from '../../hooks/planning/usePlanUpdates.ts';
 import type { WeekPlan } from '../../hooks/planning/useWeekPlan.ts';
+import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { colors, domainStyles } from '../../theme.ts';
 import { Button, IconTile, ListCard, ListRow, Pill, SectionHeader } from '../ui/index.ts';
 
@@ -21,7 +21,8 @@ export function PlanSummary({
   week: WeekPlan;
   updates: PlanUpdates;
 }): ReactNode {
-  const { goalPath, trainingWeekdays, sessionMin, weakestDomain } = week.trainee;
+  const catalog = useCatalog();
+  const { goalPath, trainingWeekdays, sessionMin, weakestDomain } = week.member;
   return (
     <>
       <SectionHeader title="Your plan" />
@@ -47,7 +48,7 @@ export function PlanSummary({
         <ListRow
           leading={<IconTile name="play-circle" />}
           title="Exercise library"
-          description={`${EXERCISES.length} exercises with videos`}
+          description={`${catalog.exercises.length} exercises with videos`}
           onPress={() => router.navigate('/exercises')}
         />
       </ListCard>

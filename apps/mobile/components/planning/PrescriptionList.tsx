@@ -1,5 +1,5 @@
 import { formatCount } from '@fettle/domain/common';
-import type { SessionExercise } from '@fettle/domain/workout';
+import type { SessionExercise } from '@fettle/domain/training-records';
 import { Fragment, type ReactNode, useState } from 'react';
 import { colors, spacing } from '../../theme.ts';
 import { Divider, Icon, LoadingState, Row, Text, Touchable } from '../ui/index.ts';

@@ -1,13 +1,14 @@
 import { formatCount } from '@fettle/domain/common';
+import type { TrainingSession } from '@fettle/domain/training-records';
 import {
   countSets,
   getDurationMin,
   hasUnratedSets,
   listExerciseLogs,
-  type TrainingSession,
 } from '@fettle/domain/workout';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { useSessionSetLogs } from '../../hooks/workout/useSessionSetLogs.ts';
 import { colors, spacing } from '../../theme.ts';
 import { SessionLines } from '../history/SessionLines.tsx';
@@ -15,9 +16,10 @@ import { Button, Column, IconTile, ListRow } from '../ui/index.ts';
 import { Inset } from './Inset.tsx';
 
 export function SessionResult({ session }: { session: TrainingSession }): ReactNode {
+  const catalog = useCatalog();
   const setLogs = useSessionSetLogs([session]);
   if (!setLogs) return null;
-  const exerciseLogs = listExerciseLogs(session, setLogs);
+  const exerciseLogs = listExerciseLogs(session, setLogs, catalog);
   const { doneCount } = countSets(exerciseLogs);
   return (
     <Column gap={spacing.md}>
@@ -29,7 +31,7 @@ export function SessionResult({ session }: { session: TrainingSession }): ReactN
           onPress={() => router.navigate(`/history/${session.id}`)}
         />
       </Inset>
-      <SessionLines exerciseLogs={exerciseLogs} />
+      <SessionLines session={session} setLogs={setLogs} />
       {exerciseLogs.some(hasUnratedSets) && (
         <Button
           label="Rate your effort"

@@ -2,6 +2,7 @@ import { describeWorkoutAloud } from '@fettle/domain/planning';
 import type { ReactNode } from 'react';
 import { useTodayCheckIns } from '../../hooks/planning/useTodayCheckIns.ts';
 import type { WeekPlan } from '../../hooks/planning/useWeekPlan.ts';
+import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { type NewWorkout, useStartWorkout } from '../../hooks/workout/useStartWorkout.ts';
 import { SuggestionCoach } from '../coach/SuggestionCoach.tsx';
 import { Button, type ButtonProps } from '../ui/index.ts';
@@ -14,6 +15,7 @@ interface StartControlsProps extends Pick<ButtonProps, 'label' | 'variant'> {
 
 /** The button and the microphone that start `session`. */
 export function StartControls({ week, session, ...buttonProps }: StartControlsProps): ReactNode {
+  const catalog = useCatalog();
   const startWorkout = useStartWorkout();
   const [checkIns, setCheckIns] = useTodayCheckIns(week);
 
@@ -23,7 +25,9 @@ export function StartControls({ week, session, ...buttonProps }: StartControlsPr
 
   return (
     <SuggestionCoach
-      sessionSummary={session ? describeWorkoutAloud(session) : 'Your workout is still loading.'}
+      sessionSummary={
+        session ? describeWorkoutAloud(session, catalog) : 'Your workout is still loading.'
+      }
       appliedCheckIns={checkIns}
       onStart={startSession}
       onCheckIns={(newCheckIns) => setCheckIns([...checkIns, ...newCheckIns])}

@@ -23,7 +23,7 @@ export function SuggestedSessionCard({ week, workout }: SuggestedSessionCardProp
   const { session, decision, notes } = useSuggestedSession(week, workout);
 
   // A short window or the advice banner would push the button off the screen.
-  const isStartFirst = height < TALL_WINDOW_HEIGHT || hasScreeningFlag(week.trainee);
+  const isStartFirst = height < TALL_WINDOW_HEIGHT || hasScreeningFlag(week.member);
   const startControls = <StartControls label="Start workout" week={week} session={session} />;
   return (
     <Card>

@@ -1,4 +1,4 @@
-import type { Intensity } from '@fettle/domain/workout';
+import type { Intensity } from '@fettle/domain/training-records';
 import type { ReactNode } from 'react';
 import { COMPACT_FONT_SCALE, spacing } from '../../theme.ts';
 import { Card, Column, ProgressRing, Row, Text } from '../ui/index.ts';

@@ -1,5 +1,5 @@
 import type { HealthMetric } from '@fettle/domain/recovery';
-import type { Intensity } from '@fettle/domain/workout';
+import type { Intensity } from '@fettle/domain/training-records';
 import { colors } from '../../theme.ts';
 import type { IconName } from '../ui/index.ts';
 

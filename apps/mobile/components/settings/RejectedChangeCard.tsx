@@ -1,38 +1,27 @@
 import { getFitnessTest } from '@fettle/domain/assessment';
 import { formatDate } from '@fettle/domain/common';
-import { findExercise } from '@fettle/domain/exercises';
-import { type Change, type CollectionName, getRecordDate } from '@fettle/domain/sync';
+import type { ExerciseCatalog } from '@fettle/domain/exercises';
+import { type Change, COLLECTIONS, getRecordDate } from '@fettle/domain/sync';
 import { type ReactNode, useState } from 'react';
+import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { useUserSession } from '../../providers/auth-context.ts';
 import type { RejectedChange } from '../../storage/replica.ts';
 import { spacing } from '../../theme.ts';
 import { Button, Card, Column, ConfirmDialog, Row, Text } from '../ui/index.ts';
 
-const RECORD_LABELS: Record<CollectionName, string> = {
-  assessmentResults: 'Test result',
-  bodyScans: 'Body scan',
-  calibrations: 'Strength calibration',
-  exerciseSettings: 'Exercise setting',
-  plans: 'Training plan',
-  trainingSessions: 'Workout',
-  setLogs: 'Logged set',
-  nutritionPlans: 'Meal plan',
-  foodLogs: 'Food entry',
-};
-
 function describeChange(change: Change): string {
   if (change.type === 'profile') return 'Profile change';
-  const label = RECORD_LABELS[change.collection];
+  const { label } = COLLECTIONS[change.collection];
   if (change.type === 'delete') return `${label}, deleted`;
-  const date = getRecordDate(change.record);
+  const date = getRecordDate(change.collection, change.record);
   return date ? `${label}, ${formatDate(date, 'd MMMM')}` : label;
 }
 
 /** Returns the name of the food, workout, exercise or test that `change` saves, if any. */
-function findRecordName(change: Change): string | undefined {
+function findRecordName(change: Change, catalog: ExerciseCatalog): string | undefined {
   if (change.type !== 'upsert') return undefined;
   const { record } = change;
-  if ('exerciseCode' in record) return findExercise(record.exerciseCode)?.name;
+  if ('exerciseCode' in record) return catalog.findExercise(record.exerciseCode)?.name;
   if ('testCode' in record) return getFitnessTest(record.testCode).name;
   return 'name' in record ? record.name : undefined;
 }
@@ -40,7 +29,7 @@ function findRecordName(change: Change): string | undefined {
 export function RejectedChangeCard({ rejected }: { rejected: RejectedChange }): ReactNode {
   const { syncStore } = useUserSession();
   const [isConfirming, setIsConfirming] = useState(false);
-  const recordName = findRecordName(rejected.change);
+  const recordName = findRecordName(rejected.change, useCatalog());
   return (
     <Card>
       <Column gap={spacing.xs}>

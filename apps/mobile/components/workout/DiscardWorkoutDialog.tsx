@@ -1,5 +1,5 @@
 import { formatCount } from '@fettle/domain/common';
-import type { TrainingSession } from '@fettle/domain/workout';
+import type { TrainingSession } from '@fettle/domain/training-records';
 import type { ReactNode } from 'react';
 import { useEndWorkout } from '../../hooks/workout/useEndWorkout.ts';
 import { ConfirmDialog } from '../ui/index.ts';

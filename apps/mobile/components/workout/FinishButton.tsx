@@ -1,5 +1,6 @@
 import { formatCount } from '@fettle/domain/common';
-import type { SetCounts, TrainingSession } from '@fettle/domain/workout';
+import type { TrainingSession } from '@fettle/domain/training-records';
+import type { SetCounts } from '@fettle/domain/workout';
 import { type ReactNode, useState } from 'react';
 import { useEndWorkout } from '../../hooks/workout/useEndWorkout.ts';
 import { Button, type ButtonProps, ConfirmDialog } from '../ui/index.ts';

@@ -1,7 +1,8 @@
 import { validateNumber } from '@fettle/domain/common';
 import { type Exercise, hasLoad } from '@fettle/domain/exercises';
-import { formatLoad, getStepRange } from '@fettle/domain/loads';
-import { getLoadUnit, LOAD_KG_RANGE } from '@fettle/domain/workout';
+import { getStepRange } from '@fettle/domain/loads';
+import { formatLoad, LOAD_KG_RANGE } from '@fettle/domain/training-records';
+import { getLoadUnit } from '@fettle/domain/workout';
 import { type ReactNode, useState } from 'react';
 import { useProfile } from '../../hooks/useProfile.ts';
 import { useExerciseSetting } from '../../hooks/workout/useExerciseSetting.ts';

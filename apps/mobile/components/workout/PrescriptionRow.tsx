@@ -1,10 +1,9 @@
-import { getExercise } from '@fettle/domain/exercises';
-import { formatPrescription } from '@fettle/domain/loads';
-import type { SessionExercise } from '@fettle/domain/workout';
+import { formatPrescription, type SessionExercise } from '@fettle/domain/training-records';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../hooks/useProfile.ts';
+import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { colors, spacing } from '../../theme.ts';
 import { Poster } from '../media/Poster.tsx';
 import { Button, Column, Row, Text, Touchable } from '../ui/index.ts';
@@ -14,7 +13,8 @@ import { ChangePill } from './ChangePill.tsx';
 export function PrescriptionRow({ prescription }: { prescription: SessionExercise }): ReactNode {
   const { units } = useProfile();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { code, name } = getExercise(prescription.code);
+  const exercise = useCatalog().getExercise(prescription.code);
+  const { code, name } = exercise;
   return (
     <Column>
       <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
@@ -22,7 +22,7 @@ export function PrescriptionRow({ prescription }: { prescription: SessionExercis
           <Poster clipCode={code} size={52} />
           <Column flex={1} gap={1}>
             <Text variant="label">{name}</Text>
-            <Text variant="caption">{formatPrescription(prescription, units)}</Text>
+            <Text variant="caption">{formatPrescription(exercise, prescription, units)}</Text>
           </Column>
           <ChangePill prescription={prescription} />
         </Row>

@@ -1,8 +1,10 @@
 import { formatTimestamp } from '@fettle/domain/common';
-import { countSets, listExerciseLogs, type TrainingSession } from '@fettle/domain/workout';
+import type { TrainingSession } from '@fettle/domain/training-records';
+import { countSets, listExerciseLogs } from '@fettle/domain/workout';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useToday } from '../../hooks/useClock.ts';
+import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { useSessionSetLogs } from '../../hooks/workout/useSessionSetLogs.ts';
 import { spacing } from '../../theme.ts';
 import { Button, Card, PageTitle, Row } from '../ui/index.ts';
@@ -11,10 +13,11 @@ import { SetProgressBar } from './SetProgressBar.tsx';
 
 export function ResumeCard({ session }: { session: TrainingSession }): ReactNode {
   const today = useToday();
+  const catalog = useCatalog();
   const setLogs = useSessionSetLogs([session]);
   if (!setLogs) return null;
 
-  const exerciseLogs = listExerciseLogs(session, setLogs);
+  const exerciseLogs = listExerciseLogs(session, setLogs, catalog);
   const setCounts = countSets(exerciseLogs);
   const { doneCount, totalCount } = setCounts;
 

@@ -1,4 +1,4 @@
-import type { SetLog, TrainingSession } from '@fettle/domain/workout';
+import type { SetLog, TrainingSession } from '@fettle/domain/training-records';
 import { Redirect, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useLatestRecords } from '../../hooks/useRecords.ts';

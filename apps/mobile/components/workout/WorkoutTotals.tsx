@@ -9,13 +9,14 @@ import {
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../hooks/useProfile.ts';
+import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { spacing } from '../../theme.ts';
 import { Card, MetricTile } from '../ui/index.ts';
 import type { LoggedWorkout } from './SessionRoute.tsx';
 
 export function WorkoutTotals({ session, setLogs }: LoggedWorkout): ReactNode {
   const { units } = useProfile();
-  const exerciseLogs = listExerciseLogs(session, setLogs);
+  const exerciseLogs = listExerciseLogs(session, setLogs, useCatalog());
   const { doneCount, totalCount } = countSets(exerciseLogs);
   const volumeKg = computeVolumeKg(setLogs);
   const exerciseCount = exerciseLogs.filter((log) => log.sets.length > 0).length;

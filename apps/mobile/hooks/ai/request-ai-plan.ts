@@ -18,7 +18,7 @@ async function fetchAiPlan(
   const recentSets = await store.loadRecords('setLogs', {
     from: getPlanningHistoryStart(week.today),
   });
-  const body = buildAiPlanRequest(week.trainee, recentSets);
+  const body = buildAiPlanRequest(week.member, recentSets);
   try {
     const answer = await api.sendRequest('POST', '/ai/plan', {
       body,
@@ -52,7 +52,7 @@ export async function requestAiPlan(
   const [latestPlan] = await store.loadRecords('plans', { from: weekStart, to: weekStart });
   if (latestPlan?.createdAt !== createdAt) return 'superseded';
 
-  const input = { trainee: week.trainee, today: week.today, sessions, latestPlan, createdAt };
+  const input = { member: week.member, today: week.today, sessions, latestPlan, createdAt };
   await store.saveRecord('plans', planWeekWithAi(input, aiPlan));
   return 'stored';
 }

@@ -2,14 +2,11 @@ import { type AssessmentOverview, computeAssessmentOverview } from '@fettle/doma
 import { useMemo } from 'react';
 import { useToday } from '../useClock.ts';
 import { useRecords } from '../useRecords.ts';
-import { useTestParticipant } from './useTestParticipant.ts';
+import { useAssessedMember } from './useAssessedMember.ts';
 
 export function useAssessmentOverview(): AssessmentOverview {
   const results = useRecords('assessmentResults');
-  const participant = useTestParticipant();
+  const member = useAssessedMember();
   const today = useToday();
-  return useMemo(
-    () => computeAssessmentOverview(results, participant, today),
-    [results, participant, today],
-  );
+  return useMemo(() => computeAssessmentOverview(results, member, today), [results, member, today]);
 }

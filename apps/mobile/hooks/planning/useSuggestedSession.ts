@@ -4,6 +4,7 @@ import {
   nameAdaptedWorkout,
   type OfferedWorkout,
 } from '@fettle/domain/planning';
+import { useCatalog } from '../workout/useCatalog.ts';
 import type { NewWorkout } from '../workout/useStartWorkout.ts';
 import { type TodayIntensity, useTodayIntensity } from './useTodayIntensity.ts';
 import type { WeekPlan } from './useWeekPlan.ts';
@@ -18,20 +19,26 @@ interface SuggestedSession {
 
 /** Adapts `workout` to today's intensity and check-ins. `session` is unset while records load. */
 export function useSuggestedSession(week: WeekPlan, workout: OfferedWorkout): SuggestedSession {
+  const catalog = useCatalog();
   const checkIns = getDayCheckIns(week.plan, week.today);
   const decision = useTodayIntensity(week);
   const intensity = decision?.intensity ?? 'moderate';
-  const exercises = useWorkoutTargets(workout, { trainee: week.trainee, intensity, checkIns });
-  if (!decision || !exercises) return { session: undefined, decision, notes: [] };
+  const exercises = useWorkoutTargets(workout, { member: week.member, intensity, checkIns });
+  if (!decision) return { session: undefined, decision, notes: [] };
 
   const session = {
-    name: nameAdaptedWorkout(workout, checkIns),
+    name: nameAdaptedWorkout(workout, checkIns, catalog),
     planId: week.plan.id,
     plannedDate: workout.plannedDate,
     intensity,
     adjustments: checkIns,
     exercises,
   };
-  const notes = listSessionNotes(session, { ...week, isCapped: decision.isCapped, workout });
+  const notes = listSessionNotes(session, {
+    ...week,
+    catalog,
+    isCapped: decision.isCapped,
+    workout,
+  });
   return { session, decision, notes };
 }

@@ -1,5 +1,5 @@
 import { getDayCheckIns, setDayCheckIns } from '@fettle/domain/planning';
-import type { CheckIn } from '@fettle/domain/workout';
+import type { CheckIn } from '@fettle/domain/training-records';
 import { useUserSession } from '../../providers/auth-context.ts';
 import type { WeekPlan } from './useWeekPlan.ts';
 

@@ -23,7 +23,7 @@ export function useTodayIntensity({
   plan,
   sessions,
   today,
-  trainee,
+  member,
 }: WeekPlan): TodayIntensity | undefined {
   const { recovery } = useRecovery();
   const currentTimeMs = useCurrentTimeMs(REFRESH_INTERVAL_MS);
@@ -34,7 +34,7 @@ export function useTodayIntensity({
   const decision = decideIntensity({
     recoveryIntensity: recovery?.intensity ?? null,
     lastEffort,
-    screening: trainee,
+    screening: member,
     checkIns: getDayCheckIns(plan, today),
   });
   return { ...decision, recovery, lastEffort };

@@ -10,9 +10,9 @@ import { useMemo } from 'react';
 import { useServices } from '../../providers/services-context.ts';
 import { useToday } from '../useClock.ts';
 import { useDatedRecords } from '../useRecords.ts';
-import { useTrainee } from './useTrainee.ts';
+import { usePlanningMember } from './usePlanningMember.ts';
 
-export interface WeekPlan extends Pick<WeekPlanInput, 'trainee' | 'today' | 'sessions'> {
+export interface WeekPlan extends Pick<WeekPlanInput, 'member' | 'today' | 'sessions'> {
   plan: PlanDraft;
   /** False for a new week or new preferences, until `usePlanUpdates` has stored `plan`. */
   isStored: boolean;
@@ -25,16 +25,16 @@ export function useWeekPlan(): WeekPlan | undefined {
   const from = getPlanningHistoryStart(today);
   const sessions = useDatedRecords('trainingSessions', { from });
   const plans = useDatedRecords('plans', { from, to: getWeekStart(today) });
-  const trainee = useTrainee(sessions);
+  const member = usePlanningMember();
 
   return useMemo(() => {
     if (!sessions || !plans) return undefined;
-    const inputs = { trainee, today, sessions };
+    const inputs = { member, today, sessions };
     const latestPlan = sortByKey(plans, (plan) => plan.weekStart).at(-1) ?? null;
-    if (latestPlan && isPlanCurrent(latestPlan, trainee, today)) {
+    if (latestPlan && isPlanCurrent(latestPlan, member, today)) {
       return { ...inputs, plan: latestPlan, isStored: true };
     }
     const createdAt = clock.getCurrentTime().toISOString();
     return { ...inputs, plan: planWeek({ ...inputs, latestPlan, createdAt }), isStored: false };
-  }, [sessions, plans, trainee, today, clock]);
+  }, [sessions, plans, member, today, clock]);
 }

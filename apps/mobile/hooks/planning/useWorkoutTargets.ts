@@ -1,26 +1,22 @@
-import { isCatalogExercise } from '@fettle/domain/exercises';
-import {
-  applyCheckInsToExercises,
-  fitToSessionLength,
-  type PlannedWorkout,
-  type Trainee,
-} from '@fettle/domain/planning';
-import type { CheckIn, Intensity, SessionExercise } from '@fettle/domain/workout';
-import { usePrescriptions } from '../workout/usePrescriptions.ts';
+import { prescribeWorkout } from '@fettle/domain/loads';
+import type { Member, PlannedWorkout } from '@fettle/domain/planning';
+import type { CheckIn, Intensity, SessionExercise } from '@fettle/domain/training-records';
+import { useLoadContext } from '../workout/useLoadContext.ts';
 
 interface WorkoutConditions {
-  trainee: Trainee;
+  member: Member;
   intensity: Intensity;
   checkIns: readonly CheckIn[];
 }
 
-/** Returns the exercises of `workout` with their loads, or `undefined` while history is read. */
+/** Returns the exercises of `workout` with their loads. */
 export function useWorkoutTargets(
   workout: PlannedWorkout,
-  { trainee, intensity, checkIns }: WorkoutConditions,
-): SessionExercise[] | undefined {
-  const catalogExercises = workout.exercises.filter(isCatalogExercise);
-  const exercises = applyCheckInsToExercises(catalogExercises, checkIns, trainee);
-  const prescriptions = usePrescriptions({ exercises, intensity, checkIns });
-  return prescriptions && fitToSessionLength(prescriptions, trainee.sessionMin);
+  { member, intensity, checkIns }: WorkoutConditions,
+): SessionExercise[] {
+  const context = useLoadContext(checkIns);
+  return prescribeWorkout(workout, intensity, {
+    ...context,
+    member: { ...context.member, ...member },
+  });
 }

@@ -1,24 +1,23 @@
 import type { SetValues } from '@fettle/domain/loads';
+import { findLastSet, type SetLog, type TrainingSession } from '@fettle/domain/training-records';
 import {
   createCursor,
   type CurrentSet,
   type ExerciseLog,
   findCurrentSet,
-  findLastSet,
   findRest,
   listExerciseLogs,
   measureActivity,
   type Rest,
   type SessionActivity,
-  type SetLog,
   type SetTimer,
-  type TrainingSession,
   type WorkoutCursor,
 } from '@fettle/domain/workout';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { useServices } from '../../providers/services-context.ts';
 import type { LocalValue } from '../../storage/local-value-store.ts';
 import { useLocalValue } from '../useLocalValue.ts';
+import { useCatalog } from './useCatalog.ts';
 import { useTimerValue } from './useTimerValue.ts';
 
 const WORKOUT_CURSOR: LocalValue<WorkoutCursor | null> = {
@@ -54,7 +53,7 @@ export function useActiveWorkout(
   const { store } = useUserSession();
   const [storedCursor, saveCursor] = useLocalValue(WORKOUT_CURSOR);
 
-  const exerciseLogs = listExerciseLogs(session, setLogs);
+  const exerciseLogs = listExerciseLogs(session, setLogs, useCatalog());
   const lastSet = findLastSet(setLogs);
   const anchorId = lastSet?.id ?? session.id;
   const cursor = storedCursor?.anchorId === anchorId ? storedCursor : createCursor(anchorId);

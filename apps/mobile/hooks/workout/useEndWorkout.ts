@@ -1,7 +1,8 @@
-import { finishSession, type TrainingSession } from '@fettle/domain/workout';
+import type { TrainingSession } from '@fettle/domain/training-records';
+import { finishSession } from '@fettle/domain/workout';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { useServices } from '../../providers/services-context.ts';
-import { loadTrainingHistory, updateSession } from './session-store.ts';
+import { updateSession } from './session-store.ts';
 import { TIMER_NOTIFICATION_ID } from './useTimerAlert.ts';
 
 interface EndWorkout {
@@ -14,9 +15,8 @@ export function useEndWorkout(session: TrainingSession): EndWorkout {
   const { store } = useUserSession();
   return {
     async finishWorkout() {
-      const history = await loadTrainingHistory(store);
-      await updateSession(store, session, (stored) =>
-        finishSession(stored, history, clock.getCurrentTime()),
+      await updateSession(store, session, (stored, setLogs) =>
+        finishSession(stored, setLogs, clock.getCurrentTime()),
       );
       await notifications.cancelNotification(TIMER_NOTIFICATION_ID);
     },

@@ -1,11 +1,6 @@
 import type { Exercise } from '@fettle/domain/exercises';
-import {
-  type ExerciseSetting,
-  findSetting,
-  getLoadLimits,
-  type LoadLimits,
-  type SetTarget,
-} from '@fettle/domain/loads';
+import { findSetting, getLoadLimits, type LoadLimits } from '@fettle/domain/loads';
+import type { ExerciseSetting, SetTarget } from '@fettle/domain/training-records';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { useServices } from '../../providers/services-context.ts';
 import { useProfile } from '../useProfile.ts';

@@ -1,4 +1,4 @@
-import { listFinishedSessions, type TrainingSession } from '@fettle/domain/workout';
+import { listFinishedSessions, type TrainingSession } from '@fettle/domain/training-records';
 import { useState } from 'react';
 import { useLatestRecords } from '../useRecords.ts';
 

@@ -1,10 +1,12 @@
 import type { Exercise } from '@fettle/domain/exercises';
 import {
-  addSessionExercise,
-  applySessionCheckIns,
   type CheckIn,
   MAX_SESSION_EXERCISE_COUNT,
   MAX_SET_NO,
+} from '@fettle/domain/training-records';
+import {
+  addSessionExercise,
+  applySessionCheckIns,
   setExerciseSkipped,
   swapSessionExercise,
 } from '@fettle/domain/workout';
@@ -12,7 +14,7 @@ import { useUserSession } from '../../providers/auth-context.ts';
 import { type Toast, useToasts } from '../../providers/toast-context.ts';
 import { updateSession } from './session-store.ts';
 import type { ActiveWorkout } from './useActiveWorkout.ts';
-import { useLoadContextReader } from './useLoadContext.ts';
+import { useLoadContext } from './useLoadContext.ts';
 
 const EXERCISE_LIMIT_TOAST: Toast = {
   message: `A workout holds at most ${MAX_SESSION_EXERCISE_COUNT} exercises.`,
@@ -38,23 +40,21 @@ export function useSessionEdits({
   selectExercise,
 }: ActiveWorkout): SessionEdits {
   const { store } = useUserSession();
-  const readLoadContext = useLoadContextReader();
+  const context = useLoadContext(session.adjustments);
   const { showToast } = useToasts();
   const isFull = session.exercises.length >= MAX_SESSION_EXERCISE_COUNT;
 
   return {
     async addExercise(exercise) {
       if (isFull) return showToast(EXERCISE_LIMIT_TOAST);
-      const context = await readLoadContext(session.adjustments);
-      await updateSession(store, session, (stored) =>
-        addSessionExercise(stored, exercise, context),
+      await updateSession(store, session, (stored, setLogs) =>
+        addSessionExercise(stored, exercise, { ...context, setLogs }),
       );
     },
     async swapExercise(replacedCode, exercise) {
       if (isFull) return showToast(EXERCISE_LIMIT_TOAST);
-      const context = await readLoadContext(session.adjustments);
-      await updateSession(store, session, (stored) =>
-        swapSessionExercise(stored, replacedCode, exercise, context),
+      await updateSession(store, session, (stored, setLogs) =>
+        swapSessionExercise(stored, replacedCode, exercise, { ...context, setLogs }),
       );
       await selectExercise(exercise.code);
     },
@@ -71,8 +71,9 @@ export function useSessionEdits({
       await selectExercise(code);
     },
     async applyCheckIns(checkIns) {
-      const context = await readLoadContext(checkIns);
-      await updateSession(store, session, (stored) => applySessionCheckIns(stored, context));
+      await updateSession(store, session, (stored, setLogs) =>
+        applySessionCheckIns(stored, { ...context, checkIns, setLogs }),
+      );
       await selectExercise(null);
     },
   };

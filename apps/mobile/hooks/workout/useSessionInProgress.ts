@@ -1,5 +1,5 @@
 import { sortByKey } from '@fettle/domain/common';
-import type { TrainingSession } from '@fettle/domain/workout';
+import type { TrainingSession } from '@fettle/domain/training-records';
 import { useLatestRecords } from '../useRecords.ts';
 
 /** Returns the newest unfinished session. There can be several after two phones have synced. */

@@ -1,5 +1,5 @@
 import { getMonth } from '@fettle/domain/common';
-import type { SetLog, TrainingSession } from '@fettle/domain/workout';
+import type { SetLog, TrainingSession } from '@fettle/domain/training-records';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useUserSession } from '../../providers/auth-context.ts';

@@ -1,5 +1,5 @@
 import { toLocalDate } from '@fettle/domain/common';
-import type { TrainingSession } from '@fettle/domain/workout';
+import type { TrainingSession } from '@fettle/domain/training-records';
 import { router } from 'expo-router';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { useServices } from '../../providers/services-context.ts';
@@ -24,7 +24,6 @@ export function useStartWorkout(): (workout: NewWorkout) => Promise<void> {
       startedAt: currentTime.toISOString(),
       finishedAt: null,
       idleMin: 0,
-      knownCodes: null,
     });
     router.navigate(`/workout/${id}`);
   };

@@ -1,11 +1,11 @@
-import type { TargetOverride } from '@fettle/domain/loads';
 import type {
   CheckIn,
   Intensity,
   SessionExercise,
   SetLog,
+  TargetOverride,
   TrainingSession,
-} from '@fettle/domain/workout';
+} from '@fettle/domain/training-records';
 import {
   date,
   doublePrecision,
@@ -33,7 +33,7 @@ export const trainingSessions = pgTable(
     startedAt: instant().notNull(),
     finishedAt: instant(),
     idleMin: integer().notNull(),
-    knownCodes: text().array(),
+    note: text(),
   },
   (table) => buildRecordIndexes('training_sessions', table),
 );

@@ -1,16 +1,16 @@
 import { expect, test } from 'vitest';
 import {
-  buildTrainee,
+  buildMember,
   buildWeekPlanInput,
   listPlanCodes,
   listPlanWorkouts,
 } from '../../../../test/support/records/planning.ts';
 import { buildSetLog } from '../../../../test/support/records/workout.ts';
-import { estimateWorkoutSeconds, type Trainee } from '../planning/index.ts';
+import { estimateWorkoutSeconds, type Member } from '../planning/index.ts';
 import { buildAiPlanRequest, buildValidAiPlanSchema, planWeekWithAi } from './index.ts';
 
 const BARBELL_CODES = ['backSquat', 'benchPress', 'barbellRow', 'deadlift'];
-const trainee = buildTrainee({
+const member = buildMember({
   trainingWeekdays: ['monday', 'thursday'],
   equipment: ['barbell', 'bench'],
 });
@@ -19,16 +19,16 @@ function buildAiPlan(...workouts: string[][]) {
   return { workouts: workouts.map((exerciseCodes) => ({ exerciseCodes })) };
 }
 
-function planBarbellWeek(overrides: Partial<Trainee>) {
+function planBarbellWeek(overrides: Partial<Member>) {
   return planWeekWithAi(
-    buildWeekPlanInput({ ...trainee, ...overrides }),
+    buildWeekPlanInput({ ...member, ...overrides }),
     buildAiPlan(BARBELL_CODES, BARBELL_CODES),
   );
 }
 
 test('a request has preferences and activity, but no age, screening or test result', () => {
-  const screenedTrainee: Trainee = {
-    ...trainee,
+  const screenedMember: Member = {
+    ...member,
     screeningFlags: ['pregnancy'],
     medications: [{ rxcui: null, name: 'semaglutide', classes: ['glp1'] }],
     weakestDomain: 'bodyComposition',
@@ -39,7 +39,7 @@ test('a request has preferences and activity, but no age, screening or test resu
     buildSetLog({ kg: 65, rpe: 8 }),
   ];
 
-  expect(buildAiPlanRequest(screenedTrainee, sets)).toEqual({
+  expect(buildAiPlanRequest(screenedMember, sets)).toEqual({
     goalPath: 'general',
     equipment: ['barbell', 'bench'],
     sessionMin: 45,
@@ -56,7 +56,7 @@ test.each([
   ['each workout must have a multi-joint lift', [['plank', 'birdDog', 'calfRaise']]],
   ['chest must be in 2 workouts, got 1', [['backSquat', 'barbellRow', 'deadlift']]],
 ])('validation reports "%s"', (expected, otherWorkouts) => {
-  const schema = buildValidAiPlanSchema(buildAiPlanRequest(trainee, []));
+  const schema = buildValidAiPlanSchema(buildAiPlanRequest(member, []));
 
   expect(
     schema.safeParse(buildAiPlan(BARBELL_CODES, ...otherWorkouts)).error?.issues[0]?.message,

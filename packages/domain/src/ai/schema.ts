@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { buildNumberSchema, buildTextSchema, codeSchema } from '../common/index.ts';
 import { EXERCISES, findExercise } from '../exercises/index.ts';
 import { profileSchema } from '../profile/index.ts';
-import { loadKgSchema } from '../workout/schema.ts';
+import { loadKgSchema } from '../training-records/index.ts';
 
 export const AI_REQUEST_TIMEOUT_MS = 10_000;
 export const AI_LIFT_COUNT_RANGE = { min: 3, max: 8 };

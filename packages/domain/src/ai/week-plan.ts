@@ -1,7 +1,7 @@
 import { type Exercise, getExercise } from '../exercises/index.ts';
+import type { Member } from '../planning/member.ts';
 import type { PlanDraft } from '../planning/schema.ts';
 import { selectClosestExercise } from '../planning/selection.ts';
-import type { Trainee } from '../planning/trainee.ts';
 import { planWeekFromSelections, type WeekPlanInput } from '../planning/week-plan.ts';
 import { nameBodyRegion } from '../planning/workouts.ts';
 import type { AiPlan } from './schema.ts';
@@ -9,10 +9,10 @@ import type { AiPlan } from './schema.ts';
 const WORKOUT_LETTERS = 'ABCDEF';
 
 /** The model knows neither age nor screening, so a lift that does not suit them is replaced. */
-function selectSuitableLifts(codes: readonly string[], trainee: Trainee): Exercise[] {
+function selectSuitableLifts(codes: readonly string[], member: Member): Exercise[] {
   const lifts: Exercise[] = [];
   for (const code of codes) {
-    const lift = selectClosestExercise(getExercise(code), trainee, lifts);
+    const lift = selectClosestExercise(getExercise(code), member, lifts);
     if (lift) lifts.push(lift);
   }
   return lifts;
@@ -22,7 +22,7 @@ function selectSuitableLifts(codes: readonly string[], trainee: Trainee): Exerci
 export function planWeekWithAi(input: WeekPlanInput, aiPlan: AiPlan): PlanDraft {
   const workoutCounts = new Map<string, number>();
   const selections = aiPlan.workouts.map(({ exerciseCodes }) => {
-    const lifts = selectSuitableLifts(exerciseCodes, input.trainee);
+    const lifts = selectSuitableLifts(exerciseCodes, input.member);
     const region = nameBodyRegion(lifts);
     const letterIndex = workoutCounts.get(region) ?? 0;
     workoutCounts.set(region, letterIndex + 1);

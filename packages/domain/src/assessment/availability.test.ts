@@ -1,26 +1,26 @@
 import { expect, test } from 'vitest';
-import { buildParticipant } from '../../../../test/support/records/assessment.ts';
+import { buildTestMember } from '../../../../test/support/records/assessment.ts';
 import { SCREENING_QUESTIONS, SEXES } from '../profile/index.ts';
 import {
+  type AssessedMember,
   listScorableTests,
   listTestOffers,
   resolveTestOffer,
   selectTestProtocols,
-  type TestParticipant,
 } from './availability.ts';
 import { getFitnessTest } from './catalog/index.ts';
 import { FITNESS_DOMAINS, type FitnessDomain, type TestCode } from './fitness-test.ts';
 
-function listOfferedCodes(domain: FitnessDomain, overrides: Partial<TestParticipant>) {
-  return listTestOffers(domain, buildParticipant(overrides))
+function listOfferedCodes(domain: FitnessDomain, overrides: Partial<AssessedMember>) {
+  return listTestOffers(domain, buildTestMember(overrides))
     .filter((offer) => offer.protocols.length > 0)
     .map((offer) => offer.test.code);
 }
 
-function resolveOffer(testCode: TestCode, overrides: Partial<TestParticipant>) {
+function resolveOffer(testCode: TestCode, overrides: Partial<AssessedMember>) {
   const { protocols, exclusion } = resolveTestOffer(
     getFitnessTest(testCode),
-    buildParticipant(overrides),
+    buildTestMember(overrides),
   );
   return { variants: protocols.map((protocol) => protocol.variant), exclusion };
 }
@@ -36,7 +36,7 @@ test.each(FITNESS_DOMAINS)('every adult is offered a %s test, even with every fl
 });
 
 test.each(FITNESS_DOMAINS)('%s tests without equipment are listed first', (domain) => {
-  const equipmentFlags = listTestOffers(domain, buildParticipant()).map((offer) =>
+  const equipmentFlags = listTestOffers(domain, buildTestMember()).map((offer) =>
     Math.sign(offer.test.protocols[0].equipment.length),
   );
 
@@ -67,7 +67,7 @@ test.each([
   [40, []],
   [70, ['pushUp']],
 ])('the strength tests listed as excluded at age %d are %j', (age, expected) => {
-  const offers = listTestOffers('strength', buildParticipant({ age }));
+  const offers = listTestOffers('strength', buildTestMember({ age }));
 
   expect(offers.filter((offer) => offer.exclusion).map((offer) => offer.test.code)).toEqual(
     expected,
@@ -77,7 +77,7 @@ test.each([
 test('a fixed variant applies to any sex and needs no norms', () => {
   const offer = selectTestProtocols(
     getFitnessTest('pushUp'),
-    buildParticipant({ age: 75 }),
+    buildTestMember({ age: 75 }),
     'knees',
   );
 
@@ -100,5 +100,5 @@ test('pregnancy hides the eyes-closed balance test and says why', () => {
 });
 
 test('no cardio test can be scored at 40 with a beta blocker', () => {
-  expect(listScorableTests('cardio', buildParticipant({ flags: ['betaBlocker'] }))).toEqual([]);
+  expect(listScorableTests('cardio', buildTestMember({ flags: ['betaBlocker'] }))).toEqual([]);
 });

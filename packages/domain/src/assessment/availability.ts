@@ -16,7 +16,7 @@ import {
 import { getMinNormAge, listNormTables } from './norms.ts';
 import type { UnscoredReason } from './schema.ts';
 
-export interface TestParticipant extends TestSubject {
+export interface AssessedMember extends TestSubject {
   weightKg: number;
   flags: ScreeningFlag[];
 }
@@ -29,7 +29,7 @@ export interface TestOffer {
   exclusion: string | null;
 }
 
-export function buildTestParticipant(profile: Profile, age: number): TestParticipant {
+export function buildAssessedMember(profile: Profile, age: number): AssessedMember {
   const { sex, heightCm, weightKg } = profile;
   return { sex, age, heightCm, weightKg, flags: listScreeningFlags(profile) };
 }
@@ -47,7 +47,7 @@ function describeExclusion(protocol: TestProtocol, flags: ScreeningFlag[]): stri
 /** Selects protocols by `fixedVariant` or else by sex, and applies the safety rules. */
 export function selectTestProtocols(
   test: FitnessTest,
-  { sex, age, flags }: TestParticipant,
+  { sex, age, flags }: AssessedMember,
   fixedVariant: TestVariant | null = null,
 ): TestOffer {
   if (test.ageLimit && age > test.ageLimit.maxAge) {
@@ -64,23 +64,23 @@ export function selectTestProtocols(
   return { test, protocols, exclusion: excluded ? describeExclusion(excluded, flags) : null };
 }
 
-/** Like `selectTestProtocols`, but also requires norms for the participant's age. */
-export function resolveTestOffer(test: FitnessTest, participant: TestParticipant): TestOffer {
-  if (listNormTables(test.code, participant.age).length === 0) {
+/** Like `selectTestProtocols`, but also requires norms for the member's age. */
+export function resolveTestOffer(test: FitnessTest, member: AssessedMember): TestOffer {
+  if (listNormTables(test.code, member.age).length === 0) {
     return {
       test,
       protocols: [],
       exclusion: 'There’s no comparison data for your age.',
     };
   }
-  return selectTestProtocols(test, participant);
+  return selectTestProtocols(test, member);
 }
 
 /** Returns an offer for each test of `domain`, except those whose norms begin at a later age. */
-export function listTestOffers(domain: FitnessDomain, participant: TestParticipant): TestOffer[] {
+export function listTestOffers(domain: FitnessDomain, member: AssessedMember): TestOffer[] {
   return FITNESS_TESTS.filter((test) => test.domain === domain)
-    .filter((test) => getMinNormAge(test.code) <= participant.age)
-    .map((test) => resolveTestOffer(test, participant));
+    .filter((test) => getMinNormAge(test.code) <= member.age)
+    .map((test) => resolveTestOffer(test, member));
 }
 
 /** Returns the screening flag that leaves every result of `protocol` unscored, if any. */
@@ -97,23 +97,20 @@ export function findScreeningReason(
 /** Returns the screening flag that leaves an offered test of `domain` unscored, if any. */
 export function findDomainScreeningReason(
   domain: FitnessDomain,
-  participant: TestParticipant,
+  member: AssessedMember,
 ): UnscoredReason | undefined {
-  return listTestOffers(domain, participant)
+  return listTestOffers(domain, member)
     .flatMap(({ test, protocols }) =>
-      protocols.map((protocol) => findScreeningReason(test, protocol, participant.flags)),
+      protocols.map((protocol) => findScreeningReason(test, protocol, member.flags)),
     )
     .find((reason) => reason !== null);
 }
 
 /** Returns the offered tests of `domain` that can give a score, in order of preference. */
-export function listScorableTests(
-  domain: FitnessDomain,
-  participant: TestParticipant,
-): FitnessTest[] {
-  return listTestOffers(domain, participant)
+export function listScorableTests(domain: FitnessDomain, member: AssessedMember): FitnessTest[] {
+  return listTestOffers(domain, member)
     .filter(({ test, protocols }) =>
-      protocols.some((protocol) => findScreeningReason(test, protocol, participant.flags) === null),
+      protocols.some((protocol) => findScreeningReason(test, protocol, member.flags) === null),
     )
     .map((offer) => offer.test);
 }

@@ -5,7 +5,7 @@ import {
   sortByKey,
   toLocalDate,
 } from '../common/index.ts';
-import { selectTestProtocols, type TestParticipant } from './availability.ts';
+import { type AssessedMember, selectTestProtocols } from './availability.ts';
 import type { FitnessDomain, FitnessTest } from './fitness-test.ts';
 import type { DomainStatus } from './overview.ts';
 import type { AssessmentResult } from './schema.ts';
@@ -52,12 +52,7 @@ export function listPendingTests(steps: readonly CheckUpStep[]): FitnessTest[] {
 }
 
 /** Returns the equipment of the first protocol of each of `tests`, without duplicates. */
-export function listTestEquipment(
-  tests: readonly FitnessTest[],
-  participant: TestParticipant,
-): string[] {
-  const protocols = tests.flatMap(
-    (test) => selectTestProtocols(test, participant).protocols[0] ?? [],
-  );
+export function listTestEquipment(tests: readonly FitnessTest[], member: AssessedMember): string[] {
+  const protocols = tests.flatMap((test) => selectTestProtocols(test, member).protocols[0] ?? []);
   return [...new Set(protocols.flatMap((protocol) => protocol.equipment))];
 }

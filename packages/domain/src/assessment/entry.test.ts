@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { buildParticipant } from '../../../../test/support/records/assessment.ts';
+import { buildTestMember } from '../../../../test/support/records/assessment.ts';
 import { getFitnessTest, getTestProtocol } from './catalog/index.ts';
 import { evaluateTestEntry, type TestEntry, type TestEntryContext } from './entry.ts';
 import type { TestCode } from './fitness-test.ts';
@@ -14,7 +14,7 @@ function evaluateEntry(
   return evaluateTestEntry(entry, {
     test: fitnessTest,
     protocol: fitnessTest.protocols[0],
-    subject: buildParticipant(),
+    subject: buildTestMember(),
     unitSystem: 'metric',
     ...overrides,
   });

@@ -2,8 +2,8 @@ import { describe, expect, test } from 'vitest';
 import {
   buildAssessmentResult,
   buildDomainScores,
-  buildParticipant,
   buildScoredResult,
+  buildTestMember,
 } from '../../../../test/support/records/assessment.ts';
 import { TEST_DATE, TEST_INSTANT } from '../../../../test/support/records/common.ts';
 import { isCheckUpExpired, listCheckUpSteps, listPendingTests } from './check-up.ts';
@@ -13,8 +13,8 @@ import type { AssessmentResult } from './schema.ts';
 
 const CHECK_UP = { startedAt: TEST_INSTANT, skippedDomains: [] };
 
-function computeOverview(results: AssessmentResult[], participant = buildParticipant()) {
-  return computeAssessmentOverview(results, participant, TEST_DATE);
+function computeOverview(results: AssessmentResult[], member = buildTestMember()) {
+  return computeAssessmentOverview(results, member, TEST_DATE);
 }
 
 describe('suggestions', () => {
@@ -25,7 +25,7 @@ describe('suggestions', () => {
   test('a domain that screening leaves unscored is not suggested', () => {
     const overview = computeOverview(
       buildDomainScores([60]),
-      buildParticipant({ flags: ['betaBlocker'] }),
+      buildTestMember({ flags: ['betaBlocker'] }),
     );
 
     expect(overview.suggestion?.domain).toBe('flexibility');
@@ -76,10 +76,7 @@ describe('largest gain', () => {
   });
 
   test('it is not in body composition during pregnancy', () => {
-    const overview = computeOverview(
-      [pushUps, highBmi],
-      buildParticipant({ flags: ['pregnancy'] }),
-    );
+    const overview = computeOverview([pushUps, highBmi], buildTestMember({ flags: ['pregnancy'] }));
 
     expect(findLargestGain(overview)?.result).toBe(pushUps);
   });
@@ -117,7 +114,7 @@ describe('check-up', () => {
   });
 
   test('body composition is left out during pregnancy', () => {
-    const { statuses } = computeOverview([], buildParticipant({ flags: ['pregnancy'] }));
+    const { statuses } = computeOverview([], buildTestMember({ flags: ['pregnancy'] }));
 
     expect(listCheckUpSteps(statuses, CHECK_UP)).toContainEqual({
       domain: 'bodyComposition',

@@ -1,5 +1,5 @@
 import { addCalendarDays, groupByKey, type LocalDate, sortByKey } from '../common/index.ts';
-import { listScorableTests, type TestParticipant } from './availability.ts';
+import { type AssessedMember, listScorableTests } from './availability.ts';
 import { findLatestResult } from './domain-scores.ts';
 import { FITNESS_DOMAINS, type FitnessDomain, type FitnessTest } from './fitness-test.ts';
 import { findScoreTarget } from './next-target.ts';
@@ -37,12 +37,12 @@ export interface AssessmentOverview {
 export function computeDomainStatus(
   domain: FitnessDomain,
   domainResults: readonly AssessmentResult[],
-  participant: TestParticipant,
+  member: AssessedMember,
   today: LocalDate,
 ): DomainStatus {
   const latestResult = findLatestResult(domainResults);
   const scoredResult = findLatestResult(domainResults.filter(isScoredResult));
-  const tests = listScorableTests(domain, participant);
+  const tests = listScorableTests(domain, member);
   // Repeating the last test keeps the domain's scores comparable over time.
   const preferredTest = tests.find((test) => test.code === latestResult?.testCode) ?? tests[0];
   const retestOn =
@@ -63,18 +63,18 @@ function suggestDomain(statuses: readonly DomainStatus[]): DomainStatus | undefi
 
 export function computeAssessmentOverview(
   results: readonly AssessmentResult[],
-  participant: TestParticipant,
+  member: AssessedMember,
   today: LocalDate,
 ): AssessmentOverview {
   const resultsByDomain = groupByKey(results, (result) => result.domain);
   const statuses = FITNESS_DOMAINS.map((domain) =>
-    computeDomainStatus(domain, resultsByDomain.get(domain) ?? [], participant, today),
+    computeDomainStatus(domain, resultsByDomain.get(domain) ?? [], member, today),
   );
   const domainScores = statuses.flatMap((status) => status.scoredResult ?? []);
   return {
     statuses,
     domainScores,
-    wellnessAge: deriveWellnessAge(domainScores, participant.age),
+    wellnessAge: deriveWellnessAge(domainScores, member.age),
     testedCount: resultsByDomain.size,
     suggestion: suggestDomain(statuses),
     nextRetestOn: statuses.flatMap((status) => status.retestOn ?? []).sort()[0],

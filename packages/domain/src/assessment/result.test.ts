@@ -1,21 +1,21 @@
 import { expect, test } from 'vitest';
 import {
   buildAssessmentResult,
-  buildParticipant,
+  buildTestMember,
 } from '../../../../test/support/records/assessment.ts';
-import type { TestParticipant } from './availability.ts';
+import type { AssessedMember } from './availability.ts';
 import { getFitnessTest } from './catalog/index.ts';
 import type { TestCode } from './fitness-test.ts';
 import { createAssessmentResult } from './result.ts';
 import { assessmentResultSchema } from './schema.ts';
 
-function createResult(testCode: TestCode, rawValue: number, overrides: Partial<TestParticipant>) {
+function createResult(testCode: TestCode, rawValue: number, overrides: Partial<AssessedMember>) {
   const { variant } = getFitnessTest(testCode).protocols[0];
   return createAssessmentResult({
     id: crypto.randomUUID(),
     testCode,
     outcome: { rawValue, variant, measurements: {}, cameraVerified: false },
-    participant: buildParticipant(overrides),
+    member: buildTestMember(overrides),
     time: new Date('2027-01-07T00:30'),
   });
 }
@@ -30,7 +30,7 @@ test('a result keeps the age, sex, variant and local day that it was scored with
   });
 });
 
-test.each<[TestCode, number, Partial<TestParticipant>, string]>([
+test.each<[TestCode, number, Partial<AssessedMember>, string]>([
   ['bmi', 24, { flags: ['pregnancy'] }, 'pregnancy'],
   ['waistToHeightRatio', 0.5, { flags: ['pregnancy'] }, 'pregnancy'],
   ['restingHeartRate', 60, { flags: ['betaBlocker'] }, 'betaBlocker'],

@@ -1,6 +1,6 @@
 import { toLocalDate } from '../common/index.ts';
 import { computeBmi } from '../profile/index.ts';
-import { findScreeningReason, type TestParticipant } from './availability.ts';
+import { type AssessedMember, findScreeningReason } from './availability.ts';
 import { getFitnessTest, getTestProtocol } from './catalog/index.ts';
 import type { TestOutcome } from './entry.ts';
 import type { FitnessTest, TestCode } from './fitness-test.ts';
@@ -12,19 +12,19 @@ interface CompletedTest {
   id: string;
   testCode: TestCode;
   outcome: TestOutcome;
-  participant: TestParticipant;
+  member: AssessedMember;
   time: Date;
 }
 
 function scoreOutcome(
   test: FitnessTest,
   { rawValue, variant }: TestOutcome,
-  participant: TestParticipant,
+  member: AssessedMember,
 ): Pick<AssessmentResult, 'score' | 'unscoredReason'> {
-  const { sex, age, flags } = participant;
+  const { sex, age, flags } = member;
   const unscoredReason =
     findScreeningReason(test, getTestProtocol(test.code, variant), flags) ??
-    findGuardReason(test.code, rawValue, computeBmi(participant));
+    findGuardReason(test.code, rawValue, computeBmi(member));
   if (unscoredReason !== null) return { score: null, unscoredReason };
 
   const score = computePercentile({ testCode: test.code, rawValue, sex, age, variant });
@@ -36,19 +36,19 @@ export function createAssessmentResult({
   id,
   testCode,
   outcome,
-  participant,
+  member,
   time,
 }: CompletedTest): AssessmentResult {
   const test = getFitnessTest(testCode);
   return {
     ...outcome,
-    ...scoreOutcome(test, outcome, participant),
+    ...scoreOutcome(test, outcome, member),
     id,
     testCode,
     domain: test.domain,
     unit: test.unit,
-    age: participant.age,
-    sex: participant.sex,
+    age: member.age,
+    sex: member.sex,
     takenAt: time.toISOString(),
     takenOn: toLocalDate(time),
     updatedAt: time.toISOString(),

@@ -1,5 +1,5 @@
 import { formatList } from '../common/index.ts';
-import { findScreeningReason, type TestParticipant } from './availability.ts';
+import { type AssessedMember, findScreeningReason } from './availability.ts';
 import { findLatestResult } from './domain-scores.ts';
 import type { TestEntryContext } from './entry.ts';
 import type { FitnessTest, TestProtocol } from './fitness-test.ts';
@@ -11,7 +11,7 @@ import type { AssessmentResult } from './schema.ts';
 export function describeTestOffer(
   test: FitnessTest,
   protocol: TestProtocol,
-  { age, flags }: TestParticipant,
+  { age, flags }: AssessedMember,
 ): string {
   const { equipment } = protocol;
   const requirement = equipment.length === 0 ? 'No equipment' : `Needs ${formatList(equipment)}`;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CHECK_INS } from '../workout/schema.ts';
+import { CHECK_INS } from '../training-records/index.ts';
 
 export const voiceCommandSchema = z.discriminatedUnion('type', [
   z.object({

@@ -1,6 +1,6 @@
 import type { UnitSystem } from '../common/index.ts';
 import type { Exercise } from '../exercises/index.ts';
-import type { CheckIn, SetLog } from '../workout/schema.ts';
+import type { CheckIn, SetLog } from '../training-records/index.ts';
 
 export interface CoachedSet {
   exercise: Pick<Exercise, 'name' | 'measure' | 'loadType' | 'isPerSide'>;

@@ -5,7 +5,7 @@ import {
   getMassUnit,
   type UnitSystem,
 } from '../common/index.ts';
-import type { CheckIn } from '../workout/schema.ts';
+import type { CheckIn } from '../training-records/index.ts';
 import type { CoachedSet, SpokenSet } from './context.ts';
 
 const CHECK_IN_PHRASES: Record<CheckIn, string> = {

@@ -1,5 +1,5 @@
 import { getMassUnit, KILOGRAM, POUND, toMetricValue, type UnitSystem } from '../common/index.ts';
-import { type CheckIn, LOAD_KG_RANGE } from '../workout/schema.ts';
+import { type CheckIn, LOAD_KG_RANGE } from '../training-records/index.ts';
 import type { LogSetCommand, VoiceCommand } from './command.ts';
 import type { CoachContext, CoachedSet, CoachedWorkoutState, SpokenSet } from './context.ts';
 import { describeCheckIns, describeLoggedSet, describeUpcomingSet } from './phrases.ts';

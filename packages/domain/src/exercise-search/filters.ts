@@ -1,5 +1,10 @@
 import { sortByKey } from '../common/index.ts';
-import { type Exercise, EXERCISES, type Muscle } from '../exercises/index.ts';
+import {
+  BUILT_IN_CATALOG,
+  type Exercise,
+  type ExerciseCatalog,
+  type Muscle,
+} from '../exercises/index.ts';
 import { type Equipment, EQUIPMENT_LABELS } from '../profile/index.ts';
 
 export const EXERCISE_CATEGORY_LABELS = {
@@ -73,8 +78,9 @@ function matchesEquipment(
 export function filterExercises(
   { category, equipment }: ExerciseFilter,
   ownedEquipment: readonly Equipment[],
+  catalog: ExerciseCatalog = BUILT_IN_CATALOG,
 ): Exercise[] {
-  const matches = EXERCISES.filter(
+  const matches = catalog.exercises.filter(
     (exercise) =>
       (category === null || getExerciseCategory(exercise) === category) &&
       matchesEquipment(exercise, equipment, ownedEquipment),

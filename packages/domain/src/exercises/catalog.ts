@@ -26,18 +26,28 @@ export const EXERCISES: readonly Exercise[] = [
   ...MOBILITY_EXERCISES,
 ];
 
-const EXERCISES_BY_CODE = new Map(EXERCISES.map((exercise) => [exercise.code, exercise]));
-
-export function findExercise(code: string): Exercise | undefined {
-  return EXERCISES_BY_CODE.get(code);
+/** The exercises that one member can use. */
+export interface ExerciseCatalog {
+  exercises: readonly Exercise[];
+  /** False for a code in a record that a newer version of the app has synced. */
+  hasExercise: (code: string) => boolean;
+  findExercise: (code: string) => Exercise | undefined;
+  /** Returns a placeholder if `code` is not in the catalog, so that its records stay usable. */
+  getExercise: (code: string) => Exercise;
 }
 
-/** False for a code in a record that a newer version of the app has synced. */
-export function isCatalogExercise({ code }: Pick<Exercise, 'code'>): boolean {
-  return EXERCISES_BY_CODE.has(code);
+export function createCatalog(ownExercises: readonly Exercise[]): ExerciseCatalog {
+  const exercises = [...EXERCISES, ...ownExercises];
+  const exercisesByCode = new Map(exercises.map((exercise) => [exercise.code, exercise]));
+  return {
+    exercises,
+    hasExercise: (code) => exercisesByCode.has(code),
+    findExercise: (code) => exercisesByCode.get(code),
+    getExercise: (code) => exercisesByCode.get(code) ?? buildUnknownExercise(code),
+  };
 }
 
-/** Returns a placeholder if `code` is not in the catalog, so that its records stay usable. */
-export function getExercise(code: string): Exercise {
-  return findExercise(code) ?? buildUnknownExercise(code);
-}
+export const BUILT_IN_CATALOG = createCatalog([]);
+
+/** For a code that the source names. A code from a record needs the member's catalog. */
+export const { findExercise, getExercise } = BUILT_IN_CATALOG;

@@ -59,6 +59,8 @@ export interface Exercise {
   cues: readonly string[];
   easierCode?: string;
   harderCode?: string;
+  /** True for the substitute of an exercise that the catalog lacks. */
+  isPlaceholder?: boolean;
 }
 
 export function hasLoad(exercise: Exercise): boolean {

@@ -12,5 +12,6 @@ export function buildUnknownExercise(code: string): Exercise {
     muscles: ['core'],
     loadType: 'cable',
     cues: [],
+    isPlaceholder: true,
   });
 }

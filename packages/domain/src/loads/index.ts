@@ -1,13 +1,19 @@
-export * from './calibration.ts';
-export * from './context.ts';
-export * from './format.ts';
-export * from './history.ts';
-export { findSetting, getLoadLimits, getStepRange, type LoadLimits } from './limits.ts';
-export * from './key-lifts.ts';
-export * from './next-load.ts';
-export * from './next-options.ts';
-export * from './plates.ts';
-export * from './prescription.ts';
-export * from './schema.ts';
-export * from './target-change.ts';
-export * from './warm-ups.ts';
+export * from './available/calibration.ts';
+export {
+  findSetting,
+  getLoadLimits,
+  getStepRange,
+  getTargetRange,
+  type LoadLimits,
+} from './available/limits.ts';
+export * from './available/next-load.ts';
+export * from './available/plates.ts';
+export * from './available/warm-ups.ts';
+export { REP_STEPS } from './next-target/next-reps.ts';
+export * from './next-target/outcome.ts';
+export * from './prescription/context.ts';
+export * from './prescription/key-lifts.ts';
+export * from './prescription/next-options.ts';
+export * from './prescription/prescription.ts';
+export * from './prescription/target-change.ts';
+export * from './prescription/workout-targets.ts';

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { buildTrainee } from '../../../../test/support/records/planning.ts';
+import { buildMember } from '../../../../test/support/records/planning.ts';
 import { buildSessionExercise } from '../../../../test/support/records/workout.ts';
-import type { CheckIn } from '../workout/schema.ts';
-import { applyCheckInsToExercises, type Trainee } from './index.ts';
+import type { CheckIn } from '../training-records/index.ts';
+import { applyCheckInsToExercises, type Member } from './index.ts';
 
 const exercises = ['backSquat', 'benchPress', 'barbellRow'].map((code) =>
   buildSessionExercise({ code }),
@@ -10,10 +10,10 @@ const exercises = ['backSquat', 'benchPress', 'barbellRow'].map((code) =>
 
 function adaptCodes(
   checkIns: CheckIn[],
-  trainee: Partial<Trainee> = {},
+  member: Partial<Member> = {},
   completedCodes: string[] = [],
 ) {
-  return applyCheckInsToExercises(exercises, checkIns, buildTrainee(trainee), completedCodes).map(
+  return applyCheckInsToExercises(exercises, checkIns, buildMember(member), completedCodes).map(
     ({ code }) => code,
   );
 }

@@ -1,14 +1,14 @@
 import type { LocalDate } from '../common/index.ts';
-import { type Exercise, getExercise } from '../exercises/index.ts';
-import type { CheckIn, Intensity, PlannedExercise } from '../workout/schema.ts';
+import { BUILT_IN_CATALOG, type Exercise, type ExerciseCatalog } from '../exercises/index.ts';
+import type { CheckIn, Intensity, PlannedExercise } from '../training-records/index.ts';
 import { planConditioningExercise } from './conditioning.ts';
 import { isExerciseAllowed } from './eligibility.ts';
+import type { Member } from './member.ts';
 import { isLift, isSameMovement } from './movements.ts';
 import type { PlanDraft } from './schema.ts';
 import { fillSlots, selectClosestExercise } from './selection.ts';
 import type { Slot } from './slots.ts';
 import { planExercise } from './targets.ts';
-import type { Trainee } from './trainee.ts';
 
 const MOBILITY_SET_COUNT = 2;
 const UPPER_MOBILITY_SLOTS: Slot[] = ['shoulderMobility', 'spineMobility'];
@@ -32,48 +32,49 @@ interface Replacement {
 function replaceExercises(
   exercises: readonly PlannedExercise[],
   { shouldReplace, findReplacement }: Replacement,
-  trainee: Trainee,
+  member: Member,
   completed: readonly Exercise[],
+  catalog: ExerciseCatalog,
 ): PlannedExercise[] {
   const unchangedExercises = exercises
-    .map(({ code }) => getExercise(code))
+    .map(({ code }) => catalog.getExercise(code))
     .filter((exercise) => !shouldReplace(exercise));
   const selected = [...completed, ...unchangedExercises];
   return exercises.flatMap((planned) => {
-    const exercise = getExercise(planned.code);
+    const exercise = catalog.getExercise(planned.code);
     if (!shouldReplace(exercise)) return [planned];
     const replacement = findReplacement(exercise, selected);
     if (!replacement) return [];
     selected.push(replacement);
     return isLift(replacement)
-      ? [planExercise(replacement, planned, trainee)]
-      : [planConditioningExercise(replacement, trainee)];
+      ? [planExercise(replacement, planned, member)]
+      : [planConditioningExercise(replacement, member)];
   });
 }
 
-function createSoreLegsReplacement(trainee: Trainee): Replacement {
+function createSoreLegsReplacement(member: Member): Replacement {
   return {
     shouldReplace: (exercise) => exercise.isLowerBody,
     findReplacement: (exercise, selected) => {
-      const lifts = isLift(exercise) ? fillSlots(UPPER_BODY_SLOTS, trainee, selected) : [];
+      const lifts = isLift(exercise) ? fillSlots(UPPER_BODY_SLOTS, member, selected) : [];
       const newLift = lifts.find((lift) => !selected.some((other) => isSameMovement(lift, other)));
-      return newLift ?? fillSlots(UPPER_MOBILITY_SLOTS, trainee, selected)[0];
+      return newLift ?? fillSlots(UPPER_MOBILITY_SLOTS, member, selected)[0];
     },
   };
 }
 
-function createDisallowedReplacement(trainee: Trainee): Replacement {
+function createDisallowedReplacement(member: Member): Replacement {
   return {
-    shouldReplace: (exercise) => !isExerciseAllowed(exercise, trainee),
-    findReplacement: (exercise, selected) => selectClosestExercise(exercise, trainee, selected),
+    shouldReplace: (exercise) => !isExerciseAllowed(exercise, member),
+    findReplacement: (exercise, selected) => selectClosestExercise(exercise, member, selected),
   };
 }
 
 /** Returns `member` with the equipment that is available after `checkIns`. */
-export function applyCheckInsToEquipment<Member extends Trainee>(
-  member: Member,
+export function applyCheckInsToEquipment<Input extends Member>(
+  member: Input,
   checkIns: readonly CheckIn[],
-): Member {
+): Input {
   return checkIns.includes('atHome') ? { ...member, equipment: member.homeEquipment } : member;
 }
 
@@ -84,22 +85,39 @@ export function applyCheckInsToEquipment<Member extends Trainee>(
 export function applyCheckInsToExercises(
   exercises: readonly PlannedExercise[],
   checkIns: readonly CheckIn[],
-  member: Trainee,
+  member: Member,
   completedCodes: readonly string[] = [],
+  catalog: ExerciseCatalog = BUILT_IN_CATALOG,
 ): PlannedExercise[] {
-  const trainee = applyCheckInsToEquipment(member, checkIns);
-  const completed = completedCodes.map(getExercise);
+  const equippedMember = applyCheckInsToEquipment(member, checkIns);
+  const completed = completedCodes.map(catalog.getExercise);
 
   let adapted = [...exercises];
   if (checkIns.includes('cold')) {
-    adapted = fillSlots(MOBILITY_SLOTS, trainee, completed).map((exercise) =>
-      planExercise(exercise, { role: 'conditioning', targetSets: MOBILITY_SET_COUNT }, trainee),
+    adapted = fillSlots(MOBILITY_SLOTS, equippedMember, completed).map((exercise) =>
+      planExercise(
+        exercise,
+        { role: 'conditioning', targetSets: MOBILITY_SET_COUNT },
+        equippedMember,
+      ),
     );
   }
   if (checkIns.includes('soreLegs')) {
-    adapted = replaceExercises(adapted, createSoreLegsReplacement(trainee), trainee, completed);
+    adapted = replaceExercises(
+      adapted,
+      createSoreLegsReplacement(equippedMember),
+      equippedMember,
+      completed,
+      catalog,
+    );
   }
-  return replaceExercises(adapted, createDisallowedReplacement(trainee), trainee, completed);
+  return replaceExercises(
+    adapted,
+    createDisallowedReplacement(equippedMember),
+    equippedMember,
+    completed,
+    catalog,
+  );
 }
 
 /** `intensity` must not already include the effect of `checkIns`. */

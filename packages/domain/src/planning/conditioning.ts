@@ -1,15 +1,15 @@
 import { type Exercise, getExercise } from '../exercises/index.ts';
-import type { PlannedExercise } from '../workout/schema.ts';
+import type { PlannedExercise } from '../training-records/index.ts';
 import {
   estimateExerciseSeconds,
   estimateWorkoutSeconds,
   MIN_STEADY_CARDIO_SECONDS,
 } from './duration.ts';
+import { isOlderAdult, type Member } from './member.ts';
 import { isSteadyCardio } from './movements.ts';
 import { fillSlots } from './selection.ts';
 import type { Slot } from './slots.ts';
 import { planExercise } from './targets.ts';
-import { isOlderAdult, type Trainee } from './trainee.ts';
 
 const INTERVAL_SET_COUNT = 4;
 const BALANCE_SET_COUNT = 2;
@@ -20,11 +20,11 @@ function getSetCount(exercise: Exercise): number {
   return exercise.pattern === 'cardio' ? INTERVAL_SET_COUNT : BALANCE_SET_COUNT;
 }
 
-export function planConditioningExercise(exercise: Exercise, trainee: Trainee): PlannedExercise {
+export function planConditioningExercise(exercise: Exercise, member: Member): PlannedExercise {
   return planExercise(
     exercise,
     { role: 'conditioning', targetSets: getSetCount(exercise) },
-    trainee,
+    member,
   );
 }
 
@@ -32,19 +32,19 @@ export function planConditioningExercise(exercise: Exercise, trainee: Trainee): 
 export function planConditioning(
   slots: readonly Slot[],
   planned: readonly PlannedExercise[],
-  trainee: Trainee,
+  member: Member,
 ): PlannedExercise[] {
   const selected = planned.map(({ code }) => getExercise(code));
   const exercises = fillSlots(
-    isOlderAdult(trainee) ? ['balance', ...slots] : slots,
-    trainee,
+    isOlderAdult(member) ? ['balance', ...slots] : slots,
+    member,
     selected,
   );
 
-  let spareSeconds = trainee.sessionMin * 60 - estimateWorkoutSeconds(planned);
+  let spareSeconds = member.sessionMin * 60 - estimateWorkoutSeconds(planned);
   const conditioning: PlannedExercise[] = [];
   for (const exercise of exercises) {
-    const candidate = planConditioningExercise(exercise, trainee);
+    const candidate = planConditioningExercise(exercise, member);
     if (estimateExerciseSeconds(candidate) > spareSeconds) continue;
     conditioning.push(candidate);
     spareSeconds -= estimateExerciseSeconds(candidate);

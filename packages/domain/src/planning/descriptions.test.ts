@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { buildSessionExercise } from '../../../../test/support/records/workout.ts';
+import { BUILT_IN_CATALOG } from '../exercises/index.ts';
 import { describeWorkoutSize, nameAdaptedWorkout } from './descriptions.ts';
 
 test.each([
@@ -10,7 +11,7 @@ test.each([
 ] as const)('%s with %s after the %s check-in is named %s', (name, code, checkIn, expected) => {
   const workout = { name, exercises: [buildSessionExercise({ code })] };
 
-  expect(nameAdaptedWorkout(workout, [checkIn])).toBe(expected);
+  expect(nameAdaptedWorkout(workout, [checkIn], BUILT_IN_CATALOG)).toBe(expected);
 });
 
 test('describes the size of a workout in whole minutes', () => {

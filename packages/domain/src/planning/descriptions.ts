@@ -6,13 +6,13 @@ import {
   type LocalDate,
   sumValues,
 } from '../common/index.ts';
-import { getExercise, isCatalogExercise } from '../exercises/index.ts';
-import type { CheckIn, Intensity } from '../workout/schema.ts';
+import type { ExerciseCatalog } from '../exercises/index.ts';
+import type { CheckIn, Intensity } from '../training-records/index.ts';
 import { estimateWorkoutSeconds } from './duration.ts';
 import type { SessionEffort } from './intensity.ts';
+import type { Member } from './member.ts';
 import type { OfferedWorkout } from './schedule.ts';
 import type { PlannedWorkout } from './schema.ts';
-import type { Trainee } from './trainee.ts';
 
 const MOBILITY_WORKOUT_NAME = 'Gentle mobility';
 
@@ -29,34 +29,42 @@ const EFFORT_SUMMARIES: Record<Intensity, string> = {
   low: 'time to recover',
 };
 
-function estimateMinutes({ exercises }: PlannedWorkout): number {
-  return Math.ceil(estimateWorkoutSeconds(exercises) / 60);
+function estimateMinutes({ exercises }: PlannedWorkout, catalog: ExerciseCatalog): number {
+  return Math.ceil(estimateWorkoutSeconds(exercises, catalog) / 60);
 }
 
 /** True for a workout without main lifts, running or jumping, such as a walk with stretches. */
-export function isEasyWorkout({ exercises }: PlannedWorkout): boolean {
-  return exercises.every(({ role, code }) => role !== 'main' && !getExercise(code).isJumping);
+export function isEasyWorkout({ exercises }: PlannedWorkout, catalog: ExerciseCatalog): boolean {
+  return exercises.every(
+    ({ role, code }) => role !== 'main' && !catalog.getExercise(code).isJumping,
+  );
 }
 
 /** Renames `workout` when `checkIns` replace the work that its name describes. */
-export function nameAdaptedWorkout(workout: PlannedWorkout, checkIns: readonly CheckIn[]): string {
+export function nameAdaptedWorkout(
+  workout: PlannedWorkout,
+  checkIns: readonly CheckIn[],
+  catalog: ExerciseCatalog,
+): string {
   if (checkIns.includes('cold')) return MOBILITY_WORKOUT_NAME;
   if (!checkIns.includes('soreLegs')) return workout.name;
 
   const mainLifts = workout.exercises.filter(({ role }) => role === 'main');
   if (mainLifts.length === 0) return MOBILITY_WORKOUT_NAME;
-  return mainLifts.some(({ code }) => getExercise(code).isLowerBody) ? 'Upper body' : workout.name;
+  return mainLifts.some(({ code }) => catalog.getExercise(code).isLowerBody)
+    ? 'Upper body'
+    : workout.name;
 }
 
 /** Formats `3 exercises · 9 sets · about 35 min`. */
-export function describeWorkoutSize(workout: PlannedWorkout): string {
+export function describeWorkoutSize(workout: PlannedWorkout, catalog: ExerciseCatalog): string {
   const setCount = sumValues(workout.exercises, (exercise) => exercise.targetSets);
-  return `${formatCount(workout.exercises.length, 'exercise')} · ${formatCount(setCount, 'set')} · about ${estimateMinutes(workout)} min`;
+  return `${formatCount(workout.exercises.length, 'exercise')} · ${formatCount(setCount, 'set')} · about ${estimateMinutes(workout, catalog)} min`;
 }
 
 /** Formats `Full body A: 3 exercises, about 35 minutes.` */
-export function describeWorkoutAloud(workout: PlannedWorkout): string {
-  const duration = formatCount(estimateMinutes(workout), 'minute');
+export function describeWorkoutAloud(workout: PlannedWorkout, catalog: ExerciseCatalog): string {
+  const duration = formatCount(estimateMinutes(workout, catalog), 'minute');
   return `${workout.name}: ${formatCount(workout.exercises.length, 'exercise')}, about ${duration}.`;
 }
 
@@ -74,7 +82,8 @@ export function describeLastEffort(
 
 interface SessionContext {
   today: LocalDate;
-  trainee: Pick<Trainee, 'weakestDomain'>;
+  member: Pick<Member, 'weakestDomain'>;
+  catalog: ExerciseCatalog;
   isCapped: boolean;
   /** The workout before it was adapted. */
   workout: PlannedWorkout;
@@ -89,7 +98,7 @@ function describeMove(plannedDate: LocalDate, today: LocalDate): string {
 /** Returns one sentence for each way in which `session` was adapted to the member. */
 export function listSessionNotes(
   session: OfferedWorkout & { adjustments: readonly CheckIn[] },
-  { today, trainee: { weakestDomain }, isCapped, workout }: SessionContext,
+  { today, member: { weakestDomain }, catalog, isCapped, workout }: SessionContext,
 ): string[] {
   const notes: string[] = [];
   const { plannedDate } = session;
@@ -102,7 +111,7 @@ export function listSessionNotes(
     notes.push(`Includes a short block for ${area}, your lowest-scoring area.`);
   }
 
-  const unknownCount = workout.exercises.filter((exercise) => !isCatalogExercise(exercise)).length;
+  const unknownCount = workout.exercises.filter(({ code }) => !catalog.hasExercise(code)).length;
   if (unknownCount > 0) {
     notes.push(`Update Fettle to get ${formatCount(unknownCount, 'more exercise')}.`);
   }

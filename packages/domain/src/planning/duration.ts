@@ -1,6 +1,6 @@
 import { sortByKey, sumValues } from '../common/index.ts';
-import { getExercise, type LoadType } from '../exercises/index.ts';
-import type { PlannedExercise } from '../workout/schema.ts';
+import { BUILT_IN_CATALOG, type ExerciseCatalog, type LoadType } from '../exercises/index.ts';
+import type { PlannedExercise } from '../training-records/index.ts';
 import { isSteadyCardio } from './movements.ts';
 
 const SECONDS_PER_REP = 3;
@@ -12,20 +12,29 @@ function getSetupSeconds(loadType: LoadType): number {
   return loadType === 'none' ? 15 : 45;
 }
 
-export function estimateExerciseSeconds(planned: PlannedExercise): number {
-  const { measure, isPerSide, loadType } = getExercise(planned.code);
+export function estimateExerciseSeconds(
+  planned: PlannedExercise,
+  catalog: ExerciseCatalog = BUILT_IN_CATALOG,
+): number {
+  const { measure, isPerSide, loadType } = catalog.getExercise(planned.code);
   const secondsPerSide = planned.targetReps * (measure === 'reps' ? SECONDS_PER_REP : 1);
   const setSeconds = secondsPerSide * (isPerSide ? 2 : 1) + planned.restSeconds;
   return getSetupSeconds(loadType) + planned.targetSets * setSeconds;
 }
 
-export function estimateWorkoutSeconds(exercises: readonly PlannedExercise[]): number {
-  return sumValues(exercises, estimateExerciseSeconds);
+export function estimateWorkoutSeconds(
+  exercises: readonly PlannedExercise[],
+  catalog: ExerciseCatalog = BUILT_IN_CATALOG,
+): number {
+  return sumValues(exercises, (planned) => estimateExerciseSeconds(planned, catalog));
 }
 
 /** Removes a minute of steady cardio, or else a set of the last exercise with the most sets. */
-function shortenWorkout<Item extends PlannedExercise>(exercises: readonly Item[]): Item[] {
-  const cardio = exercises.find((item) => isSteadyCardio(getExercise(item.code)));
+function shortenWorkout<Item extends PlannedExercise>(
+  exercises: readonly Item[],
+  catalog: ExerciseCatalog,
+): Item[] {
+  const cardio = exercises.find((item) => isSteadyCardio(catalog.getExercise(item.code)));
   if (cardio && cardio.targetReps <= MIN_STEADY_CARDIO_SECONDS) {
     return exercises.filter((item) => item !== cardio);
   }
@@ -46,8 +55,11 @@ function shortenWorkout<Item extends PlannedExercise>(exercises: readonly Item[]
 export function fitToSessionLength<Item extends PlannedExercise>(
   exercises: readonly Item[],
   sessionMin: number,
+  catalog: ExerciseCatalog = BUILT_IN_CATALOG,
 ): Item[] {
   let fitted = [...exercises];
-  while (estimateWorkoutSeconds(fitted) > sessionMin * 60) fitted = shortenWorkout(fitted);
+  while (estimateWorkoutSeconds(fitted, catalog) > sessionMin * 60) {
+    fitted = shortenWorkout(fitted, catalog);
+  }
   return fitted;
 }

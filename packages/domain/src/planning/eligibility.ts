@@ -1,14 +1,14 @@
-import { type Exercise, EXERCISES, isCatalogExercise } from '../exercises/index.ts';
+import { BUILT_IN_CATALOG, type Exercise, type ExerciseCatalog } from '../exercises/index.ts';
 import { hasScreeningFlag } from '../profile/index.ts';
+import { isOlderAdult, isPregnantMember, type Member } from './member.ts';
 import { filterSimilarExercises } from './movements.ts';
-import { isOlderAdult, isPregnantTrainee, type Trainee } from './trainee.ts';
 
-export type ExerciseLimits = Pick<Trainee, 'equipment' | 'screeningFlags'>;
+export type ExerciseLimits = Pick<Member, 'equipment' | 'screeningFlags'>;
 
 /** True when a member may choose `exercise`: they have its equipment, and pregnancy permits it. */
 export function isExerciseAllowed(exercise: Exercise, limits: ExerciseLimits): boolean {
   if (!exercise.equipment.every((item) => limits.equipment.includes(item))) return false;
-  if (!isPregnantTrainee(limits)) return true;
+  if (!isPregnantMember(limits)) return true;
   return !exercise.isSupine && !exercise.isJumping && !exercise.hasFallRisk;
 }
 
@@ -18,16 +18,20 @@ export function isExerciseAllowed(exercise: Exercise, limits: ExerciseLimits): b
  */
 export function isExerciseSuitable(
   exercise: Exercise,
-  limits: ExerciseLimits & Pick<Trainee, 'medications' | 'age'>,
+  limits: ExerciseLimits & Pick<Member, 'medications' | 'age'>,
 ): boolean {
-  if (!isCatalogExercise(exercise) || !isExerciseAllowed(exercise, limits)) return false;
+  if (exercise.isPlaceholder || !isExerciseAllowed(exercise, limits)) return false;
   if (!exercise.isJumping && !exercise.hasFallRisk) return true;
   return !isOlderAdult(limits) && !hasScreeningFlag(limits);
 }
 
 /** Returns the allowed replacements for `exercise`, those of the same movement pattern first. */
-export function listAlternatives(exercise: Exercise, limits: ExerciseLimits): Exercise[] {
-  return filterSimilarExercises(EXERCISES, exercise).filter((candidate) =>
+export function listAlternatives(
+  exercise: Exercise,
+  limits: ExerciseLimits,
+  catalog: ExerciseCatalog = BUILT_IN_CATALOG,
+): Exercise[] {
+  return filterSimilarExercises(catalog.exercises, exercise).filter((candidate) =>
     isExerciseAllowed(candidate, limits),
   );
 }

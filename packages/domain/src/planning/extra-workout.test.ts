@@ -1,9 +1,11 @@
 import { expect, test } from 'vitest';
-import { buildTrainee } from '../../../../test/support/records/planning.ts';
+import { buildHistory } from '../../../../test/support/load-context.ts';
+import { buildMember } from '../../../../test/support/records/planning.ts';
 import {
   buildFinishedWorkout,
   buildSessionExercise,
 } from '../../../../test/support/records/workout.ts';
+import { BUILT_IN_CATALOG } from '../exercises/index.ts';
 import { type OfferedWorkout, planExtraWorkout } from './index.ts';
 
 const overdueSquats: OfferedWorkout = {
@@ -17,11 +19,12 @@ function planAfter(
   overrides: Partial<Parameters<typeof planExtraWorkout>[0]> = {},
 ) {
   const exercises = yesterdayCodes.map((code) => buildSessionExercise({ code }));
-  const { session } = buildFinishedWorkout({ date: '2027-01-06', exercises });
+  const workout = buildFinishedWorkout({ date: '2027-01-06', exercises });
   return planExtraWorkout({
-    trainee: buildTrainee(),
+    member: buildMember(),
     today: '2027-01-07',
-    sessions: [session],
+    catalog: BUILT_IN_CATALOG,
+    history: buildHistory([workout]),
     movableWorkout: null,
     ...overrides,
   });
@@ -37,13 +40,13 @@ test.each([
 });
 
 test('ignores the exercises that were skipped yesterday', () => {
-  const { session } = buildFinishedWorkout({ date: '2027-01-06', sets: [] });
+  const workout = buildFinishedWorkout({ date: '2027-01-06', sets: [] });
 
-  expect(planAfter([], { sessions: [session] }).name).toBe('Full body');
+  expect(planAfter([], { history: buildHistory([workout]) }).name).toBe('Full body');
 });
 
 test('omits the jumps of the sport goal after leg work', () => {
-  const { exercises } = planAfter(['backSquat'], { trainee: buildTrainee({ goalPath: 'sport' }) });
+  const { exercises } = planAfter(['backSquat'], { member: buildMember({ goalPath: 'sport' }) });
 
   expect(exercises.map(({ code }) => code)).not.toContain('jumpSquat');
 });

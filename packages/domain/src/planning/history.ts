@@ -1,8 +1,7 @@
 import { addCalendarDays, getWeekStart, type LocalDate } from '../common/index.ts';
-import { getExercise, hasLoad } from '../exercises/index.ts';
-import type { TrainingSession } from '../workout/schema.ts';
+import { type ExerciseCatalog, hasLoad } from '../exercises/index.ts';
+import { listFamiliarCodes, type Member } from './member.ts';
 import type { PlanDraft } from './schema.ts';
-import { listFamiliarCodes, type Trainee } from './trainee.ts';
 
 const HISTORY_WEEK_COUNT = 3;
 
@@ -11,16 +10,15 @@ export function getPlanningHistoryStart(today: LocalDate): LocalDate {
   return addCalendarDays(getWeekStart(today), -7 * HISTORY_WEEK_COUNT);
 }
 
-export function listPerformedCodes(sessions: readonly TrainingSession[]): string[] {
-  const exercises = sessions.flatMap((session) => session.exercises);
-  return [...new Set(exercises.filter(({ isPerformed }) => isPerformed).map(({ code }) => code))];
-}
-
-/** True when `plan` has loaded lifts, and `trainee` has neither calibrated nor performed any. */
-export function needsCalibration(plan: PlanDraft, trainee: Trainee): boolean {
+/** True when `plan` has loaded lifts, and `member` has neither calibrated nor performed any. */
+export function needsCalibration(
+  plan: PlanDraft,
+  member: Member,
+  catalog: ExerciseCatalog,
+): boolean {
   const exercises = plan.days.flatMap(({ workout }) => workout?.exercises ?? []);
   return (
-    exercises.some(({ code }) => hasLoad(getExercise(code))) &&
-    !listFamiliarCodes(trainee).map(getExercise).some(hasLoad)
+    exercises.some(({ code }) => hasLoad(catalog.getExercise(code))) &&
+    !listFamiliarCodes(member).map(catalog.getExercise).some(hasLoad)
   );
 }

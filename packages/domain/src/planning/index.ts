@@ -18,5 +18,5 @@ export { buildWeekSchedule } from './schedule.ts';
 export type { DayStatus, OfferedWorkout, ScheduledDay, UnplannedDay } from './schedule.ts';
 export * from './schema.ts';
 export { planExercise } from './targets.ts';
-export type { Trainee } from './trainee.ts';
+export type { Member } from './member.ts';
 export { isPlanCurrent, planWeek, type WeekPlanInput } from './week-plan.ts';

@@ -1,18 +1,18 @@
 import { expect, test } from 'vitest';
-import { buildTrainee } from '../../../../test/support/records/planning.ts';
+import { buildMember } from '../../../../test/support/records/planning.ts';
 import {
   buildFinishedWorkout,
   type WorkoutOptions,
 } from '../../../../test/support/records/workout.ts';
 import { decideIntensity, findLastEffort, type IntensityInput } from './intensity.ts';
 
-const injuredTrainee = buildTrainee({ screeningFlags: ['injury'] });
+const injuredMember = buildMember({ screeningFlags: ['injury'] });
 
 function getIntensity(overrides: Partial<IntensityInput>) {
   const defaults = {
     recoveryIntensity: null,
     lastEffort: null,
-    screening: buildTrainee(),
+    screening: buildMember(),
     checkIns: [],
   };
   return decideIntensity({ ...defaults, ...overrides }).intensity;
@@ -44,12 +44,12 @@ test('prefers recovery to effort', () => {
 });
 
 test('caps high at moderate for a screening flag', () => {
-  expect(getIntensity({ recoveryIntensity: 'high', screening: injuredTrainee })).toBe('moderate');
+  expect(getIntensity({ recoveryIntensity: 'high', screening: injuredMember })).toBe('moderate');
 });
 
 test('applies a tired check-in after the cap', () => {
   expect(
-    getIntensity({ recoveryIntensity: 'high', screening: injuredTrainee, checkIns: ['tired'] }),
+    getIntensity({ recoveryIntensity: 'high', screening: injuredMember, checkIns: ['tired'] }),
   ).toBe('low');
 });
 

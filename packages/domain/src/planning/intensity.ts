@@ -1,7 +1,13 @@
 import { sumValues } from '../common/index.ts';
 import { hasScreeningFlag, type ScreeningAnswers } from '../profile/index.ts';
-import { findLastSet, listFinishedSessions } from '../workout/ordering.ts';
-import type { CheckIn, Intensity, SetLog, TrainingSession } from '../workout/schema.ts';
+import {
+  type CheckIn,
+  findLastSet,
+  type Intensity,
+  listFinishedSessions,
+  type SetLog,
+  type TrainingSession,
+} from '../training-records/index.ts';
 import { applyCheckInsToIntensity } from './check-ins.ts';
 
 const MS_PER_HOUR = 3_600_000;

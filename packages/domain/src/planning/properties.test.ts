@@ -5,15 +5,15 @@ import { FITNESS_DOMAINS } from '../assessment/index.ts';
 import { groupByKey, sumValues } from '../common/index.ts';
 import { getExercise } from '../exercises/index.ts';
 import { EQUIPMENT, GOAL_PATHS, SCREENING_QUESTIONS, WEEKDAYS } from '../profile/index.ts';
-import { CHECK_INS, INTENSITIES } from '../workout/schema.ts';
+import { CHECK_INS, INTENSITIES } from '../training-records/index.ts';
 import { GOAL_RULES } from './goals.ts';
 import {
   applyCheckInsToExercises,
   decideIntensity,
   estimateWorkoutSeconds,
+  type Member,
   plannedWorkoutSchema,
   planWeek,
-  type Trainee,
 } from './index.ts';
 
 const RUN_OPTIONS = { numRuns: 400 };
@@ -28,7 +28,7 @@ const MAJOR_MUSCLES = [
   'triceps',
 ] as const;
 
-const traineeFields = {
+const memberFields = {
   goalPath: fc.constantFrom(...GOAL_PATHS),
   equipment: fc.subarray(EQUIPMENT),
   homeEquipment: fc.subarray(EQUIPMENT),
@@ -40,52 +40,52 @@ const traineeFields = {
   weakestDomain: fc.constantFrom(null, ...FITNESS_DOMAINS),
   calibratedCodes: fc.subarray(['backSquat', 'benchPress', 'deadlift', 'barbellRow']),
 };
-const anyTrainee = fc.record<Trainee>(traineeFields);
-const flaggedTrainee = fc.record<Trainee>({
-  ...traineeFields,
+const anyMember = fc.record<Member>(memberFields);
+const flaggedMember = fc.record<Member>({
+  ...memberFields,
   screeningFlags: fc.subarray([...SCREENING_QUESTIONS], { minLength: 1 }),
 });
 const anyCheckIns = fc.subarray([...CHECK_INS]);
 
-function planWorkouts(trainee: Trainee) {
-  return listPlanWorkouts(planWeek(buildWeekPlanInput(trainee)));
+function planWorkouts(member: Member) {
+  return listPlanWorkouts(planWeek(buildWeekPlanInput(member)));
 }
 
-function planExercises(trainee: Trainee) {
-  return planWorkouts(trainee).flatMap(({ exercises }) =>
+function planExercises(member: Member) {
+  return planWorkouts(member).flatMap(({ exercises }) =>
     exercises.map((planned) => ({ ...getExercise(planned.code), ...planned })),
   );
 }
 
-function checkTrainees(checkTrainee: (trainee: Trainee) => void, trainees = anyTrainee) {
-  return fc.assert(fc.property(trainees, checkTrainee), RUN_OPTIONS);
+function checkMembers(checkMember: (member: Member) => void, members = anyMember) {
+  return fc.assert(fc.property(members, checkMember), RUN_OPTIONS);
 }
 
 test('every training day has a valid workout', () =>
-  checkTrainees((trainee) => {
-    const workouts = plannedWorkoutSchema.array().parse(planWorkouts(trainee));
+  checkMembers((member) => {
+    const workouts = plannedWorkoutSchema.array().parse(planWorkouts(member));
 
-    expect(workouts).toHaveLength(trainee.trainingWeekdays.length);
+    expect(workouts).toHaveLength(member.trainingWeekdays.length);
   }));
 
 test('every exercise uses only available equipment', () =>
-  checkTrainees((trainee) => {
-    const usedEquipment = planExercises(trainee).flatMap((exercise) => exercise.equipment);
+  checkMembers((member) => {
+    const usedEquipment = planExercises(member).flatMap((exercise) => exercise.equipment);
 
-    expect(trainee.equipment).toEqual(expect.arrayContaining(usedEquipment));
+    expect(member.equipment).toEqual(expect.arrayContaining(usedEquipment));
   }));
 
 test('every workout fits the session length', () =>
-  checkTrainees((trainee) => {
-    for (const { exercises } of planWorkouts(trainee)) {
-      expect(estimateWorkoutSeconds(exercises)).toBeLessThanOrEqual(trainee.sessionMin * 60);
+  checkMembers((member) => {
+    for (const { exercises } of planWorkouts(member)) {
+      expect(estimateWorkoutSeconds(exercises)).toBeLessThanOrEqual(member.sessionMin * 60);
     }
   }));
 
 test('two days and 90 minutes a week train each major muscle twice', () =>
-  checkTrainees(
-    (trainee) => {
-      const dailyMuscles = planWorkouts(trainee).map(({ exercises }) =>
+  checkMembers(
+    (member) => {
+      const dailyMuscles = planWorkouts(member).map(({ exercises }) =>
         exercises
           .filter(({ role }) => role === 'main')
           .flatMap(({ code }) => getExercise(code).muscles),
@@ -96,34 +96,34 @@ test('two days and 90 minutes a week train each major muscle twice', () =>
       );
       expect(undertrainedMuscles).toEqual([]);
     },
-    anyTrainee.filter(
+    anyMember.filter(
       ({ trainingWeekdays: { length }, sessionMin }) => length >= 2 && length * sessionMin >= 90,
     ),
   ));
 
 test('no muscle exceeds the weekly sets of the goal', () =>
-  checkTrainees((trainee) => {
-    const lifts = planExercises(trainee).filter(
+  checkMembers((member) => {
+    const lifts = planExercises(member).filter(
       ({ role, pattern }) => (role === 'main' || role === 'accessory') && pattern !== 'power',
     );
 
     for (const muscleLifts of groupByKey(lifts, (lift) => lift.muscles[0]).values()) {
       expect(sumValues(muscleLifts, (lift) => lift.targetSets)).toBeLessThanOrEqual(
-        GOAL_RULES[trainee.goalPath].maxWeeklySetsPerMuscle,
+        GOAL_RULES[member.goalPath].maxWeeklySetsPerMuscle,
       );
     }
   }));
 
 test('every workout has a block for the weakest domain', () =>
-  checkTrainees((trainee) => {
-    for (const { exercises } of planWorkouts(trainee)) {
-      expect(exercises.some(({ role }) => role === 'focus')).toBe(trainee.weakestDomain !== null);
+  checkMembers((member) => {
+    for (const { exercises } of planWorkouts(member)) {
+      expect(exercises.some(({ role }) => role === 'focus')).toBe(member.weakestDomain !== null);
     }
   }));
 
 test('a lift has one rep target throughout the week', () =>
-  checkTrainees((trainee) => {
-    const lifts = planExercises(trainee).filter(({ role }) => role !== 'conditioning');
+  checkMembers((member) => {
+    const lifts = planExercises(member).filter(({ role }) => role !== 'conditioning');
 
     for (const entries of groupByKey(lifts, (lift) => lift.code).values()) {
       expect(new Set(entries.map((entry) => entry.targetReps)).size).toBe(1);
@@ -131,15 +131,15 @@ test('a lift has one rep target throughout the week', () =>
   }));
 
 test('a screening flag sets loaded lifts to 10 to 15 reps', () =>
-  checkTrainees((trainee) => {
-    const lifts = planExercises(trainee).filter(({ loadType }) => loadType !== 'none');
+  checkMembers((member) => {
+    const lifts = planExercises(member).filter(({ loadType }) => loadType !== 'none');
 
     expect(lifts.filter(({ targetReps }) => targetReps < 10 || targetReps > 15)).toEqual([]);
-  }, flaggedTrainee));
+  }, flaggedMember));
 
 test('pregnancy excludes supine and jumping work', () =>
-  checkTrainees((trainee) => {
-    const exercises = planExercises({ ...trainee, screeningFlags: ['pregnancy'] });
+  checkMembers((member) => {
+    const exercises = planExercises({ ...member, screeningFlags: ['pregnancy'] });
 
     expect(exercises.filter(({ isSupine, isJumping }) => isSupine || isJumping)).toEqual([]);
   }));
@@ -147,7 +147,7 @@ test('pregnancy excludes supine and jumping work', () =>
 test('a screening flag never gives high intensity', () =>
   fc.assert(
     fc.property(
-      flaggedTrainee,
+      flaggedMember,
       fc.constantFrom(null, ...INTENSITIES),
       anyCheckIns,
       (screening, recoveryIntensity, checkIns) => {
@@ -162,11 +162,9 @@ test('a screening flag never gives high intensity', () =>
 
 test('check-ins leave at least one exercise and no duplicate', () =>
   fc.assert(
-    fc.property(anyTrainee, anyCheckIns, (trainee, checkIns) => {
-      for (const { exercises } of planWorkouts(trainee)) {
-        const codes = applyCheckInsToExercises(exercises, checkIns, trainee).map(
-          ({ code }) => code,
-        );
+    fc.property(anyMember, anyCheckIns, (member, checkIns) => {
+      for (const { exercises } of planWorkouts(member)) {
+        const codes = applyCheckInsToExercises(exercises, checkIns, member).map(({ code }) => code);
 
         expect(codes).not.toEqual([]);
         expect(codes).toEqual([...new Set(codes)]);
@@ -177,11 +175,11 @@ test('check-ins leave at least one exercise and no duplicate', () =>
 
 test('applying check-ins again changes nothing', () =>
   fc.assert(
-    fc.property(anyTrainee, anyCheckIns, (trainee, checkIns) => {
-      for (const { exercises } of planWorkouts(trainee)) {
-        const adapted = applyCheckInsToExercises(exercises, checkIns, trainee);
+    fc.property(anyMember, anyCheckIns, (member, checkIns) => {
+      for (const { exercises } of planWorkouts(member)) {
+        const adapted = applyCheckInsToExercises(exercises, checkIns, member);
 
-        expect(applyCheckInsToExercises(adapted, checkIns, trainee)).toEqual(adapted);
+        expect(applyCheckInsToExercises(adapted, checkIns, member)).toEqual(adapted);
       }
     }),
   ));

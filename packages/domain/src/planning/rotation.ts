@@ -1,4 +1,4 @@
-import type { TrainingSession } from '../workout/schema.ts';
+import type { TrainingSession } from '../training-records/index.ts';
 import { listPendingWorkouts } from './schedule.ts';
 import type { Plan, PlannedWorkout } from './schema.ts';
 

@@ -1,5 +1,5 @@
 import { type LocalDate, sortByKey } from '../common/index.ts';
-import type { TrainingSession } from '../workout/schema.ts';
+import type { TrainingSession } from '../training-records/index.ts';
 import type { Plan, PlannedWorkout } from './schema.ts';
 
 export interface OfferedWorkout extends PlannedWorkout {

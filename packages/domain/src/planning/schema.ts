@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { buildTextSchema, instantSchema, localDateSchema } from '../common/index.ts';
-import { CHECK_INS, plannedExerciseSchema } from '../workout/schema.ts';
+import { CHECK_INS, plannedExerciseSchema } from '../training-records/index.ts';
 
 export const plannedWorkoutSchema = z.object({
   name: buildTextSchema(60),

@@ -1,9 +1,9 @@
 import { type Exercise, getExercise } from '../exercises/index.ts';
 import { hasScreeningFlag } from '../profile/index.ts';
 import { isExerciseSuitable } from './eligibility.ts';
+import { isOlderAdult, isPregnantMember, listFamiliarCodes, type Member } from './member.ts';
 import { filterSimilarExercises, getMovementGroup } from './movements.ts';
 import { type Slot, SLOT_CANDIDATES } from './slots.ts';
-import { isOlderAdult, isPregnantTrainee, listFamiliarCodes, type Trainee } from './trainee.ts';
 
 /** Too hard as a first variant for an older adult or in pregnancy. */
 const INTERMEDIATE_CODES = new Set([
@@ -23,17 +23,17 @@ const INTERMEDIATE_CODES = new Set([
 /** Too hard as a first variant, unless the member trains the same pattern with a barbell. */
 const ADVANCED_CODES = new Set(['pushUp', 'pullUp', 'singleLegGluteBridge', 'bulgarianSplitSquat']);
 
-function prefersDumbbells(trainee: Trainee): boolean {
-  if (!trainee.equipment.includes('dumbbells')) return false;
-  return trainee.goalPath === 'health' || hasScreeningFlag(trainee);
+function prefersDumbbells(member: Member): boolean {
+  if (!member.equipment.includes('dumbbells')) return false;
+  return member.goalPath === 'health' || hasScreeningFlag(member);
 }
 
-function isWithinAbility(exercise: Exercise, trainee: Trainee): boolean {
-  const familiarCodes = listFamiliarCodes(trainee);
+function isWithinAbility(exercise: Exercise, member: Member): boolean {
+  const familiarCodes = listFamiliarCodes(member);
   if (familiarCodes.includes(exercise.code)) return true;
 
-  const needsEasiestVariant = isOlderAdult(trainee) || isPregnantTrainee(trainee);
-  if (exercise.loadType === 'barbell') return !needsEasiestVariant && !prefersDumbbells(trainee);
+  const needsEasiestVariant = isOlderAdult(member) || isPregnantMember(member);
+  if (exercise.loadType === 'barbell') return !needsEasiestVariant && !prefersDumbbells(member);
   if (INTERMEDIATE_CODES.has(exercise.code)) return !needsEasiestVariant;
   if (!ADVANCED_CODES.has(exercise.code)) return true;
   if (needsEasiestVariant) return false;
@@ -52,13 +52,13 @@ function isDuplicate(left: Exercise, right: Exercise): boolean {
 
 function selectCandidate(
   candidates: readonly Exercise[],
-  trainee: Trainee,
+  member: Member,
   selected: readonly Exercise[],
 ): Exercise | undefined {
   return candidates.find(
     (candidate) =>
-      isExerciseSuitable(candidate, trainee) &&
-      isWithinAbility(candidate, trainee) &&
+      isExerciseSuitable(candidate, member) &&
+      isWithinAbility(candidate, member) &&
       !selected.some((exercise) => isDuplicate(exercise, candidate)),
   );
 }
@@ -66,28 +66,28 @@ function selectCandidate(
 /** Returns the best exercise for each slot that has one. None duplicates `selected`. */
 export function fillSlots(
   slots: readonly Slot[],
-  trainee: Trainee,
+  member: Member,
   selected: readonly Exercise[] = [],
 ): Exercise[] {
   const exercises: Exercise[] = [];
   for (const slot of slots) {
     const candidates = SLOT_CANDIDATES[slot].map(getExercise);
-    const exercise = selectCandidate(candidates, trainee, [...selected, ...exercises]);
+    const exercise = selectCandidate(candidates, member, [...selected, ...exercises]);
     if (exercise) exercises.push(exercise);
   }
   return exercises;
 }
 
-/** Returns `exercise` if it suits `trainee`, otherwise the best similar exercise. */
+/** Returns `exercise` if it suits `member`, otherwise the best similar exercise. */
 export function selectClosestExercise(
   exercise: Exercise,
-  trainee: Trainee,
+  member: Member,
   selected: readonly Exercise[],
 ): Exercise | undefined {
   const rankedExercises = Object.values(SLOT_CANDIDATES).flat().map(getExercise);
   return selectCandidate(
     [exercise, ...filterSimilarExercises(rankedExercises, exercise)],
-    trainee,
+    member,
     selected,
   );
 }

@@ -1,11 +1,11 @@
 import { groupByKey, sortByKey, sumValues } from '../common/index.ts';
 import { type Exercise, getExercise, hasLoad, type Muscle } from '../exercises/index.ts';
-import type { PlannedExercise } from '../workout/schema.ts';
+import type { PlannedExercise } from '../training-records/index.ts';
 import { estimateExerciseSeconds } from './duration.ts';
 import { GOAL_RULES } from './goals.ts';
+import type { Member } from './member.ts';
 import { getMovementGroup } from './movements.ts';
 import { planExercise } from './targets.ts';
-import type { Trainee } from './trainee.ts';
 
 const MIN_SET_COUNT = 2;
 /** The fraction of the lifting time that main lifts may take before their rest is shortened. */
@@ -36,15 +36,15 @@ function isMainLift(lift: Exercise, lifts: readonly Exercise[]): boolean {
 function planFullLifts(
   lifts: readonly Exercise[],
   mainRestSeconds: number,
-  trainee: Trainee,
+  member: Member,
 ): PlannedExercise[] {
-  const { mainSetCount, accessorySetCount } = GOAL_RULES[trainee.goalPath];
+  const { mainSetCount, accessorySetCount } = GOAL_RULES[member.goalPath];
   const accessoryRestSeconds = Math.min(mainRestSeconds, MAX_ACCESSORY_REST_SECONDS);
   return lifts.map((lift) => {
     const isMain = isMainLift(lift, lifts);
     const planned = isMain
-      ? planExercise(lift, { role: 'main', targetSets: mainSetCount }, trainee)
-      : planExercise(lift, { role: 'accessory', targetSets: accessorySetCount }, trainee);
+      ? planExercise(lift, { role: 'main', targetSets: mainSetCount }, member)
+      : planExercise(lift, { role: 'accessory', targetSets: accessorySetCount }, member);
     if (!hasLoad(lift) || !getMovementGroup(lift)) return planned;
     return { ...planned, restSeconds: isMain ? mainRestSeconds : accessoryRestSeconds };
   });
@@ -58,13 +58,13 @@ function reduceToMinimumSets(planned: PlannedExercise): PlannedExercise {
 function chooseRestSeconds(
   lifts: readonly Exercise[],
   availableSeconds: number,
-  trainee: Trainee,
+  member: Member,
 ): number {
-  const { restSecondsOptions } = GOAL_RULES[trainee.goalPath];
+  const { restSecondsOptions } = GOAL_RULES[member.goalPath];
   const mainLifts = lifts.filter((lift) => isMainLift(lift, lifts));
   const longestFitting = restSecondsOptions.find(
     (restSeconds) =>
-      sumValues(planFullLifts(mainLifts, restSeconds, trainee), estimateBudgetSeconds) <=
+      sumValues(planFullLifts(mainLifts, restSeconds, member), estimateBudgetSeconds) <=
       availableSeconds,
   );
   return longestFitting ?? Math.min(...restSecondsOptions);
@@ -104,12 +104,12 @@ function getOrderRank(lift: Exercise): number {
 export function allocateSets(
   lifts: readonly Exercise[],
   limits: LiftLimits,
-  trainee: Trainee,
+  member: Member,
 ): PlannedExercise[] {
-  const { conditioningFraction } = GOAL_RULES[trainee.goalPath];
-  const liftingSeconds = limits.availableSeconds - trainee.sessionMin * 60 * conditioningFraction;
-  const restSeconds = chooseRestSeconds(lifts, liftingSeconds * MAIN_LIFT_FRACTION, trainee);
-  const fullLifts = planFullLifts(lifts, restSeconds, trainee);
+  const { conditioningFraction } = GOAL_RULES[member.goalPath];
+  const liftingSeconds = limits.availableSeconds - member.sessionMin * 60 * conditioningFraction;
+  const restSeconds = chooseRestSeconds(lifts, liftingSeconds * MAIN_LIFT_FRACTION, member);
+  const fullLifts = planFullLifts(lifts, restSeconds, member);
   const mainLifts = fullLifts.filter((lift) => lift.role === 'main');
   const accessories = fullLifts.filter((lift) => lift.role === 'accessory');
 

@@ -1,5 +1,5 @@
 import { GOAL_RULES, type WorkoutTemplate } from './goals.ts';
-import type { Trainee } from './trainee.ts';
+import type { Member } from './member.ts';
 
 // A short session omits the fourth lift, so each template has another movement group there.
 const FULL_BODY: WorkoutTemplate[] = [
@@ -100,8 +100,8 @@ const PUSH_PULL_LEGS_B: WorkoutTemplate[] = [
   { name: 'Legs B', slots: ['squat', 'hinge', 'frontCore', 'lunge', 'glutes', 'calves'] },
 ];
 
-export function countLiftingDays(trainee: Pick<Trainee, 'goalPath' | 'trainingWeekdays'>): number {
-  return Math.min(trainee.trainingWeekdays.length, GOAL_RULES[trainee.goalPath].maxLiftingDayCount);
+export function countLiftingDays(member: Pick<Member, 'goalPath' | 'trainingWeekdays'>): number {
+  return Math.min(member.trainingWeekdays.length, GOAL_RULES[member.goalPath].maxLiftingDayCount);
 }
 
 /** Returns one template for each of `liftingDayCount` days, from 1 to 6. */

@@ -1,9 +1,9 @@
 import type { Exercise } from '../exercises/index.ts';
 import { hasScreeningFlag } from '../profile/index.ts';
-import type { PlannedExercise } from '../workout/schema.ts';
+import type { PlannedExercise } from '../training-records/index.ts';
 import { GOAL_RULES } from './goals.ts';
+import type { Member } from './member.ts';
 import { isLift, isSteadyCardio } from './movements.ts';
-import type { Trainee } from './trainee.ts';
 
 const ISOLATION_REPS = 15;
 const SCREENED_REPS = 12;
@@ -12,11 +12,11 @@ const INTERVAL_REST_SECONDS = 30;
 const HOLD_REST_SECONDS = 15;
 
 /** Independent of the role, because each change of a lift's rep target converts its load. */
-function getTargetReps(exercise: Exercise, trainee: Trainee): number {
+function getTargetReps(exercise: Exercise, member: Member): number {
   if (exercise.targetRange) return exercise.targetRange.min;
   if (exercise.pattern === 'isolation') return ISOLATION_REPS;
-  if (hasScreeningFlag(trainee)) return SCREENED_REPS;
-  const rules = GOAL_RULES[trainee.goalPath];
+  if (hasScreeningFlag(member)) return SCREENED_REPS;
+  const rules = GOAL_RULES[member.goalPath];
   return exercise.loadType === 'barbell' ? rules.barbellReps : rules.otherLoadedReps;
 }
 
@@ -26,17 +26,17 @@ function getDefaultRestSeconds(exercise: Exercise): number {
   return exercise.pattern === 'cardio' ? INTERVAL_REST_SECONDS : HOLD_REST_SECONDS;
 }
 
-/** Adds the rep target and the default rest that `exercise` has for `trainee`. */
+/** Adds the rep target and the default rest that `exercise` has for `member`. */
 export function planExercise(
   exercise: Exercise,
   { role, targetSets }: Pick<PlannedExercise, 'role' | 'targetSets'>,
-  trainee: Trainee,
+  member: Member,
 ): PlannedExercise {
   return {
     code: exercise.code,
     role,
     targetSets,
-    targetReps: getTargetReps(exercise, trainee),
+    targetReps: getTargetReps(exercise, member),
     restSeconds: getDefaultRestSeconds(exercise),
   };
 }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import {
-  buildTrainee,
+  buildMember,
   buildWeekPlanInput,
   listPlanCodes,
   listPlanWorkouts,
@@ -32,9 +32,9 @@ test('plans nothing before the day on which a member joins', () => {
 
 test('repeats the workouts of a completed week', () => {
   const sessions = buildSessions('2027-01-04', '2027-01-06', '2027-01-08');
-  const trainee = { recentCodes: listPlanCodes(latestPlan) };
+  const member = { recentCodes: listPlanCodes(latestPlan) };
 
-  const plan = planWeek(buildWeekPlanInput(trainee, { today: '2027-01-11', latestPlan, sessions }));
+  const plan = planWeek(buildWeekPlanInput(member, { today: '2027-01-11', latestPlan, sessions }));
 
   expect(listPlanWorkouts(plan)).toEqual(listPlanWorkouts(latestPlan));
 });
@@ -103,25 +103,25 @@ test.each([
 });
 
 test.each([
-  buildTrainee({ goalPath: 'sport' }),
-  buildTrainee({ sessionMin: 30 }),
-  buildTrainee({ trainingWeekdays: ['sunday'] }),
-  buildTrainee({ equipment: ['bands'] }),
-  buildTrainee({ screeningFlags: ['injury'] }),
-  buildTrainee({ medications: [{ rxcui: null, name: 'semaglutide', classes: ['glp1'] }] }),
-  buildTrainee({ weakestDomain: 'balance' }),
-  buildTrainee({ calibratedCodes: ['backSquat'] }),
-  buildTrainee({ age: 65 }),
-])('treats a plan as outdated after input change %#', (trainee) => {
-  expect(isPlanCurrent(latestPlan, trainee, '2027-01-07')).toBe(false);
+  buildMember({ goalPath: 'sport' }),
+  buildMember({ sessionMin: 30 }),
+  buildMember({ trainingWeekdays: ['sunday'] }),
+  buildMember({ equipment: ['bands'] }),
+  buildMember({ screeningFlags: ['injury'] }),
+  buildMember({ medications: [{ rxcui: null, name: 'semaglutide', classes: ['glp1'] }] }),
+  buildMember({ weakestDomain: 'balance' }),
+  buildMember({ calibratedCodes: ['backSquat'] }),
+  buildMember({ age: 65 }),
+])('treats a plan as outdated after input change %#', (member) => {
+  expect(isPlanCurrent(latestPlan, member, '2027-01-07')).toBe(false);
 });
 
 test('treats a plan as current after a workout', () => {
-  expect(isPlanCurrent(latestPlan, buildTrainee({ recentCodes: ['pushUp'] }), '2027-01-10')).toBe(
+  expect(isPlanCurrent(latestPlan, buildMember({ recentCodes: ['pushUp'] }), '2027-01-10')).toBe(
     true,
   );
 });
 
 test('treats a plan as outdated in the next week', () => {
-  expect(isPlanCurrent(latestPlan, buildTrainee(), '2027-01-11')).toBe(false);
+  expect(isPlanCurrent(latestPlan, buildMember(), '2027-01-11')).toBe(false);
 });

@@ -1,16 +1,16 @@
 import { getWeekStart, type Instant, listWeekDates, type LocalDate } from '../common/index.ts';
 import { hasScreeningFlag, WEEKDAYS } from '../profile/index.ts';
-import type { TrainingSession } from '../workout/schema.ts';
+import type { TrainingSession } from '../training-records/index.ts';
 import { GOAL_RULES } from './goals.ts';
+import { isOlderAdult, isPregnantMember, type Member } from './member.ts';
 import { createConditioningRotation, createLiftingRotation } from './rotation.ts';
 import type { PlanDraft, PlannedWorkout } from './schema.ts';
 import { fillSlots } from './selection.ts';
 import { countLiftingDays, listSplitTemplates } from './splits.ts';
-import { isOlderAdult, isPregnantTrainee, type Trainee } from './trainee.ts';
 import { buildConditioningWorkout, buildLiftingWorkout, type LiftSelection } from './workouts.ts';
 
 export interface WeekPlanInput {
-  trainee: Trainee;
+  member: Member;
   today: LocalDate;
   createdAt: Instant;
   /** The newest recent plan. With `null`, the days before `today` are rest days. */
@@ -22,24 +22,24 @@ export interface WeekPlanInput {
 type DayKind = 'lifting' | 'conditioning' | 'rest';
 
 /** Serializes the inputs whose change makes a stored plan outdated. */
-function buildPlanInputKey(trainee: Trainee): string {
+function buildPlanInputKey(member: Member): string {
   return JSON.stringify([
-    trainee.goalPath,
-    trainee.sessionMin,
-    [...trainee.trainingWeekdays].sort(),
-    [...trainee.equipment].sort(),
-    [...new Set(trainee.calibratedCodes)].sort(),
-    trainee.weakestDomain ?? null,
-    hasScreeningFlag(trainee),
-    isPregnantTrainee(trainee),
-    isOlderAdult(trainee),
+    member.goalPath,
+    member.sessionMin,
+    [...member.trainingWeekdays].sort(),
+    [...member.equipment].sort(),
+    [...new Set(member.calibratedCodes)].sort(),
+    member.weakestDomain ?? null,
+    hasScreeningFlag(member),
+    isPregnantMember(member),
+    isOlderAdult(member),
   ]);
 }
 
 /** Returns the kind of each weekday, with the lifting days spread over the training days. */
-function listDayKinds(trainee: Trainee): DayKind[] {
-  const trainingWeekdays = WEEKDAYS.filter((weekday) => trainee.trainingWeekdays.includes(weekday));
-  const liftingDayCount = countLiftingDays(trainee);
+function listDayKinds(member: Member): DayKind[] {
+  const trainingWeekdays = WEEKDAYS.filter((weekday) => member.trainingWeekdays.includes(weekday));
+  const liftingDayCount = countLiftingDays(member);
   const liftingWeekdays = Array.from(
     { length: liftingDayCount },
     (_, index) => trainingWeekdays[Math.ceil((index * trainingWeekdays.length) / liftingDayCount)],
@@ -56,15 +56,15 @@ export function planWeekFromSelections(
   selections: readonly LiftSelection[],
   source: PlanDraft['source'],
 ): PlanDraft {
-  const { trainee, today, latestPlan, sessions } = input;
+  const { member, today, latestPlan, sessions } = input;
   const weekStart = getWeekStart(today);
   const storedPlan = latestPlan?.weekStart === weekStart ? latestPlan : null;
-  const dayKinds = listDayKinds(trainee);
-  const conditioningWorkouts = GOAL_RULES[trainee.goalPath].conditioningDays.map((template) =>
-    buildConditioningWorkout(template, trainee),
+  const dayKinds = listDayKinds(member);
+  const conditioningWorkouts = GOAL_RULES[member.goalPath].conditioningDays.map((template) =>
+    buildConditioningWorkout(template, member),
   );
   const liftingWorkouts = selections.map((selection) =>
-    buildLiftingWorkout(selection, selections, trainee),
+    buildLiftingWorkout(selection, selections, member),
   );
   const previous = { days: latestPlan?.days ?? [], sessions };
   const takeConditioningWorkout = createConditioningRotation(conditioningWorkouts, previous);
@@ -94,7 +94,7 @@ export function planWeekFromSelections(
       checkIns: storedPlan?.days[dayIndex]?.checkIns ?? [],
     })),
     source,
-    inputKey: buildPlanInputKey(trainee),
+    inputKey: buildPlanInputKey(member),
     isAutomatic: storedPlan === null,
     createdAt: input.createdAt,
   };
@@ -102,14 +102,14 @@ export function planWeekFromSelections(
 
 /** Plans the week of `input.today` from the templates. */
 export function planWeek(input: WeekPlanInput): PlanDraft {
-  const selections = listSplitTemplates(countLiftingDays(input.trainee)).map(({ name, slots }) => ({
+  const selections = listSplitTemplates(countLiftingDays(input.member)).map(({ name, slots }) => ({
     name,
-    lifts: fillSlots(slots, input.trainee),
+    lifts: fillSlots(slots, input.member),
   }));
   return planWeekFromSelections(input, selections, 'rules');
 }
 
-/** True when `plan` is for the week of `today` and for the current inputs of `trainee`. */
-export function isPlanCurrent(plan: PlanDraft, trainee: Trainee, today: LocalDate): boolean {
-  return plan.weekStart === getWeekStart(today) && plan.inputKey === buildPlanInputKey(trainee);
+/** True when `plan` is for the week of `today` and for the current inputs of `member`. */
+export function isPlanCurrent(plan: PlanDraft, member: Member, today: LocalDate): boolean {
+  return plan.weekStart === getWeekStart(today) && plan.inputKey === buildPlanInputKey(member);
 }

@@ -6,14 +6,14 @@ import {
 } from '../../../../test/support/records/planning.ts';
 import { getExercise } from '../exercises/index.ts';
 import { WEEKDAYS } from '../profile/index.ts';
-import { planWeek, type Trainee } from './index.ts';
+import { type Member, planWeek } from './index.ts';
 
-function planMonday(trainee: Partial<Trainee>) {
-  return planWeek(buildWeekPlanInput(trainee)).days[0]!.workout!.exercises;
+function planMonday(member: Partial<Member>) {
+  return planWeek(buildWeekPlanInput(member)).days[0]!.workout!.exercises;
 }
 
-function listMainCodes(trainee: Partial<Trainee>) {
-  return planMonday(trainee)
+function listMainCodes(member: Partial<Member>) {
+  return planMonday(member)
     .filter(({ role }) => role === 'main')
     .map(({ code }) => code);
 }

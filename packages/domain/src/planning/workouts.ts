@@ -1,16 +1,16 @@
 import type { FitnessDomain } from '../assessment/index.ts';
 import type { Exercise, Muscle } from '../exercises/index.ts';
-import type { PlannedExercise } from '../workout/schema.ts';
+import type { PlannedExercise } from '../training-records/index.ts';
 import { planConditioning } from './conditioning.ts';
 import { estimateWorkoutSeconds } from './duration.ts';
 import { GOAL_RULES, type WorkoutTemplate } from './goals.ts';
+import type { Member } from './member.ts';
 import { getMovementGroup } from './movements.ts';
 import type { PlannedWorkout } from './schema.ts';
 import { fillSlots } from './selection.ts';
 import { allocateSets } from './set-allocation.ts';
 import type { Slot } from './slots.ts';
 import { planExercise } from './targets.ts';
-import type { Trainee } from './trainee.ts';
 
 /** Below this length, the power and focus blocks have one set fewer. */
 const SHORT_SESSION_MIN = 30;
@@ -37,20 +37,20 @@ export function nameBodyRegion(lifts: readonly Exercise[]): string {
   return multiJointLifts.every((lift) => lift.isLowerBody) ? 'Lower body' : 'Full body';
 }
 
-function planFocusBlock(selected: readonly Exercise[], trainee: Trainee): PlannedExercise[] {
-  if (!trainee.weakestDomain) return [];
-  const targetSets = trainee.sessionMin < SHORT_SESSION_MIN ? 1 : 2;
-  return fillSlots([FOCUS_SLOTS[trainee.weakestDomain]], trainee, selected).map((exercise) =>
-    planExercise(exercise, { role: 'focus', targetSets }, trainee),
+function planFocusBlock(selected: readonly Exercise[], member: Member): PlannedExercise[] {
+  if (!member.weakestDomain) return [];
+  const targetSets = member.sessionMin < SHORT_SESSION_MIN ? 1 : 2;
+  return fillSlots([FOCUS_SLOTS[member.weakestDomain]], member, selected).map((exercise) =>
+    planExercise(exercise, { role: 'focus', targetSets }, member),
   );
 }
 
-function planPowerBlock(workoutIndex: number, trainee: Trainee): PlannedExercise[] {
-  if (!GOAL_RULES[trainee.goalPath].hasPowerWork) return [];
+function planPowerBlock(workoutIndex: number, member: Member): PlannedExercise[] {
+  if (!GOAL_RULES[member.goalPath].hasPowerWork) return [];
   const slot = workoutIndex % 2 === 0 ? 'verticalPower' : 'horizontalPower';
-  const targetSets = trainee.sessionMin < SHORT_SESSION_MIN ? 2 : 3;
-  return fillSlots([slot], trainee).map((exercise) =>
-    planExercise(exercise, { role: 'accessory', targetSets }, trainee),
+  const targetSets = member.sessionMin < SHORT_SESSION_MIN ? 2 : 3;
+  return fillSlots([slot], member).map((exercise) =>
+    planExercise(exercise, { role: 'accessory', targetSets }, member),
   );
 }
 
@@ -58,9 +58,9 @@ function planPowerBlock(workoutIndex: number, trainee: Trainee): PlannedExercise
 export function buildLiftingWorkout(
   selection: LiftSelection,
   weekSelections: readonly LiftSelection[],
-  trainee: Trainee,
+  member: Member,
 ): PlannedWorkout {
-  const { maxWeeklySetsPerMuscle, maxLiftCount, finisherSlots } = GOAL_RULES[trainee.goalPath];
+  const { maxWeeklySetsPerMuscle, maxLiftCount, finisherSlots } = GOAL_RULES[member.goalPath];
 
   function getMaxSetCount(muscle: Muscle): number {
     const workouts = weekSelections.filter(({ lifts }) =>
@@ -69,28 +69,24 @@ export function buildLiftingWorkout(
     return Math.floor(maxWeeklySetsPerMuscle / workouts.length);
   }
 
-  const powerBlock = planPowerBlock(weekSelections.indexOf(selection), trainee);
-  const focusBlock = planFocusBlock(selection.lifts.filter(getMovementGroup), trainee);
+  const powerBlock = planPowerBlock(weekSelections.indexOf(selection), member);
+  const focusBlock = planFocusBlock(selection.lifts.filter(getMovementGroup), member);
   const lifts = selection.lifts.filter(
     (lift) => !focusBlock.some(({ code }) => code === lift.code),
   );
   const availableSeconds =
-    trainee.sessionMin * 60 - estimateWorkoutSeconds([...powerBlock, ...focusBlock]);
-  const liftBlock = allocateSets(
-    lifts,
-    { availableSeconds, maxLiftCount, getMaxSetCount },
-    trainee,
-  );
+    member.sessionMin * 60 - estimateWorkoutSeconds([...powerBlock, ...focusBlock]);
+  const liftBlock = allocateSets(lifts, { availableSeconds, maxLiftCount, getMaxSetCount }, member);
 
   const exercises = [...powerBlock, ...liftBlock, ...focusBlock];
-  const conditioning = planConditioning(finisherSlots, exercises, trainee);
+  const conditioning = planConditioning(finisherSlots, exercises, member);
   return { name: selection.name, exercises: [...exercises, ...conditioning] };
 }
 
 export function buildConditioningWorkout(
   { name, slots }: WorkoutTemplate,
-  trainee: Trainee,
+  member: Member,
 ): PlannedWorkout {
-  const focusBlock = planFocusBlock([], trainee);
-  return { name, exercises: [...planConditioning(slots, focusBlock, trainee), ...focusBlock] };
+  const focusBlock = planFocusBlock([], member);
+  return { name, exercises: [...planConditioning(slots, focusBlock, member), ...focusBlock] };
 }

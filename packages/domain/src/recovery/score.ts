@@ -1,5 +1,5 @@
 import { clampToRange, listKeys } from '../common/index.ts';
-import type { Intensity } from '../workout/schema.ts';
+import type { Intensity } from '../training-records/index.ts';
 import type { HealthMetric } from './daily-health.ts';
 
 export const METRIC_WEIGHTS: Record<HealthMetric, number> = {

@@ -12,7 +12,7 @@ const competitionTestSchema = z.object({
   variant: z.enum(TEST_VARIANTS).nullable().default(null),
 });
 
-/** The test of a challenge or a duel, with the variant that every participant performs. */
+/** The test of a challenge or a duel, with the variant that every member performs. */
 export type CompetitionTest = z.infer<typeof competitionTestSchema>;
 
 export const competitionResultSchema = z.object({ value: z.number(), cameraVerified: z.boolean() });

@@ -68,7 +68,7 @@ function submitResult(duel: Duel, userId: string, result: CompetitionResult): Du
   return { duel: isComplete ? { ...updatedDuel, status: 'completed' } : updatedDuel };
 }
 
-/** `userId` must be a participant. Repeating a successful `action` returns `duel` unchanged. */
+/** `userId` must be a member. Repeating a successful `action` returns `duel` unchanged. */
 export function applyDuelAction(
   duel: Duel,
   userId: string,

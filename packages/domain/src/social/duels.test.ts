@@ -82,7 +82,7 @@ describe('applyDuelAction', () => {
   });
 });
 
-test('hides the only result of an expired duel from the other participant', () => {
+test('hides the only result of an expired duel from the other member', () => {
   const view = buildOpponentView({ challengerResult: buildResult(34) }, EXPIRES_AT);
 
   expect(view).toMatchObject({ status: 'expired', rivalResult: null });

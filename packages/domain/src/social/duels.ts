@@ -24,7 +24,7 @@ export const duelRequestSchema = buildCompetitionTestSchema(
 ).safeExtend({ opponentId: idSchema });
 export type DuelRequest = z.infer<typeof duelRequestSchema>;
 
-/** A participant's id and result are `null` after their account is deleted. */
+/** A member's id and result are `null` after their account is deleted. */
 export interface Duel extends CompetitionTest {
   id: string;
   status: DuelStatus;
@@ -41,7 +41,7 @@ export interface DuelWithNames extends Duel {
   opponentName: string | null;
 }
 
-/** A duel as one participant reads it. The rival is the other participant. */
+/** A duel as one member reads it. The rival is the other member. */
 export interface DuelView
   extends CompetitionTest, Pick<Duel, 'id' | 'status' | 'createdAt' | 'expiresAt'> {
   isChallenger: boolean;
@@ -49,11 +49,11 @@ export interface DuelView
   rival: Person | null;
   ownResult: CompetitionResult | null;
   hasRivalSubmitted: boolean;
-  /** `null` until both participants have submitted. */
+  /** `null` until both members have submitted. */
   rivalResult: CompetitionResult | null;
 }
 
-/** What a duel requires next, from the perspective of one participant. */
+/** What a duel requires next, from the perspective of one member. */
 type DuelStep = 'respond' | 'record' | 'wait' | 'closed';
 
 type DuelLifetime = Pick<Duel, 'status' | 'expiresAt'>;
@@ -70,7 +70,7 @@ export function isDuelOpen(duel: DuelLifetime, currentTime: Instant): boolean {
   return OPEN_DUEL_STATUSES.includes(getDuelStatus(duel, currentTime));
 }
 
-/** `viewerId` must be a participant of `duel`. */
+/** `viewerId` must be a member of `duel`. */
 export function toDuelView(duel: DuelWithNames, viewerId: string, currentTime: Instant): DuelView {
   const { id, testCode, variant, createdAt, expiresAt } = duel;
   const isChallenger = duel.challengerId === viewerId;
@@ -109,7 +109,7 @@ export function findMostUrgentDuel(duels: readonly DuelView[]): DuelView | undef
   return sortByKey(duels.filter(isDuelActionRequired), (duel) => duel.expiresAt)[0];
 }
 
-/** Returns `null` until both participants have submitted. */
+/** Returns `null` until both members have submitted. */
 export function getDuelOutcome({ testCode, ownResult, rivalResult }: DuelView): DuelOutcome | null {
   if (ownResult === null || rivalResult === null) return null;
   const { higherIsBetter } = getFitnessTest(testCode);

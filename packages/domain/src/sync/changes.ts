@@ -6,7 +6,7 @@ import {
   getRecordMonth,
   type RecordOf,
   type SyncedRecord,
-} from './collections.ts';
+} from './records.ts';
 
 export const MAX_PUSH_CHANGE_COUNT = 500;
 
@@ -37,6 +37,14 @@ export interface ProfileChange {
 export type RecordChange = Upsert | Deletion;
 export type Change = RecordChange | ProfileChange;
 
+/** An upsert as a request sends it. `record` can omit fields of the stored version. */
+export interface PartialUpsert extends Omit<Upsert, 'record'> {
+  record: { id: string };
+}
+
+export type PushedRecordChange = PartialUpsert | Deletion;
+export type PushedChange = PushedRecordChange | ProfileChange;
+
 export interface Rejection {
   /** The index of the change in the request's `changes`. */
   index: number;
@@ -64,10 +72,10 @@ export function createDeletion<Name extends DeletableCollection>(
   collection: Name,
   record: RecordOf<Name>,
 ): Deletion {
-  return { type: 'delete', collection, id: record.id, month: getRecordMonth(record) };
+  return { type: 'delete', collection, id: record.id, month: getRecordMonth(collection, record) };
 }
 
-export function getRecordId(change: RecordChange): string {
+export function getRecordId(change: PushedRecordChange): string {
   return change.type === 'upsert' ? change.record.id : change.id;
 }
 
@@ -76,11 +84,6 @@ export function buildRecordKey(collection: CollectionName, id: string): string {
 }
 
 /** Returns a key that is equal for all changes to one record. */
-export function getRecordKey(change: RecordChange): string {
+export function getRecordKey(change: PushedRecordChange): string {
   return buildRecordKey(change.collection, getRecordId(change));
-}
-
-/** Returns the id of the training session whose deletion also deletes `record`, if any. */
-export function getParentSessionId(record: SyncedRecord): string | null {
-  return 'sessionId' in record ? record.sessionId : null;
 }

@@ -1,61 +1,91 @@
 import type { z } from 'zod';
 import { assessmentResultSchema } from '../assessment/schema.ts';
 import { bodyScanSchema } from '../body-scan/schema.ts';
-import { getMonth, listKeys, type LocalDate } from '../common/index.ts';
-import { calibrationSchema, exerciseSettingSchema } from '../loads/schema.ts';
 import { foodLogSchema, nutritionPlanSchema } from '../nutrition/schema.ts';
 import { planSchema } from '../planning/schema.ts';
-import { setLogSchema, trainingSessionSchema } from '../workout/schema.ts';
+import {
+  calibrationSchema,
+  exerciseSettingSchema,
+  setLogSchema,
+  trainingSessionSchema,
+} from '../training-records/index.ts';
 
-export const RECORD_SCHEMAS = {
-  assessmentResults: assessmentResultSchema,
-  bodyScans: bodyScanSchema,
-  calibrations: calibrationSchema,
-  exerciseSettings: exerciseSettingSchema,
-  plans: planSchema,
-  trainingSessions: trainingSessionSchema,
-  setLogs: setLogSchema,
-  nutritionPlans: nutritionPlanSchema,
-  foodLogs: foodLogSchema,
+export interface CollectionOptions<Item> {
+  /** The name of one record, as the member reads it. */
+  label: string;
+  /** The immutable `LocalDate` field by which the phone partitions the collection. */
+  dateField: keyof Item | null;
+  /** Requires UUIDs as ids. A deletion is final, so a reusable id must not be deleted. */
+  isDeletable: boolean;
+  /** The record whose deletion also deletes this one. Both have the same date. */
+  parent?: { collection: string; idField: keyof Item };
+  /** In a conflict, the higher precedence wins, and then the later `updatedAt`. */
+  getPrecedence?: (record: Item) => number;
+}
+
+/** A record with this precedence never replaces a stored one, even if it is later. */
+export const GENERATED_PRECEDENCE = -1;
+
+function getPlanPrecedence({ isAutomatic }: { isAutomatic: boolean }): number {
+  return isAutomatic ? GENERATED_PRECEDENCE : 0;
+}
+
+function defineCollection<
+  Schema extends z.ZodObject,
+  const Options extends CollectionOptions<z.infer<Schema>>,
+>(schema: Schema, options: Options): Options & { schema: Schema } {
+  return { ...options, schema };
+}
+
+/** The synced collections. Storage, sync, export and erasure derive their behaviour from this. */
+export const COLLECTIONS = {
+  assessmentResults: defineCollection(assessmentResultSchema, {
+    label: 'Test result',
+    dateField: null,
+    isDeletable: true,
+  }),
+  bodyScans: defineCollection(bodyScanSchema, {
+    label: 'Body scan',
+    dateField: null,
+    isDeletable: true,
+  }),
+  calibrations: defineCollection(calibrationSchema, {
+    label: 'Strength calibration',
+    dateField: null,
+    isDeletable: true,
+  }),
+  exerciseSettings: defineCollection(exerciseSettingSchema, {
+    label: 'Exercise setting',
+    dateField: null,
+    isDeletable: false,
+  }),
+  plans: defineCollection(planSchema, {
+    label: 'Training plan',
+    dateField: 'weekStart',
+    isDeletable: false,
+    getPrecedence: getPlanPrecedence,
+  }),
+  trainingSessions: defineCollection(trainingSessionSchema, {
+    label: 'Workout',
+    dateField: 'date',
+    isDeletable: true,
+    getPrecedence: (session) => (session.status === 'done' ? 1 : 0),
+  }),
+  setLogs: defineCollection(setLogSchema, {
+    label: 'Logged set',
+    dateField: 'date',
+    isDeletable: true,
+    parent: { collection: 'trainingSessions', idField: 'sessionId' },
+  }),
+  nutritionPlans: defineCollection(nutritionPlanSchema, {
+    label: 'Meal plan',
+    dateField: 'date',
+    isDeletable: false,
+    getPrecedence: getPlanPrecedence,
+  }),
+  foodLogs: defineCollection(foodLogSchema, {
+    label: 'Food entry',
+    dateField: 'date',
+    isDeletable: true,
+  }),
 };
-
-export type CollectionName = keyof typeof RECORD_SCHEMAS;
-export const COLLECTION_NAMES = listKeys(RECORD_SCHEMAS);
-
-export type RecordOf<Name extends CollectionName> = z.infer<(typeof RECORD_SCHEMAS)[Name]>;
-export type SyncedRecord = RecordOf<CollectionName>;
-
-/** A record before the store has assigned `updatedAt`. */
-export type Draft<StoredRecord> = Omit<StoredRecord, 'updatedAt'>;
-
-/** Collections that are partitioned by month. The date of a stored record is immutable. */
-export type DatedCollection =
-  | 'plans'
-  | 'trainingSessions'
-  | 'setLogs'
-  | 'nutritionPlans'
-  | 'foodLogs';
-export type UndatedCollection = Exclude<CollectionName, DatedCollection>;
-
-/** Collections keyed by UUID. A deletion is final, so a reusable key must not be deleted. */
-export const DELETABLE_COLLECTIONS = [
-  'assessmentResults',
-  'bodyScans',
-  'calibrations',
-  'trainingSessions',
-  'setLogs',
-  'foodLogs',
-] as const;
-export type DeletableCollection = (typeof DELETABLE_COLLECTIONS)[number];
-
-/** Returns `null` for a record of an undated collection. */
-export function getRecordDate(record: SyncedRecord): LocalDate | null {
-  if ('weekStart' in record) return record.weekStart;
-  return 'date' in record ? record.date : null;
-}
-
-/** Returns `null` for a record of an undated collection. */
-export function getRecordMonth(record: SyncedRecord): string | null {
-  const date = getRecordDate(record);
-  return date === null ? null : getMonth(date);
-}

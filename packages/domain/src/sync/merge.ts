@@ -2,15 +2,22 @@ import { type Instant, listKeys } from '../common/index.ts';
 import { type Profile, profileSchema } from '../profile/index.ts';
 import {
   buildRecordKey,
-  type Change,
-  getParentSessionId,
   getRecordKey,
   type ProfileChange,
+  type PushedChange,
+  type PushedRecordChange,
   type RecordChange,
   type Rejection,
 } from './changes.ts';
-import { getRecordDate, type SyncedRecord } from './collections.ts';
-import { InvalidChangeError, parseChange, parseOrReject } from './validation.ts';
+import { GENERATED_PRECEDENCE } from './collections.ts';
+import {
+  type CollectionName,
+  findParent,
+  getPrecedence,
+  getRecordDate,
+  type SyncedRecord,
+} from './records.ts';
+import { InvalidChangeError, parseChange, parseOrReject, parseRecord } from './validation.ts';
 
 /** A profile with the time of the last change to each field. */
 export interface StoredProfile {
@@ -30,35 +37,38 @@ interface MergeResult {
   rejections: Rejection[];
 }
 
-/** A finished session outranks one in progress, and an edited plan outranks a generated one. */
-function getPrecedence(record: SyncedRecord): number {
-  if ('status' in record) return record.status === 'done' ? 1 : 0;
-  if ('isAutomatic' in record) return record.isAutomatic ? 0 : 1;
-  return 0;
-}
-
 /** Resolves a conflict between two versions of one record. */
-export function shouldReplaceRecord(stored: SyncedRecord, incoming: SyncedRecord): boolean {
-  if ('isAutomatic' in incoming && incoming.isAutomatic) return false;
-  const precedenceDifference = getPrecedence(incoming) - getPrecedence(stored);
-  if (precedenceDifference !== 0) return precedenceDifference > 0;
+export function shouldReplaceRecord(
+  collection: CollectionName,
+  stored: SyncedRecord,
+  incoming: SyncedRecord,
+): boolean {
+  const precedence = getPrecedence(collection, incoming);
+  if (precedence === GENERATED_PRECEDENCE) return false;
+  const storedPrecedence = getPrecedence(collection, stored);
+  if (precedence !== storedPrecedence) return precedence > storedPrecedence;
   return incoming.updatedAt > stored.updatedAt;
 }
 
-function mergeRecordChange(records: SyncState['records'], incoming: RecordChange): RecordChange {
+function mergeRecordChange(
+  records: SyncState['records'],
+  incoming: PushedRecordChange,
+): RecordChange {
   const stored = records.get(getRecordKey(incoming));
   if (stored?.type === 'delete') return stored;
   if (incoming.type === 'delete') return incoming;
 
-  const sessionId = getParentSessionId(incoming.record);
-  const session = sessionId ? records.get(buildRecordKey('trainingSessions', sessionId)) : null;
-  if (session?.type === 'delete') return session;
+  const { collection } = incoming;
+  const record = parseRecord(collection, { ...stored?.record, ...incoming.record });
+  const parent = findParent(collection, record);
+  const storedParent = parent && records.get(buildRecordKey(parent.collection, parent.id));
+  if (storedParent?.type === 'delete') return storedParent;
 
-  if (!stored) return incoming;
-  if (getRecordDate(stored.record) !== getRecordDate(incoming.record)) {
+  if (!stored) return { ...incoming, record };
+  if (getRecordDate(collection, stored.record) !== getRecordDate(collection, record)) {
     throw new InvalidChangeError('date: The date of a stored record cannot change');
   }
-  return shouldReplaceRecord(stored.record, incoming.record) ? incoming : stored;
+  return shouldReplaceRecord(collection, stored.record, record) ? { ...incoming, record } : stored;
 }
 
 function mergeProfileChange(stored: StoredProfile | null, change: ProfileChange): StoredProfile {
@@ -91,10 +101,10 @@ function toRejection(index: number, error: unknown): Rejection {
  */
 export async function mergeBatch(
   inputs: readonly unknown[],
-  loadState: (changes: Change[]) => Promise<SyncState>,
+  loadState: (changes: PushedChange[]) => Promise<SyncState>,
 ): Promise<MergeResult> {
   const rejections: Rejection[] = [];
-  const changesByIndex = new Map<number, Change>();
+  const changesByIndex = new Map<number, PushedChange>();
   for (const [index, input] of inputs.entries()) {
     try {
       changesByIndex.set(index, parseChange(input));

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { describeFirstIssue, idSchema, instantSchema } from '../common/index.ts';
 import { profileSchema } from '../profile/index.ts';
-import { type Change, MAX_PUSH_CHANGE_COUNT } from './changes.ts';
+import { MAX_PUSH_CHANGE_COUNT, type PushedChange } from './changes.ts';
+import { COLLECTIONS } from './collections.ts';
 import {
   COLLECTION_NAMES,
+  type CollectionName,
   DELETABLE_COLLECTIONS,
-  RECORD_SCHEMAS,
   type SyncedRecord,
-} from './collections.ts';
+} from './records.ts';
 
 /** `parseChange` validates the elements, so that an invalid change is rejected alone. */
 export const pushRequestSchema = z.object({
@@ -20,7 +21,7 @@ const changeEnvelopeSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('upsert'),
     collection: z.enum(COLLECTION_NAMES),
-    record: z.unknown(),
+    record: z.looseObject({ id: z.string(), updatedAt: instantSchema }),
   }),
   z.object({
     type: z.literal('delete'),
@@ -49,10 +50,16 @@ export function parseOrReject<Output>(schema: z.ZodType<Output>, input: unknown)
   return result.data;
 }
 
-/** Validates `input` and removes unknown record fields. Throws `InvalidChangeError`. */
-export function parseChange(input: unknown): Change {
+/** Validates `input`. Of a record, it validates only `id` and `updatedAt`. */
+export function parseChange(input: unknown): PushedChange {
   const change = parseOrReject(changeEnvelopeSchema, input);
   if (change.type !== 'upsert') return change;
-  const record = parseOrReject<SyncedRecord>(RECORD_SCHEMAS[change.collection], change.record);
-  return { ...change, record };
+  const result = COLLECTIONS[change.collection].schema.shape.id.safeParse(change.record.id);
+  if (!result.success) throw new InvalidChangeError(`id: ${describeFirstIssue(result.error)}`);
+  return change;
+}
+
+/** Validates a whole record and removes its unknown fields. Throws `InvalidChangeError`. */
+export function parseRecord(collection: CollectionName, input: unknown): SyncedRecord {
+  return parseOrReject<SyncedRecord>(COLLECTIONS[collection].schema, input);
 }

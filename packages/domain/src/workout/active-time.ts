@@ -1,4 +1,4 @@
-import type { SetLog, TrainingSession } from './schema.ts';
+import type { SetLog, TrainingSession } from '../training-records/index.ts';
 
 export const MS_PER_MINUTE = 60_000;
 

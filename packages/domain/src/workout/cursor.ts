@@ -1,7 +1,6 @@
 import { hasLoad } from '../exercises/index.ts';
-import type { SetTarget } from '../loads/index.ts';
+import type { Intensity, SetLog, SetTarget } from '../training-records/index.ts';
 import { type ExerciseLog, getNextSetPosition, type SetPosition } from './progress.ts';
-import type { Intensity, SetLog } from './schema.ts';
 
 export interface SetTimer {
   /** The timer applies only while this is the current exercise. */

@@ -13,10 +13,10 @@ import {
   formatReps,
   formatSet,
   formatSets,
-} from '../loads/index.ts';
+  type SetLog,
+} from '../training-records/index.ts';
 import type { PersonalRecord } from './personal-records.ts';
 import type { ExerciseLog } from './progress.ts';
-import type { SetLog } from './schema.ts';
 
 function isExerciseDone({ remainingSetCount, sets }: ExerciseLog): boolean {
   return remainingSetCount === 0 && sets.length > 0;
@@ -38,7 +38,7 @@ export function formatSessionDate(date: LocalDate, today: LocalDate): string {
 export function formatSetsOrTargets(log: ExerciseLog, units: UnitSystem): string {
   return isExerciseDone(log)
     ? formatSets(log.exercise, log.sets, units)
-    : formatPrescription(log.prescription, units);
+    : formatPrescription(log.exercise, log.prescription, units);
 }
 
 /** Describes `lastSet`, or the whole exercise once it has no set left. */

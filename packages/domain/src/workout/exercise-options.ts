@@ -1,17 +1,21 @@
-import { type Exercise, EXERCISES } from '../exercises/index.ts';
+import type { Exercise, ExerciseCatalog } from '../exercises/index.ts';
 import {
+  applyCheckInsToEquipment,
   isExerciseAllowed,
   listAlternatives,
-  type Trainee,
-  applyCheckInsToEquipment,
+  type Member,
 } from '../planning/index.ts';
-import type { TrainingSession } from './schema.ts';
+import type { TrainingSession } from '../training-records/index.ts';
 
-/** Returns the exercises that `trainee` allows in `session` and that it does not have yet. */
-export function listAddableExercises(session: TrainingSession, trainee: Trainee): Exercise[] {
-  const limits = applyCheckInsToEquipment(trainee, session.adjustments);
+/** Returns the exercises that `member` allows in `session` and that it does not have yet. */
+export function listAddableExercises(
+  session: TrainingSession,
+  member: Member,
+  catalog: ExerciseCatalog,
+): Exercise[] {
+  const limits = applyCheckInsToEquipment(member, session.adjustments);
   const usedCodes = new Set(session.exercises.map(({ code }) => code));
-  return EXERCISES.filter(
+  return catalog.exercises.filter(
     (exercise) => !usedCodes.has(exercise.code) && isExerciseAllowed(exercise, limits),
   );
 }
@@ -20,12 +24,14 @@ export function listAddableExercises(session: TrainingSession, trainee: Trainee)
 export function listSwapOptions(
   session: TrainingSession,
   replaced: Exercise,
-  trainee: Trainee,
+  member: Member,
+  catalog: ExerciseCatalog,
 ): Exercise[] {
-  const addable = listAddableExercises(session, trainee);
+  const addable = listAddableExercises(session, member, catalog);
   const alternatives = listAlternatives(
     replaced,
-    applyCheckInsToEquipment(trainee, session.adjustments),
+    applyCheckInsToEquipment(member, session.adjustments),
+    catalog,
   );
   return [
     ...new Set([...alternatives.filter((exercise) => addable.includes(exercise)), ...addable]),

@@ -1,30 +1,18 @@
-import { listKnownCodes, type TrainingHistory } from '../loads/index.ts';
+import type { SetLog, TrainingSession } from '../training-records/index.ts';
 import { getActiveEndMs, measureActivity, MS_PER_MINUTE } from './active-time.ts';
-import { findBestSet } from './personal-records.ts';
-import { listExerciseLogs } from './progress.ts';
-import type { TrainingSession } from './schema.ts';
 
-/** Returns `session` as finished at `currentTime`. `history` must hold all records. */
+/** Returns `session` as finished at `currentTime`. `setLogs` may include those of other sessions. */
 export function finishSession(
   session: TrainingSession,
-  history: TrainingHistory,
+  setLogs: readonly SetLog[],
   currentTime: Date,
 ): TrainingSession {
-  const ownSets = history.setLogs.filter((set) => set.sessionId === session.id);
-  const earlierSets = history.setLogs.filter(
-    (set) => set.sessionId !== session.id && set.at < session.startedAt,
-  );
-  const activity = measureActivity(session, ownSets);
+  const sessionSets = setLogs.filter((set) => set.sessionId === session.id);
+  const activity = measureActivity(session, sessionSets);
   return {
     ...session,
     status: 'done',
     finishedAt: new Date(getActiveEndMs(activity, currentTime.getTime())).toISOString(),
     idleMin: Math.floor(activity.idleMs / MS_PER_MINUTE),
-    knownCodes: listKnownCodes(history.index),
-    exercises: listExerciseLogs(session, ownSets).map(({ exercise, prescription, sets }) => ({
-      ...prescription,
-      isPerformed: sets.length > 0,
-      previousBestScore: findBestSet(exercise, earlierSets)?.score ?? null,
-    })),
   };
 }

@@ -7,14 +7,11 @@ export {
 export * from './cursor.ts';
 export * from './descriptions.ts';
 export * from './effort.ts';
-export * from './exercise-history.ts';
 export * from './exercise-options.ts';
 export * from './finish.ts';
 export * from './inputs.ts';
-export * from './ordering.ts';
 export * from './personal-records.ts';
 export * from './progress.ts';
-export * from './schema.ts';
 export * from './session-edits.ts';
 export * from './summary.ts';
 export * from './timer-alert.ts';

@@ -7,11 +7,14 @@ import {
   type UnitSystem,
 } from '../common/index.ts';
 import type { Exercise } from '../exercises/index.ts';
-import { getTargetRange, type LoadLimits } from '../loads/limits.ts';
-import { REP_STEPS } from '../loads/next-reps.ts';
-import { removeFloatError } from '../loads/steps.ts';
+import { getTargetRange, type LoadLimits, REP_STEPS } from '../loads/index.ts';
 import { isSteadyCardio } from '../planning/index.ts';
-import { LOAD_KG_RANGE, REPS_RANGE, SECONDS_RANGE } from './schema.ts';
+import {
+  LOAD_KG_RANGE,
+  removeFloatError,
+  REPS_RANGE,
+  SECONDS_RANGE,
+} from '../training-records/index.ts';
 
 const MEASURE_RULES = {
   reps: { label: 'Reps', unit: createUnit('reps'), range: REPS_RANGE, step: REP_STEPS.reps },

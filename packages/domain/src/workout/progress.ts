@@ -1,6 +1,6 @@
 import { sortByKey, sumValues } from '../common/index.ts';
-import { type Exercise, getExercise } from '../exercises/index.ts';
-import type { SessionExercise, SetLog, TrainingSession } from './schema.ts';
+import type { Exercise, ExerciseCatalog } from '../exercises/index.ts';
+import type { SessionExercise, SetLog, TrainingSession } from '../training-records/index.ts';
 
 /** An exercise of a session with what has been logged for it. */
 export interface ExerciseLog {
@@ -27,6 +27,7 @@ export interface SetCounts {
 export function listExerciseLogs(
   session: TrainingSession,
   setLogs: readonly SetLog[],
+  catalog: ExerciseCatalog,
 ): ExerciseLog[] {
   const sessionSets = sortByKey(
     setLogs.filter((set) => set.sessionId === session.id),
@@ -37,7 +38,7 @@ export function listExerciseLogs(
     const workingCount = exerciseSets.filter((set) => set.kind === 'working').length;
     const unloggedCount = Math.max(0, prescription.targetSets - workingCount);
     return {
-      exercise: getExercise(prescription.code),
+      exercise: catalog.getExercise(prescription.code),
       prescription,
       warmUps: exerciseSets.filter((set) => set.kind === 'warmUp'),
       sets: exerciseSets.filter((set) => set.kind !== 'warmUp'),

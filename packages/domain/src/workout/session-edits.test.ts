@@ -8,7 +8,12 @@ import {
   type Workout,
 } from '../../../../test/support/records/workout.ts';
 import { EXERCISES, getExercise } from '../exercises/index.ts';
-import { CHECK_INS, type CheckIn, type TrainingSession, trainingSessionSchema } from './schema.ts';
+import {
+  CHECK_INS,
+  type CheckIn,
+  type TrainingSession,
+  trainingSessionSchema,
+} from '../training-records/index.ts';
 import { addSessionExercise, applySessionCheckIns, swapSessionExercise } from './session-edits.ts';
 
 /** Builds a session of squats at 100 kg and curls, in which `squatSetCount` sets are logged. */

@@ -13,8 +13,19 @@ import {
   planConditioningExercise,
   planExercise,
 } from '../planning/index.ts';
+import type {
+  Intensity,
+  PlannedExercise,
+  SessionExercise,
+  SetLog,
+  TrainingSession,
+} from '../training-records/index.ts';
 import { type ExerciseLog, listExerciseLogs } from './progress.ts';
-import type { Intensity, PlannedExercise, SessionExercise, TrainingSession } from './schema.ts';
+
+export interface SessionContext extends LoadContext {
+  /** Includes the set logs of the edited session. */
+  setLogs: readonly SetLog[];
+}
 
 const ADDED_LIFT = { role: 'accessory', targetSets: 3 } as const;
 
@@ -37,7 +48,7 @@ function planAddition(exercise: Exercise, { member }: LoadContext): PlannedExerc
 function planReplacement(
   exercise: Exercise,
   log: ExerciseLog,
-  context: LoadContext,
+  context: SessionContext,
 ): PlannedExercise {
   const { role, restSeconds, targetReps } = log.prescription;
   const planned = planAddition(exercise, context);
@@ -63,7 +74,7 @@ export function setExerciseSkipped(
 export function addSessionExercise(
   session: TrainingSession,
   exercise: Exercise,
-  context: LoadContext,
+  context: SessionContext,
 ): TrainingSession {
   const planned = planAddition(exercise, context);
   const added = prescribeChosenExercise(planned, getLoadIntensity(session), context);
@@ -75,9 +86,9 @@ export function swapSessionExercise(
   session: TrainingSession,
   replacedCode: string,
   exercise: Exercise,
-  context: LoadContext,
+  context: SessionContext,
 ): TrainingSession {
-  const exercises = listExerciseLogs(session, context.history.setLogs).flatMap((log) => {
+  const exercises = listExerciseLogs(session, context.setLogs, context.catalog).flatMap((log) => {
     if (log.exercise.code !== replacedCode) return [log.prescription];
     const planned = planReplacement(exercise, log, context);
     return [
@@ -91,10 +102,10 @@ export function swapSessionExercise(
 function lowerIntensity(
   session: TrainingSession,
   intensity: Intensity,
-  context: LoadContext,
+  context: SessionContext,
 ): TrainingSession {
   if (intensity === session.intensity) return session;
-  const exercises = listExerciseLogs(session, context.history.setLogs).map((log) =>
+  const exercises = listExerciseLogs(session, context.setLogs, context.catalog).map((log) =>
     log.remainingSetCount > 0
       ? applyIntensity(log.prescription, intensity, context)
       : log.prescription,
@@ -102,8 +113,11 @@ function lowerIntensity(
   return { ...session, intensity, exercises };
 }
 
-function replaceUnsuitedExercises(session: TrainingSession, context: LoadContext): TrainingSession {
-  const logs = listExerciseLogs(session, context.history.setLogs);
+function replaceUnsuitedExercises(
+  session: TrainingSession,
+  context: SessionContext,
+): TrainingSession {
+  const logs = listExerciseLogs(session, context.setLogs, context.catalog);
   const openLogs = logs.filter((log) => log.remainingSetCount > 0);
   if (openLogs.length === 0) return session;
 
@@ -132,7 +146,7 @@ function replaceUnsuitedExercises(session: TrainingSession, context: LoadContext
 /** Applies those of `context.checkIns` that `session` lacks to its sets that are not yet logged. */
 export function applySessionCheckIns(
   session: TrainingSession,
-  context: LoadContext,
+  context: SessionContext,
 ): TrainingSession {
   const adjustments = [...new Set([...session.adjustments, ...context.checkIns])];
   const newCheckIns = adjustments.slice(session.adjustments.length);

@@ -1,8 +1,8 @@
 import { formatNumber, getMassUnit, sumValues, type UnitSystem } from '../common/index.ts';
 import { isProgressive } from '../loads/index.ts';
+import type { SetLog, TrainingSession } from '../training-records/index.ts';
 import { getDurationMin } from './active-time.ts';
 import type { ExerciseLog } from './progress.ts';
-import type { SetLog, TrainingSession } from './schema.ts';
 
 /** The sum of reps × load, without warm-ups. A pair of dumbbells counts once, as it is logged. */
 export function computeVolumeKg(setLogs: readonly SetLog[]): number {
@@ -27,8 +27,8 @@ export function formatSessionTotals(
 }
 
 /** Returns the sets whose missing RPE keeps the exercise's target from rising. */
-export function listUnratedSets({ prescription, sets }: ExerciseLog): SetLog[] {
-  if (!isProgressive(prescription)) return [];
+export function listUnratedSets({ exercise, prescription, sets }: ExerciseLog): SetLog[] {
+  if (!isProgressive(exercise, prescription.role)) return [];
   return sets.filter((set) => set.kind === 'working' && set.rpe === null);
 }
 

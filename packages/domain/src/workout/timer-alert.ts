@@ -1,5 +1,5 @@
 import type { UnitSystem } from '../common/index.ts';
-import { formatReps, formatSet } from '../loads/index.ts';
+import { formatReps, formatSet } from '../training-records/index.ts';
 import type { CurrentSet, Rest, SetTimer } from './cursor.ts';
 
 export interface TimerAlert {

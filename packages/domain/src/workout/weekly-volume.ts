@@ -1,6 +1,5 @@
 import { addCalendarDays, getWeekStart, type LocalDate } from '../common/index.ts';
-import { findLastSet } from './ordering.ts';
-import type { SetLog } from './schema.ts';
+import { findLastSet, type SetLog } from '../training-records/index.ts';
 import { computeVolumeKg } from './summary.ts';
 
 const WEEK_COUNT = 6;

@@ -15,7 +15,7 @@ import { createSocialError } from '../errors.ts';
 import { requireProfile } from './access.ts';
 import { type RequestScope, runWithLocks } from './scope.ts';
 
-function listParticipantIds({ challengerId, opponentId }: Duel): string[] {
+function listMemberIds({ challengerId, opponentId }: Duel): string[] {
   return [challengerId, opponentId].filter((id) => id !== null);
 }
 
@@ -24,7 +24,7 @@ async function requireDuel(
   duelId: string,
 ): Promise<DuelWithNames> {
   const duel = await store.findDuel(duelId);
-  if (!duel || !listParticipantIds(duel).includes(userId)) {
+  if (!duel || !listMemberIds(duel).includes(userId)) {
     throw createSocialError('duel_not_found');
   }
   return duel;
@@ -32,10 +32,10 @@ async function requireDuel(
 
 async function listOpenDuels(
   { store, currentTime }: RequestScope,
-  participantId: string,
+  memberId: string,
 ): Promise<Duel[]> {
   const range = { offset: 0, limit: MAX_OPEN_DUEL_COUNT };
-  const duels = await store.listDuels(participantId, currentTime, range);
+  const duels = await store.listDuels(memberId, currentTime, range);
   return duels.filter((duel) => isDuelOpen(duel, currentTime));
 }
 
@@ -61,7 +61,7 @@ export function startDuel(request: RequestScope, fields: DuelRequest): Promise<D
     const ownDuels = await listOpenDuels(scope, userId);
     const opponentDuels = await listOpenDuels(scope, opponentId);
     const isDuplicate = ownDuels.some(
-      (duel) => duel.testCode === testCode && listParticipantIds(duel).includes(opponentId),
+      (duel) => duel.testCode === testCode && listMemberIds(duel).includes(opponentId),
     );
     if (isDuplicate) throw createSocialError('duel_exists');
     if (Math.max(ownDuels.length, opponentDuels.length) >= MAX_OPEN_DUEL_COUNT) {
@@ -79,8 +79,8 @@ export async function performDuelAction(
   duelId: string,
   action: DuelAction,
 ): Promise<DuelView> {
-  const participantIds = listParticipantIds(await requireDuel(request, duelId));
-  return runWithLocks(request, participantIds, async (scope) => {
+  const memberIds = listMemberIds(await requireDuel(request, duelId));
+  return runWithLocks(request, memberIds, async (scope) => {
     const duel = await requireDuel(scope, duelId);
     const transition = applyDuelAction(duel, scope.userId, action, scope.currentTime);
     if ('errorCode' in transition) throw createSocialError(transition.errorCode);

@@ -7,7 +7,7 @@ import {
 } from '@fettle/domain/assessment';
 import { type ReactNode, useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { useTestParticipant } from '../../../hooks/assessment/useTestParticipant.ts';
+import { useAssessedMember } from '../../../hooks/assessment/useAssessedMember.ts';
 import { useToday } from '../../../hooks/useClock.ts';
 import { useRecords } from '../../../hooks/useRecords.ts';
 import { spacing } from '../../../theme.ts';
@@ -26,7 +26,7 @@ export function AreaScreen({ domain }: { domain: FitnessDomain }): ReactNode {
     () => sortResultsByTime(allResults.filter((result) => result.domain === domain)),
     [allResults, domain],
   );
-  const status = computeDomainStatus(domain, results, useTestParticipant(), today);
+  const status = computeDomainStatus(domain, results, useAssessedMember(), today);
   const { preferredTest } = status;
   const name = FITNESS_DOMAIN_LABELS[domain];
   const scores = listScoreHistory(results);

@@ -6,7 +6,7 @@ import {
   UNSCORED_EXPLANATIONS,
 } from '@fettle/domain/assessment';
 import type { ReactNode } from 'react';
-import { useTestParticipant } from '../../../hooks/assessment/useTestParticipant.ts';
+import { useAssessedMember } from '../../../hooks/assessment/useAssessedMember.ts';
 import { getTestClipCode } from '../../media/clips.ts';
 import { Poster } from '../../media/Poster.tsx';
 import { ListCard, ListRow, Notice, SectionHeader } from '../../ui/index.ts';
@@ -15,9 +15,9 @@ import { openTest } from '../navigation.ts';
 
 /** The tests of `domain` that the user is offered, and the reason for each one that is left out. */
 export function TestList({ domain }: { domain: FitnessDomain }): ReactNode {
-  const participant = useTestParticipant();
-  const offers = listTestOffers(domain, participant);
-  const unscoredReason = findDomainScreeningReason(domain, participant);
+  const member = useAssessedMember();
+  const offers = listTestOffers(domain, member);
+  const unscoredReason = findDomainScreeningReason(domain, member);
   return (
     <>
       <SectionHeader title="Tests" />
@@ -32,7 +32,7 @@ export function TestList({ domain }: { domain: FitnessDomain }): ReactNode {
                   <Poster clipCode={getTestClipCode(test.code, protocol.variant)} size={52} />
                 }
                 title={test.name}
-                description={describeTestOffer(test, protocol, participant)}
+                description={describeTestOffer(test, protocol, member)}
                 onPress={() => openTest(test.code)}
               />
             ),

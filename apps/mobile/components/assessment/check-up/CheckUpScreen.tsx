@@ -1,9 +1,9 @@
 import { listTestEquipment } from '@fettle/domain/assessment';
 import { formatCount } from '@fettle/domain/common';
 import type { ReactNode } from 'react';
+import { useAssessedMember } from '../../../hooks/assessment/useAssessedMember.ts';
 import { useAssessmentOverview } from '../../../hooks/assessment/useAssessmentOverview.ts';
 import { type CheckUpController, useCheckUp } from '../../../hooks/assessment/useCheckUp.ts';
-import { useTestParticipant } from '../../../hooks/assessment/useTestParticipant.ts';
 import { Button, DetailScreen, ListCard, PageTitle, ProgressBar } from '../../ui/index.ts';
 import { EquipmentCaption } from '../EquipmentCaption.tsx';
 import { IconCaption } from '../IconCaption.tsx';
@@ -51,7 +51,7 @@ function CheckUpHeading({ checkUp: { isStarted, steps, pendingTests } }: CheckUp
 
 export function CheckUpScreen(): ReactNode {
   const checkUp = useCheckUp();
-  const participant = useTestParticipant();
+  const member = useAssessedMember();
   const { isStarted, steps, pendingTests } = checkUp;
   const [nextTest] = pendingTests;
   const isInProgress = isStarted && nextTest !== undefined;
@@ -84,7 +84,7 @@ export function CheckUpScreen(): ReactNode {
           />
         ))}
       </ListCard>
-      <EquipmentCaption equipment={listTestEquipment(pendingTests, participant)} />
+      <EquipmentCaption equipment={listTestEquipment(pendingTests, member)} />
       {isInProgress && (
         <IconCaption icon="swap-horizontal" text="Tap an area to do a different test for it." />
       )}

@@ -6,8 +6,8 @@ import {
 } from '@fettle/domain/assessment';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useAssessedMember } from '../../../hooks/assessment/useAssessedMember.ts';
 import { useSaveResult } from '../../../hooks/assessment/useSaveResult.ts';
-import { useTestParticipant } from '../../../hooks/assessment/useTestParticipant.ts';
 import { TestRunner } from '../TestRunner.tsx';
 import { ExcludedTestScreen } from './ExcludedTestScreen.tsx';
 
@@ -21,7 +21,7 @@ export function AssessmentTestScreen({
   test,
   prefilledEntry,
 }: AssessmentTestScreenProps): ReactNode {
-  const offer = resolveTestOffer(test, useTestParticipant());
+  const offer = resolveTestOffer(test, useAssessedMember());
   const saveResult = useSaveResult(test.code);
 
   async function completeTest(outcome: TestOutcome): Promise<void> {

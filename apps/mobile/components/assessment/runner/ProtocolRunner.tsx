@@ -8,7 +8,7 @@ import {
 } from '@fettle/domain/assessment';
 import type { CameraTestResult } from '@fettle/domain/pose';
 import { type ReactNode, useState } from 'react';
-import { useTestParticipant } from '../../../hooks/assessment/useTestParticipant.ts';
+import { useAssessedMember } from '../../../hooks/assessment/useAssessedMember.ts';
 import { useProfile } from '../../../hooks/useProfile.ts';
 import { useRecords } from '../../../hooks/useRecords.ts';
 import { useToasts } from '../../../providers/toast-context.ts';
@@ -41,7 +41,7 @@ export function ProtocolRunner({
   const { units, weightKg } = useProfile();
   const { showToast } = useToasts();
   const results = useRecords('assessmentResults');
-  const context = { test, protocol, subject: useTestParticipant(), unitSystem: units };
+  const context = { test, protocol, subject: useAssessedMember(), unitSystem: units };
   const [isCameraOpen, setIsCameraOpen] = useState(false);
 
   async function completeCameraTest({ count, cameraVerified }: CameraTestResult): Promise<void> {

@@ -5,7 +5,7 @@ import {
   UNSCORED_EXPLANATIONS,
 } from '@fettle/domain/assessment';
 import type { ReactNode } from 'react';
-import { useTestParticipant } from '../../../hooks/assessment/useTestParticipant.ts';
+import { useAssessedMember } from '../../../hooks/assessment/useAssessedMember.ts';
 import { domainStyles, spacing } from '../../../theme.ts';
 import { getTestClipCode } from '../../media/clips.ts';
 import { DemoVideo } from '../../media/DemoVideo.tsx';
@@ -24,7 +24,7 @@ export function TestInstructions({
   offer: { test, exclusion },
   protocol,
 }: TestInstructionsProps): ReactNode {
-  const unscoredReason = findScreeningReason(test, protocol, useTestParticipant().flags);
+  const unscoredReason = findScreeningReason(test, protocol, useAssessedMember().flags);
   return (
     <>
       {protocol.isMaximal && (

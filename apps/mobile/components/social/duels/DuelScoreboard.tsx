@@ -15,24 +15,24 @@ import { OwnAvatar } from '../common/OwnAvatar.tsx';
 
 const AVATAR_SIZE = 48;
 
-interface ParticipantTileProps {
+interface MemberTileProps {
   name: string;
   avatar: ReactNode;
   testCode: TestCode;
   result: CompetitionResult | null;
-  /** The participant has submitted a result that the user may not see. */
+  /** The member has submitted a result that the user may not see. */
   isResultHidden?: boolean;
   isWinner: boolean;
 }
 
-function ParticipantTile({
+function MemberTile({
   name,
   avatar,
   testCode,
   result,
   isResultHidden,
   isWinner,
-}: ParticipantTileProps): ReactNode {
+}: MemberTileProps): ReactNode {
   const { units } = useProfile();
   return (
     <Column
@@ -84,7 +84,7 @@ export function DuelScoreboard({ duel, ownName }: { duel: DuelView; ownName: str
   return (
     <Column gap={spacing.md}>
       <Row align="stretch">
-        <ParticipantTile
+        <MemberTile
           name={ownName}
           avatar={<OwnAvatar size={AVATAR_SIZE} />}
           testCode={testCode}
@@ -94,7 +94,7 @@ export function DuelScoreboard({ duel, ownName }: { duel: DuelView; ownName: str
         <Column justify="center">
           <Text variant="overline">vs</Text>
         </Column>
-        <ParticipantTile
+        <MemberTile
           name={rivalName}
           avatar={<Avatar name={rivalName} size={AVATAR_SIZE} />}
           testCode={testCode}

@@ -1,5 +1,6 @@
 import type { SetValues } from '@fettle/domain/loads';
-import { findTimerAlert, getTimerSeconds, type SetLog } from '@fettle/domain/workout';
+import type { SetLog } from '@fettle/domain/training-records';
+import { findTimerAlert, getTimerSeconds } from '@fettle/domain/workout';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useProfile } from '../../../hooks/useProfile.ts';

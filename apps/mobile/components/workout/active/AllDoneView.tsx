@@ -1,4 +1,4 @@
-import type { SetLog } from '@fettle/domain/workout';
+import type { SetLog } from '@fettle/domain/training-records';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ActiveWorkout } from '../../../hooks/workout/useActiveWorkout.ts';

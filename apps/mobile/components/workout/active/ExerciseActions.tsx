@@ -1,8 +1,9 @@
 import type { Exercise } from '@fettle/domain/exercises';
 import { listSwapOptions } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
-import { useMember } from '../../../hooks/workout/useMember.ts';
 import type { ActiveWorkout } from '../../../hooks/workout/useActiveWorkout.ts';
+import { useCatalog } from '../../../hooks/workout/useCatalog.ts';
+import { useMember } from '../../../hooks/workout/useMember.ts';
 import { useSessionEdits } from '../../../hooks/workout/useSessionEdits.ts';
 import { useToasts } from '../../../providers/toast-context.ts';
 import { Button, Row } from '../../ui/index.ts';
@@ -14,7 +15,8 @@ interface ExerciseActionsProps {
 }
 
 export function ExerciseActions({ workout, exercise }: ExerciseActionsProps): ReactNode {
-  const trainee = useMember();
+  const catalog = useCatalog();
+  const member = useMember();
   const { showToast } = useToasts();
   const edits = useSessionEdits(workout);
 
@@ -35,7 +37,7 @@ export function ExerciseActions({ workout, exercise }: ExerciseActionsProps): Re
         size="small"
         flex={1}
         sheetTitle={`Swap ${exercise.pluralName}`}
-        exercises={listSwapOptions(workout.session, exercise, trainee)}
+        exercises={listSwapOptions(workout.session, exercise, member, catalog)}
         onSelect={(replacement) => edits.swapExercise(exercise.code, replacement)}
       />
       <Button

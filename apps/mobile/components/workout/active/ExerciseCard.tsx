@@ -1,41 +1,39 @@
-import { type Exercise, getExercise } from '@fettle/domain/exercises';
+import { findLastEntry, listWorkingSets } from '@fettle/domain/exercise-history';
+import type { Exercise } from '@fettle/domain/exercises';
+import { isProgressive } from '@fettle/domain/loads';
 import {
-  findLastEntry,
   formatPrescription,
   formatSets,
-  isProgressive,
-  listWorkingSets,
-} from '@fettle/domain/loads';
-import type { SessionExercise } from '@fettle/domain/workout';
-import { memo, type ReactNode } from 'react';
+  type SessionExercise,
+} from '@fettle/domain/training-records';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../hooks/useProfile.ts';
+import { useCatalog } from '../../../hooks/workout/useCatalog.ts';
 import { useIsShortScreen } from '../../../hooks/workout/useIsShortScreen.ts';
-import { useLoadContext } from '../../../hooks/workout/useLoadContext.ts';
+import { useTrainingHistory } from '../../../hooks/workout/useTrainingHistory.ts';
 import { colors, spacing } from '../../../theme.ts';
 import { DemoVideo } from '../../media/DemoVideo.tsx';
 import { Card, Column, Text } from '../../ui/index.ts';
 
-/** Memoized, so that logging a set does not search the history again. */
-const LastTime = memo(function LastTime({ exercise }: { exercise: Exercise }): ReactNode {
-  const context = useLoadContext({ plannedCodes: [], codes: [exercise.code] });
-  if (!context) return null;
-  const entry = findLastEntry(context.history.index, exercise.code);
-  const sets = entry ? listWorkingSets(entry, context.history.setLogs) : [];
+function LastTime({ exercise }: { exercise: Exercise }): ReactNode {
+  const { units } = useProfile();
+  const entry = findLastEntry(useTrainingHistory(), exercise.code);
+  const sets = entry ? listWorkingSets(entry) : [];
   return (
     <Column>
       <Text variant="overline">Last time</Text>
       <Text color={colors.mutedText}>
-        {sets.length > 0 ? formatSets(exercise, sets, context.member.units) : 'Nothing yet'}
+        {sets.length > 0 ? formatSets(exercise, sets, units) : 'Nothing yet'}
       </Text>
     </Column>
   );
-});
+}
 
 export function ExerciseCard({ prescription }: { prescription: SessionExercise }): ReactNode {
   const { units } = useProfile();
   const isShortScreen = useIsShortScreen();
-  const exercise = getExercise(prescription.code);
+  const exercise = useCatalog().getExercise(prescription.code);
   return (
     <Card gap={0} style={styles.card}>
       <Column gap={spacing.xs} justify="space-between" style={styles.details}>
@@ -44,9 +42,9 @@ export function ExerciseCard({ prescription }: { prescription: SessionExercise }
         </Text>
         <Column>
           <Text variant="overline">Target</Text>
-          <Text variant="label">{formatPrescription(prescription, units)}</Text>
+          <Text variant="label">{formatPrescription(exercise, prescription, units)}</Text>
         </Column>
-        {isProgressive(prescription) && <LastTime exercise={exercise} />}
+        {isProgressive(exercise, prescription.role) && <LastTime exercise={exercise} />}
       </Column>
       <DemoVideo
         clipCode={exercise.code}

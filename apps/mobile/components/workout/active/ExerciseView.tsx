@@ -1,6 +1,6 @@
-import { isCatalogExercise } from '@fettle/domain/exercises';
 import { isProgressive } from '@fettle/domain/loads';
-import type { CurrentSet, SetLog } from '@fettle/domain/workout';
+import type { SetLog } from '@fettle/domain/training-records';
+import type { CurrentSet } from '@fettle/domain/workout';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ActiveWorkout } from '../../../hooks/workout/useActiveWorkout.ts';
@@ -24,7 +24,7 @@ function SetsPanel({ log, onLog, onEdit }: ComponentProps<typeof WarmUps>): Reac
       </Column>
     );
   }
-  if (!isProgressive(prescription)) return null;
+  if (!isProgressive(exercise, prescription.role)) return null;
   return (
     <Column style={styles.panel}>
       <Row style={styles.reason}>
@@ -72,7 +72,7 @@ export function ExerciseView({
       ) : (
         <ExerciseActions workout={workout} exercise={exercise} />
       )}
-      {isCatalogExercise(exercise) && <TechniqueCard exercise={exercise} />}
+      {!exercise.isPlaceholder && <TechniqueCard exercise={exercise} />}
     </>
   );
 }

@@ -1,4 +1,5 @@
-import { describeLastSet, type SetLog } from '@fettle/domain/workout';
+import type { SetLog } from '@fettle/domain/training-records';
+import { describeLastSet } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
 import { useProfile } from '../../../hooks/useProfile.ts';
 import type { ActiveWorkout } from '../../../hooks/workout/useActiveWorkout.ts';

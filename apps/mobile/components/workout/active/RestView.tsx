@@ -1,6 +1,6 @@
 import { formatTimer } from '@fettle/domain/common';
-import { formatSet } from '@fettle/domain/loads';
-import type { CurrentSet, Rest, SetLog } from '@fettle/domain/workout';
+import { formatSet, type SetLog } from '@fettle/domain/training-records';
+import type { CurrentSet, Rest } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../hooks/useProfile.ts';

@@ -1,5 +1,5 @@
 import { CHECK_IN_EFFECTS } from '@fettle/domain/planning';
-import type { CheckIn } from '@fettle/domain/workout';
+import type { CheckIn } from '@fettle/domain/training-records';
 import { type ReactNode, useState } from 'react';
 import { CheckInChips } from '../../planning/CheckInChips.tsx';
 import { ConfirmDialog } from '../../ui/index.ts';

@@ -1,5 +1,6 @@
-import { formatLoad, formatReps, formatSet, suggestWarmUps } from '@fettle/domain/loads';
-import type { ExerciseLog, SetLog } from '@fettle/domain/workout';
+import { suggestWarmUps } from '@fettle/domain/loads';
+import { formatLoad, formatReps, formatSet, type SetLog } from '@fettle/domain/training-records';
+import type { ExerciseLog } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../hooks/useProfile.ts';

@@ -1,4 +1,5 @@
-import { computeBarLoading, formatLoad, formatLoadValue } from '@fettle/domain/loads';
+import { computeBarLoading } from '@fettle/domain/loads';
+import { formatLoad, formatLoadValue } from '@fettle/domain/training-records';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useProfile } from '../../../hooks/useProfile.ts';

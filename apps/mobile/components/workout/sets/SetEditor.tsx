@@ -1,7 +1,8 @@
-import { getExercise } from '@fettle/domain/exercises';
 import type { SetValues } from '@fettle/domain/loads';
-import { formatSetName, type SetLog } from '@fettle/domain/workout';
+import type { SetLog } from '@fettle/domain/training-records';
+import { formatSetName } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
+import { useCatalog } from '../../../hooks/workout/useCatalog.ts';
 import { useUserSession } from '../../../providers/auth-context.ts';
 import { useServices } from '../../../providers/services-context.ts';
 import { useToasts } from '../../../providers/toast-context.ts';
@@ -24,7 +25,7 @@ export function SetEditor({ set, isNew, onClose }: SetEditorProps): ReactNode {
   const { generateId } = useServices();
   const { store } = useUserSession();
   const { showToast } = useToasts();
-  const exercise = getExercise(set.exerciseCode);
+  const exercise = useCatalog().getExercise(set.exerciseCode);
   const form = useAppForm(
     buildSetFormOptions({ reps: set.reps, kg: set.kg, rpe: set.rpe }, saveSet),
   );

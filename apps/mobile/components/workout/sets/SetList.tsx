@@ -1,6 +1,6 @@
 import type { Exercise } from '@fettle/domain/exercises';
-import { formatSet } from '@fettle/domain/loads';
-import { formatSetName, type SetLog } from '@fettle/domain/workout';
+import { formatSet, type SetLog } from '@fettle/domain/training-records';
+import { formatSetName } from '@fettle/domain/workout';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../hooks/useProfile.ts';

@@ -1,4 +1,3 @@
-import { getExercise } from '@fettle/domain/exercises';
 import {
   describeTargetChange,
   findEasierOffer,
@@ -6,8 +5,8 @@ import {
   hasActiveOverride,
   isLatestVariant,
   type LoadContext,
+  type NextTarget,
 } from '@fettle/domain/loads';
-import type { SessionExercise } from '@fettle/domain/workout';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useExerciseSetting } from '../../../hooks/workout/useExerciseSetting.ts';
@@ -18,19 +17,18 @@ import { Button, Column, Row, Text } from '../../ui/index.ts';
 import { CHANGE_COLORS } from '../ChangePill.tsx';
 import { TargetEditor } from './TargetEditor.tsx';
 
-interface NextTargetRowProps {
-  last: SessionExercise;
-  next: SessionExercise;
+interface NextTargetRowProps extends NextTarget {
   context: LoadContext;
 }
 
 function ChangeText({ next, context }: NextTargetRowProps): ReactNode {
   const { units } = context.member;
-  const change = describeTargetChange(next, units);
+  const exercise = context.catalog.getExercise(next.code);
+  const change = describeTargetChange(exercise, next, units);
   if (!change) {
     return (
       <Text variant="heading" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.change}>
-        {next.previous ? 'Hold' : 'Start'} at {formatTargetValue(next, units)}
+        {next.previous ? 'Hold' : 'Start'} at {formatTargetValue(exercise, next, units)}
       </Text>
     );
   }
@@ -55,7 +53,7 @@ function ChangeText({ next, context }: NextTargetRowProps): ReactNode {
 
 /** Offers an easier variant, or the way back if the variant is about to change. */
 function VariantButton({ last, next, context }: NextTargetRowProps): ReactNode {
-  const exercise = getExercise(last.code);
+  const exercise = context.catalog.getExercise(last.code);
   const { chooseEasierVariant, overrideTarget } = useExerciseSetting(exercise);
   if (!isLatestVariant(last, context)) return null;
   if (next.code !== last.code) {
@@ -82,7 +80,7 @@ function VariantButton({ last, next, context }: NextTargetRowProps): ReactNode {
 
 export function NextTargetRow(props: NextTargetRowProps): ReactNode {
   const { next, context } = props;
-  const { name } = getExercise(next.code);
+  const { name } = context.catalog.getExercise(next.code);
   const isShortScreen = useIsShortScreen();
   const [isEditing, setIsEditing] = useState(false);
   return (

@@ -1,9 +1,5 @@
-import {
-  type ExerciseLog,
-  hasUnratedSets,
-  listUnratedSets,
-  type SetLog,
-} from '@fettle/domain/workout';
+import type { SetLog } from '@fettle/domain/training-records';
+import { type ExerciseLog, hasUnratedSets, listUnratedSets } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
 import { useUserSession } from '../../../providers/auth-context.ts';
 import { useToasts } from '../../../providers/toast-context.ts';

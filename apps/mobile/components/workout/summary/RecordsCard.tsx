@@ -1,4 +1,4 @@
-import { formatSet } from '@fettle/domain/loads';
+import { formatSet, type TrainingSession } from '@fettle/domain/training-records';
 import {
   describePersonalRecord,
   type ExerciseLog,
@@ -7,14 +7,21 @@ import {
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../hooks/useProfile.ts';
+import { useTrainingHistory } from '../../../hooks/workout/useTrainingHistory.ts';
 import { colors, spacing } from '../../../theme.ts';
 import { Button, Card, Column, HexagonBadge, Row, Text } from '../../ui/index.ts';
 
 const COLLAPSED_RECORD_COUNT = 3;
 
-export function RecordsCard({ exerciseLogs }: { exerciseLogs: readonly ExerciseLog[] }): ReactNode {
+interface RecordsCardProps {
+  session: TrainingSession;
+  exerciseLogs: readonly ExerciseLog[];
+}
+
+export function RecordsCard({ session, exerciseLogs }: RecordsCardProps): ReactNode {
   const { units } = useProfile();
-  const records = exerciseLogs.flatMap((log) => findPersonalRecord(log) ?? []);
+  const history = useTrainingHistory();
+  const records = exerciseLogs.flatMap((log) => findPersonalRecord(log, session, history) ?? []);
   const [isExpanded, setIsExpanded] = useState(false);
   if (records.length === 0) return null;
 

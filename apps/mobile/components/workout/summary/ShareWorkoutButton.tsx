@@ -1,5 +1,5 @@
 import { formatDate } from '@fettle/domain/common';
-import { formatSessionTotals, listExerciseLogs } from '@fettle/domain/workout';
+import { formatSessionTotals } from '@fettle/domain/workout';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { useProfile } from '../../../hooks/useProfile.ts';
 import { SessionLines } from '../../history/SessionLines.tsx';
@@ -36,7 +36,7 @@ export function ShareWorkoutButton({
             title={session.name}
             description={formatSessionTotals(session, setLogs, units)}
           />
-          <SessionLines exerciseLogs={listExerciseLogs(session, setLogs)} />
+          <SessionLines session={session} setLogs={setLogs} />
         </ShareCardSheet>
       )}
     </>

@@ -1,6 +1,7 @@
 import { formatDate } from '@fettle/domain/common';
 import { listExerciseLogs } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
+import { useCatalog } from '../../../hooks/workout/useCatalog.ts';
 import { colors } from '../../../theme.ts';
 import { ConnectivityNotice } from '../../shell/ConnectivityNotice.tsx';
 import {
@@ -22,7 +23,7 @@ import { ShareWorkoutButton } from './ShareWorkoutButton.tsx';
 
 export function SummaryScreen(workout: LoggedWorkout): ReactNode {
   const { session, setLogs } = workout;
-  const exerciseLogs = listExerciseLogs(session, setLogs);
+  const exerciseLogs = listExerciseLogs(session, setLogs, useCatalog());
   const footer = (
     <Row>
       <Column flex={1}>
@@ -43,9 +44,9 @@ export function SummaryScreen(workout: LoggedWorkout): ReactNode {
       />
       <WorkoutTotals {...workout} />
       <RatingPrompt exerciseLogs={exerciseLogs} />
-      <RecordsCard exerciseLogs={exerciseLogs} />
+      <RecordsCard session={session} exerciseLogs={exerciseLogs} />
       <NextTargets
-        performed={session.exercises.filter((exercise) => exercise.isPerformed)}
+        performed={exerciseLogs.filter((log) => log.sets.length > 0).map((log) => log.prescription)}
         hint={session.intensity === 'low' ? 'Unchanged by a light day' : undefined}
       />
     </Screen>

@@ -1,8 +1,7 @@
-import { getExercise } from '@fettle/domain/exercises';
-import { formatSet, type SetTarget } from '@fettle/domain/loads';
-import type { SessionExercise } from '@fettle/domain/workout';
+import { formatSet, type SessionExercise, type SetTarget } from '@fettle/domain/training-records';
 import type { ReactNode } from 'react';
 import { useProfile } from '../../../hooks/useProfile.ts';
+import { useCatalog } from '../../../hooks/workout/useCatalog.ts';
 import { useExerciseSetting } from '../../../hooks/workout/useExerciseSetting.ts';
 import { useAppForm } from '../../form/index.ts';
 import { Button, Notice } from '../../ui/index.ts';
@@ -25,7 +24,7 @@ export function TargetEditor({
 }: TargetEditorProps): ReactNode {
   const { units } = useProfile();
   const { code, targetReps, targetKg, previous, reason } = prescription;
-  const exercise = getExercise(code);
+  const exercise = useCatalog().getExercise(code);
   const { overrideTarget, saveSetting } = useExerciseSetting(exercise);
   const form = useAppForm(
     buildSetFormOptions({ reps: targetReps, kg: targetKg, rpe: null }, saveTarget),

@@ -1,4 +1,4 @@
-import { CHECK_INS, type CheckIn } from '../../workout/schema.ts';
+import { CHECK_INS, type CheckIn } from '../../training-records/index.ts';
 import { applyRules, buildPattern, hasMatch, type RewriteRule } from './patterns.ts';
 
 const LEGS = '(legs?|quads|thighs|hamstrings|hammies|glutes|calves|lower body)';

@@ -1,0 +1,66 @@
+import { findLastVariantEntry } from '../../exercise-history/index.ts';
+import type { Exercise } from '../../exercises/index.ts';
+import { isExerciseSuitable, planExercise } from '../../planning/index.ts';
+import type { SessionExercise } from '../../training-records/index.ts';
+import { isProgressive } from '../next-target/outcome.ts';
+import type { LoadContext } from './context.ts';
+import { buildExerciseState } from './exercise-state.ts';
+import { prescribeExercises } from './prescription.ts';
+import { findVariant } from './variants.ts';
+
+export interface NextTarget {
+  last: SessionExercise;
+  next: SessionExercise;
+}
+
+function hasNextTarget(
+  { code, planned, role }: SessionExercise,
+  { catalog }: LoadContext,
+): boolean {
+  const isKnown = catalog.hasExercise(code) && catalog.hasExercise(planned.code);
+  return isKnown && isProgressive(catalog.getExercise(code), role);
+}
+
+/** Prescribes those of `performed` that progress again, for the current goal and screening. */
+export function listNextTargets(
+  performed: readonly SessionExercise[],
+  context: LoadContext,
+): NextTarget[] {
+  const progressive = performed.filter((last) => hasNextTarget(last, context));
+  const plannedExercises = progressive.map((last) =>
+    planExercise(context.catalog.getExercise(last.planned.code), last, context.member),
+  );
+  const prescriptions = prescribeExercises(plannedExercises, 'high', context);
+  return progressive.flatMap((last, index) => {
+    const next = prescriptions[index];
+    return next ? [{ last, next }] : [];
+  });
+}
+
+/** True when the last counted session of its planned exercise used the variant of `performed`. */
+export function isLatestVariant(performed: SessionExercise, context: LoadContext): boolean {
+  const entry = findLastVariantEntry(context.history, performed.planned.code);
+  return entry?.prescription.code === performed.code;
+}
+
+/** Returns the variant to offer if the last session missed the lightest target of `exercise`. */
+export function findEasierOffer(exercise: Exercise, context: LoadContext): Exercise | undefined {
+  if (!buildExerciseState(exercise, context).progression?.hasMissedMinimum) return undefined;
+  const { catalog, member } = context;
+  return findVariant(
+    exercise,
+    'easierCode',
+    (variant) => isExerciseSuitable(variant, member),
+    catalog,
+  );
+}
+
+/** True when the member's override of `code` is newer than its last session and its calibration. */
+export function hasActiveOverride(code: string, context: LoadContext): boolean {
+  const exercise = context.catalog.getExercise(code);
+  const { override, progression, calibration } = buildExerciseState(exercise, context);
+  if (!override) return false;
+  return (
+    override.at > (progression?.session.startedAt ?? '') && override.at >= (calibration?.at ?? '')
+  );
+}

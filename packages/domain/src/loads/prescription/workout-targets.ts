@@ -1,0 +1,21 @@
+import {
+  applyCheckInsToExercises,
+  fitToSessionLength,
+  type PlannedWorkout,
+} from '../../planning/index.ts';
+import type { Intensity, SessionExercise } from '../../training-records/index.ts';
+import type { LoadContext } from './context.ts';
+import { prescribeExercises } from './prescription.ts';
+
+/** Adapts `workout` to the check-ins, gives it targets, and fits it to the session length. */
+export function prescribeWorkout(
+  workout: PlannedWorkout,
+  intensity: Intensity,
+  context: LoadContext,
+): SessionExercise[] {
+  const { catalog, checkIns, member } = context;
+  const knownExercises = workout.exercises.filter(({ code }) => catalog.hasExercise(code));
+  const exercises = applyCheckInsToExercises(knownExercises, checkIns, member, [], catalog);
+  const prescriptions = prescribeExercises(exercises, intensity, context);
+  return fitToSessionLength(prescriptions, member.sessionMin, catalog);
+}

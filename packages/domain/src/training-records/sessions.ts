@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import {
+  buildNumberSchema,
+  buildTextSchema,
+  codeSchema,
+  idSchema,
+  instantSchema,
+  localDateSchema,
+  type NumberRange,
+  recordFields,
+} from '../common/index.ts';
+
+export const INTENSITIES = ['low', 'moderate', 'high'] as const;
+export type Intensity = (typeof INTENSITIES)[number];
+
+export const CHECK_INS = ['tired', 'soreLegs', 'cold', 'atHome'] as const;
+export type CheckIn = (typeof CHECK_INS)[number];
+
+export const LOAD_KG_RANGE: NumberRange = { min: 0, max: 500 };
+
+export const REPS_RANGE: NumberRange = { min: 0, max: 200, isInteger: true };
+export const SECONDS_RANGE: NumberRange = { min: 0, max: 7200, isInteger: true };
+export const MAX_SET_NO = 100;
+export const MAX_SESSION_EXERCISE_COUNT = 40;
+export const MAX_NOTE_LENGTH = 500;
+
+export const loadKgSchema = buildNumberSchema(LOAD_KG_RANGE);
+
+/** Repetitions, or seconds for an exercise whose `measure` is `seconds`. */
+export const repsSchema = buildNumberSchema(SECONDS_RANGE);
+
+/** An exercise as a plan prescribes it, before loads and intensity are applied. */
+export const plannedExerciseSchema = z.object({
+  code: codeSchema,
+  role: z.enum(['main', 'accessory', 'focus', 'conditioning']),
+  targetSets: z.int().min(1).max(10),
+  targetReps: repsSchema,
+  restSeconds: z.int().min(0).max(600),
+});
+export type PlannedExercise = z.infer<typeof plannedExerciseSchema>;
+
+/** An exercise with its targets for one session. Its `code` is unique within the session. */
+const sessionExerciseSchema = plannedExerciseSchema.extend({
+  targetKg: loadKgSchema,
+  /** What the plan prescribed, before progression selected the variant and the targets. */
+  planned: plannedExerciseSchema.pick({ code: true, targetReps: true }),
+  /** The values from which the targets changed, or `null` without an earlier session. */
+  previous: z.object({ kg: loadKgSchema, reps: repsSchema }).nullable(),
+  /** The sentence that explains the targets to the user. */
+  reason: buildTextSchema(160),
+  /** True when the user dropped the remaining sets. */
+  isSkipped: z.boolean(),
+});
+export type SessionExercise = z.infer<typeof sessionExerciseSchema>;
+
+/** Stored from the moment a workout starts. Planned and skipped days are derived from the plan. */
+export const trainingSessionSchema = z.object({
+  ...recordFields,
+  planId: localDateSchema,
+  /** The plan day that this session performs, or `null` for an extra session. */
+  plannedDate: localDateSchema.nullable(),
+  date: localDateSchema,
+  name: buildTextSchema(60),
+  status: z.enum(['inProgress', 'done']),
+  intensity: z.enum(INTENSITIES),
+  /** The check-ins that have been applied. */
+  adjustments: z.array(z.enum(CHECK_INS)).max(CHECK_INS.length),
+  exercises: z.array(sessionExerciseSchema).max(MAX_SESSION_EXERCISE_COUNT),
+  startedAt: instantSchema,
+  finishedAt: instantSchema.nullable(),
+  /** The part of the time from `startedAt` to `finishedAt` in which the session was left open. */
+  idleMin: z.int32().min(0),
+  note: buildTextSchema(MAX_NOTE_LENGTH).nullish(),
+});
+export type TrainingSession = z.infer<typeof trainingSessionSchema>;
+
+export const setLogSchema = z.object({
+  ...recordFields,
+  sessionId: idSchema,
+  /** The session's `date`, also for a set logged after midnight. */
+  date: localDateSchema,
+  exerciseCode: codeSchema,
+  /** Warm-ups are numbered separately from the other kinds. */
+  setNo: z.int().min(1).max(MAX_SET_NO),
+  kind: z.enum(['warmUp', 'working', 'extra']),
+  reps: repsSchema,
+  kg: loadKgSchema,
+  rpe: z.int().min(1).max(10).nullable(),
+  loggedVia: z.enum(['touch', 'voice']),
+  at: instantSchema,
+});
+export type SetLog = z.infer<typeof setLogSchema>;

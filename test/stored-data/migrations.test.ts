@@ -1,0 +1,30 @@
+import { migrateStorage } from '@fettle/mobile/storage/migrations.ts';
+import { UserStorage } from '@fettle/mobile/storage/user-storage.ts';
+import { expect, test } from 'vitest';
+import { FakeKeyValueStore } from '../../dev/fakes/key-value-store.ts';
+import { FIXTURE_ACCOUNT, FIXTURE_ENTRIES } from './phone-storage.ts';
+
+/** Migrates the format 1 fixture, ends the process after `writeLimit` writes, and migrates again. */
+async function migrateFixture(writeLimit = Infinity) {
+  const keyValueStore = new FakeKeyValueStore();
+  for (const [key, text] of FIXTURE_ENTRIES) keyValueStore.values.set(key, text);
+  const storage = new UserStorage(keyValueStore, FIXTURE_ACCOUNT.id);
+  keyValueStore.writeLimit = writeLimit;
+  await migrateStorage(storage).catch(() => {});
+  keyValueStore.writeLimit = Infinity;
+  await migrateStorage(storage);
+  return keyValueStore.values;
+}
+
+test('migrated storage has no derived session field', async () => {
+  expect([...(await migrateFixture()).values()].join()).not.toMatch(
+    /knownCodes|previousBestScore|isPerformed/,
+  );
+});
+
+test.each([0, 1, 2, 3, 4, 5])(
+  'a migration that ends after %i writes resumes',
+  async (writeLimit) => {
+    expect(await migrateFixture(writeLimit)).toEqual(await migrateFixture());
+  },
+);
