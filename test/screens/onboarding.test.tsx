@@ -1,6 +1,12 @@
 import { expect, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTimers, pressButton, pressControl, renderApp, typeText } from './support/app.tsx';
+import {
+  pressAsSecondTap,
+  pressButton,
+  pressControl,
+  renderApp,
+  typeText,
+} from './support/app.tsx';
 
 async function startOnboarding() {
   const phone = await renderApp('/', { profile: null });
@@ -12,10 +18,8 @@ async function startOnboarding() {
   return phone;
 }
 
-/** Also waits for the end of the double-tap interval. */
 async function openNextStep() {
   await pressButton('Continue');
-  await advanceTimers(500);
 }
 
 async function continueToDiet() {
@@ -93,7 +97,7 @@ test('a double tap does not skip the health check', async () => {
   await continueToDiet();
 
   await pressButton('Continue');
-  await pressButton('Finish');
+  await pressAsSecondTap('Finish');
 
   expect(await readStoredProfile(phone)).toBeNull();
 });
@@ -104,7 +108,7 @@ test('a double tap does not acknowledge the advice notice', async () => {
   await fireEvent(screen.getByLabelText('I have an injury'), 'valueChange', true);
 
   await pressButton('Finish');
-  await pressButton('I understand');
+  await pressAsSecondTap('I understand');
 
   expect(await readStoredProfile(phone)).toBeNull();
 });

@@ -5,6 +5,7 @@ import { AuthContext } from './auth-context.ts';
 import { AuthController } from './auth-controller.ts';
 import { ServicesContext } from './services-context.ts';
 import type { AppServices } from './services/app-services.ts';
+import { TapContext, TapTracker } from './tap-context.ts';
 import { ToastContext, ToastController } from './toast-context.ts';
 
 interface AppProvidersProps {
@@ -15,6 +16,7 @@ interface AppProvidersProps {
 export function AppProviders({ services, children }: AppProvidersProps): ReactNode {
   const [authController] = useState(() => new AuthController(services));
   const [toastController] = useState(() => new ToastController());
+  const [tapTracker] = useState(() => new TapTracker());
 
   useEffect(() => void authController.restoreSession(), [authController]);
 
@@ -22,9 +24,11 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
     <ServicesContext value={services}>
       <AuthContext value={authController}>
         <ToastContext value={toastController}>
-          <GestureHandlerRootView>
-            <KeyboardProvider>{children}</KeyboardProvider>
-          </GestureHandlerRootView>
+          <TapContext value={tapTracker}>
+            <GestureHandlerRootView>
+              <KeyboardProvider>{children}</KeyboardProvider>
+            </GestureHandlerRootView>
+          </TapContext>
         </ToastContext>
       </AuthContext>
     </ServicesContext>

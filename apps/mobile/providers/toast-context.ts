@@ -6,6 +6,9 @@ import { StorageWriteError } from '../storage/user-storage.ts';
 
 const TOAST_DURATION_MS = 5000;
 
+/** A toast this new moves to the next screen, because its action started the navigation. */
+const NAVIGATION_GRACE_MS = 1000;
+
 export interface Toast {
   message: string;
   isError?: boolean;
@@ -24,6 +27,7 @@ export function describeError(error: unknown): string {
 /** Holds the current toast and selects the one viewport that displays it. */
 export class ToastController extends Observable {
   private toast: Toast | null = null;
+  private shownAtMs = 0;
   private viewportIds: string[] = [];
   private timerId: ReturnType<typeof setTimeout> | undefined;
 
@@ -31,6 +35,7 @@ export class ToastController extends Observable {
     clearTimeout(this.timerId);
     this.timerId = setTimeout(this.hideToast, TOAST_DURATION_MS);
     this.toast = toast;
+    this.shownAtMs = Date.now();
     AccessibilityInfo.announceForAccessibility(toast.message);
     this.notifyListeners();
   };
@@ -46,18 +51,25 @@ export class ToastController extends Observable {
     this.notifyListeners();
   };
 
-  /** The viewport registered last is in front. Returns a function that removes `viewportId`. */
+  /** Called on each tap and keystroke, after which an earlier error may be outdated. */
+  readonly hideError = (): void => {
+    if (this.toast?.isError) this.hideToast();
+  };
+
+  /** The viewport registered last is topmost. Returns a function that removes `viewportId`. */
   registerViewport(viewportId: string): () => void {
-    this.viewportIds.push(viewportId);
-    this.notifyListeners();
-    return () => {
-      this.viewportIds = this.viewportIds.filter((id) => id !== viewportId);
-      this.notifyListeners();
-    };
+    this.setViewportIds([...this.viewportIds, viewportId]);
+    return () => this.setViewportIds(this.viewportIds.filter((id) => id !== viewportId));
   }
 
   getToast(viewportId: string): Toast | null {
     return this.viewportIds.at(-1) === viewportId ? this.toast : null;
+  }
+
+  private setViewportIds(viewportIds: string[]): void {
+    this.viewportIds = viewportIds;
+    if (Date.now() - this.shownAtMs > NAVIGATION_GRACE_MS) this.toast = null;
+    this.notifyListeners();
   }
 }
 

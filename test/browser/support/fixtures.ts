@@ -1,7 +1,8 @@
 import type { Credentials } from '@fettle/domain/auth';
-import { test as baseTest, type Page } from '@playwright/test';
+import { type Page, test as baseTest } from '@playwright/test';
 import { listCredentialEntries } from '../../../dev/fakes/stored-credentials.ts';
 import type { RealBackend } from '../../support/real-backend.ts';
+import { preparePage } from './phone-page.ts';
 import { startPreviewServer } from './server.ts';
 
 export { expect } from '@playwright/test';
@@ -20,10 +21,15 @@ export const test = baseTest.extend<{ backend: RealBackend }, { server: PreviewS
   ],
   backend: ({ server }, provideValue) => provideValue(server.backend),
   baseURL: ({ server }, provideValue) => provideValue(server.url),
+  page: async ({ page }, provideValue) => {
+    await preparePage(page);
+    await provideValue(page);
+  },
 });
 
 /** Starts the app signed in with `credentials`, waits for the first sync, then opens `path`. */
 export async function openApp(page: Page, credentials: Credentials, path = '/') {
+  await preparePage(page);
   await page.goto('/metadata.json');
   await page.evaluate((entries) => {
     for (const [key, value] of entries) localStorage.setItem(key, value);

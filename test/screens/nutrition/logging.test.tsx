@@ -3,7 +3,14 @@ import { createUpsert } from '@fettle/domain/sync';
 import { expect, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildFoodLog, buildNutritionPlan } from '../../support/records/nutrition.ts';
-import { advanceTimers, pressButton, pressControl, renderApp, typeText } from '../support/app.tsx';
+import {
+  advanceTimers,
+  pressAsSecondTap,
+  pressButton,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../support/app.tsx';
 
 const DAY_MS = 86_400_000;
 const PLAN = buildNutritionPlan();
@@ -35,8 +42,7 @@ test('two taps within 200 ms log a meal once', async () => {
   await renderApp('/nutrition');
 
   await pressControl('checkbox', LUNCH_TOGGLE);
-  await advanceTimers(200);
-  await pressControl('checkbox', LUNCH_TOGGLE);
+  await pressAsSecondTap(LUNCH_TOGGLE, 'checkbox');
 
   await expectEatenKcal(LUNCH.kcal);
 });

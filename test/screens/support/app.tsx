@@ -83,9 +83,20 @@ export async function advanceTimers(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function pressControl(role: 'button' | 'radio' | 'checkbox', name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
+type ControlRole = 'button' | 'radio' | 'checkbox';
+
+let lastTapTimeMs = 0;
+
+/** `intervalMs` is the time between the timestamps of the previous tap and this one. */
+export async function pressControl(role: ControlRole, name: string | RegExp, intervalMs = 1000) {
+  lastTapTimeMs += intervalMs;
+  await fireEvent.press(await screen.findByRole(role, { name }), { timeStamp: lastTapTimeMs });
   await advanceTimers(0);
+}
+
+/** Presses a control as the second tap of a double tap. */
+export function pressAsSecondTap(name: string | RegExp, role: ControlRole = 'button') {
+  return pressControl(role, name, 200);
 }
 
 export function pressButton(name: string | RegExp) {

@@ -2,7 +2,13 @@ import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { buildPerformance } from '../../support/load-context.ts';
 import { buildSessionExercise } from '../../support/records/workout.ts';
-import { advanceTimers, pressButton, pressControl, typeText } from '../support/app.tsx';
+import {
+  advanceTimers,
+  pressAsSecondTap,
+  pressButton,
+  pressControl,
+  typeText,
+} from '../support/app.tsx';
 import { listSyncedRecords, openWorkout, pressAndWait } from './support.ts';
 
 test('one tap logs the prefilled set without assuming an effort', async () => {
@@ -33,12 +39,20 @@ test('logging a set makes two storage writes', async () => {
   expect(keyValueStore.writeCount - initialWriteCount).toBe(2);
 });
 
+test('a double tap on a stepper makes two steps', async () => {
+  await openWorkout();
+
+  await pressButton('Increase reps');
+  await pressAsSecondTap('Increase reps');
+
+  expect(screen.getByLabelText('Reps')).toHaveDisplayValue('10');
+});
+
 test('two taps within 200 ms log one set', async () => {
   const phone = await openWorkout({ exercises: [buildSessionExercise({ restSeconds: 0 })] });
 
   await pressButton('Log set');
-  await advanceTimers(200);
-  await pressButton('Log set');
+  await pressAsSecondTap('Log set');
 
   expect(await listSyncedRecords(phone, 'setLogs')).toHaveLength(1);
 });

@@ -2,7 +2,13 @@ import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { buildPerformance } from '../../support/load-context.ts';
 import type { Workout } from '../../support/records/workout.ts';
-import { pressButton, pressControl, renderApp, typeText } from '../support/app.tsx';
+import {
+  pressAsSecondTap,
+  pressButton,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../support/app.tsx';
 import { listSyncedRecords, openWorkout } from './support.ts';
 
 function openSummary({ session, changes }: Workout = buildPerformance({})) {
@@ -71,7 +77,7 @@ test('the second tap of a double tap on Finish does not close the summary', asyn
   await openWorkout({ sets: [{}, {}, {}] });
 
   await pressButton('Finish workout');
-  await pressButton('Done');
+  await pressAsSecondTap('Done');
 
   expect(screen.getByText('Workout complete')).toBeOnTheScreen();
 });

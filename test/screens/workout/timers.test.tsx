@@ -1,7 +1,13 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { buildSessionExercise } from '../../support/records/workout.ts';
-import { advanceTimers, pressButton, pressControl, typeText } from '../support/app.tsx';
+import {
+  advanceTimers,
+  pressAsSecondTap,
+  pressButton,
+  pressControl,
+  typeText,
+} from '../support/app.tsx';
 import { listSyncedRecords, openWorkout, pressAndWait } from './support.ts';
 
 const TICK_MS = 200;
@@ -141,7 +147,7 @@ test('the second tap of a double tap on Start timer does not reset it', async ()
   await openWorkout(PLANK_WORKOUT);
 
   await pressButton('Start timer');
-  await pressButton('Reset timer');
+  await pressAsSecondTap('Reset timer');
 
   expect(screen.getByText('0:30')).toBeOnTheScreen();
 });

@@ -68,10 +68,17 @@ export function CountReview({
         icon="remove"
         label="One fewer"
         shape="square"
+        isRepeatable
         isDisabled={count === 0}
         onPress={() => setCount(count - 1)}
       />
-      <IconButton icon="add" label="One more" shape="square" onPress={() => setCount(count + 1)} />
+      <IconButton
+        icon="add"
+        label="One more"
+        shape="square"
+        isRepeatable
+        onPress={() => setCount(count + 1)}
+      />
     </Row>
   );
   return (

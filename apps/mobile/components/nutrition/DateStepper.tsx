@@ -56,6 +56,7 @@ export function DateStepper(props: DateStepperProps): ReactNode {
       <IconButton
         icon="chevron-back"
         label="Previous day"
+        isRepeatable
         onPress={() => onChange(addCalendarDays(date, -1))}
       />
       <Touchable
@@ -70,6 +71,7 @@ export function DateStepper(props: DateStepperProps): ReactNode {
       <IconButton
         icon="chevron-forward"
         label="Next day"
+        isRepeatable
         isDisabled={date >= maxDate}
         onPress={() => onChange(addCalendarDays(date, 1))}
       />

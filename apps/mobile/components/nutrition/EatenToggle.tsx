@@ -1,12 +1,10 @@
 import type { LocalDate } from '@fettle/domain/common';
 import { createEatenEntry, type FoodLog, type PlannedMeal } from '@fettle/domain/nutrition';
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFoodLogActions } from '../../hooks/nutrition/useFoodLogActions.ts';
-import { useServices } from '../../providers/services-context.ts';
 import { colors, getTintStyle, radii, spacing } from '../../theme.ts';
 import { Icon, Text, Touchable } from '../ui/index.ts';
-import { DOUBLE_TAP_INTERVAL_MS } from '../ui/TapGuard.tsx';
 
 interface EatenToggleProps {
   meal: PlannedMeal;
@@ -15,15 +13,10 @@ interface EatenToggleProps {
 }
 
 export function EatenToggle({ meal, date, log }: EatenToggleProps): ReactNode {
-  const { clock } = useServices();
   const { saveEntry, deleteLog } = useFoodLogActions(date);
-  const lastTapMs = useRef(0);
   const color = log ? colors.green : colors.mutedText;
 
   async function toggleEaten(): Promise<void> {
-    const tapMs = clock.getCurrentTime().getTime();
-    if (Math.abs(tapMs - lastTapMs.current) < DOUBLE_TAP_INTERVAL_MS) return;
-    lastTapMs.current = tapMs;
     await (log ? deleteLog(log) : saveEntry(createEatenEntry(meal, date)));
   }
 

@@ -16,7 +16,7 @@ import { useAppForm } from '../form/index.ts';
 import { AdviceSheet } from '../profile/AdviceNotice.tsx';
 import { EMPTY_PROFILE_FORM, type ProfileFormValues } from '../profile/profile-form.ts';
 import { PROFILE_SECTIONS } from '../profile/sections.ts';
-import { Button, Column, ConfirmDialog, PageTitle, Screen, TapGuard } from '../ui/index.ts';
+import { Button, Column, ConfirmDialog, PageTitle, Screen } from '../ui/index.ts';
 import { StepHeader } from './StepHeader.tsx';
 
 const STEPS = Object.values(PROFILE_SECTIONS);
@@ -81,12 +81,10 @@ export function OnboardingScreen({
         <StepHeader stepIndex={stepIndex} stepCount={STEPS.length} onBack={openPreviousStep} />
       }
       footer={
-        <TapGuard contentKey={name}>
-          <Button
-            label={stepIndex < STEPS.length - 1 ? 'Continue' : 'Finish'}
-            onPress={() => form.handleSubmit()}
-          />
-        </TapGuard>
+        <Button
+          label={stepIndex < STEPS.length - 1 ? 'Continue' : 'Finish'}
+          onPress={() => form.handleSubmit()}
+        />
       }
     >
       <Column gap={spacing.xl}>

@@ -16,7 +16,6 @@ import {
   Notice,
   SectionHeader,
   Sheet,
-  TapGuard,
   Text,
 } from '../ui/index.ts';
 
@@ -45,11 +44,7 @@ export function AdviceSheet({ flags, onAcknowledge, onClose }: AdviceSheetProps)
     <Sheet
       title="Before you start"
       onClose={onClose}
-      footer={
-        <TapGuard contentKey="advice" isActiveOnMount>
-          <Button label="I understand" onPress={onAcknowledge} />
-        </TapGuard>
-      }
+      footer={<Button label="I understand" onPress={onAcknowledge} />}
     >
       <Card tint={colors.amber}>
         <HexagonBadge icon="medkit" color={colors.amber} />

@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import {
   Platform,
+  StyleSheet,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
-  StyleSheet,
 } from 'react-native';
+import { useToasts } from '../../providers/toast-context.ts';
 import { applyOpacity, colors, COMPACT_FONT_SCALE, fonts, radii, spacing } from '../../theme.ts';
 import { Icon, type IconName } from './Icon.tsx';
 import { Column, Row } from './Layout.tsx';
@@ -63,10 +64,17 @@ export function TextInput({
   icon,
   suffix,
   onBlur,
+  onChangeText,
   style,
   ...props
 }: TextInputProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
+  const { hideError } = useToasts();
+
+  function handleChangeText(text: string): void {
+    hideError();
+    onChangeText?.(text);
+  }
 
   function handleBlur(): void {
     setIsFocused(false);
@@ -88,6 +96,7 @@ export function TextInput({
           {...props}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
+          onChangeText={handleChangeText}
           style={[styles.input, style]}
         />
         {suffix !== undefined && (

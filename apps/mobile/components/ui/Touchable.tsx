@@ -1,7 +1,15 @@
 import { selectionAsync } from 'expo-haptics';
-import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, StyleSheet, type ViewProps } from 'react-native';
+import { type ReactNode, use } from 'react';
+import {
+  type GestureResponderEvent,
+  Pressable,
+  type PressableProps,
+  StyleSheet,
+  type ViewProps,
+} from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction.ts';
+import { TapContext } from '../../providers/tap-context.ts';
+import { useToasts } from '../../providers/toast-context.ts';
 import { MIN_TOUCH_SIZE } from '../../theme.ts';
 
 export interface TouchableProps extends Omit<
@@ -11,15 +19,28 @@ export interface TouchableProps extends Omit<
   /** While a returned promise is pending, taps are ignored. A rejection is shown as a toast. */
   onPress: () => unknown;
   isDisabled?: boolean;
+  /** Accepts the second tap of a double tap, as a stepper needs. */
+  isRepeatable?: boolean;
   style?: ViewProps['style'];
   children: ReactNode;
 }
 
-/** The base of every tappable control: minimum height, pressed state and haptic feedback. */
-export function Touchable({ onPress, isDisabled, style, ...props }: TouchableProps): ReactNode {
+/** The base of every tappable control: minimum height, feedback and double-tap protection. */
+export function Touchable({
+  onPress,
+  isDisabled,
+  isRepeatable,
+  style,
+  ...props
+}: TouchableProps): ReactNode {
   const { runAction } = useAsyncAction(onPress);
+  const { hideError } = useToasts();
+  const tapTracker = use(TapContext);
 
-  function handlePress(): void {
+  function handlePress(event: GestureResponderEvent): void {
+    const isSecondTap = tapTracker.recordTap(event);
+    if (isSecondTap && !isRepeatable) return;
+    hideError();
     void selectionAsync();
     runAction();
   }

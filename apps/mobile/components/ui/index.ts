@@ -20,7 +20,6 @@ export { SectionHeader } from './SectionHeader.tsx';
 export { buildOptions, type Option, SegmentedControl } from './SegmentedControl.tsx';
 export { Sheet } from './Sheet.tsx';
 export { EmptyState, ErrorState, LoadingState } from './States.tsx';
-export { TapGuard } from './TapGuard.tsx';
 export { Text } from './Text.tsx';
 export { FieldFrame, INPUT_APPEARANCE_PROPS, TextInput } from './TextInput.tsx';
 export { Touchable } from './Touchable.tsx';

@@ -9,7 +9,7 @@ import { useTimerAlert } from '../../../hooks/workout/useTimerAlert.ts';
 import { useServices } from '../../../providers/services-context.ts';
 import { spacing } from '../../../theme.ts';
 import { useAppForm } from '../../form/index.ts';
-import { Column, Screen, TapGuard } from '../../ui/index.ts';
+import { Column, Screen } from '../../ui/index.ts';
 import type { LoggedWorkout } from '../SessionRoute.tsx';
 import { buildSetFormOptions, EMPTY_SET_FORM } from '../sets/set-form.ts';
 import { SetEditor } from '../sets/SetEditor.tsx';
@@ -64,9 +64,7 @@ export function ActiveWorkoutScreen({ session, setLogs }: LoggedWorkout): ReactN
   const footer = (
     <>
       <CoachBar workout={workout} loggedSetCount={setLogs.length} />
-      <TapGuard contentKey={`${formId}:${isResting}:${setTimer?.startedAtMs}`}>
-        <WorkoutActions form={form} workout={workout} />
-      </TapGuard>
+      <WorkoutActions form={form} workout={workout} />
     </>
   );
   // The editor is outside `Screen`, whose children remount when `scrollKey` changes.

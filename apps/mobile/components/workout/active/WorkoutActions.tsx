@@ -22,12 +22,14 @@ function RestActions({ restSeconds, onChange }: RestActionsProps): ReactNode {
         label={`−${REST_ADJUSTMENT_SECONDS} s`}
         variant="secondary"
         flex={2}
+        isRepeatable
         onPress={() => onChange(restSeconds - REST_ADJUSTMENT_SECONDS)}
       />
       <Button
         label={`+${REST_ADJUSTMENT_SECONDS} s`}
         variant="secondary"
         flex={2}
+        isRepeatable
         onPress={() => onChange(restSeconds + REST_ADJUSTMENT_SECONDS)}
       />
       <Button

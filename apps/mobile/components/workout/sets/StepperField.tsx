@@ -42,6 +42,7 @@ export function StepperField({ rules }: { rules: StepperRules }): ReactNode {
           icon="remove"
           label={`Decrease ${label.toLowerCase()}`}
           shape="circle"
+          isRepeatable
           onPress={() => field.handleChange(stepValue(value, -1, rules))}
         />
         <Column flex={1} onLayout={(event) => setWidth(event.nativeEvent.layout.width || Infinity)}>
@@ -64,6 +65,7 @@ export function StepperField({ rules }: { rules: StepperRules }): ReactNode {
           icon="add"
           label={`Increase ${label.toLowerCase()}`}
           shape="circle"
+          isRepeatable
           onPress={() => field.handleChange(stepValue(value, 1, rules))}
         />
       </Row>

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useUserSession } from '../../../providers/auth-context.ts';
 import { useToasts } from '../../../providers/toast-context.ts';
 import { createSave } from '../../../storage/record-store.ts';
-import { TapGuard, Text } from '../../ui/index.ts';
+import { Text } from '../../ui/index.ts';
 import { EffortPicker } from '../sets/EffortPicker.tsx';
 import { SetCard } from '../sets/SetCard.tsx';
 
@@ -35,11 +35,9 @@ export function RatingPrompt({
   }
 
   return (
-    <TapGuard contentKey={exercise.code}>
-      <SetCard title={exercise.name} hint={`${unratedLogs.length} to rate`}>
-        <Text>How hard was it? Fettle needs your rating to adjust your next workout.</Text>
-        <EffortPicker measure={exercise.measure} value={null} onChange={rateExercise} />
-      </SetCard>
-    </TapGuard>
+    <SetCard title={exercise.name} hint={`${unratedLogs.length} to rate`}>
+      <Text>How hard was it? Fettle needs your rating to adjust your next workout.</Text>
+      <EffortPicker measure={exercise.measure} value={null} onChange={rateExercise} />
+    </SetCard>
   );
 }

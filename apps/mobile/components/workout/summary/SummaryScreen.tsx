@@ -12,7 +12,6 @@ import {
   PageTitle,
   Row,
   Screen,
-  TapGuard,
 } from '../../ui/index.ts';
 import type { LoggedWorkout } from '../SessionRoute.tsx';
 import { WorkoutTotals } from '../WorkoutTotals.tsx';
@@ -27,9 +26,7 @@ export function SummaryScreen(workout: LoggedWorkout): ReactNode {
   const footer = (
     <Row>
       <Column flex={1}>
-        <TapGuard contentKey={session.id} isActiveOnMount>
-          <Button label="Done" onPress={navigateBack} />
-        </TapGuard>
+        <Button label="Done" onPress={navigateBack} />
       </Column>
       <ShareWorkoutButton workout={workout} shape="square" size={56} />
     </Row>
