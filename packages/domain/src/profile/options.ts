@@ -54,3 +54,16 @@ export const ALLERGEN_LABELS = {
 };
 export type Allergen = keyof typeof ALLERGEN_LABELS;
 export const ALLERGENS = listKeys(ALLERGEN_LABELS);
+
+export const BODY_AREA_LABELS = {
+  neck: 'Neck',
+  shoulder: 'Shoulder',
+  elbow: 'Elbow',
+  wrist: 'Wrist or hand',
+  lowerBack: 'Lower back',
+  hip: 'Hip',
+  knee: 'Knee',
+  ankle: 'Ankle or foot',
+};
+export type BodyArea = keyof typeof BODY_AREA_LABELS;
+export const BODY_AREAS = listKeys(BODY_AREA_LABELS);
