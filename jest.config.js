@@ -12,7 +12,13 @@ const ES_MODULE_PACKAGES = [
   '@hono',
 ];
 
-function buildProject(preset) {
+const ADAPTER_TESTS = '**/apps/mobile/device/**/*.test.{ts,tsx}';
+const SCREEN_TESTS = '**/test/screens/**/*.test.tsx';
+
+/** The screen tests of behaviour that differs between the platforms. */
+const PLATFORM_SCREEN_TESTS = '**/test/screens/**/{device-launch,primitives,reminders}.test.tsx';
+
+function buildProject(preset, testMatch) {
   // Jest rejects these global options inside a project.
   const {
     watchPlugins: _watchPlugins,
@@ -24,7 +30,7 @@ function buildProject(preset) {
   return {
     ...project,
     roots: ['apps', 'packages', 'dev', 'test'],
-    testMatch: ['**/test/screens/**/*.test.tsx', '**/apps/mobile/device/**/*.test.{ts,tsx}'],
+    testMatch,
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['./test/screens/support/setup.ts'],
     transform: {
@@ -42,7 +48,10 @@ function buildProject(preset) {
   };
 }
 
-const projects = [iosPreset, androidPreset].map(buildProject);
+const projects = [
+  buildProject(iosPreset, [ADAPTER_TESTS, SCREEN_TESTS]),
+  buildProject(androidPreset, [ADAPTER_TESTS, PLATFORM_SCREEN_TESTS]),
+];
 
 // A run with an empty transform cache compiles React Native inside the first test.
 export default { projects, testTimeout: 300_000, workerIdleMemoryLimit: '1500MB' };

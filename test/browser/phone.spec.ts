@@ -1,5 +1,5 @@
 import { createUser } from '../support/users.ts';
-import { expect, openApp, test } from './support/fixtures.ts';
+import { expect, openApp, pressButton, test } from './support/fixtures.ts';
 
 test('a header starts below the top inset', async ({ page, backend }) => {
   await openApp(page, await createUser(backend), '/history');
@@ -11,6 +11,8 @@ test('a header starts below the top inset', async ({ page, backend }) => {
 
 test('a double tap skips one area of the check-up', async ({ page, backend }) => {
   await openApp(page, await createUser(backend), '/check-up');
+  await pressButton(page, 'Start check-up');
+  await page.goto('/check-up');
   const { x, y } = (await page.getByRole('button', { name: /^Skip/ }).boundingBox())!;
 
   await page.evaluate(
