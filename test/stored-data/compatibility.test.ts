@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { migrateDatabase } from '@fettle/db';
 import { sortByKey } from '@fettle/domain/common';
-import { COLLECTION_NAMES, type CollectionName, type DatedCollection } from '@fettle/domain/sync';
+import type { CollectionName, DatedCollection } from '@fettle/domain/sync';
 import { openUserSession, type UserSession } from '@fettle/mobile/providers/user-session.ts';
 import { expect, test } from 'vitest';
 import { createBackendFetch } from '../../dev/backend.ts';
@@ -11,6 +11,18 @@ import { toSocialUser } from '../support/social.ts';
 import { createUser } from '../support/users.ts';
 import { createClient } from '../sync/support/client.ts';
 import { FIXTURE_ACCOUNT, FIXTURE_ENTRIES, listFixtureRecords } from './phone-storage.ts';
+
+const FORMAT_1_COLLECTIONS: CollectionName[] = [
+  'assessmentResults',
+  'bodyScans',
+  'calibrations',
+  'exerciseSettings',
+  'plans',
+  'trainingSessions',
+  'setLogs',
+  'nutritionPlans',
+  'foodLogs',
+];
 
 const backend = await setUpRealBackend();
 await backend.database.$client.query('drop schema public, drizzle cascade; create schema public');
@@ -33,11 +45,11 @@ async function loadSortedRecords({ store }: UserSession, collection: CollectionN
   return sortByKey(await store.loadRecords(collection as DatedCollection), (record) => record.id);
 }
 
-test.each(COLLECTION_NAMES)('the phone fixture contains %s', (collection) => {
+test.each(FORMAT_1_COLLECTIONS)('the phone fixture contains %s', (collection) => {
   expect(listFixtureRecords(collection)).not.toEqual([]);
 });
 
-test.each(COLLECTION_NAMES)('storage format 1 opens with all its %s', async (collection) => {
+test.each(FORMAT_1_COLLECTIONS)('storage format 1 opens with all its %s', async (collection) => {
   expect(await loadSortedRecords(await openFixturePhone(), collection)).toMatchObject(
     listFixtureRecords(collection),
   );
@@ -54,7 +66,7 @@ test('the server accepts the queue of storage format 1', async () => {
   ]);
 });
 
-test.each(COLLECTION_NAMES)(
+test.each(FORMAT_1_COLLECTIONS)(
   'a new phone gets all %s from a database of migration 0000',
   async (collection) => {
     await (await openFixturePhone()).syncClient.runSync();
