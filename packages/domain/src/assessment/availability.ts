@@ -4,7 +4,7 @@ import {
   type Profile,
   type ScreeningFlag,
 } from '../profile/index.ts';
-import { FITNESS_TESTS } from './catalog/index.ts';
+import { findFitnessTest, FITNESS_TESTS } from './catalog/index.ts';
 import {
   type FitnessDomain,
   type FitnessTest,
@@ -57,6 +57,9 @@ export function selectTestProtocols(
     if (fixedVariant !== null) return variant === fixedVariant;
     return normSex === undefined || sex === 'unspecified' || normSex === sex;
   });
+  if (candidates.length === 0 || !findFitnessTest(test.code)) {
+    return { test, protocols: [], exclusion: 'Update Fettle to take this test.' };
+  }
   const protocols = candidates.filter(
     (protocol) => listExcludingFlags(protocol, flags).length === 0,
   );

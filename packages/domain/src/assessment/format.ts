@@ -1,6 +1,7 @@
 import { formatNumber, toDisplayValue, type UnitSystem } from '../common/index.ts';
 import { getFitnessTest } from './catalog/index.ts';
-import { TEST_VARIANT_LABELS, type TestCode, type TestVariant } from './fitness-test.ts';
+import { formatUnknownCode } from './catalog/unknown-test.ts';
+import { TEST_VARIANT_LABELS, TEST_VARIANTS, type TestCode, type TestVariant } from './fitness-test.ts';
 
 /** Formats a raw value without its unit: `22`, `−3.5`. */
 export function formatTestNumber(
@@ -21,7 +22,7 @@ export function formatTestAmount(
   const { displayUnits, singularSymbol } = getFitnessTest(testCode);
   const { symbol } = displayUnits[unitSystem];
   const numeral = formatTestNumber(testCode, rawAmount, unitSystem);
-  return `${numeral} ${numeral === '1' ? (singularSymbol ?? symbol) : symbol}`;
+  return `${numeral} ${numeral === '1' ? (singularSymbol ?? symbol) : symbol}`.trimEnd();
 }
 
 /** Formats a raw value: `22 push-ups`, `62 bpm`, `3.5 cm short`. */
@@ -39,5 +40,7 @@ export function formatTestValue(
 /** Formats `Sit and reach`, or `Push-ups, on knees` for a variant. */
 export function formatTestName(testCode: TestCode, variant: TestVariant | null): string {
   const { name } = getFitnessTest(testCode);
-  return variant === null ? name : `${name}, ${TEST_VARIANT_LABELS[variant].toLowerCase()}`;
+  if (variant === null) return name;
+  const label = TEST_VARIANTS.includes(variant) ? TEST_VARIANT_LABELS[variant] : formatUnknownCode(variant);
+  return `${name}, ${label.toLowerCase()}`;
 }

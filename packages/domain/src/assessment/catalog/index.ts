@@ -5,6 +5,7 @@ import { CARDIO_TESTS } from './cardio.ts';
 import { FLEXIBILITY_TESTS } from './flexibility.ts';
 import { FUNCTIONAL_TESTS } from './functional.ts';
 import { STRENGTH_TESTS } from './strength.ts';
+import { buildUnknownProtocol, buildUnknownTest } from './unknown-test.ts';
 
 /** Within a domain, tests are in order of preference, and those without equipment come first. */
 export const FITNESS_TESTS: readonly FitnessTest[] = [
@@ -20,10 +21,9 @@ export function findFitnessTest(testCode: string): FitnessTest | undefined {
   return FITNESS_TESTS.find((test) => test.code === testCode);
 }
 
+/** Returns a placeholder if `testCode` is not in the catalogue, so that its records stay readable. */
 export function getFitnessTest(testCode: TestCode): FitnessTest {
-  const test = findFitnessTest(testCode);
-  if (!test) throw new RangeError(`FITNESS_TESTS has no test with code ${testCode}`);
-  return test;
+  return findFitnessTest(testCode) ?? buildUnknownTest(testCode);
 }
 
 /** Returns an empty list for a test that has a single protocol. */
@@ -39,10 +39,14 @@ export function findTestProtocol(
   return findFitnessTest(testCode)?.protocols.find((protocol) => protocol.variant === variant);
 }
 
+/** Returns a placeholder if the catalogue lacks `testCode` or its `variant`. */
 export function getTestProtocol(testCode: TestCode, variant: TestVariant | null): TestProtocol {
-  const protocol = findTestProtocol(testCode, variant);
-  if (!protocol) throw new RangeError(`Test ${testCode} has no variant ${variant}`);
-  return protocol;
+  return findTestProtocol(testCode, variant) ?? buildUnknownProtocol(variant);
+}
+
+/** False for a test or a variant that only a newer version of the app has. */
+export function isKnownTest(testCode: TestCode, variant: TestVariant | null): boolean {
+  return findTestProtocol(testCode, variant) !== undefined;
 }
 
 export function isPlausibleTestValue(testCode: TestCode, rawValue: number): boolean {
