@@ -1,6 +1,6 @@
 import { formatList } from '@fettle/domain/common';
 import type { ReactNode } from 'react';
-import { IconCaption } from './IconCaption.tsx';
+import { IconCaption } from '../ui/index.ts';
 
 export function EquipmentCaption({ equipment }: { equipment: readonly string[] }): ReactNode {
   if (equipment.length === 0) return null;

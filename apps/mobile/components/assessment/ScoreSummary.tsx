@@ -10,7 +10,7 @@ import { StyleSheet } from 'react-native';
 import { useProfile } from '../../hooks/useProfile.ts';
 import { colors, spacing } from '../../theme.ts';
 import { Column, Pill, Row, Text } from '../ui/index.ts';
-import { CameraVerifiedPill } from './CameraVerifiedPill.tsx';
+import { CameraVerifiedPill } from '../camera/CameraVerifiedPill.tsx';
 import { ScoreRing } from './ScoreRing.tsx';
 
 /** The score ring beside the raw value and the percentile sentence. */

@@ -15,8 +15,7 @@ import { useProfile } from '../../hooks/useProfile.ts';
 import { colors, COMPACT_FONT_SCALE, radii, spacing } from '../../theme.ts';
 import { CardFooter } from '../assessment/CardFooter.tsx';
 import { Disclaimer } from '../assessment/Disclaimer.tsx';
-import { IconCaption } from '../assessment/IconCaption.tsx';
-import { Card, Column, Pill, Row, Text } from '../ui/index.ts';
+import { Card, Column, IconCaption, Pill, Row, Text } from '../ui/index.ts';
 import { BODY_DIAGRAM_HEIGHT, BodyDiagram } from './BodyDiagram.tsx';
 
 interface Comparison {

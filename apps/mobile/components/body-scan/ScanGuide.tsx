@@ -4,10 +4,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../hooks/useProfile.ts';
 import { colors, spacing } from '../../theme.ts';
-import { IconCaption } from '../assessment/IconCaption.tsx';
-import { NumberedSteps } from '../assessment/NumberedSteps.tsx';
 import { CAMERA_DISTANCE_LABELS } from '../camera/prompts.ts';
-import { Button, DetailScreen, IconTile, ListCard, ListRow, Row } from '../ui/index.ts';
+import {
+  Button,
+  DetailScreen,
+  IconCaption,
+  IconTile,
+  ListCard,
+  ListRow,
+  NumberedSteps,
+  Row,
+} from '../ui/index.ts';
 import { PoseExample } from './PoseExample.tsx';
 
 export function ScanGuide({ onStart }: { onStart: () => void }): ReactNode {

@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSpokenPrompt } from '../../hooks/camera/useSpokenPrompt.ts';
 import { colors, spacing } from '../../theme.ts';
-import { CameraVerifiedPill } from '../assessment/CameraVerifiedPill.tsx';
+import { CameraVerifiedPill } from './CameraVerifiedPill.tsx';
 import {
   Button,
   Column,

@@ -3,9 +3,7 @@ import type { ReactNode } from 'react';
 import { useAndroidBack } from '../../hooks/useAndroidBack.ts';
 import { useProfile } from '../../hooks/useProfile.ts';
 import { colors } from '../../theme.ts';
-import { IconCaption } from '../assessment/IconCaption.tsx';
-import { NumberedSteps } from '../assessment/NumberedSteps.tsx';
-import { Button, DetailScreen, PageTitle } from '../ui/index.ts';
+import { Button, DetailScreen, IconCaption, NumberedSteps, PageTitle } from '../ui/index.ts';
 import { PlacementDiagram } from './PlacementDiagram.tsx';
 import { CAMERA_DISTANCE_LABELS, START_POSITION_PROMPTS } from './prompts.ts';
 

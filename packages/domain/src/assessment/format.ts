@@ -1,7 +1,12 @@
 import { formatNumber, toDisplayValue, type UnitSystem } from '../common/index.ts';
 import { getFitnessTest } from './catalog/index.ts';
 import { formatUnknownCode } from './catalog/unknown-test.ts';
-import { TEST_VARIANT_LABELS, TEST_VARIANTS, type TestCode, type TestVariant } from './fitness-test.ts';
+import {
+  TEST_VARIANT_LABELS,
+  TEST_VARIANTS,
+  type TestCode,
+  type TestVariant,
+} from './fitness-test.ts';
 
 /** Formats a raw value without its unit: `22`, `−3.5`. */
 export function formatTestNumber(
@@ -41,6 +46,8 @@ export function formatTestValue(
 export function formatTestName(testCode: TestCode, variant: TestVariant | null): string {
   const { name } = getFitnessTest(testCode);
   if (variant === null) return name;
-  const label = TEST_VARIANTS.includes(variant) ? TEST_VARIANT_LABELS[variant] : formatUnknownCode(variant);
+  const label = TEST_VARIANTS.includes(variant)
+    ? TEST_VARIANT_LABELS[variant]
+    : formatUnknownCode(variant);
   return `${name}, ${label.toLowerCase()}`;
 }

@@ -9,8 +9,7 @@ import type { ReactNode } from 'react';
 import { useAssessedMember } from '../../../hooks/assessment/useAssessedMember.ts';
 import { getTestClipCode } from '../../media/clips.ts';
 import { Poster } from '../../media/Poster.tsx';
-import { ListCard, ListRow, Notice, SectionHeader } from '../../ui/index.ts';
-import { IconCaption } from '../IconCaption.tsx';
+import { IconCaption, ListCard, ListRow, Notice, SectionHeader } from '../../ui/index.ts';
 import { openTest } from '../navigation.ts';
 
 /** The tests of `domain` that the user is offered, and the reason for each one that is left out. */

@@ -4,9 +4,15 @@ import type { ReactNode } from 'react';
 import { useAssessedMember } from '../../../hooks/assessment/useAssessedMember.ts';
 import { useAssessmentOverview } from '../../../hooks/assessment/useAssessmentOverview.ts';
 import { type CheckUpController, useCheckUp } from '../../../hooks/assessment/useCheckUp.ts';
-import { Button, DetailScreen, ListCard, PageTitle, ProgressBar } from '../../ui/index.ts';
+import {
+  Button,
+  DetailScreen,
+  IconCaption,
+  ListCard,
+  PageTitle,
+  ProgressBar,
+} from '../../ui/index.ts';
 import { EquipmentCaption } from '../EquipmentCaption.tsx';
-import { IconCaption } from '../IconCaption.tsx';
 import { openWellnessAge, returnToHub } from '../navigation.ts';
 import { WellnessCard } from '../WellnessCard.tsx';
 import { EndCheckUpButton, StepActions } from './CheckUpActions.tsx';

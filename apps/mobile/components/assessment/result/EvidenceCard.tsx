@@ -6,8 +6,7 @@ import {
 } from '@fettle/domain/assessment';
 import type { ReactNode } from 'react';
 import { colors, spacing } from '../../../theme.ts';
-import { Card, Column, Divider, Pill, Row, Text } from '../../ui/index.ts';
-import { IconCaption } from '../IconCaption.tsx';
+import { Card, Column, Divider, IconCaption, Pill, Row, Text } from '../../ui/index.ts';
 
 const GRADE_COLORS: Record<EvidenceGrade, string> = {
   A: colors.green,

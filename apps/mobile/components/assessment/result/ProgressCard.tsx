@@ -12,9 +12,8 @@ import { useToday } from '../../../hooks/useClock.ts';
 import { useProfile } from '../../../hooks/useProfile.ts';
 import { useRecords } from '../../../hooks/useRecords.ts';
 import { colors } from '../../../theme.ts';
-import { Card, MetricTile, Row } from '../../ui/index.ts';
+import { Card, IconCaption, MetricTile, Row } from '../../ui/index.ts';
 import { ScoreHistoryChart } from '../ScoreHistoryChart.tsx';
-import { IconCaption } from '../IconCaption.tsx';
 
 /** The test's score history, the change since the previous result and the personal best. */
 export function ProgressCard({ result }: { result: AssessmentResult }): ReactNode {

@@ -1,7 +1,6 @@
 import { listScoreNotes, type ScoredResult } from '@fettle/domain/assessment';
 import type { ReactNode } from 'react';
-import { Card } from '../../ui/index.ts';
-import { IconCaption } from '../IconCaption.tsx';
+import { Card, IconCaption } from '../../ui/index.ts';
 import { ResultHeading } from '../ResultHeading.tsx';
 import { ScoreSummary } from '../ScoreSummary.tsx';
 import { TargetFooter } from '../TargetFooter.tsx';

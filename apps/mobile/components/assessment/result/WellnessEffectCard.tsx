@@ -9,9 +9,8 @@ import { StyleSheet } from 'react-native';
 import { useAssessmentOverview } from '../../../hooks/assessment/useAssessmentOverview.ts';
 import { useRecords } from '../../../hooks/useRecords.ts';
 import { colors, spacing } from '../../../theme.ts';
-import { Card, Icon, Pill, Row, Text } from '../../ui/index.ts';
+import { Card, Icon, IconCaption, Pill, Row, Text } from '../../ui/index.ts';
 import { Disclaimer } from '../Disclaimer.tsx';
-import { IconCaption } from '../IconCaption.tsx';
 import { openWellnessAge } from '../navigation.ts';
 import { DIFFERENCE_COLORS, WellnessRequirement } from '../WellnessFigure.tsx';
 

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { spacing } from '../../../theme.ts';
-import { Button, Column, Divider, Row, Text } from '../../ui/index.ts';
-import { IconCaption } from '../IconCaption.tsx';
+import { Button, Column, Divider, IconCaption, Row, Text } from '../../ui/index.ts';
 
 interface CameraOptionProps {
   /** Adds the separator that introduces typed entry. */

@@ -10,10 +10,8 @@ import { domainStyles, spacing } from '../../../theme.ts';
 import { getTestClipCode } from '../../media/clips.ts';
 import { DemoVideo } from '../../media/DemoVideo.tsx';
 import { AdviceBanner } from '../../profile/AdviceNotice.tsx';
-import { Column, Notice } from '../../ui/index.ts';
+import { Column, IconCaption, Notice, NumberedSteps } from '../../ui/index.ts';
 import { EquipmentCaption } from '../EquipmentCaption.tsx';
-import { IconCaption } from '../IconCaption.tsx';
-import { NumberedSteps } from '../NumberedSteps.tsx';
 
 interface TestInstructionsProps {
   offer: TestOffer;

@@ -7,8 +7,7 @@ import {
 import type { ReactNode } from 'react';
 import { getTestClipCode } from '../../media/clips.ts';
 import { Poster } from '../../media/Poster.tsx';
-import { ListCard, ListRow } from '../../ui/index.ts';
-import { IconCaption } from '../IconCaption.tsx';
+import { IconCaption, ListCard, ListRow } from '../../ui/index.ts';
 import { TestPage } from './TestPage.tsx';
 
 interface VariantChoiceProps {

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { colors } from '../../../theme.ts';
-import { Card, Divider, SectionHeader, Text } from '../../ui/index.ts';
-import { NumberedSteps } from '../NumberedSteps.tsx';
+import { Card, Divider, NumberedSteps, SectionHeader, Text } from '../../ui/index.ts';
 
 const FORMULA_STEPS = [
   { title: 'We average your scores', detail: 'The latest one in each area.' },

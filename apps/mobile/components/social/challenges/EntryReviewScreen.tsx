@@ -10,7 +10,7 @@ import { StyleSheet } from 'react-native';
 import { useResultQueue } from '../../../hooks/social/useResultQueue.ts';
 import { useProfile } from '../../../hooks/useProfile.ts';
 import { colors, spacing } from '../../../theme.ts';
-import { CameraVerifiedPill } from '../../assessment/CameraVerifiedPill.tsx';
+import { CameraVerifiedPill } from '../../camera/CameraVerifiedPill.tsx';
 import { useUnsavedChangesGuard } from '../../form/index.ts';
 import {
   Button,

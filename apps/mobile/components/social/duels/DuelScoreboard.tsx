@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useProfile } from '../../../hooks/useProfile.ts';
 import { colors, getTintStyle, radii, spacing, textStyles } from '../../../theme.ts';
-import { CameraVerifiedPill } from '../../assessment/CameraVerifiedPill.tsx';
+import { CameraVerifiedPill } from '../../camera/CameraVerifiedPill.tsx';
 import { Avatar, Column, Icon, Row, Text } from '../../ui/index.ts';
 import { OwnAvatar } from '../common/OwnAvatar.tsx';
 

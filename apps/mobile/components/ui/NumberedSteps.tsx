@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { COMPACT_FONT_SCALE, getTintStyle, radii, spacing } from '../../theme.ts';
-import { Column, Row, Text } from '../ui/index.ts';
+import { Column, Row } from './Layout.tsx';
+import { Text } from './Text.tsx';
 
 interface NumberedStepsProps {
   steps: readonly { title: string; detail: string }[];

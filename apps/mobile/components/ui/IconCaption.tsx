@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../theme.ts';
-import { Icon, type IconName, Row, Text } from '../ui/index.ts';
+import { Icon, type IconName } from './Icon.tsx';
+import { Row } from './Layout.tsx';
+import { Text } from './Text.tsx';
 
 export function IconCaption({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
