@@ -5,6 +5,7 @@ import { zValidator } from '@hono/zod-validator';
 import { Hono } from 'hono';
 import { FakeClock } from '../fakes/clock.ts';
 import { FakeMailer } from '../fakes/mailer.ts';
+import { DEV_OPERATOR } from '../settings.ts';
 import { createFakeAccountRouter } from './account-router.ts';
 import { createFakePasskeyRouter } from './passkey-router.ts';
 import { createFakeSocialRouter } from './social/router.ts';
@@ -34,6 +35,7 @@ export function createFakeBackend(): FakeBackend {
     const { syncLog } = authenticateUser(state, context);
     return context.json(await syncLog.pushChanges(context.req.valid('json').changes));
   });
+  app.get('/operator', (context) => context.json(DEV_OPERATOR));
   app.route('/', createFakeAccountRouter(state));
   app.route('/auth/passkey', createFakePasskeyRouter(state));
   app.route('/', createFakeSocialRouter(state));

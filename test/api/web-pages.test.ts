@@ -24,6 +24,18 @@ test.each(['not sold', 'encrypted in transit', 'never used for advertising'])(
   },
 );
 
+test.each(['/privacy', '/terms'])('%s names the operator and their address', async (path) => {
+  const page = await (await backend.app.request(path)).text();
+
+  expect(page).toMatch(/run by example\.com.*write to operator@example\.com/);
+});
+
+test('the operator is readable without an account', async () => {
+  const response = await backend.app.request('/operator');
+
+  expect(await response.json()).toEqual({ name: 'example.com', email: 'operator@example.com' });
+});
+
 test('a page forbids scripts and framing', async () => {
   const { headers } = await backend.app.request('/delete-account');
 

@@ -1,3 +1,4 @@
+import parseAddresses from 'nodemailer/lib/addressparser';
 import { z } from 'zod';
 
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
@@ -40,6 +41,16 @@ export const serverConfigSchema = databaseConfigSchema.extend({
     .pipe(z.array(fingerprintSchema))
     .default([]),
 });
+
+/** The operator defaults to the sender of the server's mail. */
+export const operatorConfigSchema = serverConfigSchema
+  .pick({ MAIL_FROM: true })
+  .extend({ OPERATOR_NAME: z.string().optional(), OPERATOR_EMAIL: z.email().optional() })
+  .transform(({ MAIL_FROM, OPERATOR_NAME, OPERATOR_EMAIL }) => {
+    const [sender] = parseAddresses(MAIL_FROM, { flatten: true });
+    const email = OPERATOR_EMAIL ?? sender?.address ?? MAIL_FROM;
+    return { name: OPERATOR_NAME || sender?.name || email, email };
+  });
 
 /** The output is `null` when no model is configured. */
 export const aiConfigSchema = z

@@ -1,4 +1,5 @@
 import type { Database } from '@fettle/db';
+import type { Operator } from '@fettle/domain/auth';
 import type { Clock } from '@fettle/domain/common';
 import type { LanguageModel } from 'ai';
 import type { Context } from 'hono';
@@ -37,6 +38,7 @@ export interface AppDependencies {
   /** The URL at which clients reach the API. */
   publicUrl: string;
   appIdentity: AppIdentity;
+  operator: Operator;
   /** Returns the network address that rate limits are counted against. */
   getClientAddress: (context: Context) => string;
 }

@@ -4,7 +4,7 @@ import { connectDatabase } from '@fettle/db';
 import { serve } from '@hono/node-server';
 import { createAiModel } from './ai/model.ts';
 import { createApp } from './app.ts';
-import { aiConfigSchema, readConfig, serverConfigSchema } from './config.ts';
+import { aiConfigSchema, operatorConfigSchema, readConfig, serverConfigSchema } from './config.ts';
 import type { AppDependencies } from './dependencies.ts';
 import { getClientAddress } from './http/client-address.ts';
 import { startJobs } from './jobs.ts';
@@ -13,6 +13,7 @@ import { createSmtpMailer } from './smtp-mailer.ts';
 
 const config = readConfig(serverConfigSchema);
 const aiConfig = readConfig(aiConfigSchema);
+const operator = readConfig(operatorConfigSchema);
 const logger = createLogger();
 const database = connectDatabase(config.DATABASE_URL, (error) =>
   logger.warn({ error }, 'database connection lost'),
@@ -31,6 +32,7 @@ const dependencies: AppDependencies = {
     appleTeamId: config.APPLE_TEAM_ID,
     androidCertificateFingerprints: config.ANDROID_CERTIFICATE_FINGERPRINTS,
   },
+  operator,
   getClientAddress: (context) => getClientAddress(context, config.TRUSTED_PROXY_COUNT),
 };
 

@@ -1,7 +1,7 @@
 import {
+  type ArticleSection,
   DELETION_CONFIRMATION_WORD,
   DELETION_CONSEQUENCES,
-  PRIVACY_NOTICE,
 } from '@fettle/domain/auth';
 import { html } from 'hono/html';
 
@@ -25,7 +25,8 @@ function renderPage(title: string, content: Html): Html {
           ${content}
         </main>
         <footer>
-          <a href="/privacy">Privacy</a> <a href="/delete-account">Delete your account</a>
+          <a href="/privacy">Privacy</a> <a href="/terms">Terms of use</a>
+          <a href="/delete-account">Delete your account</a>
         </footer>
       </body>
     </html>`;
@@ -35,15 +36,15 @@ function renderError(message: string | undefined): Html | null {
   return message ? html`<p role="alert">${message}</p>` : null;
 }
 
-export function renderPrivacyPage(): Html {
-  const sections = PRIVACY_NOTICE.map(
+export function renderArticlePage(pageTitle: string, sections: ArticleSection[]): Html {
+  const content = sections.map(
     ({ title, text }) =>
       html`<section>
         <h2>${title}</h2>
         <p>${text}</p>
       </section>`,
   );
-  return renderPage('Privacy', html`${sections}`);
+  return renderPage(pageTitle, html`${content}`);
 }
 
 export function renderEmailForm(email: string, errorMessage?: string): Html {

@@ -1,8 +1,11 @@
 import {
   DELETION_CONFIRMATION_WORD,
+  describeOperator,
   emailSchema,
   isDeletionConfirmed,
+  PRIVACY_NOTICE,
   signInCodeSchema,
+  TERMS_OF_USE,
 } from '@fettle/domain/auth';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { zValidator } from '@hono/zod-validator';
@@ -15,10 +18,10 @@ import type { AppDependencies } from '../dependencies.ts';
 import { RequestError } from '../http/errors.ts';
 import { parseInput, rejectInvalidInput } from '../http/validation.ts';
 import {
+  renderArticlePage,
   renderConfirmationForm,
   renderDeletedPage,
   renderEmailForm,
-  renderPrivacyPage,
 } from './pages.ts';
 
 // The handlers validate the values, so that a mistake is shown beside the form.
@@ -36,10 +39,17 @@ const confirmationSchema = z
 /** The pages for people who do not have the app at hand. They need no JavaScript. */
 export function createWebRouter(dependencies: AppDependencies, auth: Auth): Hono {
   const codes = createMailedCodes(dependencies, auth, 'deletion');
+  const operatorSection = describeOperator(dependencies.operator);
   const router = new Hono();
 
   router.get('/static/*', serveStatic({ root: import.meta.dirname }));
-  router.get('/privacy', (context) => context.html(renderPrivacyPage()));
+  router.get('/operator', (context) => context.json(dependencies.operator));
+  router.get('/privacy', (context) =>
+    context.html(renderArticlePage('Privacy', [operatorSection, ...PRIVACY_NOTICE])),
+  );
+  router.get('/terms', (context) =>
+    context.html(renderArticlePage('Terms of use', [operatorSection, ...TERMS_OF_USE])),
+  );
   router.get('/delete-account', (context) => context.html(renderEmailForm('')));
 
   router.post('/delete-account', validateForm, async (context) => {

@@ -1,5 +1,7 @@
+import type { ArticleSection } from './operator.ts';
+
 /** Shown in the app and on the API's `/privacy` page. */
-export const PRIVACY_NOTICE = [
+export const PRIVACY_NOTICE: readonly ArticleSection[] = [
   {
     title: 'Your data is not sold',
     text: 'We don’t sell your personal data, and Fettle has no advertising or analytics. Health data is never used for advertising.',
