@@ -12,4 +12,12 @@ export const RECORD_TABLES = {
   setLogs: schema.setLogs,
   nutritionPlans: schema.nutritionPlans,
   foodLogs: schema.foodLogs,
+  weekMenus: schema.weekMenus,
+  mealSwaps: schema.mealSwaps,
+  mealTicks: schema.mealTicks,
+  diaryDays: schema.diaryDays,
+  savedFoods: schema.savedFoods,
+  shoppingTicks: schema.shoppingTicks,
+  bodyWeights: schema.bodyWeights,
+  targetCheckIns: schema.targetCheckIns,
 } satisfies { [Name in CollectionName]: { $inferSelect: RecordOf<Name> } };

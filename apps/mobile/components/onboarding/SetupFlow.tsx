@@ -3,7 +3,9 @@ import { Redirect } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useIsSetupComplete } from '../../hooks/auth/useIsSetupComplete.ts';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus.ts';
+import { useToday } from '../../hooks/useClock.ts';
 import { useLocalValue } from '../../hooks/useLocalValue.ts';
+import { saveBodyWeight } from '../../hooks/weight/weight-store.ts';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { useServices } from '../../providers/services-context.ts';
 import { FirstSyncScreen } from './FirstSyncScreen.tsx';
@@ -17,13 +19,15 @@ export function SetupFlow(): ReactNode {
   const userSession = useUserSession();
   const { lastSyncedAt } = useSyncStatus();
   const isSetupComplete = useIsSetupComplete(userSession);
+  const today = useToday();
   const { passkeys } = useServices();
   const [wasPasskeyOffered, setWasPasskeyOffered] = useLocalValue(WAS_PASSKEY_OFFERED);
   const [destination, setDestination] = useState('/');
 
-  function saveProfile(profile: Profile): Promise<void> {
+  async function saveProfile(profile: Profile): Promise<void> {
     setDestination('/assess');
-    return userSession.store.updateProfile(profile);
+    await userSession.store.updateProfile(profile);
+    await saveBodyWeight(userSession.store, today, profile.weightKg);
   }
 
   if (isSetupComplete) return <Redirect href={destination} />;

@@ -1,14 +1,11 @@
-import { CENTIMETER, getMassUnit, validateNumber } from '@fettle/domain/common';
-import {
-  BODY_WEIGHT_KG_RANGE,
-  HEIGHT_CM_RANGE,
-  profileSchema,
-  SEX_LABELS,
-} from '@fettle/domain/profile';
+import { validateBodyWeight } from '@fettle/domain/body-weight';
+import { CENTIMETER } from '@fettle/domain/common';
+import { HEIGHT_CM_RANGE, profileSchema, SEX_LABELS } from '@fettle/domain/profile';
 import { useStore } from '@tanstack/react-form';
 import { spacing } from '../../theme.ts';
 import { buildNumberValidators, withForm } from '../form/index.ts';
 import { buildOptions, Column } from '../ui/index.ts';
+import { BodyWeightField } from '../weight/BodyWeightField.tsx';
 import { ImperialHeightField } from './ImperialHeightField.tsx';
 import { EMPTY_PROFILE_FORM } from './profile-form.ts';
 
@@ -19,7 +16,7 @@ export const BodyFields = withForm({
   defaultValues: EMPTY_PROFILE_FORM,
   render: function Fields({ form }) {
     const unitSystem = useStore(form.store, (state) => state.values.units);
-    const massUnit = getMassUnit(unitSystem);
+    const weighsInStones = useStore(form.store, (state) => state.values.weighsInStones);
     return (
       <Column gap={spacing.lg}>
         <form.AppField
@@ -56,13 +53,19 @@ export const BodyFields = withForm({
         <form.AppField
           name="weightKg"
           validators={{
-            onChange: ({ value }) =>
-              validateNumber(value, BODY_WEIGHT_KG_RANGE, getMassUnit(form.getFieldValue('units'))),
+            onChange: ({ value }) => validateBodyWeight(value, form.state.values),
             onChangeListenTo: ['units'],
           }}
         >
           {(field) => (
-            <field.NumberField label="Weight" range={BODY_WEIGHT_KG_RANGE} unit={massUnit} />
+            <BodyWeightField
+              units={unitSystem}
+              weighsInStones={weighsInStones}
+              onChangeWeighsInStones={(value) => {
+                form.setFieldValue('weighsInStones', value);
+                return field.validate('change');
+              }}
+            />
           )}
         </form.AppField>
       </Column>

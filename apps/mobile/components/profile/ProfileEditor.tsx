@@ -2,7 +2,9 @@ import { listScreeningFlags, pickChangedFields, profileSchema } from '@fettle/do
 import { useStore } from '@tanstack/react-form';
 import { Fragment, type ReactNode, useState } from 'react';
 import { useInvalidFieldsToast } from '../../hooks/profile/useInvalidFieldsToast.ts';
+import { useToday } from '../../hooks/useClock.ts';
 import { useProfile } from '../../hooks/useProfile.ts';
+import { saveBodyWeight } from '../../hooks/weight/weight-store.ts';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { useToasts } from '../../providers/toast-context.ts';
 import { useAppForm, useUnsavedChangesGuard } from '../form/index.ts';
@@ -21,6 +23,7 @@ interface ProfileEditorProps {
 /** A screen that edits the given sections of the profile. */
 export function ProfileEditor({ title, sectionNames, children }: ProfileEditorProps): ReactNode {
   const { store } = useUserSession();
+  const today = useToday();
   const { showToast } = useToasts();
   const [initialProfile] = useState(useProfile());
   const [isAdviceOpen, setIsAdviceOpen] = useState(false);
@@ -43,9 +46,9 @@ export function ProfileEditor({ title, sectionNames, children }: ProfileEditorPr
 
   async function saveProfile(): Promise<void> {
     // Unedited fields are omitted, so that a change synced while the form was open is preserved.
-    await store.updateProfile(
-      pickChangedFields(initialProfile, profileSchema.parse(form.state.values)),
-    );
+    const fields = pickChangedFields(initialProfile, profileSchema.parse(form.state.values));
+    await store.updateProfile(fields);
+    if (fields.weightKg !== undefined) await saveBodyWeight(store, today, fields.weightKg);
     setIsAdviceOpen(false);
     showToast({ message: 'Saved.' });
     leaveScreen(navigateBack);

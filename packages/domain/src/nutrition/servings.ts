@@ -1,7 +1,5 @@
-import { formatNumber, type NumberRange } from '../common/index.ts';
+import { formatNumber } from '../common/index.ts';
 import { type Nutrients, roundNutrients, scaleNutrients } from './nutrients.ts';
-
-export const SERVING_QUANTITY_RANGE: NumberRange = { min: 0.1, max: 5000 };
 
 /** An amount of a food that is logged in multiples. */
 export interface Serving {

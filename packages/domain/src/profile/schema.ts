@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   buildNumberSchema,
   buildTextSchema,
+  codeSchema,
   type NumberRange,
   UNIT_SYSTEMS,
 } from '../common/index.ts';
@@ -50,6 +51,8 @@ export const profileSchema = z.object({
   heightCm: buildNumberSchema(HEIGHT_CM_RANGE),
   weightKg: buildNumberSchema(BODY_WEIGHT_KG_RANGE),
   units: z.enum(UNIT_SYSTEMS),
+  /** Shows body weight in stones and pounds, in either unit system. */
+  weighsInStones: z.boolean().nullish(),
   goalPath: z.enum(GOAL_PATHS, 'Choose a goal'),
   equipment: buildSetSchema(EQUIPMENT),
   homeEquipment: buildSetSchema(EQUIPMENT),
@@ -58,6 +61,8 @@ export const profileSchema = z.object({
   sessionMin: buildNumberSchema(SESSION_MIN_RANGE),
   dietPref: z.enum(DIETS),
   allergies: buildSetSchema(ALLERGENS),
+  /** The codes of the foods that meal plans leave out. */
+  dislikedFoods: z.array(codeSchema).max(200).nullish(),
   /** The questions answered with yes. `listScreeningFlags` adds the medication classes. */
   screeningFlags: buildSetSchema(SCREENING_QUESTIONS),
   /** Applies only while `screeningFlags` contains `pregnancy`. */

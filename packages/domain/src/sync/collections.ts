@@ -1,8 +1,19 @@
 import type { z } from 'zod';
 import { assessmentResultSchema } from '../assessment/schema.ts';
 import { bodyScanSchema } from '../body-scan/schema.ts';
-import { foodLogSchema, nutritionPlanSchema } from '../nutrition/schema.ts';
+import { bodyWeightSchema } from '../body-weight/schema.ts';
+import {
+  diaryDaySchema,
+  foodLogSchema,
+  mealSwapSchema,
+  mealTickSchema,
+  nutritionPlanSchema,
+  savedFoodSchema,
+  targetCheckInSchema,
+  weekMenuSchema,
+} from '../nutrition/schema.ts';
 import { planSchema } from '../planning/schema.ts';
+import { shoppingTickSchema } from '../shopping/schema.ts';
 import {
   calibrationSchema,
   exerciseSettingSchema,
@@ -87,5 +98,47 @@ export const COLLECTIONS = {
     label: 'Food entry',
     dateField: 'date',
     isDeletable: true,
+  }),
+  weekMenus: defineCollection(weekMenuSchema, {
+    label: 'Week’s recipes',
+    dateField: 'weekStart',
+    isDeletable: false,
+    getPrecedence: getPlanPrecedence,
+  }),
+  mealSwaps: defineCollection(mealSwapSchema, {
+    label: 'Meal swap',
+    dateField: 'date',
+    isDeletable: false,
+  }),
+  mealTicks: defineCollection(mealTickSchema, {
+    label: 'Eaten meal',
+    dateField: 'date',
+    isDeletable: false,
+    getPrecedence: (tick) => tick.tickCount,
+  }),
+  diaryDays: defineCollection(diaryDaySchema, {
+    label: 'Fully logged day',
+    dateField: 'date',
+    isDeletable: false,
+  }),
+  savedFoods: defineCollection(savedFoodSchema, {
+    label: 'Saved food or meal',
+    dateField: null,
+    isDeletable: true,
+  }),
+  shoppingTicks: defineCollection(shoppingTickSchema, {
+    label: 'Shopping list item',
+    dateField: 'weekStart',
+    isDeletable: false,
+  }),
+  bodyWeights: defineCollection(bodyWeightSchema, {
+    label: 'Weight',
+    dateField: 'date',
+    isDeletable: false,
+  }),
+  targetCheckIns: defineCollection(targetCheckInSchema, {
+    label: 'Weekly check-in',
+    dateField: null,
+    isDeletable: false,
   }),
 };

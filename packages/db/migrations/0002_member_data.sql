@@ -1,0 +1,104 @@
+CREATE TABLE "body_weights" (
+	"user_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"id" date NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"date" date NOT NULL,
+	"weight_kg" double precision,
+	CONSTRAINT "body_weights_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "diary_days" (
+	"user_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"id" date NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"date" date NOT NULL,
+	"is_fully_logged" boolean NOT NULL,
+	CONSTRAINT "diary_days_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "meal_swaps" (
+	"user_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"id" text NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"date" date NOT NULL,
+	"meal_code" text NOT NULL,
+	"recipe_code" text NOT NULL,
+	CONSTRAINT "meal_swaps_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "meal_ticks" (
+	"user_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"id" text NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"date" date NOT NULL,
+	"meal_code" text NOT NULL,
+	"tick_count" integer NOT NULL,
+	CONSTRAINT "meal_ticks_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "saved_foods" (
+	"user_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"id" uuid NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"name" text NOT NULL,
+	"items" jsonb NOT NULL,
+	CONSTRAINT "saved_foods_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "shopping_ticks" (
+	"user_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"id" text NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"week_start" date NOT NULL,
+	"ingredient_code" text NOT NULL,
+	"bought_grams" double precision NOT NULL,
+	CONSTRAINT "shopping_ticks_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "target_check_ins" (
+	"user_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"id" date NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"date" date NOT NULL,
+	"correction_kcal" integer NOT NULL,
+	CONSTRAINT "target_check_ins_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "week_menus" (
+	"user_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"id" date NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"week_start" date NOT NULL,
+	"is_automatic" boolean NOT NULL,
+	"diet_pref" text NOT NULL,
+	"recipe_codes" jsonb NOT NULL,
+	CONSTRAINT "week_menus_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "food_logs" ADD COLUMN "amount" jsonb;--> statement-breakpoint
+ALTER TABLE "profiles" ADD COLUMN "weighs_in_stones" boolean;--> statement-breakpoint
+ALTER TABLE "profiles" ADD COLUMN "disliked_foods" text[];--> statement-breakpoint
+ALTER TABLE "body_weights" ADD CONSTRAINT "body_weights_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diary_days" ADD CONSTRAINT "diary_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meal_swaps" ADD CONSTRAINT "meal_swaps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meal_ticks" ADD CONSTRAINT "meal_ticks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_foods" ADD CONSTRAINT "saved_foods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shopping_ticks" ADD CONSTRAINT "shopping_ticks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "target_check_ins" ADD CONSTRAINT "target_check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "week_menus" ADD CONSTRAINT "week_menus_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "body_weights_version_index" ON "body_weights" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "diary_days_version_index" ON "diary_days" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "meal_swaps_version_index" ON "meal_swaps" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "meal_ticks_version_index" ON "meal_ticks" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "saved_foods_version_index" ON "saved_foods" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "shopping_ticks_version_index" ON "shopping_ticks" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "target_check_ins_version_index" ON "target_check_ins" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "week_menus_version_index" ON "week_menus" USING btree ("user_id","version");

@@ -1,0 +1,3 @@
+export * from './schema.ts';
+export * from './units.ts';
+export * from './weigh-ins.ts';
