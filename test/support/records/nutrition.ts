@@ -31,6 +31,7 @@ export function buildFoodLog(overrides: Partial<FoodLog> = {}): FoodLog {
     fatG: 12,
     offPlan: true,
     mealCode: null,
+    amount: null,
     ...overrides,
   };
 }
