@@ -20,6 +20,8 @@ const COMPOUND_MAX_KG = {
   oneDumbbell: 34,
   kettlebell: 28,
   cable: 64,
+  curlBar: 50,
+  machine: 90,
 };
 const ISOLATION_FACTOR = 0.55;
 const UNLOADED_RESERVE_FACTOR = 1.6;

@@ -10,6 +10,8 @@ const EQUIPMENT_OPTIONS = buildOptions({
   barbell: 'Barbell & rack',
   cable: 'Cables',
   bands: 'Bands',
+  machines: 'Machines',
+  cardioMachines: 'Bike & rower',
 });
 
 export const EquipmentFields = withForm({

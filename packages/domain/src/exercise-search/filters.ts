@@ -37,12 +37,15 @@ const CATEGORIES_BY_MUSCLE: Record<Muscle, ExerciseCategory> = {
   quadriceps: 'legs',
   hamstrings: 'legs',
   glutes: 'legs',
+  adductors: 'legs',
   calves: 'legs',
   chest: 'chest',
   back: 'back',
+  traps: 'back',
   shoulders: 'shoulders',
   biceps: 'arms',
   triceps: 'arms',
+  forearms: 'arms',
   core: 'core',
 };
 

@@ -1,27 +1,53 @@
 import { BALANCE_EXERCISES } from './catalog/balance.ts';
 import { BAND_EXERCISES } from './catalog/band.ts';
-import { BARBELL_EXERCISES } from './catalog/barbell.ts';
+import { BARBELL_LOWER_EXERCISES } from './catalog/barbell-lower.ts';
+import { BARBELL_UPPER_EXERCISES } from './catalog/barbell-upper.ts';
 import { BODYWEIGHT_CORE_EXERCISES } from './catalog/bodyweight-core.ts';
-import { BODYWEIGHT_LOWER_EXERCISES } from './catalog/bodyweight-lower.ts';
-import { BODYWEIGHT_UPPER_EXERCISES } from './catalog/bodyweight-upper.ts';
-import { CABLE_EXERCISES } from './catalog/cable.ts';
-import { CARDIO_EXERCISES } from './catalog/cardio.ts';
-import { DUMBBELL_EXERCISES } from './catalog/dumbbell.ts';
+import { BODYWEIGHT_POSTERIOR_EXERCISES } from './catalog/bodyweight-posterior.ts';
+import { BODYWEIGHT_PULL_EXERCISES } from './catalog/bodyweight-pull.ts';
+import { BODYWEIGHT_PUSH_EXERCISES } from './catalog/bodyweight-push.ts';
+import { BODYWEIGHT_SQUAT_EXERCISES } from './catalog/bodyweight-squats.ts';
+import { CABLE_ARM_EXERCISES } from './catalog/cable-arms.ts';
+import { CABLE_TORSO_EXERCISES } from './catalog/cable-torso.ts';
+import { CURL_BAR_EXERCISES } from './catalog/curl-bar.ts';
+import { DUMBBELL_ARM_EXERCISES } from './catalog/dumbbell-arms.ts';
+import { DUMBBELL_LOWER_EXERCISES } from './catalog/dumbbell-lower.ts';
+import { DUMBBELL_PULL_EXERCISES } from './catalog/dumbbell-pull.ts';
+import { DUMBBELL_PUSH_EXERCISES } from './catalog/dumbbell-push.ts';
+import { INTERVAL_CARDIO_EXERCISES } from './catalog/interval-cardio.ts';
 import { KETTLEBELL_EXERCISES } from './catalog/kettlebell.ts';
+import { MACHINE_LOWER_EXERCISES } from './catalog/machine-lower.ts';
+import { MACHINE_PULL_EXERCISES } from './catalog/machine-pull.ts';
+import { MACHINE_PUSH_EXERCISES } from './catalog/machine-push.ts';
 import { MOBILITY_EXERCISES } from './catalog/mobility.ts';
+import { SMITH_MACHINE_EXERCISES } from './catalog/smith-machine.ts';
+import { STEADY_CARDIO_EXERCISES } from './catalog/steady-cardio.ts';
 import type { Exercise } from './exercise.ts';
 import { buildUnknownExercise } from './unknown-exercise.ts';
 
 export const EXERCISES: readonly Exercise[] = [
-  ...BARBELL_EXERCISES,
-  ...DUMBBELL_EXERCISES,
-  ...CABLE_EXERCISES,
+  ...BARBELL_LOWER_EXERCISES,
+  ...BARBELL_UPPER_EXERCISES,
+  ...DUMBBELL_LOWER_EXERCISES,
+  ...DUMBBELL_PUSH_EXERCISES,
+  ...DUMBBELL_PULL_EXERCISES,
+  ...DUMBBELL_ARM_EXERCISES,
+  ...CURL_BAR_EXERCISES,
+  ...CABLE_TORSO_EXERCISES,
+  ...CABLE_ARM_EXERCISES,
+  ...MACHINE_LOWER_EXERCISES,
+  ...MACHINE_PUSH_EXERCISES,
+  ...MACHINE_PULL_EXERCISES,
+  ...SMITH_MACHINE_EXERCISES,
   ...KETTLEBELL_EXERCISES,
   ...BAND_EXERCISES,
-  ...BODYWEIGHT_LOWER_EXERCISES,
-  ...BODYWEIGHT_UPPER_EXERCISES,
+  ...BODYWEIGHT_SQUAT_EXERCISES,
+  ...BODYWEIGHT_POSTERIOR_EXERCISES,
+  ...BODYWEIGHT_PUSH_EXERCISES,
+  ...BODYWEIGHT_PULL_EXERCISES,
   ...BODYWEIGHT_CORE_EXERCISES,
-  ...CARDIO_EXERCISES,
+  ...STEADY_CARDIO_EXERCISES,
+  ...INTERVAL_CARDIO_EXERCISES,
   ...BALANCE_EXERCISES,
   ...MOBILITY_EXERCISES,
 ];

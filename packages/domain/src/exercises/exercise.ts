@@ -1,4 +1,4 @@
-import type { Equipment } from '../profile/index.ts';
+import type { BodyArea, Equipment } from '../profile/index.ts';
 
 export type MovementPattern =
   | 'squat'
@@ -19,18 +19,32 @@ export const MUSCLE_LABELS = {
   quadriceps: 'Quads',
   hamstrings: 'Hamstrings',
   glutes: 'Glutes',
+  adductors: 'Inner thighs',
   calves: 'Calves',
   chest: 'Chest',
   back: 'Back',
+  traps: 'Traps',
   shoulders: 'Shoulders',
   biceps: 'Biceps',
   triceps: 'Triceps',
+  forearms: 'Forearms',
   core: 'Core',
 };
 export type Muscle = keyof typeof MUSCLE_LABELS;
 
-/** The external load. Dumbbell loads are per hand. `none` includes resistance bands. */
-export type LoadType = 'barbell' | 'twoDumbbells' | 'oneDumbbell' | 'kettlebell' | 'cable' | 'none';
+/**
+ * The external load. Dumbbell loads are per hand. `curlBar` is an EZ bar or a fixed bar, which is
+ * lighter than a barbell. `machine` includes the Smith machine, and `none` resistance bands.
+ */
+export type LoadType =
+  | 'barbell'
+  | 'curlBar'
+  | 'twoDumbbells'
+  | 'oneDumbbell'
+  | 'kettlebell'
+  | 'cable'
+  | 'machine'
+  | 'none';
 
 export interface Exercise {
   code: string;
@@ -41,6 +55,8 @@ export interface Exercise {
   pattern: MovementPattern;
   /** The primary muscle first. */
   muscles: readonly [Muscle, ...Muscle[]];
+  /** The areas that the exercise loads most. `loadsArea` also covers the lightly loaded ones. */
+  stressedAreas: readonly BodyArea[];
   /** Every listed item is required. */
   equipment: readonly Equipment[];
   loadType: LoadType;
@@ -48,10 +64,18 @@ export interface Exercise {
   measure: 'reps' | 'seconds';
   /** For `loadType` `none`: the first target and the cap, in `measure`. */
   targetRange?: { min: number; max: number };
+  /** For `loadType` `none`: a set can have a load in addition to the body weight. */
+  acceptsAddedLoad: boolean;
+  /** For `loadType` `none`: a machine or a band can offset part of the body weight. */
+  acceptsAssistance: boolean;
+  /** True for cardio that covers a distance. */
+  hasDistance: boolean;
   isLowerBody: boolean;
   /** True when the target applies to each side. */
   isPerSide: boolean;
   isSupine: boolean;
+  /** True when the body weight rests on the abdomen or the front of the pelvis. */
+  isProne: boolean;
   /** True when both feet leave the ground, which includes running. */
   isJumping: boolean;
   /** True when a loss of balance or grip would cause a fall. */

@@ -10,6 +10,7 @@ export function buildUnknownExercise(code: string): Exercise {
     pluralName: words,
     pattern: 'isolation',
     muscles: ['core'],
+    stressedAreas: [],
     loadType: 'cable',
     cues: [],
     isPlaceholder: true,

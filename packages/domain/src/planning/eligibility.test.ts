@@ -11,13 +11,14 @@ test('lists the alternatives of the same pattern before related ones', () => {
   expect(listAlternativeCodes('barbellRow', { equipment: ['bands'] })).toEqual([
     'bandRow',
     'doorwayRow',
+    'invertedRow',
     'bandPulldown',
     'bentOverYRaise',
   ]);
 });
 
 test('lists only the same muscle for an isolation lift', () => {
-  expect(listAlternativeCodes('dumbbellCurl')).toEqual(['bandCurl']);
+  expect(listAlternativeCodes('dumbbellCurl', { equipment: ['bands'] })).toEqual(['bandCurl']);
 });
 
 test('requires every item of equipment', () => {

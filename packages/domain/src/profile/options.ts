@@ -22,6 +22,11 @@ export const EQUIPMENT_LABELS = {
   cable: 'Cable machine',
   bands: 'Resistance bands',
   pullUpBar: 'Pull-up bar',
+  dipBars: 'Dip bars',
+  machines: 'Weight machines',
+  smithMachine: 'Smith machine',
+  cardioMachines: 'Cardio machines',
+  abWheel: 'Ab wheel',
 };
 export type Equipment = keyof typeof EQUIPMENT_LABELS;
 export const EQUIPMENT = listKeys(EQUIPMENT_LABELS);

@@ -1,12 +1,15 @@
 import { defineExercises } from '../define-exercises.ts';
 
-export const BALANCE_EXERCISES = defineExercises({ measure: 'seconds', isPerSide: true }, [
+const SHARED_OPTIONS = { measure: 'seconds', isPerSide: true } as const;
+
+export const BALANCE_EXERCISES = defineExercises(SHARED_OPTIONS, [
   {
     code: 'tandemStand',
     name: 'Heel-to-toe stand',
     pluralName: 'heel-to-toe stands',
     pattern: 'balance',
     muscles: ['calves', 'core'],
+    stressedAreas: [],
     targetRange: { min: 15, max: 40 },
     cues: [
       'Stand beside a wall or worktop that you can hold.',
@@ -21,6 +24,7 @@ export const BALANCE_EXERCISES = defineExercises({ measure: 'seconds', isPerSide
     pluralName: 'one-leg balances',
     pattern: 'balance',
     muscles: ['calves', 'glutes', 'core'],
+    stressedAreas: [],
     targetRange: { min: 15, max: 45 },
     cues: [
       'Stand beside a wall or worktop that you can hold.',

@@ -9,6 +9,7 @@ export const BAND_EXERCISES = defineExercises(SHARED_OPTIONS, [
     pluralName: 'band rows',
     pattern: 'horizontalPull',
     muscles: ['back', 'biceps'],
+    stressedAreas: [],
     cues: [
       'Anchor the band at chest height and step back.',
       'Pull your hands to your ribs.',
@@ -23,6 +24,7 @@ export const BAND_EXERCISES = defineExercises(SHARED_OPTIONS, [
     pluralName: 'band pulldowns',
     pattern: 'verticalPull',
     muscles: ['back', 'biceps'],
+    stressedAreas: ['shoulder'],
     cues: [
       'Anchor the band above your head and hold both ends.',
       'Pull your elbows down to your sides.',
@@ -37,6 +39,7 @@ export const BAND_EXERCISES = defineExercises(SHARED_OPTIONS, [
     pluralName: 'band chest presses',
     pattern: 'horizontalPush',
     muscles: ['chest', 'triceps', 'shoulders'],
+    stressedAreas: [],
     cues: [
       'Anchor the band behind you at chest height.',
       'With one foot forward, press your hands straight out.',
@@ -51,6 +54,7 @@ export const BAND_EXERCISES = defineExercises(SHARED_OPTIONS, [
     pluralName: 'band overhead presses',
     pattern: 'verticalPush',
     muscles: ['shoulders', 'triceps'],
+    stressedAreas: ['shoulder', 'neck'],
     cues: [
       'Stand on the band with your hands at your shoulders.',
       'Press overhead without leaning back.',
@@ -65,6 +69,7 @@ export const BAND_EXERCISES = defineExercises(SHARED_OPTIONS, [
     pluralName: 'band pull-aparts',
     pattern: 'isolation',
     muscles: ['shoulders', 'back'],
+    stressedAreas: [],
     cues: [
       'Hold the band in front of you at shoulder height.',
       'Open your arms until it touches your chest.',
@@ -79,6 +84,7 @@ export const BAND_EXERCISES = defineExercises(SHARED_OPTIONS, [
     pluralName: 'band curls',
     pattern: 'isolation',
     muscles: ['biceps'],
+    stressedAreas: ['elbow'],
     cues: [
       'Stand on the band with your palms facing forward.',
       'Curl your hands to your shoulders, elbows still.',

@@ -9,6 +9,7 @@ export const KETTLEBELL_EXERCISES = defineExercises(SHARED_OPTIONS, [
     pluralName: 'kettlebell squats',
     pattern: 'squat',
     muscles: ['quadriceps', 'glutes', 'core'],
+    stressedAreas: ['knee', 'hip'],
     cues: [
       'Hold the kettlebell by its handle, close to your chest.',
       'Sit down between your knees with your chest tall.',
@@ -23,6 +24,7 @@ export const KETTLEBELL_EXERCISES = defineExercises(SHARED_OPTIONS, [
     pluralName: 'kettlebell deadlifts',
     pattern: 'hinge',
     muscles: ['glutes', 'hamstrings'],
+    stressedAreas: ['lowerBack', 'hip'],
     cues: [
       'Stand with the kettlebell between your feet.',
       'Push your hips back and take the handle with a flat back.',
@@ -37,6 +39,7 @@ export const KETTLEBELL_EXERCISES = defineExercises(SHARED_OPTIONS, [
     pluralName: 'kettlebell presses',
     pattern: 'verticalPush',
     muscles: ['shoulders', 'triceps', 'core'],
+    stressedAreas: ['shoulder', 'neck', 'elbow', 'wrist'],
     isPerSide: true,
     cues: [
       'Rest the kettlebell on your forearm at shoulder height.',
@@ -52,6 +55,7 @@ export const KETTLEBELL_EXERCISES = defineExercises(SHARED_OPTIONS, [
     pluralName: 'kettlebell rows',
     pattern: 'horizontalPull',
     muscles: ['back', 'biceps'],
+    stressedAreas: ['lowerBack', 'elbow'],
     isPerSide: true,
     cues: [
       'Hinge forward and rest your free hand on your thigh.',
@@ -59,6 +63,7 @@ export const KETTLEBELL_EXERCISES = defineExercises(SHARED_OPTIONS, [
       'Lower it slowly, shoulders level.',
     ],
     easierCode: 'doorwayRow',
+    harderCode: 'invertedRow',
   },
   {
     code: 'kettlebellSwing',
@@ -66,6 +71,7 @@ export const KETTLEBELL_EXERCISES = defineExercises(SHARED_OPTIONS, [
     pluralName: 'kettlebell swings',
     pattern: 'power',
     muscles: ['glutes', 'hamstrings', 'core'],
+    stressedAreas: ['lowerBack', 'hip', 'wrist', 'shoulder'],
     cues: [
       'Hinge and swing the kettlebell back between your legs.',
       'Snap your hips forward so it floats to chest height.',

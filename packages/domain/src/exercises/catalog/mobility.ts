@@ -9,6 +9,7 @@ export const MOBILITY_EXERCISES = defineExercises(SHARED_OPTIONS, [
     pluralName: 'cat-cow stretches',
     pattern: 'mobility',
     muscles: ['back', 'core'],
+    stressedAreas: ['wrist'],
     cues: [
       'Start on your hands and knees.',
       'Breathe out and round your back.',
@@ -21,6 +22,7 @@ export const MOBILITY_EXERCISES = defineExercises(SHARED_OPTIONS, [
     pluralName: 'hamstring stretches',
     pattern: 'mobility',
     muscles: ['hamstrings', 'calves'],
+    stressedAreas: [],
     isPerSide: true,
     cues: [
       'Sit on the edge of a chair with one leg straight, toes up.',
@@ -34,6 +36,7 @@ export const MOBILITY_EXERCISES = defineExercises(SHARED_OPTIONS, [
     pluralName: 'hip flexor stretches',
     pattern: 'mobility',
     muscles: ['quadriceps'],
+    stressedAreas: ['knee'],
     isPerSide: true,
     cues: [
       'Kneel on one knee, on a cushion if you like.',
@@ -47,10 +50,53 @@ export const MOBILITY_EXERCISES = defineExercises(SHARED_OPTIONS, [
     pluralName: 'arm circles',
     pattern: 'mobility',
     muscles: ['shoulders', 'chest'],
+    stressedAreas: ['shoulder'],
     cues: [
       'Stand tall with your arms out to the sides.',
       'Draw slow circles that grow larger.',
       'Change direction halfway.',
+    ],
+  },
+  {
+    code: 'ankleRock',
+    name: 'Knee-to-wall ankle rock',
+    pluralName: 'ankle rocks',
+    pattern: 'mobility',
+    muscles: ['calves'],
+    stressedAreas: [],
+    isPerSide: true,
+    cues: [
+      'Face a wall with one foot a hand’s width from it.',
+      'Ease your knee towards the wall, heel down.',
+      'Rock back, and move your foot further away as it gets easier.',
+    ],
+  },
+  {
+    code: 'calfStretch',
+    name: 'Calf stretch',
+    pluralName: 'calf stretches',
+    pattern: 'mobility',
+    muscles: ['calves'],
+    stressedAreas: [],
+    isPerSide: true,
+    cues: [
+      'Put your hands on a wall and step one foot well back.',
+      'Keep that knee straight and that heel down.',
+      'Lean in until you feel a gentle pull.',
+    ],
+  },
+  {
+    code: 'pelvicFloorSqueeze',
+    name: 'Pelvic floor squeeze',
+    pluralName: 'pelvic floor squeezes',
+    pattern: 'mobility',
+    muscles: ['core'],
+    stressedAreas: [],
+    targetRange: { min: 60, max: 180 },
+    cues: [
+      'Sit tall. Squeeze and lift inside, as if holding in wind and urine.',
+      'Hold for up to ten seconds, and keep breathing.',
+      'Let go fully for as long, and finish with a few quick squeezes.',
     ],
   },
 ]);

@@ -80,22 +80,22 @@ test('does not move an older adult to a variant with a fall risk', () => {
   expect(prescribeLift({ code: 'wallSlide' }, options).code).toBe('wallSlide');
 });
 
-test('does not move to a variant whose equipment is not at home', () => {
+test('skips the harder variants whose equipment is not at home', () => {
   const prescription = prescribeLift(
     { code: 'doorwayRow' },
     { workouts: [buildCappedPerformance('doorwayRow')], checkIns: ['atHome'] },
   );
 
-  expect(prescription.code).toBe('doorwayRow');
+  expect(prescription.code).toBe('invertedRow');
 });
 
 test('does not move to a variant that the workout already has', () => {
-  const planned = [buildPlannedLift(KNEE_PUSH_UP), buildPlannedLift({ code: 'pushUp' })];
-  const context = buildLoadContext({ workouts: [buildCappedPerformance('kneePushUp')] });
+  const planned = ['negativePullUp', 'pullUp'].map((code) => buildPlannedLift({ code }));
+  const context = buildLoadContext({ workouts: [buildCappedPerformance('negativePullUp')] });
 
   expect(prescribeExercises(planned, 'high', context).map(({ code }) => code)).toEqual([
-    'kneePushUp',
-    'pushUp',
+    'negativePullUp',
+    'pullUp',
   ]);
 });
 

@@ -1,0 +1,86 @@
+import { defineExercises } from '../define-exercises.ts';
+
+const SHARED_OPTIONS = { measure: 'seconds' } as const;
+
+export const INTERVAL_CARDIO_EXERCISES = defineExercises(SHARED_OPTIONS, [
+  {
+    code: 'marchInPlace',
+    name: 'March on the spot',
+    pluralName: 'marching',
+    pattern: 'cardio',
+    muscles: ['quadriceps', 'core'],
+    stressedAreas: [],
+    targetRange: { min: 30, max: 60 },
+    cues: [
+      'Stand tall and lift one knee, then the other.',
+      'Swing your arms in time.',
+      'Keep a pace that warms you up.',
+    ],
+    harderCode: 'jumpingJack',
+  },
+  {
+    code: 'jumpingJack',
+    name: 'Jumping jacks',
+    pluralName: 'jumping jacks',
+    pattern: 'cardio',
+    muscles: ['calves', 'shoulders'],
+    stressedAreas: ['ankle', 'knee', 'shoulder'],
+    targetRange: { min: 30, max: 60 },
+    isJumping: true,
+    cues: [
+      'Jump your feet wide and swing your arms overhead.',
+      'Jump back to the start.',
+      'Land softly and keep a steady rhythm.',
+    ],
+    easierCode: 'marchInPlace',
+    harderCode: 'highKnees',
+  },
+  {
+    code: 'highKnees',
+    name: 'High knees',
+    pluralName: 'high knees',
+    pattern: 'cardio',
+    muscles: ['quadriceps', 'calves', 'core'],
+    stressedAreas: ['ankle', 'knee', 'hip'],
+    targetRange: { min: 20, max: 45 },
+    isJumping: true,
+    cues: [
+      'Run on the spot, lifting your knees to hip height.',
+      'Drive with your arms.',
+      'Stay on the balls of your feet.',
+    ],
+    easierCode: 'jumpingJack',
+  },
+  {
+    code: 'sprint',
+    name: 'Sprint',
+    pluralName: 'sprints',
+    pattern: 'cardio',
+    muscles: ['hamstrings', 'glutes', 'quadriceps', 'calves'],
+    stressedAreas: ['hip', 'knee', 'ankle'],
+    targetRange: { min: 10, max: 20 },
+    isJumping: true,
+    cues: [
+      'Warm up well, and find a clear, level stretch.',
+      'Build up to a fast, relaxed run, driving your knees and arms.',
+      'Slow down gradually, and walk until you have your breath back.',
+    ],
+    easierCode: 'highKnees',
+  },
+  {
+    code: 'lateralShuffle',
+    name: 'Side shuffle',
+    pluralName: 'side shuffles',
+    pattern: 'cardio',
+    muscles: ['quadriceps', 'glutes', 'adductors', 'calves'],
+    stressedAreas: ['knee', 'ankle', 'hip'],
+    targetRange: { min: 15, max: 30 },
+    isJumping: true,
+    cues: [
+      'Set two markers a few steps apart, and stay low.',
+      'Shuffle sideways without crossing your feet.',
+      'Push off your outside foot to change direction.',
+    ],
+    easierCode: 'marchInPlace',
+  },
+]);

@@ -1,0 +1,98 @@
+import { defineExercises } from '../define-exercises.ts';
+
+const SHARED_OPTIONS = { measure: 'seconds', hasDistance: true } as const;
+
+export const STEADY_CARDIO_EXERCISES = defineExercises(SHARED_OPTIONS, [
+  {
+    code: 'briskWalk',
+    name: 'Brisk walk',
+    pluralName: 'brisk walking',
+    pattern: 'cardio',
+    muscles: ['calves', 'glutes'],
+    stressedAreas: [],
+    targetRange: { min: 180, max: 2400 },
+    cues: [
+      'Walk outside or on a treadmill.',
+      'Go fast enough that you can talk but not sing.',
+      'Stand tall and swing your arms.',
+    ],
+  },
+  {
+    code: 'easyRun',
+    name: 'Easy run',
+    pluralName: 'easy running',
+    pattern: 'cardio',
+    muscles: ['calves', 'quadriceps', 'glutes'],
+    stressedAreas: ['knee', 'ankle', 'hip'],
+    targetRange: { min: 180, max: 1800 },
+    isJumping: true,
+    cues: [
+      'Run at a pace where you can speak in sentences.',
+      'Take short, light steps.',
+      'Walk for a minute whenever you need to.',
+    ],
+    easierCode: 'briskWalk',
+  },
+  {
+    code: 'gentleWalk',
+    name: 'Gentle walk',
+    pluralName: 'gentle walking',
+    pattern: 'cardio',
+    muscles: ['calves', 'glutes'],
+    stressedAreas: [],
+    targetRange: { min: 180, max: 1800 },
+    cues: [
+      'Walk on level ground at a comfortable pace.',
+      'Go slowly enough to chat with ease.',
+      'Stop and rest whenever you need to.',
+    ],
+  },
+  {
+    code: 'walkRun',
+    name: 'Walk-run',
+    pluralName: 'walking and running',
+    pattern: 'cardio',
+    muscles: ['calves', 'quadriceps', 'glutes'],
+    stressedAreas: ['knee', 'ankle'],
+    targetRange: { min: 180, max: 1800 },
+    isJumping: true,
+    cues: [
+      'Jog gently for a minute, then walk for a minute or two.',
+      'Keep the jog slow enough to talk.',
+      'Repeat, and shorten the walks as it gets easier.',
+    ],
+    easierCode: 'briskWalk',
+  },
+  {
+    code: 'stationaryBike',
+    name: 'Exercise bike',
+    pluralName: 'cycling',
+    pattern: 'cardio',
+    muscles: ['quadriceps', 'glutes', 'calves'],
+    stressedAreas: [],
+    equipment: ['cardioMachines'],
+    targetRange: { min: 180, max: 2400 },
+    cues: [
+      'Set the saddle so that your knee stays a little bent at the bottom.',
+      'Pedal smoothly, with your hips still.',
+      'Pick a resistance at which you can talk but not sing.',
+    ],
+    easierCode: 'briskWalk',
+  },
+  {
+    code: 'rowingMachine',
+    name: 'Rowing machine',
+    pluralName: 'rowing',
+    pattern: 'cardio',
+    muscles: ['back', 'quadriceps', 'glutes'],
+    stressedAreas: ['lowerBack'],
+    equipment: ['cardioMachines'],
+    targetRange: { min: 180, max: 1800 },
+    cues: [
+      'Push with your legs, lean back a little, then pull to your ribs.',
+      'Return in reverse: arms, body, then legs.',
+      'Take twice as long to return as to pull.',
+    ],
+    easierCode: 'stationaryBike',
+  },
+]);
