@@ -19,6 +19,7 @@ import {
   planWeek,
 } from '@fettle/domain/planning';
 import type { Profile } from '@fettle/domain/profile';
+import { buildMemberProfile } from '@fettle/domain/screening';
 import { type Change, createUpsert } from '@fettle/domain/sync';
 import type { Calibration, SetLog, TrainingSession } from '@fettle/domain/training-records';
 import { finishSession } from '@fettle/domain/workout';
@@ -57,8 +58,7 @@ function createSimulation(demoMember: DemoMember): Simulation {
     change.type === 'upsert' ? [assessmentResultSchema.parse(change.record)] : [],
   );
   const member = {
-    ...profile,
-    age: computeAge(birthDate, today),
+    ...buildMemberProfile(profile, computeAge(birthDate, today), today),
     weakestDomain: findWeakestDomain(results),
     calibratedCodes: Object.keys(CALIBRATION_WEIGHTS_KG),
   };

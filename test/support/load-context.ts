@@ -1,6 +1,7 @@
 import { indexSessions } from '@fettle/domain/exercise-history';
 import { BUILT_IN_CATALOG } from '@fettle/domain/exercises';
 import { type LoadContext, prescribeExercises } from '@fettle/domain/loads';
+import { buildMemberProfile } from '@fettle/domain/screening';
 import type {
   Calibration,
   ExerciseSetting,
@@ -36,7 +37,11 @@ export function buildLoadContext({
   ...overrides
 }: ContextOptions = {}): SessionContext {
   return {
-    member: { ...buildProfile(), age: 40, ...member },
+    member: buildMemberProfile(
+      buildProfile(member),
+      member?.age ?? 40,
+      overrides.today ?? TEST_DATE,
+    ),
     today: TEST_DATE,
     checkIns: [],
     catalog: BUILT_IN_CATALOG,

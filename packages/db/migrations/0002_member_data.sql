@@ -85,7 +85,14 @@ CREATE TABLE "week_menus" (
 --> statement-breakpoint
 ALTER TABLE "food_logs" ADD COLUMN "amount" jsonb;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "weighs_in_stones" boolean;--> statement-breakpoint
+ALTER TABLE "profiles" ADD COLUMN "training_experience" text;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "disliked_foods" text[];--> statement-breakpoint
+ALTER TABLE "profiles" ADD COLUMN "due_date" date;--> statement-breakpoint
+ALTER TABLE "profiles" ADD COLUMN "childbirth_date" date;--> statement-breakpoint
+ALTER TABLE "profiles" ADD COLUMN "injured_areas" text[];--> statement-breakpoint
+ALTER TABLE "profiles" ADD COLUMN "has_warning_symptom" boolean;--> statement-breakpoint
+ALTER TABLE "profiles" ADD COLUMN "has_medical_clearance" boolean;--> statement-breakpoint
+ALTER TABLE "profiles" ADD COLUMN "has_recent_fall" boolean;--> statement-breakpoint
 ALTER TABLE "body_weights" ADD CONSTRAINT "body_weights_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diary_days" ADD CONSTRAINT "diary_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meal_swaps" ADD CONSTRAINT "meal_swaps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

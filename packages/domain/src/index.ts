@@ -18,6 +18,7 @@ export * from './pose/index.ts';
 export * from './profile/index.ts';
 export * from './recovery/index.ts';
 export * from './shopping/index.ts';
+export * from './screening/index.ts';
 export * from './social/index.ts';
 export * from './sync/index.ts';
 export * from './training-records/index.ts';

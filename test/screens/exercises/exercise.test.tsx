@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { pressButton, renderApp } from '../support/app.tsx';
 
-const PREGNANCY_WARNING = 'Left out of your plan during pregnancy';
+const PREGNANCY_WARNING = 'Left out of your plan';
 
 test.each([
   ['cues', 'Lower your chest to just above the floor.'],

@@ -6,7 +6,8 @@ import type {
   PlannedWorkout,
   WeekPlanInput,
 } from '@fettle/domain/planning';
-import { EQUIPMENT, PROFILE_DEFAULTS } from '@fettle/domain/profile';
+import { buildMemberProfile, type MemberProfile } from '@fettle/domain/screening';
+import { buildProfile } from '../users.ts';
 import { TEST_INSTANT } from './common.ts';
 
 export function buildPlan(overrides: Partial<Plan> = {}): Plan {
@@ -24,18 +25,21 @@ export function buildPlan(overrides: Partial<Plan> = {}): Plan {
   };
 }
 
+export type TestMember = Member & MemberProfile;
+
 /** Builds a 40-year-old with all equipment who trains for 45 minutes on three days. */
-export function buildMember(overrides: Partial<Member> = {}): Member {
-  return { ...PROFILE_DEFAULTS, goalPath: 'general', equipment: EQUIPMENT, age: 40, ...overrides };
+export function buildMember(overrides: Partial<TestMember> = {}, today = '2027-01-04'): TestMember {
+  const profile = buildProfile({ goalPath: 'general', ...overrides });
+  return buildMemberProfile(profile, overrides.age ?? 40, today);
 }
 
 /** Builds the input of a first plan on Monday 4 January 2027. */
 export function buildWeekPlanInput(
-  member: Partial<Member> = {},
+  member: Partial<TestMember> = {},
   overrides: Partial<WeekPlanInput> = {},
 ): WeekPlanInput {
   return {
-    member: buildMember(member),
+    member: buildMember(member, overrides.today),
     today: '2027-01-04',
     createdAt: '2027-01-04T08:00:00.000Z',
     latestPlan: null,

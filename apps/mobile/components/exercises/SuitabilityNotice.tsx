@@ -1,19 +1,12 @@
 import type { Exercise } from '@fettle/domain/exercises';
-import { isExerciseAllowed } from '@fettle/domain/planning';
-import { EQUIPMENT } from '@fettle/domain/profile';
+import { findExerciseRestriction } from '@fettle/domain/screening';
 import type { ReactNode } from 'react';
-import { useProfile } from '../../hooks/useProfile.ts';
+import { useMember } from '../../hooks/workout/useMember.ts';
 import { Notice } from '../ui/index.ts';
 
-/** Warns of an exercise that the user's screening answers exclude, whatever their equipment. */
+/** Warns of an exercise that the member's health answers rule out, whatever their equipment. */
 export function SuitabilityNotice({ exercise }: { exercise: Exercise }): ReactNode {
-  const { screeningFlags } = useProfile();
-  if (isExerciseAllowed(exercise, { equipment: EQUIPMENT, screeningFlags })) return null;
-  return (
-    <Notice
-      tone="warning"
-      title="Left out of your plan during pregnancy"
-      message="Ask your midwife or doctor first."
-    />
-  );
+  const restriction = findExerciseRestriction(useMember().limits, exercise);
+  if (restriction === null) return null;
+  return <Notice tone="warning" title="Left out of your plan" message={restriction} />;
 }

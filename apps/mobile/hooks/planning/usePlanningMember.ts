@@ -3,25 +3,23 @@ import { listPerformedCodes } from '@fettle/domain/exercise-history';
 import { getPlanningHistoryStart, type Member } from '@fettle/domain/planning';
 import { useMemo } from 'react';
 import { useToday } from '../useClock.ts';
-import { useAge, useProfile } from '../useProfile.ts';
 import { useRecords } from '../useRecords.ts';
+import { useMember } from '../workout/useMember.ts';
 import { useTrainingHistory } from '../workout/useTrainingHistory.ts';
 
 export function usePlanningMember(): Member {
-  const profile = useProfile();
-  const age = useAge();
+  const member = useMember();
   const today = useToday();
   const history = useTrainingHistory();
   const results = useRecords('assessmentResults');
   const calibrations = useRecords('calibrations');
   return useMemo(
     () => ({
-      ...profile,
-      age,
+      ...member,
       weakestDomain: findWeakestDomain(results),
       calibratedCodes: calibrations.map((calibration) => calibration.exerciseCode),
       recentCodes: listPerformedCodes(history, getPlanningHistoryStart(today)),
     }),
-    [profile, age, results, calibrations, history, today],
+    [member, results, calibrations, history, today],
   );
 }

@@ -1,7 +1,12 @@
-import type { LoadContext } from '@fettle/domain/loads';
+import { buildMemberProfile, type MemberProfile } from '@fettle/domain/screening';
+import { useMemo } from 'react';
+import { useToday } from '../useClock.ts';
 import { useAge, useProfile } from '../useProfile.ts';
 
-/** Returns the profile with the user's age. */
-export function useMember(): LoadContext['member'] {
-  return { ...useProfile(), age: useAge() };
+/** Returns the profile with the member's age and limits today. */
+export function useMember(): MemberProfile {
+  const profile = useProfile();
+  const age = useAge();
+  const today = useToday();
+  return useMemo(() => buildMemberProfile(profile, age, today), [profile, age, today]);
 }

@@ -1,13 +1,16 @@
 import type {
   Allergen,
+  BodyArea,
   Equipment,
   Profile,
   ScreeningQuestion,
+  TrainingExperience,
   Weekday,
 } from '@fettle/domain/profile';
 import type { StoredProfile } from '@fettle/domain/sync';
 import {
   boolean,
+  date,
   doublePrecision,
   integer,
   jsonb,
@@ -29,6 +32,7 @@ export const profiles = pgTable(
     units: text().$type<Profile['units']>().notNull(),
     weighsInStones: boolean(),
     goalPath: text().$type<Profile['goalPath']>().notNull(),
+    trainingExperience: text().$type<TrainingExperience>(),
     equipment: text().array().$type<Equipment[]>().notNull(),
     homeEquipment: text().array().$type<Equipment[]>().notNull(),
     trainingWeekdays: text().array().$type<Weekday[]>().notNull(),
@@ -38,6 +42,12 @@ export const profiles = pgTable(
     dislikedFoods: text().array(),
     screeningFlags: text().array().$type<ScreeningQuestion[]>().notNull(),
     pregnancyTrimester: integer().$type<Profile['pregnancyTrimester']>().notNull(),
+    dueDate: date(),
+    childbirthDate: date(),
+    injuredAreas: text().array().$type<BodyArea[]>(),
+    hasWarningSymptom: boolean(),
+    hasMedicalClearance: boolean(),
+    hasRecentFall: boolean(),
     medications: jsonb().$type<Profile['medications']>().notNull(),
     aiHelpConsent: boolean(),
     coachVoiceId: text(),

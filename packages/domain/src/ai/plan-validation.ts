@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { type Exercise, EXERCISES, getExercise, type Muscle } from '../exercises/index.ts';
-import { isExerciseAllowed } from '../planning/eligibility.ts';
+import { hasEquipmentFor } from '../planning/eligibility.ts';
 import { getMovementGroup, isLift } from '../planning/movements.ts';
 import { type AiPlan, type AiPlanRequest, aiPlanSchema } from './schema.ts';
 
@@ -17,9 +17,7 @@ export const AI_REQUIRED_MUSCLES: readonly Muscle[] = [
 export function listAiLifts({ equipment }: Pick<AiPlanRequest, 'equipment'>): Exercise[] {
   return EXERCISES.filter(
     (exercise) =>
-      isLift(exercise) &&
-      exercise.pattern !== 'power' &&
-      isExerciseAllowed(exercise, { equipment, screeningFlags: [] }),
+      isLift(exercise) && exercise.pattern !== 'power' && hasEquipmentFor(exercise, equipment),
   );
 }
 

@@ -1,11 +1,12 @@
 import { type Exercise, getExercise } from '../exercises/index.ts';
+import { isOlderAdult } from '../screening/index.ts';
 import type { PlannedExercise } from '../training-records/index.ts';
 import {
   estimateExerciseSeconds,
   estimateWorkoutSeconds,
   MIN_STEADY_CARDIO_SECONDS,
 } from './duration.ts';
-import { isOlderAdult, type Member } from './member.ts';
+import type { Member } from './member.ts';
 import { isSteadyCardio } from './movements.ts';
 import { fillSlots } from './selection.ts';
 import type { Slot } from './slots.ts';

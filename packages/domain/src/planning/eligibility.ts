@@ -1,37 +1,38 @@
 import { BUILT_IN_CATALOG, type Exercise, type ExerciseCatalog } from '../exercises/index.ts';
-import { hasScreeningFlag } from '../profile/index.ts';
-import { isOlderAdult, isPregnantMember, type Member } from './member.ts';
+import type { Equipment } from '../profile/index.ts';
+import { findExerciseRestriction, isExerciseExcluded } from '../screening/index.ts';
+import type { Member } from './member.ts';
 import { filterSimilarExercises } from './movements.ts';
 
-export type ExerciseLimits = Pick<Member, 'equipment' | 'screeningFlags'>;
+export type EquippedMember = Pick<Member, 'equipment' | 'limits'>;
 
-/** True when a member may choose `exercise`: they have its equipment, and pregnancy permits it. */
-export function isExerciseAllowed(exercise: Exercise, limits: ExerciseLimits): boolean {
-  if (!exercise.equipment.every((item) => limits.equipment.includes(item))) return false;
-  if (!isPregnantMember(limits)) return true;
-  return !exercise.isSupine && !exercise.isJumping && !exercise.hasFallRisk;
+export function hasEquipmentFor(exercise: Exercise, equipment: readonly Equipment[]): boolean {
+  return exercise.equipment.every((item) => equipment.includes(item));
 }
 
-/**
- * True when the app may prescribe `exercise` unasked. In addition to `isExerciseAllowed`, an older
- * adult or a member with a screening flag gets no jumping and no exercise with a fall risk.
- */
-export function isExerciseSuitable(
-  exercise: Exercise,
-  limits: ExerciseLimits & Pick<Member, 'medications' | 'age'>,
-): boolean {
-  if (exercise.isPlaceholder || !isExerciseAllowed(exercise, limits)) return false;
-  if (!exercise.isJumping && !exercise.hasFallRisk) return true;
-  return !isOlderAdult(limits) && !hasScreeningFlag(limits);
+/** True when `member` may choose `exercise`. */
+export function isExerciseAllowed(exercise: Exercise, member: EquippedMember): boolean {
+  return (
+    hasEquipmentFor(exercise, member.equipment) && !isExerciseExcluded(member.limits, exercise)
+  );
 }
 
-/** Returns the allowed replacements for `exercise`, those of the same movement pattern first. */
+/** True when the app may prescribe `exercise` unasked. */
+export function isExerciseSuitable(exercise: Exercise, member: EquippedMember): boolean {
+  const { equipment, limits } = member;
+  if (exercise.isPlaceholder || !hasEquipmentFor(exercise, equipment)) return false;
+  if (findExerciseRestriction(limits, exercise) !== null) return false;
+  return limits.isImpactPlanned || !(exercise.isJumping || exercise.hasFallRisk);
+}
+
+/** Returns the unrestricted replacements for `exercise`, those of the same pattern first. */
 export function listAlternatives(
   exercise: Exercise,
-  limits: ExerciseLimits,
+  { equipment, limits }: EquippedMember,
   catalog: ExerciseCatalog = BUILT_IN_CATALOG,
 ): Exercise[] {
-  return filterSimilarExercises(catalog.exercises, exercise).filter((candidate) =>
-    isExerciseAllowed(candidate, limits),
+  return filterSimilarExercises(catalog.exercises, exercise).filter(
+    (candidate) =>
+      hasEquipmentFor(candidate, equipment) && findExerciseRestriction(limits, candidate) === null,
   );
 }

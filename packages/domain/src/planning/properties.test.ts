@@ -1,6 +1,10 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { buildWeekPlanInput, listPlanWorkouts } from '../../../../test/support/records/planning.ts';
+import {
+  buildMember,
+  buildWeekPlanInput,
+  listPlanWorkouts,
+} from '../../../../test/support/records/planning.ts';
 import { FITNESS_DOMAINS } from '../assessment/index.ts';
 import { groupByKey, sumValues } from '../common/index.ts';
 import { getExercise } from '../exercises/index.ts';
@@ -40,11 +44,13 @@ const memberFields = {
   weakestDomain: fc.constantFrom(null, ...FITNESS_DOMAINS),
   calibratedCodes: fc.subarray(['backSquat', 'benchPress', 'deadlift', 'barbellRow']),
 };
-const anyMember = fc.record<Member>(memberFields);
-const flaggedMember = fc.record<Member>({
-  ...memberFields,
-  screeningFlags: fc.subarray([...SCREENING_QUESTIONS], { minLength: 1 }),
-});
+const anyMember = fc.record(memberFields).map((fields) => buildMember(fields));
+const flaggedMember = fc
+  .record({
+    ...memberFields,
+    screeningFlags: fc.subarray([...SCREENING_QUESTIONS], { minLength: 1 }),
+  })
+  .map((fields) => buildMember(fields));
 const anyCheckIns = fc.subarray([...CHECK_INS]);
 
 function planWorkouts(member: Member) {

@@ -1,7 +1,7 @@
 import { type Exercise, getExercise } from '../exercises/index.ts';
-import { hasScreeningFlag } from '../profile/index.ts';
+import { isOlderAdult } from '../screening/index.ts';
 import { isExerciseSuitable } from './eligibility.ts';
-import { isOlderAdult, isPregnantMember, listFamiliarCodes, type Member } from './member.ts';
+import { listFamiliarCodes, type Member } from './member.ts';
 import { filterSimilarExercises, getMovementGroup } from './movements.ts';
 import { type Slot, SLOT_CANDIDATES } from './slots.ts';
 
@@ -25,14 +25,14 @@ const ADVANCED_CODES = new Set(['pushUp', 'pullUp', 'singleLegGluteBridge', 'bul
 
 function prefersDumbbells(member: Member): boolean {
   if (!member.equipment.includes('dumbbells')) return false;
-  return member.goalPath === 'health' || hasScreeningFlag(member);
+  return member.goalPath === 'health' || member.limits.flags.length > 0;
 }
 
 function isWithinAbility(exercise: Exercise, member: Member): boolean {
   const familiarCodes = listFamiliarCodes(member);
   if (familiarCodes.includes(exercise.code)) return true;
 
-  const needsEasiestVariant = isOlderAdult(member) || isPregnantMember(member);
+  const needsEasiestVariant = isOlderAdult(member) || member.limits.trimester !== null;
   if (exercise.loadType === 'barbell') return !needsEasiestVariant && !prefersDumbbells(member);
   if (INTERMEDIATE_CODES.has(exercise.code)) return !needsEasiestVariant;
   if (!ADVANCED_CODES.has(exercise.code)) return true;

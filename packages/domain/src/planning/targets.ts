@@ -1,5 +1,4 @@
 import type { Exercise } from '../exercises/index.ts';
-import { hasScreeningFlag } from '../profile/index.ts';
 import type { PlannedExercise } from '../training-records/index.ts';
 import { GOAL_RULES } from './goals.ts';
 import type { Member } from './member.ts';
@@ -15,7 +14,7 @@ const HOLD_REST_SECONDS = 15;
 function getTargetReps(exercise: Exercise, member: Member): number {
   if (exercise.targetRange) return exercise.targetRange.min;
   if (exercise.pattern === 'isolation') return ISOLATION_REPS;
-  if (hasScreeningFlag(member)) return SCREENED_REPS;
+  if (member.limits.flags.length > 0) return SCREENED_REPS;
   const rules = GOAL_RULES[member.goalPath];
   return exercise.loadType === 'barbell' ? rules.barbellReps : rules.otherLoadedReps;
 }

@@ -1,8 +1,9 @@
 import { getWeekStart, type Instant, listWeekDates, type LocalDate } from '../common/index.ts';
-import { hasScreeningFlag, WEEKDAYS } from '../profile/index.ts';
+import { WEEKDAYS } from '../profile/index.ts';
+import { isOlderAdult } from '../screening/index.ts';
 import type { TrainingSession } from '../training-records/index.ts';
 import { GOAL_RULES } from './goals.ts';
-import { isOlderAdult, isPregnantMember, type Member } from './member.ts';
+import type { Member } from './member.ts';
 import { createConditioningRotation, createLiftingRotation } from './rotation.ts';
 import type { PlanDraft, PlannedWorkout } from './schema.ts';
 import { fillSlots } from './selection.ts';
@@ -30,8 +31,7 @@ function buildPlanInputKey(member: Member): string {
     [...member.equipment].sort(),
     [...new Set(member.calibratedCodes)].sort(),
     member.weakestDomain ?? null,
-    hasScreeningFlag(member),
-    isPregnantMember(member),
+    member.limits,
     isOlderAdult(member),
   ]);
 }

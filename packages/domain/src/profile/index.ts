@@ -2,4 +2,5 @@ export * from './changed-fields.ts';
 export * from './options.ts';
 export * from './schema.ts';
 export * from './screening.ts';
+export * from './training-experience.ts';
 export * from './weekdays.ts';

@@ -2,11 +2,13 @@ import { z } from 'zod';
 import {
   buildNumberSchema,
   buildTextSchema,
+  localDateSchema,
   codeSchema,
   type NumberRange,
   UNIT_SYSTEMS,
 } from '../common/index.ts';
-import { ALLERGENS, DIETS, EQUIPMENT, GOAL_PATHS, SEXES } from './options.ts';
+import { ALLERGENS, BODY_AREAS, DIETS, EQUIPMENT, GOAL_PATHS, SEXES } from './options.ts';
+import { TRAINING_EXPERIENCE_LEVELS } from './training-experience.ts';
 import { WEEKDAYS } from './weekdays.ts';
 
 export const HEIGHT_CM_RANGE: NumberRange = { min: 120, max: 230 };
@@ -54,6 +56,7 @@ export const profileSchema = z.object({
   /** Shows body weight in stones and pounds, in either unit system. */
   weighsInStones: z.boolean().nullish(),
   goalPath: z.enum(GOAL_PATHS, 'Choose a goal'),
+  trainingExperience: z.enum(TRAINING_EXPERIENCE_LEVELS).nullish(),
   equipment: buildSetSchema(EQUIPMENT),
   homeEquipment: buildSetSchema(EQUIPMENT),
   /** The length is the number of training days per week. */
@@ -65,8 +68,20 @@ export const profileSchema = z.object({
   dislikedFoods: z.array(codeSchema).max(200).nullish(),
   /** The questions answered with yes. `listScreeningFlags` adds the medication classes. */
   screeningFlags: buildSetSchema(SCREENING_QUESTIONS),
-  /** Applies only while `screeningFlags` contains `pregnancy`. */
+  /** Applies only to a pregnancy without a `dueDate`. Read it through `getTrimester`. */
   pregnancyTrimester: z.literal([1, 2, 3]),
+  /** Applies only while `screeningFlags` contains `pregnancy`. */
+  dueDate: localDateSchema.nullish(),
+  /** The date on which the member last gave birth. */
+  childbirthDate: localDateSchema.nullish(),
+  /** Applies only while `screeningFlags` contains `injury`. */
+  injuredAreas: buildSetSchema(BODY_AREAS).nullish(),
+  /** Chest discomfort, fainting or dizziness, or breathlessness at rest. */
+  hasWarningSymptom: z.boolean().nullish(),
+  /** True when the member has confirmed that a doctor assessed the warning symptom. */
+  hasMedicalClearance: z.boolean().nullish(),
+  /** A fall in the last year. */
+  hasRecentFall: z.boolean().nullish(),
   medications: z.array(medicationSchema).max(MAX_MEDICATION_COUNT),
   /** `null` until the AI help notice has been shown. */
   aiHelpConsent: z.boolean().nullable(),

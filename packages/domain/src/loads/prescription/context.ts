@@ -1,12 +1,12 @@
 import type { LocalDate } from '../../common/index.ts';
 import type { TrainingHistory } from '../../exercise-history/index.ts';
 import type { ExerciseCatalog } from '../../exercises/index.ts';
-import type { Profile } from '../../profile/index.ts';
+import type { MemberProfile } from '../../screening/index.ts';
 import type { Calibration, CheckIn, ExerciseSetting } from '../../training-records/index.ts';
 
 /** The inputs from which targets are derived. */
 export interface LoadContext {
-  member: Profile & { age: number };
+  member: MemberProfile;
   today: LocalDate;
   /** The session's check-ins, which restrict the available variants. */
   checkIns: readonly CheckIn[];
