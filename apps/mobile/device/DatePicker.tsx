@@ -1,6 +1,6 @@
 import { formatDate, toLocalDate } from '@fettle/domain/common';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Button } from '../components/ui/index.ts';

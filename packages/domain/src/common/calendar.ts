@@ -1,4 +1,8 @@
-import { addDays, differenceInCalendarDays, lightFormat, parseISO, startOfISOWeek } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 /** A calendar day in the user's time zone, as `YYYY-MM-DD`. String order is date order. */
 export type LocalDate = string;

@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { addCalendarDays, type Instant, type LocalDate, toLocalDate } from './calendar.ts';
 import { type DisplayUnit, roundToDecimals, toDisplayValue } from './units.ts';
 

@@ -1,4 +1,5 @@
-import { parseISO, setHours } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
+import { setHours } from 'date-fns/setHours';
 import { addCalendarDays, type LocalDate, sortByKey, sumValues } from '../common/index.ts';
 import type { HealthSamples, QuantitySample, TimeInterval } from './samples.ts';
 

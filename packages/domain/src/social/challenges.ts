@@ -1,4 +1,7 @@
-import { addDays, differenceInDays, endOfDay, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInDays } from 'date-fns/differenceInDays';
+import { endOfDay } from 'date-fns/endOfDay';
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 import {
   addCalendarDays,

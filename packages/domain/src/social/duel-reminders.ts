@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import { formatCount, type Instant } from '../common/index.ts';
 import { getRivalName } from './duel-descriptions.ts';
 import { type DuelView, getDuelStep, isDuelActionRequired } from './duels.ts';

@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { isPlausibleTestValue } from '../assessment/index.ts';
 import type { Instant } from '../common/index.ts';
 import type { CompetitionResult } from './competition-tests.ts';

@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { type AssessmentResult, getFitnessTest } from '../assessment/index.ts';
 import type { Instant } from '../common/index.ts';
 import type { Group } from './groups.ts';
