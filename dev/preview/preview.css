@@ -58,3 +58,7 @@ button,
 div:has(+ input[role='switch']) {
   background-color: #fafafa !important;
 }
+/* A field's frame shows the focus. */
+:is(input, textarea):not(.preview *) {
+  outline: none;
+}

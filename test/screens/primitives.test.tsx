@@ -1,8 +1,9 @@
 import { Overlay } from '@fettle/mobile/components/ui/Overlay.tsx';
 import { Text } from '@fettle/mobile/components/ui/Text.tsx';
+import { FieldFrame } from '@fettle/mobile/components/ui/TextInput.tsx';
 import { expect, jest, test } from '@jest/globals';
 import { render, screen } from '@testing-library/react-native';
-import { Platform, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
 const overlayProps = { label: 'Overlay', onClose: jest.fn() };
 
@@ -48,4 +49,15 @@ test('nested text inherits the line height', async () => {
   );
 
   expect(StyleSheet.flatten(screen.getByText('kg').props.style)).not.toHaveProperty('lineHeight');
+});
+
+test('a field error is announced only on iOS, which has no live regions', async () => {
+  await render(
+    <FieldFrame label="Reps" error="Enter 1 to 10">
+      {null}
+    </FieldFrame>,
+  );
+
+  const { calls } = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mock;
+  expect(calls.map(([text]) => text)).toEqual(Platform.OS === 'ios' ? ['Reps: Enter 1 to 10'] : []);
 });

@@ -152,3 +152,13 @@ test('a 401 response keeps the queue', async () => {
   const { syncStore } = await phone.openStoredSession();
   expect(syncStore.getNextBatch()?.changes[0]).toMatchObject({ fields: { weightKg: 75 } });
 });
+
+test('typing an email address hides the passkey error', async () => {
+  await createPhone().launchApp();
+  await pressButton('Sign in with a passkey');
+  const error = await screen.findByRole('alert');
+
+  await typeText('Email', EMAIL);
+
+  expect(error).not.toBeOnTheScreen();
+});

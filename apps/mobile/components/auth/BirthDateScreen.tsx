@@ -5,6 +5,7 @@ import type { CodeSignIn } from '../../hooks/auth/useCodeSignIn.ts';
 import { useToday } from '../../hooks/useClock.ts';
 import { useServices } from '../../providers/services-context.ts';
 import { Button, DetailScreen, FieldFrame, PageTitle, Text } from '../ui/index.ts';
+import { PolicyLinks } from './PolicyLinks.tsx';
 
 interface BirthDateScreenProps {
   signIn: CodeSignIn;
@@ -31,8 +32,9 @@ export function BirthDateScreen({ signIn, code }: BirthDateScreenProps): ReactNo
   const footer = (
     <>
       <Text variant="caption" align="center">
-        By continuing you confirm that you are {MIN_AGE} or older.
+        By continuing you confirm that you are {MIN_AGE} or older, and accept the terms of use.
       </Text>
+      <PolicyLinks />
       <Button label="Create my account" isDisabled={birthDate === null} onPress={createAccount} />
     </>
   );

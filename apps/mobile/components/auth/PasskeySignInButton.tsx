@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { ApiClient } from '../../api/client.ts';
 import { authenticateWithPasskey } from '../../api/passkeys.ts';
 import { useAuthController } from '../../providers/auth-context.ts';
@@ -6,10 +6,17 @@ import { useServices } from '../../providers/services-context.ts';
 import { describeError } from '../../providers/toast-context.ts';
 import { Button, Notice } from '../ui/index.ts';
 
-export function PasskeySignInButton(): ReactNode {
+interface PasskeySignInButtonProps {
+  errorMessage: string | null;
+  setErrorMessage: (message: string | null) => void;
+}
+
+export function PasskeySignInButton({
+  errorMessage,
+  setErrorMessage,
+}: PasskeySignInButtonProps): ReactNode {
   const { apiUrl, fetch, passkeys } = useServices();
   const authController = useAuthController();
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
   if (!passkeys.isSupported()) return null;
 
   async function signInWithPasskey(): Promise<void> {

@@ -1,6 +1,6 @@
 import { emailSchema, MIN_AGE } from '@fettle/domain/auth';
 import { clampToRange } from '@fettle/domain/common';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { CodeSignIn } from '../../hooks/auth/useCodeSignIn.ts';
 import { useAuthState } from '../../providers/auth-context.ts';
@@ -28,9 +28,16 @@ function SignOutNotice(): ReactNode {
 
 export function WelcomeScreen({ signIn }: { signIn: CodeSignIn }): ReactNode {
   const { height } = useWindowDimensions();
+  const [passkeyError, setPasskeyError] = useState<string | null>(null);
+
+  function clearErrors(): void {
+    signIn.clearError();
+    setPasskeyError(null);
+  }
+
   const form = useAppForm({
     defaultValues: { email: signIn.step.email },
-    listeners: { onChange: signIn.clearError },
+    listeners: { onChange: clearErrors },
     onSubmit: ({ value }) => signIn.requestCode(emailSchema.parse(value.email)),
   });
 
@@ -41,7 +48,7 @@ export function WelcomeScreen({ signIn }: { signIn: CodeSignIn }): ReactNode {
           label={signIn.error?.status === null ? 'Try again' : 'Email me a code'}
         />
       </form.AppForm>
-      <PasskeySignInButton />
+      <PasskeySignInButton errorMessage={passkeyError} setErrorMessage={setPasskeyError} />
     </>
   );
   return (

@@ -31,6 +31,12 @@ export function AccountSettings(): ReactNode {
           title="Privacy"
         />
         <SettingsLink
+          path="/settings/terms"
+          icon="document-text"
+          color={colors.mutedText}
+          title="Terms of use"
+        />
+        <SettingsLink
           path="/settings/sources"
           icon="library"
           color={colors.mutedText}

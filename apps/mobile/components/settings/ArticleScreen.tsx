@@ -1,26 +1,23 @@
+import type { ArticleSection } from '@fettle/domain/auth';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { colors, spacing } from '../../theme.ts';
 import { Card, DetailScreen, Text } from '../ui/index.ts';
 
 interface ArticleScreenProps {
   title: string;
-  sections: readonly { title: string; text: string }[];
+  sections: readonly ArticleSection[];
 }
 
 export function ArticleScreen({ title, sections }: ArticleScreenProps): ReactNode {
   return (
     <DetailScreen title={title}>
       {sections.map((section) => (
-        // A focusable section lets a keyboard or a switch scroll the page.
-        <View key={section.title} tabIndex={0}>
-          <Card gap={spacing.xs}>
-            <Text variant="heading" role="heading">
-              {section.title}
-            </Text>
-            <Text color={colors.mutedText}>{section.text}</Text>
-          </Card>
-        </View>
+        <Card key={section.title} gap={spacing.xs}>
+          <Text variant="heading" role="heading">
+            {section.title}
+          </Text>
+          <Text color={colors.mutedText}>{section.text}</Text>
+        </Card>
       ))}
     </DetailScreen>
   );

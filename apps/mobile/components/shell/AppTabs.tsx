@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, fonts } from '../../theme.ts';
 import { Icon } from '../ui/index.ts';
+import { TabButton } from './TabButton.tsx';
 import { TAB_BAR_HEIGHT } from './TabScreen.tsx';
 
 const TABS = [
@@ -19,6 +20,7 @@ export function AppTabs(): ReactNode {
     <Tabs
       screenOptions={{
         headerShown: false,
+        tabBarButton: (props) => <TabButton {...props} />,
         // The bar has a fixed height.
         tabBarAllowFontScaling: false,
         tabBarActiveTintColor: colors.orange,

@@ -36,6 +36,7 @@ export function ConfirmDialog({
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   async function confirmAction(): Promise<void> {
+    setErrorMessage(null);
     try {
       await onConfirm();
       onClose();

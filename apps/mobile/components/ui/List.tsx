@@ -1,6 +1,8 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, Switch } from 'react-native';
+import { Children, Fragment, isValidElement, type ReactNode, useRef } from 'react';
+import { type GestureResponderEvent, StyleSheet, Switch } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction.ts';
+import { useTapFilter } from '../../providers/tap-context.ts';
+import { useToasts } from '../../providers/toast-context.ts';
 import { colors, spacing } from '../../theme.ts';
 import { Card } from './Card.tsx';
 import { Icon } from './Icon.tsx';
@@ -63,11 +65,29 @@ export interface SwitchRowProps extends Omit<ListRowProps, 'trailing' | 'onPress
 
 export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps): ReactNode {
   const { runAction } = useAsyncAction(onChange);
+  const { hideError } = useToasts();
+  const acceptTap = useTapFilter();
+  // The change event of a switch has no position, so the touch before it is tested.
+  const isTouchRejectedRef = useRef(false);
+
+  function handleTouchStart(event: GestureResponderEvent): void {
+    isTouchRejectedRef.current = !acceptTap(event);
+  }
+
+  function handleValueChange(nextValue: boolean): void {
+    const isTouchRejected = isTouchRejectedRef.current;
+    isTouchRejectedRef.current = false;
+    if (isTouchRejected) return;
+    hideError();
+    runAction(nextValue);
+  }
+
   const toggle = (
     <Switch
       aria-label={rowProps.title}
       value={value}
-      onValueChange={runAction}
+      onTouchStart={handleTouchStart}
+      onValueChange={handleValueChange}
       disabled={isDisabled}
       hitSlop={spacing.md}
       trackColor={{ false: colors.border, true: colors.action }}

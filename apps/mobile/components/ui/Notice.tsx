@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.ts';
 import { colors, getTintStyle, radii, spacing } from '../../theme.ts';
 import { Icon, type IconName } from './Icon.tsx';
 import { Column, Row } from './Layout.tsx';
@@ -21,10 +22,13 @@ interface NoticeProps {
 
 export function Notice({ tone = 'info', icon, title, message }: NoticeProps): ReactNode {
   const { color, icon: defaultIcon } = NOTICE_TONES[tone];
+  const isError = tone === 'error';
+  useAnnouncement(isError ? message : null);
   return (
     <Row
       accessible
-      role={tone === 'error' ? 'alert' : undefined}
+      role={isError ? 'alert' : undefined}
+      aria-live={isError ? 'polite' : undefined}
       align="flex-start"
       style={[styles.notice, getTintStyle(color)]}
     >

@@ -5,6 +5,7 @@ import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.ts';
 import { useToasts } from '../../providers/toast-context.ts';
 import { applyOpacity, colors, COMPACT_FONT_SCALE, fonts, radii, spacing } from '../../theme.ts';
 import { Icon, type IconName } from './Icon.tsx';
@@ -35,6 +36,7 @@ export function FieldFrame({
   error,
   children,
 }: FieldFrameProps & { children: ReactNode }): ReactNode {
+  useAnnouncement(error === undefined ? null : `${label}: ${error}`);
   return (
     <Column gap={6}>
       {!isLabelHidden && <Text variant="overline">{label}</Text>}
@@ -128,9 +130,6 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: 54,
     padding: 0,
-    // The frame's border is the focus indicator.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: 17,

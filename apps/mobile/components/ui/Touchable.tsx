@@ -1,5 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
-import { type ReactNode, use } from 'react';
+import type { ReactNode } from 'react';
 import {
   type GestureResponderEvent,
   Pressable,
@@ -8,7 +8,7 @@ import {
   type ViewProps,
 } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction.ts';
-import { TapContext } from '../../providers/tap-context.ts';
+import { useTapFilter } from '../../providers/tap-context.ts';
 import { useToasts } from '../../providers/toast-context.ts';
 import { MIN_TOUCH_SIZE } from '../../theme.ts';
 
@@ -19,7 +19,7 @@ export interface TouchableProps extends Omit<
   /** While a returned promise is pending, taps are ignored. A rejection is shown as a toast. */
   onPress: () => unknown;
   isDisabled?: boolean;
-  /** Accepts the second tap of a double tap, as a stepper needs. */
+  /** Accepts a rapid series of taps, as a stepper needs. */
   isRepeatable?: boolean;
   style?: ViewProps['style'];
   children: ReactNode;
@@ -35,11 +35,10 @@ export function Touchable({
 }: TouchableProps): ReactNode {
   const { runAction } = useAsyncAction(onPress);
   const { hideError } = useToasts();
-  const tapTracker = use(TapContext);
+  const acceptTap = useTapFilter(isRepeatable);
 
   function handlePress(event: GestureResponderEvent): void {
-    const isSecondTap = tapTracker.recordTap(event);
-    if (isSecondTap && !isRepeatable) return;
+    if (!acceptTap(event)) return;
     hideError();
     void selectionAsync();
     runAction();

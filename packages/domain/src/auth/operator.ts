@@ -10,10 +10,12 @@ export interface ArticleSection {
   text: string;
 }
 
-/** The first section of the privacy notice and of the terms of use. */
-export function describeOperator({ name, email }: Operator): ArticleSection {
+/** The first section of the privacy notice and of the terms. The app can be offline without `operator`. */
+export function describeOperator(operator: Operator | undefined): ArticleSection {
   return {
     title: 'Who we are',
-    text: `This service is run by ${name}, who is responsible for your data. For help, a question about privacy or a complaint, write to ${email}.`,
+    text: operator
+      ? `This service is run by ${operator.name}, who is responsible for your data. For help, a question about privacy or a complaint, write to ${operator.email}.`
+      : 'Our name and address appear here when you are online.',
   };
 }

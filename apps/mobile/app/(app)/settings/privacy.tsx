@@ -1,7 +1,7 @@
 import { PRIVACY_NOTICE } from '@fettle/domain/auth';
 import type { ReactNode } from 'react';
-import { ArticleScreen } from '../../../components/settings/ArticleScreen.tsx';
+import { PolicyScreen } from '../../../components/settings/PolicyScreen.tsx';
 
 export default function PrivacyRoute(): ReactNode {
-  return <ArticleScreen title="Privacy" sections={PRIVACY_NOTICE} />;
+  return <PolicyScreen title="Privacy" sections={PRIVACY_NOTICE} />;
 }
