@@ -3,10 +3,15 @@ import { withGradleProperties } from 'expo/config-plugins';
 import { withHealthConnectRationale } from './plugins/health-connect-rationale.ts';
 
 const APP_ID = process.env.APP_ID ?? 'app.fettle';
+const BUILD_NUMBER = process.env.BUILD_NUMBER ?? '1';
 const BACKGROUND_COLOR = '#0a0a0a';
 const ASYNC_STORAGE_SIZE_MB = 200;
 const MICROPHONE_PURPOSE =
   'The voice coach listens for “Hey coach” during a workout. Nothing is recorded.';
+
+if (!/^[1-9]\d{0,8}$/.test(BUILD_NUMBER)) {
+  throw new Error(`BUILD_NUMBER must be an integer from 1 to 999999999, got "${BUILD_NUMBER}"`);
+}
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const passkeyDomains = apiUrl?.startsWith('https://')
@@ -27,6 +32,7 @@ const config: ExpoConfig = {
   icon: './assets/brand/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
     associatedDomains: passkeyDomains,
     config: { usesNonExemptEncryption: false },
     // The share sheet's Save Image action requires this string.
@@ -36,6 +42,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-icon.png',
@@ -60,7 +67,16 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/brand/splash.png', imageWidth: 120, backgroundColor: BACKGROUND_COLOR },
     ],
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-build-properties',
+      {
+        android: {
+          minSdkVersion: 26,
+          // expo-gl calls `GLContext.flush` by name from C++ and has no keep rule of its own.
+          extraProguardRules: '-keep class expo.modules.gl.** { *; }',
+        },
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-notifications',

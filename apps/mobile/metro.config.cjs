@@ -1,4 +1,10 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { validateApiUrl } = require('./device/api-url.ts');
+
+// The address is inlined at bundling. A release without it would build, then crash at launch.
+if (process.env.NODE_ENV === 'production') {
+  validateApiUrl(process.env.EXPO_PUBLIC_API_URL, { isRelease: true });
+}
 
 const config = getDefaultConfig(__dirname);
 // The weights of the camera models.

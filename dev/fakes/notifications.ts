@@ -6,9 +6,18 @@ import type {
 export class FakeNotifications implements Notifications {
   readonly scheduledById = new Map<string, LocalNotification>();
   isPermitted = true;
+  areExactAlarmsPermitted = true;
 
   async requestPermission(): Promise<boolean> {
     return this.isPermitted;
+  }
+
+  async hasExactAlarmPermission(): Promise<boolean> {
+    return this.areExactAlarmsPermitted;
+  }
+
+  async requestExactAlarmPermission(): Promise<void> {
+    this.areExactAlarmsPermitted = true;
   }
 
   async scheduleNotification(notification: LocalNotification): Promise<void> {

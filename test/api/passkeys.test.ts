@@ -60,6 +60,19 @@ test('a registered passkey signs its owner in', async () => {
   expect(credentials?.account).toEqual(user.account);
 });
 
+test('the options for a second passkey exclude the first without its transports', async () => {
+  const { user } = await createUserWithPasskey();
+
+  const { options } = await user.api.sendRequest<PasskeyChallenge>(
+    'POST',
+    '/auth/passkey/register/options',
+  );
+
+  expect(options).toHaveProperty('excludeCredentials', [
+    { id: expect.any(String), type: 'public-key' },
+  ]);
+});
+
 test('a replayed challenge is refused', async () => {
   const body = await signChallenge();
   await verifySignIn(body);

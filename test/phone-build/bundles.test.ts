@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { globSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -30,4 +30,25 @@ describe.each(['ios', 'android'])('the Hermes bundle for %s', (platform) => {
 
     expect(listSourcePaths().filter((path) => pattern.test(path))).toEqual([]);
   });
+});
+
+test('the bundling step of a native release fails without the API address', () => {
+  const bundlePath = join(outputDirectory, 'main.jsbundle');
+  const { status, stderr } = spawnSync(
+    'npx',
+    ['expo', 'export:embed', '--platform', 'ios', '--dev', 'false', '--bundle-output', bundlePath],
+    {
+      cwd: 'apps/mobile',
+      env: {
+        ...process.env,
+        EXPO_NO_DOTENV: '1',
+        EXPO_PUBLIC_API_URL: undefined,
+        NODE_ENV: undefined,
+      },
+      encoding: 'utf8',
+    },
+  );
+
+  expect(stderr).toContain('EXPO_PUBLIC_API_URL is not set');
+  expect(status).toBe(1);
 });

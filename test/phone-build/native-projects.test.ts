@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -16,6 +16,7 @@ beforeAll(() => {
     cpSync(join('apps/mobile', path), join(projectDirectory, path), { recursive: true });
   }
   symlinkSync(resolve('node_modules'), join(projectDirectory, 'node_modules'));
+  writeFileSync(join(projectDirectory, '.env'), 'BUILD_NUMBER=42');
   execFileSync('npx', ['expo', 'prebuild', '--no-install'], { cwd: projectDirectory });
 }, 10 * 60_000);
 
@@ -99,3 +100,26 @@ test.each(['android.minSdkVersion=26', 'AsyncStorage_db_size_in_MB=200'])(
     expect(readProjectFile('android/gradle.properties')).toContain(property);
   },
 );
+
+test('R8 keeps the classes that expo-gl calls by name', () => {
+  expect(readProjectFile('android/app/proguard-rules.pro')).toContain(
+    '-keep class expo.modules.gl.** { *; }',
+  );
+});
+
+test.each([
+  [INFO_PLIST, /CFBundleVersion<\/key>\s*<string>42</],
+  ['android/app/build.gradle', /versionCode 42\b/],
+])('%s has the build number from the env file', (path, pattern) => {
+  expect(readProjectFile(path)).toMatch(pattern);
+});
+
+test('Android compiles the patched expo-speech instead of using its prebuilt library', () => {
+  const output = execFileSync(
+    'npx',
+    ['expo-modules-autolinking', 'resolve', '--platform', 'android', '--json'],
+    { cwd: 'apps/mobile', encoding: 'utf8' },
+  );
+
+  expect(JSON.parse(output).configuration.buildFromSource).toEqual(['expo-speech']);
+});

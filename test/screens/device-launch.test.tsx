@@ -14,6 +14,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 // This library refuses to load on Android in Expo Go, which jest-expo imitates.
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
+  setNotificationHandler: () => {},
   setNotificationChannelAsync: async () => null,
 }));
 jest.mock('@tensorflow/tfjs-core', () => {

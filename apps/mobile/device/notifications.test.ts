@@ -6,6 +6,8 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+  getExactAlarmPermissionsAsync: async () => ({ granted: false }),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   scheduleNotificationAsync: jest.fn(),
@@ -44,4 +46,20 @@ test('schedules a date trigger under the given id', async () => {
       trigger: { type: 'date', date: deliveryTime, channelId: 'reminders' },
     }),
   );
+});
+
+test('displays no notification in the foreground', async () => {
+  createNotifications();
+
+  const [handler] = jest.mocked(ExpoNotifications.setNotificationHandler).mock.lastCall!;
+
+  expect(await handler!.handleNotification({} as never)).toMatchObject({
+    shouldShowBanner: false,
+    shouldShowList: false,
+    shouldPlaySound: false,
+  });
+});
+
+test('reports a denied exact alarm permission', async () => {
+  expect(await createNotifications().hasExactAlarmPermission()).toBe(false);
 });

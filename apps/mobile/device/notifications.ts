@@ -3,8 +3,16 @@ import type { Notifications } from '../providers/services/app-services.ts';
 
 const CHANNEL_ID = 'reminders';
 
-/** Local notifications. No handler is set, so none is displayed while the app is in front. */
+/** The open app has its own cues. By default the library would also display a banner. */
+const FOREGROUND_BEHAVIOR: ExpoNotifications.NotificationBehavior = {
+  shouldShowBanner: false,
+  shouldShowList: false,
+  shouldPlaySound: false,
+  shouldSetBadge: false,
+};
+
 export function createNotifications(): Notifications {
+  ExpoNotifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
   // Android 13 shows the permission prompt only after a channel exists. On iOS this is a no-op.
   const channelCreation = ExpoNotifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: 'Rest and duel reminders',
@@ -18,6 +26,10 @@ export function createNotifications(): Notifications {
       if (current.granted || !current.canAskAgain) return current.granted;
       return (await ExpoNotifications.requestPermissionsAsync()).granted;
     },
+    async hasExactAlarmPermission() {
+      return (await ExpoNotifications.getExactAlarmPermissionsAsync()).granted;
+    },
+    requestExactAlarmPermission: ExpoNotifications.requestExactAlarmPermissionsAsync,
     async scheduleNotification({ id, title, body, deliveryTime }) {
       await ExpoNotifications.scheduleNotificationAsync({
         identifier: id,

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import type { AppServices } from '../providers/services/app-services.ts';
 import { validateApiUrl } from './api-url.ts';
+import { createClock } from './clock.ts';
 import { createConnectivity } from './connectivity.ts';
 import { createCuePlayer } from './cues.ts';
 import { DatePicker } from './DatePicker.tsx';
@@ -19,7 +20,7 @@ export function createDeviceServices(): AppServices {
   return {
     apiUrl: validateApiUrl(process.env.EXPO_PUBLIC_API_URL, { isRelease: !__DEV__ }),
     fetch,
-    clock: { getCurrentTime: () => new Date() },
+    clock: createClock(),
     generateId: randomUUID,
     connectivity: createConnectivity(),
     tokenStore,

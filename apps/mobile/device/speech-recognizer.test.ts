@@ -115,14 +115,21 @@ test('ignores a repeated end event of the previous session', async () => {
   expect(onStart).toHaveBeenCalled();
 });
 
-test('defers an abort until the session has started', async () => {
+test('an abort before the start event reaches the native module', async () => {
   const { controller } = await startSession();
 
   controller.abort();
-  expect(nativeModule.abort).not.toHaveBeenCalled();
+
+  expect(nativeModule.abort).toHaveBeenCalledTimes(1);
+});
+
+test('repeats an abort when the session starts after it', async () => {
+  const { controller } = await startSession();
+  controller.abort();
 
   nativeModule.emitEvent('start');
-  expect(nativeModule.abort).toHaveBeenCalledTimes(1);
+
+  expect(nativeModule.abort).toHaveBeenCalledTimes(2);
 });
 
 test('starts a session only after the aborted one has ended', async () => {
@@ -147,4 +154,80 @@ test('looks up an installed locale only once', async () => {
 
   expect(nativeModule.start).toHaveBeenCalledTimes(2);
   expect(nativeModule.getSupportedLocales).toHaveBeenCalledTimes(1);
+});
+
+test.each(['getSupportedLocales', 'getMicrophonePermissionsAsync', 'start'] as const)(
+  'an unanswered %s call ends the session as interrupted',
+  async (methodName) => {
+    nativeModule[methodName].mockReturnValue(new Promise(() => {}) as never);
+    const { endReason } = await startSession();
+
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(await endReason).toBe('interrupted');
+  },
+);
+
+test('an unanswered abort ends the session', async () => {
+  const { controller, endReason } = await startSession();
+  nativeModule.emitEvent('start');
+
+  controller.abort();
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(await endReason).toBe('ended');
+});
+
+test('an error without an end event ends the session', async () => {
+  const { endReason } = await startSession();
+  nativeModule.emitEvent('start');
+
+  nativeModule.emitEvent('error', { error: 'not-allowed' });
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(await endReason).toBe('denied');
+});
+
+test('a started session has no time limit', async () => {
+  await startSession();
+  nativeModule.emitEvent('start');
+
+  await jest.advanceTimersByTimeAsync(600_000);
+
+  expect(nativeModule.abort).not.toHaveBeenCalled();
+});
+
+test('aborts a session that starts after its timeout', async () => {
+  await startSession();
+  await jest.advanceTimersByTimeAsync(5000);
+  nativeModule.abort.mockClear();
+
+  nativeModule.emitEvent('start');
+
+  expect(nativeModule.abort).toHaveBeenCalledTimes(1);
+});
+
+async function failFirstLocale() {
+  nativeModule.getSupportedLocales.mockResolvedValue({ installedLocales: ['en-NZ', 'en-ZA'] });
+  const session = await startSession();
+  nativeModule.emitEvent('error', { error: 'service-not-allowed' });
+  nativeModule.emitEvent('end');
+  await jest.advanceTimersByTimeAsync(0);
+  return session;
+}
+
+test('tries the next English locale when one is unsupported', async () => {
+  await failFirstLocale();
+
+  expect(nativeModule.start.mock.calls).toMatchObject([[{ lang: 'en-NZ' }], [{ lang: 'en-ZA' }]]);
+});
+
+test('a later session skips the unsupported locale', async () => {
+  const { recognizer } = await failFirstLocale();
+  nativeModule.emitEvent('start');
+  nativeModule.emitEvent('end');
+
+  await startSession(recognizer);
+
+  expect(nativeModule.start.mock.calls[2]).toMatchObject([{ lang: 'en-ZA' }]);
 });

@@ -7,6 +7,7 @@ jest.mock('expo-speech', () => ({
   speak: jest.fn(),
   stop: async () => {},
 }));
+jest.useFakeTimers();
 
 const speakMock = jest.mocked(Speech.speak);
 
@@ -39,4 +40,13 @@ test('resolves when the engine fails', async () => {
   speakMock.mockImplementation((_, options) => void options?.onError?.(new Error('No engine')));
 
   await expect(speechSynthesizer.speakText('Rest skipped', null)).resolves.toBeUndefined();
+});
+
+test('resolves when the engine never calls back', async () => {
+  speakMock.mockImplementation(() => {});
+
+  const speech = speechSynthesizer.speakText('Rest skipped', null);
+  await jest.advanceTimersByTimeAsync(8000);
+
+  await expect(speech).resolves.toBeUndefined();
 });

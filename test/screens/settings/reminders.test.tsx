@@ -1,17 +1,45 @@
-import { afterEach, expect, jest, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
-import { renderApp } from '../support/app.tsx';
+import { advanceTimers, createSignedInPhone, pressButton, renderApp } from '../support/app.tsx';
+import { openWorkout } from '../workout/support.ts';
 
-afterEach(() => void jest.restoreAllMocks());
+async function startRestWithoutExactAlarms() {
+  const { services, restartApp } = await openWorkout();
+  services.notifications.areExactAlarmsPermitted = false;
+  await restartApp();
+  await pressButton('Log set');
+  return services.notifications;
+}
 
-test('at platform version 34 only Android links to the exact alarm permission', async () => {
-  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+test('Settings links to the exact alarm permission until it is granted', async () => {
+  const { services, launchApp } = await createSignedInPhone();
+  services.notifications.areExactAlarmsPermitted = false;
+  await launchApp('/settings');
 
-  await renderApp('/settings');
+  await pressButton(/Alarms & reminders/);
+  await advanceTimers(100);
 
-  const links = screen.queryAllByRole('button', { name: /Alarms & reminders/ });
-  expect(links).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+  expect(screen.queryByText(/Alarms & reminders/)).not.toBeOnTheScreen();
+});
+
+test('allowing exact alarms at the first rest schedules its notification again', async () => {
+  const notifications = await startRestWithoutExactAlarms();
+  await screen.findByText(/Alarms & reminders/);
+  jest.spyOn(notifications, 'scheduleNotification');
+
+  await pressButton('Allow');
+  await advanceTimers(100);
+
+  expect(notifications.scheduleNotification).toHaveBeenCalledTimes(1);
+});
+
+test('a workout offers exact alarms only once', async () => {
+  await startRestWithoutExactAlarms();
+  await advanceTimers(6000);
+
+  await pressButton('+15 s');
+
+  expect(screen.queryByText(/Alarms & reminders/)).not.toBeOnTheScreen();
 });
 
 test('enabling a reminder without the permission says that notifications are off', async () => {

@@ -77,6 +77,9 @@ export function createPasskeyRouter(
       query: { name: email },
       returnHeaders: true,
     });
+    // Better Auth turns absent transports into `['']`, and the iOS library rejects a transport
+    // that it does not know. They are only a hint.
+    for (const credential of result.response.excludeCredentials ?? []) delete credential.transports;
     return context.json(toChallenge(result));
   });
 

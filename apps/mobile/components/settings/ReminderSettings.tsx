@@ -1,21 +1,18 @@
 import type { ReactNode } from 'react';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
+import { useExactAlarms } from '../../hooks/useExactAlarms.ts';
 import { useProfile } from '../../hooks/useProfile.ts';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { useServices } from '../../providers/services-context.ts';
 import { useToasts } from '../../providers/toast-context.ts';
 import { ListCard, ListRow, SectionHeader, SwitchRow } from '../ui/index.ts';
 
-/** From Android 14, exact alarms are denied by default and a notification can be minutes late. */
-function needsExactAlarmPermission(): boolean {
-  return Platform.OS === 'android' && Platform.Version >= 34;
-}
-
 export function ReminderSettings(): ReactNode {
   const { store } = useUserSession();
   const { notifications } = useServices();
   const { showToast } = useToasts();
   const profile = useProfile();
+  const exactAlarms = useExactAlarms();
 
   async function setReminders(
     fieldName: 'hasRestReminders' | 'hasDuelReminders',
@@ -46,11 +43,11 @@ export function ReminderSettings(): ReactNode {
           value={profile.hasDuelReminders}
           onChange={(isEnabled) => setReminders('hasDuelReminders', isEnabled)}
         />
-        {needsExactAlarmPermission() && profile.hasRestReminders && (
+        {exactAlarms.isDenied && profile.hasRestReminders && (
           <ListRow
             title="Get them on time"
             description="Allow “Alarms & reminders” for Fettle"
-            onPress={() => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')}
+            onPress={exactAlarms.requestPermission}
           />
         )}
       </ListCard>

@@ -1,7 +1,8 @@
 import type { TimerAlert } from '@fettle/domain/workout';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useServices } from '../../providers/services-context.ts';
 import { useToasts } from '../../providers/toast-context.ts';
+import { useExactAlarms } from '../useExactAlarms.ts';
 import { useProfile } from '../useProfile.ts';
 
 export const TIMER_NOTIFICATION_ID = 'workout-timer';
@@ -13,7 +14,10 @@ const MAX_CUE_DELAY_MS = 2000;
 export function useTimerAlert(alert: TimerAlert | null): void {
   const { clock, notifications, playCue } = useServices();
   const { hasRestReminders } = useProfile();
-  const { showError } = useToasts();
+  const { showError, showToast } = useToasts();
+  const { isDenied: areExactAlarmsDenied, requestPermission: requestExactAlarms } =
+    useExactAlarms();
+  const hasOfferedExactAlarmsRef = useRef(false);
   const { timeMs = 0, title = '', body = '' } = alert ?? {};
 
   useEffect(() => {
@@ -28,10 +32,20 @@ export function useTimerAlert(alert: TimerAlert | null): void {
   // The cleanup does not cancel the notification: a rest continues after the screen is closed.
   useEffect(() => {
     let isCurrent = true;
+    // Granting the permission runs this effect again, which replaces the inexact alarm.
+    function offerExactAlarms(): void {
+      hasOfferedExactAlarmsRef.current = true;
+      showToast({
+        message: 'Rest alerts can be late without “Alarms & reminders”.',
+        isError: true,
+        action: { label: 'Allow', onPress: requestExactAlarms },
+      });
+    }
     async function updateNotification(): Promise<void> {
       const isDue = hasRestReminders && timeMs > clock.getCurrentTime().getTime();
       if (!isDue) return notifications.cancelNotification(TIMER_NOTIFICATION_ID);
       if (!(await notifications.requestPermission()) || !isCurrent) return undefined;
+      if (areExactAlarmsDenied && !hasOfferedExactAlarmsRef.current) offerExactAlarms();
       const deliveryTime = new Date(timeMs);
       return notifications.scheduleNotification({
         id: TIMER_NOTIFICATION_ID,
@@ -44,5 +58,16 @@ export function useTimerAlert(alert: TimerAlert | null): void {
     return () => {
       isCurrent = false;
     };
-  }, [timeMs, title, body, hasRestReminders, clock, notifications, showError]);
+  }, [
+    timeMs,
+    title,
+    body,
+    hasRestReminders,
+    clock,
+    notifications,
+    areExactAlarmsDenied,
+    requestExactAlarms,
+    showError,
+    showToast,
+  ]);
 }

@@ -32,6 +32,10 @@ export interface LocalNotification {
 export interface Notifications {
   /** Prompts if the user has not decided. Resolves to whether notifications are allowed. */
   requestPermission: () => Promise<boolean>;
+  /** Always `true` on iOS. */
+  hasExactAlarmPermission: () => Promise<boolean>;
+  /** Opens Android's "Alarms & reminders" screen, and resolves when the user returns. */
+  requestExactAlarmPermission: () => Promise<unknown>;
   scheduleNotification: (notification: LocalNotification) => Promise<void>;
   cancelNotification: (id: string) => Promise<void>;
   cancelAllNotifications: () => Promise<void>;
