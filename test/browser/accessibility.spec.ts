@@ -37,6 +37,8 @@ const PATHS_BY_ROLE = {
     '/challenges/:challenge',
     '/friends',
     '/friends/add',
+    '/friends/blocked',
+    '/report?subjectType=group&subjectId=:group',
     '/duels',
     '/duels/new',
     '/duels/:duel',
@@ -58,6 +60,7 @@ const PATHS_BY_ROLE = {
     '/groups/:group',
     '/groups/:group/members',
     '/groups/:group/progress',
+    '/groups/:group/progress/:rival',
     '/challenges/new',
   ],
 };
@@ -79,6 +82,7 @@ test.beforeAll(async ({ server }) => {
     ':result': findRecordId('assessmentResults'),
     ':group': (await toSocialUser(demoUsers.trainer).social.listGroups())[0]!.id,
     ':challenge': (await social.listOpenChallenges())[0]!.id,
+    ':rival': (await social.listDuels()).items[0]!.rival!.userId,
     ':duel': (await social.listDuels()).items[0]!.id,
   };
 });
@@ -116,7 +120,7 @@ for (const role of ['member', 'trainer'] as const) {
 
     for (const path of PATHS_BY_ROLE[role]) {
       test(`${path} has no serious accessibility violation`, async () => {
-        await page.goto(path.replace(/:\w+/, (parameter) => idsByParameter[parameter]!));
+        await page.goto(path.replaceAll(/:\w+/g, (parameter) => idsByParameter[parameter]!));
 
         expect(await listSeriousViolations(page)).toEqual([]);
       });

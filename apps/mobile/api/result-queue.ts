@@ -1,23 +1,24 @@
-import type { ChallengeEntryRequest, CompetitionResult, DuelView } from '@fettle/domain/social';
+import type { AssessmentResult } from '@fettle/domain/assessment';
+import type { ChallengeEntryRequest, ResultRequest } from '@fettle/domain/social';
 import type { LocalValue, LocalValueStore } from '../storage/local-value-store.ts';
-import { ApiError } from './client.ts';
-import type { SocialClient } from './social-client.ts';
-
-/** With any other status, the same request can succeed later. */
-const REJECTION_STATUSES: (number | null)[] = [400, 403, 404, 409, 422];
 
 type ResultSubmission =
-  | { type: 'duel'; duelId: string; result: CompetitionResult }
+  | { type: 'duel'; duelId: string; result: ResultRequest }
   | { type: 'entry'; challengeId: string; entry: ChallengeEntryRequest };
 
-/** A duel result or a challenge entry that the server has not accepted yet. */
+/** A duel result or a challenge entry that the server has not confirmed yet. */
 export interface QueuedResult {
+  /** The id of the duel or of the entry. */
   id: string;
-  /** Identifies the result to the user: `22 push-ups against rower42`. */
+  /** Identifies the result to the member: `22 push-ups against rower42`. */
   label: string;
   submission: ResultSubmission;
+  /** Saved to the member's history if the server rejects `submission`. */
+  assessmentResult?: AssessmentResult;
   /** The server's message, if it has rejected the result. */
   rejection: string | null;
+  /** A deleted entry is sent as a deletion, because a request without a response can store it. */
+  isDeleted?: boolean;
 }
 
 export const QUEUED_RESULTS: LocalValue<QueuedResult[]> = {
@@ -39,36 +40,37 @@ export function removeQueuedResult(localValues: LocalValueStore, resultId: strin
   return localValues.setValue(QUEUED_RESULTS, otherResults);
 }
 
-/** Resolves to the rejection message, or `null` on success. Rejects if a retry can succeed. */
-export async function sendSubmission(
-  client: SocialClient,
-  submission: ResultSubmission,
-): Promise<string | null> {
-  try {
-    if (submission.type === 'duel')
-      await client.submitDuelResult(submission.duelId, submission.result);
-    else await client.submitEntry(submission.challengeId, submission.entry);
-    return null;
-  } catch (error) {
-    if (error instanceof ApiError && REJECTION_STATUSES.includes(error.status))
-      return error.message;
-    throw error;
-  }
+export function listPendingResults(results: readonly QueuedResult[]): QueuedResult[] {
+  return results.filter(({ rejection, isDeleted }) => rejection === null && !isDeleted);
 }
 
-function findQueuedDuelResult(
+/** Returns the result or the deletion to send next. */
+export function findNextResult(results: readonly QueuedResult[]): QueuedResult | undefined {
+  return results.find(({ rejection }) => rejection === null);
+}
+
+export function findPendingDuelResult(
   results: readonly QueuedResult[],
   duelId: string,
-): CompetitionResult | null {
-  for (const { submission } of results) {
+): ResultRequest | undefined {
+  for (const { submission } of listPendingResults(results)) {
     if (submission.type === 'duel' && submission.duelId === duelId) return submission.result;
   }
-  return null;
+  return undefined;
 }
 
-/** Returns `duel` as it will be once its queued result is accepted. */
-export function applyQueuedResult(duel: DuelView, results: readonly QueuedResult[]): DuelView {
-  return { ...duel, ownResult: duel.ownResult ?? findQueuedDuelResult(results, duel.id) };
+/** Newest first. */
+export function listPendingEntries(
+  results: readonly QueuedResult[],
+  challengeId: string,
+): ChallengeEntryRequest[] {
+  const entries: ChallengeEntryRequest[] = [];
+  for (const { submission } of listPendingResults(results)) {
+    if (submission.type === 'entry' && submission.challengeId === challengeId) {
+      entries.unshift(submission.entry);
+    }
+  }
+  return entries;
 }
 
 /** Returns the id of the duel or the challenge. */

@@ -1,19 +1,23 @@
 import type {
   ChallengeEntry,
+  ChallengeEntryKey,
   ChallengeEntryRequest,
   ChallengeRequest,
   ChallengeView,
-  CompetitionResult,
   DuelRequest,
   DuelView,
   Friend,
   FriendCodeResponse,
   GroupMember,
+  GroupNotice,
   GroupView,
   ListPage,
+  MemberProgress,
   Person,
   RankingBoard,
   RankingsPage,
+  ReportRequest,
+  ResultRequest,
   ResultShare,
   SharedResult,
 } from '@fettle/domain/social';
@@ -40,8 +44,8 @@ export class SocialClient {
     return this.api.sendRequest('GET', encodePath`/groups/${groupId}`);
   }
 
-  createGroup(name: string): Promise<GroupView> {
-    return this.api.sendRequest('POST', '/groups', { body: { name } });
+  createGroup(name: string, id?: string): Promise<GroupView> {
+    return this.api.sendRequest('POST', '/groups', { body: { id, name } });
   }
 
   joinGroup(code: string): Promise<GroupView> {
@@ -72,6 +76,23 @@ export class SocialClient {
   listSharedResults(groupId: string, offset = 0): Promise<ListPage<SharedResult>> {
     const path = encodePath`/groups/${groupId}/shared-results?offset=${offset}`;
     return this.api.sendRequest('GET', path);
+  }
+
+  listProgress(groupId: string, search = '', offset = 0): Promise<ListPage<MemberProgress>> {
+    const path = encodePath`/groups/${groupId}/progress?search=${search}&offset=${offset}`;
+    return this.api.sendRequest('GET', path);
+  }
+
+  getMemberProgress(groupId: string, userId: string): Promise<MemberProgress> {
+    return this.api.sendRequest('GET', encodePath`/groups/${groupId}/progress/${userId}`);
+  }
+
+  listNotices(): Promise<GroupNotice[]> {
+    return this.api.sendRequest('GET', '/notices');
+  }
+
+  dismissNotice(noticeId: string): Promise<unknown> {
+    return this.api.sendRequest('DELETE', encodePath`/notices/${noticeId}`);
   }
 
   listResultShares(resultId: string): Promise<ResultShare[]> {
@@ -112,9 +133,17 @@ export class SocialClient {
     return this.api.sendRequest('POST', encodePath`/challenges/${challengeId}/entries`, { body });
   }
 
-  setEntrySharing({ challengeId, id }: ChallengeEntry, shared: boolean): Promise<ChallengeEntry> {
+  setEntrySharing(
+    { challengeId, id }: ChallengeEntryKey,
+    shared: boolean,
+  ): Promise<ChallengeEntry> {
     const path = encodePath`/challenges/${challengeId}/entries/${id}`;
     return this.api.sendRequest('PATCH', path, { body: { shared } });
+  }
+
+  deleteEntry({ challengeId, userId, id }: ChallengeEntryKey): Promise<unknown> {
+    const path = encodePath`/challenges/${challengeId}/members/${userId}/entries/${id}`;
+    return this.api.sendRequest('DELETE', path);
   }
 
   listFriends(search = '', offset = 0): Promise<ListPage<Friend>> {
@@ -137,6 +166,23 @@ export class SocialClient {
     return this.api.sendRequest('POST', '/friends/code');
   }
 
+  listBlockedPeople(): Promise<Person[]> {
+    return this.api.sendRequest('GET', '/people/blocked');
+  }
+
+  setBlocking(userId: string, isBlocked: boolean): Promise<unknown> {
+    const path = encodePath`/people/blocked/${userId}`;
+    return this.api.sendRequest(isBlocked ? 'PUT' : 'DELETE', path);
+  }
+
+  listDeletedUserIds(userIds: string[]): Promise<string[]> {
+    return this.api.sendRequest('POST', '/people/deleted', { body: { userIds } });
+  }
+
+  sendReport(body: ReportRequest): Promise<unknown> {
+    return this.api.sendRequest('POST', '/reports', { body });
+  }
+
   listDuels(offset = 0): Promise<ListPage<DuelView>> {
     return this.api.sendRequest('GET', encodePath`/duels?offset=${offset}`);
   }
@@ -153,7 +199,11 @@ export class SocialClient {
     return this.api.sendRequest('POST', encodePath`/duels/${duelId}/${response}`);
   }
 
-  submitDuelResult(duelId: string, body: CompetitionResult): Promise<DuelView> {
+  cancelDuel(duelId: string): Promise<DuelView> {
+    return this.api.sendRequest('POST', encodePath`/duels/${duelId}/cancel`);
+  }
+
+  submitDuelResult(duelId: string, body: ResultRequest): Promise<DuelView> {
     return this.api.sendRequest('POST', encodePath`/duels/${duelId}/result`, { body });
   }
 }

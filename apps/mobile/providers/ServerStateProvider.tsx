@@ -4,15 +4,15 @@ import { type Persister, PersistQueryClientProvider } from '@tanstack/react-quer
 import { type ReactNode, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { ApiError } from '../api/client.ts';
-import { useIsOnline } from '../hooks/useIsOnline.ts';
 import type { UserStorage } from '../storage/user-storage.ts';
 import { useUserSession } from './auth-context.ts';
+import { useServices } from './services-context.ts';
 
 const MAX_RETRY_COUNT = 2;
 
 function shouldRetryQuery(failureCount: number, error: Error): boolean {
-  const isRefusal = error instanceof ApiError && error.status !== null && error.status < 500;
-  return !isRefusal && failureCount < MAX_RETRY_COUNT;
+  const isClientError = error instanceof ApiError && error.status !== null && error.status < 500;
+  return !isClientError && failureCount < MAX_RETRY_COUNT;
 }
 
 /** Unlike the default, keeps data whose last refetch failed. A query opts out with `gcTime` 0. */
@@ -44,11 +44,14 @@ function createPersister(storage: UserStorage): Persister {
 /** Provides TanStack Query, with its cache persisted under the signed-in user's keys. */
 export function ServerStateProvider({ children }: { children: ReactNode }): ReactNode {
   const { storage } = useUserSession();
-  const isOnline = useIsOnline();
+  const { connectivity } = useServices();
   const [queryClient] = useState(createQueryClient);
   const [persister] = useState(() => createPersister(storage));
 
-  useEffect(() => onlineManager.setOnline(isOnline), [isOnline]);
+  useEffect(() => {
+    onlineManager.setOnline(connectivity.isOnline());
+    return connectivity.subscribe(() => onlineManager.setOnline(connectivity.isOnline()));
+  }, [connectivity]);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active');

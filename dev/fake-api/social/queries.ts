@@ -1,4 +1,4 @@
-import type { Ranking, RankingQuery } from '@fettle/api/social/store';
+import type { Ranking, RankingQuery } from '@fettle/api/social/operations/store';
 import { foldText, sortByKey } from '@fettle/domain/common';
 import {
   type Challenge,

@@ -1,6 +1,6 @@
-import type { SocialStore } from '@fettle/api/social/store';
+import type { SocialStore } from '@fettle/api/social/operations/store';
 import { sortByKey } from '@fettle/domain/common';
-import { isDuelOpen } from '@fettle/domain/social';
+import { groupResultsByTest, isDuelOpen } from '@fettle/domain/social';
 import {
   searchPeople,
   selectChallenges,
@@ -15,6 +15,7 @@ import type { FakeSocialTables } from './tables.ts';
 
 export function createFakeSocialStore(tables: FakeSocialTables): SocialStore {
   const { groups, memberships, challenges, entries, shares, friendCodes, friendships } = tables;
+  const { removals, notices, blocks } = tables;
   let lastTransaction: Promise<unknown> = Promise.resolve();
 
   const store: SocialStore = {
@@ -27,6 +28,7 @@ export function createFakeSocialStore(tables: FakeSocialTables): SocialStore {
       const profile = tables.findProfile(userId);
       return profile && { userId, displayName: profile.displayName, role: profile.role };
     },
+    listActiveUserIds: async (userIds) => userIds.filter((id) => tables.findProfile(id)),
 
     findGroup: async (id) => groups.findRow({ id }),
     findGroupByInviteCode: async (inviteCode) => groups.findRow({ inviteCode }),
@@ -43,6 +45,18 @@ export function createFakeSocialStore(tables: FakeSocialTables): SocialStore {
     },
     insertMembership: async (membership) => memberships.saveRow(membership),
     deleteMembership: async (groupId, userId) => memberships.deleteRows({ groupId, userId }),
+    listRemovals: async (userId) => removals.listRows({ userId }),
+    insertRemoval: async (removal) => removals.saveRow(removal),
+    deleteRemovals: async (groupId) => removals.deleteRows({ groupId }),
+
+    listNotices: async (userId) => notices.listRows({ userId }).reverse(),
+    insertNotice: async (notice) => notices.saveRow(notice),
+    async broadcastNotice(groupId, notice) {
+      for (const { userId } of memberships.listRows({ groupId })) {
+        if (userId !== notice.trainerId) notices.saveRow({ ...notice, userId });
+      }
+    },
+    deleteNotice: async (userId, id) => notices.deleteRows({ userId, id }),
 
     findChallenge: async (id) => selectChallenges(tables, { id })[0],
     listGroupChallenges: async (groupId, range) =>
@@ -56,12 +70,24 @@ export function createFakeSocialStore(tables: FakeSocialTables): SocialStore {
     listEntries: async (userId, challengeId) =>
       sortByKey(entries.listRows({ userId, challengeId }), (entry) => entry.submittedAt).reverse(),
     saveEntry: async (entry) => entries.saveRow(entry),
+    deleteEntry: async (key) => entries.deleteRows(key),
     getRanking: async (query) => selectRanking(tables, query),
 
     hasResult: async (userId, resultId) => tables.findResult(userId, resultId) !== undefined,
     listShares: async (userId, resultId) => shares.listRows({ userId, resultId }),
     listSharedResults: async (filter, range) =>
       sliceRange(selectSharedResults(tables, filter), range),
+    async listSharingMembers(groupId, search, range) {
+      const userIds = new Set(shares.listRows({ groupId }).map(({ userId }) => userId));
+      const members = [...userIds].map((userId) => tables.getPerson(userId));
+      return sliceRange(searchPeople(members, search), range);
+    },
+    async listLatestResults(groupId, userIds) {
+      const results = userIds
+        .flatMap((userId) => groupResultsByTest(selectSharedResults(tables, { groupId, userId })))
+        .flatMap((history) => history.slice(0, 1));
+      return sortByKey(results, ({ takenAt }) => takenAt).reverse();
+    },
     saveShare: async (share) => shares.saveRow(share),
     deleteShare: async (share) => shares.deleteRows(share),
 
@@ -71,7 +97,9 @@ export function createFakeSocialStore(tables: FakeSocialTables): SocialStore {
     isFriend: async (userId, friendId) =>
       selectFriends(tables, userId).some((friend) => friend.userId === friendId),
     async listFriends(userId, search, range) {
-      const matches = searchPeople(selectFriends(tables, userId), search);
+      const matches = searchPeople(selectFriends(tables, userId), search)
+        .filter((friend) => !blocks.hasRow({ userId, blockedId: friend.userId }))
+        .filter((friend) => !blocks.hasRow({ userId: friend.userId, blockedId: userId }));
       const friends = sortByKey(matches, (friend) => (friend.isAddedByCode ? 0 : 1));
       return sliceRange(friends, range);
     },
@@ -85,6 +113,14 @@ export function createFakeSocialStore(tables: FakeSocialTables): SocialStore {
       friendships.deleteRows({ userId, friendId });
       friendships.deleteRows({ userId: friendId, friendId: userId });
     },
+
+    async listBlockedPeople(userId) {
+      const people = blocks.listRows({ userId }).map((row) => tables.getPerson(row.blockedId));
+      return searchPeople(people, '');
+    },
+    hasBlock: async (userId, blockedId) => blocks.hasRow({ userId, blockedId }),
+    insertBlock: async (userId, blockedId) => blocks.saveRow({ userId, blockedId }),
+    deleteBlock: async (userId, blockedId) => blocks.deleteRows({ userId, blockedId }),
 
     findDuel: async (id) => selectDuels(tables, { id })[0],
     async listDuels(userId, currentTime, range) {

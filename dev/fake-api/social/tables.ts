@@ -6,6 +6,8 @@ import type {
   Duel,
   Group,
   GroupMembership,
+  GroupNotice,
+  GroupRemoval,
   Person,
   ResultShare,
 } from '@fettle/domain/social';
@@ -15,11 +17,14 @@ import { FakeTable } from './table.ts';
 export class FakeSocialTables {
   readonly groups = new FakeTable<Group>('id');
   readonly memberships = new FakeTable<GroupMembership>('groupId', 'userId');
+  readonly removals = new FakeTable<GroupRemoval>('groupId', 'userId');
+  readonly notices = new FakeTable<GroupNotice>('userId', 'id');
   readonly challenges = new FakeTable<Challenge>('id');
   readonly entries = new FakeTable<ChallengeEntry>('challengeId', 'userId', 'id');
   readonly shares = new FakeTable<ResultShare>('groupId', 'userId', 'resultId');
   readonly friendCodes = new FakeTable<{ userId: string; code: string }>('userId');
   readonly friendships = new FakeTable<{ userId: string; friendId: string }>('userId', 'friendId');
+  readonly blocks = new FakeTable<{ userId: string; blockedId: string }>('userId', 'blockedId');
   readonly duels = new FakeTable<Duel>('id');
   private readonly usersById: Map<string, FakeUser>;
 
@@ -51,8 +56,8 @@ export class FakeSocialTables {
     const hasMembership = ({ groupId, userId }: ChallengeEntry | ResultShare): boolean =>
       this.memberships.hasRow({ groupId, userId });
 
-    this.groups.retainRows((group) => !isUserDeleted(group.ownerId));
     this.memberships.retainRows((row) => hasGroup(row) && !isUserDeleted(row.userId));
+    this.removals.retainRows(hasGroup);
     this.challenges.retainRows(hasGroup);
     this.entries.retainRows(
       (entry) => hasMembership(entry) && this.challenges.hasRow({ id: entry.challengeId }),
@@ -65,6 +70,7 @@ export class FakeSocialTables {
     this.friendships.retainRows(
       (row) => !isUserDeleted(row.userId) && !isUserDeleted(row.friendId),
     );
+    this.blocks.retainRows((row) => !isUserDeleted(row.userId) && !isUserDeleted(row.blockedId));
     for (const duel of this.duels.listRows()) {
       if (isUserDeleted(duel.challengerId)) {
         Object.assign(duel, { status: 'expired', challengerId: null, challengerResult: null });

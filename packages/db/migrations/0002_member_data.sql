@@ -83,6 +83,29 @@ CREATE TABLE "week_menus" (
 	CONSTRAINT "week_menus_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "blocked_users" (
+	"user_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	CONSTRAINT "blocked_users_user_id_blocked_id_pk" PRIMARY KEY("user_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "group_notices" (
+	"id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"trainer_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"subject_name" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "group_notices_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "group_removals" (
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"removed_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "group_removals_group_id_user_id_pk" PRIMARY KEY("group_id","user_id")
+);
+--> statement-breakpoint
 ALTER TABLE "food_logs" ADD COLUMN "amount" jsonb;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "weighs_in_stones" boolean;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "training_experience" text;--> statement-breakpoint
@@ -93,6 +116,7 @@ ALTER TABLE "profiles" ADD COLUMN "injured_areas" text[];--> statement-breakpoin
 ALTER TABLE "profiles" ADD COLUMN "has_warning_symptom" boolean;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "has_medical_clearance" boolean;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "has_recent_fall" boolean;--> statement-breakpoint
+ALTER TABLE "duels" ADD COLUMN "cancelled_by" text;--> statement-breakpoint
 ALTER TABLE "body_weights" ADD CONSTRAINT "body_weights_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diary_days" ADD CONSTRAINT "diary_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meal_swaps" ADD CONSTRAINT "meal_swaps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -101,6 +125,12 @@ ALTER TABLE "saved_foods" ADD CONSTRAINT "saved_foods_user_id_users_id_fk" FOREI
 ALTER TABLE "shopping_ticks" ADD CONSTRAINT "shopping_ticks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "target_check_ins" ADD CONSTRAINT "target_check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "week_menus" ADD CONSTRAINT "week_menus_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocked_users" ADD CONSTRAINT "blocked_users_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocked_users" ADD CONSTRAINT "blocked_users_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_notices" ADD CONSTRAINT "group_notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_notices" ADD CONSTRAINT "group_notices_trainer_id_users_id_fk" FOREIGN KEY ("trainer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_removals" ADD CONSTRAINT "group_removals_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_removals" ADD CONSTRAINT "group_removals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "body_weights_version_index" ON "body_weights" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "diary_days_version_index" ON "diary_days" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "meal_swaps_version_index" ON "meal_swaps" USING btree ("user_id","version");--> statement-breakpoint
@@ -108,4 +138,9 @@ CREATE INDEX "meal_ticks_version_index" ON "meal_ticks" USING btree ("user_id","
 CREATE INDEX "saved_foods_version_index" ON "saved_foods" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "shopping_ticks_version_index" ON "shopping_ticks" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "target_check_ins_version_index" ON "target_check_ins" USING btree ("user_id","version");--> statement-breakpoint
-CREATE INDEX "week_menus_version_index" ON "week_menus" USING btree ("user_id","version");
+CREATE INDEX "week_menus_version_index" ON "week_menus" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "blocked_users_blocked_index" ON "blocked_users" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "group_notices_trainer_index" ON "group_notices" USING btree ("trainer_id");--> statement-breakpoint
+CREATE INDEX "group_removals_user_index" ON "group_removals" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "assessment_results_time_index" ON "assessment_results" USING btree ("taken_at");--> statement-breakpoint
+CREATE INDEX "profiles_name_index" ON "profiles" USING btree (lower(regexp_replace(normalize("display_name", NFD), '[\u0300-\u036f]', '', 'g')),"user_id");

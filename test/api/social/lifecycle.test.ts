@@ -49,7 +49,7 @@ describe('expireDuels', () => {
 describe('removeUserFromSocial', () => {
   function removeUser(user: SocialUser) {
     return backend.database.transaction((transaction) =>
-      removeUserFromSocial(transaction, user.id),
+      removeUserFromSocial(transaction, user.id, backend.clock.getCurrentTime().toISOString()),
     );
   }
 

@@ -15,7 +15,7 @@ test('the ranking query returns the rows that rankChallengeEntries defines', asy
   const userIds = await insertMembers(database, group, 8);
   const entryArbitrary = fc.record({
     userId: fc.constantFrom(...userIds),
-    value: fc.constantFrom(-2.5, 0, 1, 1.1, 30),
+    value: fc.constantFrom(-2.55, -2.5, 0, 0.25, 0.3, 45.35, 45.359237, 45.4),
     cameraVerified: fc.boolean(),
     shared: fc.boolean(),
     submittedAt: fc.constantFrom('2027-01-07T09:00:00.000Z', '2027-01-08T09:00:00.000Z'),

@@ -22,7 +22,8 @@ test('removing the only friend shows the empty state', async () => {
   await addFriendship(phone.user, await createSocialUser(phone.backend, 'rower42'));
   await phone.launchApp('/friends');
 
-  await pressButton('Remove rower42');
+  await pressButton('Options for rower42');
+  await pressButton(/^Remove friend/);
   await pressButton('Remove');
 
   expect(await screen.findByText('No friends yet')).toBeOnTheScreen();

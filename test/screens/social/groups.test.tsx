@@ -134,7 +134,8 @@ test('the owner removes a member after confirming', async () => {
   const { member } = await openOwnGroup();
   await pressButton(/^Members/);
 
-  await pressButton('Remove kettle88');
+  await pressButton('Options for kettle88');
+  await pressButton(/^Remove from group/);
   await pressButton('Remove');
 
   expect(await member.social.listGroups()).toEqual([]);

@@ -1,6 +1,6 @@
 import type { Profile } from '@fettle/domain/profile';
 import { createUpsert } from '@fettle/domain/sync';
-import { expect, test } from '@jest/globals';
+import { describe, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { buildAssessmentResult } from '../../support/records/assessment.ts';
 import { createGroup, createGym, createSocialUser } from '../../support/social.ts';
@@ -36,24 +36,44 @@ test('the switch shares a result with the trainer', async () => {
   expect(await listSharedResults()).toMatchObject([{ rawValue: 22 }]);
 });
 
-test('the share default does not apply to an earlier result', async () => {
-  await openResult({ sharesResultsByDefault: true }, '2027-01-07T08:00');
+describe('with "Share test results" on', () => {
+  const PROFILE = { sharesResultsByDefault: true };
 
-  expect(screen.queryByRole('button', { name: 'Confirm and share' })).toBeNull();
-});
+  test('Done asks for a confirmation, which shares the result', async () => {
+    const { listSharedResults } = await openResult(PROFILE);
 
-test('the share default alone shares nothing', async () => {
-  const { listSharedResults } = await openResult({ sharesResultsByDefault: true });
+    await pressButton('Done');
+    await pressButton('Confirm and share');
 
-  expect(await listSharedResults()).toEqual([]);
-});
+    expect(await listSharedResults()).toMatchObject([{ rawValue: 22 }]);
+  });
 
-test('confirming a preset switch shares the result', async () => {
-  const { listSharedResults } = await openResult({ sharesResultsByDefault: true });
+  test('keeping the result private closes it without sharing', async () => {
+    const { listSharedResults } = await openResult(PROFILE);
 
-  await pressButton('Confirm and share');
+    await pressButton('Done');
+    await pressButton('Keep private');
 
-  expect(await listSharedResults()).toMatchObject([{ rawValue: 22 }]);
+    expect(screen.queryByText('Your result')).toBeNull();
+    expect(await listSharedResults()).toEqual([]);
+  });
+
+  test('an earlier result closes without a confirmation', async () => {
+    await openResult(PROFILE, '2027-01-07T08:00');
+
+    await pressButton('Done');
+
+    expect(screen.queryByText('Your result')).toBeNull();
+  });
+
+  test('a deleted result closes without a confirmation', async () => {
+    await openResult(PROFILE);
+
+    await pressButton('Delete result');
+    await pressButton('Delete');
+
+    expect(screen.queryByText('Your result')).toBeNull();
+  });
 });
 
 test('a member unshares a result from the group’s shared progress', async () => {
@@ -75,7 +95,7 @@ test('a trainer sees a shared result in their own units', async () => {
   const group = await createGroup(phone.user, member);
   await member.social.setResultSharing(result.id, group.id, true);
 
-  await phone.launchApp(`/groups/${group.id}/progress`);
+  await phone.launchApp(`/groups/${group.id}/progress/${member.id}`);
 
   expect(await screen.findByText('88.2 lb')).toBeOnTheScreen();
 });

@@ -11,13 +11,14 @@ export async function requestAccountDeletion(
   { database, clock }: AppDependencies,
   email: string,
 ): Promise<void> {
+  const currentTime = clock.getCurrentTime();
   await database.transaction(async (transaction) => {
     const [user] = await transaction
       .update(users)
-      .set({ deletedRequestedAt: clock.getCurrentTime() })
+      .set({ deletedRequestedAt: currentTime })
       .where(and(eq(users.email, email), isNull(users.deletedRequestedAt)))
       .returning({ id: users.id });
-    if (user) await removeUserFromSocial(transaction, user.id);
+    if (user) await removeUserFromSocial(transaction, user.id, currentTime.toISOString());
   });
 }
 

@@ -19,6 +19,12 @@ const ADDRESS_CODE_LIMIT: RateLimit = {
   windowSeconds: 15 * 60,
 };
 
+const REPORT_LIMIT: RateLimit = {
+  name: 'social-report',
+  maxRequestCount: 5,
+  windowSeconds: 60 * 60,
+};
+
 /** The social routes on PostgreSQL. */
 export function createSocialRouter(
   dependencies: AppDependencies,
@@ -26,6 +32,7 @@ export function createSocialRouter(
 ): Hono<SocialEnv> {
   const limitByUser = createRateLimiter(dependencies, USER_CODE_LIMIT);
   const limitByAddress = createRateLimiter(dependencies, ADDRESS_CODE_LIMIT);
+  const limitByReporter = createRateLimiter(dependencies, REPORT_LIMIT);
   return createSocialRoutes({
     store: createPostgresSocialStore(dependencies.database),
     clock: dependencies.clock,
@@ -35,5 +42,11 @@ export function createSocialRouter(
       await limitByAddress(dependencies.getClientAddress(context));
       await next();
     },
+    async limitReports(context, next) {
+      await limitByReporter(context.var.account.id);
+      await next();
+    },
+    mailOperator: (mail) =>
+      dependencies.mailer.sendMail({ ...mail, to: dependencies.operator.email }),
   });
 }

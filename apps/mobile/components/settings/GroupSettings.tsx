@@ -18,7 +18,7 @@ export function GroupSettings(): ReactNode {
         />
         <SwitchRow
           title="Share test results"
-          description="Preselected. You confirm each result."
+          description="We ask you after each new result."
           value={profile.sharesResultsByDefault}
           onChange={(sharesResultsByDefault) => store.updateProfile({ sharesResultsByDefault })}
         />

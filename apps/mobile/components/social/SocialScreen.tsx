@@ -12,6 +12,7 @@ import { QueryFallback, StaleNotice } from './common/QueryStates.tsx';
 import { QueuedResultNotices } from './common/QueuedResultNotices.tsx';
 import { DuelCard } from './duels/DuelCard.tsx';
 import { DuelsSection } from './duels/DuelsSection.tsx';
+import { GroupNotices } from './groups/GroupNotices.tsx';
 import { GroupsSection } from './groups/GroupsSection.tsx';
 import { TrainerCard } from './groups/TrainerCard.tsx';
 
@@ -25,7 +26,7 @@ function OverviewSections({ groups, challenges, duels }: SocialOverview): ReactN
   const otherChallenges = challenges.filter((challenge) => challenge !== featuredChallenge);
   return (
     <>
-      {featuredDuel && <DuelCard duel={featuredDuel} />}
+      {featuredDuel && <DuelCard key={featuredDuel.id} duel={featuredDuel} />}
       {role === 'trainer' && <TrainerCard hasOwnGroup={groups.some(({ isOwner }) => isOwner)} />}
       {featuredChallenge && <ChallengeCard challenge={featuredChallenge} />}
       <GroupsSection groups={groups} challenges={challenges} />
@@ -56,6 +57,7 @@ export function SocialScreen(): ReactNode {
       {/* `TabScreen` displays the offline notice. */}
       {isOnline && <StaleNotice query={overview} />}
       <QueuedResultNotices />
+      <GroupNotices />
       {overview.data ? <OverviewSections {...overview.data} /> : <QueryFallback query={overview} />}
     </TabScreen>
   );

@@ -1,12 +1,13 @@
 import {
-  type ChallengeEntry,
   type ChallengeView,
+  getDefaultBoard,
   type ListPage,
   type RankingBoard,
   type RankingsPage,
   sortChallengesByPhase,
 } from '@fettle/domain/social';
 import { useCurrentInstant } from './useCurrentInstant.ts';
+import { useOwnEntries } from './useOwnEntries.ts';
 import {
   type PagedQuery,
   type SocialQuery,
@@ -32,11 +33,9 @@ export function useGroupChallenges(groupId: string): PagedQuery<ListPage<Challen
 export function useChallenge(challengeId: string): SocialQuery<ChallengeView> {
   const { data, dataUpdatedAt } = useOpenChallenges();
   const seed = { data: data?.find(({ id }) => id === challengeId), dataUpdatedAt };
-  return useSocialQuery(
-    ['challenge', challengeId],
-    (client) => client.getChallenge(challengeId),
+  return useSocialQuery(['challenge', challengeId], (client) => client.getChallenge(challengeId), {
     seed,
-  );
+  });
 }
 
 export function useRankings(challengeId: string, board: RankingBoard): PagedQuery<RankingsPage> {
@@ -47,6 +46,10 @@ export function useRankings(challengeId: string, board: RankingBoard): PagedQuer
   });
 }
 
-export function useOwnEntries(challengeId: string): SocialQuery<ChallengeEntry[]> {
-  return useSocialQuery(['entries', challengeId], (client) => client.listEntries(challengeId));
+/** The board of the member's newest shared entry. An empty verified board is skipped. */
+export function useDefaultBoard({ id, testCode }: ChallengeView): RankingBoard {
+  const { entries } = useOwnEntries(id);
+  const board = getDefaultBoard(testCode, entries);
+  const isEmpty = useRankings(id, board).data?.rowCount === 0;
+  return isEmpty && !entries.some(({ shared }) => shared) ? 'all' : board;
 }

@@ -1,8 +1,13 @@
-import { type DuelReminder, listDuelReminders } from '@fettle/domain/social';
+import {
+  type DuelReminder,
+  findCompetitionExclusion,
+  listDuelReminders,
+} from '@fettle/domain/social';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { useServices } from '../../providers/services-context.ts';
 import type { LocalValue } from '../../storage/local-value-store.ts';
+import { useAssessedMember } from '../assessment/useAssessedMember.ts';
 import { useProfile } from '../useProfile.ts';
 import { useDuels } from './useDuels.ts';
 
@@ -13,10 +18,13 @@ export function useDuelReminders(): void {
   const { clock, notifications } = useServices();
   const { localValues } = useUserSession();
   const { hasDuelReminders } = useProfile();
-  const loadedDuels = useDuels().data?.items;
+  const member = useAssessedMember();
+  const availableDuels = useDuels().data?.items.filter(
+    (duel) => findCompetitionExclusion(duel, member) === null,
+  );
   const lastUpdateRef = useRef<Promise<unknown>>(Promise.resolve());
 
-  const duels = hasDuelReminders ? loadedDuels : [];
+  const duels = hasDuelReminders ? availableDuels : [];
   const reminders = duels && listDuelReminders(duels, clock.getCurrentTime().toISOString());
 
   async function replaceReminders(nextReminders: DuelReminder[]): Promise<void> {

@@ -1,6 +1,7 @@
-import { type DuelView, getDuelStep, type ListPage } from '@fettle/domain/social';
+import { type DuelView, getDuelStep, type ListPage, updateDuelView } from '@fettle/domain/social';
 import { useEffect } from 'react';
-import { applyQueuedResult } from '../../api/result-queue.ts';
+import { findPendingDuelResult } from '../../api/result-queue.ts';
+import { useCurrentInstant } from './useCurrentInstant.ts';
 import { useResultQueue } from './useResultQueue.ts';
 import {
   type PagedQuery,
@@ -11,24 +12,31 @@ import {
 
 const RIVAL_POLL_INTERVAL_MS = 10_000;
 
-/** Open duels come first. A queued result counts as submitted. */
+/** Returns a function that applies the phone's clock and its queued result to a cached duel. */
+function useDuelUpdater(): (duel: DuelView) => DuelView {
+  const { queuedResults } = useResultQueue();
+  const currentTime = useCurrentInstant();
+  return (duel) => updateDuelView(duel, currentTime, findPendingDuelResult(queuedResults, duel.id));
+}
+
+/** Open duels come first. */
 export function useDuels(): PagedQuery<ListPage<DuelView>> {
-  const { pendingResults } = useResultQueue();
+  const updateDuel = useDuelUpdater();
   return usePagedQuery({
     key: ['duels'],
     fetchPage: (client, offset) => client.listDuels(offset),
     getItemId: (duel) => duel.id,
-    transformItems: (duels) => duels.map((duel) => applyQueuedResult(duel, pendingResults)),
+    transformItems: (duels) => duels.map(updateDuel),
   });
 }
 
 /** Polls while the duel waits for the rival's result. */
 export function useDuel(duelId: string): SocialQuery<DuelView> {
-  const { pendingResults } = useResultQueue();
+  const updateDuel = useDuelUpdater();
   const { data, dataUpdatedAt } = useDuels();
   const seed = { data: data?.items.find(({ id }) => id === duelId), dataUpdatedAt };
-  const query = useSocialQuery(['duel', duelId], (client) => client.getDuel(duelId), seed);
-  const duel = query.data && applyQueuedResult(query.data, pendingResults);
+  const query = useSocialQuery(['duel', duelId], (client) => client.getDuel(duelId), { seed });
+  const duel = query.data && updateDuel(query.data);
 
   const { refetch } = query;
   const isWaiting = duel !== undefined && getDuelStep(duel) === 'wait';

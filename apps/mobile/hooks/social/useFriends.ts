@@ -1,4 +1,4 @@
-import type { Friend, FriendCodeResponse, ListPage } from '@fettle/domain/social';
+import type { Friend, FriendCodeResponse, ListPage, Person } from '@fettle/domain/social';
 import {
   type PagedQuery,
   type SocialQuery,
@@ -17,4 +17,8 @@ export function useFriends(search: string): PagedQuery<ListPage<Friend>> {
 
 export function useFriendCode(): SocialQuery<FriendCodeResponse> {
   return useSocialQuery(['friend-code'], (client) => client.getFriendCode());
+}
+
+export function useBlockedPeople(): SocialQuery<Person[]> {
+  return useSocialQuery(['blocked-people'], (client) => client.listBlockedPeople());
 }

@@ -1,4 +1,11 @@
-import type { GroupMember, GroupView, ListPage, SharedResult } from '@fettle/domain/social';
+import type {
+  GroupMember,
+  GroupNotice,
+  GroupView,
+  ListPage,
+  MemberProgress,
+  SharedResult,
+} from '@fettle/domain/social';
 import {
   type PagedQuery,
   type SocialQuery,
@@ -13,7 +20,7 @@ export function useGroups(): SocialQuery<GroupView[]> {
 export function useGroup(groupId: string): SocialQuery<GroupView> {
   const { data, dataUpdatedAt } = useGroups();
   const seed = { data: data?.find(({ id }) => id === groupId), dataUpdatedAt };
-  return useSocialQuery(['group', groupId], (client) => client.getGroup(groupId), seed);
+  return useSocialQuery(['group', groupId], (client) => client.getGroup(groupId), { seed });
 }
 
 export function useMembers(groupId: string, search: string): PagedQuery<ListPage<GroupMember>> {
@@ -25,12 +32,34 @@ export function useMembers(groupId: string, search: string): PagedQuery<ListPage
   });
 }
 
+export function useGroupNotices(): SocialQuery<GroupNotice[]> {
+  return useSocialQuery(['notices'], (client) => client.listNotices());
+}
+
+// Shared progress is transient. A cached copy would stay on the trainer's phone after unsharing.
+
+export function useProgress(groupId: string, search: string): PagedQuery<ListPage<MemberProgress>> {
+  return usePagedQuery({
+    key: ['progress', groupId, search],
+    fetchPage: (client, offset) => client.listProgress(groupId, search, offset),
+    getItemId: (member) => member.userId,
+    isTransient: true,
+  });
+}
+
+export function useMemberProgress(groupId: string, userId: string): SocialQuery<MemberProgress> {
+  return useSocialQuery(
+    ['member-progress', groupId, userId],
+    (client) => client.getMemberProgress(groupId, userId),
+    { isTransient: true },
+  );
+}
+
 export function useSharedResults(groupId: string): PagedQuery<ListPage<SharedResult>> {
   return usePagedQuery({
     key: ['shared-results', groupId],
     fetchPage: (client, offset) => client.listSharedResults(groupId, offset),
     getItemId: (result) => result.userId + result.resultId,
-    // A cached copy would keep a result on the trainer's phone after it is unshared.
     isTransient: true,
   });
 }

@@ -1,4 +1,5 @@
 import {
+  listPendingResults,
   QUEUED_RESULTS,
   type QueuedResult,
   removeQueuedResult,
@@ -8,6 +9,8 @@ import { useUserSession } from '../../providers/auth-context.ts';
 import { useLocalValue } from '../useLocalValue.ts';
 
 interface ResultQueue {
+  /** Includes rejected results and deleted entries. */
+  queuedResults: QueuedResult[];
   pendingResults: QueuedResult[];
   rejectedResults: QueuedResult[];
   /** Persists `result`. `useResultSender` sends it. */
@@ -19,7 +22,8 @@ export function useResultQueue(): ResultQueue {
   const { localValues } = useUserSession();
   const [results] = useLocalValue(QUEUED_RESULTS);
   return {
-    pendingResults: results.filter(({ rejection }) => rejection === null),
+    queuedResults: results,
+    pendingResults: listPendingResults(results),
     rejectedResults: results.filter(({ rejection }) => rejection !== null),
     enqueueResult: (result) => saveQueuedResult(localValues, { ...result, rejection: null }),
     dismissResult: (resultId) => removeQueuedResult(localValues, resultId),

@@ -4,7 +4,8 @@ import { useCallback } from 'react';
 import { useOpenChallenges } from './useChallenges.ts';
 import { useDuels } from './useDuels.ts';
 import { useGroups } from './useGroups.ts';
-import { type SocialQuery, useSocialRefresh } from './useSocialQuery.ts';
+import { useSocialCache } from './useSocialCache.ts';
+import type { SocialQuery } from './useSocialQuery.ts';
 
 export interface SocialOverview {
   groups: GroupView[];
@@ -17,7 +18,7 @@ export function useSocialOverview(): SocialQuery<SocialOverview> {
   const groups = useGroups();
   const challenges = useOpenChallenges();
   const duels = useDuels();
-  const refreshQueries = useSocialRefresh();
+  const { refreshQueries } = useSocialCache();
   useFocusEffect(useCallback(() => void refreshQueries(), [refreshQueries]));
 
   return {

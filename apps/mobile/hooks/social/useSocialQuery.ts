@@ -1,15 +1,8 @@
 import type { ListPage } from '@fettle/domain/social';
-import {
-  type InfiniteData,
-  useInfiniteQuery,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { type InfiniteData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { SOCIAL_KEY_PREFIX } from '../../api/social-cache.ts';
 import type { SocialClient } from '../../api/social-client.ts';
 import { useSocialClient } from './useSocialClient.ts';
-
-const QUERY_KEY_PREFIX = 'social';
 
 export interface SocialQuery<Data> {
   /** The latest response, which can come from the persisted cache. */
@@ -27,16 +20,23 @@ export interface PagedQuery<Page extends ListPage<unknown>> extends SocialQuery<
   loadNextPage: () => void;
 }
 
-/** `seed` is the same item from a cached list. The newer copy is returned, so it opens offline. */
+interface SocialQueryOptions<Data> {
+  /** The same item from a cached list. The newer copy is returned, so it opens offline. */
+  seed?: Pick<SocialQuery<Data>, 'data' | 'dataUpdatedAt'>;
+  /** Removes the data from the cache when it is no longer displayed. */
+  isTransient?: boolean;
+}
+
 export function useSocialQuery<Data>(
   key: string[],
   fetchData: (client: SocialClient) => Promise<Data>,
-  seed?: Pick<SocialQuery<Data>, 'data' | 'dataUpdatedAt'>,
+  { seed, isTransient }: SocialQueryOptions<Data> = {},
 ): SocialQuery<Data> {
   const client = useSocialClient();
   const query = useQuery({
-    queryKey: [QUERY_KEY_PREFIX, ...key],
+    queryKey: [SOCIAL_KEY_PREFIX, ...key],
     queryFn: () => fetchData(client),
+    gcTime: isTransient ? 0 : Infinity,
   });
   const isSeedNewer = seed?.data !== undefined && seed.dataUpdatedAt > query.dataUpdatedAt;
   const { data, dataUpdatedAt } = isSeedNewer ? seed : query;
@@ -70,7 +70,7 @@ export function usePagedQuery<Page extends ListPage<unknown>>({
   }
 
   const query = useInfiniteQuery({
-    queryKey: [QUERY_KEY_PREFIX, ...key],
+    queryKey: [SOCIAL_KEY_PREFIX, ...key],
     queryFn: ({ pageParam }) => fetchPage(client, pageParam),
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,
@@ -84,15 +84,4 @@ export function usePagedQuery<Page extends ListPage<unknown>>({
 
   const { data, dataUpdatedAt, error, refetch, isFetchingNextPage } = query;
   return { data, dataUpdatedAt, error, refetch, getItemId, isFetchingNextPage, loadNextPage };
-}
-
-/** Returns a function that marks every social query as stale and refetches the displayed ones. */
-export function useSocialRefresh(): () => Promise<void> {
-  const queryClient = useQueryClient();
-  return useCallback(async () => {
-    const filters = { queryKey: [QUERY_KEY_PREFIX] };
-    // Invalidation alone reuses a first request in flight, whose response can predate a change.
-    await queryClient.cancelQueries(filters);
-    await queryClient.invalidateQueries(filters);
-  }, [queryClient]);
 }

@@ -6,7 +6,16 @@ import type {
   UnscoredReason,
 } from '@fettle/domain/assessment';
 import type { Sex } from '@fettle/domain/profile';
-import { boolean, date, doublePrecision, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+} from 'drizzle-orm/pg-core';
 import { buildRecordIndexes, instant, recordColumns } from './columns.ts';
 
 export const assessmentResults = pgTable(
@@ -27,5 +36,8 @@ export const assessmentResults = pgTable(
     takenAt: instant().notNull(),
     takenOn: date().notNull(),
   },
-  (table) => buildRecordIndexes('assessment_results', table),
+  (table) => [
+    ...buildRecordIndexes('assessment_results', table),
+    index('assessment_results_time_index').on(table.takenAt),
+  ],
 );

@@ -1,6 +1,7 @@
 export * from './assessment.ts';
 export * from './auth.ts';
 export * from './body-scan.ts';
+export * from './fold-text.ts';
 export * from './nutrition.ts';
 export * from './planning.ts';
 export * from './profile.ts';

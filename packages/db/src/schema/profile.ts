@@ -12,6 +12,7 @@ import {
   boolean,
   date,
   doublePrecision,
+  index,
   integer,
   jsonb,
   pgTable,
@@ -19,6 +20,7 @@ import {
   text,
 } from 'drizzle-orm/pg-core';
 import { versionColumns } from './columns.ts';
+import { buildFoldedText } from './fold-text.ts';
 
 export const profiles = pgTable(
   'profiles',
@@ -57,5 +59,8 @@ export const profiles = pgTable(
     hasRestReminders: boolean().notNull(),
     hasDuelReminders: boolean().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId] })],
+  (table) => [
+    primaryKey({ columns: [table.userId] }),
+    index('profiles_name_index').on(buildFoldedText(table.displayName), table.userId),
+  ],
 );

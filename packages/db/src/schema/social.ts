@@ -1,5 +1,10 @@
 import type { TestCode, TestVariant } from '@fettle/domain/assessment';
-import type { CompetitionResult, DuelStatus } from '@fettle/domain/social';
+import type {
+  CompetitionResult,
+  DuelSide,
+  DuelStatus,
+  GroupNoticeType,
+} from '@fettle/domain/social';
 import {
   boolean,
   doublePrecision,
@@ -45,6 +50,34 @@ export const groupMembers = pgTable(
   (table) => [
     primaryKey({ columns: [table.groupId, table.userId] }),
     index('group_members_user_index').on(table.userId),
+  ],
+);
+
+export const groupRemovals = pgTable(
+  'group_removals',
+  { ...groupIdColumns, ...userIdColumns, removedAt: instant().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.groupId, table.userId] }),
+    index('group_removals_user_index').on(table.userId),
+  ],
+);
+
+/** A notice outlives its group. It is erased with the trainer, who wrote its `subjectName`. */
+export const groupNotices = pgTable(
+  'group_notices',
+  {
+    id: uuid().notNull(),
+    ...userIdColumns,
+    trainerId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    type: text().$type<GroupNoticeType>().notNull(),
+    subjectName: text().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.id] }),
+    index('group_notices_trainer_index').on(table.trainerId),
   ],
 );
 
@@ -128,6 +161,20 @@ export const friendships = pgTable(
   ],
 );
 
+export const blockedUsers = pgTable(
+  'blocked_users',
+  {
+    ...userIdColumns,
+    blockedId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.blockedId] }),
+    index('blocked_users_blocked_index').on(table.blockedId),
+  ],
+);
+
 export const duels = pgTable(
   'duels',
   {
@@ -138,6 +185,7 @@ export const duels = pgTable(
     opponentId: uuid().references(() => users.id, { onDelete: 'set null' }),
     challengerResult: jsonb().$type<CompetitionResult>(),
     opponentResult: jsonb().$type<CompetitionResult>(),
+    cancelledBy: text().$type<DuelSide>(),
     createdAt: instant().notNull(),
     expiresAt: instant().notNull(),
   },

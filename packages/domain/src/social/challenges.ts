@@ -1,25 +1,18 @@
-import { addDays } from 'date-fns/addDays';
 import { differenceInDays } from 'date-fns/differenceInDays';
-import { endOfDay } from 'date-fns/endOfDay';
-import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 import {
-  addCalendarDays,
   buildTextSchema,
-  formatDate,
-  getWeekStart,
   idSchema,
   type Instant,
   instantSchema,
-  type LocalDate,
   sortByKey,
-  toLocalDate,
 } from '../common/index.ts';
 import {
   buildCompetitionTestSchema,
-  competitionResultSchema,
   isChallengeTest,
+  resultRequestSchema,
 } from './competition-tests.ts';
+import { isResultOnTime } from './deadlines.ts';
 
 /** Counts the upcoming and live challenges of one group. */
 export const MAX_OPEN_CHALLENGE_COUNT = 10;
@@ -56,7 +49,7 @@ export interface ChallengeView extends Challenge {
 }
 
 /** The phone generates `id`, so a repeated request stores one entry. */
-export const challengeEntryRequestSchema = competitionResultSchema.extend({
+export const challengeEntryRequestSchema = resultRequestSchema.extend({
   id: idSchema,
   shared: z.boolean().default(false),
 });
@@ -64,14 +57,16 @@ export type ChallengeEntryRequest = z.infer<typeof challengeEntryRequestSchema>;
 
 export const entrySharingRequestSchema = z.object({ shared: z.boolean() });
 
-export interface ChallengeEntry extends ChallengeEntryRequest {
+export interface ChallengeEntry extends Omit<ChallengeEntryRequest, 'recordedAt'> {
   challengeId: string;
   groupId: string;
   userId: string;
   submittedAt: Instant;
 }
 
-type ChallengePeriod = Pick<Challenge, 'startAt' | 'endAt'>;
+export type ChallengeEntryKey = Pick<ChallengeEntry, 'challengeId' | 'userId' | 'id'>;
+
+export type ChallengePeriod = Pick<Challenge, 'startAt' | 'endAt'>;
 
 /** In display order. */
 const CHALLENGE_PHASES = ['live', 'upcoming', 'ended'] as const;
@@ -87,10 +82,10 @@ export function findEntryErrorCode(
   period: ChallengePeriod,
   entryCount: number,
   currentTime: Instant,
+  recordedAt?: Instant,
 ): 'challenge_not_started' | 'challenge_ended' | 'entry_limit' | null {
-  const phase = getChallengePhase(period, currentTime);
-  if (phase === 'upcoming') return 'challenge_not_started';
-  if (phase === 'ended') return 'challenge_ended';
+  if (getChallengePhase(period, currentTime) === 'upcoming') return 'challenge_not_started';
+  if (!isResultOnTime(period.endAt, currentTime, recordedAt)) return 'challenge_ended';
   return entryCount >= MAX_CHALLENGE_ENTRY_COUNT ? 'entry_limit' : null;
 }
 
@@ -101,33 +96,4 @@ export function sortChallengesByPhase(
   return sortByKey(challenges, (challenge) =>
     CHALLENGE_PHASES.indexOf(getChallengePhase(challenge, currentTime)),
   );
-}
-
-export const CHALLENGE_START_LABELS = {
-  today: 'Today',
-  tomorrow: 'Tomorrow',
-  nextMonday: 'Next Monday',
-};
-export type ChallengeStart = keyof typeof CHALLENGE_START_LABELS;
-
-export function getChallengeStartDate(start: ChallengeStart, today: LocalDate): LocalDate {
-  if (start === 'nextMonday') return addCalendarDays(getWeekStart(today), 7);
-  return start === 'today' ? today : addCalendarDays(today, 1);
-}
-
-/** Covers `dayCount` whole days in the process's time zone, beginning with `startDate`. */
-export function buildChallengePeriod(startDate: LocalDate, dayCount: number): ChallengePeriod {
-  const startTime = parseISO(startDate);
-  return {
-    startAt: startTime.toISOString(),
-    endAt: endOfDay(addDays(startTime, dayCount - 1)).toISOString(),
-  };
-}
-
-/** Formats `starts 11 Jan`, `ends 31 Jan` or `ended 31 Jan`. */
-export function formatChallengeTiming(period: ChallengePeriod, currentTime: Instant): string {
-  const phase = getChallengePhase(period, currentTime);
-  const verb = { upcoming: 'starts', live: 'ends', ended: 'ended' }[phase];
-  const date = toLocalDate(phase === 'upcoming' ? period.startAt : period.endAt);
-  return `${verb} ${formatDate(date, 'd MMM')}`;
 }

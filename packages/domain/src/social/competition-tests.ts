@@ -1,11 +1,17 @@
 import { z } from 'zod';
 import {
+  type AssessedMember,
   findTestProtocol,
   type FitnessTest,
   getFitnessTest,
+  selectTestProtocols,
   TEST_CODES,
   TEST_VARIANTS,
 } from '../assessment/index.ts';
+import { instantSchema, roundToDecimals } from '../common/index.ts';
+
+/** The precision at which values are compared, which is that of the metric display. */
+export const COMPARISON_DECIMAL_COUNT = 1;
 
 const competitionTestSchema = z.object({
   testCode: z.enum(TEST_CODES, 'Choose a test'),
@@ -17,6 +23,11 @@ export type CompetitionTest = z.infer<typeof competitionTestSchema>;
 
 export const competitionResultSchema = z.object({ value: z.number(), cameraVerified: z.boolean() });
 export type CompetitionResult = z.infer<typeof competitionResultSchema>;
+
+export const resultRequestSchema = competitionResultSchema.extend({
+  recordedAt: instantSchema.optional(),
+});
+export type ResultRequest = z.infer<typeof resultRequestSchema>;
 
 export function isChallengeTest(test: FitnessTest): boolean {
   return test.isPerformanceTest;
@@ -42,7 +53,21 @@ export function buildCompetitionTestSchema(
     });
 }
 
+/**
+ * Returns why `member` is not offered `test`, or `null` if they are. The sentence can name a
+ * screening answer, so it must stay on their phone.
+ */
+export function findCompetitionExclusion(
+  { testCode, variant }: CompetitionTest,
+  member: AssessedMember,
+): string | null {
+  const { protocols, exclusion } = selectTestProtocols(getFitnessTest(testCode), member, variant);
+  return protocols.length === 0 ? exclusion : null;
+}
+
 /** Positive if `left` is better than `right`, negative if it is worse, and zero if equal. */
 export function compareTestValues(left: number, right: number, higherIsBetter: boolean): number {
-  return higherIsBetter ? left - right : right - left;
+  const roundedLeft = roundToDecimals(left, COMPARISON_DECIMAL_COUNT);
+  const roundedRight = roundToDecimals(right, COMPARISON_DECIMAL_COUNT);
+  return higherIsBetter ? roundedLeft - roundedRight : roundedRight - roundedLeft;
 }

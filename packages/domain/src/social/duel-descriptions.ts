@@ -37,6 +37,11 @@ function describeClosedDuel(duel: DuelView, unitSystem: UnitSystem): DuelDescrip
   if (ownResult && rivalResult) {
     return describeCompletedDuel(duel, ownResult.value - rivalResult.value, unitSystem);
   }
+  if (duel.status === 'declined' && duel.cancelledBy) {
+    const ownSide = duel.isChallenger ? 'challenger' : 'opponent';
+    const subject = duel.cancelledBy === ownSide ? 'You' : getRivalName(duel);
+    return { headline: 'Duel cancelled', detail: `${subject} called it off.` };
+  }
   if (duel.status === 'declined') {
     const subject = duel.isChallenger ? getRivalName(duel) : 'You';
     return { headline: 'Duel declined', detail: `${subject} passed on this one.` };

@@ -1,13 +1,21 @@
 import { addHours } from 'date-fns/addHours';
 import { isPlausibleTestValue } from '../assessment/index.ts';
 import type { Instant } from '../common/index.ts';
-import type { CompetitionResult } from './competition-tests.ts';
-import { type Duel, DUEL_DAY_COUNT, type DuelRequest, getDuelStatus } from './duels.ts';
+import type { CompetitionResult, ResultRequest } from './competition-tests.ts';
+import {
+  type Duel,
+  DUEL_DAY_COUNT,
+  type DuelRequest,
+  type DuelSide,
+  getDuelStatus,
+  isDuelResultOnTime,
+} from './duels.ts';
 
 export type DuelAction =
   | { type: 'accept' }
   | { type: 'decline' }
-  | { type: 'submitResult'; result: CompetitionResult };
+  | { type: 'cancel' }
+  | { type: 'submitResult'; result: ResultRequest };
 
 type DuelErrorCode =
   | 'duel_expired'
@@ -20,6 +28,8 @@ type DuelErrorCode =
   | 'result_already_submitted';
 
 type DuelTransition = { duel: Duel } | { errorCode: DuelErrorCode };
+
+const RESULT_FIELDS = { challenger: 'challengerResult', opponent: 'opponentResult' } as const;
 
 export function createDuel(
   fields: DuelRequest & { id: string; challengerId: string },
@@ -48,24 +58,36 @@ function declineDuel(duel: Duel): DuelTransition {
   return { duel: { ...duel, status: 'declined' } };
 }
 
-function submitResult(duel: Duel, userId: string, result: CompetitionResult): DuelTransition {
-  const isChallenger = duel.challengerId === userId;
+function cancelDuel(duel: Duel, side: DuelSide): DuelTransition {
+  if (duel.status === 'declined') return { duel };
+  if (duel.status !== 'pending' && duel[RESULT_FIELDS[side]] !== null) {
+    return { errorCode: 'result_already_submitted' };
+  }
+  return { duel: { ...duel, status: 'declined', cancelledBy: side } };
+}
+
+function addResult(duel: Duel, side: DuelSide, result: CompetitionResult): Duel {
+  const updatedDuel = { ...duel, [RESULT_FIELDS[side]]: result };
+  const isComplete = updatedDuel.challengerResult !== null && updatedDuel.opponentResult !== null;
+  return isComplete ? { ...updatedDuel, status: 'completed' } : updatedDuel;
+}
+
+function submitResult(
+  duel: Duel,
+  side: DuelSide,
+  { recordedAt, ...result }: ResultRequest,
+  currentTime: Instant,
+): DuelTransition {
+  const storedResult = duel[RESULT_FIELDS[side]];
+  // A result that has counted is not rejected when it is repeated after the deadline.
+  if (storedResult?.value === result.value) return { duel };
+  if (!isDuelResultOnTime(duel, currentTime, recordedAt)) return { errorCode: 'duel_expired' };
   if (duel.status === 'declined') return { errorCode: 'duel_declined' };
-  if (duel.status === 'pending' && !isChallenger) return { errorCode: 'duel_not_accepted' };
+  if (duel.status === 'pending' && side === 'opponent') return { errorCode: 'duel_not_accepted' };
   if (!result.cameraVerified) return { errorCode: 'camera_required' };
   if (!isPlausibleTestValue(duel.testCode, result.value)) return { errorCode: 'implausible_value' };
-
-  const resultField = isChallenger ? 'challengerResult' : 'opponentResult';
-  const storedResult = duel[resultField];
-  if (storedResult !== null) {
-    return storedResult.value === result.value
-      ? { duel }
-      : { errorCode: 'result_already_submitted' };
-  }
-
-  const updatedDuel = { ...duel, [resultField]: result };
-  const isComplete = updatedDuel.challengerResult !== null && updatedDuel.opponentResult !== null;
-  return { duel: isComplete ? { ...updatedDuel, status: 'completed' } : updatedDuel };
+  if (storedResult !== null) return { errorCode: 'result_already_submitted' };
+  return { duel: addResult(duel, side, result) };
 }
 
 /** `userId` must be a member. Repeating a successful `action` returns `duel` unchanged. */
@@ -75,8 +97,10 @@ export function applyDuelAction(
   action: DuelAction,
   currentTime: Instant,
 ): DuelTransition {
+  const side = userId === duel.challengerId ? 'challenger' : 'opponent';
+  if (action.type === 'submitResult') return submitResult(duel, side, action.result, currentTime);
   if (getDuelStatus(duel, currentTime) === 'expired') return { errorCode: 'duel_expired' };
-  if (action.type === 'submitResult') return submitResult(duel, userId, action.result);
-  if (userId !== duel.opponentId) return { errorCode: 'opponent_required' };
+  if (action.type === 'cancel') return cancelDuel(duel, side);
+  if (side === 'challenger') return { errorCode: 'opponent_required' };
   return action.type === 'accept' ? acceptDuel(duel) : declineDuel(duel);
 }

@@ -7,7 +7,9 @@ import {
   type CompetitionResult,
   type CompetitionTest,
   isCameraTest,
+  type ResultRequest,
 } from './competition-tests.ts';
+import { isResultOnTime } from './deadlines.ts';
 import type { Person } from './people.ts';
 
 export const DUEL_DAY_COUNT = 7;
@@ -16,6 +18,7 @@ export const MAX_OPEN_DUEL_COUNT = 20;
 export const OPEN_DUEL_STATUSES: readonly DuelStatus[] = ['pending', 'accepted'];
 
 export type DuelStatus = 'pending' | 'accepted' | 'completed' | 'expired' | 'declined';
+export type DuelSide = 'challenger' | 'opponent';
 type DuelOutcome = 'won' | 'lost' | 'draw';
 
 export const duelRequestSchema = buildCompetitionTestSchema(
@@ -32,6 +35,8 @@ export interface Duel extends CompetitionTest {
   opponentId: string | null;
   challengerResult: CompetitionResult | null;
   opponentResult: CompetitionResult | null;
+  /** Set if the status is `declined` because a member cancelled the duel or withdrew from it. */
+  cancelledBy?: DuelSide | null;
   createdAt: Instant;
   expiresAt: Instant;
 }
@@ -43,7 +48,7 @@ export interface DuelWithNames extends Duel {
 
 /** A duel as one member reads it. The rival is the other member. */
 export interface DuelView
-  extends CompetitionTest, Pick<Duel, 'id' | 'status' | 'createdAt' | 'expiresAt'> {
+  extends CompetitionTest, Pick<Duel, 'id' | 'status' | 'cancelledBy' | 'createdAt' | 'expiresAt'> {
   isChallenger: boolean;
   /** `null` if the rival's account is deleted. */
   rival: Person | null;
@@ -70,6 +75,28 @@ export function isDuelOpen(duel: DuelLifetime, currentTime: Instant): boolean {
   return OPEN_DUEL_STATUSES.includes(getDuelStatus(duel, currentTime));
 }
 
+/** Only an accepted duel has a grace period. An unanswered one ends at `expiresAt`. */
+export function isDuelResultOnTime(
+  duel: DuelLifetime,
+  arrivalTime: Instant,
+  recordedAt?: Instant,
+): boolean {
+  if (duel.status === 'accepted') return isResultOnTime(duel.expiresAt, arrivalTime, recordedAt);
+  return getDuelStatus(duel, arrivalTime) !== 'expired';
+}
+
+/** Returns a cached `duel` as it stands at `currentTime`, with the member's unsent result. */
+export function updateDuelView(
+  duel: DuelView,
+  currentTime: Instant,
+  unsentResult?: ResultRequest,
+): DuelView {
+  if (unsentResult && isDuelResultOnTime(duel, currentTime, unsentResult.recordedAt)) {
+    return { ...duel, ownResult: duel.ownResult ?? unsentResult };
+  }
+  return { ...duel, status: getDuelStatus(duel, currentTime) };
+}
+
 /** `viewerId` must be a member of `duel`. */
 export function toDuelView(duel: DuelWithNames, viewerId: string, currentTime: Instant): DuelView {
   const { id, testCode, variant, createdAt, expiresAt } = duel;
@@ -85,6 +112,7 @@ export function toDuelView(duel: DuelWithNames, viewerId: string, currentTime: I
     createdAt,
     expiresAt,
     status: getDuelStatus(duel, currentTime),
+    cancelledBy: duel.cancelledBy ?? null,
     isChallenger,
     rival: rivalId && rivalName ? { userId: rivalId, displayName: rivalName } : null,
     ownResult,
@@ -102,6 +130,11 @@ export function getDuelStep({ status, isChallenger, ownResult }: DuelView): Duel
 export function isDuelActionRequired(duel: DuelView): boolean {
   const step = getDuelStep(duel);
   return step === 'respond' || step === 'record';
+}
+
+/** The challenger can cancel until the answer. After it, either member can until they record. */
+export function canCancelDuel({ status, isChallenger, ownResult }: DuelView): boolean {
+  return status === 'pending' ? isChallenger : status === 'accepted' && ownResult === null;
 }
 
 /** Returns the duel that expires first among those that require an action from the user. */

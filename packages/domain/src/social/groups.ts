@@ -1,12 +1,15 @@
 import { z } from 'zod';
-import { buildTextSchema, type Instant } from '../common/index.ts';
+import { buildTextSchema, idSchema, type Instant } from '../common/index.ts';
 import type { Person } from './people.ts';
 
 /** Counts the groups that a user owns and those that they have joined. */
 export const MAX_GROUP_COUNT = 20;
 export const MAX_GROUP_MEMBER_COUNT = 10_000;
 
-export const groupRequestSchema = z.object({ name: buildTextSchema(40, 'Give your group a name') });
+export const groupNameSchema = buildTextSchema(40, 'Give your group a name');
+
+/** The phone generates `id`, which distinguishes a repeated request from a repeated name. */
+export const groupRequestSchema = z.object({ id: idSchema.optional(), name: groupNameSchema });
 export type GroupRequest = z.infer<typeof groupRequestSchema>;
 
 export interface Group {
@@ -33,6 +36,13 @@ export interface GroupMembership {
   groupId: string;
   userId: string;
   joinedAt: Instant;
+}
+
+/** Prevents a removed member from joining again. Renewing the invite code deletes it. */
+export interface GroupRemoval {
+  groupId: string;
+  userId: string;
+  removedAt: Instant;
 }
 
 export interface GroupMember extends Person {

@@ -12,6 +12,8 @@ export interface RowRange {
   limit: number;
 }
 
+export const ALL_ROWS: RowRange = { offset: 0, limit: Number.MAX_SAFE_INTEGER };
+
 export interface ListPage<Item> {
   items: Item[];
   /** `null` on the last page. */

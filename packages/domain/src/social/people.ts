@@ -1,10 +1,15 @@
 import { z } from 'zod';
-import { buildTextSchema } from '../common/index.ts';
+import { buildTextSchema, idSchema } from '../common/index.ts';
 import { pageQuerySchema } from './pagination.ts';
 
 /** Applies to friends added by code. */
 export const MAX_FRIEND_COUNT = 200;
+export const MAX_BLOCK_COUNT = 500;
 export const MAX_NAME_SEARCH_LENGTH = 40;
+/** Counts the ids of one request to `POST /people/deleted`. */
+export const MAX_LOOKUP_ID_COUNT = 1000;
+
+const BLOCKED_NAME = 'Blocked member';
 
 /** All that one user can read about another's account. */
 export interface Person {
@@ -17,7 +22,7 @@ export interface Friend extends Person {
   isAddedByCode: boolean;
 }
 
-const blankTextSchema = z.string().trim().length(0);
+export const blankTextSchema = z.string().trim().length(0);
 
 export const peopleQuerySchema = pageQuerySchema.extend({
   search: z.union([blankTextSchema, buildTextSchema(MAX_NAME_SEARCH_LENGTH)]).default(''),
@@ -25,4 +30,16 @@ export const peopleQuerySchema = pageQuerySchema.extend({
 
 export interface FriendCodeResponse {
   code: string;
+}
+
+export const peopleLookupRequestSchema = z.object({
+  userIds: z.array(idSchema).max(MAX_LOOKUP_ID_COUNT),
+});
+
+export function redactBlockedName<Row extends Person>(
+  person: Row,
+  blockedPeople: readonly Person[],
+): Row {
+  const isBlocked = blockedPeople.some(({ userId }) => userId === person.userId);
+  return isBlocked ? { ...person, displayName: BLOCKED_NAME } : person;
 }

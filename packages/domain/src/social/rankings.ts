@@ -20,6 +20,7 @@ export interface RankingCriteria {
 
 export interface RankingRow extends Person, CompetitionResult {
   rank: number;
+  entryId: string;
 }
 
 export interface RankingsPage extends ListPage<RankingRow> {
@@ -29,7 +30,13 @@ export interface RankingsPage extends ListPage<RankingRow> {
   ownRow: RankingRow | null;
 }
 
-export function getDefaultBoard(testCode: TestCode): RankingBoard {
+/** Returns the board that holds the newest shared one of `ownEntries`, which are newest first. */
+export function getDefaultBoard(
+  testCode: TestCode,
+  ownEntries: readonly Pick<ChallengeEntry, 'shared' | 'cameraVerified'>[] = [],
+): RankingBoard {
+  const newestEntry = ownEntries.find(({ shared }) => shared);
+  if (newestEntry && !newestEntry.cameraVerified) return 'all';
   return isCameraTest(getFitnessTest(testCode)) ? 'verified' : 'all';
 }
 
@@ -46,7 +53,7 @@ export function rankChallengeEntries(
   );
   const orderedEntries = sortByKey(
     eligibleEntries,
-    (entry) => entry.submittedAt + entry.userId,
+    (entry) => entry.submittedAt + entry.userId + entry.id,
   ).sort(
     (left, right) =>
       compareTestValues(right.value, left.value, higherIsBetter) ||
@@ -55,12 +62,13 @@ export function rankChallengeEntries(
 
   const rows: Omit<RankingRow, 'displayName'>[] = [];
   const rankedUserIds = new Set<string>();
-  for (const { userId, value, cameraVerified } of orderedEntries) {
+  for (const { id, userId, value, cameraVerified } of orderedEntries) {
     if (rankedUserIds.has(userId)) continue;
     rankedUserIds.add(userId);
     const previousRow = rows.at(-1);
-    const rank = previousRow?.value === value ? previousRow.rank : rows.length + 1;
-    rows.push({ userId, value, cameraVerified, rank });
+    const isTie = previousRow && compareTestValues(previousRow.value, value, higherIsBetter) === 0;
+    const rank = isTie ? previousRow.rank : rows.length + 1;
+    rows.push({ userId, value, cameraVerified, rank, entryId: id });
   }
   return rows;
 }

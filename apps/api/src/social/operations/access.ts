@@ -1,7 +1,7 @@
 import type { Group } from '@fettle/domain/social';
-import { createSocialError } from '../errors.ts';
-import type { SocialProfile } from '../store.ts';
+import { createSocialError } from './errors.ts';
 import type { RequestScope } from './scope.ts';
+import type { SocialProfile } from './store.ts';
 
 export async function requireProfile({ store, userId }: RequestScope): Promise<SocialProfile> {
   const profile = await store.findProfile(userId);

@@ -3,6 +3,7 @@ import { listKeys } from '@fettle/domain/common';
 import {
   buildListPage,
   type ChallengeEntry,
+  type ChallengeEntryKey,
   type ChallengeEntryRequest,
   type ChallengeRequest,
   type ChallengeView,
@@ -13,9 +14,11 @@ import {
   MAX_OPEN_CHALLENGE_COUNT,
   type RankingBoard,
   type RankingsPage,
+  redactBlockedName,
 } from '@fettle/domain/social';
-import { createSocialError } from '../errors.ts';
 import { requireOwnership } from './access.ts';
+import { createSocialError } from './errors.ts';
+import { buildNotice } from './notices.ts';
 import { type RequestScope, runWithLocks } from './scope.ts';
 
 export async function requireChallenge(
@@ -78,7 +81,7 @@ export function deleteChallenge(request: RequestScope, challengeId: string): Pro
 export function submitEntry(
   request: RequestScope,
   challengeId: string,
-  fields: ChallengeEntryRequest,
+  { recordedAt, ...fields }: ChallengeEntryRequest,
 ): Promise<ChallengeEntry> {
   return runWithChallengeLock(request, challengeId, async (scope, challenge) => {
     const { store, userId, currentTime } = scope;
@@ -86,7 +89,7 @@ export function submitEntry(
     const storedEntry = entries.find(({ id }) => id === fields.id);
     if (storedEntry) return storedEntry;
 
-    const errorCode = findEntryErrorCode(challenge, entries.length, currentTime);
+    const errorCode = findEntryErrorCode(challenge, entries.length, currentTime, recordedAt);
     if (errorCode) throw createSocialError(errorCode);
     if (!isPlausibleTestValue(challenge.testCode, fields.value)) {
       throw createSocialError('implausible_value');
@@ -121,6 +124,21 @@ export function updateEntrySharing(
   });
 }
 
+/** A member can delete any entry of their own. The owner can delete another's shared entry. */
+export function deleteEntry(request: RequestScope, key: ChallengeEntryKey): Promise<void> {
+  const { challengeId, userId: authorId } = key;
+  return runWithChallengeLock(request, challengeId, async (scope, { groupId, name }) => {
+    const { store } = scope;
+    if (authorId !== scope.userId) {
+      await requireOwnership(scope, groupId);
+      const entries = await store.listEntries(authorId, challengeId);
+      if (!entries.some(({ id, shared }) => id === key.id && shared)) return;
+      await store.insertNotice({ ...buildNotice(scope, 'entryRemoved', name), userId: authorId });
+    }
+    await store.deleteEntry(key);
+  });
+}
+
 export async function getRankingsPage(
   scope: RequestScope,
   challengeId: string,
@@ -134,5 +152,7 @@ export async function getRankingsPage(
     higherIsBetter: getFitnessTest(testCode).higherIsBetter,
     ...getPageRange(offset),
   });
-  return { ...buildListPage(rows, offset), rowCount, ownRow };
+  const blockedPeople = await scope.store.listBlockedPeople(scope.userId);
+  const redactedRows = rows.map((row) => redactBlockedName(row, blockedPeople));
+  return { ...buildListPage(redactedRows, offset), rowCount, ownRow };
 }

@@ -8,14 +8,16 @@ import {
   type DuelWithNames,
   isDuelOpen,
   MAX_OPEN_DUEL_COUNT,
+  type Person,
+  redactBlockedName,
   type RowRange,
   toDuelView,
 } from '@fettle/domain/social';
-import { createSocialError } from '../errors.ts';
 import { requireProfile } from './access.ts';
+import { createSocialError } from './errors.ts';
 import { type RequestScope, runWithLocks } from './scope.ts';
 
-function listMemberIds({ challengerId, opponentId }: Duel): string[] {
+export function listMemberIds({ challengerId, opponentId }: Duel): string[] {
   return [challengerId, opponentId].filter((id) => id !== null);
 }
 
@@ -39,8 +41,14 @@ async function listOpenDuels(
   return duels.filter((duel) => isDuelOpen(duel, currentTime));
 }
 
+function redactRival(duel: DuelView, blockedPeople: Person[]): DuelView {
+  return { ...duel, rival: duel.rival && redactBlockedName(duel.rival, blockedPeople) };
+}
+
 export async function getDuelView(scope: RequestScope, duelId: string): Promise<DuelView> {
-  return toDuelView(await requireDuel(scope, duelId), scope.userId, scope.currentTime);
+  const { store, userId, currentTime } = scope;
+  const duel = toDuelView(await requireDuel(scope, duelId), userId, currentTime);
+  return redactRival(duel, await store.listBlockedPeople(userId));
 }
 
 export async function listDuelViews(
@@ -48,22 +56,35 @@ export async function listDuelViews(
   range: RowRange,
 ): Promise<DuelView[]> {
   const duels = await store.listDuels(userId, currentTime, range);
-  return duels.map((duel) => toDuelView(duel, userId, currentTime));
+  const blockedPeople = await store.listBlockedPeople(userId);
+  return duels.map((duel) => redactRival(toDuelView(duel, userId, currentTime), blockedPeople));
 }
 
+/** A block by the opponent gives the same error as a stranger, which does not disclose it. */
+async function requireFriend({ store, userId }: RequestScope, friendId: string): Promise<void> {
+  if (await store.hasBlock(userId, friendId)) throw createSocialError('friend_blocked');
+  if ((await store.hasBlock(friendId, userId)) || !(await store.isFriend(userId, friendId))) {
+    throw createSocialError('friend_not_found');
+  }
+}
+
+/** Returns the caller's open duel that has all of `fields` if there is one, so a retry is safe. */
 export function startDuel(request: RequestScope, fields: DuelRequest): Promise<DuelView> {
-  const { opponentId, testCode } = fields;
+  const { opponentId, testCode, variant } = fields;
   return runWithLocks(request, [request.userId, opponentId], async (scope) => {
     const { store, userId, currentTime } = scope;
     await requireProfile(scope);
-    if (!(await store.isFriend(userId, opponentId))) throw createSocialError('friend_not_found');
+    await requireFriend(scope, opponentId);
 
     const ownDuels = await listOpenDuels(scope, userId);
     const opponentDuels = await listOpenDuels(scope, opponentId);
-    const isDuplicate = ownDuels.some(
+    const storedDuel = ownDuels.find(
       (duel) => duel.testCode === testCode && listMemberIds(duel).includes(opponentId),
     );
-    if (isDuplicate) throw createSocialError('duel_exists');
+    if (storedDuel?.challengerId === userId && storedDuel.variant === variant) {
+      return getDuelView(scope, storedDuel.id);
+    }
+    if (storedDuel) throw createSocialError('duel_exists');
     if (Math.max(ownDuels.length, opponentDuels.length) >= MAX_OPEN_DUEL_COUNT) {
       throw createSocialError('duel_limit');
     }
@@ -87,4 +108,14 @@ export async function performDuelAction(
     await scope.store.saveDuel(transition.duel);
     return getDuelView(scope, duelId);
   });
+}
+
+/** Cancels the caller's open duels with `rivalId`. The caller must hold the locks of both. */
+export async function cancelOpenDuels(scope: RequestScope, rivalId: string): Promise<void> {
+  const { store, userId } = scope;
+  for (const duel of await listOpenDuels(scope, userId)) {
+    if (!listMemberIds(duel).includes(rivalId)) continue;
+    const cancelledBy = duel.challengerId === userId ? 'challenger' : 'opponent';
+    await store.saveDuel({ ...duel, status: 'declined', cancelledBy });
+  }
 }

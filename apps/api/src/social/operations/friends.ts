@@ -1,7 +1,7 @@
 import { MAX_FRIEND_COUNT, type Person } from '@fettle/domain/social';
-import { createSocialError } from '../errors.ts';
 import { requireProfile } from './access.ts';
 import { generateUnusedCode } from './codes.ts';
+import { createSocialError } from './errors.ts';
 import { type RequestScope, runWithLocks } from './scope.ts';
 
 async function assignFriendCode(scope: RequestScope): Promise<string> {
@@ -33,7 +33,10 @@ export async function addFriend(request: RequestScope, code: string): Promise<Pe
     const { store, userId } = scope;
     await requireProfile(scope);
     const friendProfile = await store.findProfile(friendId);
-    if (!friendProfile) throw createSocialError('friend_code_not_found');
+    if (await store.hasBlock(userId, friendId)) throw createSocialError('friend_blocked');
+    if (!friendProfile || (await store.hasBlock(friendId, userId))) {
+      throw createSocialError('friend_code_not_found');
+    }
     const friend = { userId: friendId, displayName: friendProfile.displayName };
 
     const ownFriends = await store.listAddedFriends(userId);

@@ -1,13 +1,16 @@
+import { foldText } from '@fettle/domain/common';
 import {
+  type Group,
   type GroupRequest,
   type GroupView,
   MAX_GROUP_COUNT,
   MAX_GROUP_MEMBER_COUNT,
   toGroupView,
 } from '@fettle/domain/social';
-import { createSocialError } from '../errors.ts';
 import { requireMembership, requireOwnership, requireProfile } from './access.ts';
 import { generateUnusedCode } from './codes.ts';
+import { createSocialError } from './errors.ts';
+import { buildNotice } from './notices.ts';
 import { type RequestScope, runWithLocks } from './scope.ts';
 
 export async function listGroupViews({ store, userId }: RequestScope): Promise<GroupView[]> {
@@ -34,16 +37,22 @@ async function addMembership(
   await store.insertMembership({ groupId, userId, joinedAt: currentTime });
 }
 
-/** Returns the caller's own group named `name` if there is one, so a retry creates no second. */
-export function createGroup(request: RequestScope, { name }: GroupRequest): Promise<GroupView> {
-  return runWithLocks(request, [request.userId], async (scope) => {
+/** A repeated request returns the stored group. Without `fields.id`, the name identifies it. */
+export function createGroup(request: RequestScope, fields: GroupRequest): Promise<GroupView> {
+  const { id = crypto.randomUUID(), name } = fields;
+  return runWithLocks(request, [request.userId, id], async (scope) => {
     const { role } = await requireProfile(scope);
     if (role !== 'trainer') throw createSocialError('trainer_required');
-    const groups = await listGroupViews(scope);
-    const storedGroup = groups.find((group) => group.isOwner && group.name === name);
+    const ownGroups = (await listGroupViews(scope)).filter((group) => group.isOwner);
+    const storedGroup = ownGroups.find((group) =>
+      fields.id ? group.id === id : group.name === name,
+    );
     if (storedGroup) return storedGroup;
+    if (fields.id && ownGroups.some((group) => foldText(group.name) === foldText(name))) {
+      throw createSocialError('group_name_taken');
+    }
+    if (await scope.store.findGroup(id)) throw createSocialError('group_id_taken');
 
-    const id = crypto.randomUUID();
     const inviteCode = await generateUnusedCode(scope.store.findGroupByInviteCode);
     await scope.store.saveGroup({ id, name, ownerId: scope.userId, inviteCode });
     await addMembership(scope, id);
@@ -60,6 +69,10 @@ export async function joinGroup(request: RequestScope, inviteCode: string): Prom
     // The group can be closed, or its code renewed, before the locks are acquired.
     const lockedGroup = await scope.store.findGroup(group.id);
     if (lockedGroup?.inviteCode !== inviteCode) throw createSocialError('invite_code_not_found');
+    const removals = await scope.store.listRemovals(scope.userId);
+    if (removals.some(({ groupId }) => groupId === group.id)) {
+      throw createSocialError('removed_from_group');
+    }
     await addMembership(scope, group.id);
     return getGroupView(scope, group.id);
   });
@@ -70,15 +83,21 @@ export function renewInviteCode(request: RequestScope, groupId: string): Promise
     const group = await requireOwnership(scope, groupId);
     const inviteCode = await generateUnusedCode(scope.store.findGroupByInviteCode);
     await scope.store.saveGroup({ ...group, inviteCode });
+    await scope.store.deleteRemovals(groupId);
     return getGroupView(scope, groupId);
   });
 }
 
+/** The caller must own `group` and hold its lock. */
+export async function deleteGroupWithNotice(scope: RequestScope, group: Group): Promise<void> {
+  await scope.store.broadcastNotice(group.id, buildNotice(scope, 'groupClosed', group.name));
+  await scope.store.deleteGroup(group.id);
+}
+
 export function closeGroup(request: RequestScope, groupId: string): Promise<void> {
-  return runWithLocks(request, [groupId], async (scope) => {
-    await requireOwnership(scope, groupId);
-    await scope.store.deleteGroup(groupId);
-  });
+  return runWithLocks(request, [groupId], async (scope) =>
+    deleteGroupWithNotice(scope, await requireOwnership(scope, groupId)),
+  );
 }
 
 /** A member can remove themselves. The owner can remove any other member. */
@@ -88,9 +107,14 @@ export function removeMember(
   memberId: string,
 ): Promise<void> {
   return runWithLocks(request, [groupId], async (scope) => {
-    const requireAccess = memberId === scope.userId ? requireMembership : requireOwnership;
-    const { ownerId } = await requireAccess(scope, groupId);
+    const { store, userId, currentTime } = scope;
+    const requireAccess = memberId === userId ? requireMembership : requireOwnership;
+    const { ownerId, name } = await requireAccess(scope, groupId);
     if (memberId === ownerId) throw createSocialError('owner_cannot_leave');
-    await scope.store.deleteMembership(groupId, memberId);
+    if (userId === ownerId && (await store.isMember(groupId, memberId))) {
+      await store.insertRemoval({ groupId, userId: memberId, removedAt: currentTime });
+      await store.insertNotice({ ...buildNotice(scope, 'memberRemoved', name), userId: memberId });
+    }
+    await store.deleteMembership(groupId, memberId);
   });
 }

@@ -1,5 +1,5 @@
 import type { Instant } from '@fettle/domain/common';
-import type { SocialStore } from '../store.ts';
+import type { SocialStore } from './store.ts';
 
 /** The store, the caller and the server time of one request. */
 export interface RequestScope {

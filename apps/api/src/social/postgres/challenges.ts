@@ -1,6 +1,6 @@
 import { challengeEntries, challenges, groupMembers, groups } from '@fettle/db';
 import { and, desc, eq, getTableColumns, gt } from 'drizzle-orm';
-import type { ChallengeStore } from '../store.ts';
+import type { ChallengeStore } from '../operations/store.ts';
 import type { Executor } from './fragments.ts';
 import { selectRanking } from './rankings.ts';
 
@@ -63,6 +63,18 @@ export function createChallengeStore(executor: Executor): ChallengeStore {
         .insert(challengeEntries)
         .values(entry)
         .onConflictDoUpdate({ target, set: entry });
+    },
+
+    async deleteEntry({ challengeId, userId, id }) {
+      await executor
+        .delete(challengeEntries)
+        .where(
+          and(
+            eq(challengeEntries.challengeId, challengeId),
+            eq(challengeEntries.userId, userId),
+            eq(challengeEntries.id, id),
+          ),
+        );
     },
 
     getRanking: (query) => selectRanking(executor, query),

@@ -2,7 +2,7 @@ import { duels, profiles } from '@fettle/db';
 import { OPEN_DUEL_STATUSES } from '@fettle/domain/social';
 import { desc, eq, getTableColumns, gt, inArray, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import type { DuelStore } from '../store.ts';
+import type { DuelStore } from '../operations/store.ts';
 import type { Executor } from './fragments.ts';
 
 const challengers = alias(profiles, 'challengers');
@@ -41,10 +41,10 @@ export function createDuelStore(executor: Executor): DuelStore {
     },
 
     async saveDuel(duel) {
-      const { status, challengerResult, opponentResult } = duel;
+      const { status, challengerResult, opponentResult, cancelledBy } = duel;
       await executor.insert(duels).values(duel).onConflictDoUpdate({
         target: duels.id,
-        set: { status, challengerResult, opponentResult },
+        set: { status, challengerResult, opponentResult, cancelledBy },
       });
     },
   };

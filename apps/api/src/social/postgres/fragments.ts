@@ -1,17 +1,18 @@
-import { type Database, profiles, type Transaction } from '@fettle/db';
-import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { buildFoldedText, type Database, profiles, type Transaction } from '@fettle/db';
+import { like, type SQL } from 'drizzle-orm';
 
 export type Executor = Database | Transaction;
 
 export const personColumns = { userId: profiles.userId, displayName: profiles.displayName };
 
-/** Removes the accents of `text` and converts it to lowercase. */
-function foldText(text: SQLWrapper | string): SQL {
-  return sql`lower(regexp_replace(normalize(${text}, NFD), '[\u0300-\u036f]', '', 'g'))`;
-}
+const foldedName = buildFoldedText(profiles.displayName);
 
-export const NAME_ORDER = [foldText(profiles.displayName), profiles.userId];
+/** The order of `profiles_name_index`, so a page of a large group is read without sorting it. */
+export const NAME_ORDER = [foldedName, profiles.userId];
 
-export function buildNameFilter(search: string): SQL {
-  return sql`strpos(${foldText(profiles.displayName)}, ${foldText(search)}) > 0`;
+/** Returns no condition for an empty `search`. */
+export function buildNameFilter(search: string): SQL | undefined {
+  if (search === '') return undefined;
+  const escapedSearch = search.replaceAll(/[\\%_]/g, '\\$&');
+  return like(foldedName, buildFoldedText(`%${escapedSearch}%`));
 }

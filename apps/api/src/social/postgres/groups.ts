@@ -1,7 +1,7 @@
-import { groupMembers, groups, profiles } from '@fettle/db';
+import { groupMembers, groupRemovals, groups, profiles } from '@fettle/db';
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import type { GroupStore } from '../store.ts';
+import type { GroupStore } from '../operations/store.ts';
 import { buildNameFilter, type Executor, NAME_ORDER, personColumns } from './fragments.ts';
 
 const ownMemberships = alias(groupMembers, 'own_memberships');
@@ -62,6 +62,17 @@ export function createGroupStore(executor: Executor): GroupStore {
 
     async deleteMembership(groupId, userId) {
       await executor.delete(groupMembers).where(matchMembership(groupId, userId));
+    },
+
+    listRemovals: (userId) =>
+      executor.select().from(groupRemovals).where(eq(groupRemovals.userId, userId)),
+
+    async insertRemoval(removal) {
+      await executor.insert(groupRemovals).values(removal);
+    },
+
+    async deleteRemovals(groupId) {
+      await executor.delete(groupRemovals).where(eq(groupRemovals.groupId, groupId));
     },
   };
 }

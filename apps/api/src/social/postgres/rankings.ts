@@ -1,5 +1,6 @@
+import { COMPARISON_DECIMAL_COUNT } from '@fettle/domain/social';
 import { type SQL, sql } from 'drizzle-orm';
-import type { Ranking, RankingQuery } from '../store.ts';
+import type { Ranking, RankingQuery } from '../operations/store.ts';
 import type { Executor } from './fragments.ts';
 
 /**
@@ -8,23 +9,26 @@ import type { Executor } from './fragments.ts';
  */
 export function buildRankingSql(query: RankingQuery): SQL {
   const { challengeId, viewerId, board, higherIsBetter, offset, limit } = query;
-  const valueOrder = higherIsBetter ? sql`value desc` : sql`value asc`;
+  const valueOrder = higherIsBetter ? sql`scaled_value desc` : sql`scaled_value asc`;
   const entryOrder = sql`${valueOrder}, camera_verified desc, submitted_at`;
+  // This equals `Math.round`. PostgreSQL's `round` takes a half to the even neighbour.
+  const scaledValue = sql`floor(value * ${10 ** COMPARISON_DECIMAL_COUNT} + 0.5)`;
   const boardFilter = board === 'verified' ? sql`camera_verified` : sql`true`;
   return sql`
     with best_entries as (
-      select distinct on (user_id) user_id, value, camera_verified, submitted_at
+      select distinct on (user_id)
+        id, user_id, value, ${scaledValue} as scaled_value, camera_verified, submitted_at
       from challenge_entries
       where challenge_id = ${challengeId} and shared and ${boardFilter}
-      order by user_id, ${entryOrder}
+      order by user_id, ${entryOrder}, id
     ), ranked_entries as (
-      select user_id, value, camera_verified,
+      select id, user_id, value, camera_verified,
         rank() over (order by ${valueOrder}) as rank,
         row_number() over (order by ${entryOrder}, user_id) - 1 as row_index
       from best_entries
     ), named_rows as not materialized (
       select user_id, row_index, json_build_object(
-        'userId', user_id, 'displayName', display_name,
+        'userId', user_id, 'displayName', display_name, 'entryId', id,
         'value', value, 'cameraVerified', camera_verified, 'rank', rank
       ) as ranking_row
       from ranked_entries join profiles using (user_id)

@@ -1,25 +1,8 @@
 import { assessmentResults, profiles, resultShares } from '@fettle/db';
-import { and, desc, eq, sql } from 'drizzle-orm';
-import type { ResultShareStore } from '../store.ts';
-import { type Executor, personColumns } from './fragments.ts';
-
-const { testCode, variant, rawValue, score, cameraVerified, takenAt } = assessmentResults;
-
-// The window function runs after the join, so it never reads a result that is not shared.
-const previousValue = sql<number | null>`lag(${rawValue}) over (
-  partition by ${assessmentResults.userId}, ${testCode}, ${variant} order by ${takenAt})`;
-
-const sharedResultColumns = {
-  ...personColumns,
-  resultId: resultShares.resultId,
-  testCode,
-  variant,
-  rawValue,
-  previousValue,
-  score,
-  cameraVerified,
-  takenAt,
-};
+import { and, eq, inArray } from 'drizzle-orm';
+import type { ResultShareStore } from '../operations/store.ts';
+import { buildNameFilter, type Executor, NAME_ORDER, personColumns } from './fragments.ts';
+import { selectLatestResults, selectSharedResults } from './shared-results.ts';
 
 export function createResultShareStore(executor: Executor): ResultShareStore {
   return {
@@ -41,27 +24,23 @@ export function createResultShareStore(executor: Executor): ResultShareStore {
         ),
       }),
 
-    listSharedResults: ({ groupId, userId }, { offset, limit }) =>
-      executor
-        .select(sharedResultColumns)
+    listSharedResults: (filter, range) => selectSharedResults(executor, filter, range),
+
+    listSharingMembers(groupId, search, { offset, limit }) {
+      const memberIds = executor
+        .select({ userId: resultShares.userId })
         .from(resultShares)
-        .innerJoin(profiles, eq(profiles.userId, resultShares.userId))
-        .innerJoin(
-          assessmentResults,
-          and(
-            eq(assessmentResults.userId, resultShares.userId),
-            eq(assessmentResults.id, resultShares.resultId),
-          ),
-        )
-        .where(
-          and(
-            eq(resultShares.groupId, groupId),
-            userId === null ? undefined : eq(resultShares.userId, userId),
-          ),
-        )
-        .orderBy(desc(takenAt), resultShares.resultId)
+        .where(eq(resultShares.groupId, groupId));
+      return executor
+        .select(personColumns)
+        .from(profiles)
+        .where(and(inArray(profiles.userId, memberIds), buildNameFilter(search)))
+        .orderBy(...NAME_ORDER)
         .offset(offset)
-        .limit(limit),
+        .limit(limit);
+    },
+
+    listLatestResults: (groupId, userIds) => selectLatestResults(executor, groupId, userIds),
 
     async saveShare(share) {
       await executor.insert(resultShares).values(share).onConflictDoNothing();

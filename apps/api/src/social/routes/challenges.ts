@@ -10,6 +10,7 @@ import { rejectInvalidInput } from '../../http/validation.ts';
 import {
   createChallenge,
   deleteChallenge,
+  deleteEntry,
   getRankingsPage,
   requireChallenge,
   submitEntry,
@@ -64,6 +65,12 @@ export function createChallengesRouter(): Hono<SocialEnv> {
     const { shared } = context.req.valid('json');
     const entry = await updateEntrySharing(context.var.scope, { challengeId, entryId }, shared);
     return context.json(entry);
+  });
+
+  router.delete('/:id/members/:userId/entries/:entryId', validateIds, async (context) => {
+    const { id: challengeId, userId, entryId } = context.req.param();
+    await deleteEntry(context.var.scope, { challengeId, userId, id: entryId });
+    return context.json({});
   });
 
   return router;

@@ -1,9 +1,9 @@
 import {
   buildListPage,
-  competitionResultSchema,
   type DuelAction,
   duelRequestSchema,
   getPageRange,
+  resultRequestSchema,
 } from '@fettle/domain/social';
 import { zValidator } from '@hono/zod-validator';
 import { Hono } from 'hono';
@@ -12,7 +12,7 @@ import { getDuelView, listDuelViews, performDuelAction, startDuel } from '../ope
 import { type SocialEnv, validateIds, validatePageQuery } from './context.ts';
 
 const validateDuelBody = zValidator('json', duelRequestSchema, rejectInvalidInput);
-const validateResultBody = zValidator('json', competitionResultSchema, rejectInvalidInput);
+const validateResultBody = zValidator('json', resultRequestSchema, rejectInvalidInput);
 
 export function createDuelsRouter(): Hono<SocialEnv> {
   const router = new Hono<SocialEnv>();
@@ -31,7 +31,7 @@ export function createDuelsRouter(): Hono<SocialEnv> {
     context.json(await getDuelView(context.var.scope, context.req.param('id'))),
   );
 
-  for (const type of ['accept', 'decline'] as const) {
+  for (const type of ['accept', 'decline', 'cancel'] as const) {
     router.post(`/:id/${type}`, validateIds, async (context) =>
       context.json(await performDuelAction(context.var.scope, context.req.param('id'), { type })),
     );

@@ -1,4 +1,9 @@
-import { buildListPage, getPageRange, groupRequestSchema } from '@fettle/domain/social';
+import {
+  buildListPage,
+  getPageRange,
+  groupRequestSchema,
+  redactBlockedName,
+} from '@fettle/domain/social';
 import { zValidator } from '@hono/zod-validator';
 import { Hono } from 'hono';
 import { rejectInvalidInput } from '../../http/validation.ts';
@@ -12,7 +17,11 @@ import {
   removeMember,
   renewInviteCode,
 } from '../operations/groups.ts';
-import { getSharedResultsPage } from '../operations/shared-results.ts';
+import {
+  getMemberProgress,
+  getProgressPage,
+  getSharedResultsPage,
+} from '../operations/shared-results.ts';
 import {
   type SocialEnv,
   type SocialMiddleware,
@@ -55,7 +64,9 @@ export function createGroupsRouter(limitCodeAttempts: SocialMiddleware): Hono<So
     const { search, offset } = context.req.valid('query');
     const group = await requireMembership(scope, context.req.param('id'));
     const members = await scope.store.listMembers(group.id, search, getPageRange(offset));
-    return context.json(buildListPage(members, offset));
+    const blockedPeople = await scope.store.listBlockedPeople(scope.userId);
+    const rows = members.map((member) => redactBlockedName(member, blockedPeople));
+    return context.json(buildListPage(rows, offset));
   });
 
   router.delete('/:id/members/:userId', validateIds, async (context) => {
@@ -76,6 +87,16 @@ export function createGroupsRouter(limitCodeAttempts: SocialMiddleware): Hono<So
     const { offset } = context.req.valid('query');
     const groupId = context.req.param('id');
     return context.json(await getSharedResultsPage(context.var.scope, groupId, offset));
+  });
+
+  router.get('/:id/progress', validateIds, validatePeopleQuery, async (context) => {
+    const query = context.req.valid('query');
+    return context.json(await getProgressPage(context.var.scope, context.req.param('id'), query));
+  });
+
+  router.get('/:id/progress/:userId', validateIds, async (context) => {
+    const { id, userId } = context.req.param();
+    return context.json(await getMemberProgress(context.var.scope, id, userId));
   });
 
   return router;

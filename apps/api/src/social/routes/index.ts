@@ -2,15 +2,18 @@ import type { Clock } from '@fettle/domain/common';
 import { Hono } from 'hono';
 import type { AccountGuard } from '../../auth/guard.ts';
 import { exportSocialData } from '../operations/export.ts';
-import type { SocialStore } from '../store.ts';
+import type { SocialStore } from '../operations/store.ts';
 import { createChallengesRouter } from './challenges.ts';
 import type { SocialEnv, SocialMiddleware } from './context.ts';
 import { createDuelsRouter } from './duels.ts';
 import { createFriendsRouter } from './friends.ts';
 import { createGroupsRouter } from './groups.ts';
+import { createNoticesRouter } from './notices.ts';
+import { createPeopleRouter } from './people.ts';
+import { createReportsRouter, type ReportDependencies } from './reports.ts';
 import { createResultSharesRouter } from './result-shares.ts';
 
-interface SocialRouteDependencies {
+interface SocialRouteDependencies extends ReportDependencies {
   store: SocialStore;
   clock: Clock;
   requireAccount: AccountGuard;
@@ -29,6 +32,7 @@ export function createSocialRoutes({
   clock,
   requireAccount,
   limitCodeAttempts,
+  ...reportDependencies
 }: SocialRouteDependencies): Hono<SocialEnv> {
   const setScope: SocialMiddleware = (context, next) => {
     const currentTime = clock.getCurrentTime().toISOString();
@@ -37,9 +41,12 @@ export function createSocialRoutes({
   };
   const routersByPrefix = {
     '/groups': createGroupsRouter(limitCodeAttempts),
+    '/notices': createNoticesRouter(),
     '/challenges': createChallengesRouter(),
     '/result-shares': createResultSharesRouter(),
     '/friends': createFriendsRouter(limitCodeAttempts),
+    '/people': createPeopleRouter(),
+    '/reports': createReportsRouter(reportDependencies),
     '/duels': createDuelsRouter(),
     '/social/export': createExportRouter(),
   };

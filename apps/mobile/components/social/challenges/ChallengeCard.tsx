@@ -1,14 +1,13 @@
 import {
   type ChallengeView,
   formatChallengeTiming,
-  getDefaultBoard,
   RANKING_BOARD_LABELS,
   selectPreviewRows,
 } from '@fettle/domain/social';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useRankings } from '../../../hooks/social/useChallenges.ts';
+import { useDefaultBoard, useRankings } from '../../../hooks/social/useChallenges.ts';
 import { useCurrentInstant } from '../../../hooks/social/useCurrentInstant.ts';
 import { useUpdateTime } from '../../../hooks/social/useUpdateTime.ts';
 import { colors, spacing } from '../../../theme.ts';
@@ -18,7 +17,7 @@ import { RankRow } from './RankRow.tsx';
 const PREVIEW_ROW_COUNT = 4;
 
 function RankingsPreview({ challenge }: { challenge: ChallengeView }): ReactNode {
-  const board = getDefaultBoard(challenge.testCode);
+  const board = useDefaultBoard(challenge);
   const rankings = useRankings(challenge.id, board);
   const updateTime = useUpdateTime(rankings);
   if (!rankings.data) return null;

@@ -1,28 +1,28 @@
 import {
-  type ChallengeEntry,
   type ChallengeView,
-  formatChallengeTiming,
+  formatChallengePeriod,
   MAX_CHALLENGE_ENTRY_COUNT,
 } from '@fettle/domain/social';
 import { type ReactNode, useState } from 'react';
 import { useCurrentInstant } from '../../../hooks/social/useCurrentInstant.ts';
+import type { OwnEntry } from '../../../hooks/social/useOwnEntries.ts';
 import { colors } from '../../../theme.ts';
 import { HexagonBadge, IconTile, ListCard, ListRow, PageTitle } from '../../ui/index.ts';
 import { TestSummaryRow } from '../common/TestSummaryRow.tsx';
 import { OwnEntriesSheet } from './OwnEntriesSheet.tsx';
 
-function describeEntries(entries: ChallengeEntry[]): string {
+function describeEntries(entries: OwnEntry[]): string {
   const sharedCount = entries.filter(({ shared }) => shared).length;
   return `${entries.length} of ${MAX_CHALLENGE_ENTRY_COUNT} used · ${sharedCount || 'none'} shared`;
 }
 
 interface ChallengeSummaryProps {
   challenge: ChallengeView;
-  entries: ChallengeEntry[];
+  entries: OwnEntry[];
 }
 
 export function ChallengeSummary({ challenge, entries }: ChallengeSummaryProps): ReactNode {
-  const timing = formatChallengeTiming(challenge, useCurrentInstant());
+  const timing = formatChallengePeriod(challenge, useCurrentInstant());
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>

@@ -1,28 +1,27 @@
-import type { ChallengeEntryRequest, ChallengeView } from '@fettle/domain/social';
+import type { AssessmentResult } from '@fettle/domain/assessment';
+import { type ChallengeView, getChallengePhase } from '@fettle/domain/social';
+import { Redirect } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useProfile } from '../../../hooks/useProfile.ts';
-import { useServices } from '../../../providers/services-context.ts';
+import { useResultBuilder, useTestExclusion } from '../../../hooks/social/useCompetitionTest.ts';
+import { useCurrentInstant } from '../../../hooks/social/useCurrentInstant.ts';
 import { TestRunner } from '../../assessment/TestRunner.tsx';
 import { EntryReviewScreen } from './EntryReviewScreen.tsx';
 
 export function EnterChallengeScreen({ challenge }: { challenge: ChallengeView }): ReactNode {
-  const { generateId } = useServices();
-  const { sharesEntriesByDefault } = useProfile();
-  const [entry, setEntry] = useState<ChallengeEntryRequest | null>(null);
+  const buildResult = useResultBuilder(challenge);
+  const exclusion = useTestExclusion(challenge);
+  // Read once, so that the deadline does not interrupt a test in progress.
+  const [initialPhase] = useState(getChallengePhase(challenge, useCurrentInstant()));
+  const [result, setResult] = useState<AssessmentResult | null>(null);
 
-  if (entry) return <EntryReviewScreen challenge={challenge} entry={entry} onChange={setEntry} />;
+  if (initialPhase !== 'live' || exclusion !== null)
+    return <Redirect href={`/challenges/${challenge.id}`} />;
+  if (result) return <EntryReviewScreen challenge={challenge} result={result} />;
   return (
     <TestRunner
       testCode={challenge.testCode}
       variant={challenge.variant}
-      onComplete={({ rawValue, cameraVerified }) =>
-        setEntry({
-          id: generateId(),
-          value: rawValue,
-          cameraVerified,
-          shared: sharesEntriesByDefault,
-        })
-      }
+      onComplete={(outcome) => setResult(buildResult(outcome))}
     />
   );
 }

@@ -1,11 +1,7 @@
-import { formatTestValue } from '@fettle/domain/assessment';
-import {
-  type ChallengeEntryRequest,
-  type ChallengeView,
-  getDefaultBoard,
-} from '@fettle/domain/social';
+import { type AssessmentResult, formatTestValue } from '@fettle/domain/assessment';
+import { type ChallengeView, getDefaultBoard } from '@fettle/domain/social';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useResultQueue } from '../../../hooks/social/useResultQueue.ts';
 import { useProfile } from '../../../hooks/useProfile.ts';
@@ -26,24 +22,24 @@ import {
 
 interface EntryReviewScreenProps {
   challenge: ChallengeView;
-  entry: ChallengeEntryRequest;
-  onChange: (entry: ChallengeEntryRequest) => void;
+  result: AssessmentResult;
 }
 
-export function EntryReviewScreen({
-  challenge,
-  entry,
-  onChange,
-}: EntryReviewScreenProps): ReactNode {
+export function EntryReviewScreen({ challenge, result }: EntryReviewScreenProps): ReactNode {
+  const { id, rawValue, cameraVerified, takenAt } = result;
+  const { units, sharesEntriesByDefault } = useProfile();
+  const [shared, setShared] = useState(sharesEntriesByDefault);
   const { enqueueResult } = useResultQueue();
   const { discardDialog, leaveScreen } = useUnsavedChangesGuard(true);
-  const formattedValue = formatTestValue(challenge.testCode, entry.value, useProfile().units);
+  const formattedValue = formatTestValue(challenge.testCode, rawValue, units);
 
   async function submitEntry(): Promise<void> {
+    const entry = { id, value: rawValue, cameraVerified, shared, recordedAt: takenAt };
     await enqueueResult({
-      id: entry.id,
+      id,
       label: `${formattedValue} in ${challenge.name}`,
       submission: { type: 'entry', challengeId: challenge.id, entry },
+      assessmentResult: result,
     });
     leaveScreen(() => router.dismissTo(`/challenges/${challenge.id}`));
   }
@@ -52,10 +48,7 @@ export function EntryReviewScreen({
     <DetailScreen
       title="Your entry"
       footer={
-        <Button
-          label={entry.shared ? 'Submit and share' : 'Submit privately'}
-          onPress={submitEntry}
-        />
+        <Button label={shared ? 'Submit and share' : 'Submit privately'} onPress={submitEntry} />
       }
     >
       <Card style={styles.result}>
@@ -66,21 +59,21 @@ export function EntryReviewScreen({
         <Text variant="figure" align="center">
           {formattedValue}
         </Text>
-        {entry.cameraVerified ? <CameraVerifiedPill /> : <Pill label="Typed in" icon="create" />}
+        {cameraVerified ? <CameraVerifiedPill /> : <Pill label="Typed in" icon="create" />}
       </Card>
       <ListCard>
         <SwitchRow
           title="Show in the rankings"
           description={
-            entry.shared
+            shared
               ? `Everyone in ${challenge.groupName} sees your name and this result.`
               : 'For now, only you can see this entry. You can share it later.'
           }
-          value={entry.shared}
-          onChange={(shared) => onChange({ ...entry, shared })}
+          value={shared}
+          onChange={setShared}
         />
       </ListCard>
-      {!entry.cameraVerified && getDefaultBoard(challenge.testCode) === 'verified' && (
+      {!cameraVerified && getDefaultBoard(challenge.testCode) === 'verified' && (
         <Notice message="A typed result ranks under “All entries”. Count with the camera to join the verified board." />
       )}
       {discardDialog}

@@ -23,7 +23,7 @@ import {
   EmptyState,
   FieldFrame,
 } from '../../ui/index.ts';
-import { returnToSocialTab } from '../navigation.ts';
+import { returnToSocialTab } from '../common/navigation.ts';
 import { DEFAULT_COMPETITION_TEST } from '../common/TestPicker.tsx';
 import { ChallengeTestField } from './ChallengeTestField.tsx';
 
@@ -66,7 +66,9 @@ function ChallengeForm({
 
   async function createChallenge(): Promise<void> {
     const request = { groupId, name, ...test, ...buildChallengePeriod(startDate, dayCount) };
-    const challenge = await runMutation((client) => client.createChallenge(request));
+    const challenge = await runMutation((client, cache) =>
+      client.createChallenge(request).then(cache.saveChallenge),
+    );
     navigateIfFocused(() => leaveScreen(() => router.replace(`/challenges/${challenge.id}`)));
   }
 

@@ -1,18 +1,10 @@
-import { formatTestValue } from '@fettle/domain/assessment';
-import { formatTimestamp } from '@fettle/domain/common';
 import type { ChallengeView } from '@fettle/domain/social';
 import type { ReactNode } from 'react';
-import { useOwnEntries } from '../../../hooks/social/useChallenges.ts';
-import { useSocialMutations } from '../../../hooks/social/useSocialMutations.ts';
-import { useToday } from '../../../hooks/useClock.ts';
-import { useProfile } from '../../../hooks/useProfile.ts';
+import { useOwnEntries } from '../../../hooks/social/useOwnEntries.ts';
 import { colors } from '../../../theme.ts';
-import { IconTile, ListCard, Sheet, Text } from '../../ui/index.ts';
+import { EmptyState, ListCard, Sheet, Text } from '../../ui/index.ts';
 import { StaleNotice } from '../common/QueryStates.tsx';
-import { SharingSwitchRow } from '../common/SharingSwitchRow.tsx';
-
-const VERIFIED_ICON = { name: 'shield-checkmark', color: colors.green } as const;
-const MANUAL_ICON = { name: 'create', color: colors.mutedText } as const;
+import { OwnEntryRow } from './OwnEntryRow.tsx';
 
 interface OwnEntriesSheetProps {
   challenge: ChallengeView;
@@ -20,29 +12,29 @@ interface OwnEntriesSheetProps {
 }
 
 export function OwnEntriesSheet({ challenge, onClose }: OwnEntriesSheetProps): ReactNode {
-  const { units } = useProfile();
-  const today = useToday();
-  const { runMutation } = useSocialMutations();
-  const entries = useOwnEntries(challenge.id);
+  const { query, entries, setEntrySharing, deleteEntry } = useOwnEntries(challenge.id);
   return (
     <Sheet title="Your entries" onClose={onClose}>
-      <StaleNotice query={entries} />
+      <StaleNotice query={query} />
       <Text color={colors.mutedText}>
         Switch an entry on to share it with {challenge.groupName}. Your best shared entry sets your
         rank.
       </Text>
-      <ListCard>
-        {entries.data?.map((entry) => (
-          <SharingSwitchRow
-            key={entry.id}
-            title={formatTestValue(challenge.testCode, entry.value, units)}
-            description={`${entry.cameraVerified ? 'Camera verified' : 'Typed in'} · ${formatTimestamp(entry.submittedAt, today)}`}
-            leading={<IconTile {...(entry.cameraVerified ? VERIFIED_ICON : MANUAL_ICON)} />}
-            value={entry.shared}
-            onChange={(shared) => runMutation((client) => client.setEntrySharing(entry, shared))}
-          />
-        ))}
-      </ListCard>
+      {entries.length === 0 ? (
+        <EmptyState icon="list" title="No entries" message="Close this to see the challenge." />
+      ) : (
+        <ListCard>
+          {entries.map((entry) => (
+            <OwnEntryRow
+              key={entry.id}
+              entry={entry}
+              testCode={challenge.testCode}
+              onShare={(shared) => setEntrySharing(entry.id, shared)}
+              onDelete={() => deleteEntry(entry.id)}
+            />
+          ))}
+        </ListCard>
+      )}
     </Sheet>
   );
 }

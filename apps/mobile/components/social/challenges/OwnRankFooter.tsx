@@ -1,6 +1,5 @@
 import { formatNumber } from '@fettle/domain/common';
 import type { RankingsPage } from '@fettle/domain/social';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../../theme.ts';
@@ -23,21 +22,21 @@ function OwnRank({ rankings: { ownRow, rowCount } }: { rankings: RankingsPage })
 }
 
 interface OwnRankFooterProps {
-  challengeId: string;
   rankings: RankingsPage | undefined;
-  canEnter: boolean;
+  /** Omit it if the member cannot enter. */
+  onEnter?: () => void;
 }
 
-export function OwnRankFooter({ challengeId, rankings, canEnter }: OwnRankFooterProps): ReactNode {
+export function OwnRankFooter({ rankings, onEnter }: OwnRankFooterProps): ReactNode {
   return (
     <Row style={styles.footer}>
       {rankings && <OwnRank rankings={rankings} />}
-      {canEnter && (
+      {onEnter && (
         <Button
           label={rankings?.ownRow ? 'Beat your result' : 'Take the test'}
           size="medium"
           flex={1}
-          onPress={() => router.navigate(`/challenges/${challengeId}/enter`)}
+          onPress={onEnter}
         />
       )}
     </Row>

@@ -16,7 +16,7 @@ export function RankRow({ row, testCode }: { row: RankingRow; testCode: TestCode
     <Row accessible style={[styles.row, isOwnRow && styles.ownRow]}>
       <Column align="center" style={styles.rank}>
         {row.rank === 1 ? (
-          <View role="img" aria-label="First place">
+          <View accessible role="img" aria-label="First place">
             <Icon name="trophy" size={17} color={colors.amber} />
           </View>
         ) : (

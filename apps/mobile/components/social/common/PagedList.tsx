@@ -1,7 +1,8 @@
 import type { ListPage } from '@fettle/domain/social';
 import type { ReactNode } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
-import { type PagedQuery, useSocialRefresh } from '../../../hooks/social/useSocialQuery.ts';
+import { useSocialCache } from '../../../hooks/social/useSocialCache.ts';
+import type { PagedQuery } from '../../../hooks/social/useSocialQuery.ts';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.ts';
 import { colors, radii, spacing } from '../../../theme.ts';
 import { Column, Divider, LoadingState } from '../../ui/index.ts';
@@ -25,13 +26,12 @@ export function PagedList<Page extends ListPage<unknown>>({
   footer,
   hasDividers = true,
 }: PagedListProps<Page>): ReactNode {
-  const refresh = useAsyncAction(useSocialRefresh());
+  const refresh = useAsyncAction(useSocialCache().refreshQueries);
   const items = query.data?.items ?? [];
   const edgePadding = hasDividers ? 0 : spacing.sm;
 
   return (
     <FlatList
-      tabIndex={0}
       data={items}
       keyExtractor={query.getItemId}
       renderItem={({ item, index }) => (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ApiError } from '../../../api/client.ts';
 import type { SocialQuery } from '../../../hooks/social/useSocialQuery.ts';
 import { DetailScreen, EmptyState } from '../../ui/index.ts';
-import { returnToSocialTab } from '../navigation.ts';
+import { returnToSocialTab } from './navigation.ts';
 import { QueryFallback } from './QueryStates.tsx';
 
 /** Returns the message for an id that is malformed, deleted or not accessible. */

@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 import { getTargetId, type QueuedResult } from '../../../api/result-queue.ts';
 import { useResultQueue } from '../../../hooks/social/useResultQueue.ts';
-import { Column, IconButton, Notice, Row } from '../../ui/index.ts';
+import { Notice } from '../../ui/index.ts';
+import { DismissibleNotice } from './DismissibleNotice.tsx';
+
+function describeRejection({ label, rejection, assessmentResult }: QueuedResult): string {
+  const message = `${label}. ${rejection}`;
+  return assessmentResult ? `${message} We’ve saved it with your results in Assess.` : message;
+}
 
 /** Lists the unsent results, or only those of the duel or challenge `targetId`. */
 export function QueuedResultNotices({ targetId }: { targetId?: string }): ReactNode {
@@ -21,22 +27,13 @@ export function QueuedResultNotices({ targetId }: { targetId?: string }): ReactN
           message={`${label}, waiting to be sent.`}
         />
       ))}
-      {rejectedResults.filter(matchesTarget).map(({ id, label, rejection }) => (
-        <Row key={id}>
-          <Column flex={1}>
-            <Notice
-              tone="error"
-              title="Your result didn’t count"
-              message={`${label}. ${rejection}`}
-            />
-          </Column>
-          <IconButton
-            icon="close"
-            label="Dismiss"
-            shape="circle"
-            onPress={() => dismissResult(id)}
-          />
-        </Row>
+      {rejectedResults.filter(matchesTarget).map((result) => (
+        <DismissibleNotice
+          key={result.id}
+          title="Your result didn’t count"
+          message={describeRejection(result)}
+          onDismiss={() => dismissResult(result.id)}
+        />
       ))}
     </>
   );

@@ -21,13 +21,15 @@ const STATUS_PILLS = {
   lost: { label: 'Lost' },
   draw: { label: 'Draw' },
   declined: { label: 'Declined' },
+  cancelled: { label: 'Cancelled' },
   expired: { label: 'Expired' },
 };
 
 function getPillKey(duel: DuelView): keyof typeof STATUS_PILLS {
   const step = getDuelStep(duel);
   if (step !== 'closed') return step;
-  return getDuelOutcome(duel) ?? (duel.status === 'declined' ? 'declined' : 'expired');
+  if (duel.status === 'declined') return duel.cancelledBy ? 'cancelled' : 'declined';
+  return getDuelOutcome(duel) ?? 'expired';
 }
 
 /** Returns the time left, the final score, or the date of a duel that closed without a score. */

@@ -69,7 +69,7 @@ function MemberTile({
         </Column>
       )}
       {isWinner && (
-        <View role="img" aria-label="Winner" style={styles.trophy}>
+        <View accessible role="img" aria-label="Winner" style={styles.trophy}>
           <Icon name="trophy" size={18} color={colors.amber} />
         </View>
       )}

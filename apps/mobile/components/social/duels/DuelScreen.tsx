@@ -1,5 +1,6 @@
 import { formatTimestamp } from '@fettle/domain/common';
 import {
+  canCancelDuel,
   describeDuel,
   type DuelView,
   formatTimeLeft,
@@ -7,8 +8,10 @@ import {
   isDuelActionRequired,
 } from '@fettle/domain/social';
 import type { ReactNode } from 'react';
+import { useTestExclusion } from '../../../hooks/social/useCompetitionTest.ts';
 import { useCurrentInstant } from '../../../hooks/social/useCurrentInstant.ts';
-import { type SocialQuery, useSocialRefresh } from '../../../hooks/social/useSocialQuery.ts';
+import { useSocialCache } from '../../../hooks/social/useSocialCache.ts';
+import type { SocialQuery } from '../../../hooks/social/useSocialQuery.ts';
 import { useToday } from '../../../hooks/useClock.ts';
 import { useProfile } from '../../../hooks/useProfile.ts';
 import { colors } from '../../../theme.ts';
@@ -16,6 +19,8 @@ import { Card, DetailScreen, IconTile, ListCard, ListRow, PageTitle } from '../.
 import { StaleNotice } from '../common/QueryStates.tsx';
 import { QueuedResultNotices } from '../common/QueuedResultNotices.tsx';
 import { TestSummaryRow } from '../common/TestSummaryRow.tsx';
+import { PersonButton } from '../people/PersonButton.tsx';
+import { CancelDuelButton } from './CancelDuelButton.tsx';
 import { ClosedDuelActions } from './ClosedDuelActions.tsx';
 import { DuelScoreboard } from './DuelScoreboard.tsx';
 import { OpenDuelActions } from './OpenDuelActions.tsx';
@@ -38,9 +43,16 @@ export function DuelScreen({ duel, query }: DuelScreenProps): ReactNode {
   const timeLeft = formatTimeLeft(duel.expiresAt, useCurrentInstant());
   const deadline = formatTimestamp(duel.expiresAt, useToday());
   const isOpen = getDuelStep(duel) !== 'closed';
-  const refreshQueries = useSocialRefresh();
+  const { refreshQueries } = useSocialCache();
+  // For a test that the member is not offered, `OpenDuelActions` has the cancel button.
+  const isCancelInFooter = useTestExclusion(duel) !== null && isDuelActionRequired(duel);
   return (
-    <DetailScreen title="Duel" footer={renderActions(duel)} onRefresh={refreshQueries}>
+    <DetailScreen
+      title="Duel"
+      headerAction={duel.rival && <PersonButton person={duel.rival} />}
+      footer={renderActions(duel)}
+      onRefresh={refreshQueries}
+    >
       <StaleNotice query={query} />
       <QueuedResultNotices targetId={duel.id} />
       <PageTitle title={headline} description={detail} />
@@ -52,7 +64,7 @@ export function DuelScreen({ duel, query }: DuelScreenProps): ReactNode {
         {isOpen && (
           <ListRow
             title={timeLeft}
-            description={`Results must arrive by ${deadline}`}
+            description={`Record by ${deadline}`}
             leading={<IconTile name="hourglass" color={colors.amber} size={44} />}
           />
         )}
@@ -62,6 +74,7 @@ export function DuelScreen({ duel, query }: DuelScreenProps): ReactNode {
           leading={<IconTile name="shield-checkmark" color={colors.green} size={44} />}
         />
       </ListCard>
+      {canCancelDuel(duel) && !isCancelInFooter && <CancelDuelButton duel={duel} />}
     </DetailScreen>
   );
 }

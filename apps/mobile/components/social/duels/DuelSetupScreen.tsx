@@ -1,10 +1,12 @@
 import { DUEL_DAY_COUNT, isCameraTest, type Person } from '@fettle/domain/social';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { useTestExclusion } from '../../../hooks/social/useCompetitionTest.ts';
 import { useDuelMutations } from '../../../hooks/social/useDuelMutations.ts';
 import { useFocusedNavigation } from '../../../hooks/social/useFocusedNavigation.ts';
 import { useAndroidBack } from '../../../hooks/useAndroidBack.ts';
 import { Avatar, Button, DetailScreen, PageTitle } from '../../ui/index.ts';
+import { ExclusionNotice } from '../common/ExclusionNotice.tsx';
 import { DEFAULT_COMPETITION_TEST, TestPicker, VariantPicker } from '../common/TestPicker.tsx';
 
 interface DuelSetupScreenProps {
@@ -16,6 +18,7 @@ export function DuelSetupScreen({ opponent, onBack }: DuelSetupScreenProps): Rea
   const { startDuel } = useDuelMutations();
   const navigateIfFocused = useFocusedNavigation();
   const [test, setTest] = useState(DEFAULT_COMPETITION_TEST);
+  const exclusion = useTestExclusion(test);
   useAndroidBack(onBack);
 
   async function sendChallenge(): Promise<void> {
@@ -27,7 +30,13 @@ export function DuelSetupScreen({ opponent, onBack }: DuelSetupScreenProps): Rea
     <DetailScreen
       title="New duel"
       onBack={onBack}
-      footer={<Button label="Send challenge" icon="flash" onPress={sendChallenge} />}
+      footer={
+        exclusion === null ? (
+          <Button label="Send challenge" icon="flash" onPress={sendChallenge} />
+        ) : (
+          <ExclusionNotice exclusion={exclusion} />
+        )
+      }
     >
       <PageTitle
         overline={`You vs ${opponent.displayName}`}

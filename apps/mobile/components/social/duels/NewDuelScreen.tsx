@@ -1,7 +1,7 @@
 import type { Person } from '@fettle/domain/social';
 import { type ReactNode, useState } from 'react';
 import { DetailScreen, PageTitle } from '../../ui/index.ts';
-import { FriendList } from '../friends/FriendList.tsx';
+import { FriendList } from '../people/FriendList.tsx';
 import { DuelSetupScreen } from './DuelSetupScreen.tsx';
 
 export function NewDuelScreen(): ReactNode {

@@ -1,40 +1,67 @@
+import { formatCount } from '@fettle/domain/common';
 import type { Friend } from '@fettle/domain/social';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useFriendCode } from '../../../hooks/social/useFriends.ts';
+import { useBlockedPeople, useFriendCode } from '../../../hooks/social/useFriends.ts';
 import { useSocialMutations } from '../../../hooks/social/useSocialMutations.ts';
-import { Button, DetailScreen, Row } from '../../ui/index.ts';
+import { colors } from '../../../theme.ts';
+import { Button, DetailScreen, IconTile, ListCard, ListRow, Row } from '../../ui/index.ts';
 import { CodeCard } from '../common/CodeCard.tsx';
 import { QueryScreen } from '../common/QueryScreen.tsx';
-import { RemovePersonButton } from '../common/RemovePersonButton.tsx';
 import { DuelSetupScreen } from '../duels/DuelSetupScreen.tsx';
-import { FriendList } from './FriendList.tsx';
+import { FriendList } from '../people/FriendList.tsx';
+import { PersonButton } from '../people/PersonButton.tsx';
+import type { PersonAction } from '../people/PersonSheet.tsx';
+
+function BlockedPeopleLink(): ReactNode {
+  const blockedCount = useBlockedPeople().data?.length ?? 0;
+  if (blockedCount === 0) return null;
+  return (
+    <ListCard>
+      <ListRow
+        title="Blocked people"
+        description={formatCount(blockedCount, 'person', 'people')}
+        leading={<IconTile name="ban" color={colors.mutedText} />}
+        onPress={() => router.navigate('/friends/blocked')}
+      />
+    </ListCard>
+  );
+}
 
 export function FriendsScreen(): ReactNode {
   const { runMutation } = useSocialMutations();
   const friendCode = useFriendCode();
   const [opponent, setOpponent] = useState<Friend | null>(null);
 
-  function renderCodeCard(code: string): ReactNode {
+  function renderHeader(code: string): ReactNode {
     return (
-      <CodeCard
-        label="Your friend code"
-        code={code}
-        invitation="Add me on Fettle for a duel. Open Social, then Friends, and enter this code"
-        onRenew={() => runMutation((client) => client.renewFriendCode())}
-      />
+      <>
+        <CodeCard
+          label="Your friend code"
+          code={code}
+          invitation="Add me on Fettle for a duel. Open Social, then Friends, and enter this code"
+          onRenew={() => runMutation((client) => client.renewFriendCode())}
+        />
+        <BlockedPeopleLink />
+      </>
     );
   }
 
   function renderActions(friend: Friend): ReactNode {
+    const removal: PersonAction = {
+      title: 'Remove friend',
+      description: 'They can add you again with your code',
+      icon: 'person-remove',
+      dialog: {
+        title: `Remove ${friend.displayName}?`,
+        message: 'You can’t start new duels with each other unless you share a group.',
+        confirmLabel: 'Remove',
+      },
+      onConfirm: () => runMutation((client) => client.removeFriend(friend.userId)),
+    };
     return (
       <Row gap={0}>
-        {friend.isAddedByCode && (
-          <RemovePersonButton
-            person={friend}
-            warning="You can’t start new duels with each other unless you share a group. To stop them adding you again, make a new code."
-            onRemove={() => runMutation((client) => client.removeFriend(friend.userId))}
-          />
-        )}
+        <PersonButton person={friend} actions={friend.isAddedByCode ? [removal] : []} />
         <Button
           label="Duel"
           aria-label={`Duel ${friend.displayName}`}
@@ -51,7 +78,7 @@ export function FriendsScreen(): ReactNode {
     <QueryScreen title="Friends" query={friendCode}>
       {({ code }) => (
         <DetailScreen title="Friends" isScrollable={false}>
-          <FriendList header={renderCodeCard(code)} renderAction={renderActions} />
+          <FriendList header={renderHeader(code)} renderAction={renderActions} />
         </DetailScreen>
       )}
     </QueryScreen>

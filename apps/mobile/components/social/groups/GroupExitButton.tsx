@@ -4,7 +4,7 @@ import type { SocialClient } from '../../../api/social-client.ts';
 import { useSocialMutations } from '../../../hooks/social/useSocialMutations.ts';
 import { useUserSession } from '../../../providers/auth-context.ts';
 import { Button, ConfirmDialog } from '../../ui/index.ts';
-import { returnToSocialTab } from '../navigation.ts';
+import { returnToSocialTab } from '../common/navigation.ts';
 
 const CLOSE_WARNING =
   'This removes every member and deletes all challenges and rankings. It can’t be undone.';

@@ -18,6 +18,7 @@ import {
 import { ChallengeRow } from '../challenges/ChallengeRow.tsx';
 import { CodeCard } from '../common/CodeCard.tsx';
 import { PagedList } from '../common/PagedList.tsx';
+import { ReportButton } from '../common/ReportButton.tsx';
 import { GroupExitButton } from './GroupExitButton.tsx';
 import { GroupIcon } from './GroupIcon.tsx';
 
@@ -41,7 +42,9 @@ function GroupHeader({ group }: { group: GroupView }): ReactNode {
           label="Invite code"
           code={inviteCode}
           invitation={`Join ${name} on Fettle. Open Social, tap “Join with code” and enter this code`}
-          onRenew={() => runMutation((client) => client.renewInviteCode(id))}
+          onRenew={() =>
+            runMutation((client, cache) => client.renewInviteCode(id).then(cache.saveGroup))
+          }
         />
       )}
       <ListCard>
@@ -69,7 +72,11 @@ export function GroupScreen({ group }: { group: GroupView }): ReactNode {
     ? 'Start one to give your members something to aim for.'
     : `When ${group.ownerName} starts one, you’ll find it here.`;
   return (
-    <DetailScreen title="Group" isScrollable={false}>
+    <DetailScreen
+      title="Group"
+      headerAction={!group.isOwner && <ReportButton subjectType="group" subjectId={group.id} />}
+      isScrollable={false}
+    >
       <PagedList
         query={challenges}
         header={<GroupHeader group={group} />}

@@ -9,7 +9,9 @@ export function JoinGroupScreen(): ReactNode {
   const navigateIfFocused = useFocusedNavigation();
 
   async function joinGroup(code: string): Promise<void> {
-    const group = await runSyncedMutation((client) => client.joinGroup(code));
+    const group = await runSyncedMutation((client, cache) =>
+      client.joinGroup(code).then(cache.saveGroup),
+    );
     navigateIfFocused(() => router.replace(`/groups/${group.id}`));
   }
 

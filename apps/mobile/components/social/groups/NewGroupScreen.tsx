@@ -1,9 +1,11 @@
-import { groupRequestSchema } from '@fettle/domain/social';
+import { groupNameSchema } from '@fettle/domain/social';
 import { useStore } from '@tanstack/react-form';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useFocusedNavigation } from '../../../hooks/social/useFocusedNavigation.ts';
 import { useSocialMutations } from '../../../hooks/social/useSocialMutations.ts';
+import { useServices } from '../../../providers/services-context.ts';
+import { describeError } from '../../../providers/toast-context.ts';
 import { colors } from '../../../theme.ts';
 import { useAppForm, useUnsavedChangesGuard } from '../../form/index.ts';
 import {
@@ -18,17 +20,29 @@ import {
 export function NewGroupScreen(): ReactNode {
   const { runSyncedMutation } = useSocialMutations();
   const navigateIfFocused = useFocusedNavigation();
+  const { generateId } = useServices();
+  const [groupId, setGroupId] = useState(generateId);
+  const [requestError, setRequestError] = useState<string>();
   const form = useAppForm({
     defaultValues: { name: '' },
     canSubmitWhenInvalid: true,
-    validators: { onChange: groupRequestSchema },
-    onSubmit: ({ value }) => createGroup(value.name),
+    listeners: { onChange: resetRequest },
+    onSubmit: ({ value }) =>
+      createGroup(value.name).catch((error: unknown) => setRequestError(describeError(error))),
   });
   const isEdited = useStore(form.store, (state) => !state.isDefaultValue);
   const { discardDialog, leaveScreen } = useUnsavedChangesGuard(isEdited);
 
+  /** A retry keeps its id, and another name gets a new one. */
+  function resetRequest(): void {
+    setGroupId(generateId());
+    setRequestError(undefined);
+  }
+
   async function createGroup(name: string): Promise<void> {
-    const group = await runSyncedMutation((client) => client.createGroup(name));
+    const group = await runSyncedMutation((client, cache) =>
+      client.createGroup(name, groupId).then(cache.saveGroup),
+    );
     navigateIfFocused(() => leaveScreen(() => router.replace(`/groups/${group.id}`)));
   }
 
@@ -40,8 +54,15 @@ export function NewGroupScreen(): ReactNode {
   return (
     <DetailScreen title="New group" footer={footer}>
       <PageTitle title="Name your group" description="Your gym, class or team." />
-      <form.AppField name="name">
-        {(field) => <field.TextField label="Group name" autoCapitalize="words" autoFocus />}
+      <form.AppField name="name" validators={{ onChange: groupNameSchema }}>
+        {(field) => (
+          <field.TextField
+            label="Group name"
+            error={requestError}
+            autoCapitalize="words"
+            autoFocus
+          />
+        )}
       </form.AppField>
       <SectionHeader title="What comes next" />
       <ListCard>

@@ -3,6 +3,7 @@ import type { Profile } from '@fettle/domain/profile';
 import type {
   Challenge,
   ChallengeEntry,
+  ChallengeEntryKey,
   ChallengeView,
   Duel,
   DuelWithNames,
@@ -10,6 +11,8 @@ import type {
   Group,
   GroupMember,
   GroupMembership,
+  GroupNotice,
+  GroupRemoval,
   GroupSummary,
   Person,
   RankingCriteria,
@@ -36,6 +39,18 @@ export interface GroupStore {
   insertMembership: (membership: GroupMembership) => Promise<void>;
   /** Also deletes the member's entries and shares in the group. */
   deleteMembership: (groupId: string, userId: string) => Promise<void>;
+  listRemovals: (userId: string) => Promise<GroupRemoval[]>;
+  insertRemoval: (removal: GroupRemoval) => Promise<void>;
+  deleteRemovals: (groupId: string) => Promise<void>;
+}
+
+export interface NoticeStore {
+  /** Newest first. */
+  listNotices: (userId: string) => Promise<GroupNotice[]>;
+  insertNotice: (notice: GroupNotice) => Promise<void>;
+  /** Inserts `notice` for each member of `groupId` except `notice.trainerId`. */
+  broadcastNotice: (groupId: string, notice: Omit<GroupNotice, 'userId'>) => Promise<void>;
+  deleteNotice: (userId: string, noticeId: string) => Promise<void>;
 }
 
 export interface RankingQuery extends RankingCriteria, RowRange {
@@ -60,6 +75,7 @@ export interface ChallengeStore {
   /** Newest first. Without `challengeId`, the entries in all challenges. */
   listEntries: (userId: string, challengeId?: string) => Promise<ChallengeEntry[]>;
   saveEntry: (entry: ChallengeEntry) => Promise<void>;
+  deleteEntry: (key: ChallengeEntryKey) => Promise<void>;
   /** A range of the rows that `rankChallengeEntries` defines. */
   getRanking: (query: RankingQuery) => Promise<Ranking>;
 }
@@ -70,6 +86,10 @@ export interface ResultShareStore {
   listShares: (userId: string, resultId?: string) => Promise<ResultShare[]>;
   /** Newest first. */
   listSharedResults: (filter: SharedResultFilter, range: RowRange) => Promise<SharedResult[]>;
+  /** The members who share a result with `groupId`. `search` is as in `listMembers`. */
+  listSharingMembers: (groupId: string, search: string, range: RowRange) => Promise<Person[]>;
+  /** The newest shared result for each of `userIds`, test and variant. Newest first. */
+  listLatestResults: (groupId: string, userIds: string[]) => Promise<SharedResult[]>;
   saveShare: (share: ResultShare) => Promise<void>;
   deleteShare: (share: ResultShare) => Promise<void>;
 }
@@ -80,11 +100,22 @@ export interface FriendStore {
   saveFriendCode: (userId: string, code: string) => Promise<void>;
   /** Whether `friendId` was added by code or is another member of a group of `userId`. */
   isFriend: (userId: string, friendId: string) => Promise<boolean>;
-  /** Friends added by code come first. `search` is as in `listMembers`. */
+  /**
+   * Friends added by code come first, and a block by either person excludes a friend. `search` is
+   * as in `listMembers`.
+   */
   listFriends: (userId: string, search: string, range: RowRange) => Promise<Friend[]>;
   listAddedFriends: (userId: string) => Promise<Person[]>;
   insertFriendship: (userId: string, friendId: string) => Promise<void>;
   deleteFriendship: (userId: string, friendId: string) => Promise<void>;
+}
+
+export interface BlockStore {
+  /** By name. */
+  listBlockedPeople: (userId: string) => Promise<Person[]>;
+  hasBlock: (userId: string, blockedId: string) => Promise<boolean>;
+  insertBlock: (userId: string, blockedId: string) => Promise<void>;
+  deleteBlock: (userId: string, blockedId: string) => Promise<void>;
 }
 
 export interface DuelStore {
@@ -96,9 +127,18 @@ export interface DuelStore {
 
 /** The persistence of the social routes. It applies no authorization rule. */
 export interface SocialStore
-  extends GroupStore, ChallengeStore, ResultShareStore, FriendStore, DuelStore {
+  extends
+    GroupStore,
+    NoticeStore,
+    ChallengeStore,
+    ResultShareStore,
+    FriendStore,
+    BlockStore,
+    DuelStore {
   /** `undefined` before the profile is synced and after the account is deleted. */
   findProfile: (userId: string) => Promise<SocialProfile | undefined>;
+  /** Those of `userIds` whose account exists and is not deleted. */
+  listActiveUserIds: (userIds: string[]) => Promise<string[]>;
   /** Transactions that have one of `lockIds` in common run one after the other. */
   runTransaction: <Result>(
     lockIds: string[],

@@ -5,7 +5,7 @@ import {
   getFitnessTest,
 } from '@fettle/domain/assessment';
 import { formatRelativeDate, toLocalDate, type UnitSystem } from '@fettle/domain/common';
-import type { SharedResult } from '@fettle/domain/social';
+import { getResultTrend, type SharedResult } from '@fettle/domain/social';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSocialMutations } from '../../../hooks/social/useSocialMutations.ts';
@@ -41,12 +41,11 @@ function UnshareButton({ groupId, result }: SharedResultRowProps): ReactNode {
   return <Button label="Unshare" variant="outlined" size="small" onPress={unshareResult} />;
 }
 
-/** Formats `, up from 13`. Returns an empty string for a first or an unchanged value. */
-function describeChange(
-  { testCode, rawValue, previousValue }: SharedResult,
-  unitSystem: UnitSystem,
-): string {
-  if (previousValue === null || previousValue === rawValue) return '';
+/** Formats `, up from 13` or `, about the same`. Returns an empty string for a first value. */
+function describeChange(result: SharedResult, unitSystem: UnitSystem): string {
+  const { testCode, rawValue, previousValue } = result;
+  if (previousValue === null) return '';
+  if (getResultTrend(result) === 'same') return ', about the same';
   const direction = rawValue > previousValue ? 'up' : 'down';
   return `, ${direction} from ${formatTestNumber(testCode, previousValue, unitSystem)}`;
 }

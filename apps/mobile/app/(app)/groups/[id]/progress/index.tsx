@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { QueryScreen } from '../../../../components/social/common/QueryScreen.tsx';
-import { SharedProgressScreen } from '../../../../components/social/groups/SharedProgressScreen.tsx';
-import { useGroup } from '../../../../hooks/social/useGroups.ts';
+import { QueryScreen } from '../../../../../components/social/common/QueryScreen.tsx';
+import { SharedProgressScreen } from '../../../../../components/social/progress/SharedProgressScreen.tsx';
+import { useGroup } from '../../../../../hooks/social/useGroups.ts';
 
 export default function SharedProgressRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,0 +1,1 @@
+export { BlockedPeopleScreen as default } from '../../../components/social/people/BlockedPeopleScreen.tsx';

@@ -1,5 +1,0 @@
-import { router } from 'expo-router';
-
-export function returnToSocialTab(): void {
-  router.dismissTo('/social');
-}
