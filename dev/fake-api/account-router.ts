@@ -17,7 +17,7 @@ function findOrCreateUser(state: FakeApiState, email: string, birthDate?: LocalD
   if (existingUser) return existingUser;
   requireAdult(birthDate, state.clock);
   const account = { id: crypto.randomUUID(), email, birthDate };
-  const user = { account, isDeleted: false, syncLog: new FakeSyncLog() };
+  const user = { account, isDeleted: false, syncLog: new FakeSyncLog(state.clock) };
   state.usersById.set(account.id, user);
   return user;
 }

@@ -29,11 +29,11 @@ export function createFakeBackend(): FakeBackend {
   const app = new Hono();
   app.get('/sync', zValidator('query', pullQuerySchema, rejectInvalidInput), (context) => {
     const { syncLog } = authenticateUser(state, context);
-    return context.json(syncLog.pullChanges(context.req.valid('query').cursor));
+    return context.json(syncLog.pullChanges(context.req.valid('query')));
   });
   app.put('/sync', zValidator('json', pushRequestSchema, rejectInvalidInput), async (context) => {
     const { syncLog } = authenticateUser(state, context);
-    return context.json(await syncLog.pushChanges(context.req.valid('json').changes));
+    return context.json(await syncLog.pushChanges(context.req.valid('json')));
   });
   app.get('/operator', (context) => context.json(DEV_OPERATOR));
   app.route('/', createFakeAccountRouter(state));

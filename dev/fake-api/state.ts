@@ -19,7 +19,7 @@ export interface FakeApiState {
 }
 
 export function issueCredentials(state: FakeApiState, user: FakeUser): Credentials {
-  if (user.isDeleted) throw createAccountDeletedError();
+  if (user.isDeleted) throw createAccountDeletedError(user.account.id);
   const token = crypto.randomUUID();
   state.usersByToken.set(token, user);
   return { token, account: user.account };
@@ -32,6 +32,6 @@ export function getBearerToken(context: Context): string {
 export function authenticateUser(state: FakeApiState, context: Context): FakeUser {
   const user = state.usersByToken.get(getBearerToken(context));
   if (!user) throw createUnauthorizedError();
-  if (user.isDeleted) throw createAccountDeletedError();
+  if (user.isDeleted) throw createAccountDeletedError(user.account.id);
   return user;
 }

@@ -1,10 +1,14 @@
+import { createHistoryDivergedError } from '@fettle/api/sync/errors';
+import type { Clock } from '@fettle/domain/common';
 import {
   type Change,
   type CollectionName,
   findParent,
   mergeBatch,
   PULL_PAGE_VERSION_COUNT,
+  type PullQuery,
   type PullResponse,
+  type PushRequest,
   type PushResponse,
   type RecordOf,
   type SyncState,
@@ -17,7 +21,23 @@ const PROFILE_KEY = 'profile';
 export class FakeSyncLog {
   readonly state: SyncState = { profile: null, records: new Map() };
   private readonly versionsByKey = new Map<string, number>();
+  private readonly commitIds: string[] = [];
+  private readonly clock: Clock;
   private latestVersion = 0;
+
+  constructor(clock: Clock) {
+    this.clock = clock;
+  }
+
+  /** Returns a copy that later pushes do not change. */
+  createBackup(): FakeSyncLog {
+    return Object.assign(new FakeSyncLog(this.clock), {
+      state: { ...this.state, records: new Map(this.state.records) },
+      versionsByKey: new Map(this.versionsByKey),
+      commitIds: [...this.commitIds],
+      latestVersion: this.latestVersion,
+    });
+  }
 
   listRecords<Name extends CollectionName>(collection: Name): RecordOf<Name>[] {
     return [...this.state.records.values()].flatMap((change) =>
@@ -27,8 +47,12 @@ export class FakeSyncLog {
     );
   }
 
-  async pushChanges(inputs: unknown[]): Promise<PushResponse> {
-    const { writes, rejections } = await mergeBatch(inputs, async () => this.state);
+  async pushChanges({ changes, cursor, commitId }: PushRequest): Promise<PushResponse> {
+    this.requireKnownCommit(commitId);
+    if (cursor !== undefined && cursor > this.latestVersion) throw createHistoryDivergedError();
+
+    const currentTime = this.clock.getCurrentTime().toISOString();
+    const { writes, rejections } = await mergeBatch(changes, async () => this.state, currentTime);
     for (const [key, change] of writes.records) {
       this.state.records.set(key, change);
       this.versionsByKey.set(key, ++this.latestVersion);
@@ -40,10 +64,13 @@ export class FakeSyncLog {
       this.state.profile = writes.profile;
       this.versionsByKey.set(PROFILE_KEY, ++this.latestVersion);
     }
-    return { rejections };
+    this.commitIds.push(crypto.randomUUID());
+    const page = cursor === undefined ? undefined : this.pullChanges({ cursor });
+    return { rejections, commitId: this.commitIds.at(-1), page };
   }
 
-  pullChanges(cursor: number): PullResponse {
+  pullChanges({ cursor, commitId }: PullQuery): PullResponse {
+    this.requireKnownCommit(commitId);
     const startCursor = cursor > this.latestVersion ? 0 : cursor;
     const endCursor = Math.min(this.latestVersion, startCursor + PULL_PAGE_VERSION_COUNT);
     const changes: Change[] = [];
@@ -51,7 +78,12 @@ export class FakeSyncLog {
       const change = version > startCursor && version <= endCursor ? this.findChange(key) : null;
       if (change) changes.push(change);
     }
-    return { changes, cursor: endCursor, hasMore: endCursor < this.latestVersion };
+    const hasMore = endCursor < this.latestVersion;
+    return { changes, cursor: endCursor, hasMore, commitId: this.commitIds.at(-1) };
+  }
+
+  private requireKnownCommit(commitId: string | undefined): void {
+    if (commitId && !this.commitIds.includes(commitId)) throw createHistoryDivergedError();
   }
 
   private findChange(key: string): Change | null {

@@ -7,8 +7,8 @@ import { buildSetLog, buildTrainingSession } from '../support/records/workout.ts
 import { pullPage, pullProfile, pullRecordChanges, pushChanges } from '../support/sync-requests.ts';
 import { createUser } from '../support/users.ts';
 
-const EARLIER = '2900-01-01T10:00:00.000Z';
-const LATER = '2900-01-01T11:00:00.000Z';
+const EARLIER = '2020-01-01T10:00:00.000Z';
+const LATER = '2020-01-01T11:00:00.000Z';
 
 describe.each(await setUpBothBackends())('$name', ({ backend }) => {
   let user: SignedInUser;
@@ -115,12 +115,15 @@ describe.each(await setUpBothBackends())('$name', ({ backend }) => {
   });
 
   test('profile conflicts are resolved per field', async () => {
-    await pushChanges(user, { type: 'profile', fields: { weightKg: 75 }, updatedAt: LATER });
+    const earlierTime = backend.clock.getCurrentTime().toISOString();
+    backend.clock.advanceTime(1000);
+    const laterTime = backend.clock.getCurrentTime().toISOString();
+    await pushChanges(user, { type: 'profile', fields: { weightKg: 75 }, updatedAt: laterTime });
 
     await pushChanges(user, {
       type: 'profile',
       fields: { weightKg: 90, goalPath: 'sport' },
-      updatedAt: EARLIER,
+      updatedAt: earlierTime,
     });
 
     expect(await pullProfile(user)).toMatchObject({ weightKg: 75, goalPath: 'sport' });

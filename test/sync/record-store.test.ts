@@ -56,13 +56,14 @@ test('deleting a session deletes its set logs', async () => {
 });
 
 test('an edit gets a later updatedAt although the clock is behind the stored version', async () => {
-  const setLog = buildSetLog({ updatedAt: '2900-01-01T00:00:00.000Z' });
-  const [{ store }] = await createClientPair({ changes: [createUpsert('setLogs', setLog)] });
+  const setLog = buildSetLog({ updatedAt: '2020-01-01T00:00:00.000Z' });
+  const [{ store, clock }] = await createClientPair({ changes: [createUpsert('setLogs', setLog)] });
+  clock.advanceTime(-Date.now());
 
   await store.saveRecord('setLogs', { ...setLog, reps: 9 });
 
   expect(await store.loadRecords('setLogs')).toMatchObject([
-    { updatedAt: '2900-01-01T00:00:00.001Z' },
+    { updatedAt: '2020-01-01T00:00:00.001Z' },
   ]);
 });
 

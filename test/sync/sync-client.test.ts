@@ -32,7 +32,7 @@ test.each(NETWORK_FAULTS)('the queue is kept after the fault %s', async (fault) 
   expect(client.syncStore.countPendingChanges()).toBe(1);
 });
 
-test('a week offline with 4 workouts and 28 meals syncs in two requests', async () => {
+test('a week offline with 4 workouts and 28 meals syncs in one request', async () => {
   const [{ store, syncClient, network }] = await createClientPair();
   for (let index = 0; index < 4; index++)
     await store.saveRecord('trainingSessions', buildTrainingSession());
@@ -41,7 +41,7 @@ test('a week offline with 4 workouts and 28 meals syncs in two requests', async 
 
   await syncClient.runSync();
 
-  expect(network.requestCount).toBe(2);
+  expect(network.requestCount).toBe(1);
 });
 
 test('a queue that exceeds the body limit of a proxy is sent in several requests', async () => {
@@ -168,4 +168,51 @@ test('a failed sync is retried after 2, 4 and 8 seconds', async () => {
   await vi.advanceTimersByTimeAsync(14_000);
 
   expect(network.requestCount).toBe(4);
+});
+
+/** Logs a workout with three minutes for each set, while the sync scheduler runs. */
+async function logTimedWorkout(setCount: number) {
+  const [client] = await createClientPair();
+  const session = buildTrainingSession();
+  vi.useFakeTimers();
+  await client.store.saveRecord('trainingSessions', session);
+  onTestFinished(client.syncClient.startScheduling());
+  for (let index = 0; index < setCount; index++) {
+    await vi.advanceTimersByTimeAsync(180_000);
+    await client.store.saveRecord('setLogs', buildSetLog({ sessionId: session.id }));
+  }
+
+  async function finishWorkout() {
+    await client.store.saveRecord('trainingSessions', {
+      ...session,
+      status: 'done',
+      finishedAt: TEST_INSTANT,
+    });
+    await vi.advanceTimersByTimeAsync(1000);
+  }
+  return { ...client, finishWorkout };
+}
+
+test('a workout of 21 sets makes four requests', async () => {
+  const { network, finishWorkout } = await logTimedWorkout(21);
+
+  await finishWorkout();
+
+  expect(network.requestCount).toBe(4);
+});
+
+test('finishing a workout syncs its sets after one second', async () => {
+  const { syncStore, finishWorkout } = await logTimedWorkout(2);
+
+  await finishWorkout();
+
+  expect(syncStore.countPendingChanges()).toBe(0);
+});
+
+test('the sets of a workout in progress sync after 20 minutes', async () => {
+  const { syncStore } = await logTimedWorkout(1);
+
+  await vi.advanceTimersByTimeAsync(20 * 60_000);
+
+  expect(syncStore.countPendingChanges()).toBe(0);
 });

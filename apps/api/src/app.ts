@@ -1,6 +1,5 @@
 import { users } from '@fettle/db';
 import { Hono } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
 import { compress } from 'hono/compress';
 import { secureHeaders } from 'hono/secure-headers';
 import { createAccountRouter } from './account/router.ts';
@@ -11,12 +10,11 @@ import { createAccountGuard } from './auth/guard.ts';
 import { createPasskeyRouter } from './auth/passkey-router.ts';
 import { createAuthRouter } from './auth/router.ts';
 import type { AppDependencies } from './dependencies.ts';
-import { createErrorHandler, RequestError } from './http/errors.ts';
+import { limitBodySize } from './http/body-limit.ts';
+import { createErrorHandler } from './http/errors.ts';
 import { createSocialRouter } from './social/router.ts';
 import { createSyncRouter } from './sync/router.ts';
 import { createWebRouter } from './web/router.ts';
-
-const MAX_BODY_BYTES = 4 * 1024 * 1024;
 
 const CONTENT_SECURITY_POLICY = {
   defaultSrc: ["'none'"],
@@ -38,19 +36,13 @@ export function createApp(dependencies: AppDependencies): Hono {
     await next();
   });
   app.use(compress());
-  app.use(
-    bodyLimit({
-      maxSize: MAX_BODY_BYTES,
-      onError: () => {
-        throw new RequestError(413, 'body_too_large', `The body exceeds ${MAX_BODY_BYTES} bytes.`);
-      },
-    }),
-  );
+  // This router limits the body itself, after it has admitted the request.
+  app.route('/sync', createSyncRouter(dependencies, requireAccount));
+  app.use(limitBodySize);
   app.route('/auth', createAuthRouter(dependencies, auth));
   app.route('/auth/passkey', createPasskeyRouter(dependencies, auth, requireAccount));
   app.route('/.well-known', createAppAssociationRouter(dependencies.appIdentity));
   app.route('/account', createAccountRouter(dependencies, requireAccount));
-  app.route('/sync', createSyncRouter(dependencies, requireAccount));
   app.route('/ai', createAiRouter(dependencies, requireAccount));
   app.route('/', createSocialRouter(dependencies, requireAccount));
   app.route('/', createWebRouter(dependencies, auth));

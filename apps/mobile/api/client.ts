@@ -8,12 +8,19 @@ export class ApiError extends Error {
   readonly status: number | null;
   /** The API's error code, `timeout` or `unreachable`. */
   readonly code: string;
+  /** The deleted account, if `code` is `account_deleted` and it has not been erased yet. */
+  readonly accountId: string | undefined;
 
-  constructor(status: number | null, { code, message }: ErrorResponse) {
+  constructor(status: number | null, { code, message, accountId }: ErrorResponse) {
     super(message);
     this.status = status;
     this.code = code;
+    this.accountId = accountId;
   }
+}
+
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
 }
 
 export type Fetch = (url: string, init: RequestInit) => Promise<Response>;

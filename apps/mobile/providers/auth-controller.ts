@@ -1,8 +1,9 @@
 import type { Account, Credentials } from '@fettle/domain/auth';
-import { ACCOUNT_KEY, type KeyValueStore } from '../storage/key-value-store.ts';
+import { ApiError } from '../api/client.ts';
+import { ACCOUNT_KEY } from '../storage/key-value-store.ts';
 import { Observable } from '../storage/observable.ts';
-import { CHECKPOINT_KEY } from '../storage/replica.ts';
-import { UserStorage } from '../storage/user-storage.ts';
+import { eraseRetainedData, eraseUserData, retainUserData } from '../storage/retained-accounts.ts';
+import { parseJson } from '../storage/user-storage.ts';
 import type { AppServices } from './services/app-services.ts';
 import { openUserSession, type UserSession } from './user-session.ts';
 
@@ -14,13 +15,6 @@ export type AuthState =
   | { status: 'unreadable' }
   | { status: 'signedOut'; reason: SignOutReason | null }
   | { status: 'signedIn'; userSession: UserSession };
-
-async function eraseUserData(keyValueStore: KeyValueStore, userId: string): Promise<void> {
-  const storage = new UserStorage(keyValueStore, userId);
-  // Without its checkpoint, a partly erased replica is downloaded again in full.
-  await storage.removeKeys([CHECKPOINT_KEY]);
-  await storage.removeKeys(await storage.listKeys());
-}
 
 /** Opens and closes the `UserSession`, and persists its credentials. */
 export class AuthController extends Observable {
@@ -49,12 +43,23 @@ export class AuthController extends Observable {
 
   async signIn(credentials: Credentials): Promise<void> {
     const { keyValueStore, tokenStore } = this.services;
+    await eraseRetainedData(keyValueStore, credentials.account.email, credentials.account.id);
     // The iOS keychain survives a reinstall. Removing its token first ensures that an interrupted
     // sign-in cannot pair it with another account.
     await tokenStore.removeToken();
     await keyValueStore.setItem(ACCOUNT_KEY, JSON.stringify(credentials.account));
     await tokenStore.writeToken(credentials.token);
     await this.openSession(credentials);
+  }
+
+  /** Erases the data that an expired token left, if the sign-in `error` shows a deleted account. */
+  async eraseDeletedAccount(error: unknown, email?: string): Promise<void> {
+    if (!(error instanceof ApiError)) return;
+    const { keyValueStore } = this.services;
+    if (error.accountId) await eraseUserData(keyValueStore, error.accountId);
+    // The server asks for a birth date only if `email` has no account.
+    const hasNoAccount = ['account_deleted', 'birth_date_required'].includes(error.code);
+    if (email && hasNoAccount) await eraseRetainedData(keyValueStore, email);
   }
 
   async signOut(reason: SignOutReason): Promise<void> {
@@ -66,7 +71,8 @@ export class AuthController extends Observable {
 
     // Sign-out works offline. A token that is not revoked here expires unused.
     if (reason === 'requested') api.sendRequest('POST', '/auth/sign-out').catch(() => undefined);
-    if (reason !== 'expired') await eraseUserData(keyValueStore, account.id);
+    if (reason === 'expired') await retainUserData(keyValueStore, account);
+    else await eraseUserData(keyValueStore, account.id);
     await tokenStore.removeToken();
     await keyValueStore.multiRemove([ACCOUNT_KEY]);
     await notifications.cancelAllNotifications();
@@ -77,8 +83,9 @@ export class AuthController extends Observable {
       this.services.tokenStore.readToken(),
       this.services.keyValueStore.multiGet([ACCOUNT_KEY]),
     ]);
-    const accountJson = accountEntry?.[1];
-    return token && accountJson ? { token, account: JSON.parse(accountJson) as Account } : null;
+    // A damaged account leads to sign-in, which writes it again.
+    const account = parseJson(accountEntry?.[1] ?? '') as Account | undefined;
+    return token && account?.id ? { token, account } : null;
   }
 
   private async openSession(credentials: Credentials): Promise<void> {

@@ -1,3 +1,4 @@
+import { sumValues } from '@fettle/domain/common';
 import { type Change, MAX_PUSH_CHANGE_COUNT } from '@fettle/domain/sync';
 import type { UserStorage } from './user-storage.ts';
 
@@ -10,6 +11,14 @@ const MAX_BATCH_JSON_LENGTH = 300_000;
 export interface Batch {
   entryKeys: string[];
   changes: Change[];
+}
+
+function isEntry(value: (Partial<Change> | null)[] | null): boolean {
+  return Array.isArray(value) && value.every((change) => typeof change?.type === 'string');
+}
+
+function fitsInRequest(changeCount: number, jsonLength: number): boolean {
+  return changeCount <= MAX_PUSH_CHANGE_COUNT && jsonLength <= MAX_BATCH_JSON_LENGTH;
 }
 
 /**
@@ -25,9 +34,15 @@ export class ChangeQueue {
     this.storage = storage;
   }
 
-  async loadEntries(storedKeys: readonly string[]): Promise<void> {
+  async loadEntries(
+    storedKeys: readonly string[],
+    onUnreadable: () => Promise<void>,
+  ): Promise<void> {
     const entryKeys = storedKeys.filter((key) => key.startsWith(ENTRY_KEY_PREFIX)).sort();
-    const values = await this.storage.readValues<Change[]>(entryKeys);
+    const values = await this.storage.readValues<Change[]>(entryKeys, {
+      isValid: isEntry,
+      onUnreadable,
+    });
     for (const key of entryKeys) {
       const changes = values.get(key);
       if (changes) this.entries.set(key, changes);
@@ -37,6 +52,31 @@ export class ChangeQueue {
 
   listChanges(): Change[] {
     return [...this.entries.values()].flat();
+  }
+
+  countChanges(): number {
+    return sumValues([...this.entries.values()], (changes) => changes.length);
+  }
+
+  hasOnly(predicate: (change: Change) => boolean): boolean {
+    return [...this.entries.values()].every((changes) => changes.every(predicate));
+  }
+
+  /** Appends any number of `changes`, as several entries if they do not fit in one request. */
+  async appendChanges(changes: readonly Change[]): Promise<void> {
+    let entry: Change[] = [];
+    let jsonLength = 0;
+    for (const change of changes) {
+      const changeLength = JSON.stringify(change).length;
+      if (!fitsInRequest(entry.length + 1, jsonLength + changeLength)) {
+        await this.appendEntry(entry);
+        entry = [];
+        jsonLength = 0;
+      }
+      entry.push(change);
+      jsonLength += changeLength;
+    }
+    if (entry.length > 0) await this.appendEntry(entry);
   }
 
   async appendEntry(changes: Change[]): Promise<void> {
@@ -57,8 +97,7 @@ export class ChangeQueue {
     for (const [key, changes] of this.entries) {
       jsonLength += JSON.stringify(changes).length;
       const changeCount = batch.changes.length + changes.length;
-      const isOverLimit = changeCount > MAX_PUSH_CHANGE_COUNT || jsonLength > MAX_BATCH_JSON_LENGTH;
-      if (isOverLimit && batch.entryKeys.length > 0) break;
+      if (!fitsInRequest(changeCount, jsonLength) && batch.entryKeys.length > 0) break;
       batch.entryKeys.push(key);
       batch.changes.push(...changes);
     }

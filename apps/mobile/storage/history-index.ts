@@ -5,11 +5,8 @@ import {
 } from '@fettle/domain/exercise-history';
 import type { SetLog, TrainingSession } from '@fettle/domain/training-records';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import {
-  buildPartitionKey,
-  type PartitionCache,
-  PRELOADED_MONTH_COUNT,
-} from './partition-cache.ts';
+import { type PartitionCache, PRELOADED_MONTH_COUNT } from './partition-cache.ts';
+import { buildPartitionKey } from './partition-keys.ts';
 import type { UserStorage } from './user-storage.ts';
 
 const MANIFEST_KEY = 'history-index';

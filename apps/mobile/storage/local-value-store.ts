@@ -9,6 +9,20 @@ export interface LocalValue<Value> {
   defaultValue: Value;
 }
 
+function isEmptyObject(value: unknown): boolean {
+  const isObject = typeof value === 'object' && value !== null && !Array.isArray(value);
+  return isObject && Object.keys(value).length === 0;
+}
+
+/** Detects a damaged value: an empty object, or one of another type than `defaultValue`. */
+function isUsableValue(value: unknown, defaultValue: unknown): boolean {
+  if (value === undefined || isEmptyObject(value)) return false;
+  if (defaultValue === null) return true;
+  return (
+    typeof value === typeof defaultValue && Array.isArray(value) === Array.isArray(defaultValue)
+  );
+}
+
 /** The user's values that never leave the phone. This class has no reference to the sync queue. */
 export class LocalValueStore extends Observable {
   private readonly storage: UserStorage;
@@ -26,8 +40,8 @@ export class LocalValueStore extends Observable {
   }
 
   getValue<Value>({ key, defaultValue }: LocalValue<Value>): Value {
-    const storageKey = VALUE_KEY_PREFIX + key;
-    return this.values.has(storageKey) ? (this.values.get(storageKey) as Value) : defaultValue;
+    const value = this.values.get(VALUE_KEY_PREFIX + key);
+    return isUsableValue(value, defaultValue) ? (value as Value) : defaultValue;
   }
 
   /** `getValue` returns `value` at once. The promise rejects if `value` was not persisted. */

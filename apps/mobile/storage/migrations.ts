@@ -1,3 +1,4 @@
+import { migrateToFormat2 } from './format-2-migration.ts';
 import type { UserStorage } from './user-storage.ts';
 
 const FORMAT_KEY = 'format';
@@ -8,24 +9,13 @@ const FIRST_FORMAT = 1;
 /** An interrupted migration runs again from its start, so it must be idempotent. */
 type Migration = (storage: UserStorage) => Promise<void>;
 
-const DERIVED_SESSION_FIELDS = new Set(['knownCodes', 'previousBestScore', 'isPerformed']);
-
-async function removeDerivedSessionFields(storage: UserStorage): Promise<void> {
-  const keys = await storage.listKeys();
-  const sessionKeys = keys.filter((key) => /^(records:trainingSessions|queue):/.test(key));
-  for (const key of sessionKeys) {
-    await storage.rewriteValue(key, (name, value) =>
-      DERIVED_SESSION_FIELDS.has(name) ? undefined : value,
-    );
-  }
-}
-
 /** Append only. The migration at index `n` converts format `n + 1` to format `n + 2`. */
-const MIGRATIONS: readonly Migration[] = [removeDerivedSessionFields];
+const MIGRATIONS: readonly Migration[] = [migrateToFormat2];
 
 /** Converts `storage` to the current format, and records the format after each migration. */
 export async function migrateStorage(storage: UserStorage): Promise<void> {
-  let format = (await storage.readValue<number>(FORMAT_KEY)) ?? FIRST_FORMAT;
+  let format =
+    (await storage.readValue<number>(FORMAT_KEY, { isValid: Number.isInteger })) ?? FIRST_FORMAT;
   for (const runMigration of MIGRATIONS.slice(format - FIRST_FORMAT)) {
     await runMigration(storage);
     format += 1;

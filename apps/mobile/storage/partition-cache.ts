@@ -1,22 +1,31 @@
 import { getMonth, type LocalDate } from '@fettle/domain/common';
 import {
+  COLLECTION_NAMES,
   type CollectionName,
+  createUpsert,
+  type Deletion,
   findParent,
-  getRecordMonth,
+  getRecordId,
+  isUnfinished,
   listChildCollections,
   type RecordChange,
   type RecordOf,
   type SyncedRecord,
+  type Upsert,
 } from '@fettle/domain/sync';
-import { replaceEqualDeep } from '@tanstack/react-query';
+import {
+  buildPartitionKey,
+  getChangeMonth,
+  getPartitionKey,
+  getTombstonesKey,
+  RECORDS_KEY_PREFIX,
+  TOMBSTONES_KEY_PREFIX,
+} from './partition-keys.ts';
+import { PartitionSet } from './partition-set.ts';
 import type { UserStorage } from './user-storage.ts';
-
-const PARTITION_KEY_PREFIX = 'records:';
 
 /** The number of partitions of each collection that are read at launch, newest first. */
 export const PRELOADED_MONTH_COUNT = 2;
-
-const NO_RECORDS: readonly SyncedRecord[] = [];
 
 /** Both bounds are inclusive. An omitted bound is open. */
 export interface DateRange {
@@ -24,42 +33,29 @@ export interface DateRange {
   to?: LocalDate;
 }
 
-export function buildPartitionKey(collection: CollectionName, month: string | null): string {
-  return `${PARTITION_KEY_PREFIX}${collection}:${month ?? 'all'}`;
-}
-
-/** Returns the keys of the partitions that `change` modifies. */
-export function listAffectedKeys(change: RecordChange): string[] {
-  if (change.type === 'upsert') {
-    return [buildPartitionKey(change.collection, getRecordMonth(change.collection, change.record))];
-  }
-  return [change, ...listChildCollections(change.collection)].map(({ collection }) =>
-    buildPartitionKey(collection, change.month),
-  );
-}
-
-interface Partition {
-  recordsById: Map<string, SyncedRecord>;
-  /** The records as an array whose identity changes only when they do. Built on demand. */
-  snapshot: readonly SyncedRecord[] | null;
-}
-
-/** The loaded partitions. A partition holds one month of a collection, or an undated collection. */
+/**
+ * The phone's records and tombstones. A partition holds one month of a collection, or an undated
+ * collection. A method that takes a change requires the partitions that it affects to be loaded.
+ */
 export class PartitionCache {
-  private readonly storage: UserStorage;
-  private readonly unloadedKeys: Set<string>;
-  private readonly partitions = new Map<string, Partition>();
-  private readonly dirtyKeys = new Set<string>();
+  private readonly records: PartitionSet<SyncedRecord>;
+  /** Kept so that a deletion can be sent again to a server that was restored from a backup. */
+  private readonly tombstones: PartitionSet<Deletion>;
 
   constructor(storage: UserStorage, storedKeys: readonly string[]) {
-    this.storage = storage;
-    this.unloadedKeys = new Set(storedKeys.filter((key) => key.startsWith(PARTITION_KEY_PREFIX)));
+    this.records = new PartitionSet(storage, storedKeys, RECORDS_KEY_PREFIX);
+    this.tombstones = new PartitionSet(storage, storedKeys, TOMBSTONES_KEY_PREFIX);
+  }
+
+  listKeys(): string[] {
+    return [...this.records.listKeys(), ...this.tombstones.listKeys()];
   }
 
   /** Returns the months of `collection` that have a partition and overlap `range`, oldest first. */
   listMonths(collection: CollectionName, { from, to }: DateRange = {}): string[] {
     const keyPrefix = buildPartitionKey(collection, '');
-    return [...this.unloadedKeys, ...this.partitions.keys()]
+    return this.records
+      .listKeys()
       .filter((key) => key.startsWith(keyPrefix))
       .map((key) => key.slice(keyPrefix.length))
       .filter((month) => (!from || month >= getMonth(from)) && (!to || month <= getMonth(to)))
@@ -67,29 +63,20 @@ export class PartitionCache {
   }
 
   isLoaded(key: string): boolean {
-    return !this.unloadedKeys.has(key);
+    return this.records.isLoaded(key);
   }
 
   isDirty(key: string): boolean {
-    return this.dirtyKeys.has(key);
+    return this.records.isDirty(key);
   }
 
   async loadPartitions(keys: readonly string[], onUnreadable: () => Promise<void>): Promise<void> {
-    const missingKeys = [...new Set(keys)].filter((key) => !this.isLoaded(key));
-    const values = await this.storage.readValues<SyncedRecord[]>(missingKeys, onUnreadable);
-    for (const key of missingKeys) {
-      const snapshot = values.get(key) ?? NO_RECORDS;
-      const recordsById = new Map(snapshot.map((record) => [record.id, record]));
-      this.partitions.set(key, { recordsById, snapshot });
-      this.unloadedKeys.delete(key);
-    }
+    await this.records.loadPartitions(keys, onUnreadable);
+    await this.tombstones.loadPartitions(keys, onUnreadable);
   }
 
   getRecords(key: string): readonly SyncedRecord[] {
-    const partition = this.partitions.get(key);
-    if (!partition) return NO_RECORDS;
-    partition.snapshot ??= [...partition.recordsById.values()];
-    return partition.snapshot;
+    return this.records.getItems(key);
   }
 
   /** The partitions of `months` must be loaded. */
@@ -103,46 +90,72 @@ export class PartitionCache {
   }
 
   findRecord(key: string, id: string): SyncedRecord | undefined {
-    return this.partitions.get(key)?.recordsById.get(id);
+    return this.records.findItem(key, id);
   }
 
-  /** Applies `change` in memory. The partitions in `listAffectedKeys(change)` must be loaded. */
+  /** Returns the phone's version of the record that `change` saves or deletes. */
+  findTarget(change: RecordChange): SyncedRecord | undefined {
+    return this.findRecord(getPartitionKey(change), getRecordId(change));
+  }
+
+  findTombstone(change: RecordChange): Deletion | undefined {
+    return this.tombstones.findItem(getTombstonesKey(change), getRecordId(change));
+  }
+
+  listChildren(parent: RecordChange): Upsert[] {
+    return listChildCollections(parent.collection).flatMap(({ collection }) =>
+      this.getRecords(buildPartitionKey(collection, getChangeMonth(parent)))
+        .filter((record) => findParent(collection, record)?.id === getRecordId(parent))
+        .map((record) => createUpsert(collection, record)),
+    );
+  }
+
+  /** Returns whether `change` saves an unfinished record that has children, or one of those. */
+  isProgress(change: Upsert): boolean {
+    const { collection, record } = change;
+    if (isUnfinished(collection, record)) return this.listChildren(change).length > 0;
+    const parent = findParent(collection, record);
+    if (!parent) return false;
+    const parentKey = buildPartitionKey(parent.collection, getChangeMonth(change));
+    const parentRecord = this.findRecord(parentKey, parent.id);
+    return parentRecord !== undefined && isUnfinished(parent.collection, parentRecord);
+  }
+
+  /** Returns the changes that recreate the content. Every partition must be loaded. */
+  listAllChanges(): RecordChange[] {
+    const upserts = COLLECTION_NAMES.flatMap((collection) =>
+      this.listRecords(collection, this.listMonths(collection)).map((record) =>
+        createUpsert(collection, record),
+      ),
+    );
+    // A record that has a tombstone was discarded and then restored.
+    const deletions = this.tombstones
+      .listKeys()
+      .flatMap((key) => this.tombstones.getItems(key))
+      .filter((deletion) => !this.findTarget(deletion));
+    return [...upserts, ...deletions];
+  }
+
+  /** Applies `change` in memory. */
   applyChange(change: RecordChange): void {
     if (change.type === 'upsert') {
-      for (const key of listAffectedKeys(change)) this.putRecord(key, change.record);
+      this.records.putItem(getPartitionKey(change), change.record);
       return;
     }
-    this.removeRecord(buildPartitionKey(change.collection, change.month), change.id);
-    for (const { collection } of listChildCollections(change.collection)) {
-      const key = buildPartitionKey(collection, change.month);
-      for (const record of this.getRecords(key)) {
-        if (findParent(collection, record)?.id === change.id) this.removeRecord(key, record.id);
-      }
-    }
+    for (const child of this.listChildren(change)) this.revertChange(child);
+    this.records.removeItem(getPartitionKey(change), change.id);
+    this.tombstones.putItem(getTombstonesKey(change), change);
   }
 
-  removeRecord(key: string, id: string): void {
-    if (this.findRecord(key, id)) this.modifyPartition(key).delete(id);
+  /** Removes the record or the tombstone that `change` stores. */
+  revertChange(change: RecordChange): void {
+    if (change.type === 'upsert')
+      this.records.removeItem(getPartitionKey(change), change.record.id);
+    else this.tombstones.removeItem(getTombstonesKey(change), change.id);
   }
 
   async writeDirtyPartitions(): Promise<void> {
-    for (const key of this.dirtyKeys) {
-      await this.storage.writeValue(key, this.getRecords(key));
-      this.dirtyKeys.delete(key);
-    }
-  }
-
-  private putRecord(key: string, record: SyncedRecord): void {
-    const stored = this.findRecord(key, record.id);
-    const isUnchanged = replaceEqualDeep(stored, record) === stored;
-    if (!isUnchanged) this.modifyPartition(key).set(record.id, record);
-  }
-
-  private modifyPartition(key: string): Partition['recordsById'] {
-    if (!this.isLoaded(key)) throw new Error(`Partition ${key} must be loaded before a write`);
-    const recordsById = this.partitions.get(key)?.recordsById ?? new Map<string, SyncedRecord>();
-    this.partitions.set(key, { recordsById, snapshot: null });
-    this.dirtyKeys.add(key);
-    return recordsById;
+    await this.records.writeDirtyPartitions();
+    await this.tombstones.writeDirtyPartitions();
   }
 }

@@ -1,8 +1,10 @@
 import type { Clock, Instant } from '@fettle/domain/common';
 import type { TrainingHistory } from '@fettle/domain/exercise-history';
-import { pickChangedFields, type Profile, profileSchema } from '@fettle/domain/profile';
+import type { Profile } from '@fettle/domain/profile';
 import {
+  buildProfileChanges,
   type Change,
+  COLLECTIONS,
   type CollectionName,
   createDeletion,
   type DeletableCollection,
@@ -10,15 +12,15 @@ import {
   type Draft,
   getRecordDate,
   getRecordMonth,
-  parseOrReject,
-  parseRecord,
+  isUnfinished,
+  parseEdit,
   type RecordOf,
-  restoreUnknownFields,
   shouldReplaceRecord,
   type SyncedRecord,
   type UndatedCollection,
 } from '@fettle/domain/sync';
-import { buildPartitionKey, type DateRange } from './partition-cache.ts';
+import type { DateRange } from './partition-cache.ts';
+import { buildPartitionKey } from './partition-keys.ts';
 import type { Replica } from './replica.ts';
 
 interface Save {
@@ -62,11 +64,11 @@ export class RecordStore {
 
   /** Returns `null` until onboarding is complete. */
   getProfile(): Profile | null {
-    return this.replica.profile?.fields ?? null;
+    return this.replica.profile.known ?? null;
   }
 
   getProfileUpdateTime(): Instant | undefined {
-    return this.replica.profile?.updatedAt;
+    return this.replica.profile.stored?.updatedAt;
   }
 
   getTrainingHistory(): TrainingHistory {
@@ -117,12 +119,21 @@ export class RecordStore {
     return this.commitMutations([createSave(collection, draft)]);
   }
 
-  /** A deletion is final: to restore `record`, save it under a new id. */
+  /**
+   * A deletion is final: to restore `record`, save it under a new id. An unfinished `record` is
+   * discarded instead, so it returns if another phone has continued it.
+   */
   deleteRecord<Name extends DeletableCollection>(
     collection: Name,
     record: RecordOf<Name>,
   ): Promise<void> {
-    return this.commitMutations([createDeletion(collection, record)]);
+    const deletion = createDeletion(collection, record);
+    if (!isUnfinished(collection, record)) return this.commitMutations([deletion]);
+    return this.replica.runExclusively(async () => {
+      await this.replica.loadAffectedPartitions([deletion]);
+      const knownChildCount = this.replica.partitions.listChildren(deletion).length;
+      await this.replica.commitChanges([{ ...deletion, knownChildCount }]);
+    });
   }
 
   /** Stores all `mutations` or none. Rejects with `InvalidChangeError` or `StorageWriteError`. */
@@ -137,16 +148,17 @@ export class RecordStore {
     });
   }
 
-  /** Queues those of `fields` that differ from the stored profile. */
-  updateProfile(fields: Partial<Profile>): Promise<void> {
+  /**
+   * Saves the values and list items in which `fields` differs from `base`. A form passes the profile
+   * that it opened with as `base`, so that a change pulled in the meantime is preserved.
+   */
+  updateProfile(fields: Partial<Profile>, base?: Partial<Profile>): Promise<void> {
     return this.replica.runExclusively(async () => {
-      const stored = this.replica.profile;
-      const profile = parseOrReject(profileSchema, { ...stored?.fields, ...fields });
-      const changedFields = pickChangedFields(stored?.fields ?? {}, profile);
-      if (Object.keys(changedFields).length === 0) return;
-
+      const { stored } = this.replica.profile;
       const updatedAt = this.getTimeAfter(stored?.updatedAt);
-      await this.replica.commitChanges([{ type: 'profile', fields: changedFields, updatedAt }]);
+      await this.replica.commitChanges(
+        buildProfileChanges({ stored: stored?.fields, base, fields, updatedAt }),
+      );
     });
   }
 
@@ -157,7 +169,7 @@ export class RecordStore {
 
     const stored = this.replica.partitions.findRecord(key, draft.id);
     const input = { ...stored, ...draft, updatedAt: this.getTimeAfter(stored?.updatedAt) };
-    const record = restoreUnknownFields(parseRecord(collection, input), input, stored);
+    const record = parseEdit(COLLECTIONS[collection].schema, input, stored);
     if (stored && !shouldReplaceRecord(collection, stored, record)) return null;
     return { type: 'upsert', collection, record };
   }

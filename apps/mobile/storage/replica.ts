@@ -1,58 +1,43 @@
-import type { Instant } from '@fettle/domain/common';
-import type { Profile } from '@fettle/domain/profile';
-import { type Change, COLLECTION_NAMES } from '@fettle/domain/sync';
+import {
+  type Change,
+  COLLECTION_NAMES,
+  EARLIEST_TIME,
+  isKnownCollection,
+} from '@fettle/domain/sync';
 import { ChangeQueue } from './change-queue.ts';
+import { type Checkpoint, CHECKPOINT_KEY, INITIAL_CHECKPOINT, isCheckpoint } from './checkpoint.ts';
 import { HistoryIndex } from './history-index.ts';
 import { Observable } from './observable.ts';
-import {
-  buildPartitionKey,
-  listAffectedKeys,
-  PartitionCache,
-  PRELOADED_MONTH_COUNT,
-} from './partition-cache.ts';
+import { PartitionCache, PRELOADED_MONTH_COUNT } from './partition-cache.ts';
+import { buildPartitionKey, listAffectedKeys } from './partition-keys.ts';
+import { PROFILE_KEY, ProfileCache } from './profile-cache.ts';
 import { StorageWriteError, type UserStorage } from './user-storage.ts';
-
-const PROFILE_KEY = 'profile';
-export const CHECKPOINT_KEY = 'checkpoint';
-
-export interface RejectedChange {
-  change: Change;
-  reason: string;
-}
-
-export interface Checkpoint {
-  cursor: number;
-  /** The time of the last complete pull, or `null` before the first. */
-  lastSyncedAt: Instant | null;
-  rejectedChanges: readonly RejectedChange[];
-}
 
 /** The phone's copy of one user's data. `RecordStore` and `SyncStore` are its two interfaces. */
 export class Replica extends Observable {
   readonly partitions: PartitionCache;
   readonly queue: ChangeQueue;
   readonly historyIndex: HistoryIndex;
-  profile: { fields: Profile; updatedAt: Instant } | undefined;
-  checkpoint: Checkpoint = { cursor: 0, lastSyncedAt: null, rejectedChanges: [] };
+  readonly profile: ProfileCache;
+  checkpoint = INITIAL_CHECKPOINT;
 
   private readonly storage: UserStorage;
-  private isProfileDirty = false;
   private lastOperation: Promise<unknown> = Promise.resolve();
 
   private constructor(storage: UserStorage, storedKeys: readonly string[]) {
     super();
     this.storage = storage;
     this.partitions = new PartitionCache(storage, storedKeys);
+    this.profile = new ProfileCache(storage);
     this.queue = new ChangeQueue(storage);
     this.historyIndex = new HistoryIndex(storage, this.partitions);
   }
 
   static async open(storage: UserStorage, storedKeys: readonly string[]): Promise<Replica> {
     const replica = new Replica(storage, storedKeys);
-    replica.checkpoint =
-      (await storage.readValue<Checkpoint>(CHECKPOINT_KEY)) ?? replica.checkpoint;
-    replica.profile = await storage.readValue(PROFILE_KEY, () => replica.resetCursor());
-    await replica.queue.loadEntries(storedKeys);
+    await replica.loadCheckpoint(storedKeys);
+    await replica.profile.loadProfile(() => replica.resetCursor());
+    await replica.queue.loadEntries(storedKeys, () => replica.requireReconciliation());
     await replica.historyIndex.loadArchive();
     await replica.loadPartitions([
       ...replica.listPreloadedKeys(),
@@ -82,19 +67,11 @@ export class Replica extends Observable {
     return this.loadPartitions(recordChanges.flatMap(listAffectedKeys));
   }
 
-  /** Applies `changes` in memory. `loadAffectedPartitions(changes)` must have resolved. */
+  /** Applies local `changes` in memory. `loadAffectedPartitions(changes)` must have resolved. */
   applyChanges(changes: readonly Change[]): void {
     for (const change of changes) {
-      if (change.type === 'profile') {
-        // The first profile change, from onboarding or from a pull, has every field.
-        const fields = { ...this.profile?.fields, ...change.fields } as Profile;
-        const previousTime = this.profile?.updatedAt ?? '';
-        const updatedAt = change.updatedAt > previousTime ? change.updatedAt : previousTime;
-        this.profile = { fields, updatedAt };
-        this.isProfileDirty = true;
-      } else {
-        this.partitions.applyChange(change);
-      }
+      if (change.type === 'profile') this.profile.applyEdit(change);
+      else this.partitions.applyChange(change);
     }
   }
 
@@ -112,9 +89,7 @@ export class Replica extends Observable {
   async writeDirtyValues(): Promise<void> {
     await this.historyIndex.discardOutdatedArchive((keys) => this.loadPartitions(keys));
     await this.partitions.writeDirtyPartitions();
-    if (!this.isProfileDirty) return;
-    await this.storage.writeValue(PROFILE_KEY, this.profile);
-    this.isProfileDirty = false;
+    await this.profile.writeIfDirty();
   }
 
   /** Ignores a failed write, because the index can be rebuilt from the partitions. */
@@ -136,6 +111,41 @@ export class Replica extends Observable {
   /** Makes the next sync download every record again. */
   resetCursor(): Promise<void> {
     return this.updateCheckpoint({ cursor: 0 });
+  }
+
+  /** Makes the next sync download every record again, then upload what the server lacks. */
+  requireReconciliation(): Promise<void> {
+    return this.updateCheckpoint({ cursor: 0, commitId: undefined, needsReconciliation: true });
+  }
+
+  listValueKeys(): string[] {
+    return [...this.partitions.listKeys(), ...(this.profile.stored ? [PROFILE_KEY] : [])];
+  }
+
+  private async loadCheckpoint(storedKeys: readonly string[]): Promise<void> {
+    const stored = await this.storage.readValue<Checkpoint>(CHECKPOINT_KEY, {
+      isValid: isCheckpoint,
+    });
+    if (!stored) {
+      await this.rebuildCheckpoint(storedKeys);
+      return;
+    }
+
+    this.checkpoint = { ...INITIAL_CHECKPOINT, ...stored };
+    const { cursor, needsReconciliation, skippedCollections, valueKeys } = this.checkpoint;
+    const existingKeys = new Set(storedKeys);
+    const isValueMissing = valueKeys.some((key) => !existingKeys.has(key));
+    // The progress of a reconciliation is only in memory, so an interrupted one starts again.
+    const needsFullPull =
+      isValueMissing || needsReconciliation || skippedCollections.some(isKnownCollection);
+    if (needsFullPull && cursor > 0) await this.resetCursor();
+  }
+
+  private async rebuildCheckpoint(storedKeys: readonly string[]): Promise<void> {
+    if (!storedKeys.includes(PROFILE_KEY) && this.partitions.listKeys().length === 0) return;
+    // A damaged checkpoint follows a sync, so the app must open without waiting for a first one.
+    const lastSyncedAt = storedKeys.includes(CHECKPOINT_KEY) ? EARLIEST_TIME : null;
+    await this.updateCheckpoint({ lastSyncedAt, needsReconciliation: true });
   }
 
   private listPreloadedKeys(): string[] {

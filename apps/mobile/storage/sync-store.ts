@@ -1,43 +1,36 @@
 import type { Instant } from '@fettle/domain/common';
 import {
   type Change,
-  getRecordKey,
-  getRecordMonth,
+  isKnownCollection,
   type PullResponse,
-  type Rejection,
+  type PushResponse,
 } from '@fettle/domain/sync';
 import type { Batch } from './change-queue.ts';
-import { buildPartitionKey } from './partition-cache.ts';
-import type { Checkpoint, RejectedChange, Replica } from './replica.ts';
+import type { Checkpoint } from './checkpoint.ts';
+import { applyPulledChanges } from './pulled-changes.ts';
+import { Reconciliation } from './reconciliation.ts';
+import { mergeRejections, type RejectedChange } from './rejected-changes.ts';
+import type { Replica } from './replica.ts';
 
-function isSameRecord(left: Change, right: Change): boolean {
-  if (left.type === 'profile' || right.type === 'profile') return false;
-  return getRecordKey(left) === getRecordKey(right);
-}
-
-/** Adds the `rejections` of `batch`. A change supersedes an earlier rejection of its record. */
-function mergeRejections(
-  rejectedChanges: readonly RejectedChange[],
-  batch: Batch,
-  rejections: readonly Rejection[],
-): RejectedChange[] {
-  let merged = [...rejectedChanges];
-  for (const [changeIndex, change] of batch.changes.entries()) {
-    merged = merged.filter((rejected) => !isSameRecord(rejected.change, change));
-    const rejection = rejections.find(({ index }) => index === changeIndex);
-    if (rejection) merged.push({ change, reason: rejection.reason });
-  }
-  return merged;
+function listUnknownCollections(changes: readonly Change[]): string[] {
+  const names = changes
+    .filter((change) => change.type !== 'profile')
+    .map(({ collection }) => collection);
+  return [...new Set<string>(names)].filter((name) => !isKnownCollection(name));
 }
 
 /** The operations on the replica that sync needs. */
 export class SyncStore {
   readonly subscribe: Replica['subscribe'];
   private readonly replica: Replica;
+  private reconciliation: Reconciliation | null;
 
   constructor(replica: Replica) {
     this.replica = replica;
     this.subscribe = replica.subscribe;
+    this.reconciliation = replica.checkpoint.needsReconciliation
+      ? new Reconciliation(replica)
+      : null;
   }
 
   getCheckpoint(): Checkpoint {
@@ -45,24 +38,38 @@ export class SyncStore {
   }
 
   countPendingChanges(): number {
-    return this.replica.queue.listChanges().length;
+    return this.replica.queue.countChanges();
   }
 
+  listPendingChanges(): Change[] {
+    return this.replica.queue.listChanges();
+  }
+
+  /** Returns whether changes are pending, and all of them continue an unfinished record. */
+  hasOnlyProgressPending(): boolean {
+    const { partitions, queue } = this.replica;
+    return (
+      queue.countChanges() > 0 &&
+      queue.hasOnly((change) => change.type === 'upsert' && partitions.isProgress(change))
+    );
+  }
+
+  /** Returns `null` during a reconciliation, which must see the server's state first. */
   getNextBatch(): Batch | null {
-    return this.replica.queue.getNextBatch();
+    return this.reconciliation ? null : this.replica.queue.getNextBatch();
   }
 
-  /** Removes an acknowledged `batch` from the queue and records its `rejections`. */
-  acknowledgeBatch(batch: Batch, rejections: readonly Rejection[]): Promise<void> {
+  /** Removes an acknowledged `batch` from the queue and records its rejections. */
+  acknowledgeBatch(batch: Batch, { rejections, commitId }: PushResponse): Promise<void> {
     const { replica } = this;
+    const outcomes = batch.changes.map((change, changeIndex) => ({
+      change,
+      reason: rejections.find(({ index }) => index === changeIndex)?.reason,
+    }));
     return replica.runExclusively(async () => {
       await replica.writeDirtyValues();
-      const { rejectedChanges } = replica.checkpoint;
-      if (rejectedChanges.length > 0 || rejections.length > 0) {
-        await replica.updateCheckpoint({
-          rejectedChanges: mergeRejections(rejectedChanges, batch, rejections),
-        });
-      }
+      const rejectedChanges = mergeRejections(replica.checkpoint.rejectedChanges, outcomes);
+      await replica.updateCheckpoint({ rejectedChanges, commitId });
       await replica.queue.removeBatch(batch);
     });
   }
@@ -71,23 +78,51 @@ export class SyncStore {
   applyPage(requestCursor: number, page: PullResponse, currentTime: Instant): Promise<void> {
     const { replica } = this;
     return replica.runExclusively(async () => {
-      const changes = this.overlayPendingChanges(page.changes);
-      await replica.loadAffectedPartitions(changes);
-      replica.applyChanges(changes);
-      await replica.writeDirtyValues();
-
-      const wasCursorReset = replica.checkpoint.cursor !== requestCursor;
+      const rejections = await this.storePulledChanges(page.changes);
+      const { checkpoint } = replica;
+      const wasCursorReset = checkpoint.cursor !== requestCursor;
       if (wasCursorReset) return;
-      const lastSyncedAt = page.hasMore ? replica.checkpoint.lastSyncedAt : currentTime;
-      await replica.updateCheckpoint({ cursor: page.cursor, lastSyncedAt });
-      if (!page.hasMore) await replica.updateHistoryIndex();
+
+      if (this.reconciliation && !page.hasMore) {
+        await replica.queue.appendChanges(this.reconciliation.listMissingChanges());
+      }
+      const skippedCollections = [
+        ...checkpoint.skippedCollections,
+        ...listUnknownCollections(page.changes),
+      ];
+      await replica.updateCheckpoint({
+        cursor: page.cursor,
+        commitId: page.commitId,
+        lastSyncedAt: page.hasMore ? checkpoint.lastSyncedAt : currentTime,
+        rejectedChanges: mergeRejections(checkpoint.rejectedChanges, rejections),
+        needsReconciliation: checkpoint.needsReconciliation && page.hasMore,
+        valueKeys: replica.listValueKeys(),
+        skippedCollections: [...new Set(skippedCollections)],
+      });
+      if (page.hasMore) return;
+      this.reconciliation = null;
+      await replica.updateHistoryIndex();
     });
   }
 
-  retryRejectedChange(rejected: RejectedChange): Promise<void> {
+  /** Makes the next sync download every record, then upload what the server lacks. */
+  startReconciliation(): Promise<void> {
     return this.replica.runExclusively(async () => {
-      await this.replica.commitChanges([rejected.change]);
-      await this.removeRejectedChange(rejected);
+      await this.replica.requireReconciliation();
+      this.reconciliation = new Reconciliation(this.replica);
+    });
+  }
+
+  /** Reads every partition, so that the next sync repairs those that are unreadable. */
+  loadAllPartitions(): Promise<void> {
+    const { replica } = this;
+    return replica.runExclusively(() => replica.loadPartitions(replica.partitions.listKeys()));
+  }
+
+  retryRejectedChanges(rejectedChanges: readonly RejectedChange[]): Promise<void> {
+    return this.replica.runExclusively(async () => {
+      await this.replica.queue.appendChanges(rejectedChanges.map(({ change }) => change));
+      await this.removeRejectedChanges(rejectedChanges);
     });
   }
 
@@ -97,36 +132,35 @@ export class SyncStore {
     const { change } = rejected;
     return replica.runExclusively(async () => {
       await replica.resetCursor();
-      if (change.type === 'upsert') {
-        const key = buildPartitionKey(
-          change.collection,
-          getRecordMonth(change.collection, change.record),
-        );
-        await replica.loadPartitions([key]);
-        replica.partitions.removeRecord(key, change.record.id);
+      if (change.type !== 'profile') {
+        await replica.loadAffectedPartitions([change]);
+        replica.partitions.revertChange(change);
         replica.applyChanges(replica.queue.listChanges());
         await replica.writeDirtyValues();
       }
-      await this.removeRejectedChange(rejected);
+      await this.removeRejectedChanges([rejected]);
     });
   }
 
-  private removeRejectedChange(rejected: RejectedChange): Promise<void> {
-    const rejectedChanges = this.getCheckpoint().rejectedChanges.filter(
-      (entry) => entry !== rejected,
+  private async storePulledChanges(pulledChanges: readonly Change[]): Promise<RejectedChange[]> {
+    const { replica, reconciliation } = this;
+    let changes = pulledChanges.filter(
+      (change) => change.type === 'profile' || isKnownCollection(change.collection),
     );
-    return this.replica.updateCheckpoint({ rejectedChanges });
+    if (reconciliation) {
+      await replica.loadPartitions(replica.partitions.listKeys());
+      changes = reconciliation.filterPulledChanges(changes);
+    }
+    await replica.loadAffectedPartitions(changes);
+    const rejections = await applyPulledChanges(replica, changes);
+    await replica.writeDirtyValues();
+    return rejections;
   }
 
-  private overlayPendingChanges(pulledChanges: readonly Change[]): Change[] {
-    const pendingChanges = this.replica.queue.listChanges();
-    const pendingProfileChanges = pendingChanges.filter((change) => change.type === 'profile');
-    const pendingKeys = new Set(
-      pendingChanges.filter((change) => change.type !== 'profile').map(getRecordKey),
+  private removeRejectedChanges(removed: readonly RejectedChange[]): Promise<void> {
+    const rejectedChanges = this.getCheckpoint().rejectedChanges.filter(
+      (entry) => !removed.includes(entry),
     );
-    const acceptedChanges = pulledChanges.filter(
-      (change) => change.type === 'profile' || !pendingKeys.has(getRecordKey(change)),
-    );
-    return [...acceptedChanges, ...pendingProfileChanges];
+    return this.replica.updateCheckpoint({ rejectedChanges });
   }
 }

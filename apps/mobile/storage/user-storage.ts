@@ -4,6 +4,24 @@ export class StorageWriteError extends Error {
   override name = 'StorageWriteError';
 }
 
+interface ReadOptions<Value> {
+  /** Receives the parsed JSON, which can have any type. */
+  isValid?: (value: Value | null) => boolean;
+  onUnreadable?: () => Promise<void>;
+}
+
+/** Returns `undefined` if `text` is not valid JSON. */
+export function parseJson(
+  text: string,
+  reviver?: (name: string, value: unknown) => unknown,
+): unknown {
+  try {
+    return JSON.parse(text, reviver);
+  } catch {
+    return undefined;
+  }
+}
+
 /** JSON values under the key prefix of one user. */
 export class UserStorage {
   private readonly keyValueStore: KeyValueStore;
@@ -23,12 +41,12 @@ export class UserStorage {
   }
 
   /**
-   * Returns the values of the `keys` that exist. For text that is not valid JSON it awaits
+   * Returns the values of the `keys` that exist. For invalid JSON or an invalid value it awaits
    * `onUnreadable`, then moves the text to `unreadable:<key>`, so that no write replaces it.
    */
   async readValues<Value>(
     keys: readonly string[],
-    onUnreadable?: () => Promise<void>,
+    { isValid = () => true, onUnreadable }: ReadOptions<Value> = {},
   ): Promise<Map<string, Value>> {
     const values = new Map<string, Value>();
     if (keys.length === 0) return values;
@@ -37,9 +55,10 @@ export class UserStorage {
     for (const [prefixedKey, text] of entries) {
       if (text === null) continue;
       const key = prefixedKey.slice(this.prefix.length);
-      try {
-        values.set(key, JSON.parse(text));
-      } catch {
+      const value = parseJson(text) as Value | undefined;
+      if (value !== undefined && isValid(value)) {
+        values.set(key, value);
+      } else {
         await onUnreadable?.();
         await this.writeValue(`unreadable:${key}`, text);
         await this.removeKeys([key]);
@@ -48,11 +67,8 @@ export class UserStorage {
     return values;
   }
 
-  async readValue<Value>(
-    key: string,
-    onUnreadable?: () => Promise<void>,
-  ): Promise<Value | undefined> {
-    return (await this.readValues<Value>([key], onUnreadable)).get(key);
+  async readValue<Value>(key: string, options?: ReadOptions<Value>): Promise<Value | undefined> {
+    return (await this.readValues<Value>([key], options)).get(key);
   }
 
   async writeValue(key: string, value: unknown): Promise<void> {
@@ -70,13 +86,8 @@ export class UserStorage {
     reviver: (name: string, value: unknown) => unknown,
   ): Promise<void> {
     const [entry] = await this.keyValueStore.multiGet([this.prefix + key]);
-    let value: unknown;
-    try {
-      value = JSON.parse(entry?.[1] ?? '', reviver);
-    } catch {
-      return;
-    }
-    await this.writeValue(key, value);
+    const value = parseJson(entry?.[1] ?? '', reviver);
+    if (value !== undefined) await this.writeValue(key, value);
   }
 
   async removeKeys(keys: readonly string[]): Promise<void> {

@@ -106,6 +106,13 @@ CREATE TABLE "group_removals" (
 	CONSTRAINT "group_removals_group_id_user_id_pk" PRIMARY KEY("group_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "sync_commits" (
+	"user_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"id" uuid NOT NULL,
+	CONSTRAINT "sync_commits_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 ALTER TABLE "food_logs" ADD COLUMN "amount" jsonb;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "weighs_in_stones" boolean;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "training_experience" text;--> statement-breakpoint
@@ -116,7 +123,13 @@ ALTER TABLE "profiles" ADD COLUMN "injured_areas" text[];--> statement-breakpoin
 ALTER TABLE "profiles" ADD COLUMN "has_warning_symptom" boolean;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "has_medical_clearance" boolean;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "has_recent_fall" boolean;--> statement-breakpoint
+ALTER TABLE "profiles" ADD COLUMN "is_coach_listening" boolean;--> statement-breakpoint
+ALTER TABLE "profiles" ADD COLUMN "is_coach_muted" boolean;--> statement-breakpoint
 ALTER TABLE "duels" ADD COLUMN "cancelled_by" text;--> statement-breakpoint
+ALTER TABLE "sync_counters" ADD COLUMN "commit_id" uuid DEFAULT gen_random_uuid() NOT NULL;--> statement-breakpoint
+ALTER TABLE "sync_counters" ADD COLUMN "measured_bytes" bigint;--> statement-breakpoint
+ALTER TABLE "sync_counters" ADD COLUMN "written_bytes" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "tombstones" ADD COLUMN "known_child_count" integer;--> statement-breakpoint
 ALTER TABLE "body_weights" ADD CONSTRAINT "body_weights_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diary_days" ADD CONSTRAINT "diary_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meal_swaps" ADD CONSTRAINT "meal_swaps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -131,6 +144,7 @@ ALTER TABLE "group_notices" ADD CONSTRAINT "group_notices_user_id_users_id_fk" F
 ALTER TABLE "group_notices" ADD CONSTRAINT "group_notices_trainer_id_users_id_fk" FOREIGN KEY ("trainer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_removals" ADD CONSTRAINT "group_removals_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_removals" ADD CONSTRAINT "group_removals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sync_commits" ADD CONSTRAINT "sync_commits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "body_weights_version_index" ON "body_weights" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "diary_days_version_index" ON "diary_days" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "meal_swaps_version_index" ON "meal_swaps" USING btree ("user_id","version");--> statement-breakpoint
@@ -142,5 +156,6 @@ CREATE INDEX "week_menus_version_index" ON "week_menus" USING btree ("user_id","
 CREATE INDEX "blocked_users_blocked_index" ON "blocked_users" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "group_notices_trainer_index" ON "group_notices" USING btree ("trainer_id");--> statement-breakpoint
 CREATE INDEX "group_removals_user_index" ON "group_removals" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sync_commits_version_index" ON "sync_commits" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "assessment_results_time_index" ON "assessment_results" USING btree ("taken_at");--> statement-breakpoint
 CREATE INDEX "profiles_name_index" ON "profiles" USING btree (lower(regexp_replace(normalize("display_name", NFD), '[\u0300-\u036f]', '', 'g')),"user_id");

@@ -1,4 +1,5 @@
 import type { CollectionName } from '@fettle/domain/sync';
+import { act } from '@testing-library/react-native';
 import { buildWorkoutInProgress, type WorkoutOptions } from '../../support/records/workout.ts';
 import { advanceTimers, pressButton, renderApp } from '../support/app.tsx';
 
@@ -30,6 +31,14 @@ export async function listSyncedRecords<Name extends CollectionName>(
   phone: Phone,
   collection: Name,
 ) {
+  // A workout in progress syncs after a long delay, or on reconnect.
+  const { connectivity } = phone.services;
+  if (connectivity.isOnline()) {
+    await act(() => {
+      connectivity.setOnline(false);
+      connectivity.setOnline(true);
+    });
+  }
   await advanceTimers(SYNC_DELAY_MS);
   return phone.serverLog.listRecords(collection);
 }

@@ -51,6 +51,21 @@ export async function createClient(backend: Backend, user: SignedInUser) {
   return client;
 }
 
+export async function syncInOrder(...clients: TestClient[]) {
+  for (const client of clients) {
+    if (!(await client.syncClient.runSync())) throw new Error('runSync returned false');
+  }
+}
+
+/** Replaces the stored text of `key`, or removes it if `text` is `null`, then restarts the app. */
+export async function damageValue(client: TestClient, key: string, text: string | null) {
+  const { values } = client.keyValueStore;
+  const storageKey = `fettle:v1:${client.account.id}:${key}`;
+  if (text === null) values.delete(storageKey);
+  else values.set(storageKey, text);
+  await client.restartApp();
+}
+
 /** Creates two synced clients of one new account. */
 export async function createClientPair(
   options?: UserOptions,

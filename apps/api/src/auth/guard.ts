@@ -20,7 +20,7 @@ export async function findAccount(auth: Auth, bearerToken: string): Promise<Acco
   if (!session) return null;
 
   const { id, email, birthDate, deletedRequestedAt } = session.user;
-  if (deletedRequestedAt) throw createAccountDeletedError();
+  if (deletedRequestedAt) throw createAccountDeletedError(id);
   return { id, email, birthDate };
 }
 

@@ -8,11 +8,13 @@ import type { Logger } from 'pino';
 export class RequestError extends Error {
   readonly status: ContentfulStatusCode;
   readonly code: string;
+  readonly accountId: string | undefined;
 
-  constructor(status: ContentfulStatusCode, code: string, message: string) {
+  constructor(status: ContentfulStatusCode, code: string, message: string, accountId?: string) {
     super(message);
     this.status = status;
     this.code = code;
+    this.accountId = accountId;
   }
 }
 
@@ -26,15 +28,15 @@ export function createInvalidCodeError(): RequestError {
   return new RequestError(400, 'invalid_code', message);
 }
 
-export function createAccountDeletedError(): RequestError {
-  return new RequestError(410, 'account_deleted', 'This account has been deleted.');
+export function createAccountDeletedError(accountId?: string): RequestError {
+  return new RequestError(410, 'account_deleted', 'This account has been deleted.', accountId);
 }
 
 export function createErrorHandler(logger: Pick<Logger, 'error'>): ErrorHandler {
   return (error, context) => {
     if (error instanceof RequestError) {
       return context.json<ErrorResponse>(
-        { code: error.code, message: error.message },
+        { code: error.code, message: error.message, accountId: error.accountId },
         error.status,
       );
     }

@@ -1,49 +1,73 @@
-import { type Database, profiles, RECORD_TABLES, syncCounters, tombstones } from '@fettle/db';
-import {
-  type Change,
-  COLLECTION_NAMES,
-  PULL_PAGE_VERSION_COUNT,
-  type PullResponse,
-  toProfileChange,
-} from '@fettle/domain/sync';
-import { between, eq } from 'drizzle-orm';
-import { selectProfile, selectRecords, selectTombstones, type UserTransaction } from './queries.ts';
+import { type Database, profiles } from '@fettle/db';
+import { PULL_PAGE_VERSION_COUNT, type PullQuery, toProfileChange } from '@fettle/domain/sync';
+import { between, sql } from 'drizzle-orm';
+import { CHANGE_ROWS } from './change-rows.ts';
+import { type Counter, requireKnownCommit, selectCounter } from './commits.ts';
+import { selectProfile, type UserTransaction } from './queries.ts';
 
-async function selectChanges(
-  scope: UserTransaction,
-  firstVersion: number,
-  lastVersion: number,
-): Promise<Change[]> {
-  const profile = await selectProfile(scope, between(profiles.version, firstVersion, lastVersion));
-  const changes: Change[] = profile ? [toProfileChange(profile)] : [];
-  for (const collection of COLLECTION_NAMES) {
-    const condition = between(RECORD_TABLES[collection].version, firstVersion, lastVersion);
-    changes.push(...(await selectRecords(scope, collection, condition)));
-  }
-  const condition = between(tombstones.version, firstVersion, lastVersion);
-  return [...changes, ...(await selectTombstones(scope, condition))];
+/** Far above the size of any one record, so every page makes progress. */
+export const MAX_PAGE_BYTES = 4_000_000;
+
+interface PageRows extends Record<string, unknown> {
+  /** The changes, separated by commas. `null` if there are none. */
+  json: string | null;
+  /** The lowest version that did not fit in the page, if any. */
+  omittedVersion: string | null;
 }
 
-/** Returns one page of the rows whose version is above `cursor`, read from a single snapshot. */
+async function selectPageRows(
+  { transaction, userId }: UserTransaction,
+  cursor: number,
+  lastVersion: number,
+): Promise<PageRows> {
+  const { rows } = await transaction.execute<PageRows>(sql`
+    select
+      string_agg(json, ',') filter (where page_bytes <= ${MAX_PAGE_BYTES}) as json,
+      min(version) filter (where page_bytes > ${MAX_PAGE_BYTES}) as "omittedVersion"
+    from (
+      select version, json,
+        sum(octet_length(json) + 1) over (order by version rows unbounded preceding) as page_bytes
+      from ${CHANGE_ROWS}
+      where user_id = ${userId} and version > ${cursor} and version <= ${lastVersion}
+    ) as sized_changes`);
+  if (!rows[0]) throw new Error('The aggregate of a page returned no row');
+  return rows[0];
+}
+
+/** Returns the `PullResponse` for `cursor` as JSON text. */
+export async function readPage(
+  scope: UserTransaction,
+  counter: Counter | undefined,
+  cursor: number,
+): Promise<string> {
+  if (!counter || cursor === counter.version) {
+    return JSON.stringify({ changes: [], cursor, hasMore: false, commitId: counter?.commitId });
+  }
+
+  const lastVersion = Math.min(counter.version, cursor + PULL_PAGE_VERSION_COUNT);
+  const { json, omittedVersion } = await selectPageRows(scope, cursor, lastVersion);
+  const endCursor = omittedVersion === null ? lastVersion : Number(omittedVersion) - 1;
+  const profile = await selectProfile(scope, between(profiles.version, cursor + 1, endCursor));
+  const changes = [profile && JSON.stringify(toProfileChange(profile)), json]
+    .filter(Boolean)
+    .join();
+  const hasMore = endCursor < counter.version;
+  return `{"changes":[${changes}],"cursor":${endCursor},"hasMore":${hasMore},"commitId":"${counter.commitId}"}`;
+}
+
+/** Reads one page from a single snapshot, and returns the `PullResponse` as JSON text. */
 export function pullChanges(
   database: Database,
   userId: string,
-  cursor: number,
-): Promise<PullResponse> {
+  { cursor, commitId }: PullQuery,
+): Promise<string> {
   return database.transaction(
     async (transaction) => {
-      const [counter] = await transaction
-        .select()
-        .from(syncCounters)
-        .where(eq(syncCounters.userId, userId));
-      const latestVersion = counter?.version ?? 0;
-      if (cursor === latestVersion) return { changes: [], cursor, hasMore: false };
-
+      const scope = { transaction, userId };
+      const counter = await selectCounter(scope);
+      await requireKnownCommit(scope, counter, commitId);
       // A cursor above the counter means that the database was restored from a backup.
-      const startCursor = cursor > latestVersion ? 0 : cursor;
-      const endCursor = Math.min(latestVersion, startCursor + PULL_PAGE_VERSION_COUNT);
-      const changes = await selectChanges({ transaction, userId }, startCursor + 1, endCursor);
-      return { changes, cursor: endCursor, hasMore: endCursor < latestVersion };
+      return readPage(scope, counter, cursor > (counter?.version ?? 0) ? 0 : cursor);
     },
     { isolationLevel: 'repeatable read', accessMode: 'read only' },
   );

@@ -8,6 +8,9 @@ import type {
 } from '@fettle/domain/sync';
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 
+/** Above the sets of any real workout. It bounds the memory that discarding one can take. */
+const MAX_SELECTED_RECORD_COUNT = 5000;
+
 /** A transaction that reads and writes the rows of one user. */
 export interface UserTransaction {
   transaction: Transaction;
@@ -24,7 +27,8 @@ export async function selectRecords(
   const rows = await transaction
     .select(recordColumns)
     .from(table)
-    .where(and(eq(table.userId, userId), condition));
+    .where(and(eq(table.userId, userId), condition))
+    .limit(MAX_SELECTED_RECORD_COUNT);
   return rows.map((row) => ({ type: 'upsert', collection, record: row as SyncedRecord }));
 }
 
@@ -33,10 +37,16 @@ export async function selectTombstones(
   condition: SQL,
 ): Promise<Deletion[]> {
   const rows = await transaction
-    .select({ collection: tombstones.collection, id: tombstones.id, month: tombstones.month })
+    .select()
     .from(tombstones)
     .where(and(eq(tombstones.userId, userId), condition));
-  return rows.map((row) => ({ type: 'delete', ...row }));
+  return rows.map(({ collection, id, month, knownChildCount }) => ({
+    type: 'delete',
+    collection,
+    id,
+    month,
+    knownChildCount: knownChildCount ?? undefined,
+  }));
 }
 
 export async function selectProfile(

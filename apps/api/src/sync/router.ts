@@ -3,26 +3,38 @@ import { zValidator } from '@hono/zod-validator';
 import { Hono } from 'hono';
 import type { AccountGuard, SignedInEnv } from '../auth/guard.ts';
 import type { AppDependencies } from '../dependencies.ts';
+import { limitBodySize } from '../http/body-limit.ts';
 import { rejectInvalidInput } from '../http/validation.ts';
 import { pullChanges } from './pull.ts';
 import { pushChanges } from './push.ts';
+import { limitConcurrentUploads } from './upload-limit.ts';
+
+const JSON_HEADERS = { 'content-type': 'application/json' };
 
 export function createSyncRouter(
-  { database }: AppDependencies,
+  dependencies: AppDependencies,
   requireAccount: AccountGuard,
 ): Hono<SignedInEnv> {
   const router = new Hono<SignedInEnv>();
   router.use(requireAccount);
 
   router.get('/', zValidator('query', pullQuerySchema, rejectInvalidInput), async (context) => {
-    const { cursor } = context.req.valid('query');
-    return context.json(await pullChanges(database, context.var.account.id, cursor));
+    const query = context.req.valid('query');
+    const json = await pullChanges(dependencies.database, context.var.account.id, query);
+    return context.body(json, 200, JSON_HEADERS);
   });
 
-  router.put('/', zValidator('json', pushRequestSchema, rejectInvalidInput), async (context) => {
-    const { changes } = context.req.valid('json');
-    return context.json(await pushChanges(database, context.var.account.id, changes));
-  });
+  router.put(
+    '/',
+    limitConcurrentUploads(),
+    limitBodySize,
+    zValidator('json', pushRequestSchema, rejectInvalidInput),
+    async (context) => {
+      const request = context.req.valid('json');
+      const json = await pushChanges(dependencies, context.var.account.id, request);
+      return context.body(json, 200, JSON_HEADERS);
+    },
+  );
 
   return router;
 }

@@ -4,7 +4,7 @@ import {
   type CollectionName,
   type Deletion,
   listChildCollections,
-  type SyncState,
+  type MergeResult,
   type Upsert,
 } from '@fettle/domain/sync';
 import { and, eq, getTableColumns, inArray, type SQL, sql, type Table } from 'drizzle-orm';
@@ -64,12 +64,29 @@ async function deleteRecords(
     });
 }
 
-/** Stores `writes` under consecutive versions, beginning with `firstVersion`. */
+async function deleteTombstone(
+  { transaction, userId }: UserTransaction,
+  { collection, id }: Deletion,
+): Promise<void> {
+  await transaction
+    .delete(tombstones)
+    .where(
+      and(
+        eq(tombstones.userId, userId),
+        eq(tombstones.id, id),
+        eq(tombstones.collection, collection),
+      ),
+    );
+}
+
+/** Stores `writes` under consecutive versions, beginning with `firstVersion`. Returns their count. */
 export async function writeState(
   scope: UserTransaction,
-  writes: SyncState,
+  { writes, undoneDiscards }: MergeResult,
   firstVersion: number,
-): Promise<void> {
+): Promise<number> {
+  for (const discard of undoneDiscards) await deleteTombstone(scope, discard);
+
   const changes = [...writes.records.values()].map((change, index) => ({
     ...change,
     version: firstVersion + index,
@@ -93,4 +110,5 @@ export async function writeState(
       .values({ ...fields, fieldUpdatedAt, userId: scope.userId, version })
       .onConflictDoUpdate({ target: profiles.userId, set: buildReplacement(profiles) });
   }
+  return changes.length + (writes.profile ? 1 : 0);
 }

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { NavigationSync } from '../../components/shell/NavigationSync.tsx';
 import { SocialBackgroundTasks } from '../../components/social/SocialBackgroundTasks.tsx';
 import { ServerStateProvider } from '../../providers/ServerStateProvider.tsx';
 import { UserSessionProvider } from '../../providers/UserSessionProvider.tsx';
@@ -10,6 +11,7 @@ export default function SignedInLayout(): ReactNode {
   return (
     <UserSessionProvider>
       <ServerStateProvider>
+        <NavigationSync />
         <SocialBackgroundTasks />
         <Stack screenOptions={{ headerShown: false }} />
       </ServerStateProvider>

@@ -26,6 +26,7 @@ export function PasskeySignInButton({
       if (credentials) await authController.signIn(credentials);
     } catch (error) {
       setErrorMessage(describeError(error));
+      await authController.eraseDeletedAccount(error);
     }
   }
 

@@ -45,9 +45,8 @@ export function ProfileEditor({ title, sectionNames, children }: ProfileEditorPr
   }
 
   async function saveProfile(): Promise<void> {
-    // Unedited fields are omitted, so that a change synced while the form was open is preserved.
     const fields = pickChangedFields(initialProfile, profileSchema.parse(form.state.values));
-    await store.updateProfile(fields);
+    await store.updateProfile(fields, initialProfile);
     if (fields.weightKg !== undefined) await saveBodyWeight(store, today, fields.weightKg);
     setIsAdviceOpen(false);
     showToast({ message: 'Saved.' });

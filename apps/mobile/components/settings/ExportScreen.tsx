@@ -17,22 +17,40 @@ const CSV_EXPORTS = [
   { title: 'Food log', icon: 'restaurant', color: colors.lime, buildFile: buildFoodExport },
 ] as const;
 
+const NOT_CURRENT_MESSAGE =
+  'Changes from your other phones may be missing. Go online to include them.';
+const NO_SOCIAL_MESSAGE =
+  'Groups and duels were left out, with any changes from other phones. Go online to include them.';
+
 export function ExportScreen(): ReactNode {
   const userSession = useUserSession();
   const { clock, sharing } = useServices();
   const { showToast } = useToasts();
 
+  /** Resolves to whether the phone has everything that the account holds. */
+  async function refreshRecords(): Promise<boolean> {
+    await userSession.syncStore.loadAllPartitions();
+    return userSession.syncClient.runSync();
+  }
+
   async function shareJsonExport(): Promise<void> {
-    const social = await userSession.api.sendRequest('GET', '/social/export').catch(() => null);
+    const [isCurrent, social] = await Promise.all([
+      refreshRecords(),
+      userSession.api.sendRequest('GET', '/social/export').catch(() => null),
+    ]);
     await sharing.shareFile(
       await buildJsonExport(userSession, social, clock.getCurrentTime().toISOString()),
     );
-    if (social === null) {
-      showToast({
-        message: 'Groups and duels were left out. Go online to include them.',
-        isError: true,
-      });
-    }
+    if (social === null) showToast({ message: NO_SOCIAL_MESSAGE, isError: true });
+    else if (!isCurrent) showToast({ message: NOT_CURRENT_MESSAGE, isError: true });
+  }
+
+  async function shareCsvExport(
+    buildFile: (typeof CSV_EXPORTS)[number]['buildFile'],
+  ): Promise<void> {
+    const isCurrent = await refreshRecords();
+    await sharing.shareFile(await buildFile(userSession.store));
+    if (!isCurrent) showToast({ message: NOT_CURRENT_MESSAGE, isError: true });
   }
 
   return (
@@ -52,7 +70,7 @@ export function ExportScreen(): ReactNode {
             key={title}
             title={title}
             leading={<IconTile name={icon} color={color} />}
-            onPress={async () => sharing.shareFile(await buildFile(userSession.store))}
+            onPress={() => shareCsvExport(buildFile)}
           />
         ))}
       </ListCard>

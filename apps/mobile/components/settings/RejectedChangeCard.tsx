@@ -5,7 +5,7 @@ import { type Change, COLLECTIONS, getRecordDate } from '@fettle/domain/sync';
 import { type ReactNode, useState } from 'react';
 import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { useUserSession } from '../../providers/auth-context.ts';
-import type { RejectedChange } from '../../storage/replica.ts';
+import type { RejectedChange } from '../../storage/rejected-changes.ts';
 import { spacing } from '../../theme.ts';
 import { Button, Card, Column, ConfirmDialog, Row, Text } from '../ui/index.ts';
 
@@ -52,7 +52,7 @@ export function RejectedChangeCard({ rejected }: { rejected: RejectedChange }): 
           variant="secondary"
           size="small"
           flex={1}
-          onPress={() => syncStore.retryRejectedChange(rejected)}
+          onPress={() => syncStore.retryRejectedChanges([rejected])}
         />
       </Row>
       {isConfirming && (

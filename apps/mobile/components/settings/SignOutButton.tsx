@@ -1,6 +1,5 @@
 import { formatCount } from '@fettle/domain/common';
 import { type ReactNode, useState } from 'react';
-import { useResultQueue } from '../../hooks/social/useResultQueue.ts';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus.ts';
 import { useAuthController, useUserSession } from '../../providers/auth-context.ts';
 import { Button, ConfirmDialog } from '../ui/index.ts';
@@ -8,30 +7,31 @@ import { Button, ConfirmDialog } from '../ui/index.ts';
 export function SignOutButton(): ReactNode {
   const authController = useAuthController();
   const { syncClient } = useUserSession();
-  const { pendingChangeCount, rejectedChanges } = useSyncStatus();
+  const { needsReconciliation, pendingChangeCount, rejectedChanges } = useSyncStatus();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { pendingResults } = useResultQueue();
-  const unsyncedCount = pendingChangeCount + rejectedChanges.length + pendingResults.length;
+  const unsyncedCount = pendingChangeCount + rejectedChanges.length;
+  const canLoseData = unsyncedCount > 0 || needsReconciliation;
 
   function openDialog(): void {
     void syncClient.runSync();
     setIsConfirming(true);
   }
 
-  const texts =
-    unsyncedCount > 0
-      ? {
-          title: `${formatCount(unsyncedCount, 'change')} not synced`,
-          message: 'Whatever hasn’t synced is only on this phone. If you sign out now, it is lost.',
-          confirmLabel: 'Discard and sign out',
-          cancelLabel: 'Stay signed in',
-        }
-      : {
-          title: 'Sign out?',
-          message:
-            'Your data is saved in your account. It is removed from this phone and comes back when you sign in.',
-          confirmLabel: 'Yes, sign out',
-        };
+  const texts = canLoseData
+    ? {
+        title: needsReconciliation
+          ? 'Sync isn’t finished'
+          : `${formatCount(unsyncedCount, 'change')} not synced`,
+        message: 'Whatever hasn’t synced is only on this phone. If you sign out now, it is lost.',
+        confirmLabel: 'Discard and sign out',
+        cancelLabel: 'Stay signed in',
+      }
+    : {
+        title: 'Sign out?',
+        message:
+          'Your data is saved in your account. It is removed from this phone and comes back when you sign in.',
+        confirmLabel: 'Yes, sign out',
+      };
   return (
     <>
       <Button
@@ -44,7 +44,7 @@ export function SignOutButton(): ReactNode {
       {isConfirming && (
         <ConfirmDialog
           {...texts}
-          isDestructive={unsyncedCount > 0}
+          isDestructive={canLoseData}
           onConfirm={() => authController.signOut('requested')}
           onClose={() => setIsConfirming(false)}
         />

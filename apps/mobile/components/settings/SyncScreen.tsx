@@ -1,6 +1,6 @@
-import { formatTimestamp } from '@fettle/domain/common';
+import { formatTimestamp, type LocalDate } from '@fettle/domain/common';
 import type { ReactNode } from 'react';
-import { useSyncStatus } from '../../hooks/sync/useSyncStatus.ts';
+import { type SyncStatus, useSyncStatus } from '../../hooks/sync/useSyncStatus.ts';
 import { useSyncSummary } from '../../hooks/sync/useSyncSummary.ts';
 import { useToday } from '../../hooks/useClock.ts';
 import { useUserSession } from '../../providers/auth-context.ts';
@@ -8,24 +8,36 @@ import { colors } from '../../theme.ts';
 import { DetailScreen, EmptyState, Notice, SectionHeader, Text } from '../ui/index.ts';
 import { RejectedChangeCard } from './RejectedChangeCard.tsx';
 
+const UNREACHABLE_MESSAGE =
+  'We can’t reach Fettle right now. What you log is saved on this phone, and we keep trying.';
+const STORAGE_FULL_MESSAGE =
+  'What you log now is saved on this phone only. To make room, export your data, then delete old workouts or food entries.';
+
+function describeLastSync(
+  { lastSyncedAt, needsReconciliation }: SyncStatus,
+  today: LocalDate,
+): string {
+  if (needsReconciliation) return 'We’re comparing this phone with your account.';
+  return lastSyncedAt ? `Last synced ${formatTimestamp(lastSyncedAt, today)}` : 'Not synced yet';
+}
+
 export function SyncScreen(): ReactNode {
   const { syncClient } = useUserSession();
-  const { hasFailed, lastSyncedAt, rejectedChanges } = useSyncStatus();
+  const status = useSyncStatus();
+  const { hasFailed, isStorageFull, rejectedChanges } = status;
   const summary = useSyncSummary();
   const today = useToday();
   return (
     <DetailScreen title="Sync">
       <EmptyState
         {...summary}
-        message={
-          lastSyncedAt ? `Last synced ${formatTimestamp(lastSyncedAt, today)}` : 'Not synced yet'
-        }
+        message={describeLastSync(status, today)}
         action={{ label: 'Sync now', icon: 'sync', onPress: () => syncClient.runSync() }}
       />
       {hasFailed && (
         <Notice
           tone="warning"
-          message="We can’t reach Fettle right now. What you log is saved on this phone, and we keep trying."
+          message={isStorageFull ? STORAGE_FULL_MESSAGE : UNREACHABLE_MESSAGE}
         />
       )}
       {rejectedChanges.length > 0 && (

@@ -7,6 +7,7 @@ import { Notice, Touchable } from '../ui/index.ts';
 
 function getMessage(isOnline: boolean, status: SyncStatus): string | null {
   const pendingChanges = formatCount(status.pendingChangeCount, 'change');
+  if (status.isStorageFull) return 'Your account is full. Tap to see what to do.';
   if (status.rejectedChanges.length > 0) {
     return `Couldn’t sync ${formatCount(status.rejectedChanges.length, 'change')}. Tap to review.`;
   }

@@ -49,6 +49,7 @@ export function useCodeSignIn(): CodeSignIn {
       await authController.signIn(credentials);
     } catch (requestError) {
       if (!(requestError instanceof ApiError)) throw requestError;
+      await authController.eraseDeletedAccount(requestError, email);
       if (requestError.code === 'birth_date_required') {
         setStep({ name: 'birthDate', email, code });
         return;

@@ -1,8 +1,5 @@
-import type { LocalValue } from '../../storage/local-value-store.ts';
-import { useLocalValue } from '../useLocalValue.ts';
-
-const IS_LISTENING: LocalValue<boolean> = { key: 'coach-listening', defaultValue: true };
-const IS_MUTED: LocalValue<boolean> = { key: 'coach-muted', defaultValue: false };
+import { useUserSession } from '../../providers/auth-context.ts';
+import { useProfile } from '../useProfile.ts';
 
 interface CoachPreferences {
   /** Whether the microphone is on during workouts. */
@@ -13,7 +10,12 @@ interface CoachPreferences {
 }
 
 export function useCoachPreferences(): CoachPreferences {
-  const [isListening, setListening] = useLocalValue(IS_LISTENING);
-  const [isMuted, setMuted] = useLocalValue(IS_MUTED);
-  return { isListening, isMuted, setListening, setMuted };
+  const { store } = useUserSession();
+  const profile = useProfile();
+  return {
+    isListening: profile.isCoachListening ?? true,
+    isMuted: profile.isCoachMuted ?? false,
+    setListening: (isCoachListening) => store.updateProfile({ isCoachListening }),
+    setMuted: (isCoachMuted) => store.updateProfile({ isCoachMuted }),
+  };
 }

@@ -5,9 +5,11 @@ import { useIsOnline } from '../useIsOnline.ts';
 import { useSyncStatus } from './useSyncStatus.ts';
 
 export function useSyncSummary(): { title: string; icon: IconName; color: string } {
-  const { hasFailed, pendingChangeCount, rejectedChanges } = useSyncStatus();
+  const { hasFailed, isStorageFull, needsReconciliation, pendingChangeCount, rejectedChanges } =
+    useSyncStatus();
   const isOnline = useIsOnline();
 
+  if (isStorageFull) return { title: 'Your account is full', icon: 'alert', color: colors.red };
   if (rejectedChanges.length > 0) {
     return {
       title: `Couldn’t sync ${formatCount(rejectedChanges.length, 'change')}`,
@@ -22,6 +24,8 @@ export function useSyncSummary(): { title: string; icon: IconName; color: string
       color: colors.amber,
     };
   }
+  if (needsReconciliation)
+    return { title: 'Checking your data', icon: 'sync', color: colors.amber };
   if (!isOnline || hasFailed) {
     return { title: 'Not connected, nothing waiting', icon: 'cloud-offline', color: colors.amber };
   }

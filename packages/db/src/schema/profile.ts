@@ -53,6 +53,8 @@ export const profiles = pgTable(
     medications: jsonb().$type<Profile['medications']>().notNull(),
     aiHelpConsent: boolean(),
     coachVoiceId: text(),
+    isCoachListening: boolean(),
+    isCoachMuted: boolean(),
     role: text().$type<Profile['role']>().notNull(),
     sharesResultsByDefault: boolean().notNull(),
     sharesEntriesByDefault: boolean().notNull(),

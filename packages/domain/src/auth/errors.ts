@@ -4,4 +4,6 @@ export interface ErrorResponse {
   code: string;
   /** A sentence that the app can show to the user. */
   message: string;
+  /** With `account_deleted`, until the account has been erased. */
+  accountId?: string;
 }

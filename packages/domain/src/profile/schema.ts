@@ -87,6 +87,9 @@ export const profileSchema = z.object({
   aiHelpConsent: z.boolean().nullable(),
   /** `null` selects the phone's default voice. */
   coachVoiceId: buildTextSchema(200).nullable(),
+  /** Whether the microphone is on during workouts. The default is `true`. */
+  isCoachListening: z.boolean().nullish(),
+  isCoachMuted: z.boolean().nullish(),
   role: z.enum(['member', 'trainer']),
   sharesResultsByDefault: z.boolean(),
   sharesEntriesByDefault: z.boolean(),

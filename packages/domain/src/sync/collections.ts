@@ -32,6 +32,8 @@ export interface CollectionOptions<Item> {
   parent?: { collection: string; idField: keyof Item };
   /** In a conflict, the higher precedence wins, and then the later `updatedAt`. */
   getPrecedence?: (record: Item) => number;
+  /** An unfinished record syncs less often, and its deletion yields to progress on another phone. */
+  isUnfinished?: (record: Item) => boolean;
 }
 
 /** A record with this precedence never replaces a stored one, even if it is later. */
@@ -81,6 +83,7 @@ export const COLLECTIONS = {
     dateField: 'date',
     isDeletable: true,
     getPrecedence: (session) => (session.status === 'done' ? 1 : 0),
+    isUnfinished: (session) => session.status !== 'done',
   }),
   setLogs: defineCollection(setLogSchema, {
     label: 'Logged set',

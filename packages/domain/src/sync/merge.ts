@@ -1,29 +1,27 @@
-import { type Instant, listKeys } from '../common/index.ts';
-import { type Profile, profileSchema } from '../profile/index.ts';
+import type { Instant } from '../common/index.ts';
 import {
   buildRecordKey,
+  type Deletion,
   getRecordKey,
-  type ProfileChange,
+  isDiscard,
+  type PartialUpsert,
   type PushedChange,
-  type PushedRecordChange,
   type RecordChange,
   type Rejection,
+  type Upsert,
 } from './changes.ts';
 import { GENERATED_PRECEDENCE } from './collections.ts';
+import { capEditTime, resetFutureTime } from './edit-times.ts';
+import { mergeProfileChange, type StoredProfile } from './profile-changes.ts';
 import {
   type CollectionName,
   findParent,
   getPrecedence,
   getRecordDate,
+  isUnfinished,
   type SyncedRecord,
 } from './records.ts';
-import { InvalidChangeError, parseChange, parseOrReject, parseRecord } from './validation.ts';
-
-/** A profile with the time of the last change to each field. */
-export interface StoredProfile {
-  fields: Profile;
-  fieldUpdatedAt: Partial<Record<keyof Profile, Instant>>;
-}
+import { InvalidChangeError, parseChange, parseRecord } from './validation.ts';
 
 /** Server-side state of one user. `records` is keyed by `getRecordKey` and includes tombstones. */
 export interface SyncState {
@@ -31,13 +29,15 @@ export interface SyncState {
   records: Map<string, RecordChange>;
 }
 
-interface MergeResult {
+export interface MergeResult {
   /** What the server stores under new versions. `profile` is `null` if the batch has none. */
   writes: SyncState;
+  /** The stored tombstones that an upsert in `writes` replaces. */
+  undoneDiscards: Deletion[];
   rejections: Rejection[];
 }
 
-/** Resolves a conflict between two versions of one record. */
+/** Resolves a conflict between two versions of one record. `incoming` wins a tie. */
 export function shouldReplaceRecord(
   collection: CollectionName,
   stored: SyncedRecord,
@@ -47,46 +47,62 @@ export function shouldReplaceRecord(
   if (precedence === GENERATED_PRECEDENCE) return false;
   const storedPrecedence = getPrecedence(collection, stored);
   if (precedence !== storedPrecedence) return precedence > storedPrecedence;
-  return incoming.updatedAt > stored.updatedAt;
+  return incoming.updatedAt >= stored.updatedAt;
 }
 
-function mergeRecordChange(
-  records: SyncState['records'],
-  incoming: PushedRecordChange,
-): RecordChange {
-  const stored = records.get(getRecordKey(incoming));
-  if (stored?.type === 'delete') return stored;
-  if (incoming.type === 'delete') return incoming;
+/** Returns whether `deletion` is a discard by a phone that had not seen the progress of `record`. */
+export function isOutdatedDiscard(
+  deletion: Deletion,
+  record: SyncedRecord,
+  childCount: number,
+): boolean {
+  if (!isDiscard(deletion)) return false;
+  return !isUnfinished(deletion.collection, record) || childCount > deletion.knownChildCount;
+}
 
+function listChildren(records: SyncState['records'], parentId: string): Upsert[] {
+  return [...records.values()]
+    .filter((change) => change.type === 'upsert')
+    .filter(({ collection, record }) => findParent(collection, record)?.id === parentId);
+}
+
+function mergeDeletion(records: SyncState['records'], incoming: Deletion): RecordChange[] {
+  const stored = records.get(getRecordKey(incoming));
+  if (!stored || !isDiscard(incoming)) return [incoming];
+  if (stored.type === 'delete') {
+    return [incoming.knownChildCount > (stored.knownChildCount ?? Infinity) ? incoming : stored];
+  }
+  // The sender has removed the children too, so they are delivered to it again.
+  const children = listChildren(records, incoming.id);
+  const isOutdated = isOutdatedDiscard(incoming, stored.record, children.length);
+  return isOutdated ? [stored, ...children] : [incoming];
+}
+
+function mergeUpsert(
+  records: SyncState['records'],
+  incoming: PartialUpsert,
+  currentTime: Instant,
+): RecordChange {
   const { collection } = incoming;
+  const storedChange = records.get(getRecordKey(incoming));
+  if (storedChange?.type === 'delete' && !(incoming.undoesDiscard && isDiscard(storedChange))) {
+    return storedChange;
+  }
+
+  const stored = storedChange?.type === 'upsert' ? storedChange : undefined;
   const record = parseRecord(collection, { ...stored?.record, ...incoming.record });
+  record.updatedAt = capEditTime(record.updatedAt, currentTime);
   const parent = findParent(collection, record);
   const storedParent = parent && records.get(buildRecordKey(parent.collection, parent.id));
   if (storedParent?.type === 'delete') return storedParent;
 
-  if (!stored) return { ...incoming, record };
+  const upsert: Upsert = { type: 'upsert', collection, record };
+  if (!stored) return upsert;
   if (getRecordDate(collection, stored.record) !== getRecordDate(collection, record)) {
     throw new InvalidChangeError('date: The date of a stored record cannot change');
   }
-  return shouldReplaceRecord(collection, stored.record, record) ? { ...incoming, record } : stored;
-}
-
-function mergeProfileChange(stored: StoredProfile | null, change: ProfileChange): StoredProfile {
-  const fields: Record<string, unknown> = { ...stored?.fields };
-  const fieldUpdatedAt = { ...stored?.fieldUpdatedAt };
-  for (const fieldName of listKeys(change.fields)) {
-    if (change.updatedAt > (fieldUpdatedAt[fieldName] ?? '')) {
-      fields[fieldName] = change.fields[fieldName];
-      fieldUpdatedAt[fieldName] = change.updatedAt;
-    }
-  }
-  return { fields: parseOrReject(profileSchema, fields), fieldUpdatedAt };
-}
-
-/** Returns the change that delivers `profile` in a pull. */
-export function toProfileChange(profile: StoredProfile): ProfileChange {
-  const updatedAt = Object.values(profile.fieldUpdatedAt).sort().at(-1) ?? '';
-  return { type: 'profile', fields: profile.fields, updatedAt };
+  const updatedAt = resetFutureTime(stored.record.updatedAt, currentTime);
+  return shouldReplaceRecord(collection, { ...stored.record, updatedAt }, record) ? upsert : stored;
 }
 
 function toRejection(index: number, error: unknown): Rejection {
@@ -96,12 +112,13 @@ function toRejection(index: number, error: unknown): Rejection {
 
 /**
  * Validates `inputs` and applies them in order to the state that `loadState` returns for the valid
- * changes. Where a change loses a conflict, the stored version is in `writes`, so that it gets a
- * new version and the sender's next pull delivers it.
+ * changes, which includes the children of each discarded record. Where a change loses a conflict,
+ * the stored version is in `writes`, so that it gets a new version and the sender pulls it.
  */
 export async function mergeBatch(
   inputs: readonly unknown[],
   loadState: (changes: PushedChange[]) => Promise<SyncState>,
+  currentTime: Instant,
 ): Promise<MergeResult> {
   const rejections: Rejection[] = [];
   const changesByIndex = new Map<number, PushedChange>();
@@ -116,18 +133,24 @@ export async function mergeBatch(
   const stored = await loadState([...changesByIndex.values()]);
   const records = new Map(stored.records);
   const writes: SyncState = { profile: null, records: new Map() };
+  function writeRecord(change: RecordChange): void {
+    records.set(getRecordKey(change), change);
+    writes.records.set(getRecordKey(change), change);
+  }
+
   for (const [index, change] of changesByIndex) {
     try {
-      if (change.type === 'profile') {
-        writes.profile = mergeProfileChange(writes.profile ?? stored.profile, change);
-      } else {
-        const merged = mergeRecordChange(records, change);
-        records.set(getRecordKey(merged), merged);
-        writes.records.set(getRecordKey(merged), merged);
-      }
+      if (change.type === 'upsert') writeRecord(mergeUpsert(records, change, currentTime));
+      else if (change.type === 'delete') mergeDeletion(records, change).forEach(writeRecord);
+      else
+        writes.profile = mergeProfileChange(writes.profile ?? stored.profile, change, currentTime);
     } catch (error) {
       rejections.push(toRejection(index, error));
     }
   }
-  return { writes, rejections };
+
+  const undoneDiscards = [...stored.records.values()]
+    .filter((change) => change.type === 'delete')
+    .filter((tombstone) => writes.records.get(getRecordKey(tombstone))?.type === 'upsert');
+  return { writes, undoneDiscards, rejections };
 }

@@ -26,6 +26,11 @@ export const DELETABLE_COLLECTIONS = COLLECTION_NAMES.filter(
   (name): name is DeletableCollection => COLLECTIONS[name].isDeletable,
 );
 
+/** A newer server also sends the changes of collections that this release lacks. */
+export function isKnownCollection(name: string): name is CollectionName {
+  return name in COLLECTIONS;
+}
+
 function getOptions(collection: CollectionName): CollectionOptions<Fields> {
   return COLLECTIONS[collection] as CollectionOptions<Fields>;
 }
@@ -44,6 +49,10 @@ export function getRecordMonth(collection: CollectionName, record: Fields): stri
 
 export function getPrecedence(collection: CollectionName, record: Fields): number {
   return getOptions(collection).getPrecedence?.(record) ?? 0;
+}
+
+export function isUnfinished(collection: CollectionName, record: Fields): boolean {
+  return getOptions(collection).isUnfinished?.(record) ?? false;
 }
 
 /** Returns the record whose deletion also deletes `record`, if any. */

@@ -29,3 +29,12 @@ function restoreFields(parsed: unknown, input: unknown, fieldNames: ReadonlySet<
 export function restoreUnknownFields<Value>(parsed: Value, input: unknown, stored: unknown): Value {
   return restoreFields(parsed, input, new Set(listFieldNames(stored))) as Value;
 }
+
+/** Returns the names of the fields, at any depth, that `original` sets and that `copy` omits. */
+export function listOmittedFields(original: unknown, copy: unknown): string[] {
+  if (!isObject(original) || !isObject(copy)) return [];
+  return Object.entries(original).flatMap(([name, value]) => {
+    if (name in copy) return listOmittedFields(value, copy[name]);
+    return value === null || value === undefined || Array.isArray(original) ? [] : [name];
+  });
+}

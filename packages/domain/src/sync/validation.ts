@@ -10,18 +10,33 @@ import {
   type SyncedRecord,
 } from './records.ts';
 
+const MAX_EDIT_TIME_COUNT = 1000;
+
+const editTimesSchema = z
+  .record(z.string().regex(/^[^\p{Cc}\p{Cs}]{1,300}$/u), instantSchema)
+  .refine(
+    (editTimes) => Object.keys(editTimes).length <= MAX_EDIT_TIME_COUNT,
+    `At most ${MAX_EDIT_TIME_COUNT} keys are allowed`,
+  );
+
 /** `parseChange` validates the elements, so that an invalid change is rejected alone. */
 export const pushRequestSchema = z.object({
   changes: z.array(z.unknown()).max(MAX_PUSH_CHANGE_COUNT),
+  cursor: z.int().min(0).optional(),
+  commitId: idSchema.optional(),
 });
 
-export const pullQuerySchema = z.object({ cursor: z.coerce.number().int().min(0).default(0) });
+export const pullQuerySchema = z.object({
+  cursor: z.coerce.number().int().min(0).default(0),
+  commitId: idSchema.optional(),
+});
 
 const changeEnvelopeSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('upsert'),
     collection: z.enum(COLLECTION_NAMES),
     record: z.looseObject({ id: z.string(), updatedAt: instantSchema }),
+    undoesDiscard: z.boolean().optional(),
   }),
   z.object({
     type: z.literal('delete'),
@@ -31,11 +46,13 @@ const changeEnvelopeSchema = z.discriminatedUnion('type', [
       .string()
       .regex(/^\d{4}-\d\d$/)
       .nullable(),
+    knownChildCount: z.int32().min(0).optional(),
   }),
   z.object({
     type: z.literal('profile'),
     fields: z.strictObject(profileSchema.shape).partial(),
     updatedAt: instantSchema,
+    editTimes: editTimesSchema.optional(),
   }),
 ]);
 
