@@ -58,6 +58,7 @@ test('onboarding stores the answers', async () => {
     heightCm: 168,
     weightKg: 65.5,
     goalPath: 'fatLoss',
+    trainingExperience: 'beginner',
   });
 });
 

@@ -61,7 +61,7 @@ test('a failed write is shown to the user', async () => {
 
 test('a new screening flag shows the advice notice', async () => {
   await renderApp('/settings/screening');
-  await fireEvent(screen.getByLabelText('I’m pregnant'), 'valueChange', true);
+  await fireEvent(screen.getByLabelText('I have a medical condition'), 'valueChange', true);
 
   await pressButton('Save');
 

@@ -1,19 +1,17 @@
-import {
-  hasScreeningFlag,
-  listScreeningFlags,
-  type Profile,
-  profileSchema,
-} from '@fettle/domain/profile';
+import { type Profile, profileSchema } from '@fettle/domain/profile';
+import { computeLimits, type MemberLimits } from '@fettle/domain/screening';
 import { type ReactNode, useState } from 'react';
 import { useInvalidFieldsToast } from '../../hooks/profile/useInvalidFieldsToast.ts';
 import { useAndroidBack } from '../../hooks/useAndroidBack.ts';
+import { useToday } from '../../hooks/useClock.ts';
 import { useLocalValue } from '../../hooks/useLocalValue.ts';
+import { useAge } from '../../hooks/useProfile.ts';
 import { useAuthController } from '../../providers/auth-context.ts';
 import { useToasts } from '../../providers/toast-context.ts';
 import type { LocalValue } from '../../storage/local-value-store.ts';
 import { spacing } from '../../theme.ts';
 import { useAppForm } from '../form/index.ts';
-import { AdviceSheet } from '../profile/AdviceNotice.tsx';
+import { AdviceSheet } from '../profile/AdviceSheet.tsx';
 import { EMPTY_PROFILE_FORM, type ProfileFormValues } from '../profile/profile-form.ts';
 import { PROFILE_SECTIONS } from '../profile/sections.ts';
 import { Button, Column, ConfirmDialog, PageTitle, Screen } from '../ui/index.ts';
@@ -32,6 +30,8 @@ export function OnboardingScreen({
   onComplete: (profile: Profile) => Promise<void>;
 }): ReactNode {
   const authController = useAuthController();
+  const age = useAge();
+  const today = useToday();
   const { hideToast, showError } = useToasts();
   const [draft, setDraft] = useLocalValue(ONBOARDING_DRAFT);
   const [openModal, setOpenModal] = useState<'advice' | 'signOut' | null>(null);
@@ -56,9 +56,14 @@ export function OnboardingScreen({
     saveDraft(nextStepIndex);
   }
 
-  async function submitStep({ value }: { value: ProfileFormValues }): Promise<void> {
+  /** Requires the answers of every step. */
+  function computeAnsweredLimits(): MemberLimits {
+    return computeLimits({ ...profileSchema.parse(form.state.values), age }, today);
+  }
+
+  async function submitStep(): Promise<void> {
     if (stepIndex < STEPS.length - 1) openStep(stepIndex + 1);
-    else if (hasScreeningFlag(value)) setOpenModal('advice');
+    else if (computeAnsweredLimits().flags.length > 0) setOpenModal('advice');
     else await completeOnboarding();
   }
 
@@ -93,8 +98,8 @@ export function OnboardingScreen({
       </Column>
       {openModal === 'advice' && (
         <AdviceSheet
-          flags={listScreeningFlags(form.state.values)}
-          onAcknowledge={completeOnboarding}
+          limits={computeAnsweredLimits()}
+          footer={<Button label="I understand" onPress={completeOnboarding} />}
           onClose={() => setOpenModal(null)}
         />
       )}

@@ -1,5 +1,4 @@
 import type { OfferedWorkout } from '@fettle/domain/planning';
-import { hasScreeningFlag } from '@fettle/domain/profile';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSuggestedSession } from '../../hooks/planning/useSuggestedSession.ts';
@@ -23,7 +22,7 @@ export function SuggestedSessionCard({ week, workout }: SuggestedSessionCardProp
   const { session, decision, notes } = useSuggestedSession(week, workout);
 
   // A short window or the advice banner would push the button off the screen.
-  const isStartFirst = height < TALL_WINDOW_HEIGHT || hasScreeningFlag(week.member);
+  const isStartFirst = height < TALL_WINDOW_HEIGHT || week.member.limits.flags.length > 0;
   const startControls = <StartControls label="Start workout" week={week} session={session} />;
   return (
     <Card>

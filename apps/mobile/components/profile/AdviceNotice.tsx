@@ -1,75 +1,59 @@
-import {
-  describeScreeningFlags,
-  listScreeningFlags,
-  type ScreeningFlag,
-} from '@fettle/domain/profile';
-import type { ReactNode } from 'react';
-import { useProfile } from '../../hooks/useProfile.ts';
-import { colors } from '../../theme.ts';
-import {
-  Button,
-  Card,
-  HexagonBadge,
-  IconTile,
-  ListCard,
-  ListRow,
-  Notice,
-  SectionHeader,
-  Sheet,
-  Text,
-} from '../ui/index.ts';
+import { describeScreeningFlags } from '@fettle/domain/profile';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useMember } from '../../hooks/workout/useMember.ts';
+import { colors, getTintStyle, radii, spacing } from '../../theme.ts';
+import { Button, Column, Icon, Row, Text, Touchable } from '../ui/index.ts';
+import { AdviceSheet } from './AdviceSheet.tsx';
 
-/** Shown only to a user with a screening flag. `effect` says what the flag changes on this screen. */
+/**
+ * Shown only to a member with a screening flag, and opens the advice with the signs to stop.
+ * `effect` says what the flag changes on this screen.
+ */
 export function AdviceBanner({ effect }: { effect: string }): ReactNode {
-  const flags = listScreeningFlags(useProfile());
-  if (flags.length === 0) return null;
+  const { limits } = useMember();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (limits.flags.length === 0) return null;
+
+  function openHealthCheck(): void {
+    setIsSheetOpen(false);
+    router.navigate('/settings/screening');
+  }
+
   return (
-    <Notice
-      tone="warning"
-      icon="medkit"
-      title="Check with a health professional"
-      message={`You told us about ${describeScreeningFlags(flags)}. ${effect}`}
-    />
+    <>
+      <Touchable
+        accessibilityHint="Opens the signs to stop"
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.banner}
+      >
+        <Row align="flex-start">
+          <Icon name="medkit" size={18} color={colors.amber} />
+          <Column flex={1} gap={2}>
+            <Text variant="smallLabel" color={colors.amber}>
+              {limits.isGentleOnly ? 'See a doctor first' : 'Check with a health professional'}
+            </Text>
+            <Text variant="caption" color={colors.text}>
+              {`You told us about ${describeScreeningFlags(limits.flags)}. ${effect}`}
+            </Text>
+          </Column>
+          <Icon name="chevron-forward" size={18} color={colors.amber} />
+        </Row>
+      </Touchable>
+      {isSheetOpen && (
+        <AdviceSheet
+          limits={limits}
+          footer={
+            <Button label="Update my answers" variant="secondary" onPress={openHealthCheck} />
+          }
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
   );
 }
 
-interface AdviceSheetProps {
-  flags: readonly ScreeningFlag[];
-  onAcknowledge: () => unknown;
-  onClose: () => void;
-}
-
-export function AdviceSheet({ flags, onAcknowledge, onClose }: AdviceSheetProps): ReactNode {
-  return (
-    <Sheet
-      title="Before you start"
-      onClose={onClose}
-      footer={<Button label="I understand" onPress={onAcknowledge} />}
-    >
-      <Card tint={colors.amber}>
-        <HexagonBadge icon="medkit" color={colors.amber} />
-        <Text variant="heading">Please talk to a health professional</Text>
-        <Text>
-          You told us about {describeScreeningFlags(flags)}. Ask your doctor or another professional
-          before you take a fitness test or change how you train or eat.
-        </Text>
-        <Text>
-          Fettle’s scores, estimates and plans are educational. They are not medical advice.
-        </Text>
-      </Card>
-      <SectionHeader title="What changes in Fettle" />
-      <ListCard>
-        <ListRow
-          leading={<IconTile name="barbell" />}
-          title="Gentler workouts"
-          description="Never above moderate intensity, with lighter lifts"
-        />
-        <ListRow
-          leading={<IconTile name="speedometer" color={colors.pink} />}
-          title="Fewer all-out tests"
-          description="Tests that may not suit you are left out"
-        />
-      </ListCard>
-    </Sheet>
-  );
-}
+const styles = StyleSheet.create({
+  banner: { ...getTintStyle(colors.amber), padding: spacing.md, borderRadius: radii.md },
+});

@@ -3,6 +3,7 @@ import {
   MAX_MEDICATION_COUNT,
   MAX_MEDICATION_NAME_LENGTH,
   type Medication,
+  medicationSchema,
 } from '@fettle/domain/profile';
 import { type ReactNode, useState } from 'react';
 import { colors } from '../../theme.ts';
@@ -24,7 +25,7 @@ interface MedicationSheetProps {
 
 function MedicationSheet({ onSelect, onClose }: MedicationSheetProps): ReactNode {
   const [query, setQuery] = useState('');
-  const typedName = query.trim();
+  const { data: typedName, error } = medicationSchema.shape.name.safeParse(query);
   return (
     <Sheet title="Add a medication" onClose={onClose}>
       <TextInput
@@ -34,9 +35,10 @@ function MedicationSheet({ onSelect, onClose }: MedicationSheetProps): ReactNode
         autoCorrect={false}
         maxLength={MAX_MEDICATION_NAME_LENGTH}
         value={query}
+        error={query.trim() === '' ? undefined : error?.issues[0]?.message}
         onChangeText={setQuery}
       />
-      {typedName !== '' && (
+      {typedName !== undefined && (
         <ListCard>
           {searchMedications(typedName).map((medication) => (
             <ListRow

@@ -1,15 +1,16 @@
-import { listScreeningFlags, pickChangedFields, profileSchema } from '@fettle/domain/profile';
+import { pickChangedFields, profileSchema } from '@fettle/domain/profile';
+import { computeLimits, hasNewLimit, type MemberLimits } from '@fettle/domain/screening';
 import { useStore } from '@tanstack/react-form';
 import { Fragment, type ReactNode, useState } from 'react';
 import { useInvalidFieldsToast } from '../../hooks/profile/useInvalidFieldsToast.ts';
 import { useToday } from '../../hooks/useClock.ts';
-import { useProfile } from '../../hooks/useProfile.ts';
+import { useAge, useProfile } from '../../hooks/useProfile.ts';
 import { saveBodyWeight } from '../../hooks/weight/weight-store.ts';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { useToasts } from '../../providers/toast-context.ts';
 import { useAppForm, useUnsavedChangesGuard } from '../form/index.ts';
 import { Button, DetailScreen, navigateBack, SectionHeader } from '../ui/index.ts';
-import { AdviceSheet } from './AdviceNotice.tsx';
+import { AdviceSheet } from './AdviceSheet.tsx';
 import type { ProfileFormValues } from './profile-form.ts';
 import { PROFILE_SECTIONS, type ProfileSectionName } from './sections.ts';
 
@@ -24,9 +25,10 @@ interface ProfileEditorProps {
 export function ProfileEditor({ title, sectionNames, children }: ProfileEditorProps): ReactNode {
   const { store } = useUserSession();
   const today = useToday();
+  const age = useAge();
   const { showToast } = useToasts();
   const [initialProfile] = useState(useProfile());
-  const [isAdviceOpen, setIsAdviceOpen] = useState(false);
+  const [advisedLimits, setAdvisedLimits] = useState<MemberLimits | null>(null);
   const showInvalidFields = useInvalidFieldsToast();
   const form = useAppForm({
     defaultValues: initialProfile as ProfileFormValues,
@@ -38,9 +40,9 @@ export function ProfileEditor({ title, sectionNames, children }: ProfileEditorPr
   const { discardDialog, leaveScreen } = useUnsavedChangesGuard(hasUnsavedChanges);
 
   async function submitProfile({ value }: { value: ProfileFormValues }): Promise<void> {
-    const initialFlags = listScreeningFlags(initialProfile);
-    const hasNewFlag = listScreeningFlags(value).some((flag) => !initialFlags.includes(flag));
-    if (hasNewFlag) setIsAdviceOpen(true);
+    const initialLimits = computeLimits({ ...initialProfile, age }, today);
+    const limits = computeLimits({ ...profileSchema.parse(value), age }, today);
+    if (hasNewLimit(initialLimits, limits)) setAdvisedLimits(limits);
     else await saveProfile();
   }
 
@@ -48,7 +50,7 @@ export function ProfileEditor({ title, sectionNames, children }: ProfileEditorPr
     const fields = pickChangedFields(initialProfile, profileSchema.parse(form.state.values));
     await store.updateProfile(fields, initialProfile);
     if (fields.weightKg !== undefined) await saveBodyWeight(store, today, fields.weightKg);
-    setIsAdviceOpen(false);
+    setAdvisedLimits(null);
     showToast({ message: 'Saved.' });
     leaveScreen(navigateBack);
   }
@@ -70,11 +72,11 @@ export function ProfileEditor({ title, sectionNames, children }: ProfileEditorPr
           </Fragment>
         );
       })}
-      {isAdviceOpen && (
+      {advisedLimits && (
         <AdviceSheet
-          flags={listScreeningFlags(form.state.values)}
-          onAcknowledge={saveProfile}
-          onClose={() => setIsAdviceOpen(false)}
+          limits={advisedLimits}
+          footer={<Button label="I understand" onPress={saveProfile} />}
+          onClose={() => setAdvisedLimits(null)}
         />
       )}
       {discardDialog}

@@ -8,6 +8,7 @@ import {
 import { spacing } from '../../theme.ts';
 import { buildNumberValidators, withForm } from '../form/index.ts';
 import { Column, FieldFrame, SegmentedControl } from '../ui/index.ts';
+import { ExperienceField } from './ExperienceField.tsx';
 import { EMPTY_PROFILE_FORM } from './profile-form.ts';
 import { WeekdaysField } from './WeekdaysField.tsx';
 
@@ -57,6 +58,7 @@ export const ScheduleFields = withForm({
           </Column>
         )}
       </form.AppField>
+      <form.AppField name="trainingExperience">{() => <ExperienceField />}</form.AppField>
     </Column>
   ),
 });

@@ -14,4 +14,7 @@ export const EMPTY_PROFILE_FORM: ProfileFormValues = {
   heightCm: null,
   weightKg: null,
   goalPath: null,
+  trainingExperience: 'beginner',
+  hasWarningSymptom: false,
+  hasRecentFall: false,
 };

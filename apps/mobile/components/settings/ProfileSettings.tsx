@@ -1,7 +1,8 @@
-import { formatCount, formatQuantity, getMassUnit } from '@fettle/domain/common';
-import { DIET_LABELS, GOAL_PATH_LABELS, hasScreeningFlag } from '@fettle/domain/profile';
+import { formatBodyWeight } from '@fettle/domain/body-weight';
+import { formatCount } from '@fettle/domain/common';
+import { DIET_LABELS, GOAL_PATH_LABELS } from '@fettle/domain/profile';
 import type { ReactNode } from 'react';
-import { useAge, useProfile } from '../../hooks/useProfile.ts';
+import { useMember } from '../../hooks/workout/useMember.ts';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { colors, spacing } from '../../theme.ts';
 import { Avatar, Column, ListCard, Row, Text } from '../ui/index.ts';
@@ -9,8 +10,7 @@ import { SettingsLink } from './SettingsLink.tsx';
 
 export function ProfileSettings(): ReactNode {
   const { account } = useUserSession();
-  const profile = useProfile();
-  const age = useAge();
+  const profile = useMember();
   const allergies =
     profile.allergies.length > 0
       ? formatCount(profile.allergies.length, 'allergy', 'allergies')
@@ -31,7 +31,7 @@ export function ProfileSettings(): ReactNode {
           icon="person"
           color={colors.teal}
           title="Profile, weight and units"
-          description={`Age ${age} · ${formatQuantity(profile.weightKg, getMassUnit(profile.units))}`}
+          description={`Age ${profile.age} · ${formatBodyWeight(profile.weightKg, profile)}`}
         />
         <SettingsLink
           path="/plan-settings"
@@ -52,7 +52,9 @@ export function ProfileSettings(): ReactNode {
           icon="medkit"
           color={colors.amber}
           title="Health check and medications"
-          description={hasScreeningFlag(profile) ? 'Your plan is kept gentler' : 'Nothing flagged'}
+          description={
+            profile.limits.flags.length > 0 ? 'Your plan is kept gentler' : 'Nothing flagged'
+          }
         />
       </ListCard>
     </>

@@ -11,6 +11,7 @@ const FIELD_LABELS = {
   weightKg: 'weight',
   trainingWeekdays: 'training days',
   sessionMin: 'session length',
+  dueDate: 'due date',
 } satisfies Partial<Record<keyof Profile, string>>;
 
 /** Returns an `onSubmitInvalid` handler that names the invalid fields of a profile form. */

@@ -1,10 +1,15 @@
 import { expect, test } from 'vitest';
 import { medicationSchema } from '../profile/index.ts';
+import { INTERNATIONAL_NAMES } from './international-names.ts';
 import medicationTable from './medications.table.json' with { type: 'json' };
 import { createTypedMedication, searchMedications } from './search.ts';
 
 test.each([
   ['semaglutide', 'semaglutide'],
+  ['sema', 'semaglutide'],
+  ['sema\u200bglutide', 'semaglutide'],
+  ['paracetamol', 'paracetamol (acetaminophen)'],
+  ['salbutamol inhaler', 'salbutamol (albuterol)'],
   ['OZEM', 'Ozempic (semaglutide)'],
   ['monjaro', 'Mounjaro (tirzepatide)'],
   ['metoprolol 50mg', 'metoprolol'],
@@ -33,4 +38,10 @@ test('every search result is a valid profile entry', () => {
   const results = names.flatMap((name) => searchMedications(name));
 
   expect(results.filter((result) => !medicationSchema.safeParse(result).success)).toEqual([]);
+});
+
+test('every international name belongs to a listed medication', () => {
+  const names = medicationTable.map((row) => row.name);
+
+  expect(names).toEqual(expect.arrayContaining(Object.keys(INTERNATIONAL_NAMES)));
 });

@@ -1,11 +1,12 @@
 import MiniSearch from 'minisearch';
-import { foldText, listKeys } from '../common/index.ts';
+import { foldText, listKeys, removeInvisibleCharacters } from '../common/index.ts';
 import type { Medication, MedicationClass } from '../profile/index.ts';
+import { INTERNATIONAL_NAMES } from './international-names.ts';
 import medicationTable from './medications.table.json' with { type: 'json' };
 
 const MAX_RESULT_COUNT = 6;
 
-/** The greatest edit distance of a misspelling, as a fraction of the word's length. */
+/** The maximum edit distance of a misspelling, as a fraction of the word's length. */
 const MAX_EDIT_RATIO = 0.2;
 
 /** A shorter word is often one edit from an unrelated brand name, as `core` is from `Coreg`. */
@@ -16,7 +17,7 @@ const CLASS_NAME_PATTERNS: Record<MedicationClass, RegExp> = {
   betaBlocker: /beta\W?block/i,
 };
 
-/** One entry per generic name and per brand name. `name` is the text that is displayed. */
+/** One entry per generic, international and brand name. `name` is the text that is displayed. */
 interface NameEntry extends Medication {
   id: number;
   searchName: string;
@@ -34,9 +35,9 @@ function buildIndex(): MedicationIndex {
   for (const row of medicationTable) {
     const shared = { rxcui: row.rxcui, classes: row.classes as MedicationClass[] };
     entries.push({ ...shared, id: entries.length, searchName: row.name, name: row.name });
-    for (const brandName of row.brandNames) {
-      const name = `${brandName} (${row.name})`;
-      entries.push({ ...shared, id: entries.length, searchName: brandName, name });
+    for (const searchName of [...(INTERNATIONAL_NAMES[row.name] ?? []), ...row.brandNames]) {
+      const name = `${searchName} (${row.name})`;
+      entries.push({ ...shared, id: entries.length, searchName, name });
     }
   }
   const searchIndex = new MiniSearch<NameEntry>({ fields: ['searchName'], tokenize: splitWords });
@@ -45,7 +46,7 @@ function buildIndex(): MedicationIndex {
 }
 
 function splitWords(text: string): string[] {
-  return foldText(text).match(/[a-z]+/g) ?? [];
+  return foldText(removeInvisibleCharacters(text)).match(/[a-z]+/g) ?? [];
 }
 
 function getIndex(): MedicationIndex {
@@ -62,13 +63,15 @@ function listKnownSpellings(word: string): string[] {
   return spellings.includes(word) ? [word] : spellings;
 }
 
-/** Searches generic and brand names by prefix, tolerating misspellings. Best match first. */
+/** Searches the names by prefix. A misspelling of `query` ranks below every prefix match. */
 export function searchMedications(query: string): Medication[] {
   const { entries, searchIndex } = getIndex();
-  return searchIndex
-    .search(query, { prefix: true, fuzzy: MAX_EDIT_RATIO })
+  const matches = [
+    ...searchIndex.search(query, { prefix: true, combineWith: 'AND' }),
+    ...searchIndex.search(query, { prefix: true, fuzzy: MAX_EDIT_RATIO }),
+  ].flatMap((result) => entries[result.id] ?? []);
+  return [...new Set(matches)]
     .slice(0, MAX_RESULT_COUNT)
-    .flatMap((result) => entries[result.id] ?? [])
     .map(({ rxcui, name, classes }) => ({ rxcui, name, classes }));
 }
 

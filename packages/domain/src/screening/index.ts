@@ -1,3 +1,4 @@
+export * from './advice.ts';
 export * from './exercise-limits.ts';
 export * from './limits.ts';
 export * from './pregnancy.ts';

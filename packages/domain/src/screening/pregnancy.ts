@@ -5,6 +5,7 @@ import type { Profile } from '../profile/index.ts';
 export const PREGNANCY_DAYS = 280;
 const SECOND_TRIMESTER_START_DAY = 14 * 7;
 const THIRD_TRIMESTER_START_DAY = 28 * 7;
+const TRIMESTER_ORDINALS = { 1: 'first', 2: 'second', 3: 'third' };
 
 export type Trimester = Profile['pregnancyTrimester'];
 
@@ -31,4 +32,17 @@ export function hasGivenBirthWithin(
 ): boolean {
   if (!childbirthDate || childbirthDate > date) return false;
   return countDaysBetween(childbirthDate, date) < dayCount;
+}
+
+/** Formats `second trimester`. */
+export function describeTrimester(trimester: Trimester): string {
+  return `${TRIMESTER_ORDINALS[trimester]} trimester`;
+}
+
+/** Returns what to ask a member whose trimester can no longer advance, or `null`. */
+export function findPregnancyPrompt(answers: PregnancyAnswers, date: LocalDate): string | null {
+  if (!answers.screeningFlags.includes('pregnancy')) return null;
+  if (!answers.dueDate) return 'Add your due date, so that your plan keeps pace.';
+  if (answers.dueDate >= date) return null;
+  return 'Your due date has passed. Tell us once you’re no longer pregnant.';
 }

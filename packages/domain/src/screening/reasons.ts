@@ -7,8 +7,7 @@ import {
 } from '../profile/index.ts';
 import type { MemberLimits } from './limits.ts';
 
-export const GENTLE_ONLY_REASON =
-  'Please see a doctor about your symptoms first. Until then we suggest only gentle walking and mobility.';
+export const GENTLE_ONLY_REASON = 'Please see a doctor about your symptoms first.';
 
 /** Formats `because you told us about pregnancy`. */
 export function describeFlagCause(flag: ScreeningFlag): string {

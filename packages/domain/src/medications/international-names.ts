@@ -1,0 +1,23 @@
+/** The generic names used outside the United States, keyed by their RxNorm name. */
+export const INTERNATIONAL_NAMES: Partial<Record<string, readonly string[]>> = {
+  acetaminophen: ['paracetamol'],
+  'acetaminophen / codeine': ['co-codamol'],
+  acyclovir: ['aciclovir'],
+  albuterol: ['salbutamol'],
+  beclomethasone: ['beclometasone'],
+  cephalexin: ['cefalexin'],
+  chlorpheniramine: ['chlorphenamine'],
+  chlorthalidone: ['chlortalidone'],
+  cholecalciferol: ['colecalciferol'],
+  cyclosporine: ['ciclosporin'],
+  dicyclomine: ['dicycloverine'],
+  epinephrine: ['adrenaline'],
+  glyburide: ['glibenclamide'],
+  mesalamine: ['mesalazine'],
+  nitroglycerin: ['glyceryl trinitrate'],
+  'penicillin V': ['phenoxymethylpenicillin'],
+  'polyethylene glycol 3350': ['macrogol'],
+  rifampin: ['rifampicin'],
+  scopolamine: ['hyoscine'],
+  torsemide: ['torasemide'],
+};
