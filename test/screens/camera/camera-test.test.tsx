@@ -2,6 +2,7 @@ import { expect, jest, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import type { FakeCameraSettings } from '../../../dev/fakes/camera/settings.ts';
+import { listStoredResults } from '../assessment/support.ts';
 import { changeAppState } from '../support/app-state.ts';
 import { pressButton, renderApp } from '../support/app.tsx';
 import { advanceSeconds, openCamera, performCameraTest } from '../support/camera.ts';
@@ -133,6 +134,45 @@ test.each([
 
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Type my count instead' })).toBeOnTheScreen();
+});
+
+test('guides a woman to start on her knees', async () => {
+  await renderApp('/tests/pushUp', { profile: { sex: 'female' } });
+
+  await pressButton('Count with camera');
+
+  expect(screen.getByText('Start on your knees')).toBeOnTheScreen();
+});
+
+test('offers a retry and no badge when a timed test is finished early', async () => {
+  await startTest({}, 'chairStand30s');
+  await advanceSeconds(9);
+
+  await pressButton('Finish');
+
+  expect(screen.getByText('The test ended early')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  expect(screen.queryByText('Camera verified')).not.toBeOnTheScreen();
+});
+
+test('keeps the count without a badge when the camera slows during a test', async () => {
+  const phone = await startTest({ repetitionCount: 3 });
+  await advanceSeconds(9);
+  phone.services.poseCamera.updateSettings({ phone: 'slow' });
+  await advanceSeconds(5);
+
+  await pressButton('Save anyway');
+
+  expect(await listStoredResults(phone)).toMatchObject([{ rawValue: 3, cameraVerified: false }]);
+});
+
+test('keeps the count when the app enters the background during a test', async () => {
+  await startTest({ repetitionCount: 3 });
+  await advanceSeconds(9);
+
+  await changeAppState('background');
+
+  expect(screen.getByLabelText('3 reps')).toBeOnTheScreen();
 });
 
 test('reopens the camera after an error', async () => {

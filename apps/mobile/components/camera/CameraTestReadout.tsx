@@ -1,24 +1,24 @@
 import { formatCount } from '@fettle/domain/common';
-import type { CameraTestConfig, RunningCameraTest } from '@fettle/domain/pose';
+import type { RunningCameraTest } from '@fettle/domain/pose';
 import type { ReactNode } from 'react';
 import { colors, spacing } from '../../theme.ts';
 import { Row, Text } from '../ui/index.ts';
 import { DistantNumber, DistantPrompt, DistantTimer } from './DistantText.tsx';
-import { getPositionPrompt } from './prompts.ts';
+import { getPositionPrompt, type GuidedCameraTest } from './prompts.ts';
 
-interface CameraTestReadoutProps extends CameraTestConfig {
+interface CameraTestReadoutProps extends GuidedCameraTest {
   state: RunningCameraTest;
   color: string;
 }
 
 export function CameraTestReadout({
-  movement,
+  startPosition,
   durationSeconds,
   state,
   color,
 }: CameraTestReadoutProps): ReactNode {
   if (state.phase === 'positioning') {
-    return <DistantPrompt {...getPositionPrompt(movement, state.problem)} color={color} />;
+    return <DistantPrompt {...getPositionPrompt(startPosition, state.problem)} color={color} />;
   }
   if (state.phase === 'countdown') {
     const { remainingSeconds } = state;

@@ -1,14 +1,17 @@
-import type { CameraTestConfig, CameraTestResult } from '@fettle/domain/pose';
+import type { CameraCount, CameraTestConfig, CameraTestResult } from '@fettle/domain/pose';
 import { type ReactNode, useState } from 'react';
 import { CameraSession } from './CameraSession.tsx';
 import { CountReview } from './CountReview.tsx';
 import { LiveCameraTest } from './LiveCameraTest.tsx';
 import { PlacementGuide } from './PlacementGuide.tsx';
+import type { GuidedCameraTest } from './prompts.ts';
 
-type Step = { name: 'guide' } | { name: 'camera' } | { name: 'review'; count: number };
+type Step = { name: 'guide' } | { name: 'camera' } | { name: 'review'; count: CameraCount };
 
 interface CameraTestScreenProps extends CameraTestConfig {
   title: string;
+  /** Guides a push-up from the knees. */
+  isKneeling: boolean;
   /** Offers neither typed entry nor editing of the count. */
   isCameraOnly?: boolean;
   onComplete: (result: CameraTestResult) => unknown;
@@ -18,12 +21,19 @@ interface CameraTestScreenProps extends CameraTestConfig {
 
 export function CameraTestScreen({
   title,
+  isKneeling,
   isCameraOnly = false,
   onComplete,
   onCancel,
-  ...config
+  movement,
+  durationSeconds,
 }: CameraTestScreenProps): ReactNode {
   const [step, setStep] = useState<Step>({ name: 'guide' });
+  const config: GuidedCameraTest = {
+    movement,
+    durationSeconds,
+    startPosition: isKneeling ? 'kneePushUp' : movement,
+  };
 
   switch (step.name) {
     case 'guide':

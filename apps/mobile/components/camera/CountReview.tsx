@@ -1,5 +1,9 @@
 import { formatCount } from '@fettle/domain/common';
-import { buildCameraTestResult, type CameraTestResult } from '@fettle/domain/pose';
+import {
+  buildCameraTestResult,
+  type CameraCount,
+  type CameraTestResult,
+} from '@fettle/domain/pose';
 import { usePreventRemove } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,14 +18,16 @@ import {
   IconButton,
   ListCard,
   ListRow,
+  Notice,
   Pill,
   Row,
 } from '../ui/index.ts';
 import { CountBadge } from './CountBadge.tsx';
+import { COUNT_PROBLEM_PROMPTS } from './prompts.ts';
 
 interface CountReviewProps {
   title: string;
-  cameraCount: number;
+  cameraCount: CameraCount;
   isEditable: boolean;
   onSave: (result: CameraTestResult) => unknown;
   onDiscard: () => void;
@@ -34,13 +40,16 @@ export function CountReview({
   onSave,
   onDiscard,
 }: CountReviewProps): ReactNode {
-  const [count, setCount] = useState(cameraCount);
+  const [count, setCount] = useState(cameraCount.count);
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
   const result = buildCameraTestResult(cameraCount, count);
-  useSpokenPrompt(`Finished. ${formatCount(cameraCount, 'rep')}.`);
+  const problem = cameraCount.problem && COUNT_PROBLEM_PROMPTS[cameraCount.problem];
+  const canSave = isEditable || !problem;
+  const hasCountToLose = canSave && count > 0;
+  useSpokenPrompt(problem?.title ?? `Finished. ${formatCount(cameraCount.count, 'rep')}.`);
   // `onSave` navigates away, which must not be prevented.
-  usePreventRemove(!isSaving, openDiscardDialog);
+  usePreventRemove(hasCountToLose && !isSaving, requestDiscard);
 
   async function saveResult(): Promise<void> {
     setIsSaving(true);
@@ -52,13 +61,19 @@ export function CountReview({
     }
   }
 
-  function openDiscardDialog(): void {
-    setIsDiscardOpen(true);
+  function requestDiscard(): void {
+    if (hasCountToLose) setIsDiscardOpen(true);
+    else onDiscard();
   }
 
-  const footer = (
+  const footer = problem ? (
     <Row>
-      <Button label="Try again" variant="secondary" flex={2} onPress={openDiscardDialog} />
+      {canSave && <Button label="Save anyway" variant="secondary" flex={1} onPress={saveResult} />}
+      <Button label="Try again" flex={1} onPress={onDiscard} />
+    </Row>
+  ) : (
+    <Row>
+      <Button label="Try again" variant="secondary" flex={2} onPress={requestDiscard} />
       <Button label="Save result" flex={3} onPress={saveResult} />
     </Row>
   );
@@ -82,20 +97,22 @@ export function CountReview({
     </Row>
   );
   return (
-    <DetailScreen title={title} onBack={openDiscardDialog} footer={footer}>
+    <DetailScreen title={title} onBack={requestDiscard} footer={footer}>
+      {problem && <Notice tone="warning" title={problem.title} message={problem.detail} />}
       <Column align="center" justify="center" gap={spacing.lg} style={styles.result}>
         <CountBadge count={count} color={result.cameraVerified ? colors.green : colors.mutedText} />
-        {result.cameraVerified ? (
-          <CameraVerifiedPill />
-        ) : (
-          <Pill icon="pencil" label={`Edited. The camera counted ${cameraCount}`} />
+        {result.cameraVerified && <CameraVerifiedPill />}
+        {count !== cameraCount.count && (
+          <Pill icon="pencil" label={`Edited. The camera counted ${cameraCount.count}`} />
         )}
       </Column>
       {isEditable && (
         <ListCard>
           <ListRow
             title="Not quite right?"
-            description="Editing removes the badge."
+            description={
+              problem ? 'Set your own count. It gets no badge.' : 'Editing removes the badge.'
+            }
             trailing={stepper}
           />
         </ListCard>

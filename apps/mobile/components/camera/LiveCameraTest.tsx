@@ -1,4 +1,4 @@
-import { type CameraTestConfig, isTrackingLost } from '@fettle/domain/pose';
+import { type CameraCount, finishCounting, isTrackingLost } from '@fettle/domain/pose';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCameraTest } from '../../hooks/camera/useCameraTest.ts';
@@ -8,24 +8,25 @@ import { Button, Text } from '../ui/index.ts';
 import type { OpenCamera } from './CameraSession.tsx';
 import { CameraStage, FrameOverlay } from './CameraStage.tsx';
 import { CameraTestReadout } from './CameraTestReadout.tsx';
-import { getSpokenText, TRACKING_LOST_MESSAGE } from './prompts.ts';
+import { getSpokenText, type GuidedCameraTest, TRACKING_LOST_MESSAGE } from './prompts.ts';
 import { Skeleton } from './Skeleton.tsx';
 import { StartPositionFigure } from './StartPositionFigure.tsx';
 
 /** The problem changes quickly while the user walks into position. */
 const POSITION_PROMPT_DELAY_MS = 2000;
 
-interface LiveCameraTestProps extends CameraTestConfig {
+interface LiveCameraTestProps extends GuidedCameraTest {
   camera: OpenCamera;
-  onFinish: (count: number) => void;
+  onFinish: (count: CameraCount) => void;
 }
 
 export function LiveCameraTest({ camera, onFinish, ...config }: LiveCameraTestProps): ReactNode {
-  const { movement } = config;
-  const { state, pose, handleFrame } = useCameraTest({
+  const { movement, startPosition } = config;
+  const { state, pose, handleFrame, handleError } = useCameraTest({
     ...config,
     onFinish,
     onTooSlow: () => camera.reportProblem('tooSlow'),
+    onError: camera.reportError,
   });
   const isPositioning = state.phase === 'positioning';
   useSpokenPrompt(getSpokenText(config, state), isPositioning ? POSITION_PROMPT_DELAY_MS : 0);
@@ -37,10 +38,13 @@ export function LiveCameraTest({ camera, onFinish, ...config }: LiveCameraTestPr
       color={color}
       readout={<CameraTestReadout {...config} state={state} color={color} />}
     >
-      <camera.PoseView movement={movement} onFrame={handleFrame} onError={camera.reportError} />
+      <camera.PoseView movement={movement} onFrame={handleFrame} onError={handleError} />
       <FrameOverlay>
         {isOutOfPosition && (
-          <StartPositionFigure movement={movement} color={applyOpacity(colors.text, 0.55)} />
+          <StartPositionFigure
+            startPosition={startPosition}
+            color={applyOpacity(colors.text, 0.55)}
+          />
         )}
         <Skeleton pose={pose} color={color} />
       </FrameOverlay>
@@ -55,7 +59,7 @@ export function LiveCameraTest({ camera, onFinish, ...config }: LiveCameraTestPr
           icon="stop"
           variant="secondary"
           size="small"
-          onPress={() => onFinish(state.counter.count)}
+          onPress={() => onFinish(finishCounting(config, state))}
           style={styles.finishButton}
         />
       )}

@@ -1,9 +1,10 @@
-import { CAMERA_FRAME_SIZE, type CameraMovement } from '@fettle/domain/pose';
+import { CAMERA_FRAME_SIZE } from '@fettle/domain/pose';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { colors, COMPACT_FONT_SCALE } from '../../theme.ts';
 import { Card, Text } from '../ui/index.ts';
+import type { StartPosition } from './prompts.ts';
 import { START_POSITION_FIGURES, StartPositionFigure } from './StartPositionFigure.tsx';
 
 // The origin is on the floor below the figure.
@@ -11,16 +12,24 @@ const WIDTH = 280;
 const HEIGHT = 208;
 const FLOOR_Y = 124;
 const PHONE_Y = 44;
-const FIGURE_SCALES: Record<CameraMovement, number> = { pushUp: 0.9, squat: 0.5, sitToStand: 0.6 };
+const FIGURE_SCALES: Record<StartPosition, number> = {
+  pushUp: 0.9,
+  kneePushUp: 0.9,
+  squat: 0.5,
+  sitToStand: 0.6,
+};
 
 interface PlacementDiagramProps {
-  movement: CameraMovement;
+  startPosition: StartPosition;
   distanceLabel: string;
 }
 
 /** Shows the start position from behind the phone, with the phone's field of view on the floor. */
-export function PlacementDiagram({ movement, distanceLabel }: PlacementDiagramProps): ReactNode {
-  const figureOffset = `${-CAMERA_FRAME_SIZE.width / 2} ${-START_POSITION_FIGURES[movement].floorY}`;
+export function PlacementDiagram({
+  startPosition,
+  distanceLabel,
+}: PlacementDiagramProps): ReactNode {
+  const figureOffset = `${-CAMERA_FRAME_SIZE.width / 2} ${-START_POSITION_FIGURES[startPosition].floorY}`;
   return (
     <Card style={styles.card}>
       <Svg
@@ -36,8 +45,8 @@ export function PlacementDiagram({ movement, distanceLabel }: PlacementDiagramPr
           </LinearGradient>
         </Defs>
         <Path d={`M0 ${PHONE_Y + 8}L${-WIDTH / 2} -36h${WIDTH}Z`} fill="url(#fieldOfView)" />
-        <G transform={`scale(${FIGURE_SCALES[movement]}) translate(${figureOffset})`}>
-          <StartPositionFigure movement={movement} color={colors.text} />
+        <G transform={`scale(${FIGURE_SCALES[startPosition]}) translate(${figureOffset})`}>
+          <StartPositionFigure startPosition={startPosition} color={colors.text} />
         </G>
         <G stroke={colors.text} strokeWidth={2} strokeLinecap="round">
           <Path d={`M0 8V${PHONE_Y - 4}`} strokeDasharray={[1, 6]} />

@@ -1,13 +1,16 @@
-import type { CameraTestConfig } from '@fettle/domain/pose';
 import type { ReactNode } from 'react';
 import { useAndroidBack } from '../../hooks/useAndroidBack.ts';
 import { useProfile } from '../../hooks/useProfile.ts';
 import { colors } from '../../theme.ts';
 import { Button, DetailScreen, IconCaption, NumberedSteps, PageTitle } from '../ui/index.ts';
 import { PlacementDiagram } from './PlacementDiagram.tsx';
-import { CAMERA_DISTANCE_LABELS, START_POSITION_PROMPTS } from './prompts.ts';
+import {
+  CAMERA_DISTANCE_LABELS,
+  type GuidedCameraTest,
+  START_POSITION_PROMPTS,
+} from './prompts.ts';
 
-interface PlacementGuideProps extends CameraTestConfig {
+interface PlacementGuideProps extends GuidedCameraTest {
   title: string;
   onStart: () => void;
   onBack: () => void;
@@ -15,7 +18,7 @@ interface PlacementGuideProps extends CameraTestConfig {
 
 export function PlacementGuide({
   title,
-  movement,
+  startPosition,
   durationSeconds,
   onStart,
   onBack,
@@ -31,7 +34,7 @@ export function PlacementGuide({
       footer={<Button label="Open camera" icon="camera" onPress={onStart} />}
     >
       <PageTitle title="Set up your phone" description="After that, it’s all hands-free." />
-      <PlacementDiagram movement={movement} distanceLabel={distanceLabel} />
+      <PlacementDiagram startPosition={startPosition} distanceLabel={distanceLabel} />
       <NumberedSteps
         color={colors.orange}
         steps={[
@@ -39,7 +42,7 @@ export function PlacementGuide({
             title: 'Prop the phone upright',
             detail: 'Low down, screen facing you, sound on.',
           },
-          START_POSITION_PROMPTS[movement],
+          START_POSITION_PROMPTS[startPosition],
           {
             title: 'Wait for “Go”',
             detail: `Each rep ticks. It ends ${ending}.`,

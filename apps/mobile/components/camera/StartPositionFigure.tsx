@@ -1,7 +1,8 @@
-import type { CameraMovement, ImagePoint } from '@fettle/domain/pose';
+import type { ImagePoint } from '@fettle/domain/pose';
 import type { ReactNode } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 import { colors } from '../../theme.ts';
+import type { StartPosition } from './prompts.ts';
 
 interface Figure {
   head: ImagePoint;
@@ -11,8 +12,9 @@ interface Figure {
 }
 
 /** Pictograms in the coordinates of a camera frame. */
-export const START_POSITION_FIGURES: Record<CameraMovement, Figure> = {
+export const START_POSITION_FIGURES: Record<StartPosition, Figure> = {
   pushUp: { head: { x: 32, y: 134 }, bodyPath: 'M58 207V149L204 198V207', floorY: 216 },
+  kneePushUp: { head: { x: 36, y: 132 }, bodyPath: 'M62 207V149L164 207L208 178', floorY: 216 },
   squat: { head: { x: 126, y: 62 }, bodyPath: 'M68 92H128V279H112', floorY: 288 },
   sitToStand: {
     head: { x: 136, y: 112 },
@@ -23,12 +25,12 @@ export const START_POSITION_FIGURES: Record<CameraMovement, Figure> = {
 };
 
 interface StartPositionFigureProps {
-  movement: CameraMovement;
+  startPosition: StartPosition;
   color: string;
 }
 
-export function StartPositionFigure({ movement, color }: StartPositionFigureProps): ReactNode {
-  const { head, bodyPath, chairPath } = START_POSITION_FIGURES[movement];
+export function StartPositionFigure({ startPosition, color }: StartPositionFigureProps): ReactNode {
+  const { head, bodyPath, chairPath } = START_POSITION_FIGURES[startPosition];
   return (
     <G fill="none" strokeLinecap="round" strokeLinejoin="round">
       {chairPath !== undefined && <Path d={chairPath} stroke={colors.outline} strokeWidth={5} />}

@@ -2,6 +2,7 @@ import type { UnitSystem } from '@fettle/domain/common';
 import {
   type CameraMovement,
   type CameraTestConfig,
+  type CountProblem,
   isTrackingLost,
   type PositionProblem,
   type RunningCameraTest,
@@ -19,14 +20,43 @@ export const CAMERA_DISTANCE_LABELS: Record<UnitSystem, string> = {
   imperial: '7 to 10 feet',
 };
 
-export const START_POSITION_PROMPTS: Record<CameraMovement, Prompt> = {
+/** The counter treats both kinds of push-up alike. Only the guidance differs. */
+export type StartPosition = CameraMovement | 'kneePushUp';
+
+export const START_POSITION_PROMPTS: Record<StartPosition, Prompt> = {
   pushUp: { title: 'Get into a plank', detail: 'Side-on to the phone, arms straight.' },
+  kneePushUp: { title: 'Start on your knees', detail: 'Side-on to the phone, arms straight.' },
   squat: { title: 'Stand up tall', detail: 'Side-on to the phone, legs straight.' },
   sitToStand: { title: 'Take a seat', detail: 'Side-on to the phone, feet flat.' },
 };
 
+export interface GuidedCameraTest extends CameraTestConfig {
+  startPosition: StartPosition;
+}
+
+export const COUNT_PROBLEM_PROMPTS: Record<CountProblem, Prompt> = {
+  outOfFrame: {
+    title: 'You were out of view',
+    detail: 'The camera missed part of the test. Move back until your whole body fits.',
+  },
+  endedEarly: {
+    title: 'The test ended early',
+    detail: 'It needs its full time. You can rest while the clock runs.',
+  },
+  noRepetitions: {
+    title: 'No reps were counted',
+    detail: 'Stay side-on to the phone, and go all the way down and up.',
+  },
+  tooSlow: {
+    title: 'The camera slowed down',
+    detail:
+      'This is your count until then. Closing other apps or turning off battery saver may help.',
+  },
+  interrupted: { title: 'The camera stopped', detail: 'This is your count until then.' },
+};
+
 export function getPositionPrompt(
-  movement: CameraMovement,
+  startPosition: StartPosition,
   problem: PositionProblem | null,
 ): Prompt {
   switch (problem) {
@@ -38,7 +68,7 @@ export function getPositionPrompt(
     case 'outOfFrame':
       return { title: 'Move back', detail: 'Get your whole body in view.' };
     case 'wrongPosture':
-      return START_POSITION_PROMPTS[movement];
+      return START_POSITION_PROMPTS[startPosition];
     case null:
       return { title: 'Hold it there', detail: 'You’re in position.' };
   }
@@ -49,11 +79,11 @@ export function formatSpokenPrompt({ title, detail }: Prompt): string {
 }
 
 export function getSpokenText(
-  { movement, durationSeconds }: CameraTestConfig,
+  { startPosition, durationSeconds }: GuidedCameraTest,
   state: RunningCameraTest,
 ): string | null {
   if (state.phase === 'positioning') {
-    return formatSpokenPrompt(getPositionPrompt(movement, state.problem));
+    return formatSpokenPrompt(getPositionPrompt(startPosition, state.problem));
   }
   if (state.phase === 'countdown') return String(state.remainingSeconds);
   if (state.elapsedSeconds === 0) return 'Go';

@@ -1,8 +1,10 @@
 import {
   advanceCameraTest,
   advanceFrameRate,
+  type CameraCount,
   type CameraTestConfig,
   type CameraTestState,
+  type CountProblem,
   INITIAL_CAMERA_TEST_STATE,
   INITIAL_FRAME_RATE_STATE,
   isFrameRateTooLow,
@@ -10,18 +12,26 @@ import {
   type PoseFrame,
   type RunningCameraTest,
 } from '@fettle/domain/pose';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 import { useServices } from '../../providers/services-context.ts';
 import type { SoundCue } from '../../providers/services/app-services.ts';
 
 interface CameraTestOptions extends CameraTestConfig {
-  onFinish: (count: number) => void;
+  onFinish: (count: CameraCount) => void;
+  /** Called only before the first repetition. After it, a problem finishes the test. */
   onTooSlow: () => void;
+  onError: (error: unknown) => void;
 }
 
 interface CameraTestSnapshot {
   state: RunningCameraTest;
   pose: Pose;
+}
+
+interface CameraTestController extends CameraTestSnapshot {
+  handleFrame: (frame: PoseFrame) => void;
+  handleError: (error: unknown) => void;
 }
 
 function selectCue(previous: RunningCameraTest, current: CameraTestState): SoundCue | null {
@@ -35,8 +45,9 @@ function selectCue(previous: RunningCameraTest, current: CameraTestState): Sound
 export function useCameraTest({
   onFinish,
   onTooSlow,
+  onError,
   ...config
-}: CameraTestOptions): CameraTestSnapshot & { handleFrame: (frame: PoseFrame) => void } {
+}: CameraTestOptions): CameraTestController {
   const { playCue } = useServices();
   // Refs, because several frames can arrive between two renders.
   const stateRef = useRef<CameraTestState>(INITIAL_CAMERA_TEST_STATE);
@@ -46,19 +57,46 @@ export function useCameraTest({
     pose: [],
   });
 
+  /** Finishes the test with its count so far. Returns false if there is no count to keep. */
+  function interruptTest(problem: CountProblem): boolean {
+    const state = stateRef.current;
+    if (state.phase !== 'counting' || state.counter.count === 0) return false;
+    const count = { count: state.counter.count, problem };
+    stateRef.current = { phase: 'finished', ...count };
+    onFinish(count);
+    return true;
+  }
+
+  const handleAppState = useEffectEvent((appState: string) => {
+    if (appState === 'background') interruptTest('interrupted');
+  });
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) =>
+      handleAppState(appState),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  function handleError(error: unknown): void {
+    if (!interruptTest('interrupted')) onError(error);
+  }
+
   function handleFrame(frame: PoseFrame): void {
     const previous = stateRef.current;
     if (previous.phase === 'finished') return;
     frameRateRef.current = advanceFrameRate(frameRateRef.current, frame.timestampMs);
-    if (isFrameRateTooLow(frameRateRef.current)) return onTooSlow();
+    if (isFrameRateTooLow(frameRateRef.current)) {
+      if (!interruptTest('tooSlow')) onTooSlow();
+      return;
+    }
 
     const state = advanceCameraTest(config, previous, frame);
     stateRef.current = state;
     const cue = selectCue(previous, state);
     if (cue) playCue(cue);
-    if (state.phase === 'finished') onFinish(state.count);
+    if (state.phase === 'finished') onFinish(state);
     else setSnapshot({ state, pose: frame.keypoints });
   }
 
-  return { ...snapshot, handleFrame };
+  return { ...snapshot, handleFrame, handleError };
 }

@@ -1,8 +1,9 @@
-import { expect, test } from 'vitest';
+import { assert, expect, test } from 'vitest';
 import { buildFrames, buildSquatPose, computeDepth } from '../../../../test/support/poses.ts';
 import {
   advanceCameraTest,
   type CameraTestState,
+  finishCounting,
   INITIAL_CAMERA_TEST_STATE,
 } from './camera-test.ts';
 import type { PoseFrame } from './keypoints.ts';
@@ -54,7 +55,7 @@ test('ignores a repetition during the countdown', () => {
 test('ignores repetitions after the duration', () => {
   const frames = buildFrames(createSquatter(COUNTING_START_MS, 60_000), 60_000);
 
-  expect(runTest(frames, 30)).toEqual({ phase: 'finished', count: 15 });
+  expect(runTest(frames, 30)).toEqual({ phase: 'finished', count: 15, problem: null });
 });
 
 test('continues a timed test through a rest', () => {
@@ -66,7 +67,7 @@ test('continues a timed test through a rest', () => {
 test('finishes an untimed test 7 seconds after the last repetition', () => {
   const frames = buildFrames(createSquatter(COUNTING_START_MS, 44_000), 51_000);
 
-  expect(runTest(frames)).toEqual({ phase: 'finished', count: 20 });
+  expect(runTest(frames)).toEqual({ phase: 'finished', count: 20, problem: null });
 });
 
 test.each([
@@ -77,3 +78,38 @@ test.each([
 
   expect(runTest(frames).phase).toBe(expectedPhase);
 });
+
+test.each([
+  [43_000, 'outOfFrame'],
+  [4000, null],
+])('after %i ms out of frame, a 60-second test has the problem %s', (absenceMs, problem) => {
+  const getSquatterPose = createSquatter(COUNTING_START_MS, 70_000);
+  const frames = buildFrames(
+    (timeMs) => (timeMs > 10_000 && timeMs <= 10_000 + absenceMs ? [] : getSquatterPose(timeMs)),
+    70_000,
+  );
+
+  expect(runTest(frames, 60)).toMatchObject({ phase: 'finished', problem });
+});
+
+test('a test without a repetition has a problem', () => {
+  expect(runTest(buildFrames(getStandingPose, 30_000))).toMatchObject({ problem: 'noRepetitions' });
+});
+
+test.each([
+  [60, 6000, 'endedEarly'],
+  [60, 57_000, null],
+  [null, 6000, null],
+])(
+  'a test of %s seconds that is finished after %i ms has the problem %s',
+  (durationSeconds, elapsedMs, expected) => {
+    const frames = buildFrames(
+      createSquatter(COUNTING_START_MS, 70_000),
+      COUNTING_START_MS + elapsedMs,
+    );
+    const state = runTest(frames, durationSeconds);
+    assert(state.phase === 'counting');
+
+    expect(finishCounting({ movement: 'squat', durationSeconds }, state).problem).toBe(expected);
+  },
+);

@@ -2,12 +2,15 @@ import type { PoseFrame } from './keypoints.ts';
 import type { CameraMovement } from './movements.ts';
 import { advanceCounter, type CounterState, INITIAL_COUNTER_STATE } from './repetition-counter.ts';
 import { findPositionProblem, type PositionProblem } from './start-position.ts';
+import type { CameraCount, CountProblem } from './test-result.ts';
 
 const START_POSITION_HOLD_MS = 1000;
 const COUNTDOWN_SECONDS = 3;
 // A test without a duration ends after one of these times without a repetition.
 const FIRST_REPETITION_TIMEOUT_MS = 20_000;
 const NEXT_REPETITION_TIMEOUT_MS = 7000;
+/** A timed test is incomplete if the camera missed more than this fraction of its duration. */
+const MAX_MISSED_FRACTION = 0.1;
 
 export interface CameraTestConfig {
   movement: CameraMovement;
@@ -36,10 +39,13 @@ interface CountingState {
   elapsedSeconds: number;
   /** When a test without a duration ends, unless there is another repetition. */
   idleDeadlineMs: number;
+  lastFrameMs: number;
+  /** The total duration of the periods in which tracking was lost. */
+  untrackedMs: number;
 }
 
 export type RunningCameraTest = PositioningState | CountdownState | CountingState;
-export type CameraTestState = RunningCameraTest | { phase: 'finished'; count: number };
+export type CameraTestState = RunningCameraTest | ({ phase: 'finished' } & CameraCount);
 
 export const INITIAL_CAMERA_TEST_STATE: RunningCameraTest = {
   phase: 'positioning',
@@ -76,17 +82,39 @@ function advanceCountdown(
     startMs: frame.timestampMs,
     elapsedSeconds: 0,
     idleDeadlineMs: frame.timestampMs + FIRST_REPETITION_TIMEOUT_MS,
+    lastFrameMs: frame.timestampMs,
+    untrackedMs: 0,
   };
 }
 
+function findCountProblem(
+  { durationSeconds }: CameraTestConfig,
+  state: CountingState,
+): CountProblem | null {
+  if (durationSeconds !== null) {
+    const durationMs = durationSeconds * 1000;
+    const remainingMs = state.startMs + durationMs - state.lastFrameMs;
+    if (state.untrackedMs + remainingMs > durationMs * MAX_MISSED_FRACTION) {
+      return state.untrackedMs > remainingMs ? 'outOfFrame' : 'endedEarly';
+    }
+  }
+  return state.counter.count === 0 ? 'noRepetitions' : null;
+}
+
+/** Returns the count of a test that ends in `state`. */
+export function finishCounting(config: CameraTestConfig, state: CountingState): CameraCount {
+  return { count: state.counter.count, problem: findCountProblem(config, state) };
+}
+
 function advanceCounting(
-  { movement, durationSeconds }: CameraTestConfig,
+  config: CameraTestConfig,
   state: CountingState,
   frame: PoseFrame,
 ): CameraTestState {
+  const { movement, durationSeconds } = config;
   const endMs =
     durationSeconds === null ? state.idleDeadlineMs : state.startMs + durationSeconds * 1000;
-  if (frame.timestampMs > endMs) return { phase: 'finished', count: state.counter.count };
+  if (frame.timestampMs > endMs) return { phase: 'finished', ...finishCounting(config, state) };
 
   const counter = advanceCounter(movement, state.counter, frame);
   const idleDeadlineMs =
@@ -94,7 +122,18 @@ function advanceCounting(
       ? frame.timestampMs + NEXT_REPETITION_TIMEOUT_MS
       : state.idleDeadlineMs;
   const elapsedSeconds = Math.floor((frame.timestampMs - state.startMs) / 1000);
-  return { ...state, counter, idleDeadlineMs, elapsedSeconds };
+  // A period without tracking begins at the last tracked frame, before the counter's timeout.
+  const untrackedSinceMs = state.counter.tracking?.timestampMs ?? state.lastFrameMs;
+  const untrackedMs =
+    state.untrackedMs + (counter.tracking ? 0 : frame.timestampMs - untrackedSinceMs);
+  return {
+    ...state,
+    counter,
+    idleDeadlineMs,
+    elapsedSeconds,
+    untrackedMs,
+    lastFrameMs: frame.timestampMs,
+  };
 }
 
 export function isTrackingLost(state: RunningCameraTest): boolean {
