@@ -17,6 +17,7 @@ import { type Change, createUpsert } from '@fettle/domain/sync';
 import type { DemoMember } from './member.ts';
 
 const TEST_INTERVAL_DAYS = 21;
+const CHECK_UP_INTERVAL_DAYS = 3 * TEST_INTERVAL_DAYS;
 
 interface DemoTest {
   testCode: TestCode;
@@ -65,7 +66,11 @@ function buildResult(
   date: LocalDate,
 ): Change {
   const test = getFitnessTest(testCode);
-  const assessedMember = buildAssessedMember(member.profile, computeAge(member.birthDate, date));
+  const assessedMember = buildAssessedMember(
+    member.profile,
+    computeAge(member.birthDate, date),
+    date,
+  );
   const [protocol] = selectTestProtocols(test, assessedMember).protocols;
   const outcome =
     protocol &&
@@ -97,4 +102,20 @@ export function buildAssessmentHistory(member: DemoMember): Change[] {
       return buildResult(member, testCode, buildEntry(progress), date);
     }),
   );
+}
+
+/** Builds a check-up around every third round of `buildAssessmentHistory`, from the latest. */
+export function buildCheckUpHistory({ today, weekCount }: DemoMember): Change[] {
+  const checkUpCount = Math.ceil((weekCount * 7) / CHECK_UP_INTERVAL_DAYS);
+  return Array.from({ length: checkUpCount }, (_, intervalsAgo) => {
+    const endDate = addCalendarDays(today, -1 - intervalsAgo * CHECK_UP_INTERVAL_DAYS);
+    const startedAt = new Date(`${addCalendarDays(endDate, -4)}T07:00`).toISOString();
+    const endedAt = new Date(`${endDate}T08:00`).toISOString();
+    return createUpsert('checkUps', {
+      id: crypto.randomUUID(),
+      updatedAt: endedAt,
+      startedAt,
+      endedAt,
+    });
+  });
 }

@@ -1,5 +1,5 @@
 import type { Change } from '@fettle/domain/sync';
-import { buildAssessmentHistory } from './assessments.ts';
+import { buildAssessmentHistory, buildCheckUpHistory } from './assessments.ts';
 import { buildBodyScanHistory } from './body-scans.ts';
 import type { DemoMember } from './member.ts';
 import { buildNutritionHistory } from './nutrition.ts';
@@ -8,6 +8,7 @@ import { buildTrainingHistory } from './training.ts';
 export function buildDemoHistory(member: DemoMember): Change[] {
   return [
     ...buildAssessmentHistory(member),
+    ...buildCheckUpHistory(member),
     ...buildBodyScanHistory(member),
     ...buildTrainingHistory(member),
     ...buildNutritionHistory(member),

@@ -26,6 +26,7 @@ const PATHS_BY_ROLE = {
     '/results/:result',
     '/wellness-age',
     '/check-up',
+    '/check-ups/:report',
     '/body-scan',
     '/body-scan/new',
     '/nutrition',
@@ -79,6 +80,7 @@ test.beforeAll(async ({ server }) => {
   }
   idsByParameter = {
     ':session': findRecordId('trainingSessions'),
+    ':report': findRecordId('checkUps'),
     ':result': findRecordId('assessmentResults'),
     ':group': (await toSocialUser(demoUsers.trainer).social.listGroups())[0]!.id,
     ':challenge': (await social.listOpenChallenges())[0]!.id,

@@ -74,3 +74,20 @@ test('the walk’s form does not cover its steps on a small phone', async ({ pag
 
   await expect(page.getByText('Walk a mile as fast as you can')).toBeInViewport();
 });
+
+test('the walk’s fields are in view after its timer on a small phone', async ({
+  page,
+  backend,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openApp(page, await createUser(backend), '/tests/vo2Max');
+  await pressButton(page, /1-mile walk/);
+  await pressButton(page, 'Start timer');
+  await page.clock.fastForward('15:00');
+  await pressButton(page, 'Stop');
+  await page.getByText('Find your pulse', { exact: true }).waitFor();
+  await page.clock.fastForward('00:30');
+  await expect(page.getByRole('timer')).toBeHidden();
+
+  await expect(page.getByLabel('Beats in 15 s')).toBeInViewport({ ratio: 1 });
+});

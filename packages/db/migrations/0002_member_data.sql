@@ -1,3 +1,13 @@
+CREATE TABLE "check_ups" (
+	"user_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"id" uuid NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"started_at" timestamp(3) with time zone NOT NULL,
+	"ended_at" timestamp(3) with time zone,
+	CONSTRAINT "check_ups_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "body_weights" (
 	"user_id" uuid NOT NULL,
 	"version" bigint NOT NULL,
@@ -113,6 +123,8 @@ CREATE TABLE "sync_commits" (
 	CONSTRAINT "sync_commits_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+ALTER TABLE "assessment_results" ADD COLUMN "is_from_scan" boolean;--> statement-breakpoint
+ALTER TABLE "assessment_results" ADD COLUMN "is_pregnant" boolean;--> statement-breakpoint
 ALTER TABLE "food_logs" ADD COLUMN "amount" jsonb;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "weighs_in_stones" boolean;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "training_experience" text;--> statement-breakpoint
@@ -130,6 +142,7 @@ ALTER TABLE "sync_counters" ADD COLUMN "commit_id" uuid DEFAULT gen_random_uuid(
 ALTER TABLE "sync_counters" ADD COLUMN "measured_bytes" bigint;--> statement-breakpoint
 ALTER TABLE "sync_counters" ADD COLUMN "written_bytes" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD COLUMN "known_child_count" integer;--> statement-breakpoint
+ALTER TABLE "check_ups" ADD CONSTRAINT "check_ups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "body_weights" ADD CONSTRAINT "body_weights_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diary_days" ADD CONSTRAINT "diary_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meal_swaps" ADD CONSTRAINT "meal_swaps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -145,6 +158,7 @@ ALTER TABLE "group_notices" ADD CONSTRAINT "group_notices_trainer_id_users_id_fk
 ALTER TABLE "group_removals" ADD CONSTRAINT "group_removals_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_removals" ADD CONSTRAINT "group_removals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_commits" ADD CONSTRAINT "sync_commits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "check_ups_version_index" ON "check_ups" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "body_weights_version_index" ON "body_weights" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "diary_days_version_index" ON "diary_days" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "meal_swaps_version_index" ON "meal_swaps" USING btree ("user_id","version");--> statement-breakpoint

@@ -4,6 +4,7 @@ import * as schema from './schema/index.ts';
 /** The table of each synced collection. `satisfies` checks its columns against the zod schema. */
 export const RECORD_TABLES = {
   assessmentResults: schema.assessmentResults,
+  checkUps: schema.checkUps,
   bodyScans: schema.bodyScans,
   calibrations: schema.calibrations,
   exerciseSettings: schema.exerciseSettings,

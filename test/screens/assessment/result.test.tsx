@@ -52,23 +52,63 @@ test('a resting heart rate over 100 shows the advice notice and no score', async
   await saveEntry('Beats in 30 s', '55');
 
   expect(await screen.findByText('Saved without a score')).toBeOnTheScreen();
-  expect(screen.getByText('Check with a health professional')).toBeOnTheScreen();
+  expect(screen.getByText('Worth mentioning to your doctor')).toBeOnTheScreen();
 });
 
 test('a retest shows the test’s history', async () => {
   const earlier = buildScoredResult({ rawValue: 17, takenOn: '2027-01-02' });
   await renderResult(buildScoredResult({ rawValue: 22 }), [earlier]);
 
-  expect(screen.getByLabelText('Score over time. 2 Jan: 60. Today: 73')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Results over time. 2 Jan: 17. Today: 22')).toBeOnTheScreen();
 });
 
-test('a result shows its effect on the wellness age', async () => {
+test('a real change shows its effect on the wellness age', async () => {
   await renderResult(
-    buildAssessmentResult({ score: 70, takenAt: LATER_INSTANT }),
+    buildAssessmentResult({ rawValue: 30, score: 70, takenAt: LATER_INSTANT }),
     buildDomainScores([60, 70, 80]),
   );
 
   expect(screen.getByText('1.0 year younger')).toBeOnTheScreen();
+});
+
+test('a difference within measurement error is not announced as years', async () => {
+  await renderResult(
+    buildAssessmentResult({ rawValue: 23, score: 70, takenAt: LATER_INSTANT }),
+    buildDomainScores([60, 70, 80]),
+  );
+
+  expect(screen.getAllByText('About the same')).toHaveLength(2);
+  expect(screen.queryByText(/younger/)).not.toBeOnTheScreen();
+});
+
+test('uneven ankles show each side and their difference', async () => {
+  await renderResult(
+    buildScoredResult({
+      testCode: 'kneeToWall',
+      rawValue: 11,
+      measurements: { left: 6, right: 16 },
+    }),
+  );
+
+  expect(screen.getByText('Left 6 cm, right 16 cm')).toBeOnTheScreen();
+  expect(screen.getByText('Your two sides differ')).toBeOnTheScreen();
+});
+
+test('a risk prompt is on the result and not on its share card', async () => {
+  await renderResult(buildScoredResult({ testCode: 'chairStand30s', rawValue: 6, age: 74 }));
+  expect(screen.getByText(/higher chance of falls/)).toBeOnTheScreen();
+  await pressButton('Share result');
+
+  expect(within(screen.getByLabelText('Share your result')).queryByText(/falls/)).toBeNull();
+});
+
+test.each([
+  ['In your plan', 'sitAndReach', -20],
+  ['Try this', 'kneeToWall', 20],
+] as const)('the advice reads "%s" for a %s of %d', async (expected, testCode, rawValue) => {
+  await renderResult(buildScoredResult({ testCode, rawValue }));
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
 test('a first result in a fourth area says that the estimate now includes it', async () => {

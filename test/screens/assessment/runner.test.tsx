@@ -1,5 +1,7 @@
+import { createUpsert } from '@fettle/domain/sync';
 import { describe, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { buildCalibration } from '../../support/load-context.ts';
 import { advanceTimers, pressButton, pressControl, renderApp, typeText } from '../support/app.tsx';
 import { listStoredResults, saveEntry } from './support.ts';
 
@@ -50,6 +52,49 @@ describe('entry', () => {
     await renderApp('/tests/waistToHeightRatio?waistCm=84');
 
     expect(screen.getByText('Your result: 0.47 × height')).toBeOnTheScreen();
+  });
+
+  test('a waist that is saved from a scan is marked in the history', async () => {
+    const phone = await renderApp('/tests/waistToHeightRatio?waistCm=84');
+    await pressButton('Save');
+    await phone.launchApp('/areas/bodyComposition');
+
+    expect(screen.getByLabelText('From a body scan')).toBeOnTheScreen();
+  });
+
+  test('the weight of a BMI test becomes the current weight', async () => {
+    const phone = await renderApp('/tests/bmi', { profile: { weightKg: 85 } });
+    await saveEntry('Weight', '79');
+
+    expect((await phone.openStoredSession()).store.getProfile()?.weightKg).toBe(79);
+  });
+
+  test('a bench press calibration is offered as a test and prefills it', async () => {
+    const calibration = buildCalibration({ exerciseCode: 'benchPress', weightKg: 75, reps: 6 });
+    const phone = await renderApp('/areas/strength', {
+      changes: [createUpsert('calibrations', calibration)],
+    });
+    await pressButton(/Score 75 kg × 6 from your calibration/);
+    await pressButton('Save');
+
+    expect(await listStoredResults(phone)).toMatchObject([{ rawValue: 1.125 }]);
+  });
+
+  test('going back returns to the choice of version', async () => {
+    await renderApp('/tests/vo2Max');
+    await pressButton(/5 km run/);
+    await pressButton('Back');
+
+    expect(screen.getByText('Which version will you do?')).toBeOnTheScreen();
+  });
+
+  test('a typed count is kept while the camera is open', async () => {
+    await renderApp('/tests/pushUp');
+    await typeText('Your count', '22');
+    await pressButton('Count with camera');
+    await pressButton('Back');
+
+    expect(screen.getByLabelText('Your count')).toHaveDisplayValue('22');
   });
 
   test('a member of unspecified sex is asked for the push-up variant', async () => {
@@ -148,6 +193,40 @@ describe('timer', () => {
     await pressButton('Stop');
 
     expect(screen.getByLabelText('Try 2')).toHaveDisplayValue('12.3');
+  });
+
+  test.each([
+    ['Keep 8 s', '8'],
+    ['Use 3 s', '3'],
+  ])('after a fourth try, "%s" leaves the shortest at %s', async (choice, expected) => {
+    const phone = await renderApp('/tests/singleLegStanceEyesClosed');
+    await typeText('Try 1', '8');
+    await typeText('Try 2', '9');
+    await typeText('Try 3', '10');
+    await pressButton('Start timer');
+    await advanceClock(phone, LEAD_IN_MS + 3000);
+    await pressButton('Stop');
+    await pressButton(choice);
+
+    expect(screen.getByLabelText('Try 1')).toHaveDisplayValue(expected);
+  });
+
+  test('a walk that reaches 30 minutes fills in no time', async () => {
+    const phone = await startVo2MaxTimer(/1-mile walk/);
+    await advanceClock(phone, LEAD_IN_MS + 1_800_000);
+
+    expect(screen.getByText(/The clock ran out at 30 minutes/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Walk minutes')).toHaveDisplayValue('');
+  });
+
+  test('repeating the pulse count keeps the time of the walk', async () => {
+    const phone = await renderApp('/tests/vo2Max');
+    await pressButton(/1-mile walk/);
+    await typeText('Walk minutes', '15');
+    await pressButton('Count pulse');
+    await advanceClock(phone, LEAD_IN_MS + 15_000);
+
+    expect(screen.getByLabelText('Walk minutes')).toHaveDisplayValue('15');
   });
 
   test('the one-leg stand stops at 45 seconds', async () => {

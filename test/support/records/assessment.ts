@@ -1,13 +1,18 @@
 import {
   type AssessedMember,
   type AssessmentResult,
+  buildAssessedMember,
+  type CheckUpRecord,
   computePercentile,
   FITNESS_DOMAINS,
   FITNESS_TESTS,
+  getTestProtocol,
   type ScoredResult,
 } from '@fettle/domain/assessment';
 import { clampToRange } from '@fettle/domain/common';
-import { buildRecordFields, TEST_INSTANT } from './common.ts';
+import type { Profile } from '@fettle/domain/profile';
+import { buildProfile } from '../users.ts';
+import { buildRecordFields, TEST_DATE, TEST_INSTANT } from './common.ts';
 
 /** Builds a result of `testCode`, or of the first test of `domain`. The default is 22 push-ups. */
 export function buildAssessmentResult(overrides: Partial<AssessmentResult> = {}): AssessmentResult {
@@ -41,6 +46,17 @@ export function buildScoredResult(overrides: Partial<AssessmentResult> = {}): Sc
   return { ...result, score: computePercentile(result)! };
 }
 
+/** Builds a result whose raw value and score follow from its measurements, at a height of 180 cm. */
+export function buildMeasuredResult(overrides: Partial<AssessmentResult>): ScoredResult {
+  const { testCode, variant, measurements, sex, age } = buildAssessmentResult(overrides);
+  const rawValue = getTestProtocol(testCode, variant).deriveValue(measurements, {
+    sex,
+    age,
+    heightCm: 180,
+  });
+  return buildScoredResult({ ...overrides, rawValue });
+}
+
 /** Builds a result for each of `scores`, in domain order. */
 export function buildDomainScores(scores: readonly number[]): ScoredResult[] {
   return scores.map((score, index) => ({
@@ -49,6 +65,21 @@ export function buildDomainScores(scores: readonly number[]): ScoredResult[] {
   }));
 }
 
+/** Builds a member whose limits follow from `profile`. */
+export function buildScreenedMember(profile: Partial<Profile> = {}, age = 40): AssessedMember {
+  return buildAssessedMember(buildProfile(profile), age, TEST_DATE);
+}
+
 export function buildTestMember(overrides: Partial<AssessedMember> = {}): AssessedMember {
-  return { sex: 'male', age: 40, heightCm: 180, weightKg: 80, flags: [], ...overrides };
+  return { ...buildScreenedMember(), ...overrides };
+}
+
+/** Builds a check-up that covers the results that `buildAssessmentResult` dates on `date`. */
+export function buildCheckUp(date: string, overrides: Partial<CheckUpRecord> = {}): CheckUpRecord {
+  return {
+    ...buildRecordFields(),
+    startedAt: `${date}T07:30:00.000Z`,
+    endedAt: `${date}T08:30:00.000Z`,
+    ...overrides,
+  };
 }

@@ -15,11 +15,14 @@ interface Spoke {
   isScored: boolean;
   end: Point;
   scorePoint: Point;
+  previousPoint: Point;
   iconCenter: Point;
 }
 
 interface DomainRadarProps {
   domainScores: readonly ScoredResult[];
+  /** Drawn as a dashed outline. */
+  previousScores?: readonly ScoredResult[];
   radius: number;
 }
 
@@ -37,15 +40,17 @@ function SpokeIcon({ spoke }: { spoke: Spoke }): ReactNode {
 }
 
 /** A decorative chart of the six domain scores. They must also be available as text. */
-export function DomainRadar({ domainScores, radius }: DomainRadarProps): ReactNode {
+export function DomainRadar({ domainScores, previousScores, radius }: DomainRadarProps): ReactNode {
   const center = radius + ICON_DISTANCE + ICON_SIZE / 2;
   const spokes = FITNESS_DOMAINS.map((domain, index): Spoke => {
     const score = domainScores.find((result) => result.domain === domain)?.score;
+    const previousScore = previousScores?.find((result) => result.domain === domain)?.score;
     return {
       domain,
       isScored: score !== undefined,
       end: getHexagonVertex(center, radius, index),
       scorePoint: getHexagonVertex(center, (radius * (score ?? 0)) / 100, index),
+      previousPoint: getHexagonVertex(center, (radius * (previousScore ?? 0)) / 100, index),
       iconCenter: getHexagonVertex(center, radius + ICON_DISTANCE, index),
     };
   });
@@ -84,6 +89,16 @@ export function DomainRadar({ domainScores, radius }: DomainRadarProps): ReactNo
           strokeWidth={2}
           strokeLinejoin="round"
         />
+        {previousScores && (
+          <Polygon
+            points={spokes
+              .map(({ previousPoint }) => `${previousPoint.x},${previousPoint.y}`)
+              .join(' ')}
+            stroke={colors.text}
+            strokeOpacity={0.7}
+            strokeDasharray={[3, 3]}
+          />
+        )}
         {spokes
           .filter((spoke) => spoke.isScored)
           .map(({ domain, scorePoint }) => (

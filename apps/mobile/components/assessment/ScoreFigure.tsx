@@ -1,4 +1,4 @@
-import type { AssessmentResult } from '@fettle/domain/assessment';
+import { type AssessmentResult, hasKnownDomain } from '@fettle/domain/assessment';
 import type { ReactNode } from 'react';
 import { domainStyles } from '../../theme.ts';
 import { Text } from '../ui/index.ts';
@@ -6,8 +6,9 @@ import { Text } from '../ui/index.ts';
 /** The score of `result` at the end of a list row. */
 export function ScoreFigure({ result }: { result: AssessmentResult }): ReactNode {
   if (result.score === null) return <Text variant="caption">No score</Text>;
+  const color = hasKnownDomain(result) ? domainStyles[result.domain].color : undefined;
   return (
-    <Text variant="headline" color={domainStyles[result.domain].color}>
+    <Text variant="headline" color={color}>
       {result.score}
     </Text>
   );

@@ -26,5 +26,12 @@ export function TestRunner({ testCode, variant, ...options }: TestRunnerProps): 
   const hasChoice = protocols.length > 1;
   const protocol = protocols.find((candidate) => !hasChoice || candidate.variant === chosenVariant);
   if (!protocol) return <VariantChoice offer={offer} onChoose={setChosenVariant} />;
-  return <ProtocolRunner {...options} offer={offer} protocol={protocol} />;
+  return (
+    <ProtocolRunner
+      {...options}
+      offer={offer}
+      protocol={protocol}
+      onBack={hasChoice ? () => setChosenVariant(null) : undefined}
+    />
+  );
 }

@@ -1,4 +1,4 @@
-import type { AssessmentOverview } from '@fettle/domain/assessment';
+import type { AssessmentOverview, ScoredResult, WellnessProgress } from '@fettle/domain/assessment';
 import { clampToRange } from '@fettle/domain/common';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -7,6 +7,7 @@ import { Card, Column, Icon, Row, Text } from '../ui/index.ts';
 import { CardFooter } from './CardFooter.tsx';
 import { DomainRadar } from './DomainRadar.tsx';
 import { Disclaimer } from './Disclaimer.tsx';
+import { PregnancyNote } from './PregnancyNote.tsx';
 import { WellnessFigure, WellnessRequirement } from './WellnessFigure.tsx';
 
 const RADAR_RADIUS_RANGE = { min: 44, max: 72 };
@@ -15,38 +16,53 @@ const RADAR_RADIUS_RANGE = { min: 44, max: 72 };
 const RESERVED_WIDTH = 246;
 
 interface WellnessCardProps {
-  overview: AssessmentOverview;
+  overview: Pick<AssessmentOverview, 'wellnessAge' | 'domainScores'>;
+  /** Replaces the comparison with the member's age. */
+  progress?: WellnessProgress;
+  previousScores?: readonly ScoredResult[];
   onPress?: () => void;
 }
 
-export function WellnessCard({ overview, onPress }: WellnessCardProps): ReactNode {
+export function WellnessCard({
+  overview,
+  progress,
+  previousScores,
+  onPress,
+}: WellnessCardProps): ReactNode {
   const { wellnessAge, domainScores } = overview;
   const { width } = useWindowDimensions();
   const radius = clampToRange((width - RESERVED_WIDTH) / 2, RADAR_RADIUS_RANGE);
   return (
-    <Card gap={0} onPress={onPress} style={styles.card}>
-      <Row gap={0}>
-        <Column flex={1} gap={2}>
-          <Text variant="overline">Wellness age</Text>
-          {wellnessAge === null ? (
-            <Column style={styles.requirement}>
-              <WellnessRequirement scoredCount={domainScores.length} />
-            </Column>
-          ) : (
-            <WellnessFigure wellnessAge={wellnessAge} />
-          )}
-        </Column>
-        <Column style={styles.radar}>
-          <DomainRadar domainScores={domainScores} radius={radius} />
-        </Column>
-      </Row>
-      <CardFooter>
-        <Column flex={1}>
-          <Disclaimer />
-        </Column>
-        {onPress && <Icon name="chevron-forward" size={16} color={colors.mutedText} />}
-      </CardFooter>
-    </Card>
+    <>
+      <Card gap={0} onPress={onPress} style={styles.card}>
+        <Row gap={0}>
+          <Column flex={1} gap={2}>
+            <Text variant="overline">Wellness age</Text>
+            {wellnessAge === null ? (
+              <Column style={styles.requirement}>
+                <WellnessRequirement scoredCount={domainScores.length} />
+              </Column>
+            ) : (
+              <WellnessFigure wellnessAge={wellnessAge} progress={progress} />
+            )}
+          </Column>
+          <Column style={styles.radar}>
+            <DomainRadar
+              domainScores={domainScores}
+              previousScores={previousScores}
+              radius={radius}
+            />
+          </Column>
+        </Row>
+        <CardFooter>
+          <Column flex={1}>
+            <Disclaimer />
+          </Column>
+          {onPress && <Icon name="chevron-forward" size={16} color={colors.mutedText} />}
+        </CardFooter>
+      </Card>
+      <PregnancyNote results={domainScores} />
+    </>
   );
 }
 

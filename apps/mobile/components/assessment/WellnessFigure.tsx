@@ -1,8 +1,9 @@
 import {
-  describeWellnessDifference,
+  describeWellnessComparison,
   MIN_WELLNESS_DOMAIN_COUNT,
   splitWellnessAge,
   type WellnessDifference,
+  type WellnessProgress,
 } from '@fettle/domain/assessment';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -18,15 +19,23 @@ export const DIFFERENCE_COLORS: Record<WellnessDifference['direction'], string> 
 
 interface WellnessFigureProps {
   wellnessAge: number;
+  /** Replaces the comparison with the member's age. */
+  progress?: WellnessProgress;
   /** Centres the figure and words it in the first person. */
   isOnShareCard?: boolean;
 }
 
 /** The wellness age and its difference from the user's age. */
-export function WellnessFigure({ wellnessAge, isOnShareCard }: WellnessFigureProps): ReactNode {
+export function WellnessFigure({
+  wellnessAge,
+  progress,
+  isOnShareCard,
+}: WellnessFigureProps): ReactNode {
   const align = isOnShareCard ? 'center' : 'left';
   const { figure, suffix } = splitWellnessAge(wellnessAge);
-  const { direction, text } = describeWellnessDifference(wellnessAge, useAge());
+  const age = useAge();
+  const { direction, text, detail } =
+    progress ?? describeWellnessComparison(wellnessAge, age, isOnShareCard ? 'my age' : 'your age');
   return (
     <Column>
       <Text variant="display" align={align}>
@@ -41,7 +50,7 @@ export function WellnessFigure({ wellnessAge, isOnShareCard }: WellnessFigurePro
         {text}
       </Text>
       <Text color={colors.mutedText} align={align}>
-        {direction === 'same' ? 'as' : 'than'} {isOnShareCard ? 'my' : 'your'} age
+        {detail}
       </Text>
     </Column>
   );

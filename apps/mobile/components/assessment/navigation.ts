@@ -20,3 +20,21 @@ export function openWellnessAge(): void {
 export function returnToHub(): void {
   router.dismissTo('/assess');
 }
+
+export function openCheckUpReport(checkUpId: string): void {
+  router.navigate(`/check-ups/${checkUpId}`);
+}
+
+/** Closes the screens of a check-up that has ended, and opens its report if it has one. */
+export function leaveCheckUp(reportId: string | null): void {
+  returnToHub();
+  if (reportId !== null) openCheckUpReport(reportId);
+}
+
+export function openPlan(): void {
+  router.dismissTo('/');
+}
+
+export function openExercise(exerciseCode: string): void {
+  router.navigate(`/exercises/${exerciseCode}`);
+}

@@ -44,6 +44,13 @@ interface ChartFrameProps {
   /** Returns the horizontal centre of the point at `index`. */
   getPointX: (index: number, plotWidth: number) => number;
   renderPlot: (plotProps: PlotProps) => ReactNode;
+  /** The precision of the values in the accessible name. */
+  decimalCount?: number;
+}
+
+/** Returns the distance of `value` from the top of the plot. */
+export function getValueY({ min, step, sectionCount }: Axis, value: number): number {
+  return PLOT_TOP_MARGIN + PLOT_HEIGHT * (1 - (value - min) / (step * sectionCount));
 }
 
 /** Measures the plot and draws its labels, which the library would clip to the point spacing. */
@@ -55,10 +62,13 @@ export function ChartFrame({
   highlightedIndex,
   getPointX,
   renderPlot,
+  decimalCount = 1,
 }: ChartFrameProps): ReactNode {
   const [width, setWidth] = useState(0);
   const labelStride = Math.ceil(points.length / maxLabelCount);
-  const description = points.map((point) => `${point.label}: ${formatNumber(point.value, 1)}`);
+  const description = points.map(
+    (point) => `${point.label}: ${formatNumber(point.value, decimalCount)}`,
+  );
   const plotProps = {
     ...COMMON_PLOT_PROPS,
     width,

@@ -13,7 +13,7 @@ interface TrendChartProps {
   /** At least one point, oldest first. The points are equally spaced. */
   points: readonly ChartPoint[];
   color?: string;
-  /** The least range of the y axis, so that a small change is not drawn as a large one. */
+  /** The minimum range of the y axis, so that a small change is not drawn as a large one. */
   minSpan?: number;
 }
 

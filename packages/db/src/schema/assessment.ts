@@ -29,10 +29,12 @@ export const assessmentResults = pgTable(
     rawValue: doublePrecision().notNull(),
     unit: text().notNull(),
     cameraVerified: boolean().notNull(),
+    isFromScan: boolean(),
     score: integer(),
     unscoredReason: text().$type<UnscoredReason>(),
     age: integer().notNull(),
     sex: text().$type<Sex>().notNull(),
+    isPregnant: boolean(),
     takenAt: instant().notNull(),
     takenOn: date().notNull(),
   },
@@ -40,4 +42,10 @@ export const assessmentResults = pgTable(
     ...buildRecordIndexes('assessment_results', table),
     index('assessment_results_time_index').on(table.takenAt),
   ],
+);
+
+export const checkUps = pgTable(
+  'check_ups',
+  { ...recordColumns, startedAt: instant().notNull(), endedAt: instant() },
+  (table) => buildRecordIndexes('check_ups', table),
 );

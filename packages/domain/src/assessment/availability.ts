@@ -1,9 +1,6 @@
-import {
-  describeScreeningFlags,
-  listScreeningFlags,
-  type Profile,
-  type ScreeningFlag,
-} from '../profile/index.ts';
+import { formatList, type LocalDate } from '../common/index.ts';
+import { describeScreeningFlags, type Profile, type ScreeningFlag } from '../profile/index.ts';
+import { computeLimits, findTestRestriction, type MemberLimits } from '../screening/index.ts';
 import { findFitnessTest, FITNESS_TESTS } from './catalog/index.ts';
 import {
   type FitnessDomain,
@@ -16,9 +13,8 @@ import {
 import { getMinNormAge, listNormTables } from './norms.ts';
 import type { UnscoredReason } from './schema.ts';
 
-export interface AssessedMember extends TestSubject {
+export interface AssessedMember extends TestSubject, MemberLimits {
   weightKg: number;
-  flags: ScreeningFlag[];
 }
 
 export interface TestOffer {
@@ -29,27 +25,53 @@ export interface TestOffer {
   exclusion: string | null;
 }
 
-export function buildAssessedMember(profile: Profile, age: number): AssessedMember {
+export function buildAssessedMember(
+  profile: Profile,
+  age: number,
+  date: LocalDate,
+): AssessedMember {
   const { sex, heightCm, weightKg } = profile;
-  return { sex, age, heightCm, weightKg, flags: listScreeningFlags(profile) };
+  return { ...computeLimits({ ...profile, age }, date), sex, age, heightCm, weightKg };
 }
 
-function listExcludingFlags({ excludedBy }: TestProtocol, flags: ScreeningFlag[]): ScreeningFlag[] {
-  return flags.filter((flag) => excludedBy === 'anyFlag' || excludedBy === flag);
+export function isPregnant({ flags }: AssessedMember): boolean {
+  return flags.includes('pregnancy');
 }
 
-function describeExclusion(protocol: TestProtocol, flags: ScreeningFlag[]): string {
-  const subject = protocol.variant ? `the ${TEST_VARIANT_LABELS[protocol.variant]}` : 'this test';
-  const cause = describeScreeningFlags(listExcludingFlags(protocol, flags));
+function listExcludingFlags(
+  { excludedBy = [] }: TestProtocol,
+  flags: ScreeningFlag[],
+): ScreeningFlag[] {
+  return flags.filter((flag) => excludedBy === 'anyFlag' || excludedBy.includes(flag));
+}
+
+function isProtocolAllowed(protocol: TestProtocol, member: AssessedMember): boolean {
+  if (findTestRestriction(member, protocol) !== null) return false;
+  return listExcludingFlags(protocol, member.flags).length === 0;
+}
+
+function describeExclusion(
+  excluded: readonly TestProtocol[],
+  member: AssessedMember,
+): string | null {
+  const [protocol] = excluded;
+  if (!protocol) return null;
+  const restriction = findTestRestriction(member, protocol);
+  if (restriction !== null) return restriction;
+
+  const labels = excluded.flatMap(({ variant }) => (variant ? TEST_VARIANT_LABELS[variant] : []));
+  const subject = labels.length > 0 ? `the ${formatList(labels)}` : 'this test';
+  const cause = describeScreeningFlags(listExcludingFlags(protocol, member.flags));
   return `For your safety we’ve left out ${subject}, because you told us about ${cause}.`;
 }
 
 /** Selects protocols by `fixedVariant` or else by sex, and applies the safety rules. */
 export function selectTestProtocols(
   test: FitnessTest,
-  { sex, age, flags }: AssessedMember,
+  member: AssessedMember,
   fixedVariant: TestVariant | null = null,
 ): TestOffer {
+  const { sex, age } = member;
   if (test.ageLimit && age > test.ageLimit.maxAge) {
     return { test, protocols: [], exclusion: test.ageLimit.explanation };
   }
@@ -60,11 +82,9 @@ export function selectTestProtocols(
   if (candidates.length === 0 || !findFitnessTest(test.code)) {
     return { test, protocols: [], exclusion: 'Update Fettle to take this test.' };
   }
-  const protocols = candidates.filter(
-    (protocol) => listExcludingFlags(protocol, flags).length === 0,
-  );
-  const excluded = candidates.find((protocol) => !protocols.includes(protocol));
-  return { test, protocols, exclusion: excluded ? describeExclusion(excluded, flags) : null };
+  const protocols = candidates.filter((protocol) => isProtocolAllowed(protocol, member));
+  const excluded = candidates.filter((protocol) => !protocols.includes(protocol));
+  return { test, protocols, exclusion: describeExclusion(excluded, member) };
 }
 
 /** Like `selectTestProtocols`, but also requires norms for the member's age. */
@@ -92,7 +112,8 @@ export function findScreeningReason(
   protocol: TestProtocol,
   flags: ScreeningFlag[],
 ): UnscoredReason | null {
-  if (test.domain === 'bodyComposition' && flags.includes('pregnancy')) return 'pregnancy';
+  const isChangedByPregnancy = test.domain === 'bodyComposition' || protocol.usesHeartRate;
+  if (isChangedByPregnancy && flags.includes('pregnancy')) return 'pregnancy';
   if (protocol.usesHeartRate && flags.includes('betaBlocker')) return 'betaBlocker';
   return null;
 }

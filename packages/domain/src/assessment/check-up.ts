@@ -23,7 +23,10 @@ export type CheckUpStep =
   | { state: 'pending'; domain: FitnessDomain; test: FitnessTest }
   | { state: 'skipped' | 'unavailable'; domain: FitnessDomain };
 
-export function isCheckUpExpired({ startedAt }: CheckUp, today: LocalDate): boolean {
+export function isCheckUpExpired(
+  { startedAt }: Pick<CheckUp, 'startedAt'>,
+  today: LocalDate,
+): boolean {
   return countDaysBetween(toLocalDate(startedAt), today) > MAX_CHECK_UP_AGE_DAYS;
 }
 
@@ -37,14 +40,14 @@ function buildStep(status: DomainStatus, checkUp: CheckUp | null): CheckUpStep {
   return { state: 'pending', domain, test: preferredTest };
 }
 
-/** Returns a step for each domain. Maximal tests come last, as they would raise a resting pulse. */
+/** Returns a step for each domain. All-out tests come last, as they would raise a resting pulse. */
 export function listCheckUpSteps(
   statuses: readonly DomainStatus[],
   checkUp: CheckUp | null,
 ): CheckUpStep[] {
-  return sortByKey(statuses, (status) =>
-    status.preferredTest?.protocols[0].isMaximal ? 1 : 0,
-  ).map((status) => buildStep(status, checkUp));
+  return sortByKey(statuses, (status) => (status.preferredTest?.protocols[0].isAllOut ? 1 : 0)).map(
+    (status) => buildStep(status, checkUp),
+  );
 }
 
 export function listPendingTests(steps: readonly CheckUpStep[]): FitnessTest[] {

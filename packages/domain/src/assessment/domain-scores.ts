@@ -32,12 +32,24 @@ export function findLatestResult<Result extends AssessmentResult>(
   return latest;
 }
 
-/** Returns the latest scored result of each domain that has one, in domain order. */
-export function listDomainScores(results: readonly AssessmentResult[]): ScoredResult[] {
-  const resultsByDomain = groupByKey(results.filter(isScoredResult), (result) => result.domain);
+/** Returns the latest result of each domain that has one, in domain order. */
+export function listLatestResults<Result extends AssessmentResult>(
+  results: readonly Result[],
+): Result[] {
+  const resultsByDomain = groupByKey(results, (result) => result.domain);
   return FITNESS_DOMAINS.flatMap(
     (domain) => findLatestResult(resultsByDomain.get(domain) ?? []) ?? [],
   );
+}
+
+/** Returns the latest scored result of each domain that has one, in domain order. */
+export function listDomainScores(results: readonly AssessmentResult[]): ScoredResult[] {
+  return listLatestResults(results.filter(isScoredResult));
+}
+
+/** False for a result in a domain that only a newer version of the app has. */
+export function hasKnownDomain(result: AssessmentResult): boolean {
+  return FITNESS_DOMAINS.includes(result.domain);
 }
 
 /** Returns the domain with the lowest score, or `null` if no result is scored. */

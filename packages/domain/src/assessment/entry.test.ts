@@ -24,6 +24,9 @@ test.each([
   ['pushUp', { count: 0 }, 0],
   ['gripStrength', { left: 40, right: 45 }, 42.5],
   ['restingHeartRate', { beatCount: 31 }, 62],
+  ['restingHeartRate', { heartRateBpm: 62, beatCount: null }, 62],
+  ['benchPressRatio', { liftedKg: 75, repCount: 6, weightKg: 80 }, 1.125],
+  ['benchPressRatio', { liftedKg: 80, repCount: 1, weightKg: 80 }, 1],
   ['sitAndReach', { reachCm: 5, reachSign: 1 }, 5],
   ['sitAndReach', { reachCm: 5, reachSign: -1 }, -5],
   ['sitAndReach', { reachCm: -5, reachSign: -1 }, -5],
@@ -40,6 +43,12 @@ test.each([
 test.each([
   ['pushUp', { count: null }, { count: 'Enter 0 to 150 push-ups' }],
   ['pushUp', { count: 2.5 }, { count: 'Enter a whole number' }],
+  ['restingHeartRate', {}, { heartRateBpm: 'Fill in just one of these' }],
+  [
+    'restingHeartRate',
+    { heartRateBpm: 62, beatCount: 35 },
+    { heartRateBpm: 'Fill in just one of these' },
+  ],
   ['gripStrength', { left: 40 }, { right: 'Enter 2 to 100 kg' }],
   ['sitAndReach', { reachCm: 5 }, { reachSign: 'Choose one' }],
   ['functionalReach', { attempt1: 30, attempt2: Number.NaN }, { attempt2: 'Enter 0 to 70 cm' }],
@@ -83,10 +92,29 @@ test('the walk converts its seconds and its 15-second pulse count to minutes', (
   expect(outcome?.rawValue).toBeCloseTo(42.1, 1);
 });
 
-test('a walk with a negative estimate is rejected with that estimate', () => {
-  const { errors } = evaluateEntry('vo2Max', { minutes: 30, beatCount: 40, weightKg: 80 });
+test('a 21-minute mile by a woman of 65 and 85 kg gets the lowest estimate', () => {
+  const subject = buildTestMember({ sex: 'female', age: 65 });
+  const { outcome } = evaluateEntry(
+    'vo2Max',
+    { minutes: 21, beatCount: 32, weightKg: 85 },
+    { subject },
+  );
 
-  expect(errors.minutes).toContain('That works out at −12.9 ml/kg/min.');
+  expect(outcome?.rawValue).toBe(5);
+});
+
+test.each([
+  ['run1_5Mile', 10, 51.8],
+  ['run1_5Mile', 15, 35.7],
+  ['run5Km', 20, 49.8],
+  ['run5Km', 40, 21.7],
+] as const)('a %s in %d minutes gives a VO2max of %d', (variant, minutes, expected) => {
+  const protocol = getTestProtocol('vo2Max', variant);
+
+  expect(evaluateEntry('vo2Max', { minutes }, { protocol }).outcome?.rawValue).toBeCloseTo(
+    expected,
+    1,
+  );
 });
 
 test('a 12-minute run of 2,400 m gives a VO2max of 42.4', () => {

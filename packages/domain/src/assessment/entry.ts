@@ -30,6 +30,7 @@ export interface TestOutcome {
   variant: TestVariant | null;
   measurements: TestMeasurements;
   cameraVerified: boolean;
+  isFromScan?: boolean;
 }
 
 /** `outcome` is `null` exactly when `errors` is not empty. */
@@ -66,6 +67,22 @@ function validateInput(
   return validateNumber(value, input.range, input.displayUnits[unitSystem]);
 }
 
+function validateInputs(entry: TestEntry, { protocol, unitSystem }: TestEntryContext): EntryErrors {
+  const { inputs, hasAlternativeInputs } = protocol;
+  const usedInputs = inputs.filter(
+    ({ key }) => !hasAlternativeInputs || typeof entry[key] === 'number',
+  );
+  if (hasAlternativeInputs && usedInputs.length !== 1) {
+    return { [inputs[0].key]: 'Fill in just one of these' };
+  }
+  const errors: EntryErrors = {};
+  for (const input of usedInputs) {
+    const error = validateInput(input, entry, unitSystem);
+    if (error !== undefined) errors[input.key] = error;
+  }
+  return errors;
+}
+
 function describeImplausibleValue(
   { test, unitSystem }: TestEntryContext,
   rawValue: number,
@@ -79,12 +96,8 @@ function describeImplausibleValue(
 
 /** Validates `entry` and derives the test's raw value from it. */
 export function evaluateTestEntry(entry: TestEntry, context: TestEntryContext): EntryEvaluation {
-  const { test, protocol, subject, unitSystem } = context;
-  const errors: EntryErrors = {};
-  for (const input of protocol.inputs) {
-    const error = validateInput(input, entry, unitSystem);
-    if (error !== undefined) errors[input.key] = error;
-  }
+  const { test, protocol, subject } = context;
+  const errors = validateInputs(entry, context);
   if (listKeys(errors).length > 0) return { outcome: null, errors };
 
   const measurements = removeBlankInputs(entry);

@@ -2,11 +2,12 @@ import { expect, test } from 'vitest';
 import {
   buildAssessmentResult,
   buildScoredResult,
+  buildTestMember,
 } from '../../../../test/support/records/assessment.ts';
 import {
   describeDistribution,
   describePercentile,
-  findProfessionalAdvice,
+  findPregnancyNote,
   listScoreNotes,
 } from './explanations.ts';
 import { formatTestValue } from './format.ts';
@@ -53,15 +54,16 @@ test('where lower is better, the distribution runs from high values to low', () 
   });
 });
 
-test('a pulse under 40 gets advice although a beta blocker is why it has no score', () => {
-  const result = buildAssessmentResult({
-    testCode: 'restingHeartRate',
-    rawValue: 36,
-    score: null,
-    unscoredReason: 'betaBlocker',
-  });
+test.each([
+  ['during', ['pregnancy'], false],
+  ['after', [], true],
+] as const)('%s a pregnancy, its scores name their comparison group', (_, flags, isPregnant) => {
+  const note = findPregnancyNote(
+    [buildAssessmentResult({ isPregnant })],
+    buildTestMember({ flags: [...flags] }),
+  );
 
-  expect(findProfessionalAdvice(result)).toContain('talk to your doctor');
+  expect(note).toContain('women who are not pregnant');
 });
 
 test.each([
@@ -76,6 +78,11 @@ test.each([
   ['gripStrength', 45, 'imperial', '99.2 lb'],
   ['sitAndReach', -5.08, 'imperial', '2 in short'],
   ['sitAndReach', 3.5, 'metric', '3.5 cm past toes'],
+  ['bmi', 68 / 1.65 ** 2, 'metric', '24.9 kg/m²'],
+  ['bmi', 50.3 / 1.65 ** 2, 'metric', '18.4 kg/m²'],
+  ['bmi', 23.98, 'metric', '24 kg/m²'],
+  ['waistToHeightRatio', 82 / 165, 'metric', '0.49 × height'],
+  ['waistToHeightRatio', 82.6 / 165, 'metric', '0.5 × height'],
   ['sitAndReach', 0, 'metric', '0 cm'],
 ] as const)(
   'a %s of %d is formatted in %s units as "%s"',

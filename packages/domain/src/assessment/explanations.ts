@@ -1,11 +1,18 @@
 import { mean, probit } from 'simple-statistics';
 import type { UnitSystem } from '../common/index.ts';
+import { type AssessedMember, isPregnant } from './availability.ts';
 import { getFitnessTest, getTestProtocol } from './catalog/index.ts';
 import { formatTestNumber } from './format.ts';
-import { computeMedianValue, isInPublishedRange } from './norms.ts';
-import { clampToScoredRange, selectNormTables } from './percentile.ts';
+import { isInPublishedRange } from './norms.ts';
+import {
+  clampToScoredRange,
+  computeTypicalValue,
+  selectNormTables,
+  toNormValue,
+} from './percentile.ts';
 import type { AssessmentResult, ScoredResult, UnscoredReason } from './schema.ts';
-import { findGuardReason, getScoringLimits } from './scoring-limits.ts';
+import { getScoringLimits } from './scoring-limits.ts';
+import { MIN_VO2_MAX } from './vo2-max.ts';
 
 export const WELLNESS_DISCLAIMER = 'wellness estimate, not a diagnosis';
 
@@ -17,17 +24,9 @@ export const UNSCORED_EXPLANATIONS: Record<UnscoredReason, string> = {
   lowWeight: 'We don’t score body composition below the healthy range, as lower isn’t better.',
   lowHeartRate: 'We don’t score a resting heart rate under 40 bpm.',
   highHeartRate: 'We don’t score a resting heart rate over 100 bpm.',
-  pregnancy: 'Body composition isn’t scored during pregnancy, when the usual ranges don’t apply.',
+  pregnancy:
+    'A test of your pulse, weight or waist isn’t scored during pregnancy, when the usual ranges don’t apply.',
   betaBlocker: 'A beta blocker slows your pulse, so a heart-rate test can’t be scored fairly.',
-};
-
-const PROFESSIONAL_ADVICE: Partial<Record<UnscoredReason, string>> = {
-  lowWeight:
-    'Your weight or waist is low for your height. If the figures are right, it’s worth talking to your doctor.',
-  lowHeartRate:
-    'Count again. If it’s still this slow, talk to your doctor, and get help now if you feel faint or unwell.',
-  highHeartRate:
-    'Rest, then count again for 30 seconds. If it’s still this fast, talk to your doctor, and get help now if you feel unwell.',
 };
 
 /** The parts of `Better than 70% of men aged 40–49`. */
@@ -70,7 +69,7 @@ export function describePercentile(result: ScoredResult): PercentileSentence {
 
 function describeTypicalValue(result: ScoredResult, unitSystem: UnitSystem): string {
   // A stored score outlives its table if a later release withdraws that table.
-  const medians = selectNormTables(result).map(computeMedianValue);
+  const medians = selectNormTables(result).map((table) => computeTypicalValue(result, table));
   if (medians.length === 0) return 'Typical';
   return `Typical: ${formatTestNumber(result.testCode, mean(medians), unitSystem)}`;
 }
@@ -101,7 +100,11 @@ export function listScoreNotes(result: ScoredResult): string[] {
         : 'We used the table for the version of the test that you did.',
     );
   }
-  if (tables.some((table) => !isInPublishedRange(table, scoredValue))) {
+  if (testCode === 'vo2Max' && rawValue === MIN_VO2_MAX) {
+    notes.push(
+      'The estimate isn’t made for this pace, so we show its lowest value. Yours is likely higher.',
+    );
+  } else if (tables.some((table) => !isInPublishedRange(table, toNormValue(result, table)))) {
     notes.push('Your value is outside the published range, so the score is less certain.');
   }
   if (scoredValue > rawValue) notes.push('From here, a lower value doesn’t raise the score.');
@@ -111,8 +114,11 @@ export function listScoreNotes(result: ScoredResult): string[] {
   return notes;
 }
 
-/** Returns the advice for a value beyond a guard, even if screening is why it has no score. */
-export function findProfessionalAdvice(result: AssessmentResult): string | undefined {
-  const reason = findGuardReason(result.testCode, result.rawValue) ?? result.unscoredReason;
-  return reason === null ? undefined : PROFESSIONAL_ADVICE[reason];
+/** Returns the caveat for scores that are shown in, or were taken in, a pregnancy. */
+export function findPregnancyNote(
+  results: readonly AssessmentResult[],
+  member: AssessedMember,
+): string | null {
+  if (!isPregnant(member) && !results.some((result) => result.isPregnant)) return null;
+  return 'This compares you with women who are not pregnant. Lower scores are normal in pregnancy.';
 }

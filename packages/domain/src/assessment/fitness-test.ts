@@ -1,6 +1,7 @@
 import { type DisplayUnit, listKeys, type NumberRange, type UnitSystem } from '../common/index.ts';
 import type { CameraMovement } from '../pose/index.ts';
 import type { ScreeningFlag, Sex } from '../profile/index.ts';
+import type { TestDemands } from '../screening/index.ts';
 
 /** The key order is the order of the radar's spokes, clockwise from the top. */
 export const FITNESS_DOMAIN_LABELS = {
@@ -18,6 +19,7 @@ export const TEST_CODES = [
   'pushUp',
   'armCurl',
   'gripStrength',
+  'benchPressRatio',
   'twoMinuteStep',
   'restingHeartRate',
   'vo2Max',
@@ -42,6 +44,8 @@ export const TEST_VARIANT_LABELS = {
   heavy: '3.6 kg (8 lb)',
   walk: '1-mile walk',
   run: '12-minute run',
+  run1_5Mile: '1.5-mile run',
+  run5Km: '5 km run',
 };
 export type TestVariant = keyof typeof TEST_VARIANT_LABELS;
 export const TEST_VARIANTS = listKeys(TEST_VARIANT_LABELS);
@@ -58,9 +62,12 @@ export const TEST_INPUT_KEYS = [
   'minutes',
   'seconds',
   'beatCount',
+  'heartRateBpm',
   'distanceM',
   'waistCm',
   'weightKg',
+  'liftedKg',
+  'repCount',
 ] as const;
 export type TestInputKey = (typeof TEST_INPUT_KEYS)[number];
 
@@ -109,12 +116,19 @@ export interface TimerPhase {
   requiresCancelConfirmation?: boolean;
   /** Makes the whole screen the stop button, for a user who cannot look at it. */
   isStoppedByAnyTap?: boolean;
+  /** Shown instead of recording a time, if a stopwatch reaches `durationSeconds`. */
+  timeoutMessage?: string;
   /** Returns the inputs that a stopwatch reading fills, given the `current` ones. */
   recordTime?: (elapsedSeconds: number, current: TestMeasurements) => TestMeasurements;
 }
 
+export interface ScaleLabels {
+  low: string;
+  high: string;
+}
+
 /** One way to perform a test. */
-export interface TestProtocol {
+export interface TestProtocol extends TestDemands {
   variant: TestVariant | null;
   summary: string;
   equipment: string[];
@@ -122,13 +136,15 @@ export interface TestProtocol {
   safetyNote: string;
   timerPhases: TimerPhase[];
   inputs: [NumberTestInput, ...TestInput[]];
+  /** True if exactly one of `inputs` is required. */
+  hasAlternativeInputs?: boolean;
+  /** Set if targets are stated in terms of the first input. They describe less and more of it. */
+  measurementLabels?: ScaleLabels;
   /** Returns the test's raw value. `measurements` holds every required input. */
   deriveValue: (measurements: TestMeasurements, subject: TestSubject) => number;
-  /** An all-out effort, before which a user with a screening flag sees the advice notice. */
-  isMaximal?: boolean;
   usesHeartRate?: boolean;
-  /** The screening flag that hides this protocol. */
-  excludedBy?: ScreeningFlag | 'anyFlag';
+  /** The screening flags that hide this protocol, whatever its demands. */
+  excludedBy?: ScreeningFlag[] | 'anyFlag';
   /** The only sex whose norms were measured with this variant. */
   normSex?: 'female' | 'male';
 }
@@ -145,10 +161,10 @@ export interface FitnessTest {
   /** The words that replace the sign of a value that can be negative. */
   signSuffixes?: { negative: string; positive: string };
   /** Describe the lowest and the highest raw values. */
-  scaleLabels: { low: string; high: string };
+  scaleLabels: ScaleLabels;
   higherIsBetter: boolean;
   plausibleRange: NumberRange;
-  /** False for body composition and heart-rate tests, which challenges must not use. */
+  /** False for a test that depends on body size or heart rate. Challenges must not use it. */
   isPerformanceTest: boolean;
   /** `null` if the camera cannot count this test. `durationSeconds` is `null` without a limit. */
   camera: { movement: CameraMovement; durationSeconds: number | null } | null;

@@ -1,5 +1,5 @@
-import { formatNumber, toDisplayValue, type UnitSystem } from '../common/index.ts';
-import { getFitnessTest } from './catalog/index.ts';
+import { formatNumber, roundToDecimals, toDisplayValue, type UnitSystem } from '../common/index.ts';
+import { findFitnessTest, getFitnessTest } from './catalog/index.ts';
 import { formatUnknownCode } from './catalog/unknown-test.ts';
 import {
   TEST_VARIANT_LABELS,
@@ -7,6 +7,21 @@ import {
   type TestCode,
   type TestVariant,
 } from './fitness-test.ts';
+import type { AssessmentResult } from './schema.ts';
+import { listBandLimits } from './scoring-limits.ts';
+
+/** Rounds to the display unit, but never up into the next band: a BMI of 24.98 gives 24.9. */
+export function toDisplayedTestValue(
+  testCode: TestCode,
+  rawValue: number,
+  unitSystem: UnitSystem,
+): number {
+  const unit = getFitnessTest(testCode).displayUnits[unitSystem];
+  const value = toDisplayValue(rawValue, unit);
+  const isRoundedIntoBand = rawValue < value && listBandLimits(testCode).includes(value);
+  if (!isRoundedIntoBand) return value;
+  return roundToDecimals(value - 10 ** -unit.decimalCount, unit.decimalCount);
+}
 
 /** Formats a raw value without its unit: `22`, `−3.5`. */
 export function formatTestNumber(
@@ -14,8 +29,9 @@ export function formatTestNumber(
   rawValue: number,
   unitSystem: UnitSystem,
 ): string {
-  const unit = getFitnessTest(testCode).displayUnits[unitSystem];
-  return formatNumber(toDisplayValue(rawValue, unit), unit.decimalCount).replace('-', '−');
+  const { decimalCount } = getFitnessTest(testCode).displayUnits[unitSystem];
+  const value = toDisplayedTestValue(testCode, rawValue, unitSystem);
+  return formatNumber(value, decimalCount).replace('-', '−');
 }
 
 /** Formats `rawAmount` with its unit: `1 push-up`, `3.5 cm`. */
@@ -50,4 +66,27 @@ export function formatTestName(testCode: TestCode, variant: TestVariant | null):
     ? TEST_VARIANT_LABELS[variant]
     : formatUnknownCode(variant);
   return `${name}, ${label.toLowerCase()}`;
+}
+
+/** Formats a signed difference of raw values: `7 more push-ups`, `3 bpm slower`. */
+export function formatTestDifference(
+  testCode: TestCode,
+  rawDifference: number,
+  unitSystem: UnitSystem,
+): string {
+  const { plausibleRange, scaleLabels } = getFitnessTest(testCode);
+  const amount = formatTestAmount(testCode, Math.abs(rawDifference), unitSystem);
+  const comparative = (rawDifference < 0 ? scaleLabels.low : scaleLabels.high).toLowerCase();
+  return plausibleRange.isInteger
+    ? amount.replace(' ', ` ${comparative} `)
+    : `${amount} ${comparative}`;
+}
+
+/** Like `formatTestValue`. A test that is not in the catalogue gets the unit stored in `result`. */
+export function formatResultValue(
+  { testCode, rawValue, unit }: AssessmentResult,
+  unitSystem: UnitSystem,
+): string {
+  const value = formatTestValue(testCode, rawValue, unitSystem);
+  return findFitnessTest(testCode) ? value : `${value} ${unit}`;
 }

@@ -28,6 +28,17 @@ export function listDailyWellnessAges(wellnessAges: readonly WellnessAge[]): Dat
   return [...valuesByDate].map(([date, value]) => ({ date, value: toDisplayedWellnessAge(value) }));
 }
 
+/** Ends `history` at `wellnessAge`, which a birthday moves without a new result. */
+export function appendCurrentWellnessAge(
+  history: readonly DatedValue[],
+  wellnessAge: number,
+  today: LocalDate,
+): readonly DatedValue[] {
+  const value = toDisplayedWellnessAge(wellnessAge);
+  if (history.at(-1)?.value === value) return history;
+  return [...history.filter(({ date }) => date !== today), { date: today, value }];
+}
+
 /** Returns at most 24 evenly spaced items of `history`, including the first and the last. */
 export function sampleHistory(history: readonly DatedValue[]): readonly DatedValue[] {
   if (history.length <= MAX_CHART_POINT_COUNT) return history;

@@ -1,6 +1,9 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { buildScoredResult } from '../../../../test/support/records/assessment.ts';
+import {
+  buildMeasuredResult,
+  buildScoredResult,
+} from '../../../../test/support/records/assessment.ts';
 import { UNIT_SYSTEMS } from '../common/index.ts';
 import { getFitnessTest } from './catalog/index.ts';
 import { describeScoreTarget, findScoreTarget } from './next-target.ts';
@@ -97,4 +100,29 @@ test.each([
   });
 
   expect(describeScoreTarget(result, unitSystem)).toBe(expected);
+});
+
+test.each([
+  ['vo2Max', 'run', { distanceM: 2400 }, '65 m further reaches 80'],
+  ['vo2Max', 'run5Km', { minutes: 27, seconds: 30 }, '20 s faster reaches 50'],
+  ['vo2Max', 'walk', { minutes: 16, beatCount: 33, weightKg: 80 }, '50 s faster reaches 70'],
+  [
+    'benchPressRatio',
+    null,
+    { liftedKg: 50, repCount: 5, weightKg: 80 },
+    '2.8 kg more on the bar reaches 60',
+  ],
+] as const)(
+  'the target of %s, %s, from %j reads "%s"',
+  (testCode, variant, measurements, expected) => {
+    expect(
+      describeScoreTarget(buildMeasuredResult({ testCode, variant, measurements }), 'metric'),
+    ).toBe(expected);
+  },
+);
+
+test('a raised waist ratio that outscores its peers is not called the top band', () => {
+  const result = buildScoredResult({ testCode: 'waistToHeightRatio', rawValue: 0.505, age: 74 });
+
+  expect(describeScoreTarget(result, 'metric')).toBe('The healthy range is under 0.5');
 });

@@ -1,14 +1,16 @@
+import type { UnitSystem } from '../common/index.ts';
+import { getFitnessTest, isKnownTest } from './catalog/index.ts';
+import { formatTestAmount, formatTestDifference, formatTestNumber } from './format.ts';
 import {
-  type DisplayUnit,
-  formatQuantity,
-  roundToDecimals,
-  type UnitSystem,
-} from '../common/index.ts';
-import { getFitnessTest, getTestProtocol } from './catalog/index.ts';
-import { formatTestAmount } from './format.ts';
+  findMeasuredQuantity,
+  findMeasuredValue,
+  formatMeasuredAmount,
+  formatMeasuredDifference,
+} from './measured-quantity.ts';
 import { computePercentile } from './percentile.ts';
 import type { ScoredResult } from './schema.ts';
 import { getScoringLimits, isInHealthyRange } from './scoring-limits.ts';
+import { countSteps, findFirstMultiple, getDisplayStep } from './step-search.ts';
 
 const SCORE_INTERVAL = 10;
 
@@ -21,31 +23,10 @@ interface ScoreTarget {
   rawDifference: number;
 }
 
-function getRawStep(unit: DisplayUnit): number {
-  return unit.metricFactor / 10 ** unit.decimalCount;
-}
-
-/** Returns the least integer from `min` to `max` that satisfies the monotonic `predicate`. */
-function findFirstMatch(
-  min: number,
-  max: number,
-  predicate: (value: number) => boolean,
-): number | null {
-  if (min > max || !predicate(max)) return null;
-  let low = min;
-  let high = max;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (predicate(middle)) high = middle;
-    else low = middle + 1;
-  }
-  return low;
-}
-
 /** Returns `null` if the next ten is unreachable, or the value is in a healthy range already. */
 export function findScoreTarget(result: ScoredResult, unitSystem: UnitSystem): ScoreTarget | null {
   const { testCode, rawValue } = result;
-  if (isInHealthyRange(testCode, rawValue)) return null;
+  if (!isKnownTest(testCode, result.variant) || isInHealthyRange(testCode, rawValue)) return null;
 
   const { higherIsBetter, plausibleRange, displayUnits } = getFitnessTest(testCode);
   const { minScoredValue, lowGuard } = getScoringLimits(testCode);
@@ -53,54 +34,65 @@ export function findScoreTarget(result: ScoredResult, unitSystem: UnitSystem): S
   const bestValue = higherIsBetter ? plausibleRange.max : lowestValue;
   const score = (Math.floor(result.score / SCORE_INTERVAL) + 1) * SCORE_INTERVAL;
 
-  // The step is negative where lower is better, so a greater step index is always a better value.
-  const step = getRawStep(displayUnits[unitSystem]) * (higherIsBetter ? 1 : -1);
-  const currentIndex = roundToDecimals(rawValue / step, 6);
-  const targetIndex = findFirstMatch(
-    Math.ceil(currentIndex),
-    Math.floor(roundToDecimals(bestValue / step, 6)),
-    (index) => (computePercentile({ ...result, rawValue: index * step }) ?? 0) >= score,
+  const stepSize = getDisplayStep(displayUnits[unitSystem]);
+  const step = higherIsBetter ? stepSize : -stepSize;
+  const targetValue = findFirstMultiple(
+    { start: rawValue, end: bestValue, step },
+    (value) => (computePercentile({ ...result, rawValue: value }) ?? 0) >= score,
   );
-  if (targetIndex === null) return null;
-  const rawDifference = Math.ceil(targetIndex - currentIndex) * Math.abs(step);
-  return { score, rawValue: targetIndex * step, rawDifference };
+  if (targetValue === null) return null;
+  const rawDifference = Math.ceil(countSteps(targetValue - rawValue, step)) * stepSize;
+  return { score, rawValue: targetValue, rawDifference };
 }
 
-/** States the target as a measurement, without urging the user towards it. */
-function describeBodyTarget(
+function describeMissingTarget(
+  { testCode, rawValue }: ScoredResult,
+  unitSystem: UnitSystem,
+): string {
+  const { healthyBelow } = getScoringLimits(testCode);
+  if (healthyBelow === undefined) return 'You’re in the top band for this test';
+  if (isInHealthyRange(testCode, rawValue)) return 'You’re in the healthy range';
+  return `The healthy range is under ${formatTestNumber(testCode, healthyBelow, unitSystem)}`;
+}
+
+/** Returns `null` unless the raw value is derived, and a possible measurement reaches `target`. */
+function describeMeasuredTarget(
   result: ScoredResult,
   target: ScoreTarget,
   unitSystem: UnitSystem,
-): string {
-  const [input] = getTestProtocol(result.testCode, result.variant).inputs;
-  const measurement = result.measurements[input.key];
-  if (measurement === undefined) {
-    return `${formatTestAmount(result.testCode, target.rawValue, unitSystem)} would reach ${target.score}`;
+): string | null {
+  const quantity = findMeasuredQuantity(result);
+  if (!quantity) return null;
+  const value = findMeasuredValue(quantity, target.rawValue, unitSystem);
+  if (value === null) return null;
+  if (result.domain !== 'bodyComposition') {
+    return `${formatMeasuredDifference(quantity, value, unitSystem)} reaches ${target.score}`;
   }
-  // At a fixed height, both raw values are proportional to their single input.
-  const unit = input.displayUnits[unitSystem];
-  const targetMeasurement = (measurement * target.rawValue) / result.rawValue;
-  const stepCount = Math.floor(roundToDecimals(targetMeasurement / getRawStep(unit), 4));
-  const quantity = formatQuantity(stepCount * getRawStep(unit), unit);
-  return `A ${input.label.toLowerCase()} of ${quantity} would reach ${target.score}`;
+  // A body measurement is stated without urging the member towards it.
+  const amount = formatMeasuredAmount(quantity, value, unitSystem);
+  return `A ${quantity.input.label.toLowerCase()} of ${amount} would reach ${target.score}`;
+}
+
+function describeRawTarget(
+  { testCode, domain }: ScoredResult,
+  { score, rawValue, rawDifference }: ScoreTarget,
+  unitSystem: UnitSystem,
+): string {
+  if (domain === 'bodyComposition') {
+    return `${formatTestAmount(testCode, rawValue, unitSystem)} would reach ${score}`;
+  }
+  const { plausibleRange, higherIsBetter } = getFitnessTest(testCode);
+  const difference = higherIsBetter ? rawDifference : -rawDifference;
+  const verb = plausibleRange.isInteger && rawDifference > 1 ? 'reach' : 'reaches';
+  return `${formatTestDifference(testCode, difference, unitSystem)} ${verb} ${score}`;
 }
 
 /** Returns `3 more push-ups reach 80`, or a sentence that says why there is no target. */
 export function describeScoreTarget(result: ScoredResult, unitSystem: UnitSystem): string {
   const target = findScoreTarget(result, unitSystem);
-  if (!target) {
-    return isInHealthyRange(result.testCode, result.rawValue)
-      ? 'You’re in the healthy range'
-      : 'You’re in the top band for this test';
-  }
-  if (result.domain === 'bodyComposition') return describeBodyTarget(result, target, unitSystem);
-
-  const { plausibleRange, higherIsBetter, scaleLabels } = getFitnessTest(result.testCode);
-  const amount = formatTestAmount(result.testCode, target.rawDifference, unitSystem);
-  if (plausibleRange.isInteger) {
-    const verb = target.rawDifference === 1 ? 'reaches' : 'reach';
-    return `${amount.replace(' ', ' more ')} ${verb} ${target.score}`;
-  }
-  const comparative = higherIsBetter ? scaleLabels.high : scaleLabels.low;
-  return `${amount} ${comparative.toLowerCase()} reaches ${target.score}`;
+  if (!target) return describeMissingTarget(result, unitSystem);
+  return (
+    describeMeasuredTarget(result, target, unitSystem) ??
+    describeRawTarget(result, target, unitSystem)
+  );
 }

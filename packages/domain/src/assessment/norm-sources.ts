@@ -45,7 +45,7 @@ function buildNhanesStudy(years: string, population: string): Study {
 
 const BODY_MEASURES_STUDY = buildNhanesStudy('2015–2018', 'A national sample of US adults');
 
-const NORM_SOURCES: Record<TestCode, NormSource[]> = {
+const NORM_SOURCES: Partial<Record<TestCode, NormSource[]>> = {
   pushUp: [
     {
       name: 'CSEP-PATH push-up ratings, 2019',
@@ -63,6 +63,16 @@ const NORM_SOURCES: Record<TestCode, NormSource[]> = {
     {
       ...buildNhanesStudy('2011–2014', 'US adults who can grip with both hands'),
       caveat: 'A home dynamometer may read higher or lower than the survey’s.',
+    },
+  ],
+  benchPressRatio: [
+    {
+      name: 'The Cooper Institute, 2002',
+      citation: 'The Cooper Institute. The Physical Fitness Specialist Manual, revised 2002',
+      population: 'Adults tested on a bench press machine',
+      evidenceGrade: 'B',
+      caveat:
+        'Your one-rep max is an estimate, and an easy set understates it. We convert it to the machine that the source used.',
     },
   ],
   twoMinuteStep: [
@@ -166,11 +176,10 @@ const NORM_SOURCES: Record<TestCode, NormSource[]> = {
     },
     { ...SENIOR_FITNESS_STUDY, caveat: 'The study used a 43 cm seat. A higher one is easier.' },
   ],
-  squat60s: [],
 };
 
 export function findNormSource(testCode: TestCode, age: number): NormSource | undefined {
-  return NORM_SOURCES[testCode].find(({ maxAge = Infinity }) => age <= maxAge);
+  return NORM_SOURCES[testCode]?.find(({ maxAge = Infinity }) => age <= maxAge);
 }
 
 export function isRoughEstimate(testCode: TestCode, age: number): boolean {

@@ -6,7 +6,12 @@ import {
   buildTestMember,
 } from '../../../../test/support/records/assessment.ts';
 import { TEST_DATE, TEST_INSTANT } from '../../../../test/support/records/common.ts';
-import { isCheckUpExpired, listCheckUpSteps, listPendingTests } from './check-up.ts';
+import {
+  isCheckUpExpired,
+  listCheckUpSteps,
+  listPendingTests,
+  listTestEquipment,
+} from './check-up.ts';
 import { findWeakestDomain } from './domain-scores.ts';
 import { computeAssessmentOverview, findLargestGain } from './overview.ts';
 import type { AssessmentResult } from './schema.ts';
@@ -62,26 +67,26 @@ describe('largest gain', () => {
   const pushUps = buildScoredResult({ rawValue: 33, age: 25 });
   const highBmi = buildScoredResult({ testCode: 'bmi', rawValue: 30, takenOn: '2026-06-01' });
 
-  test('it is in the domain with the lowest score', () => {
+  test('the largest gain is in the domain with the lowest score', () => {
     expect(findLargestGain(computeOverview([pushUps, highBmi]))).toEqual({
       result: highBmi,
       yearsPerTenPoints: 1.5,
     });
   });
 
-  test('it is not in a body composition that is healthy already', () => {
+  test('the largest gain is not in a body composition that is healthy already', () => {
     const healthyBmi = buildScoredResult({ testCode: 'bmi', rawValue: 24.5, age: 25 });
 
     expect(findLargestGain(computeOverview([pushUps, healthyBmi]))?.result).toBe(pushUps);
   });
 
-  test('it is not in body composition during pregnancy', () => {
+  test('no domain has a target during pregnancy', () => {
     const overview = computeOverview([pushUps, highBmi], buildTestMember({ flags: ['pregnancy'] }));
 
-    expect(findLargestGain(overview)?.result).toBe(pushUps);
+    expect(findLargestGain(overview)).toBeNull();
   });
 
-  test('it is not in body composition after an underweight result', () => {
+  test('the largest gain is not in body composition after an underweight result', () => {
     const lowBmi = buildAssessmentResult({ testCode: 'bmi', rawValue: 18, score: null });
 
     expect(findLargestGain(computeOverview([pushUps, highBmi, lowBmi]))?.result).toBe(pushUps);
@@ -89,7 +94,7 @@ describe('largest gain', () => {
 });
 
 describe('check-up', () => {
-  test('the resting pulse comes first and the maximal tests last', () => {
+  test('the resting pulse comes first and the all-out tests last', () => {
     const steps = listCheckUpSteps(computeOverview([]).statuses, CHECK_UP);
 
     expect(listPendingTests(steps).map(({ code }) => code)).toEqual([
@@ -110,6 +115,15 @@ describe('check-up', () => {
 
     expect(listCheckUpSteps(statuses, CHECK_UP)).toContainEqual(
       expect.objectContaining({ domain: 'strength', state }),
+    );
+  });
+
+  test('the equipment at 74 includes one chair', () => {
+    const member = buildTestMember({ age: 74 });
+    const tests = listPendingTests(listCheckUpSteps(computeOverview([], member).statuses, null));
+
+    expect(listTestEquipment(tests, member).filter((item) => item.includes('chair'))).toHaveLength(
+      1,
     );
   });
 

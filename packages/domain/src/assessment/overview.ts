@@ -1,5 +1,6 @@
 import { addCalendarDays, groupByKey, type LocalDate, sortByKey } from '../common/index.ts';
-import { type AssessedMember, listScorableTests } from './availability.ts';
+import { type AssessedMember, isPregnant, listScorableTests } from './availability.ts';
+import { isKnownTest } from './catalog/index.ts';
 import { findLatestResult } from './domain-scores.ts';
 import { FITNESS_DOMAINS, type FitnessDomain, type FitnessTest } from './fitness-test.ts';
 import { findScoreTarget } from './next-target.ts';
@@ -50,7 +51,11 @@ export function computeDomainStatus(
       ? addCalendarDays(latestResult.takenOn, RETEST_INTERVAL_DAYS)
       : null;
   const isRetestDue = retestOn !== null && retestOn <= today;
-  const allowsTarget = preferredTest !== undefined && latestResult === scoredResult;
+  const isRepeatable =
+    latestResult !== undefined &&
+    latestResult.testCode === preferredTest?.code &&
+    isKnownTest(latestResult.testCode, latestResult.variant);
+  const allowsTarget = isRepeatable && latestResult === scoredResult && !isPregnant(member);
   return { domain, latestResult, scoredResult, preferredTest, retestOn, isRetestDue, allowsTarget };
 }
 
@@ -75,7 +80,7 @@ export function computeAssessmentOverview(
     statuses,
     domainScores,
     wellnessAge: deriveWellnessAge(domainScores, member.age),
-    testedCount: resultsByDomain.size,
+    testedCount: statuses.filter((status) => status.latestResult).length,
     suggestion: suggestDomain(statuses),
     nextRetestOn: statuses.flatMap((status) => status.retestOn ?? []).sort()[0],
   };

@@ -21,8 +21,8 @@ const TABLE_POINTS = NORM_TABLES.flatMap(({ testCode, sex, minAge, points }) =>
 );
 
 describe('norm tables', () => {
-  test('there are tables for 16 tests', () => {
-    expect(new Set(NORM_TABLES.map((table) => table.testCode)).size).toBe(16);
+  test('there are tables for 17 tests', () => {
+    expect(new Set(NORM_TABLES.map((table) => table.testCode)).size).toBe(17);
   });
 
   test.each([0, 1])(

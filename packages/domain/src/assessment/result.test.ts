@@ -35,6 +35,7 @@ test.each<[TestCode, number, Partial<AssessedMember>, string]>([
   ['waistToHeightRatio', 0.5, { flags: ['pregnancy'] }, 'pregnancy'],
   ['restingHeartRate', 60, { flags: ['betaBlocker'] }, 'betaBlocker'],
   ['vo2Max', 40, { flags: ['betaBlocker'] }, 'betaBlocker'],
+  ['restingHeartRate', 92, { flags: ['pregnancy'] }, 'pregnancy'],
   ['restingHeartRate', 38, {}, 'lowHeartRate'],
   ['restingHeartRate', 102, {}, 'highHeartRate'],
   ['bmi', 18, {}, 'lowWeight'],

@@ -1,6 +1,6 @@
 import { toLocalDate } from '../common/index.ts';
 import { computeBmi } from '../profile/index.ts';
-import { type AssessedMember, findScreeningReason } from './availability.ts';
+import { type AssessedMember, findScreeningReason, isPregnant } from './availability.ts';
 import { getFitnessTest, getTestProtocol } from './catalog/index.ts';
 import type { TestOutcome } from './entry.ts';
 import type { FitnessTest, TestCode } from './fitness-test.ts';
@@ -18,7 +18,7 @@ interface CompletedTest {
 
 function scoreOutcome(
   test: FitnessTest,
-  { rawValue, variant }: TestOutcome,
+  { rawValue, variant, measurements }: TestOutcome,
   member: AssessedMember,
 ): Pick<AssessmentResult, 'score' | 'unscoredReason'> {
   const { sex, age, flags } = member;
@@ -27,7 +27,14 @@ function scoreOutcome(
     findGuardReason(test.code, rawValue, computeBmi(member));
   if (unscoredReason !== null) return { score: null, unscoredReason };
 
-  const score = computePercentile({ testCode: test.code, rawValue, sex, age, variant });
+  const score = computePercentile({
+    testCode: test.code,
+    rawValue,
+    sex,
+    age,
+    variant,
+    measurements,
+  });
   return { score, unscoredReason: score === null ? 'noNorms' : null };
 }
 
@@ -49,6 +56,7 @@ export function createAssessmentResult({
     unit: test.unit,
     age: member.age,
     sex: member.sex,
+    isPregnant: isPregnant(member),
     takenAt: time.toISOString(),
     takenOn: toLocalDate(time),
     updatedAt: time.toISOString(),

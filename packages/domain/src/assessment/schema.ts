@@ -25,12 +25,15 @@ export const assessmentResultSchema = z
     rawValue: z.number(),
     unit: z.string(),
     cameraVerified: z.boolean(),
+    /** True if the waist is the estimate of a body scan. */
+    isFromScan: z.boolean().nullish(),
     /** The percentile on the day of the test, or `null` for an unscored result. */
     score: z.int().min(0).max(100).nullable(),
     unscoredReason: z.enum(UNSCORED_REASONS).nullable(),
-    /** The user's age and sex on the day of the test. */
+    /** The user's age, sex and pregnancy on the day of the test. */
     age: z.int().min(0).max(200),
     sex: z.enum(SEXES),
+    isPregnant: z.boolean().nullish(),
     takenAt: instantSchema,
     /** The calendar day of `takenAt` where the test was taken. */
     takenOn: localDateSchema,
@@ -58,3 +61,12 @@ export type ScoredResult = AssessmentResult & { score: number };
 export function isScoredResult(result: AssessmentResult): result is ScoredResult {
   return result.score !== null;
 }
+
+/** The period of a check-up. Its report is derived from the results of that period. */
+export const checkUpRecordSchema = z.object({
+  ...recordFields,
+  startedAt: instantSchema,
+  /** `null` for a check-up that is in progress or has expired. */
+  endedAt: instantSchema.nullable(),
+});
+export type CheckUpRecord = z.infer<typeof checkUpRecordSchema>;

@@ -14,6 +14,8 @@ interface ScoringLimits {
   minBmi?: number;
   /** A scored raw value below this one is in the healthy range and gets no target. */
   healthyBelow?: number;
+  /** A raw value from this one is in the highest band of risk. */
+  highRiskFrom?: number;
 }
 
 const SCORING_LIMITS: Partial<Record<TestCode, ScoringLimits>> = {
@@ -30,12 +32,14 @@ const SCORING_LIMITS: Partial<Record<TestCode, ScoringLimits>> = {
     lowGuard: { limit: 0.4, reason: 'lowWeight' },
     minBmi: MIN_HEALTHY_BMI,
     healthyBelow: 0.5,
+    highRiskFrom: 0.6,
   },
   bmi: {
     minScoredValue: 21.7,
     maxScore: 95,
     lowGuard: { limit: MIN_HEALTHY_BMI, reason: 'lowWeight' },
     healthyBelow: 25,
+    highRiskFrom: 30,
   },
 };
 
@@ -59,4 +63,10 @@ export function findGuardReason(
 export function isInHealthyRange(testCode: TestCode, rawValue: number): boolean {
   const { healthyBelow = -Infinity } = getScoringLimits(testCode);
   return rawValue < healthyBelow && findGuardReason(testCode, rawValue) === null;
+}
+
+/** Returns the raw values at which a band with different advice begins. */
+export function listBandLimits(testCode: TestCode): number[] {
+  const { lowGuard, healthyBelow, highRiskFrom } = getScoringLimits(testCode);
+  return [lowGuard?.limit, healthyBelow, highRiskFrom].filter((limit) => limit !== undefined);
 }

@@ -1,5 +1,5 @@
 import { formatTimer } from '../common/index.ts';
-import type { TimerPhase } from './fitness-test.ts';
+import type { TestMeasurements, TimerPhase } from './fitness-test.ts';
 
 const LEAD_IN_SECONDS = 5;
 
@@ -35,4 +35,24 @@ export function formatTimerReading(phase: TimerPhase, reading: TimerReading): st
   if (stage === 'leadIn') return String(remainingSeconds);
   if (phase.type !== 'stopwatch') return formatTimer(remainingSeconds);
   return phase.durationSeconds < 60 ? elapsedSeconds.toFixed(1) : formatTimer(elapsedSeconds);
+}
+
+/** Omits the stopwatch of a walk whose time is entered, so that its pulse count can be repeated. */
+export function listRemainingPhases(
+  phases: readonly TimerPhase[],
+  { minutes }: TestMeasurements,
+): readonly TimerPhase[] {
+  return minutes !== undefined && phases.length > 1 ? phases.slice(1) : phases;
+}
+
+/** Formats the values that a stopwatch fills: `12.3 s`, `24:05`. */
+export function formatTimedValues(values: TestMeasurements): string {
+  const { minutes, seconds = 0 } = values;
+  if (minutes !== undefined) return formatTimer(minutes * 60 + seconds);
+  return `${Object.values(values).join(', ')} s`;
+}
+
+/** Returns the message of a stopwatch that reached its limit before the member stopped it. */
+export function findTimeoutMessage(phase: TimerPhase, elapsedSeconds: number): string | undefined {
+  return elapsedSeconds >= phase.durationSeconds ? phase.timeoutMessage : undefined;
 }

@@ -5,10 +5,10 @@ import {
   buildDomainScores,
 } from '../../../../test/support/records/assessment.ts';
 import { sumValues } from '../common/index.ts';
-import { listDailyWellnessAges, sampleHistory } from './history.ts';
+import type { FitnessDomain } from './fitness-test.ts';
+import { appendCurrentWellnessAge, listDailyWellnessAges, sampleHistory } from './history.ts';
 import {
   computeWellnessAge,
-  computeWellnessEffect,
   deriveWellnessAge,
   listWellnessAges,
   listWellnessContributions,
@@ -71,12 +71,19 @@ describe('history', () => {
     expect(new Set(inputIds)).toEqual(new Set([retest.id, results[1]!.id, results[2]!.id]));
   });
 
-  test('the effect of a result excludes a birthday since the previous one', () => {
-    expect(computeWellnessEffect(retest, [retest, ...results])).toEqual({
-      before: 35,
-      after: 32,
-      isNewDomain: false,
-    });
+  test('after a birthday the chart ends at the current estimate', () => {
+    const history = listDailyWellnessAges(listWellnessAges('user', results));
+
+    expect(appendCurrentWellnessAge(history, deriveWellnessAge(results, 41)!, NEXT_DAY)).toEqual([
+      { date: '2027-01-07', value: 34 },
+      { date: NEXT_DAY, value: 35 },
+    ]);
+  });
+
+  test('a result in an unknown domain adds no estimate', () => {
+    const unknown = { ...retest, domain: 'power' as FitnessDomain };
+
+    expect(listWellnessAges('user', [unknown, ...results])).toHaveLength(1);
   });
 
   test('a chart has the last estimate of each day', () => {

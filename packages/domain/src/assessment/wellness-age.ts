@@ -1,6 +1,6 @@
 import { mean } from 'simple-statistics';
 import { clampToRange, type Instant, type LocalDate } from '../common/index.ts';
-import { listDomainScores, listResultsBefore, sortResultsByTime } from './domain-scores.ts';
+import { hasKnownDomain, listDomainScores, sortResultsByTime } from './domain-scores.ts';
 import type { FitnessDomain } from './fitness-test.ts';
 import { roundHalfUp } from './percentile.ts';
 import { type AssessmentResult, isScoredResult, type ScoredResult } from './schema.ts';
@@ -55,7 +55,7 @@ export function listWellnessAges(
 ): WellnessAge[] {
   const latestByDomain = new Map<FitnessDomain, ScoredResult>();
   const history: WellnessAge[] = [];
-  for (const result of sortResultsByTime(results.filter(isScoredResult))) {
+  for (const result of sortResultsByTime(results.filter(isScoredResult).filter(hasKnownDomain))) {
     latestByDomain.set(result.domain, result);
     const inputs = [...latestByDomain.values()];
     const domainScores = inputs.map((input) => input.score);
@@ -71,20 +71,6 @@ export function listWellnessAges(
     });
   }
   return history;
-}
-
-/** Returns the estimate just before and just after `result`, both at the age on its day. */
-export function computeWellnessEffect(
-  result: AssessmentResult,
-  allResults: readonly AssessmentResult[],
-): { before: number | null; after: number | null; isNewDomain: boolean } {
-  const earlierScores = listDomainScores(listResultsBefore(result, allResults));
-  return {
-    before: deriveWellnessAge(earlierScores, result.age),
-    after: deriveWellnessAge([...earlierScores, result], result.age),
-    isNewDomain:
-      isScoredResult(result) && earlierScores.every(({ domain }) => domain !== result.domain),
-  };
 }
 
 export function roundWellnessYears(years: number): number {

@@ -56,3 +56,21 @@ export function describeWellnessDifference(
   }
   return { direction, text: `${formatWellnessYears(years)} ${direction}` };
 }
+
+export interface WellnessProgress extends WellnessDifference {
+  /** What the difference is from: `than your age`, `than on 12 November`. */
+  detail: string;
+}
+
+/** `referenceName` completes `than` or `as`: `your age`, `on 12 November`. */
+export function describeWellnessComparison(
+  wellnessAge: number,
+  referenceAge: number,
+  referenceName: string,
+): WellnessProgress {
+  const difference = describeWellnessDifference(wellnessAge, referenceAge);
+  return {
+    ...difference,
+    detail: `${difference.direction === 'same' ? 'as' : 'than'} ${referenceName}`,
+  };
+}

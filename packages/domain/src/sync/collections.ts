@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { assessmentResultSchema } from '../assessment/schema.ts';
+import { assessmentResultSchema, checkUpRecordSchema } from '../assessment/schema.ts';
 import { bodyScanSchema } from '../body-scan/schema.ts';
 import { bodyWeightSchema } from '../body-weight/schema.ts';
 import {
@@ -54,6 +54,11 @@ function defineCollection<
 export const COLLECTIONS = {
   assessmentResults: defineCollection(assessmentResultSchema, {
     label: 'Test result',
+    dateField: null,
+    isDeletable: true,
+  }),
+  checkUps: defineCollection(checkUpRecordSchema, {
+    label: 'Check-up',
     dateField: null,
     isDeletable: true,
   }),

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { NotFoundScreen } from '../../../components/assessment/NotFoundScreen.tsx';
 import { ResultScreen } from '../../../components/assessment/result/ResultScreen.tsx';
+import { ResultSharing } from '../../../components/social/ResultSharing.tsx';
 import { ShareConfirmation } from '../../../components/social/ShareConfirmation.tsx';
 import { useRecords } from '../../../hooks/useRecords.ts';
 
@@ -11,7 +12,7 @@ export default function ResultRoute(): ReactNode {
   return (
     <>
       {result ? (
-        <ResultScreen result={result} />
+        <ResultScreen result={result} sharing={<ResultSharing result={result} />} />
       ) : (
         <NotFoundScreen
           screenTitle="Your result"

@@ -16,11 +16,5 @@ export default function TestRoute(): ReactNode {
       />
     );
   }
-  return (
-    <AssessmentTestScreen
-      key={test.code}
-      test={test}
-      prefilledEntry={{ waistCm: Number(waistCm) || null }}
-    />
-  );
+  return <AssessmentTestScreen key={test.code} test={test} scanWaistCm={Number(waistCm) || null} />;
 }

@@ -44,7 +44,7 @@ export function EndCheckUpButton({ onConfirm }: { onConfirm: () => Promise<void>
       {isConfirming && (
         <ConfirmDialog
           title="End this check-up?"
-          message="The results you’ve saved are kept. Your next check-up starts from the beginning."
+          message="The results you’ve saved are kept, with their report. Your next check-up starts from the beginning."
           confirmLabel="End now"
           onConfirm={onConfirm}
           onClose={() => setIsConfirming(false)}

@@ -2,7 +2,6 @@ import { listTestEquipment } from '@fettle/domain/assessment';
 import { formatCount } from '@fettle/domain/common';
 import type { ReactNode } from 'react';
 import { useAssessedMember } from '../../../hooks/assessment/useAssessedMember.ts';
-import { useAssessmentOverview } from '../../../hooks/assessment/useAssessmentOverview.ts';
 import { type CheckUpController, useCheckUp } from '../../../hooks/assessment/useCheckUp.ts';
 import {
   Button,
@@ -13,8 +12,8 @@ import {
   ProgressBar,
 } from '../../ui/index.ts';
 import { EquipmentCaption } from '../EquipmentCaption.tsx';
-import { openWellnessAge, returnToHub } from '../navigation.ts';
-import { WellnessCard } from '../WellnessCard.tsx';
+import { leaveCheckUp } from '../navigation.ts';
+import { ReportList } from '../report/ReportList.tsx';
 import { EndCheckUpButton, StepActions } from './CheckUpActions.tsx';
 import { CheckUpStepRow } from './CheckUpStepRow.tsx';
 
@@ -22,8 +21,9 @@ interface CheckUpProps {
   checkUp: CheckUpController;
 }
 
-function CheckUpHeading({ checkUp: { isStarted, steps, pendingTests } }: CheckUpProps): ReactNode {
-  const overview = useAssessmentOverview();
+function CheckUpHeading({
+  checkUp: { isStarted, hasResults, steps, pendingTests },
+}: CheckUpProps): ReactNode {
   if (!isStarted) {
     return (
       <PageTitle
@@ -34,14 +34,13 @@ function CheckUpHeading({ checkUp: { isStarted, steps, pendingTests } }: CheckUp
     );
   }
   if (pendingTests.length === 0) {
-    return (
-      <>
-        <PageTitle
-          title="Check-up complete"
-          description="Come back in 8 weeks to see what’s changed."
-        />
-        <WellnessCard overview={overview} onPress={openWellnessAge} />
-      </>
+    return hasResults ? (
+      <PageTitle title="Check-up complete" description="Your report is ready." />
+    ) : (
+      <PageTitle
+        title="Nothing tested"
+        description="Tap an area to take a test, or come back another day."
+      />
     );
   }
   return (
@@ -63,8 +62,7 @@ export function CheckUpScreen(): ReactNode {
   const isInProgress = isStarted && nextTest !== undefined;
 
   async function finishCheckUp(): Promise<void> {
-    returnToHub();
-    await checkUp.endCheckUp();
+    leaveCheckUp(await checkUp.endCheckUp());
   }
 
   return (
@@ -75,7 +73,7 @@ export function CheckUpScreen(): ReactNode {
         nextTest ? (
           <StepActions checkUp={checkUp} nextTest={nextTest} />
         ) : (
-          <Button label="Done" onPress={finishCheckUp} />
+          <Button label={checkUp.hasResults ? 'See your report' : 'Done'} onPress={finishCheckUp} />
         )
       }
     >
@@ -94,6 +92,7 @@ export function CheckUpScreen(): ReactNode {
       {isInProgress && (
         <IconCaption icon="swap-horizontal" text="Tap an area to do a different test for it." />
       )}
+      {!isStarted && <ReportList title="Past check-ups" />}
     </DetailScreen>
   );
 }

@@ -1,7 +1,7 @@
 import {
   type CheckUpStep,
   FITNESS_DOMAIN_LABELS,
-  formatTestValue,
+  formatResultValue,
 } from '@fettle/domain/assessment';
 import type { ReactNode } from 'react';
 import { useProfile } from '../../../hooks/useProfile.ts';
@@ -13,7 +13,7 @@ import { ScoreFigure } from '../ScoreFigure.tsx';
 
 const OMISSION_DESCRIPTIONS = {
   skipped: 'Skipped',
-  unavailable: 'Left out: your health answers mean it can’t be scored',
+  unavailable: 'Left out because of your health answers',
 };
 
 interface CheckUpStepRowProps {
@@ -35,7 +35,7 @@ export function CheckUpStepRow({ step, isNext, isStarted }: CheckUpStepRowProps)
     return (
       <ListRow
         {...rowProps}
-        description={formatTestValue(result.testCode, result.rawValue, units)}
+        description={formatResultValue(result, units)}
         trailing={<ScoreFigure result={result} />}
         onPress={() => openResult(result.id)}
       />

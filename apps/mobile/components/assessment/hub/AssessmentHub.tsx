@@ -10,6 +10,7 @@ import { WellnessCard } from '../WellnessCard.tsx';
 import { DomainTile } from './DomainTile.tsx';
 import { NextStepsCard } from './NextStepsCard.tsx';
 import { ToolLinks } from './ToolLinks.tsx';
+import { UnknownResults } from './UnknownResults.tsx';
 
 export function AssessmentHub(): ReactNode {
   const overview = useAssessmentOverview();
@@ -32,6 +33,7 @@ export function AssessmentHub(): ReactNode {
       </Row>
       <ToolLinks />
       {!areNextStepsFirst && nextSteps}
+      <UnknownResults />
     </TabScreen>
   );
 }

@@ -1,10 +1,12 @@
 import type { AssessmentOverview } from '@fettle/domain/assessment';
-import { formatCount } from '@fettle/domain/common';
+import { formatCount, formatDate } from '@fettle/domain/common';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { CheckUpController } from '../../../hooks/assessment/useCheckUp.ts';
+import { useCheckUpSummaries } from '../../../hooks/assessment/useCheckUpSummaries.ts';
 import { colors } from '../../../theme.ts';
 import { IconTile, ListCard, ListRow } from '../../ui/index.ts';
+import { openCheckUpReport } from '../navigation.ts';
 import { SuggestionRow } from '../SuggestionRow.tsx';
 
 interface NextStepsCardProps {
@@ -17,6 +19,9 @@ function describeCheckUp(checkUp: CheckUpController): { title: string; descripti
   if (!checkUp.isStarted) {
     return { title: 'Full check-up', description: 'Every area in about 20 minutes' };
   }
+  if (pendingCount === 0 && !checkUp.hasResults) {
+    return { title: 'Your check-up', description: 'Nothing tested yet' };
+  }
   if (pendingCount === 0) return { title: 'Check-up complete', description: 'See how you did' };
   return {
     title: 'Resume your check-up',
@@ -25,6 +30,7 @@ function describeCheckUp(checkUp: CheckUpController): { title: string; descripti
 }
 
 export function NextStepsCard({ overview, checkUp }: NextStepsCardProps): ReactNode {
+  const latestReport = useCheckUpSummaries().at(-1);
   return (
     <ListCard>
       {!checkUp.isStarted && <SuggestionRow overview={overview} />}
@@ -33,6 +39,14 @@ export function NextStepsCard({ overview, checkUp }: NextStepsCardProps): ReactN
         leading={<IconTile name="clipboard" color={colors.action} />}
         onPress={() => router.navigate('/check-up')}
       />
+      {latestReport && !checkUp.isStarted && (
+        <ListRow
+          leading={<IconTile name="document-text" color={colors.blue} />}
+          title="Your last check-up"
+          description={formatDate(latestReport.lastResult.takenOn, 'd MMMM yyyy')}
+          onPress={() => openCheckUpReport(latestReport.record.id)}
+        />
+      )}
     </ListCard>
   );
 }

@@ -1,32 +1,33 @@
-import type { FitnessDomain } from '@fettle/domain/assessment';
+import { getTrainingAdvice, isPregnant, type ScoredResult } from '@fettle/domain/assessment';
 import type { ReactNode } from 'react';
-import { useAssessmentOverview } from '../../../hooks/assessment/useAssessmentOverview.ts';
-import { useCheckUp } from '../../../hooks/assessment/useCheckUp.ts';
+import { useAdvisedExercise } from '../../../hooks/assessment/useAdvisedExercise.ts';
+import { useAssessedMember } from '../../../hooks/assessment/useAssessedMember.ts';
 import { domainStyles } from '../../../theme.ts';
+import { Poster } from '../../media/Poster.tsx';
 import { IconTile, ListCard, ListRow } from '../../ui/index.ts';
-import { SuggestionRow } from '../SuggestionRow.tsx';
+import { openExercise, openPlan } from '../navigation.ts';
 
-const DOMAIN_TIPS: Record<FitnessDomain, string> = {
-  strength: 'Lift twice a week, and add a rep or a little weight when a set feels easy.',
-  cardio: 'Build up to 150 minutes a week of brisk walking, cycling or similar.',
-  flexibility: 'Stretch when you’re warm, about 30 seconds a side, on most days.',
-  balance: 'Stand on one leg beside a worktop for a minute or two each day.',
-  bodyComposition: 'Regular activity, sleep and balanced meals matter more than one reading.',
-  functional: 'Practise squats or chair stands twice a week, and take the stairs.',
-};
+/** The exercise and the tip that suit the score of `result`. */
+export function AdviceCard({ result }: { result: ScoredResult }): ReactNode {
+  const member = useAssessedMember();
+  const advice = getTrainingAdvice(result);
+  const exercise = useAdvisedExercise(advice);
+  if (!exercise || isPregnant(member) || member.isGentleOnly) return null;
 
-/** What helps in `domain`, and the test to take next. */
-export function AdviceCard({ domain }: { domain: FitnessDomain }): ReactNode {
-  const overview = useAssessmentOverview();
-  const checkUp = useCheckUp();
+  const { code, description, isPlanned } = exercise;
   return (
     <ListCard>
       <ListRow
-        leading={<IconTile name="bulb" color={domainStyles[domain].color} />}
-        title="What helps"
-        description={DOMAIN_TIPS[domain]}
+        leading={<Poster clipCode={code} size={44} />}
+        title={isPlanned ? 'In your plan' : 'Try this'}
+        description={description}
+        onPress={isPlanned ? openPlan : () => openExercise(code)}
       />
-      {!checkUp.isStarted && <SuggestionRow overview={overview} />}
+      <ListRow
+        leading={<IconTile name="bulb" size={44} color={domainStyles[result.domain].color} />}
+        title="What helps"
+        description={advice.tip}
+      />
     </ListCard>
   );
 }

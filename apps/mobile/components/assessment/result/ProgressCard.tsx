@@ -1,75 +1,90 @@
 import {
   type AssessmentResult,
+  buildProgressChart,
   computeTestProgress,
-  formatTestNumber,
-  getFitnessTest,
+  describeTestProgress,
+  formatHistoryDate,
+  formatResultValue,
   hasSameComparisonGroup,
-  listScoreHistory,
+  RESULT_COMPARISON_LABELS,
+  type TestProgress,
 } from '@fettle/domain/assessment';
-import { formatRelativeDate, formatSignedNumber } from '@fettle/domain/common';
+import { formatRelativeDate } from '@fettle/domain/common';
 import { type ReactNode, useMemo } from 'react';
 import { useToday } from '../../../hooks/useClock.ts';
 import { useProfile } from '../../../hooks/useProfile.ts';
 import { useRecords } from '../../../hooks/useRecords.ts';
-import { colors } from '../../../theme.ts';
-import { Card, IconCaption, MetricTile, Row } from '../../ui/index.ts';
-import { ScoreHistoryChart } from '../ScoreHistoryChart.tsx';
+import { colors, domainStyles, spacing } from '../../../theme.ts';
+import { BandChart } from '../../charts/BandChart.tsx';
+import { Card, Icon, IconCaption, Pill, Row, Text } from '../../ui/index.ts';
+import { CardFooter } from '../CardFooter.tsx';
+import { getComparisonColor } from '../comparison-colors.ts';
 
-/** The test's score history, the change since the previous result and the personal best. */
+function PersonalBestFooter({
+  progress: { result, personalBest },
+}: {
+  progress: TestProgress;
+}): ReactNode {
+  const { units } = useProfile();
+  const today = useToday();
+  if (!personalBest) return null;
+  if (personalBest.id === result.id) {
+    return (
+      <CardFooter>
+        <Icon name="trophy" size={16} color={colors.amber} />
+        <Text variant="smallLabel" color={colors.amber}>
+          Personal best
+        </Text>
+      </CardFooter>
+    );
+  }
+  const date = formatRelativeDate(personalBest.takenOn, today);
+  return (
+    <CardFooter>
+      <IconCaption
+        icon="trophy-outline"
+        text={`Your best: ${formatResultValue(personalBest, units)} · ${date}`}
+      />
+    </CardFooter>
+  );
+}
+
+/** The test's recent values, and whether the difference from the previous one is a real change. */
 export function ProgressCard({ result }: { result: AssessmentResult }): ReactNode {
   const results = useRecords('assessmentResults');
   const { units } = useProfile();
   const today = useToday();
-  const { history, change, personalBest } = useMemo(
-    () => computeTestProgress(result, results, units),
-    [result, results, units],
-  );
-  const scores = listScoreHistory(history);
-  const chart = scores.length > 0 && (
-    <ScoreHistoryChart title="Score over time" history={scores} domain={result.domain} />
-  );
+  const progress = useMemo(() => computeTestProgress(result, results), [result, results]);
+  const { previous, comparison } = progress;
+  if (!previous && result.score === null) return null;
 
-  if (!change) {
-    return (
-      chart && (
-        <Card>
-          {chart}
-          <IconCaption icon="calendar-outline" text="Retest after 8 weeks to see your trend." />
-        </Card>
-      )
-    );
-  }
-
-  const { displayUnits, plausibleRange } = getFitnessTest(result.testCode);
-  const symbol = plausibleRange.isInteger ? undefined : displayUnits[units].symbol;
-  const isNewBest = personalBest?.id === result.id;
+  const { points, unchangedRange, decimalCount } = buildProgressChart(progress, units);
   return (
-    <Card>
-      {chart}
-      <Row>
-        <MetricTile
-          label="Change"
-          value={formatSignedNumber(change.amount, displayUnits[units].decimalCount)}
-          unit={symbol}
-          hint={`Last time: ${formatTestNumber(result.testCode, change.previous.rawValue, units)}`}
-          color={change.isImprovement ? colors.green : undefined}
-        />
-        {personalBest && (
-          <MetricTile
-            label="Personal best"
-            value={formatTestNumber(result.testCode, personalBest.rawValue, units)}
-            unit={symbol}
-            hint={isNewBest ? 'This result' : formatRelativeDate(personalBest.takenOn, today)}
-            color={isNewBest ? colors.amber : undefined}
+    <Card gap={spacing.sm}>
+      <Row justify="space-between">
+        <Text variant="overline">{previous ? 'Since last time' : 'Your starting point'}</Text>
+        {previous && (
+          <Pill
+            label={RESULT_COMPARISON_LABELS[comparison]}
+            color={getComparisonColor(comparison)}
           />
         )}
       </Row>
-      {!hasSameComparisonGroup(result, change.previous) && (
+      <BandChart
+        label="Results over time"
+        points={points.map(({ date, value }) => ({ label: formatHistoryDate(date, today), value }))}
+        band={unchangedRange}
+        decimalCount={decimalCount}
+        color={domainStyles[result.domain].color}
+      />
+      <Text variant="caption">{describeTestProgress(progress, units)}</Text>
+      {previous && !hasSameComparisonGroup(result, previous) && (
         <IconCaption
           icon="people-outline"
           text="Last time you were compared with a different group, which moves your score too."
         />
       )}
+      {previous && <PersonalBestFooter progress={progress} />}
     </Card>
   );
 }

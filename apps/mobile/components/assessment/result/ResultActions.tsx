@@ -1,21 +1,25 @@
 import {
   type AssessmentResult,
   FITNESS_DOMAIN_LABELS,
-  type FitnessTest,
   isScoredResult,
   type ScoredResult,
 } from '@fettle/domain/assessment';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useCheckUp } from '../../../hooks/assessment/useCheckUp.ts';
+import { type CheckUpController, useCheckUp } from '../../../hooks/assessment/useCheckUp.ts';
 import { Button, IconButton, Row } from '../../ui/index.ts';
-import { returnToHub } from '../navigation.ts';
+import { leaveCheckUp, returnToHub } from '../navigation.ts';
 import { ResultShareSheet } from './ResultShareSheet.tsx';
 
-function ContinueCheckUpButton({ nextTest }: { nextTest: FitnessTest | undefined }): ReactNode {
+function ContinueCheckUpButton({ checkUp }: { checkUp: CheckUpController }): ReactNode {
+  const [nextTest] = checkUp.pendingTests;
   if (!nextTest) {
     return (
-      <Button label="Finish check-up" flex={1} onPress={() => router.dismissTo('/check-up')} />
+      <Button
+        label="Finish check-up"
+        flex={1}
+        onPress={() => checkUp.endCheckUp().then(leaveCheckUp)}
+      />
     );
   }
   return (
@@ -53,13 +57,15 @@ function ShareResultButton({ result, isIconOnly }: ShareResultButtonProps): Reac
 
 /** Sharing is the main action, unless `result` is a step of the check-up in progress. */
 export function ResultActions({ result }: { result: AssessmentResult }): ReactNode {
-  const { steps, pendingTests } = useCheckUp();
-  const isCheckUpStep = steps.some((step) => step.state === 'done' && step.result.id === result.id);
+  const checkUp = useCheckUp();
+  const isCheckUpStep = checkUp.steps.some(
+    (step) => step.state === 'done' && step.result.id === result.id,
+  );
   if (isCheckUpStep) {
     return (
       <Row>
         {isScoredResult(result) && <ShareResultButton result={result} isIconOnly />}
-        <ContinueCheckUpButton nextTest={pendingTests[0]} />
+        <ContinueCheckUpButton checkUp={checkUp} />
       </Row>
     );
   }

@@ -19,7 +19,7 @@ export function ResultShareSheet({ result, onClose }: ResultShareSheetProps): Re
         <Text variant="overline">{formatDate(result.takenOn, 'd MMMM yyyy')}</Text>
         <Text variant="heading">{formatTestName(result.testCode, result.variant)}</Text>
       </Column>
-      <ScoreSummary result={result} />
+      <ScoreSummary result={result} isOnShareCard />
       <DistributionCurve result={result} markerLabel="Me" />
       <Column align="center">
         <Disclaimer />

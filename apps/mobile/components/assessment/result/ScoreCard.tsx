@@ -1,4 +1,4 @@
-import { listScoreNotes, type ScoredResult } from '@fettle/domain/assessment';
+import { findResultPrompt, listScoreNotes, type ScoredResult } from '@fettle/domain/assessment';
 import type { ReactNode } from 'react';
 import { Card, IconCaption } from '../../ui/index.ts';
 import { ResultHeading } from '../ResultHeading.tsx';
@@ -6,12 +6,13 @@ import { ScoreSummary } from '../ScoreSummary.tsx';
 import { TargetFooter } from '../TargetFooter.tsx';
 import { DistributionCurve } from './DistributionCurve.tsx';
 
+/** With a risk prompt the curve is omitted, because a rank among peers is then no reassurance. */
 export function ScoreCard({ result }: { result: ScoredResult }): ReactNode {
   return (
     <Card>
       <ResultHeading result={result} />
       <ScoreSummary result={result} />
-      <DistributionCurve result={result} markerLabel="You" />
+      {findResultPrompt(result) === null && <DistributionCurve result={result} markerLabel="You" />}
       {listScoreNotes(result).map((note) => (
         <IconCaption key={note} icon="information-circle-outline" text={note} />
       ))}

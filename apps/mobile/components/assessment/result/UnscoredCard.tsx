@@ -1,18 +1,16 @@
 import {
   type AssessmentResult,
-  findProfessionalAdvice,
   formatTestValue,
   UNSCORED_EXPLANATIONS,
 } from '@fettle/domain/assessment';
 import type { ReactNode } from 'react';
 import { useProfile } from '../../../hooks/useProfile.ts';
 import { colors, domainStyles, spacing } from '../../../theme.ts';
-import { Card, Column, HexagonBadge, Notice, Row, Text } from '../../ui/index.ts';
+import { Card, Column, HexagonBadge, Row, Text } from '../../ui/index.ts';
 import { ResultHeading } from '../ResultHeading.tsx';
 
 export function UnscoredCard({ result }: { result: AssessmentResult }): ReactNode {
   const { units } = useProfile();
-  const advice = findProfessionalAdvice(result);
   return (
     <Card>
       <ResultHeading result={result} />
@@ -25,14 +23,6 @@ export function UnscoredCard({ result }: { result: AssessmentResult }): ReactNod
       </Row>
       {result.unscoredReason !== null && (
         <Text>{UNSCORED_EXPLANATIONS[result.unscoredReason]}</Text>
-      )}
-      {advice !== undefined && (
-        <Notice
-          tone="warning"
-          icon="medkit"
-          title="Check with a health professional"
-          message={advice}
-        />
       )}
     </Card>
   );

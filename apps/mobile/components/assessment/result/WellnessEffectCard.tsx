@@ -3,38 +3,44 @@ import {
   computeWellnessEffect,
   describeWellnessDifference,
   formatWellnessAge,
+  RESULT_COMPARISON_LABELS,
+  type WellnessEffect,
+  type WellnessEffectCause,
 } from '@fettle/domain/assessment';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAssessmentOverview } from '../../../hooks/assessment/useAssessmentOverview.ts';
 import { useRecords } from '../../../hooks/useRecords.ts';
 import { colors, spacing } from '../../../theme.ts';
-import { Card, Icon, IconCaption, Pill, Row, Text } from '../../ui/index.ts';
+import { Card, Icon, Pill, Row, Text } from '../../ui/index.ts';
 import { Disclaimer } from '../Disclaimer.tsx';
 import { openWellnessAge } from '../navigation.ts';
 import { DIFFERENCE_COLORS, WellnessRequirement } from '../WellnessFigure.tsx';
 
-interface WellnessChangeProps {
-  before: number | null;
-  after: number;
-}
+const CAUSE_CAPTIONS: Partial<Record<WellnessEffectCause, string>> = {
+  newDomain: 'Your estimate now includes this area.',
+  differentTest: 'This area now uses a different test, so its score isn’t a change in you.',
+};
 
-function ChangePill({ before, after }: WellnessChangeProps): ReactNode {
+function EffectPill({ before, after, cause }: WellnessEffect & { after: number }): ReactNode {
   if (before === null)
     return <Pill label="Your first estimate" icon="sparkles" color={colors.orange} />;
+  if (cause === 'noise') return <Pill label={RESULT_COMPARISON_LABELS.unchanged} />;
+  if (cause === 'differentTest') return <Pill label={RESULT_COMPARISON_LABELS.differentTest} />;
+
   const { direction, text } = describeWellnessDifference(after, before);
-  if (direction === 'same') return <Pill label="No change" />;
+  if (cause !== 'realChange' || direction === 'same') return null;
   const icon = direction === 'younger' ? 'arrow-down' : 'arrow-up';
   return <Pill label={text} icon={icon} color={DIFFERENCE_COLORS[direction]} />;
 }
 
-function WellnessChange({ before, after }: WellnessChangeProps): ReactNode {
-  const afterText = formatWellnessAge(after);
-  const beforeText = formatWellnessAge(before ?? after);
+function WellnessChange(effect: WellnessEffect & { after: number }): ReactNode {
+  const afterText = formatWellnessAge(effect.after);
+  const beforeText = formatWellnessAge(effect.before ?? effect.after);
   return (
     <Row justify="space-between" gap={spacing.xs} style={styles.wrapping}>
       <Row gap={6} style={styles.wrapping}>
-        {beforeText !== afterText && (
+        {effect.cause === 'realChange' && beforeText !== afterText && (
           <>
             <Text variant="headline" color={colors.mutedText}>
               {beforeText}
@@ -44,7 +50,7 @@ function WellnessChange({ before, after }: WellnessChangeProps): ReactNode {
         )}
         <Text variant="headline">{afterText}</Text>
       </Row>
-      <ChangePill before={before} after={after} />
+      <EffectPill {...effect} />
     </Row>
   );
 }
@@ -57,17 +63,14 @@ function MissingEstimate(): ReactNode {
 
 export function WellnessEffectCard({ result }: { result: AssessmentResult }): ReactNode {
   const results = useRecords('assessmentResults');
-  const { before, after, isNewDomain } = useMemo(
-    () => computeWellnessEffect(result, results),
-    [result, results],
-  );
+  const effect = useMemo(() => computeWellnessEffect(result, results), [result, results]);
+  const { before, after, cause } = effect;
+  const caption = CAUSE_CAPTIONS[cause];
   return (
     <Card gap={spacing.xs} onPress={openWellnessAge} style={styles.card}>
       <Text variant="overline">Wellness age</Text>
-      {after === null ? <MissingEstimate /> : <WellnessChange before={before} after={after} />}
-      {before !== null && isNewDomain && (
-        <IconCaption icon="add-circle-outline" text="Your estimate now includes this area." />
-      )}
+      {after === null ? <MissingEstimate /> : <WellnessChange {...effect} after={after} />}
+      {before !== null && caption !== undefined && <Text variant="caption">{caption}</Text>}
       <Disclaimer />
     </Card>
   );

@@ -5,6 +5,7 @@ import {
   type TestEntryContext,
 } from '@fettle/domain/assessment';
 import type { ReactNode } from 'react';
+import { useAnnouncement } from '../../../hooks/useAnnouncement.ts';
 import { colors } from '../../../theme.ts';
 import { Text } from '../../ui/index.ts';
 
@@ -15,16 +16,16 @@ export function DerivedValue({
   entry: TestEntry;
   context: TestEntryContext;
 }): ReactNode {
-  // A count is its own result.
-  if ('count' in entry) return null;
   const { test, unitSystem } = context;
   const { outcome } = evaluateTestEntry(entry, context);
+  const value = outcome && formatTestValue(test.code, outcome.rawValue, unitSystem);
+  // A count is its own result.
+  const isCount = 'count' in entry;
+  useAnnouncement(isCount ? null : value);
+  if (isCount) return null;
   return (
     <Text color={colors.mutedText} aria-live="polite">
-      Your result:{' '}
-      <Text variant="label">
-        {outcome ? formatTestValue(test.code, outcome.rawValue, unitSystem) : '–'}
-      </Text>
+      Your result: <Text variant="label">{value ?? '–'}</Text>
     </Text>
   );
 }

@@ -1,7 +1,10 @@
 import type { TestEntryContext, TestInput } from '@fettle/domain/assessment';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useProfile } from '../../../hooks/useProfile.ts';
+import { useUserSession } from '../../../providers/auth-context.ts';
 import { NumberField, SegmentedField } from '../../form/fields.tsx';
+import { BodyWeightField } from '../../weight/BodyWeightField.tsx';
 
 interface EntryFieldProps {
   input: TestInput;
@@ -13,6 +16,19 @@ export function EntryField({
   input,
   context: { test, protocol, unitSystem },
 }: EntryFieldProps): ReactNode {
+  const { store } = useUserSession();
+  const profile = useProfile();
+  if (input.key === 'weightKg' && profile.weighsInStones) {
+    return (
+      <View style={styles.fullWidth}>
+        <BodyWeightField
+          units={unitSystem}
+          weighsInStones
+          onChangeWeighsInStones={(weighsInStones) => store.updateProfile({ weighsInStones })}
+        />
+      </View>
+    );
+  }
   if (input.type === 'sign') {
     return (
       <View style={styles.fullWidth}>

@@ -1,23 +1,25 @@
 import {
   buildTestEntry,
   evaluateTestEntry,
+  listRemainingPhases,
   removeBlankInputs,
   type TestEntry,
   type TestEntryContext,
   type TestOutcome,
-  type TimerPhase,
 } from '@fettle/domain/assessment';
 import { listKeys } from '@fettle/domain/common';
 import { useStore } from '@tanstack/react-form';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useTimedEntry } from '../../../hooks/assessment/useTimedEntry.ts';
 import { domainStyles, spacing } from '../../../theme.ts';
-import { useAppForm, useUnsavedChangesGuard } from '../../form/index.ts';
+import { DiscardDialog, useAppForm, useUnsavedChangesGuard } from '../../form/index.ts';
 import { Notice, Row } from '../../ui/index.ts';
 import { DerivedValue } from './DerivedValue.tsx';
 import { EntryField } from './EntryField.tsx';
 import { TestPage } from './TestPage.tsx';
 import { TimerButton } from './TimerButton.tsx';
+import { UnrecordedTimeNotice } from './UnrecordedTimeNotice.tsx';
 
 /** A footer with more inputs does not fit above the keyboard of a small phone. */
 const MAX_FOOTER_INPUT_COUNT = 3;
@@ -27,8 +29,12 @@ interface EntryPageProps {
   description: string;
   /** Rendered only if the camera can count the test. */
   cameraOption: ReactNode;
+  /** Replaces the page while the camera is open. The form keeps its values. */
+  cameraScreen: ReactNode;
   knownValues: TestEntry;
   onSubmit: (outcome: TestOutcome) => unknown;
+  /** Replaces leaving the screen. */
+  onBack: (() => void) | undefined;
   /** The instructions. */
   children: ReactNode;
 }
@@ -38,8 +44,10 @@ export function EntryPage({
   context,
   description,
   cameraOption,
+  cameraScreen,
   knownValues,
   onSubmit,
+  onBack,
   children,
 }: EntryPageProps): ReactNode {
   const { test, protocol } = context;
@@ -61,25 +69,30 @@ export function EntryPage({
   const { values, isDefaultValue, isValid, isSubmitting, isSubmitted, submissionAttempts } =
     useStore(form.store, (state) => state);
   // `onSubmit` may navigate, so the guard is off from the start of a submission until it fails.
+  // The camera has its own guard.
   const { discardDialog } = useUnsavedChangesGuard(
-    !isDefaultValue && !isSubmitting && !isSubmitted,
+    !isDefaultValue && !isSubmitting && !isSubmitted && !cameraScreen,
   );
 
-  function recordTime(phase: TimerPhase, elapsedSeconds: number): void {
-    const timedValues = phase.recordTime?.(elapsedSeconds, removeBlankInputs(values)) ?? {};
+  const [isConfirmingBack, setIsConfirmingBack] = useState(false);
+  const measurements = removeBlankInputs(values);
+  const timedEntry = useTimedEntry(measurements, (timedValues) => {
     for (const key of listKeys(timedValues)) form.setFieldValue(key, timedValues[key]);
-  }
+  });
+  if (cameraScreen) return cameraScreen;
 
+  const phases = listRemainingPhases(timerPhases, measurements);
   const hasTimer = timerPhases.length > 0;
   const isTimerNext = hasTimer && isDefaultValue;
   const timerButton = hasTimer && (
     <TimerButton
       title={test.name}
-      phases={timerPhases}
+      label={phases.length < timerPhases.length ? 'Count pulse' : 'Start timer'}
+      phases={phases}
       color={domainStyles[test.domain].color}
       isPrimary={isTimerNext}
       isIconOnly={test.camera !== null}
-      onPhaseFinish={recordTime}
+      onPhaseFinish={timedEntry.recordTime}
     />
   );
   const fields = inputs.map((input) => (
@@ -105,6 +118,9 @@ export function EntryPage({
     </>
   );
   const fitsInFooter = inputs.length <= MAX_FOOTER_INPUT_COUNT;
+  // After the timer the fields are what the member needs, so they move above the instructions.
+  const areFieldsFirst = !fitsInFooter && timedEntry.hasTimerFinished;
+  const areFieldsLast = !fitsInFooter && !areFieldsFirst;
   const footer = test.camera ? (
     <>
       {cameraOption}
@@ -117,7 +133,7 @@ export function EntryPage({
   ) : (
     <>
       {fitsInFooter && fieldGrid}
-      {!fitsInFooter && submissionAttempts > 0 && !isValid && (
+      {areFieldsLast && submissionAttempts > 0 && !isValid && (
         <Notice tone="error" message="Check your figures below the steps." />
       )}
       <Row align="stretch">
@@ -129,9 +145,20 @@ export function EntryPage({
 
   return (
     <form.AppForm>
-      <TestPage test={test} description={description} footer={footer}>
+      <TestPage
+        test={test}
+        description={description}
+        footer={footer}
+        scrollKey={String(timedEntry.hasTimerFinished)}
+        onBack={onBack && !isDefaultValue ? () => setIsConfirmingBack(true) : onBack}
+      >
+        <UnrecordedTimeNotice timedEntry={timedEntry} />
+        {areFieldsFirst && fieldGrid}
         {children}
-        {!fitsInFooter && fieldGrid}
+        {areFieldsLast && fieldGrid}
+        {isConfirmingBack && onBack && (
+          <DiscardDialog onDiscard={onBack} onClose={() => setIsConfirmingBack(false)} />
+        )}
         {discardDialog}
       </TestPage>
     </form.AppForm>

@@ -28,6 +28,8 @@ export interface RunnerOptions {
 interface ProtocolRunnerProps extends RunnerOptions {
   offer: TestOffer;
   protocol: TestProtocol;
+  /** Returns to the choice of variant, if there was one. */
+  onBack: (() => void) | undefined;
 }
 
 export function ProtocolRunner({
@@ -36,6 +38,7 @@ export function ProtocolRunner({
   isCameraOnly,
   prefilledEntry,
   onComplete,
+  onBack,
 }: ProtocolRunnerProps): ReactNode {
   const { test } = offer;
   const { units, weightKg } = useProfile();
@@ -50,26 +53,25 @@ export function ProtocolRunner({
     else showToast({ message: `That count can’t be saved. ${errors.count}.`, isError: true });
   }
 
-  if (isCameraOpen && test.camera) {
-    return (
-      <CameraTestScreen
-        {...test.camera}
-        title={test.name}
-        isCameraOnly={isCameraOnly}
-        onComplete={completeCameraTest}
-        onCancel={() => setIsCameraOpen(false)}
-      />
-    );
-  }
-
+  const cameraScreen = isCameraOpen && test.camera && (
+    <CameraTestScreen
+      {...test.camera}
+      title={test.name}
+      isKneeling={protocol.variant === 'knees'}
+      isCameraOnly={isCameraOnly}
+      onComplete={completeCameraTest}
+      onCancel={() => setIsCameraOpen(false)}
+    />
+  );
   const description = describeTestAttempt(context, results);
   const instructions = <TestInstructions offer={offer} protocol={protocol} />;
   const cameraOption = (
     <CameraOption hasAlternative={!isCameraOnly} onOpen={() => setIsCameraOpen(true)} />
   );
+  if (isCameraOnly && cameraScreen) return cameraScreen;
   if (isCameraOnly) {
     return (
-      <TestPage test={test} description={description} footer={cameraOption}>
+      <TestPage test={test} description={description} footer={cameraOption} onBack={onBack}>
         {instructions}
       </TestPage>
     );
@@ -79,8 +81,10 @@ export function ProtocolRunner({
       context={context}
       description={description}
       cameraOption={cameraOption}
+      cameraScreen={cameraScreen}
       knownValues={{ weightKg, ...prefilledEntry }}
       onSubmit={onComplete}
+      onBack={onBack}
     >
       {instructions}
     </EntryPage>

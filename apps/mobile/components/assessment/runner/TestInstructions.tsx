@@ -1,4 +1,5 @@
 import {
+  describeBenchPressSet,
   findScreeningReason,
   type TestOffer,
   type TestProtocol,
@@ -6,6 +7,8 @@ import {
 } from '@fettle/domain/assessment';
 import type { ReactNode } from 'react';
 import { useAssessedMember } from '../../../hooks/assessment/useAssessedMember.ts';
+import { useBenchPressSet } from '../../../hooks/assessment/useBenchPressSet.ts';
+import { useProfile } from '../../../hooks/useProfile.ts';
 import { domainStyles, spacing } from '../../../theme.ts';
 import { getTestClipCode } from '../../media/clips.ts';
 import { DemoVideo } from '../../media/DemoVideo.tsx';
@@ -23,9 +26,18 @@ export function TestInstructions({
   protocol,
 }: TestInstructionsProps): ReactNode {
   const unscoredReason = findScreeningReason(test, protocol, useAssessedMember().flags);
+  const { units } = useProfile();
+  const set = useBenchPressSet(test.code);
   return (
     <>
-      {protocol.isMaximal && (
+      {set && (
+        <Notice
+          icon="barbell"
+          title="No need to lift again"
+          message={`We’ve filled in ${describeBenchPressSet(set, units)}.`}
+        />
+      )}
+      {protocol.isAllOut && (
         <AdviceBanner effect="This test is an all-out effort, so ask before you try it." />
       )}
       {unscoredReason !== null && (

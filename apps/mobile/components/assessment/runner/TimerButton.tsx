@@ -5,23 +5,31 @@ import { Button, IconButton } from '../../ui/index.ts';
 import { type TimerProps, TimerSheet } from './TimerSheet.tsx';
 
 interface TimerButtonProps extends TimerProps {
+  label: string;
   isPrimary: boolean;
   isIconOnly: boolean;
 }
 
-export function TimerButton({ isPrimary, isIconOnly, ...timerProps }: TimerButtonProps): ReactNode {
+export function TimerButton({
+  label,
+  isPrimary,
+  isIconOnly,
+  phases,
+  ...timerProps
+}: TimerButtonProps): ReactNode {
   const { notifications } = useServices();
-  const [isOpen, setIsOpen] = useState(false);
+  // `phases` changes when one of them records a time, which must not affect the running timer.
+  const [runningPhases, setRunningPhases] = useState<TimerProps['phases'] | null>(null);
 
   async function startTimer(): Promise<void> {
     Keyboard.dismiss();
-    if (timerProps.phases.some(({ hasEndNotification }) => hasEndNotification)) {
+    if (phases.some(({ hasEndNotification }) => hasEndNotification)) {
       await notifications.requestPermission();
     }
-    setIsOpen(true);
+    setRunningPhases(phases);
   }
 
-  const buttonProps = { label: 'Start timer', icon: 'stopwatch', onPress: startTimer } as const;
+  const buttonProps = { label, icon: 'stopwatch', onPress: startTimer } as const;
   return (
     <>
       {isIconOnly ? (
@@ -29,7 +37,9 @@ export function TimerButton({ isPrimary, isIconOnly, ...timerProps }: TimerButto
       ) : (
         <Button {...buttonProps} variant={isPrimary ? 'primary' : 'secondary'} flex={1} />
       )}
-      {isOpen && <TimerSheet {...timerProps} onClose={() => setIsOpen(false)} />}
+      {runningPhases && (
+        <TimerSheet {...timerProps} phases={runningPhases} onClose={() => setRunningPhases(null)} />
+      )}
     </>
   );
 }

@@ -1,9 +1,10 @@
 import { formatTimerReading, type TimerPhase } from '@fettle/domain/assessment';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTimerPhase } from '../../../hooks/assessment/useTimerPhase.ts';
+import { useAnnouncement } from '../../../hooks/useAnnouncement.ts';
 import { colors, spacing } from '../../../theme.ts';
-import { Button, Column, ProgressRing, Text } from '../../ui/index.ts';
+import { Button, Column, ProgressRing, Text, Touchable } from '../../ui/index.ts';
 
 interface TimerDialProps {
   phase: TimerPhase;
@@ -22,6 +23,8 @@ export function TimerDial({ phase, color, onFinish }: TimerDialProps): ReactNode
   const isLeadIn = reading.stage === 'leadIn';
   const isStopwatch = phase.type === 'stopwatch';
   const elapsedFraction = reading.elapsedSeconds / phase.durationSeconds;
+  const instruction = isLeadIn ? phase.leadInInstruction : phase.instruction;
+  useAnnouncement(instruction);
 
   return (
     <Column flex={1} style={styles.page}>
@@ -45,7 +48,7 @@ export function TimerDial({ phase, color, onFinish }: TimerDialProps): ReactNode
         </ProgressRing>
         <Column gap={spacing.xs}>
           <Text variant="headline" align="center" aria-live="polite">
-            {isLeadIn ? phase.leadInInstruction : phase.instruction}
+            {instruction}
           </Text>
           <Text color={colors.mutedText} align="center">
             {isLeadIn ? 'Three ticks, then a tone to start.' : getRunningHint(phase)}
@@ -59,12 +62,9 @@ export function TimerDial({ phase, color, onFinish }: TimerDialProps): ReactNode
         <Button label="Stop" icon="stop" isDisabled={isLeadIn} onPress={finishPhase} />
       )}
       {phase.isStoppedByAnyTap && !isLeadIn && (
-        <Pressable
-          role="button"
-          aria-label="Stop"
-          onPress={finishPhase}
-          style={StyleSheet.absoluteFill}
-        />
+        <Touchable aria-label="Stop" onPress={finishPhase} style={StyleSheet.absoluteFill}>
+          {null}
+        </Touchable>
       )}
     </Column>
   );

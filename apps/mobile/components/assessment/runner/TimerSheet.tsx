@@ -1,4 +1,4 @@
-import type { TimerPhase } from '@fettle/domain/assessment';
+import { findTimeoutMessage, type TimerPhase } from '@fettle/domain/assessment';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useServices } from '../../../providers/services-context.ts';
 import { ConfirmDialog, Sheet } from '../../ui/index.ts';
@@ -26,7 +26,8 @@ export function TimerSheet({
 
   function finishPhase(finishedPhase: TimerPhase, elapsedSeconds: number): void {
     onPhaseFinish(finishedPhase, elapsedSeconds);
-    if (phaseIndex === phases.length - 1) onClose();
+    const hasTimedOut = findTimeoutMessage(finishedPhase, elapsedSeconds) !== undefined;
+    if (hasTimedOut || phaseIndex === phases.length - 1) onClose();
     else setPhaseIndex(phaseIndex + 1);
   }
 

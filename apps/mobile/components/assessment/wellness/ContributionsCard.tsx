@@ -1,4 +1,5 @@
 import {
+  findResultPrompt,
   FITNESS_DOMAIN_LABELS,
   formatWellnessAge,
   getWellnessDirection,
@@ -39,7 +40,8 @@ function ContributionRow({
   const { icon, color } = domainStyles[result.domain];
   const name = FITNESS_DOMAIN_LABELS[result.domain];
   const yearsText = formatSignedNumber(years, 1);
-  const yearsColor = DIFFERENCE_COLORS[getWellnessDirection(years)];
+  const isGainAtRaisedRisk = years < 0 && findResultPrompt(result) !== null;
+  const yearsColor = DIFFERENCE_COLORS[isGainAtRaisedRisk ? 'same' : getWellnessDirection(years)];
   const width = (MAX_BAR_WIDTH * Math.abs(years)) / maxYears;
   const left = years < 0 ? MAX_BAR_WIDTH - width : MAX_BAR_WIDTH;
   return (

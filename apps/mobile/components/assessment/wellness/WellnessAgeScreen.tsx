@@ -30,7 +30,7 @@ export function WellnessAgeScreen(): ReactNode {
       <WellnessCard overview={overview} />
       <ContributionsCard wellnessAge={wellnessAge} domainScores={domainScores} />
       <LargestGainCard overview={overview} />
-      <WellnessHistoryCard />
+      <WellnessHistoryCard wellnessAge={wellnessAge} />
       <FormulaCard />
     </DetailScreen>
   );

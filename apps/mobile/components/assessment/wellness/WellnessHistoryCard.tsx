@@ -1,11 +1,17 @@
-import { listDailyWellnessAges, listWellnessAges } from '@fettle/domain/assessment';
+import {
+  appendCurrentWellnessAge,
+  listDailyWellnessAges,
+  listWellnessAges,
+} from '@fettle/domain/assessment';
 import { type ReactNode, useMemo } from 'react';
+import { useToday } from '../../../hooks/useClock.ts';
 import { useRecords } from '../../../hooks/useRecords.ts';
 import { useUserSession } from '../../../providers/auth-context.ts';
 import { Card } from '../../ui/index.ts';
 import { HistoryChart } from '../HistoryChart.tsx';
 
-export function WellnessHistoryCard(): ReactNode {
+export function WellnessHistoryCard({ wellnessAge }: { wellnessAge: number }): ReactNode {
+  const today = useToday();
   const userId = useUserSession().account.id;
   const results = useRecords('assessmentResults');
   const history = useMemo(
@@ -14,7 +20,10 @@ export function WellnessHistoryCard(): ReactNode {
   );
   return (
     <Card>
-      <HistoryChart title="Wellness age over time" history={history} />
+      <HistoryChart
+        title="Wellness age over time"
+        history={appendCurrentWellnessAge(history, wellnessAge, today)}
+      />
     </Card>
   );
 }

@@ -23,7 +23,7 @@ const STANCE_FIELDS = {
 
 const REACH_QUANTITY = { plausibleRange: { min: 0, max: 70 }, displayUnits: LENGTH_UNITS };
 
-/** Fills the first empty attempt. With none empty, replaces the shortest. */
+/** Fills the first empty attempt. With none empty, selects the shortest. */
 function recordStanceTime(elapsedSeconds: number, current: TestMeasurements): TestMeasurements {
   const [key = 'attempt1'] = sortByKey(ATTEMPT_KEYS, (attemptKey) => current[attemptKey] ?? -1);
   return { [key]: roundToDecimals(elapsedSeconds, 1) };
@@ -81,7 +81,7 @@ export const BALANCE_TESTS: FitnessTest[] = [
           'Lift one foot, close your eyes',
           'When you look, step or uncross your arms.',
         ),
-        excludedBy: 'pregnancy',
+        excludedBy: ['pregnancy', 'fall', 'warningSymptom'],
       },
     ],
   },

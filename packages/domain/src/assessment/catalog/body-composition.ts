@@ -44,6 +44,7 @@ export const BODY_COMPOSITION_TESTS: FitnessTest[] = [
           'One number can’t describe your health. Skip this if measuring feels unhelpful.',
         timerPhases: [],
         inputs: [buildNumberInput('waistCm', 'Waist', { min: 45, max: 220 }, LENGTH_UNITS)],
+        measurementLabels: { low: 'Smaller', high: 'Larger' },
         deriveValue: (measurements, { heightCm }) =>
           getMeasurement(measurements, 'waistCm') / heightCm,
       },
@@ -70,6 +71,7 @@ export const BODY_COMPOSITION_TESTS: FitnessTest[] = [
           'BMI can’t tell muscle from fat. With a tape measure, the waist test says more.',
         timerPhases: [],
         inputs: [WEIGHT_INPUT],
+        measurementLabels: { low: 'Lighter', high: 'Heavier' },
         deriveValue: (measurements, { heightCm }) =>
           computeBmi({ heightCm, weightKg: getMeasurement(measurements, 'weightKg') }),
       },

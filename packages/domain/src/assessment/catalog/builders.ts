@@ -23,6 +23,9 @@ type CountQuantity = Quantity &
   Pick<FitnessTest, 'singularSymbol' | 'scaleLabels' | 'higherIsBetter' | 'isPerformanceTest'>;
 export type Entry = Pick<TestProtocol, 'inputs' | 'deriveValue'>;
 
+/** One wording, so that a check-up lists the chair once. */
+export const CHAIR = 'an armless dining chair';
+
 export const LENGTH_UNITS: DisplayUnits = { metric: CENTIMETER, imperial: INCH };
 export const MASS_UNITS: DisplayUnits = { metric: KILOGRAM, imperial: POUND };
 
@@ -51,6 +54,10 @@ export function getMeasurement(measurements: TestMeasurements, key: TestInputKey
   const value = measurements[key];
   if (value === undefined) throw new TypeError(`measurements.${key} is required`);
   return value;
+}
+
+export function getDurationMin(measurements: TestMeasurements): number {
+  return getMeasurement(measurements, 'minutes') + (measurements.seconds ?? 0) / 60;
 }
 
 export function computeMeanMeasurement(measurements: TestMeasurements): number {
@@ -102,4 +109,17 @@ export function buildAttemptInputs({ plausibleRange, displayUnits }: Quantity): 
 
 export function buildCountdown(instruction: string, durationSeconds: number): TimerPhase {
   return { type: 'countdown', instruction, leadInInstruction: 'Get ready', durationSeconds };
+}
+
+export function buildPulseCount(durationSeconds: number): TimerPhase {
+  return {
+    ...buildCountdown('Count the beats', durationSeconds),
+    leadInInstruction: 'Find your pulse',
+  };
+}
+
+export function buildBeatInput(durationSeconds: number, min: number, max: number): NumberTestInput {
+  const label = `Beats in ${durationSeconds} s`;
+  const range = { min, max, isInteger: true };
+  return buildNumberInput('beatCount', label, range, buildFixedUnits('beats'));
 }

@@ -2,6 +2,7 @@ import type { FitnessTest } from '../fitness-test.ts';
 import {
   buildBilateralEntry,
   buildNumberInput,
+  CHAIR,
   type Entry,
   getMeasurement,
   LENGTH_UNITS,
@@ -56,6 +57,7 @@ export const FLEXIBILITY_TESTS: FitnessTest[] = [
         variant: null,
         summary: 'Best of two tries',
         equipment: ['a ruler', 'a box'],
+        isFloorReach: true,
         steps: [
           {
             title: 'Sit with your legs straight',
@@ -87,7 +89,7 @@ export const FLEXIBILITY_TESTS: FitnessTest[] = [
         ...buildToeReachEntry(55),
         variant: null,
         summary: 'Seated, best of two tries',
-        equipment: ['a ruler', 'a chair'],
+        equipment: ['a ruler', CHAIR],
         steps: [
           { title: 'Sit on the front edge', detail: 'One leg straight, heel down, toes up.' },
           { title: 'Reach for those toes', detail: 'One hand on the other. Hold for 2 seconds.' },

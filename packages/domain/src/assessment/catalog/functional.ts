@@ -1,5 +1,5 @@
 import type { FitnessTest } from '../fitness-test.ts';
-import { buildCountdown, buildCountEntry, buildCountQuantity } from './builders.ts';
+import { buildCountdown, buildCountEntry, buildCountQuantity, CHAIR } from './builders.ts';
 
 const MINUTE_STAND_QUANTITY = buildCountQuantity('stand', 110);
 const HALF_MINUTE_STAND_QUANTITY = buildCountQuantity('stand', 60);
@@ -20,7 +20,7 @@ export const FUNCTIONAL_TESTS: FitnessTest[] = [
         ...buildCountEntry(MINUTE_STAND_QUANTITY),
         variant: null,
         summary: 'At your own pace',
-        equipment: ['an armless dining chair'],
+        equipment: [CHAIR],
         steps: [
           { title: 'Sit with your feet flat', detail: 'Don’t push with your arms at any point.' },
           { title: 'Stand, then sit', detail: 'Knees fully straight, then touch the seat.' },
@@ -28,7 +28,8 @@ export const FUNCTIONAL_TESTS: FitnessTest[] = [
         ],
         safetyNote: CHAIR_SAFETY_NOTE,
         timerPhases: [buildCountdown('Stand, sit and count', 60)],
-        isMaximal: true,
+        isAllOut: true,
+        stressedAreas: ['knee', 'hip'],
       },
     ],
   },
@@ -44,7 +45,7 @@ export const FUNCTIONAL_TESTS: FitnessTest[] = [
         ...buildCountEntry(HALF_MINUTE_STAND_QUANTITY),
         variant: null,
         summary: 'As many as you can',
-        equipment: ['an armless dining chair'],
+        equipment: [CHAIR],
         steps: [
           { title: 'Sit with your arms crossed', detail: 'Hands on your shoulders, feet flat.' },
           { title: 'Stand, then sit', detail: 'All the way up and all the way down.' },
@@ -52,7 +53,8 @@ export const FUNCTIONAL_TESTS: FitnessTest[] = [
         ],
         safetyNote: CHAIR_SAFETY_NOTE,
         timerPhases: [buildCountdown('Stand, sit and count', 30)],
-        isMaximal: true,
+        isAllOut: true,
+        stressedAreas: ['knee', 'hip'],
       },
     ],
   },
@@ -80,7 +82,8 @@ export const FUNCTIONAL_TESTS: FitnessTest[] = [
         ],
         safetyNote: 'Warm up first. Stop if you feel dizzy or your knees or back hurt.',
         timerPhases: [buildCountdown('Squat and count', 60)],
-        isMaximal: true,
+        isAllOut: true,
+        stressedAreas: ['knee', 'hip', 'ankle', 'lowerBack'],
       },
     ],
   },

@@ -1,10 +1,17 @@
+import { CALIBRATION_KG_RANGE, CALIBRATION_REPS_RANGE } from '../../training-records/index.ts';
+import { estimateBenchPressMaxKg } from '../bench-press.ts';
 import { type FitnessTest, TEST_VARIANT_LABELS, type TestProtocol } from '../fitness-test.ts';
 import {
   buildBilateralEntry,
   buildCountdown,
   buildCountEntry,
   buildCountQuantity,
+  buildFixedUnits,
+  buildNumberInput,
+  CHAIR,
+  getMeasurement,
   MASS_UNITS,
+  WEIGHT_INPUT,
 } from './builders.ts';
 
 const PUSH_UP_QUANTITY = buildCountQuantity('push-up', 150);
@@ -25,7 +32,8 @@ function buildPushUpProtocol(variant: 'toes' | 'knees', normSex: 'female' | 'mal
     ],
     safetyNote: 'Warm up first and keep breathing. Stop if your wrists, shoulders or chest hurt.',
     timerPhases: [],
-    isMaximal: true,
+    isAllOut: true,
+    stressedAreas: ['shoulder', 'elbow', 'wrist'],
   };
 }
 
@@ -38,7 +46,7 @@ function buildArmCurlProtocol(
     variant,
     normSex,
     summary: 'Seated, with your stronger arm',
-    equipment: [`a ${TEST_VARIANT_LABELS[variant]} weight`, 'an armless chair'],
+    equipment: [`a ${TEST_VARIANT_LABELS[variant]} weight`, CHAIR],
     steps: [
       { title: 'Sit with your arm hanging', detail: 'Hold the weight with your palm facing in.' },
       { title: 'Curl, then straighten', detail: 'Turn your palm up. Keep your upper arm still.' },
@@ -46,9 +54,39 @@ function buildArmCurlProtocol(
     ],
     safetyNote: 'Keep breathing, and stop if your elbow or shoulder hurts.',
     timerPhases: [buildCountdown('Curl and count', 30)],
-    isMaximal: true,
+    isAllOut: true,
+    stressedAreas: ['elbow', 'wrist'],
   };
 }
+
+const BENCH_PRESS_PROTOCOL: TestProtocol = {
+  variant: null,
+  summary: 'Estimated from one hard set',
+  equipment: ['a barbell', 'a bench'],
+  steps: [
+    {
+      title: 'Warm up with lighter sets',
+      detail: 'Then choose a load you can lift 3 to 10 times.',
+    },
+    { title: 'Do one hard set', detail: 'Bar to your chest, then arms straight.' },
+    { title: 'Enter the load and reps', detail: 'Include the bar. We estimate your one-rep max.' },
+  ],
+  safetyNote: 'Use safety bars or a spotter. There’s no need to try a single heavy rep.',
+  timerPhases: [],
+  inputs: [
+    buildNumberInput('liftedKg', 'Load', CALIBRATION_KG_RANGE, MASS_UNITS),
+    buildNumberInput('repCount', 'Reps', CALIBRATION_REPS_RANGE, buildFixedUnits('reps')),
+    { ...WEIGHT_INPUT, label: 'You weigh' },
+  ],
+  measurementLabels: { low: 'Less on the bar', high: 'More on the bar' },
+  deriveValue(measurements) {
+    const kg = getMeasurement(measurements, 'liftedKg');
+    const reps = getMeasurement(measurements, 'repCount');
+    return estimateBenchPressMaxKg({ kg, reps }) / getMeasurement(measurements, 'weightKg');
+  },
+  isAllOut: true,
+  stressedAreas: ['shoulder', 'elbow', 'wrist'],
+};
 
 export const STRENGTH_TESTS: FitnessTest[] = [
   {
@@ -92,8 +130,22 @@ export const STRENGTH_TESTS: FitnessTest[] = [
         ],
         safetyNote: 'Breathe out as you squeeze. Skip this after a recent hand or wrist injury.',
         timerPhases: [],
-        isMaximal: true,
+        isAllOut: true,
+        stressedAreas: ['elbow', 'wrist'],
       },
     ],
+  },
+  {
+    code: 'benchPressRatio',
+    name: 'Bench press to body weight',
+    domain: 'strength',
+    unit: 'ratio',
+    displayUnits: buildFixedUnits('× weight', 2),
+    scaleLabels: { low: 'Weaker', high: 'Stronger' },
+    higherIsBetter: true,
+    plausibleRange: { min: 0.1, max: 3 },
+    isPerformanceTest: false,
+    camera: null,
+    protocols: [BENCH_PRESS_PROTOCOL],
   },
 ];
