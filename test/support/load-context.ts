@@ -1,6 +1,8 @@
+import { addCalendarDays } from '@fettle/domain/common';
 import { indexSessions } from '@fettle/domain/exercise-history';
 import { BUILT_IN_CATALOG } from '@fettle/domain/exercises';
-import { type LoadContext, prescribeExercises } from '@fettle/domain/loads';
+import { createDefaultInventory, type LoadContext, prescribeExercises } from '@fettle/domain/loads';
+import type { WeightInventory } from '@fettle/domain/profile';
 import { buildMemberProfile } from '@fettle/domain/screening';
 import type {
   Calibration,
@@ -8,6 +10,7 @@ import type {
   Intensity,
   PlannedExercise,
   SessionExercise,
+  SetLog,
 } from '@fettle/domain/training-records';
 import type { SessionContext } from '@fettle/domain/workout';
 import { buildRecordFields, TEST_DATE, TEST_INSTANT } from './records/common.ts';
@@ -19,7 +22,7 @@ import {
 } from './records/workout.ts';
 import { buildProfile } from './users.ts';
 
-interface ContextOptions extends Partial<Omit<LoadContext, 'member' | 'history'>> {
+export interface ContextOptions extends Partial<Omit<LoadContext, 'member' | 'history'>> {
   member?: Partial<LoadContext['member']>;
   workouts?: Workout[];
 }
@@ -75,6 +78,19 @@ export function buildExerciseSetting(overrides: Partial<ExerciseSetting> = {}): 
   };
 }
 
+export function buildInventory(overrides: Partial<WeightInventory> = {}): WeightInventory {
+  return { ...createDefaultInventory(overrides.units ?? 'metric'), ...overrides };
+}
+
+export function buildDumbbellInventory(loadKgs: number[]) {
+  return buildInventory({ dumbbells: { type: 'list', loadKgs } });
+}
+
+/** Builds three equal sets. */
+export function repeatSet(set: Partial<SetLog> = {}) {
+  return [set, set, set];
+}
+
 export function buildPlannedLift(overrides: Partial<PlannedExercise> = {}): PlannedExercise {
   const { code, role, targetSets, targetReps, restSeconds } = buildSessionExercise(overrides);
   return { code, role, targetSets, targetReps, restSeconds };
@@ -90,4 +106,24 @@ export function prescribeLift(
   { intensity = 'high', ...options }: ContextOptions & { intensity?: Intensity } = {},
 ) {
   return prescribeExercises([buildPlannedLift(planned)], intensity, buildLoadContext(options))[0]!;
+}
+
+/** Performs each prescription of `planned` with the next of `setsByWorkout`, a week apart. */
+export function trainLift(
+  planned: Partial<PlannedExercise>,
+  setsByWorkout: Partial<SetLog>[][],
+  options: ContextOptions = {},
+) {
+  const workouts = [...(options.workouts ?? [])];
+  const prescriptions: SessionExercise[] = [];
+  let today = options.today ?? addCalendarDays(TEST_DATE, 1);
+  for (const sets of setsByWorkout) {
+    const prescription = prescribeLift(planned, { ...options, workouts, today });
+    const adjustments = [...(options.checkIns ?? [])];
+    workouts.push(buildPerformance(prescription, { date: today, sets, adjustments }));
+    prescriptions.push(prescription);
+    today = addCalendarDays(today, 7);
+  }
+  const next = prescribeLift(planned, { ...options, workouts, today });
+  return { workouts, today, next, prescriptions: [...prescriptions, next] };
 }

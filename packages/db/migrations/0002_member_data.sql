@@ -128,6 +128,8 @@ ALTER TABLE "assessment_results" ADD COLUMN "is_pregnant" boolean;--> statement-
 ALTER TABLE "food_logs" ADD COLUMN "amount" jsonb;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "weighs_in_stones" boolean;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "training_experience" text;--> statement-breakpoint
+ALTER TABLE "profiles" ADD COLUMN "inventory" jsonb;--> statement-breakpoint
+ALTER TABLE "profiles" ADD COLUMN "home_inventory" jsonb;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "disliked_foods" text[];--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "due_date" date;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "childbirth_date" date;--> statement-breakpoint

@@ -86,6 +86,17 @@ test('editing a set of the last workout changes the next load', async () => {
   expect(await screen.findByText('60 → 57.5 kg')).toBeOnTheScreen();
 });
 
+test('deleting the only set of a finished workout deletes the workout', async () => {
+  const workout = buildPerformance({}, { sets: [{}] });
+  const phone = await openWith(`/history/${workout.session.id}`, [workout]);
+
+  await pressButton(/Set 1/);
+  await pressButton('Delete set');
+  await pressButton('Delete workout');
+
+  expect(await listSyncedRecords(phone, 'trainingSessions')).toEqual([]);
+});
+
 test('a forgotten set can be added to a finished workout', async () => {
   const workout = buildPerformance({}, { sets: [{}, {}] });
   await openWith(`/history/${workout.session.id}`, [workout]);
@@ -112,7 +123,7 @@ test('a 5 kg load step raises 40 kg to 45 kg', async () => {
     buildPerformance({ code: 'latPulldown', targetReps: 10, targetKg: 40 }),
   ]);
 
-  await pressButton(/Your weights/);
+  await pressButton(/Loads for this exercise/);
   await typeText('Load step', '5');
   await pressButton('Save');
 

@@ -59,11 +59,26 @@ test('a workout started at 00:30 belongs to the local date', async () => {
 });
 
 test('a set logged after midnight belongs to the date of its session', async () => {
-  const phone = await openWorkout({}, { currentTime: '2027-01-08T00:10' });
+  const startedAt = new Date('2027-01-07T23:55').toISOString();
+  const phone = await openWorkout({ startedAt }, { currentTime: '2027-01-08T00:10' });
 
   await pressButton('Log set');
 
   expect(await listSyncedRecords(phone, 'setLogs')).toMatchObject([{ date: '2027-01-07' }]);
+});
+
+test('a workout opened on Monday and first logged on Wednesday is filed on Wednesday', async () => {
+  const startedAt = new Date('2027-01-04T18:00').toISOString();
+  const phone = await openWorkout(
+    { date: '2027-01-04', startedAt },
+    { currentTime: '2027-01-06T18:00' },
+  );
+
+  await pressButton('Log set');
+
+  expect(await listSyncedRecords(phone, 'trainingSessions')).toMatchObject([
+    { date: '2027-01-06' },
+  ]);
 });
 
 test('the exercises of an at-home check-in remain after a restart', async () => {

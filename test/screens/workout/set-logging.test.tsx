@@ -77,12 +77,13 @@ test.each([
   ['Reps', '8.5', 'Enter a whole number'],
   ['Reps', '', 'Enter 0 to 200 reps'],
 ])('%s typed as "%s" is refused with "%s"', async (label, text, expected) => {
-  await openWorkout();
+  const phone = await openWorkout();
 
   await typeText(label, text);
   await pressButton('Log set');
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
+  expect(await listSyncedRecords(phone, 'setLogs')).toEqual([]);
 });
 
 test('a trailing comma stays in the field while typing', async () => {
@@ -120,7 +121,7 @@ test('an effort is explained in words', async () => {
   expect(screen.getByText('Hard, 2 reps to spare')).toBeOnTheScreen();
 });
 
-test('the next set keeps the load, but not the reps or the effort', async () => {
+test('the next set keeps the load, but not a miss or the effort', async () => {
   const phone = await openWorkout({ exercises: [buildSessionExercise({ restSeconds: 0 })] });
   await typeText('Load', '70');
   await typeText('Reps', '6');
@@ -205,4 +206,27 @@ test('a set added after the planned ones is an extra set', async () => {
     setNo: 4,
     kind: 'extra',
   });
+});
+
+test('undoing the deletion of a set that was logged again leaves one set', async () => {
+  const phone = await openWorkout({ sets: [{ kg: 61 }] });
+  await pressButton(/Set 1/);
+  await pressButton('Delete set');
+  await pressButton('Log set');
+
+  await pressButton('Undo');
+
+  expect(await listSyncedRecords(phone, 'setLogs')).toMatchObject([{ setNo: 1, kg: 60 }]);
+});
+
+test('an easy rating during the rest offers a heavier next set', async () => {
+  const phone = await openWorkout();
+  await pressButton('Log set');
+
+  await pressControl('radio', 'Effort 5');
+  await pressButton('Try 65 kg');
+  await pressButton('Skip rest');
+  await pressButton('Log set');
+
+  expect(await listSyncedRecords(phone, 'setLogs')).toMatchObject([{ kg: 60, rpe: 5 }, { kg: 65 }]);
 });

@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { buildPerformance } from '../../support/load-context.ts';
-import type { Workout } from '../../support/records/workout.ts';
+import { buildSessionExercise, type Workout } from '../../support/records/workout.ts';
 import {
   pressAsSecondTap,
   pressButton,
@@ -140,4 +140,16 @@ test('shares the workout as an image', async () => {
   await pressButton('Share');
 
   expect(services.sharing.sharedViewTitles).toEqual(['Share workout']);
+});
+
+test('lists a skipped exercise, and counts its sets as planned', async () => {
+  const skipped = buildSessionExercise({ code: 'benchPress', isSkipped: true });
+  const exercises = [buildSessionExercise({ targetSets: 1 }), skipped];
+  await openWorkout({ exercises });
+  await pressButton('Log set');
+
+  await pressButton('Finish workout');
+
+  expect(await screen.findByText('1 of 4')).toBeOnTheScreen();
+  expect(screen.getByText('Skipped')).toBeOnTheScreen();
 });

@@ -16,6 +16,22 @@ import { LiftFields } from './LiftFields.tsx';
 
 const TITLE = 'Strength calibration';
 
+function PausedScreen(): ReactNode {
+  return (
+    <DetailScreen title={TITLE}>
+      <EmptyState
+        icon="medkit"
+        title="See a doctor first"
+        message="You told us about symptoms that need checking, so lifting and calibration can wait until then."
+        action={{
+          label: 'Review my answers',
+          onPress: () => router.replace('/settings/screening'),
+        }}
+      />
+    </DetailScreen>
+  );
+}
+
 function NoLiftsScreen(): ReactNode {
   return (
     <DetailScreen title={TITLE}>
@@ -56,6 +72,7 @@ export function CalibrationScreen(): ReactNode {
     leaveScreen(navigateBack);
   }
 
+  if (member.limits.isGentleOnly) return <PausedScreen />;
   if (lifts.length + otherLifts.length === 0) return <NoLiftsScreen />;
   return (
     <DetailScreen
@@ -64,8 +81,9 @@ export function CalibrationScreen(): ReactNode {
     >
       <AdviceBanner effect="Use a set you’ve already done, and don’t test your limit." />
       <Text color={colors.mutedText}>
-        Enter a recent hard set of up to 10 reps, and skip any lift you don’t know. Each lift you
-        change starts again from 60% of your estimated one-rep max (1RM).
+        Enter a recent {member.limits.flags.length > 0 ? 'set' : 'hard set'} of up to 10 reps, and
+        skip any lift you don’t know. Each lift you change starts again from 60% of your estimated
+        one-rep max (1RM).
       </Text>
       {lifts.map((lift, index) => (
         <LiftFields key={lift.exerciseCode} form={form} lift={lift} index={index} />

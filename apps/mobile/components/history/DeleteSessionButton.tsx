@@ -1,12 +1,16 @@
 import { formatCount } from '@fettle/domain/common';
-import { countSets, formatSessionDate, listExerciseLogs } from '@fettle/domain/workout';
+import {
+  countSets,
+  formatSessionDate,
+  listExerciseLogs,
+  type LoggedWorkout,
+} from '@fettle/domain/workout';
 import { type ReactNode, useState } from 'react';
 import { useToday } from '../../hooks/useClock.ts';
 import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { colors } from '../../theme.ts';
 import { ConfirmDialog, IconButton } from '../ui/index.ts';
-import type { LoggedWorkout } from '../workout/SessionRoute.tsx';
 
 export function DeleteSessionButton({ session, setLogs }: LoggedWorkout): ReactNode {
   const { store } = useUserSession();

@@ -1,7 +1,7 @@
 import { formatRelativeDate, getMassUnit } from '@fettle/domain/common';
 import {
   type ExerciseSummary,
-  findLastEntry,
+  listCountedEntries,
   summarizeExerciseHistory,
 } from '@fettle/domain/exercise-history';
 import { type Exercise, hasLoad } from '@fettle/domain/exercises';
@@ -18,6 +18,7 @@ import type { ReactNode } from 'react';
 import { useToday } from '../../hooks/useClock.ts';
 import { useProfile } from '../../hooks/useProfile.ts';
 import { useLoadContext } from '../../hooks/workout/useLoadContext.ts';
+import { WeightsRow } from '../inventory/WeightsRow.tsx';
 import {
   Card,
   EmptyState,
@@ -45,32 +46,33 @@ function RecordTiles({
   const { units } = useProfile();
   const today = useToday();
   const { symbol } = getMassUnit(units);
-  if (!hasLoad(exercise)) {
-    return (
-      <Row>
+  const isLoaded = hasLoad(exercise);
+  return (
+    <Row>
+      {bestSet && !isLoaded && (
         <MetricTile
           label="Best set"
           value={formatReps(exercise, bestSet.score)}
           hint={formatRelativeDate(bestSet.set.date, today)}
         />
-        <MetricTile label="Sessions" value={String(entryCount)} />
-      </Row>
-    );
-  }
-  return (
-    <Row>
-      <MetricTile
-        label="Best est. 1RM"
-        value={formatEstimateValue(bestSet.score, units)}
-        unit={symbol}
-        hint={formatSet(exercise, bestSet.set, units)}
-      />
-      <MetricTile
-        label="Heaviest"
-        value={formatLoadValue(heaviestSet.kg, units)}
-        unit={symbol}
-        hint={formatRelativeDate(heaviestSet.date, today)}
-      />
+      )}
+      {bestSet && isLoaded && (
+        <MetricTile
+          label="Best est. 1RM"
+          value={formatEstimateValue(bestSet.score, units)}
+          unit={symbol}
+          hint={formatSet(exercise, bestSet.set, units)}
+        />
+      )}
+      {heaviestSet && isLoaded && (
+        <MetricTile
+          label="Heaviest"
+          value={formatLoadValue(heaviestSet.kg, units)}
+          unit={symbol}
+          hint={formatRelativeDate(heaviestSet.date, today)}
+        />
+      )}
+      {!(bestSet && isLoaded) && <MetricTile label="Sessions" value={String(entryCount)} />}
     </Row>
   );
 }
@@ -101,7 +103,7 @@ export function ExerciseProgress({ exerciseCode }: { exerciseCode: string }): Re
   const context = useLoadContext();
   const exercise = context.catalog.getExercise(exerciseCode);
   const history = summarizeExerciseHistory(exercise, context.history);
-  const lastEntry = findLastEntry(context.history, exerciseCode);
+  const [lastEntry] = listCountedEntries(context.history, exerciseCode, context.today);
   return (
     <>
       <SectionHeader title="Your progress" />
@@ -121,7 +123,9 @@ export function ExerciseProgress({ exerciseCode }: { exerciseCode: string }): Re
       {lastEntry && isLatestVariant(lastEntry.prescription, context) && (
         <NextTargets performed={[lastEntry.prescription]} />
       )}
-      <LoadSettings exercise={exercise} />
+      <LoadSettings exercise={exercise}>
+        <WeightsRow />
+      </LoadSettings>
       {history && <RecentSessions exercise={exercise} history={history} />}
     </>
   );

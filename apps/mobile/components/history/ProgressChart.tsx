@@ -1,12 +1,13 @@
 import { formatDate, getMassUnit, toDisplayValue } from '@fettle/domain/common';
 import type { ExerciseSummary } from '@fettle/domain/exercise-history';
-import { type Exercise, hasLoad } from '@fettle/domain/exercises';
+import type { Exercise } from '@fettle/domain/exercises';
 import { getRepsRules } from '@fettle/domain/workout';
 import { type ReactNode, useState } from 'react';
 import { useProfile } from '../../hooks/useProfile.ts';
 import { TrendChart } from '../charts/TrendChart.tsx';
 import { buildOptions, SegmentedControl, Text } from '../ui/index.ts';
 
+const METRIC_LABELS = { oneRepMax: 'Estimated 1RM', load: 'Heaviest set', reps: 'Best set' };
 const PERIOD_OPTIONS = buildOptions({ recent: 'Recent', monthly: 'By month' });
 
 interface ProgressChartProps {
@@ -17,9 +18,8 @@ interface ProgressChartProps {
 export function ProgressChart({ exercise, history }: ProgressChartProps): ReactNode {
   const { units } = useProfile();
   const [period, setPeriod] = useState<'recent' | 'monthly'>('recent');
-  const isLoaded = hasLoad(exercise);
-  const unit = isLoaded ? getMassUnit(units) : getRepsRules(exercise, 'set').unit;
-  const label = `${isLoaded ? 'Estimated 1RM' : 'Best set'} in ${unit.symbol}`;
+  const unit = history.metric === 'reps' ? getRepsRules(exercise, 'set').unit : getMassUnit(units);
+  const label = `${METRIC_LABELS[history.metric]} in ${unit.symbol}`;
   const bests = period === 'recent' ? history.recentBests : history.monthlyBests;
   const points = bests.map(({ set, score }) => ({
     label: formatDate(set.date, period === 'recent' ? 'd MMM' : 'MMM yyyy'),

@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useProfile } from '../../hooks/useProfile.ts';
+import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { useSessionSetLogs } from '../../hooks/workout/useSessionSetLogs.ts';
 import { spacing } from '../../theme.ts';
 import { Card, Column, Divider, LoadingState, Text } from '../ui/index.ts';
@@ -21,6 +22,7 @@ export const SessionCard = memo(function SessionCard({
   today,
 }: SessionCardProps): ReactNode {
   const { units } = useProfile();
+  const catalog = useCatalog();
   const setLogs = useSessionSetLogs([session]);
   if (!setLogs) return <LoadingState />;
 
@@ -36,7 +38,7 @@ export const SessionCard = memo(function SessionCard({
             {session.date === today ? 'Today' : formatSessionDate(session.date, today)}
           </Text>
           <Text variant="caption">
-            {session.name} · {formatSessionTotals(session, setLogs, units)}
+            {session.name} · {formatSessionTotals(session, setLogs, units, catalog)}
           </Text>
         </Column>
         <Divider />

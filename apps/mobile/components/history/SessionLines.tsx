@@ -3,6 +3,7 @@ import {
   type ExerciseLog,
   findPersonalRecord,
   listExerciseLogs,
+  type LoggedWorkout,
 } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +12,6 @@ import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { useTrainingHistory } from '../../hooks/workout/useTrainingHistory.ts';
 import { colors, fonts } from '../../theme.ts';
 import { Column, Icon, Row, Text } from '../ui/index.ts';
-import type { LoggedWorkout } from '../workout/SessionRoute.tsx';
 
 /** The space before the final unit, where a line must not break. */
 const UNIT_SPACE_PATTERN = / (?=\w+$)/;

@@ -4,6 +4,7 @@ import {
   type ExerciseLog,
   formatSessionDate,
   listExerciseLogs,
+  type LoggedWorkout,
 } from '@fettle/domain/workout';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
@@ -13,7 +14,6 @@ import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { useServices } from '../../providers/services-context.ts';
 import { Poster } from '../media/Poster.tsx';
 import { Button, DetailScreen, ListCard, ListRow, PageTitle } from '../ui/index.ts';
-import type { LoggedWorkout } from '../workout/SessionRoute.tsx';
 import { SetEditor } from '../workout/sets/SetEditor.tsx';
 import { SetList } from '../workout/sets/SetList.tsx';
 import { RecordsCard } from '../workout/summary/RecordsCard.tsx';
@@ -80,6 +80,7 @@ export function SessionScreen(workout: LoggedWorkout): ReactNode {
       ))}
       {editedSet && (
         <SetEditor
+          workout={workout}
           set={editedSet}
           isNew={!setLogs.some((set) => set.id === editedSet.id)}
           onClose={() => setEditedSet(null)}

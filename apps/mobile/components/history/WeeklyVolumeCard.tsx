@@ -7,6 +7,7 @@ import {
 import type { ReactNode } from 'react';
 import { useProfile } from '../../hooks/useProfile.ts';
 import { useDatedRecords } from '../../hooks/useRecords.ts';
+import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { colors, spacing } from '../../theme.ts';
 import { ColumnChart } from '../charts/ColumnChart.tsx';
 import { Card, Column, LoadingState, Pill, Row, Text } from '../ui/index.ts';
@@ -31,10 +32,11 @@ function VolumeChange({ percent }: { percent: number }): ReactNode {
 /** Renders nothing for someone who has lifted no external load in the charted weeks. */
 export function WeeklyVolumeCard({ today }: { today: LocalDate }): ReactNode {
   const { units } = useProfile();
+  const catalog = useCatalog();
   const setLogs = useDatedRecords('setLogs', { from: getWeeklyVolumeStart(today) });
   if (!setLogs) return <LoadingState />;
 
-  const { weeks, currentKg, changePercent } = computeWeeklyVolume(setLogs, today);
+  const { weeks, currentKg, changePercent } = computeWeeklyVolume(setLogs, today, catalog);
   if (weeks.every((week) => week.volumeKg === 0)) return null;
   const { symbol, metricFactor } = getMassUnit(units);
   const points = weeks.map(({ weekStart, volumeKg }) => ({

@@ -1,9 +1,10 @@
+import type { NewWorkout } from '@fettle/domain/workout';
 import { describeWorkoutAloud } from '@fettle/domain/planning';
 import type { ReactNode } from 'react';
 import { useTodayCheckIns } from '../../hooks/planning/useTodayCheckIns.ts';
 import type { WeekPlan } from '../../hooks/planning/useWeekPlan.ts';
 import { useCatalog } from '../../hooks/workout/useCatalog.ts';
-import { type NewWorkout, useStartWorkout } from '../../hooks/workout/useStartWorkout.ts';
+import { useStartWorkout } from '../../hooks/workout/useStartWorkout.ts';
 import { SuggestionCoach } from '../coach/SuggestionCoach.tsx';
 import { Button, type ButtonProps } from '../ui/index.ts';
 

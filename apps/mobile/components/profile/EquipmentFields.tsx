@@ -1,6 +1,7 @@
 import { EQUIPMENT, EQUIPMENT_LABELS } from '@fettle/domain/profile';
 import { spacing } from '../../theme.ts';
 import { withForm } from '../form/index.ts';
+import { FreeWeightQuestions } from '../inventory/FreeWeightQuestions.tsx';
 import { buildOptions, Button, Column } from '../ui/index.ts';
 import { EMPTY_PROFILE_FORM } from './profile-form.ts';
 
@@ -32,6 +33,14 @@ export const EquipmentFields = withForm({
           onPress={() => form.setFieldValue('equipment', EQUIPMENT)}
         />
       </Column>
+      <form.Subscribe selector={(state) => state.values}>
+        {(answers) => (
+          <FreeWeightQuestions
+            answers={answers}
+            onChange={(inventory) => form.setFieldValue('inventory', inventory)}
+          />
+        )}
+      </form.Subscribe>
       <form.AppField name="homeEquipment">
         {(field) => (
           <field.ChecklistField

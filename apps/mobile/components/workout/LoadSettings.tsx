@@ -1,12 +1,13 @@
-import { validateNumber } from '@fettle/domain/common';
+import { type NumberRange, validateNumber } from '@fettle/domain/common';
 import { type Exercise, hasLoad } from '@fettle/domain/exercises';
-import { getStepRange } from '@fettle/domain/loads';
-import { formatLoad, LOAD_KG_RANGE } from '@fettle/domain/training-records';
+import { describeLimits } from '@fettle/domain/loads';
+import { LOAD_STEP_KG_RANGE } from '@fettle/domain/profile';
+import { LOAD_KG_RANGE } from '@fettle/domain/training-records';
 import { getLoadUnit } from '@fettle/domain/workout';
-import { type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useProfile } from '../../hooks/useProfile.ts';
 import { useExerciseSetting } from '../../hooks/workout/useExerciseSetting.ts';
-import { buildNumberValidators, useAppForm } from '../form/index.ts';
+import { useAppForm } from '../form/index.ts';
 import { IconTile, ListCard, ListRow } from '../ui/index.ts';
 import { FormSheet } from './FormSheet.tsx';
 
@@ -20,35 +21,39 @@ function LoadSettingsEditor({
   const { units } = useProfile();
   const { setting, limits, saveSetting } = useExerciseSetting(exercise);
   const unit = getLoadUnit(units);
-  const stepRange = getStepRange(units);
   const maxLoadRange = { min: limits.minLoadKg, max: LOAD_KG_RANGE.max };
   const form = useAppForm({
-    defaultValues: { stepKg: limits.stepKg as number | null, maxLoadKg: setting.maxLoadKg },
+    defaultValues: { stepKg: setting.stepKg, maxLoadKg: setting.maxLoadKg },
     canSubmitWhenInvalid: true,
     async onSubmit({ value: { stepKg, maxLoadKg } }) {
-      // The default step is not stored, so that it follows a change of units.
-      await saveSetting({ stepKg: stepKg === stepRange.min ? null : stepKg, maxLoadKg });
+      await saveSetting({ stepKg, maxLoadKg });
       onClose();
     },
   });
 
-  function validateMaxLoad({ value }: { value: number | null }): string | undefined {
-    return value === null ? undefined : validateNumber(value, maxLoadRange, unit);
+  function validateOptional(value: number | null, range: NumberRange): string | undefined {
+    return value === null ? undefined : validateNumber(value, range, unit);
   }
 
   return (
-    <FormSheet title="Your weights" form={form} onClose={onClose}>
-      <form.AppField name="stepKg" validators={buildNumberValidators(stepRange, unit)}>
+    <FormSheet title="Loads for this exercise" form={form} onClose={onClose}>
+      <form.AppField
+        name="stepKg"
+        validators={{ onChange: ({ value }) => validateOptional(value, LOAD_STEP_KG_RANGE) }}
+      >
         {(field) => (
           <field.NumberField
             label="Load step"
-            hint={`The smallest jump you can make on ${exercise.pluralName}.`}
-            range={stepRange}
+            hint={`The smallest jump you can make on ${exercise.pluralName}. Leave it blank to follow your weights.`}
+            range={LOAD_STEP_KG_RANGE}
             unit={unit}
           />
         )}
       </form.AppField>
-      <form.AppField name="maxLoadKg" validators={{ onChange: validateMaxLoad }}>
+      <form.AppField
+        name="maxLoadKg"
+        validators={{ onChange: ({ value }) => validateOptional(value, maxLoadRange) }}
+      >
         {(field) => (
           <field.NumberField
             label="Heaviest load you have"
@@ -63,23 +68,25 @@ function LoadSettingsEditor({
 }
 
 /** The load step and the heaviest available load of an exercise that has a load. */
-export function LoadSettings({ exercise }: { exercise: Exercise }): ReactNode {
+export function LoadSettings({
+  exercise,
+  children,
+}: PropsWithChildren<{ exercise: Exercise }>): ReactNode {
   const { units } = useProfile();
-  const { setting, limits } = useExerciseSetting(exercise);
+  const { limits } = useExerciseSetting(exercise);
   const [isEditing, setIsEditing] = useState(false);
   if (!hasLoad(exercise)) return null;
 
-  const limit =
-    setting.maxLoadKg === null ? 'no upper limit' : `up to ${formatLoad(limits.maxLoadKg, units)}`;
   return (
     <>
       <ListCard>
         <ListRow
-          title="Your weights"
-          description={`Steps of ${formatLoad(limits.stepKg, units)}, ${limit}`}
+          title="Loads for this exercise"
+          description={describeLimits(limits, units)}
           leading={<IconTile name="barbell" />}
           onPress={() => setIsEditing(true)}
         />
+        {children}
       </ListCard>
       {isEditing && <LoadSettingsEditor exercise={exercise} onClose={() => setIsEditing(false)} />}
     </>

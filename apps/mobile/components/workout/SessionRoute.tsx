@@ -1,14 +1,10 @@
-import type { SetLog, TrainingSession } from '@fettle/domain/training-records';
+import type { LoggedWorkout } from '@fettle/domain/workout';
 import { Redirect, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useLatestRecords } from '../../hooks/useRecords.ts';
+import { SessionCheckInsContext } from '../../hooks/workout/useLoadContext.ts';
 import { useSessionSetLogs } from '../../hooks/workout/useSessionSetLogs.ts';
 import { DetailScreen, EmptyState, LoadingState, navigateBack, Screen } from '../ui/index.ts';
-
-export interface LoggedWorkout {
-  session: TrainingSession;
-  setLogs: readonly SetLog[];
-}
 
 interface SessionRouteProps {
   children: (workout: LoggedWorkout) => ReactNode;
@@ -31,7 +27,13 @@ export function SessionRoute({ children }: SessionRouteProps): ReactNode {
   const setLogs = useSessionSetLogs(session ? [session] : []);
   if (session && !wasFound) setWasFound(true);
 
-  if (session && setLogs) return children({ session, setLogs });
+  if (session && setLogs) {
+    return (
+      <SessionCheckInsContext value={session.adjustments}>
+        {children({ session, setLogs })}
+      </SessionCheckInsContext>
+    );
+  }
   if (!session && wasFound) return <ClosingScreen />;
   return (
     <DetailScreen title="Workout">

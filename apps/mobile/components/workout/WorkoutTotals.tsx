@@ -1,10 +1,12 @@
-import { getMassUnit } from '@fettle/domain/common';
+import { getMassUnit, sumValues } from '@fettle/domain/common';
 import {
   computeVolumeKg,
   countSets,
+  countUnloggedSets,
   formatVolumeValue,
   getDurationMin,
   listExerciseLogs,
+  type LoggedWorkout,
 } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,13 +14,14 @@ import { useProfile } from '../../hooks/useProfile.ts';
 import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { spacing } from '../../theme.ts';
 import { Card, MetricTile } from '../ui/index.ts';
-import type { LoggedWorkout } from './SessionRoute.tsx';
 
 export function WorkoutTotals({ session, setLogs }: LoggedWorkout): ReactNode {
   const { units } = useProfile();
-  const exerciseLogs = listExerciseLogs(session, setLogs, useCatalog());
-  const { doneCount, totalCount } = countSets(exerciseLogs);
-  const volumeKg = computeVolumeKg(setLogs);
+  const catalog = useCatalog();
+  const exerciseLogs = listExerciseLogs(session, setLogs, catalog);
+  const { doneCount } = countSets(exerciseLogs);
+  const totalCount = doneCount + sumValues(exerciseLogs, countUnloggedSets);
+  const volumeKg = computeVolumeKg(setLogs, catalog);
   const exerciseCount = exerciseLogs.filter((log) => log.sets.length > 0).length;
   return (
     <Card gap={spacing.sm} style={styles.card}>

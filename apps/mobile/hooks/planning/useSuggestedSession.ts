@@ -1,3 +1,4 @@
+import type { NewWorkout } from '@fettle/domain/workout';
 import {
   getDayCheckIns,
   listSessionNotes,
@@ -5,7 +6,6 @@ import {
   type OfferedWorkout,
 } from '@fettle/domain/planning';
 import { useCatalog } from '../workout/useCatalog.ts';
-import type { NewWorkout } from '../workout/useStartWorkout.ts';
 import { type TodayIntensity, useTodayIntensity } from './useTodayIntensity.ts';
 import type { WeekPlan } from './useWeekPlan.ts';
 import { useWorkoutTargets } from './useWorkoutTargets.ts';

@@ -1,8 +1,15 @@
-import type { SetValues } from '@fettle/domain/loads';
-import { findLastSet, type SetLog, type TrainingSession } from '@fettle/domain/training-records';
+import {
+  findLastSet,
+  type SetLog,
+  type SetTarget,
+  type TrainingSession,
+} from '@fettle/domain/training-records';
 import {
   createCursor,
+  createSetLog,
+  createUndoCursor,
   type CurrentSet,
+  type DraftSet,
   type ExerciseLog,
   findCurrentSet,
   findRest,
@@ -17,7 +24,7 @@ import { useUserSession } from '../../providers/auth-context.ts';
 import { useServices } from '../../providers/services-context.ts';
 import type { LocalValue } from '../../storage/local-value-store.ts';
 import { useLocalValue } from '../useLocalValue.ts';
-import { useCatalog } from './useCatalog.ts';
+import { useLoadContext } from './useLoadContext.ts';
 import { useTimerValue } from './useTimerValue.ts';
 
 const WORKOUT_CURSOR: LocalValue<WorkoutCursor | null> = {
@@ -35,8 +42,10 @@ export interface ActiveWorkout {
   rest: Rest | null;
   isResting: boolean;
   setTimer: SetTimer | null;
-  /** Logs `currentSet`, unless `set` has a `kind` and a `setNo` of its own. */
-  logSet: (set: SetValues & Partial<Pick<SetLog, 'kind' | 'setNo' | 'loggedVia'>>) => Promise<void>;
+  logSet: (draft: DraftSet) => Promise<void>;
+  rateLastSet: (rpe: SetLog['rpe']) => Promise<void>;
+  /** Makes `offer` the prefill of `currentSet`. */
+  acceptOffer: (offer: SetTarget) => Promise<void>;
   undoLastSet: () => Promise<void>;
   /** With `null`, the workout continues in order. */
   selectExercise: (code: string | null) => Promise<void>;
@@ -53,11 +62,12 @@ export function useActiveWorkout(
   const { store } = useUserSession();
   const [storedCursor, saveCursor] = useLocalValue(WORKOUT_CURSOR);
 
-  const exerciseLogs = listExerciseLogs(session, setLogs, useCatalog());
+  const context = useLoadContext(session.adjustments);
+  const exerciseLogs = listExerciseLogs(session, setLogs, context.catalog);
   const lastSet = findLastSet(setLogs);
   const anchorId = lastSet?.id ?? session.id;
   const cursor = storedCursor?.anchorId === anchorId ? storedCursor : createCursor(anchorId);
-  const currentSet = findCurrentSet(exerciseLogs, lastSet, cursor, session.intensity);
+  const currentSet = findCurrentSet(exerciseLogs, lastSet, cursor, session.intensity, context);
   const exerciseCode = currentSet?.log.exercise.code;
   const rest = currentSet && findRest(exerciseLogs, lastSet, cursor);
   const isResting = useTimerValue(
@@ -73,31 +83,22 @@ export function useActiveWorkout(
     rest,
     isResting,
     setTimer: cursor.setTimer?.exerciseCode === exerciseCode ? cursor.setTimer : null,
-    async logSet(set) {
+    async logSet(draft) {
       if (!currentSet) return;
-      await store.saveRecord('setLogs', {
-        id: generateId(),
-        sessionId: session.id,
-        date: session.date,
-        exerciseCode: currentSet.log.exercise.code,
-        setNo: currentSet.setNo,
-        kind: currentSet.kind,
-        loggedVia: 'touch',
-        at: clock.getCurrentTime().toISOString(),
-        ...set,
-      });
+      const set = createSetLog(session, currentSet, draft, generateId(), clock.getCurrentTime());
+      await store.saveRecord('setLogs', set);
     },
+    async rateLastSet(rpe) {
+      if (lastSet) await store.saveRecord('setLogs', { ...lastSet, rpe });
+    },
+    acceptOffer: ({ kg, reps }) => saveCursor({ ...cursor, acceptedSet: { kg, reps } }),
     async undoLastSet() {
       if (!lastSet) return;
-      const previousSet = findLastSet(setLogs.filter((set) => set !== lastSet));
       await store.deleteRecord('setLogs', lastSet);
-      await saveCursor({
-        ...createCursor(previousSet?.id ?? session.id),
-        selectedCode: lastSet.kind === 'extra' ? null : lastSet.exerciseCode,
-        restSeconds: 0,
-      });
+      await saveCursor(createUndoCursor(lastSet, setLogs));
     },
-    selectExercise: (selectedCode) => saveCursor({ ...cursor, selectedCode }),
+    selectExercise: (selectedCode) =>
+      saveCursor({ ...cursor, selectedCode, acceptedSet: undefined }),
     setRestSeconds: (restSeconds) => saveCursor({ ...cursor, restSeconds }),
     async startSetTimer(durationSeconds) {
       if (!exerciseCode) return;

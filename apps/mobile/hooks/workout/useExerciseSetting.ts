@@ -1,10 +1,10 @@
 import type { Exercise } from '@fettle/domain/exercises';
-import { findSetting, getLoadLimits, type LoadLimits } from '@fettle/domain/loads';
+import { findSetting, getExerciseLimits, type LoadLimits } from '@fettle/domain/loads';
+import { hasEffortCeiling } from '@fettle/domain/screening';
 import type { ExerciseSetting, SetTarget } from '@fettle/domain/training-records';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { useServices } from '../../providers/services-context.ts';
-import { useProfile } from '../useProfile.ts';
-import { useRecords } from '../useRecords.ts';
+import { useLoadContext } from './useLoadContext.ts';
 
 type SettingFields = Omit<ExerciseSetting, 'id' | 'updatedAt'>;
 
@@ -21,8 +21,8 @@ interface ExerciseSettingState {
 export function useExerciseSetting(exercise: Exercise): ExerciseSettingState {
   const { clock } = useServices();
   const { store } = useUserSession();
-  const settings = useRecords('exerciseSettings');
-  const setting = findSetting(settings, exercise.code) ?? DEFAULT_SETTING;
+  const context = useLoadContext();
+  const setting = findSetting(context.settings, exercise.code) ?? DEFAULT_SETTING;
 
   function saveSetting(fields: Partial<SettingFields>): Promise<void> {
     return store.saveRecord('exerciseSettings', { ...setting, ...fields, id: exercise.code });
@@ -30,11 +30,14 @@ export function useExerciseSetting(exercise: Exercise): ExerciseSettingState {
 
   return {
     setting,
-    limits: getLoadLimits(exercise, settings, useProfile().units),
+    limits: getExerciseLimits(exercise, context),
     saveSetting,
     overrideTarget({ kg, reps }) {
       const at = clock.getCurrentTime().toISOString();
-      return saveSetting({ override: { type: 'target', kg, reps, at } });
+      const hasCeiling = hasEffortCeiling(context.member.limits, exercise);
+      return saveSetting({
+        override: { type: 'target', kg, reps, at, hasEffortCeiling: hasCeiling },
+      });
     },
     chooseEasierVariant() {
       const at = clock.getCurrentTime().toISOString();

@@ -37,6 +37,8 @@ export const profiles = pgTable(
     trainingExperience: text().$type<TrainingExperience>(),
     equipment: text().array().$type<Equipment[]>().notNull(),
     homeEquipment: text().array().$type<Equipment[]>().notNull(),
+    inventory: jsonb().$type<Profile['inventory']>(),
+    homeInventory: jsonb().$type<Profile['homeInventory']>(),
     trainingWeekdays: text().array().$type<Weekday[]>().notNull(),
     sessionMin: integer().notNull(),
     dietPref: text().$type<Profile['dietPref']>().notNull(),

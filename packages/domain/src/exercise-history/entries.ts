@@ -10,25 +10,43 @@ export type PerformedSet = Pick<SetLog, 'kind' | 'reps' | 'kg' | 'rpe'>;
 
 /** An exercise that has at least one set, other than a warm-up, in a finished session. */
 export interface ExerciseEntry {
-  session: Pick<TrainingSession, 'id' | 'date' | 'startedAt' | 'intensity'>;
+  /** `intensity` is the one at which the working sets were logged. */
+  session: Pick<TrainingSession, 'id' | 'date' | 'startedAt' | 'intensity'> & { isAtHome: boolean };
   prescription: SessionExercise;
   /** In order, without warm-ups. */
   sets: PerformedSet[];
 }
 
+/** If the session became light after a set, the later sets are outside progression. */
+function buildEntry(
+  session: ExerciseEntry['session'],
+  prescription: SessionExercise,
+  setLogs: readonly SetLog[],
+): ExerciseEntry {
+  const { lastSetNo = Infinity, ...targets } = prescription.beforeLowIntensity ?? {};
+  return {
+    session: prescription.beforeLowIntensity ? { ...session, intensity: 'moderate' } : session,
+    prescription: { ...prescription, ...targets },
+    sets: setLogs.map(({ setNo, kind, reps, kg, rpe }) => ({
+      kind: setNo > lastSetNo ? 'extra' : kind,
+      reps,
+      kg,
+      rpe,
+    })),
+  };
+}
+
 function listSessionEntries(
-  { id, date, startedAt, intensity, exercises }: TrainingSession,
+  { id, date, startedAt, intensity, adjustments, exercises }: TrainingSession,
   setLogs: readonly SetLog[],
 ): ExerciseEntry[] {
-  const sortedSets = sortByKey(setLogs, (set) => set.setNo);
-  const entries = exercises.map((prescription) => ({
-    session: { id, date, startedAt, intensity },
-    prescription,
-    sets: sortedSets
-      .filter((set) => set.exerciseCode === prescription.code && set.kind !== 'warmUp')
-      .map(({ kind, reps, kg, rpe }) => ({ kind, reps, kg, rpe })),
-  }));
-  return entries.filter((entry) => entry.sets.length > 0);
+  const session = { id, date, startedAt, intensity, isAtHome: adjustments.includes('atHome') };
+  const sortedSets = sortByKey(setLogs, (set) => set.setNo).filter((set) => set.kind !== 'warmUp');
+  const setsByCode = groupByKey(sortedSets, (set) => set.exerciseCode);
+  return exercises.flatMap((prescription) => {
+    const sets = setsByCode.get(prescription.code);
+    return sets ? [buildEntry(session, prescription, sets)] : [];
+  });
 }
 
 /** Returns the entries of the finished ones of `sessions`, newest first. */
@@ -43,8 +61,12 @@ export function buildEntries(
 }
 
 /** True when the next target can follow from `entry`. */
-export function isCounted({ session, prescription }: ExerciseEntry): boolean {
-  return session.intensity !== 'low' && prescription.role !== 'conditioning';
+export function isCounted({ session, prescription, sets }: ExerciseEntry): boolean {
+  return (
+    session.intensity !== 'low' &&
+    prescription.role !== 'conditioning' &&
+    sets.some((set) => set.kind === 'working')
+  );
 }
 
 /** Returns the planned working sets of `entry`, in order. */

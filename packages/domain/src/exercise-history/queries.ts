@@ -1,21 +1,34 @@
 import { countDaysBetween, type LocalDate, sortByKey } from '../common/index.ts';
+import { getClockHorizon } from '../training-records/index.ts';
 import { type ExerciseEntry, isCounted } from './entries.ts';
 import { type ExerciseHistory, getExerciseHistory, type TrainingHistory } from './history.ts';
 
-/** Returns the last counted entry of `code`. */
-export function findLastEntry(history: TrainingHistory, code: string): ExerciseEntry | undefined {
-  return getExerciseHistory(history, code).recentEntries.find(isCounted);
+/** Returns the recent counted entries of `code`, newest first, without those after `today`. */
+export function listCountedEntries(
+  history: TrainingHistory,
+  code: string,
+  today: LocalDate,
+): ExerciseEntry[] {
+  const horizon = getClockHorizon(today);
+  return getExerciseHistory(history, code).recentEntries.filter(
+    (entry) => entry.session.startedAt <= horizon && isCounted(entry),
+  );
 }
 
-/** Returns the last counted entry that was performed for `plannedCode`, in any variant. */
+/** Returns the last counted entry up to `today` that was performed for `plannedCode`. */
 export function findLastVariantEntry(
   history: TrainingHistory,
   plannedCode: string,
+  today: LocalDate,
 ): ExerciseEntry | undefined {
+  const horizon = getClockHorizon(today);
   const entries = [...history.values()].flatMap(
     ({ recentEntries }) =>
       recentEntries.find(
-        (entry) => entry.prescription.planned.code === plannedCode && isCounted(entry),
+        (entry) =>
+          entry.prescription.planned.code === plannedCode &&
+          entry.session.startedAt <= horizon &&
+          isCounted(entry),
       ) ?? [],
   );
   return sortByKey(entries, (entry) => entry.session.startedAt).at(-1);
@@ -32,14 +45,17 @@ export function listPerformedCodes(history: TrainingHistory, from: LocalDate): s
   return [...new Set(listEntriesSince(history, from).map((entry) => entry.prescription.code))];
 }
 
-/** Returns the most days since `startDate` that a layoff, or the time since the last entry, took. */
+/** Returns the most consecutive days without an entry between `startDate` and `endDate`. */
 export function countLongestLayoffDays(
   { recentEntries, layoffs }: ExerciseHistory,
   startDate: LocalDate,
-  today: LocalDate,
+  endDate: LocalDate,
 ): number {
-  const gaps = [...layoffs, { from: recentEntries[0]?.session.date ?? startDate, to: today }];
-  return Math.max(
-    ...gaps.map(({ from, to }) => countDaysBetween(from > startDate ? from : startDate, to)),
-  );
+  const gaps = [...layoffs, { from: recentEntries[0]?.session.date ?? startDate, to: endDate }];
+  const dayCounts = gaps
+    .filter(({ from, to }) => to > startDate && from < endDate)
+    .map(({ from, to }) =>
+      countDaysBetween(from > startDate ? from : startDate, to < endDate ? to : endDate),
+    );
+  return Math.max(0, ...dayCounts);
 }

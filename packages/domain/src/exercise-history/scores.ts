@@ -1,29 +1,27 @@
-import { type Exercise, hasLoad } from '../exercises/index.ts';
-import {
-  estimateOneRepMaxKg,
-  removeFloatError,
-  type SetTarget,
-} from '../training-records/index.ts';
+import { estimateLoggedOneRepMaxKg, type SetTarget } from '../training-records/index.ts';
+
+const SCORE_FUNCTIONS = {
+  oneRepMax: ({ kg, reps }: SetTarget) => estimateLoggedOneRepMaxKg(kg, reps),
+  load: ({ kg, reps }: SetTarget) => (reps > 0 ? kg : 0),
+  reps: ({ reps }: SetTarget) => reps,
+};
+
+/** What sets are compared by: the estimated one-repetition maximum or the load in kg, or reps. */
+export type SetMetric = keyof typeof SCORE_FUNCTIONS;
 
 export interface ScoredSet<Item extends SetTarget = SetTarget> {
   set: Item;
-  /** The estimated one-repetition maximum in kg, or the reps of an exercise without a load. */
   score: number;
 }
 
-function scoreSet(exercise: Exercise, { kg, reps }: SetTarget): number {
-  if (!hasLoad(exercise) || reps === 0) return reps;
-  return removeFloatError(estimateOneRepMaxKg(kg, reps));
-}
-
-/** Returns the first of `sets` with the highest score. */
+/** Returns the first of `sets` with the highest score, if any has one. */
 export function findBestSet<Item extends SetTarget>(
-  exercise: Exercise,
+  metric: SetMetric,
   sets: readonly Item[],
 ): ScoredSet<Item> | undefined {
   let best: ScoredSet<Item> | undefined;
   for (const set of sets) {
-    const score = scoreSet(exercise, set);
+    const score = SCORE_FUNCTIONS[metric](set);
     if (score > (best?.score ?? 0)) best = { set, score };
   }
   return best;

@@ -26,3 +26,19 @@ test('has no history for an exercise without sets', () => {
 test('has no history for an exercise with only a warm-up', () => {
   expect(buildHistory([buildFinishedWorkout({ sets: [{ kind: 'warmUp' }] })]).size).toBe(0);
 });
+
+test('a set of 0 reps is not the heaviest', () => {
+  const history = buildHistory([buildFinishedWorkout({ sets: [{}, { kg: 183.7, reps: 0 }] })]);
+
+  expect(summarizeExerciseHistory(getExercise('backSquat'), history)?.heaviestSet?.kg).toBe(60);
+});
+
+test('charts the load of a lift whose sets have too many reps for an estimate', () => {
+  const history = buildHistory([buildFinishedWorkout({ sets: [{ reps: 15 }] })]);
+
+  expect(summarizeExerciseHistory(getExercise('backSquat'), history)).toMatchObject({
+    bestSet: undefined,
+    metric: 'load',
+    recentBests: [{ score: 60 }],
+  });
+});

@@ -1,17 +1,16 @@
 export * from './available/calibration.ts';
-export {
-  findSetting,
-  getLoadLimits,
-  getStepRange,
-  getTargetRange,
-  type LoadLimits,
-} from './available/limits.ts';
+export * from './available/inventory.ts';
+export * from './available/inventory-format.ts';
+export * from './available/limits.ts';
 export * from './available/next-load.ts';
 export * from './available/plates.ts';
+export * from './available/rounding.ts';
 export * from './available/warm-ups.ts';
 export { REP_STEPS } from './next-target/next-reps.ts';
 export * from './next-target/outcome.ts';
 export * from './prescription/context.ts';
+export { countFeasibleReps, isEffortLimited } from './prescription/effort-limit.ts';
+export * from './prescription/inventory-offers.ts';
 export * from './prescription/key-lifts.ts';
 export * from './prescription/next-options.ts';
 export * from './prescription/prescription.ts';

@@ -86,3 +86,18 @@ test('finds no effort in an unrated session', () => {
 test('finds no effort in a session older than 7 days', () => {
   expect(findEffort({ date: '2026-12-30' })).toBeNull();
 });
+
+test.each<[string, WorkoutOptions]>([
+  ['an unrated walk', { date: '2027-01-06', sets: [{ rpe: null }] }],
+  ['a workout dated a year ahead', { date: '2028-01-06', sets: [{ rpe: 3 }] }],
+])('%s does not hide the last rating', (_case, options) => {
+  const workouts = [buildFinishedWorkout({ sets: [{ rpe: 10 }] }), buildFinishedWorkout(options)];
+
+  const effort = findLastEffort(
+    workouts.map(({ session }) => session),
+    workouts.flatMap(({ setLogs }) => setLogs),
+    Date.parse('2027-01-07T08:00:00.000Z'),
+  );
+
+  expect(effort?.meanRpe).toBe(10);
+});

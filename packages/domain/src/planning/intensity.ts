@@ -1,8 +1,9 @@
-import { sumValues } from '../common/index.ts';
+import { sumValues, toLocalDate } from '../common/index.ts';
 import { hasScreeningFlag, type ScreeningAnswers } from '../profile/index.ts';
 import {
   type CheckIn,
   findLastSet,
+  getClockHorizon,
   type Intensity,
   listFinishedSessions,
   type SetLog,
@@ -27,24 +28,26 @@ export function computeMeanRpe(sets: readonly SetLog[]): number | null {
   return ratings.length > 0 ? sumValues(ratings, (rpe) => rpe) / ratings.length : null;
 }
 
-/** Returns the effort of the last finished session if it is rated and within 7 days. */
+/** Returns the effort of the last finished session of the past 7 days that has a rating. */
 export function findLastEffort(
   sessions: readonly TrainingSession[],
   setLogs: readonly SetLog[],
   currentTimeMs: number,
 ): SessionEffort | null {
-  const [session] = listFinishedSessions(sessions);
-  if (!session) return null;
-
-  const sets = setLogs.filter(
-    ({ sessionId, kind }) => sessionId === session.id && kind !== 'warmUp',
-  );
-  // `finishedAt` can be days after the training, if the session was left open.
-  const trainedAt = findLastSet(sets)?.at ?? session.startedAt;
-  const elapsedHours = (currentTimeMs - Date.parse(trainedAt)) / MS_PER_HOUR;
-  const meanRpe = computeMeanRpe(sets);
-  if (meanRpe === null || elapsedHours > EFFORT_WINDOW_DAYS * 24) return null;
-  return { meanRpe, elapsedHours };
+  const horizon = getClockHorizon(toLocalDate(new Date(currentTimeMs)));
+  for (const session of listFinishedSessions(sessions)) {
+    if (session.startedAt > horizon) continue;
+    const sets = setLogs.filter(
+      ({ sessionId, kind }) => sessionId === session.id && kind !== 'warmUp',
+    );
+    // `finishedAt` can be days after the training, if the session was left open.
+    const trainedAt = findLastSet(sets)?.at ?? session.startedAt;
+    const elapsedHours = (currentTimeMs - Date.parse(trainedAt)) / MS_PER_HOUR;
+    if (elapsedHours > EFFORT_WINDOW_DAYS * 24) return null;
+    const meanRpe = computeMeanRpe(sets);
+    if (meanRpe !== null) return { meanRpe, elapsedHours };
+  }
+  return null;
 }
 
 export interface IntensityInput {

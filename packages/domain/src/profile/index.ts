@@ -1,4 +1,5 @@
 export * from './changed-fields.ts';
+export * from './inventory.ts';
 export * from './options.ts';
 export * from './schema.ts';
 export * from './screening.ts';

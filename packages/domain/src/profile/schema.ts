@@ -7,6 +7,7 @@ import {
   type NumberRange,
   UNIT_SYSTEMS,
 } from '../common/index.ts';
+import { weightInventorySchema } from './inventory.ts';
 import { ALLERGENS, BODY_AREAS, DIETS, EQUIPMENT, GOAL_PATHS, SEXES } from './options.ts';
 import { TRAINING_EXPERIENCE_LEVELS } from './training-experience.ts';
 import { WEEKDAYS } from './weekdays.ts';
@@ -59,6 +60,8 @@ export const profileSchema = z.object({
   trainingExperience: z.enum(TRAINING_EXPERIENCE_LEVELS).nullish(),
   equipment: buildSetSchema(EQUIPMENT),
   homeEquipment: buildSetSchema(EQUIPMENT),
+  inventory: weightInventorySchema.nullish(),
+  homeInventory: weightInventorySchema.nullish(),
   /** The length is the number of training days per week. */
   trainingWeekdays: buildSetSchema(WEEKDAYS).min(1, 'Choose at least one day'),
   sessionMin: buildNumberSchema(SESSION_MIN_RANGE),

@@ -24,7 +24,14 @@ export const calibrationSchema = calibrationInputSchema.extend({
 export type Calibration = z.infer<typeof calibrationSchema>;
 
 const targetOverrideSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('target'), kg: loadKgSchema, reps: repsSchema, at: instantSchema }),
+  z.object({
+    type: z.literal('target'),
+    kg: loadKgSchema,
+    reps: repsSchema,
+    at: instantSchema,
+    /** True when it was chosen under the effort ceiling, which then does not lower it. */
+    hasEffortCeiling: z.boolean().nullish(),
+  }),
   z.object({ type: z.literal('easierVariant'), at: instantSchema }),
 ]);
 export type TargetOverride = z.infer<typeof targetOverrideSchema>;

@@ -66,14 +66,16 @@ export function formatSets(
   return `${setsText} · ${formatLoadRange(loadKgs, units)}`;
 }
 
-/** Formats `3 × 8 · 60 kg` or `3 × 10 · each side`. */
+/** Formats `3 × 8 · 60 kg`, `3 × 7–12 · 10 kg` or `3 × 10 · each side`. */
 export function formatPrescription(
   exercise: Exercise,
   prescription: SessionExercise,
   units: UnitSystem,
 ): string {
-  const { targetSets, targetReps: reps, targetKg: kg } = prescription;
+  const { targetSets, targetReps: reps, targetKg: kg, repRange } = prescription;
   const sets = Array.from({ length: targetSets }, () => ({ reps, kg }));
-  const setsText = formatSets(exercise, sets, units);
+  const setsText = repRange
+    ? `${targetSets} × ${repRange.minReps}–${reps} · ${formatLoad(kg, units)}`
+    : formatSets(exercise, sets, units);
   return exercise.isPerSide ? `${setsText} · each side` : setsText;
 }

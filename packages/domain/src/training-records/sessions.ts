@@ -23,6 +23,9 @@ export const SECONDS_RANGE: NumberRange = { min: 0, max: 7200, isInteger: true }
 export const MAX_SET_NO = 100;
 export const MAX_SESSION_EXERCISE_COUNT = 40;
 export const MAX_NOTE_LENGTH = 500;
+export const MAX_REASON_LENGTH = 160;
+export const MAX_MISSED_LOAD_COUNT = 5;
+export const MAX_FUTURE_TIME_COUNT = 16;
 
 export const loadKgSchema = buildNumberSchema(LOAD_KG_RANGE);
 
@@ -39,6 +42,36 @@ export const plannedExerciseSchema = z.object({
 });
 export type PlannedExercise = z.infer<typeof plannedExerciseSchema>;
 
+const repRangeSchema = z.object({
+  /** A set with fewer reps is a miss. The top of the range is `targetReps`. */
+  minReps: repsSchema,
+  /** The prefilled reps. */
+  expectedReps: repsSchema,
+});
+export type RepRange = z.infer<typeof repRangeSchema>;
+
+/** What progression carries from one workout of an exercise to the next. */
+const progressionStateSchema = z.object({
+  /** The plan's rep target for this variant, without the reps that progression has added. */
+  plannedReps: repsSchema,
+  /** The loads that were missed, and not completed since. */
+  missedKgs: z.array(loadKgSchema).max(MAX_MISSED_LOAD_COUNT),
+  /** After a large step: the rep target of the lighter load if this one is missed. */
+  repsAfterMiss: repsSchema.nullable(),
+  /** True when only a missing rating kept the previous workout from earning the increase. */
+  followsUnrated: z.boolean(),
+});
+export type ProgressionState = z.infer<typeof progressionStateSchema>;
+
+/** How a target was derived. */
+const derivationSchema = z.object({
+  state: progressionStateSchema,
+  /** The hash of the logged sets behind the target, which detects a later edit of them. */
+  sourceHash: z.int32().nullable(),
+  /** The times of the exercise's records that were in the future. They are misdated. */
+  futureTimes: z.array(instantSchema).max(MAX_FUTURE_TIME_COUNT),
+});
+
 /** An exercise with its targets for one session. Its `code` is unique within the session. */
 const sessionExerciseSchema = plannedExerciseSchema.extend({
   targetKg: loadKgSchema,
@@ -47,9 +80,19 @@ const sessionExerciseSchema = plannedExerciseSchema.extend({
   /** The values from which the targets changed, or `null` without an earlier session. */
   previous: z.object({ kg: loadKgSchema, reps: repsSchema }).nullable(),
   /** The sentence that explains the targets to the user. */
-  reason: buildTextSchema(160),
+  reason: buildTextSchema(MAX_REASON_LENGTH),
   /** True when the user dropped the remaining sets. */
   isSkipped: z.boolean(),
+  /** True when another exercise took over the remaining sets. */
+  isReplaced: z.boolean().nullish(),
+  repRange: repRangeSchema.nullish(),
+  hasEffortCeiling: z.boolean().nullish(),
+  derivation: derivationSchema.nullish(),
+  /** The targets of the sets up to `lastSetNo`, which were logged before the session became light. */
+  beforeLowIntensity: plannedExerciseSchema
+    .pick({ targetSets: true, targetReps: true })
+    .extend({ targetKg: loadKgSchema, lastSetNo: z.int().min(1).max(MAX_SET_NO) })
+    .nullish(),
 });
 export type SessionExercise = z.infer<typeof sessionExerciseSchema>;
 

@@ -1,7 +1,7 @@
-import { roundToDecimals } from '../common/index.ts';
+import { roundToDecimals, sortByKey } from '../common/index.ts';
 
-/** Loads closer than this are equal, such as a target in pounds and its retyped display value. */
-const LOAD_TOLERANCE_KG = 0.01;
+/** Half of the last displayed digit, so that a target equals its retyped display value. */
+const LOAD_TOLERANCE_KG = 0.0501;
 
 export function removeFloatError(value: number): number {
   return roundToDecimals(value, 9);
@@ -9,6 +9,10 @@ export function removeFloatError(value: number): number {
 
 export function isLighter(loadKg: number, referenceKg: number): boolean {
   return loadKg < referenceKg - LOAD_TOLERANCE_KG;
+}
+
+export function isSameLoad(leftKg: number, rightKg: number): boolean {
+  return Math.abs(leftKg - rightKg) <= LOAD_TOLERANCE_KG;
 }
 
 export function roundDownToStep(loadKg: number, stepKg: number): number {
@@ -20,8 +24,7 @@ export function roundToStep(loadKg: number, stepKg: number): number {
   return removeFloatError(Math.round(removeFloatError(loadKg / stepKg)) * stepKg);
 }
 
-/** Returns the multiple of `stepKg` below `loadKg` that is nearest to `factor × loadKg`. */
-export function reduceLoad(loadKg: number, factor: number, stepKg: number): number {
-  const nearestKg = roundToStep(loadKg * factor, stepKg);
-  return isLighter(nearestKg, loadKg) ? nearestKg : removeFloatError(nearestKg - stepKg);
+/** Returns the median, the lower of two middle values, or 0 if `values` is empty. */
+export function getLowerMedian(values: readonly number[]): number {
+  return sortByKey(values, (value) => value)[Math.floor((values.length - 1) / 2)] ?? 0;
 }

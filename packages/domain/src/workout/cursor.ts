@@ -1,6 +1,14 @@
+import { listCountedEntries } from '../exercise-history/index.ts';
 import { hasLoad } from '../exercises/index.ts';
-import type { Intensity, SetLog, SetTarget } from '../training-records/index.ts';
-import { type ExerciseLog, getNextSetPosition, type SetPosition } from './progress.ts';
+import { getExerciseLimits, type LoadContext, type LoadLimits } from '../loads/index.ts';
+import {
+  findLastSet,
+  type Intensity,
+  type SetLog,
+  type SetTarget,
+} from '../training-records/index.ts';
+import { predictNextSet } from './prefill.ts';
+import { type ExerciseLog, getNextSetPosition, getRepRange, type SetPosition } from './progress.ts';
 
 export interface SetTimer {
   /** The timer applies only while this is the current exercise. */
@@ -19,6 +27,8 @@ export interface WorkoutCursor {
   /** Replaces the planned length of the rest. */
   restSeconds: number | null;
   setTimer: SetTimer | null;
+  /** The offer that the member accepted for the next set of the same exercise. */
+  acceptedSet?: SetTarget;
 }
 
 export interface CurrentSet extends SetPosition {
@@ -26,6 +36,7 @@ export interface CurrentSet extends SetPosition {
   setCount: number;
   /** The values that one tap logs. */
   prefill: SetTarget;
+  limits: LoadLimits;
 }
 
 export interface Rest {
@@ -35,6 +46,16 @@ export interface Rest {
 
 export function createCursor(anchorId: string): WorkoutCursor {
   return { anchorId, selectedCode: null, restSeconds: null, setTimer: null };
+}
+
+/** Returns the cursor that reopens `undoneSet`, the last of `setLogs`, after its deletion. */
+export function createUndoCursor(undoneSet: SetLog, setLogs: readonly SetLog[]): WorkoutCursor {
+  const previousSet = findLastSet(setLogs.filter((set) => set !== undoneSet));
+  return {
+    ...createCursor(previousSet?.id ?? undoneSet.sessionId),
+    selectedCode: undoneSet.kind === 'extra' ? null : undoneSet.exerciseCode,
+    restSeconds: 0,
+  };
 }
 
 function findCurrentExercise(
@@ -50,10 +71,28 @@ function findCurrentExercise(
   return searchOrder.find((log) => log.remainingSetCount > 0);
 }
 
-/** The load carries over from the previous set, but never above the target of a light session. */
-function getPrefillKg({ prescription, sets }: ExerciseLog, intensity: Intensity): number {
-  const previousKg = sets.at(-1)?.kg ?? prescription.targetKg;
-  return intensity === 'low' ? Math.min(previousKg, prescription.targetKg) : previousKg;
+/** A light session and the effort ceiling have no pattern, which could exceed their targets. */
+function getPrefill(
+  { exercise, prescription, sets }: ExerciseLog,
+  intensity: Intensity,
+  limits: LoadLimits,
+  { history, today }: LoadContext,
+): SetTarget {
+  const { targetKg, targetSets, hasEffortCeiling } = prescription;
+  const { minReps, expectedReps } = getRepRange(prescription);
+  if (intensity === 'low') {
+    return { kg: Math.min(sets.at(-1)?.kg ?? targetKg, targetKg), reps: expectedReps };
+  }
+  const entries = hasEffortCeiling ? [] : listCountedEntries(history, exercise.code, today);
+  const { kg, reps } = predictNextSet({
+    target: { kg: targetKg, reps: expectedReps },
+    targetSets,
+    loggedSets: sets,
+    earlierWorkouts: entries.map((entry) => entry.sets),
+    minReps,
+    limits,
+  });
+  return { kg: hasLoad(exercise) ? kg : 0, reps };
 }
 
 /** Returns the set that is logged next, or `null` if none remains. */
@@ -62,18 +101,19 @@ export function findCurrentSet(
   lastSet: SetLog | undefined,
   cursor: WorkoutCursor,
   intensity: Intensity,
+  context: LoadContext,
 ): CurrentSet | null {
   const log = findCurrentExercise(logs, lastSet, cursor.selectedCode);
   if (!log) return null;
-  const { targetSets, targetReps } = log.prescription;
-  const { setNo, kind } = getNextSetPosition(log);
-  const kg = !hasLoad(log.exercise) ? 0 : getPrefillKg(log, intensity);
+  const position = getNextSetPosition(log);
+  const limits = getExerciseLimits(log.exercise, context);
+  const acceptedSet = log.exercise.code === lastSet?.exerciseCode ? cursor.acceptedSet : undefined;
   return {
+    ...position,
     log,
-    setNo,
-    setCount: Math.max(setNo, targetSets),
-    kind,
-    prefill: { reps: targetReps, kg },
+    setCount: Math.max(position.setNo, log.prescription.targetSets),
+    prefill: acceptedSet ?? getPrefill(log, intensity, limits, context),
+    limits,
   };
 }
 

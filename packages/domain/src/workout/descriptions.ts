@@ -11,7 +11,6 @@ import {
   formatLoad,
   formatPrescription,
   formatReps,
-  formatSet,
   formatSets,
   type SetLog,
 } from '../training-records/index.ts';
@@ -39,25 +38,6 @@ export function formatSetsOrTargets(log: ExerciseLog, units: UnitSystem): string
   return isExerciseDone(log)
     ? formatSets(log.exercise, log.sets, units)
     : formatPrescription(log.exercise, log.prescription, units);
-}
-
-/** Describes `lastSet`, or the whole exercise once it has no set left. */
-export function describeLastSet(
-  log: ExerciseLog,
-  lastSet: SetLog,
-  units: UnitSystem,
-): { title: string; description: string } {
-  if (isExerciseDone(log)) {
-    return {
-      title: `${log.exercise.name} done`,
-      description: `${formatCount(log.sets.length, 'set')}, ${describeTopSet(log, units)}`,
-    };
-  }
-  const effort = lastSet.rpe === null ? 'Effort not rated' : `Effort ${lastSet.rpe}`;
-  return {
-    title: `${formatSetName(lastSet)} logged`,
-    description: `${formatSet(log.exercise, lastSet, units)} · ${effort}`,
-  };
 }
 
 /** Formats `heaviest 60 kg`, `best 15 reps` or `longest 45 s`. `log` must have a set. */
@@ -91,10 +71,14 @@ export function formatEstimateValue(estimateKg: number, units: UnitSystem): stri
 
 /** Formats `Estimated 1RM 76.0 kg, up 6.3 kg` or `Up from 12 reps`. */
 export function describePersonalRecord(
-  { exercise, score, previousScore }: PersonalRecord,
+  { exercise, metric, score, previousScore }: PersonalRecord,
   units: UnitSystem,
 ): string {
-  if (!hasLoad(exercise)) return `Up from ${formatReps(exercise, previousScore)}`;
+  if (metric === 'load') return `Your heaviest, up from ${formatLoad(previousScore, units)}`;
+  if (metric === 'reps') {
+    const previousReps = formatReps(exercise, previousScore);
+    return `Up from ${previousReps}${hasLoad(exercise) ? ' at this load or more' : ''}`;
+  }
   const { symbol } = getMassUnit(units);
   const gain = formatEstimateValue(score - previousScore, units);
   return `Estimated 1RM ${formatEstimateValue(score, units)} ${symbol}, up ${gain} ${symbol}`;

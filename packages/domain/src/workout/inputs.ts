@@ -7,9 +7,18 @@ import {
   type UnitSystem,
 } from '../common/index.ts';
 import type { Exercise } from '../exercises/index.ts';
-import { getTargetRange, type LoadLimits, REP_STEPS } from '../loads/index.ts';
+import {
+  findHeavierLoad,
+  findLighterLoad,
+  getTargetRange,
+  isAvailableLoad,
+  type LoadLimits,
+  REP_STEPS,
+} from '../loads/index.ts';
 import { isSteadyCardio } from '../planning/index.ts';
 import {
+  formatLoad,
+  formatLoadValue,
   LOAD_KG_RANGE,
   removeFloatError,
   REPS_RANGE,
@@ -38,6 +47,8 @@ export interface StepperRules {
   unit: DisplayUnit;
   range: NumberRange;
   step: number;
+  /** For a load: the buttons move between these loads, and by `step` outside them. */
+  limits?: LoadLimits;
 }
 
 /** Returns the unit of a load field. Two decimals show a 1.25 kg plate exactly. */
@@ -59,6 +70,7 @@ export function getLoadRules(
     unit,
     range: purpose === 'set' ? LOAD_KG_RANGE : getTargetRange(limits),
     step: limits.stepKg,
+    limits,
   };
 }
 
@@ -78,5 +90,23 @@ export function getRepsRules(exercise: Exercise, purpose: InputPurpose): Stepper
 
 /** Moves `value` by one step. A blank or invalid value counts as 0. */
 export function stepValue(value: number | null, direction: 1 | -1, rules: StepperRules): number {
-  return clampToRange(removeFloatError((value || 0) + direction * rules.step), rules.range);
+  const startValue = value || 0;
+  const findLoad = direction === 1 ? findHeavierLoad : findLighterLoad;
+  const availableKg = rules.limits && findLoad(startValue, rules.limits);
+  return clampToRange(
+    availableKg ?? removeFloatError(startValue + direction * rules.step),
+    rules.range,
+  );
+}
+
+/** Returns the inline message for a target between two loads of the member's weights. */
+export function validateTargetLoad(
+  loadKg: number,
+  limits: LoadLimits,
+  units: UnitSystem,
+): string | undefined {
+  if (limits.isAssumed || isAvailableLoad(loadKg, limits)) return undefined;
+  const lighterKg = findLighterLoad(loadKg, limits) ?? limits.minLoadKg;
+  const heavierKg = findHeavierLoad(loadKg, limits) ?? limits.maxLoadKg;
+  return `Your weights make ${formatLoadValue(lighterKg, units)} or ${formatLoad(heavierKg, units)}`;
 }

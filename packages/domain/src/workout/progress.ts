@@ -1,6 +1,11 @@
 import { sortByKey, sumValues } from '../common/index.ts';
 import type { Exercise, ExerciseCatalog } from '../exercises/index.ts';
-import type { SessionExercise, SetLog, TrainingSession } from '../training-records/index.ts';
+import type {
+  RepRange,
+  SessionExercise,
+  SetLog,
+  TrainingSession,
+} from '../training-records/index.ts';
 
 /** An exercise of a session with what has been logged for it. */
 export interface ExerciseLog {
@@ -51,6 +56,18 @@ export function countSets(exerciseLogs: readonly ExerciseLog[]): SetCounts {
   const doneCount = sumValues(exerciseLogs, (log) => log.sets.length);
   const remainingCount = sumValues(exerciseLogs, (log) => log.remainingSetCount);
   return { doneCount, totalCount: doneCount + remainingCount };
+}
+
+/** Returns the planned sets that were not logged, without those that a replacement took over. */
+export function countUnloggedSets({ prescription, sets }: ExerciseLog): number {
+  if (prescription.isReplaced) return 0;
+  const workingCount = sets.filter((set) => set.kind === 'working').length;
+  return Math.max(0, prescription.targetSets - workingCount);
+}
+
+/** Without a stored range, the minimum and the expected reps equal the target. */
+export function getRepRange({ repRange, targetReps }: SessionExercise): RepRange {
+  return repRange ?? { minReps: targetReps, expectedReps: targetReps };
 }
 
 /** Returns the lowest unused set number, so that a deleted set is refilled, and its kind. */

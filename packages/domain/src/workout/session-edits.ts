@@ -1,6 +1,8 @@
 import type { Exercise } from '../exercises/index.ts';
 import {
   applyIntensity,
+  getExerciseLimits,
+  isAvailableLoad,
   type LoadContext,
   prescribeChosenExercise,
   prescribeExercises,
@@ -36,7 +38,9 @@ function getLoadIntensity(session: TrainingSession): Intensity {
 
 /** Returns what stays of a replaced exercise: nothing, unless it has set logs. */
 function closeExercise({ prescription, warmUps, sets }: ExerciseLog): SessionExercise[] {
-  return warmUps.length + sets.length > 0 ? [{ ...prescription, isSkipped: true }] : [];
+  return warmUps.length + sets.length > 0
+    ? [{ ...prescription, isSkipped: true, isReplaced: true }]
+    : [];
 }
 
 function planAddition(exercise: Exercise, { member }: LoadContext): PlannedExercise {
@@ -52,7 +56,7 @@ function planReplacement(
 ): PlannedExercise {
   const { role, restSeconds, targetReps } = log.prescription;
   const planned = planAddition(exercise, context);
-  if (isLift(exercise)) {
+  if (isLift(exercise) && isLift(log.exercise) && role !== 'conditioning') {
     return { ...planned, role, restSeconds, targetSets: Math.max(1, log.remainingSetCount) };
   }
   const inheritsDuration = isSteadyCardio(exercise) && isSteadyCardio(log.exercise);
@@ -99,18 +103,40 @@ export function swapSessionExercise(
   return { ...session, exercises };
 }
 
+/** Records the targets of the sets logged so far, which count although the session becomes light. */
+function preserveLoggedSets({ prescription, sets }: ExerciseLog): SessionExercise {
+  const lastSetNo = sets.at(-1)?.setNo;
+  if (lastSetNo === undefined) return prescription;
+  const { targetSets, targetReps, targetKg } = prescription;
+  return { ...prescription, beforeLowIntensity: { targetSets, targetReps, targetKg, lastSetNo } };
+}
+
 function lowerIntensity(
   session: TrainingSession,
   intensity: Intensity,
   context: SessionContext,
 ): TrainingSession {
   if (intensity === session.intensity) return session;
-  const exercises = listExerciseLogs(session, context.setLogs, context.catalog).map((log) =>
-    log.remainingSetCount > 0
-      ? applyIntensity(log.prescription, intensity, context)
-      : log.prescription,
-  );
+  const exercises = listExerciseLogs(session, context.setLogs, context.catalog).map((log) => {
+    const prescription = intensity === 'low' ? preserveLoggedSets(log) : log.prescription;
+    return log.remainingSetCount > 0
+      ? applyIntensity(prescription, intensity, context)
+      : prescription;
+  });
   return { ...session, intensity, exercises };
+}
+
+/** Prescribes an exercise without sets again if the member has moved to where its load is not. */
+function adaptToWeights(
+  { exercise, prescription, sets }: ExerciseLog,
+  intensity: Intensity,
+  context: SessionContext,
+): SessionExercise {
+  const limits = getExerciseLimits(exercise, context);
+  const { targetKg, targetReps, planned, derivation } = prescription;
+  if (sets.length > 0 || limits.isAssumed || isAvailableLoad(targetKg, limits)) return prescription;
+  const chosen = { ...prescription, targetReps: derivation?.state.plannedReps ?? targetReps };
+  return { ...prescribeChosenExercise(chosen, intensity, context), planned };
 }
 
 function replaceUnsuitedExercises(
@@ -135,9 +161,9 @@ function replaceUnsuitedExercises(
   const exercises = [...closed, ...replacedLogs.flatMap(closeExercise)];
   const intensity = getLoadIntensity(session);
   for (const planned of adapted) {
-    const existingExercise = session.exercises.find(({ code }) => code === planned.code);
+    const existingLog = openLogs.find((log) => log.exercise.code === planned.code);
     const reservedCodes = [...exercises, ...adapted].map(({ code }) => code);
-    if (existingExercise) exercises.push(existingExercise);
+    if (existingLog) exercises.push(adaptToWeights(existingLog, intensity, context));
     else exercises.push(...prescribeExercises([planned], intensity, context, reservedCodes));
   }
   return { ...session, exercises };

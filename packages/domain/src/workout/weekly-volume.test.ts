@@ -32,3 +32,13 @@ test('compares with last week only up to the weekday of the last set', () => {
 test('has no comparison after a week without volume', () => {
   expect(computeWeeklyVolume([buildSetLog()], THURSDAY).changePercent).toBeNull();
 });
+
+test.each([
+  ['gobletSquat', 100],
+  ['dumbbellCurl', 200],
+  ['dumbbellSplitSquat', 400],
+])('counts 10 reps of %s at 10 kg as %d kg', (exerciseCode, expected) => {
+  const setLogs = [buildSetLog({ exerciseCode, reps: 10, kg: 10 })];
+
+  expect(computeWeeklyVolume(setLogs, THURSDAY).currentKg).toBe(expected);
+});

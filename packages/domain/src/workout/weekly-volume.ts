@@ -1,4 +1,5 @@
 import { addCalendarDays, getWeekStart, type LocalDate } from '../common/index.ts';
+import type { ExerciseCatalog } from '../exercises/index.ts';
 import { findLastSet, type SetLog } from '../training-records/index.ts';
 import { computeVolumeKg } from './summary.ts';
 
@@ -12,25 +13,30 @@ export interface WeeklyVolume {
   changePercent: number | null;
 }
 
-function sumVolumeKg(setLogs: readonly SetLog[], from: LocalDate, to: LocalDate): number {
-  return computeVolumeKg(setLogs.filter((set) => set.date >= from && set.date <= to));
-}
-
 /** Returns the first day that `computeWeeklyVolume` reads. */
 export function getWeeklyVolumeStart(today: LocalDate): LocalDate {
   return addCalendarDays(getWeekStart(today), -7 * (WEEK_COUNT - 1));
 }
 
-export function computeWeeklyVolume(setLogs: readonly SetLog[], today: LocalDate): WeeklyVolume {
+export function computeWeeklyVolume(
+  setLogs: readonly SetLog[],
+  today: LocalDate,
+  catalog?: ExerciseCatalog,
+): WeeklyVolume {
+  function sumVolumeKg(from: LocalDate, to: LocalDate): number {
+    const sets = setLogs.filter((set) => set.date >= from && set.date <= to);
+    return computeVolumeKg(sets, catalog);
+  }
+
   const weeks = Array.from({ length: WEEK_COUNT }, (_, weekIndex) => {
     const weekStart = addCalendarDays(getWeeklyVolumeStart(today), 7 * weekIndex);
-    return { weekStart, volumeKg: sumVolumeKg(setLogs, weekStart, addCalendarDays(weekStart, 6)) };
+    return { weekStart, volumeKg: sumVolumeKg(weekStart, addCalendarDays(weekStart, 6)) };
   });
   const currentStart = getWeekStart(today);
   const currentSets = setLogs.filter((set) => set.date >= currentStart && set.date <= today);
-  const currentKg = computeVolumeKg(currentSets);
+  const currentKg = computeVolumeKg(currentSets, catalog);
   const weekAgo = addCalendarDays(findLastSet(currentSets)?.date ?? today, -7);
-  const previousKg = sumVolumeKg(setLogs, getWeekStart(weekAgo), weekAgo);
+  const previousKg = sumVolumeKg(getWeekStart(weekAgo), weekAgo);
   const isComparable = currentKg > 0 && previousKg > 0;
   const changePercent = isComparable ? Math.round((currentKg / previousKg - 1) * 100) : null;
   return { weeks, currentKg, changePercent };

@@ -1,6 +1,6 @@
 import type { SetValues } from '@fettle/domain/loads';
 import type { SetLog } from '@fettle/domain/training-records';
-import { findTimerAlert, getTimerSeconds } from '@fettle/domain/workout';
+import { findTimerAlert, getTimerSeconds, type LoggedWorkout } from '@fettle/domain/workout';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useProfile } from '../../../hooks/useProfile.ts';
@@ -10,7 +10,6 @@ import { useServices } from '../../../providers/services-context.ts';
 import { spacing } from '../../../theme.ts';
 import { useAppForm } from '../../form/index.ts';
 import { Column, Screen } from '../../ui/index.ts';
-import type { LoggedWorkout } from '../SessionRoute.tsx';
 import { buildSetFormOptions, EMPTY_SET_FORM } from '../sets/set-form.ts';
 import { SetEditor } from '../sets/SetEditor.tsx';
 import { AllDoneView } from './AllDoneView.tsx';
@@ -80,7 +79,13 @@ export function ActiveWorkoutScreen({ session, setLogs }: LoggedWorkout): ReactN
           {renderContent()}
         </Column>
       </Screen>
-      {editedSet && <SetEditor set={editedSet} onClose={() => setEditedSet(null)} />}
+      {editedSet && (
+        <SetEditor
+          workout={{ session, setLogs }}
+          set={editedSet}
+          onClose={() => setEditedSet(null)}
+        />
+      )}
     </>
   );
 }

@@ -5,7 +5,7 @@ import type { ActiveWorkout } from '../../../hooks/workout/useActiveWorkout.ts';
 import { colors, spacing } from '../../../theme.ts';
 import { Column, HexagonBadge, Text } from '../../ui/index.ts';
 import { AddExerciseButton } from './AddExerciseButton.tsx';
-import { LastSetCard } from './LastSetCard.tsx';
+import { LastSetActions, LastSetCard } from './LastSetCard.tsx';
 
 interface AllDoneViewProps {
   workout: ActiveWorkout;
@@ -16,7 +16,7 @@ export function AllDoneView({ workout, onEditSet }: AllDoneViewProps): ReactNode
   return (
     <>
       <Column align="center" justify="center" gap={spacing.sm} style={styles.message}>
-        <HexagonBadge icon="checkmark" color={colors.green} size={96} />
+        <HexagonBadge icon="checkmark" color={colors.green} size={72} />
         <Text variant="title" role="heading">
           No sets left
         </Text>
@@ -25,6 +25,7 @@ export function AllDoneView({ workout, onEditSet }: AllDoneViewProps): ReactNode
         </Text>
       </Column>
       <LastSetCard workout={workout} onEditSet={onEditSet} />
+      <LastSetActions workout={workout} />
       <AddExerciseButton workout={workout} />
     </>
   );

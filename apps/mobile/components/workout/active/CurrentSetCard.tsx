@@ -1,5 +1,6 @@
 import { formatTimer } from '@fettle/domain/common';
-import { suggestWarmUps } from '@fettle/domain/loads';
+import { isEffortLimited, suggestWarmUps } from '@fettle/domain/loads';
+import { EFFORT_CEILING } from '@fettle/domain/screening';
 import {
   type CurrentSet,
   type ExerciseLog,
@@ -40,7 +41,7 @@ function Countdown({ timer, totalSeconds }: { timer: SetTimer; totalSeconds: num
   );
 }
 
-/** Names the rest or, where the form hides them on a short screen, the warm-ups. */
+/** Names the effort limit, the rest or, where the form hides them on a short screen, the warm-ups. */
 function SetHint({
   log: { exercise, prescription, sets, warmUps },
 }: {
@@ -48,6 +49,15 @@ function SetHint({
 }): ReactNode {
   const isShortScreen = useIsShortScreen();
   const { limits } = useExerciseSetting(exercise);
+  if (isEffortLimited(exercise, prescription)) {
+    const cue =
+      exercise.measure === 'reps' ? EFFORT_CEILING.instruction : 'Stop while it’s comfortable';
+    return (
+      <Text variant="smallLabel" color={colors.amber}>
+        {cue}
+      </Text>
+    );
+  }
   const hasPendingWarmUps =
     sets.length === 0 && warmUps.length < suggestWarmUps(prescription, limits).length;
   if (isShortScreen && hasPendingWarmUps) return 'Warm-ups are below';
@@ -60,6 +70,7 @@ export const CurrentSetCard = withForm({
   render: function Fields({ form, currentSet, setTimer }) {
     const { log, setNo, setCount, kind } = currentSet;
     const { exercise } = log;
+    const isShortScreen = useIsShortScreen();
     return (
       <SetCard
         title={kind === 'extra' ? `Set ${setNo} (added)` : `Set ${setNo} of ${setCount}`}
@@ -76,7 +87,7 @@ export const CurrentSetCard = withForm({
         ) : (
           <TargetFields form={form} exercise={exercise} purpose="set" />
         )}
-        <Divider />
+        {!isShortScreen && <Divider />}
         <form.AppField name="rpe">{() => <EffortField measure={exercise.measure} />}</form.AppField>
       </SetCard>
     );

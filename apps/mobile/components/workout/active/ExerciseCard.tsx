@@ -1,5 +1,4 @@
-import { findLastEntry, listWorkingSets } from '@fettle/domain/exercise-history';
-import type { Exercise } from '@fettle/domain/exercises';
+import { listCountedEntries, listWorkingSets } from '@fettle/domain/exercise-history';
 import { isProgressive } from '@fettle/domain/loads';
 import {
   formatPrescription,
@@ -8,44 +7,73 @@ import {
 } from '@fettle/domain/training-records';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useProfile } from '../../../hooks/useProfile.ts';
-import { useCatalog } from '../../../hooks/workout/useCatalog.ts';
 import { useIsShortScreen } from '../../../hooks/workout/useIsShortScreen.ts';
-import { useTrainingHistory } from '../../../hooks/workout/useTrainingHistory.ts';
+import { useLoadContext } from '../../../hooks/workout/useLoadContext.ts';
 import { colors, spacing } from '../../../theme.ts';
 import { DemoVideo } from '../../media/DemoVideo.tsx';
 import { Card, Column, Text } from '../../ui/index.ts';
 
-function LastTime({ exercise }: { exercise: Exercise }): ReactNode {
-  const { units } = useProfile();
-  const entry = findLastEntry(useTrainingHistory(), exercise.code);
-  const sets = entry ? listWorkingSets(entry) : [];
+interface DetailsProps {
+  name: string;
+  target: string;
+  /** `null` for an exercise that does not progress. */
+  lastSets: string | null;
+}
+
+function Details({ name, target, lastSets }: DetailsProps): ReactNode {
   return (
-    <Column>
-      <Text variant="overline">Last time</Text>
-      <Text color={colors.mutedText}>
-        {sets.length > 0 ? formatSets(exercise, sets, units) : 'Nothing yet'}
+    <Column gap={spacing.xs} justify="space-between" style={styles.details}>
+      <Text variant="headline" role="heading">
+        {name}
       </Text>
+      <Column>
+        <Text variant="overline">Target</Text>
+        <Text variant="label">{target}</Text>
+      </Column>
+      {lastSets !== null && (
+        <Column>
+          <Text variant="overline">Last time</Text>
+          <Text color={colors.mutedText} numberOfLines={2}>
+            {lastSets}
+          </Text>
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+function CompactDetails({ name, target, lastSets }: DetailsProps): ReactNode {
+  return (
+    <Column justify="center" style={[styles.details, styles.compactDetails]}>
+      <Text variant="heading" role="heading" numberOfLines={2}>
+        {name}
+      </Text>
+      <Text variant="smallLabel">{target}</Text>
+      {lastSets !== null && (
+        <Text variant="caption" numberOfLines={1}>
+          Last time: {lastSets.toLowerCase()}
+        </Text>
+      )}
     </Column>
   );
 }
 
 export function ExerciseCard({ prescription }: { prescription: SessionExercise }): ReactNode {
-  const { units } = useProfile();
+  const { catalog, history, member, today } = useLoadContext();
   const isShortScreen = useIsShortScreen();
-  const exercise = useCatalog().getExercise(prescription.code);
+  const exercise = catalog.getExercise(prescription.code);
+  const [entry] = listCountedEntries(history, exercise.code, today);
+  const lastSets = entry
+    ? formatSets(exercise, listWorkingSets(entry), member.units)
+    : 'Nothing yet';
+  const details = {
+    name: exercise.name,
+    target: formatPrescription(exercise, prescription, member.units),
+    lastSets: isProgressive(exercise, prescription.role) ? lastSets : null,
+  };
   return (
     <Card gap={0} style={styles.card}>
-      <Column gap={spacing.xs} justify="space-between" style={styles.details}>
-        <Text variant={isShortScreen ? 'heading' : 'headline'} role="heading">
-          {exercise.name}
-        </Text>
-        <Column>
-          <Text variant="overline">Target</Text>
-          <Text variant="label">{formatPrescription(exercise, prescription, units)}</Text>
-        </Column>
-        {isProgressive(exercise, prescription.role) && <LastTime exercise={exercise} />}
-      </Column>
+      {isShortScreen ? <CompactDetails {...details} /> : <Details {...details} />}
       <DemoVideo
         clipCode={exercise.code}
         label={exercise.name}
@@ -58,14 +86,15 @@ export function ExerciseCard({ prescription }: { prescription: SessionExercise }
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: 0, overflow: 'hidden' },
   details: { flex: 1, paddingVertical: spacing.md, paddingLeft: 14, paddingRight: spacing.xs },
+  compactDetails: { paddingVertical: spacing.xs },
   video: {
-    width: '54%',
+    width: '50%',
     height: 'auto',
-    minHeight: 164,
+    minHeight: 156,
     borderWidth: 0,
     borderLeftWidth: 1,
     borderColor: colors.fill,
     borderRadius: 0,
   },
-  smallVideo: { width: '46%', minHeight: 120 },
+  smallVideo: { width: 112, minHeight: 76 },
 });

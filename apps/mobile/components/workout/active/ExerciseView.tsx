@@ -4,7 +4,6 @@ import type { CurrentSet } from '@fettle/domain/workout';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ActiveWorkout } from '../../../hooks/workout/useActiveWorkout.ts';
-import { useIsShortScreen } from '../../../hooks/workout/useIsShortScreen.ts';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../../theme.ts';
 import { TechniqueCard } from '../../exercises/TechniqueCard.tsx';
 import { Button, Column, Row, Text } from '../../ui/index.ts';
@@ -14,7 +13,7 @@ import { ExerciseActions } from './ExerciseActions.tsx';
 import { ExerciseCard } from './ExerciseCard.tsx';
 import { WarmUps } from './WarmUps.tsx';
 
-/** The logged sets or, before the first one, the reason for the target and the warm-ups. */
+/** The logged sets or, before the first one, the warm-ups and the reason for the target. */
 function SetsPanel({ log, onLog, onEdit }: ComponentProps<typeof WarmUps>): ReactNode {
   const { exercise, prescription, sets } = log;
   if (sets.length > 0) {
@@ -27,13 +26,13 @@ function SetsPanel({ log, onLog, onEdit }: ComponentProps<typeof WarmUps>): Reac
   if (!isProgressive(exercise, prescription.role)) return null;
   return (
     <Column style={styles.panel}>
+      <WarmUps log={log} onLog={onLog} onEdit={onEdit} />
       <Row style={styles.reason}>
         <ChangePill prescription={prescription} />
         <Text variant="caption" style={styles.reasonText}>
           {prescription.reason}
         </Text>
       </Row>
-      <WarmUps log={log} onLog={onLog} onEdit={onEdit} />
     </Column>
   );
 }
@@ -54,14 +53,11 @@ export function ExerciseView({
 }: ExerciseViewProps): ReactNode {
   const { log } = currentSet;
   const { exercise, prescription } = log;
-  const isShortScreen = useIsShortScreen();
-  const setsPanel = <SetsPanel log={log} onLog={workout.logSet} onEdit={onEditSet} />;
   return (
     <>
       <ExerciseCard prescription={prescription} />
-      {!isShortScreen && setsPanel}
       {children}
-      {isShortScreen && setsPanel}
+      <SetsPanel log={log} onLog={workout.logSet} onEdit={onEditSet} />
       {currentSet.kind === 'extra' ? (
         <Button
           label="Cancel this set"

@@ -26,7 +26,6 @@ export function WarmUps({ log, onLog, onEdit }: WarmUpsProps): ReactNode {
 
   return (
     <>
-      <Divider />
       <Row gap={6} style={styles.row}>
         <Column flex={1}>
           <Text variant="overline" maxFontSizeMultiplier={MAX_FONT_SCALE}>
@@ -65,6 +64,7 @@ export function WarmUps({ log, onLog, onEdit }: WarmUpsProps): ReactNode {
           );
         })}
       </Row>
+      <Divider />
     </>
   );
 }

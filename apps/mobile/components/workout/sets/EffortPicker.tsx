@@ -2,7 +2,7 @@ import type { Exercise } from '@fettle/domain/exercises';
 import { describeEffort, RPE_VALUES } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radii, spacing } from '../../../theme.ts';
+import { colors, radii } from '../../../theme.ts';
 import { Column, Row, Text, Touchable } from '../../ui/index.ts';
 
 interface EffortPickerProps {
@@ -12,32 +12,38 @@ interface EffortPickerProps {
   onChange: (rpe: number | null) => unknown;
 }
 
+export function EffortKeys({ measure, value, onChange }: EffortPickerProps): ReactNode {
+  return (
+    <Row role="radiogroup" aria-label="Effort" gap={6} style={styles.keys}>
+      {RPE_VALUES.map((rpe) => (
+        <Touchable
+          key={rpe}
+          role="radio"
+          aria-label={`Effort ${rpe}`}
+          accessibilityHint={describeEffort(rpe, measure)}
+          aria-checked={rpe === value}
+          onPress={() => onChange(rpe === value ? null : rpe)}
+          style={[styles.key, rpe === value && styles.selectedKey]}
+        >
+          <Text variant="heading" color={rpe === value ? colors.inverseText : colors.text}>
+            {rpe}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
 export function EffortPicker({ measure, value, onChange }: EffortPickerProps): ReactNode {
   return (
-    <Column gap={spacing.sm}>
+    <Column gap={6}>
       <Row justify="space-between">
         <Text variant="overline">Effort (RPE)</Text>
         <Text variant="caption" color={value === null ? colors.mutedText : colors.text}>
           {value === null ? '1 is easy, 10 is all out' : describeEffort(value, measure)}
         </Text>
       </Row>
-      <Row role="radiogroup" aria-label="Effort" gap={6} style={styles.keys}>
-        {RPE_VALUES.map((rpe) => (
-          <Touchable
-            key={rpe}
-            role="radio"
-            aria-label={`Effort ${rpe}`}
-            accessibilityHint={describeEffort(rpe, measure)}
-            aria-checked={rpe === value}
-            onPress={() => onChange(rpe === value ? null : rpe)}
-            style={[styles.key, rpe === value && styles.selectedKey]}
-          >
-            <Text variant="heading" color={rpe === value ? colors.inverseText : colors.text}>
-              {rpe}
-            </Text>
-          </Touchable>
-        ))}
-      </Row>
+      <EffortKeys measure={measure} value={value} onChange={onChange} />
     </Column>
   );
 }

@@ -1,8 +1,9 @@
-import { computeBarLoading } from '@fettle/domain/loads';
+import { computeBarLoading, findInventory, isAtHome } from '@fettle/domain/loads';
 import { formatLoad, formatLoadValue } from '@fettle/domain/training-records';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useProfile } from '../../../hooks/useProfile.ts';
+import { useIsShortScreen } from '../../../hooks/workout/useIsShortScreen.ts';
+import { useLoadContext } from '../../../hooks/workout/useLoadContext.ts';
 import { colors, radii, spacing } from '../../../theme.ts';
 import { Column, Row, Text } from '../../ui/index.ts';
 
@@ -25,31 +26,31 @@ function PlateStack({ plateKgs }: { plateKgs: readonly number[] }): ReactNode {
   );
 }
 
-/** Shows what goes on each side of a barbell for `loadKg`. */
+/** Shows what goes on each side of a barbell for `loadKg`, in the unit of the plates. */
 export function PlateGuide({ loadKg }: { loadKg: number }): ReactNode {
-  const { units } = useProfile();
-  const loading = computeBarLoading(loadKg, units);
+  const isShortScreen = useIsShortScreen();
+  const context = useLoadContext();
+  const inventory = findInventory(context.member, isAtHome(context));
+  const { units } = inventory ?? context.member;
+  const loading = computeBarLoading(loadKg, units, inventory);
   if (!loading) return null;
 
-  const bar = `${formatLoad(loading.barKg, units)} bar`;
-  const isEmpty = loading.plateKgs?.length === 0;
   const plateKgs = loading.plateKgs ?? [];
+  const isEmpty = loading.plateKgs?.length === 0;
+  const perSide = isEmpty ? 'No plates' : `${formatLoad(loading.perSideKg, units)} per side`;
+  const bar = ` on a ${formatLoad(loading.barKg, units)} bar`;
+  const plates = plateKgs.map((plateKg) => formatLoadValue(plateKg, units)).join(' + ');
+  const hasPlateList = plateKgs.length > 1;
   return (
     <Row style={styles.guide}>
       <Column flex={1}>
         <Text variant="caption">
-          <Text variant="smallLabel">
-            {isEmpty ? 'No plates' : `${formatLoad(loading.perSideKg, units)} per side`}
-          </Text>
-          {` on a ${bar}`}
+          <Text variant="smallLabel">{perSide}</Text>
+          {isShortScreen && hasPlateList ? `: ${plates}` : bar}
         </Text>
-        {plateKgs.length > 1 && (
-          <Text variant="caption">
-            {plateKgs.map((plateKg) => formatLoadValue(plateKg, units)).join(' + ')}
-          </Text>
-        )}
+        {!isShortScreen && hasPlateList && <Text variant="caption">{plates}</Text>}
       </Column>
-      {loading.plateKgs && (
+      {!isShortScreen && loading.plateKgs && (
         <Row aria-hidden justify="center" gap={spacing.xxl} style={styles.barbell}>
           <View style={styles.bar} />
           <PlateStack plateKgs={[...plateKgs].reverse()} />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsShortScreen } from '../../../hooks/workout/useIsShortScreen.ts';
 import { colors, spacing } from '../../../theme.ts';
 import { Card, Row, Text } from '../../ui/index.ts';
 
@@ -11,8 +12,12 @@ interface SetCardProps {
 
 /** The outlined card around the fields of one set. */
 export function SetCard({ title, hint, children }: SetCardProps): ReactNode {
+  const isShortScreen = useIsShortScreen();
   return (
-    <Card gap={spacing.sm} style={styles.card}>
+    <Card
+      gap={isShortScreen ? 6 : spacing.sm}
+      style={[styles.card, isShortScreen && styles.compactCard]}
+    >
       <Row justify="space-between" style={styles.header}>
         <Text variant="heading" role="heading">
           {title}
@@ -28,5 +33,6 @@ export function SetCard({ title, hint, children }: SetCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md, borderColor: colors.outline },
+  compactCard: { paddingVertical: spacing.sm },
   header: { paddingHorizontal: 2, paddingBottom: 2 },
 });

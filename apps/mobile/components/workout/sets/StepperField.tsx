@@ -85,13 +85,10 @@ const styles = StyleSheet.create({
   invalid: { borderColor: colors.red },
   input: {
     width: '100%',
-    height: 62,
+    height: 58,
     paddingHorizontal: 0,
     paddingTop: 0,
     paddingBottom: 14,
-    // The frame's border is the focus indicator.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     color: colors.text,
     fontFamily: fonts.semibold,
     textAlign: 'center',

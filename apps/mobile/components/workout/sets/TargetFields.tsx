@@ -1,5 +1,11 @@
+import { validateNumber } from '@fettle/domain/common';
 import { type Exercise, hasLoad } from '@fettle/domain/exercises';
-import { getLoadRules, getRepsRules, type InputPurpose } from '@fettle/domain/workout';
+import {
+  getLoadRules,
+  getRepsRules,
+  type InputPurpose,
+  validateTargetLoad,
+} from '@fettle/domain/workout';
 import { useStore } from '@tanstack/react-form';
 import { useProfile } from '../../../hooks/useProfile.ts';
 import { useExerciseSetting } from '../../../hooks/workout/useExerciseSetting.ts';
@@ -19,11 +25,19 @@ export const TargetFields = withForm({
   defaultValues: EMPTY_SET_FORM,
   props: {} as TargetFieldsProps,
   render: function Fields({ form, exercise, purpose }) {
+    const { units } = useProfile();
     const { limits } = useExerciseSetting(exercise);
     const repsRules = getRepsRules(exercise, purpose);
-    const loadRules = getLoadRules(exercise, purpose, limits, useProfile().units);
+    const loadRules = getLoadRules(exercise, purpose, limits, units);
     const loadKg = useStore(form.store, (state) => state.values.kg) ?? 0;
     const isLoaded = hasLoad(exercise);
+
+    function validateLoad({ value }: { value: number | null }): string | undefined {
+      const rangeError = validateNumber(value, loadRules.range, loadRules.unit);
+      if (rangeError !== undefined || purpose === 'set' || value === null) return rangeError;
+      return validateTargetLoad(value, limits, units);
+    }
+
     return (
       <>
         <Row align="flex-start">
@@ -39,10 +53,7 @@ export const TargetFields = withForm({
           )}
           {isLoaded && (
             <Column flex={7}>
-              <form.AppField
-                name="kg"
-                validators={buildNumberValidators(loadRules.range, loadRules.unit)}
-              >
+              <form.AppField name="kg" validators={{ onChange: validateLoad }}>
                 {() => <StepperField rules={loadRules} />}
               </form.AppField>
             </Column>

@@ -15,6 +15,7 @@ import { colors, COMPACT_FONT_SCALE, spacing } from '../../../theme.ts';
 import { Poster } from '../../media/Poster.tsx';
 import { Button, Column, Row, Text } from '../../ui/index.ts';
 import { CHANGE_COLORS } from '../ChangePill.tsx';
+import { InventoryOffers } from './InventoryOffers.tsx';
 import { TargetEditor } from './TargetEditor.tsx';
 
 interface NextTargetRowProps extends NextTarget {
@@ -79,7 +80,7 @@ function VariantButton({ last, next, context }: NextTargetRowProps): ReactNode {
 }
 
 export function NextTargetRow(props: NextTargetRowProps): ReactNode {
-  const { next, context } = props;
+  const { last, next, context } = props;
   const { name } = context.catalog.getExercise(next.code);
   const isShortScreen = useIsShortScreen();
   const [isEditing, setIsEditing] = useState(false);
@@ -107,6 +108,7 @@ export function NextTargetRow(props: NextTargetRowProps): ReactNode {
         </Column>
       </Row>
       <VariantButton {...props} />
+      <InventoryOffers exercise={context.catalog.getExercise(last.code)} context={context} />
       {isEditing && (
         <TargetEditor
           prescription={next}

@@ -36,7 +36,7 @@ export function RatingPrompt({
 
   return (
     <SetCard title={exercise.name} hint={`${unratedLogs.length} to rate`}>
-      <Text>How hard was it? Fettle needs your rating to adjust your next workout.</Text>
+      <Text>How hard was it? A rating lets Fettle adjust your next workout sooner.</Text>
       <EffortPicker measure={exercise.measure} value={null} onChange={rateExercise} />
     </SetCard>
   );

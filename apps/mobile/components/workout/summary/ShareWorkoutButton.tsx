@@ -1,11 +1,11 @@
 import { formatDate } from '@fettle/domain/common';
-import { formatSessionTotals } from '@fettle/domain/workout';
+import { formatSessionTotals, type LoggedWorkout } from '@fettle/domain/workout';
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { useProfile } from '../../../hooks/useProfile.ts';
+import { useCatalog } from '../../../hooks/workout/useCatalog.ts';
 import { SessionLines } from '../../history/SessionLines.tsx';
 import { ShareCardSheet } from '../../share/ShareCardSheet.tsx';
 import { IconButton, PageTitle } from '../../ui/index.ts';
-import type { LoggedWorkout } from '../SessionRoute.tsx';
 
 interface ShareWorkoutButtonProps extends Pick<
   ComponentProps<typeof IconButton>,
@@ -19,6 +19,7 @@ export function ShareWorkoutButton({
   ...buttonProps
 }: ShareWorkoutButtonProps): ReactNode {
   const { units } = useProfile();
+  const catalog = useCatalog();
   const [isOpen, setIsOpen] = useState(false);
   const { session, setLogs } = workout;
   return (
@@ -34,7 +35,7 @@ export function ShareWorkoutButton({
           <PageTitle
             overline={formatDate(session.date, 'd MMMM yyyy')}
             title={session.name}
-            description={formatSessionTotals(session, setLogs, units)}
+            description={formatSessionTotals(session, setLogs, units, catalog)}
           />
           <SessionLines session={session} setLogs={setLogs} />
         </ShareCardSheet>

@@ -1,5 +1,5 @@
 import { formatDate } from '@fettle/domain/common';
-import { listExerciseLogs } from '@fettle/domain/workout';
+import { listExerciseLogs, type LoggedWorkout } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
 import { useCatalog } from '../../../hooks/workout/useCatalog.ts';
 import { colors } from '../../../theme.ts';
@@ -13,8 +13,8 @@ import {
   Row,
   Screen,
 } from '../../ui/index.ts';
-import type { LoggedWorkout } from '../SessionRoute.tsx';
 import { WorkoutTotals } from '../WorkoutTotals.tsx';
+import { ExerciseResults } from './ExerciseResults.tsx';
 import { NextTargets } from './NextTargets.tsx';
 import { RatingPrompt } from './RatingPrompt.tsx';
 import { RecordsCard } from './RecordsCard.tsx';
@@ -44,8 +44,9 @@ export function SummaryScreen(workout: LoggedWorkout): ReactNode {
       <RecordsCard session={session} exerciseLogs={exerciseLogs} />
       <NextTargets
         performed={exerciseLogs.filter((log) => log.sets.length > 0).map((log) => log.prescription)}
-        hint={session.intensity === 'low' ? 'Unchanged by a light day' : undefined}
+        hint={session.intensity === 'low' ? 'Light sets change nothing' : undefined}
       />
+      <ExerciseResults exerciseLogs={exerciseLogs} />
     </Screen>
   );
 }

@@ -7,9 +7,11 @@ import {
   isLighter,
   roundDownToStep,
 } from '../../training-records/index.ts';
-import { clampLoad, DEFAULT_STEP_KG, type LoadLimits } from './limits.ts';
+import { DEFAULT_STEP_KG } from './inventory.ts';
+import type { LoadLimits } from './limits.ts';
+import { roundDownToAvailable } from './rounding.ts';
 
-const START_LOAD_FRACTION = 0.6;
+export const START_LOAD_FRACTION = 0.6;
 
 interface CalibrationInput {
   weightKg: number;
@@ -46,11 +48,12 @@ export function calibrateExercise(
   limits: LoadLimits,
 ): LiftCalibration & { isUnderEmptyBar: boolean } {
   const { est1RM, startLoadKg } = calibrateLift({ weightKg, reps, stepKg: limits.stepKg });
+  const maxStartKg = est1RM * START_LOAD_FRACTION;
   const isUnderEmptyBar =
-    exercise.loadType === 'barbell' && isLighter(startLoadKg, limits.minLoadKg);
+    exercise.loadType === 'barbell' && isLighter(maxStartKg, limits.minLoadKg);
   return {
     est1RM,
-    startLoadKg: isUnderEmptyBar ? startLoadKg : clampLoad(startLoadKg, limits),
+    startLoadKg: isUnderEmptyBar ? startLoadKg : roundDownToAvailable(maxStartKg, limits),
     isUnderEmptyBar,
   };
 }

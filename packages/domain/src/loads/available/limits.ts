@@ -1,35 +1,85 @@
-import {
-  clampToRange,
-  getMassUnit,
-  type NumberRange,
-  POUND,
-  toMetricValue,
-  type UnitSystem,
-} from '../../common/index.ts';
-import { type Exercise, hasLoad, type LoadType } from '../../exercises/index.ts';
+import { type NumberRange, sortByKey, type UnitSystem } from '../../common/index.ts';
+import type { Exercise, LoadType } from '../../exercises/index.ts';
+import type { WeightInventory } from '../../profile/index.ts';
 import {
   type ExerciseSetting,
+  isLighter,
   LOAD_KG_RANGE,
-  removeFloatError,
-  roundToStep,
+  roundDownToStep,
 } from '../../training-records/index.ts';
+import { createDefaultInventory, DEFAULT_KETTLEBELL_KGS, DEFAULT_STEP_KG } from './inventory.ts';
 
-export const DEFAULT_STEP_KG = { metric: 2.5, imperial: toMetricValue(5, POUND) };
-export const BAR_KG = { metric: 20, imperial: toMetricValue(45, POUND) };
+const LIGHTEST_STACK_STEP_COUNT = 2;
 
-const MAX_STEP_KG = 25;
-const LIGHTEST_KETTLEBELL_OR_STACK_KG = 5;
-
+/** The available loads: `minLoadKg`, each further `stepKg`, and `maxLoadKg`. */
 export interface LoadLimits {
   stepKg: number;
   minLoadKg: number;
   maxLoadKg: number;
+  /** Ascending. If present, these are the only available loads. */
+  loadKgs?: readonly number[];
+  /** True for defaults, which give way to a load that the member has lifted or chosen. */
+  isAssumed?: boolean;
 }
 
-function getMinLoadKg(loadType: LoadType, stepKg: number, units: UnitSystem): number {
-  if (loadType === 'barbell') return BAR_KG[units];
-  if (loadType === 'oneDumbbell' || loadType === 'twoDumbbells') return stepKg;
-  return Math.max(stepKg, roundToStep(LIGHTEST_KETTLEBELL_OR_STACK_KG, stepKg));
+function buildSteppedLimits(stepKg: number, minLoadKg = stepKg): LoadLimits {
+  const maxLoadKg = minLoadKg + roundDownToStep(LOAD_KG_RANGE.max - minLoadKg, stepKg);
+  return { stepKg, minLoadKg, maxLoadKg };
+}
+
+function buildListedLimits(listedKgs: readonly number[], units: UnitSystem): LoadLimits {
+  return {
+    stepKg: DEFAULT_STEP_KG[units],
+    minLoadKg: Math.min(...listedKgs),
+    maxLoadKg: Math.max(...listedKgs),
+    loadKgs: sortByKey(listedKgs, (kg) => kg),
+  };
+}
+
+function getDumbbellLimits({ dumbbells, units }: WeightInventory, ownStepKg?: number): LoadLimits {
+  if (dumbbells.type === 'rack') return buildSteppedLimits(ownStepKg ?? dumbbells.stepKg);
+  if (dumbbells.type === 'adjustable') {
+    const { minKg, maxKg, stepKg } = dumbbells;
+    return { stepKg, minLoadKg: minKg, maxLoadKg: Math.max(minKg, maxKg) };
+  }
+  if (dumbbells.loadKgs.length > 0) return buildListedLimits(dumbbells.loadKgs, units);
+  return buildSteppedLimits(ownStepKg ?? DEFAULT_STEP_KG[units]);
+}
+
+/** `ownStepKg` is the exercise's own step. It does not replace listed or adjustable weights. */
+function getEquipmentLimits(
+  loadType: LoadType,
+  inventory: WeightInventory,
+  ownStepKg?: number,
+): LoadLimits {
+  const { units, barKg, smallestPlateKg, kettlebellKgs } = inventory;
+  const defaultStepKg = DEFAULT_STEP_KG[units];
+  const ownLimits = ownStepKg === undefined ? undefined : buildSteppedLimits(ownStepKg);
+  switch (loadType) {
+    case 'none':
+      return { stepKg: defaultStepKg, minLoadKg: 0, maxLoadKg: 0 };
+    case 'barbell':
+      return buildSteppedLimits(ownStepKg ?? 2 * smallestPlateKg, barKg);
+    case 'oneDumbbell':
+    case 'twoDumbbells':
+      return getDumbbellLimits(inventory, ownStepKg);
+    case 'kettlebell':
+      if (kettlebellKgs.length > 0) return buildListedLimits(kettlebellKgs, units);
+      return ownLimits ?? buildListedLimits(DEFAULT_KETTLEBELL_KGS[units], units);
+    case 'curlBar':
+    case 'cable':
+    case 'machine':
+      return (
+        ownLimits ?? buildSteppedLimits(defaultStepKg, LIGHTEST_STACK_STEP_COUNT * defaultStepKg)
+      );
+  }
+}
+
+function applyMaxLoad(limits: LoadLimits, ownMaxLoadKg: number): LoadLimits {
+  const maxLoadKg = Math.max(limits.minLoadKg, ownMaxLoadKg);
+  if (!isLighter(maxLoadKg, limits.maxLoadKg)) return limits;
+  const lighterKgs = limits.loadKgs?.filter((kg) => isLighter(kg, maxLoadKg));
+  return { ...limits, maxLoadKg, loadKgs: lighterKgs && [...lighterKgs, maxLoadKg] };
 }
 
 export function findSetting(
@@ -39,37 +89,27 @@ export function findSetting(
   return settings.find((setting) => setting.id === exerciseCode);
 }
 
+function isOutsideInventory({ loadType }: Exercise): boolean {
+  return loadType === 'cable' || loadType === 'machine' || loadType === 'curlBar';
+}
+
+/** Without `inventory`, the limits are those of a full gym in `units`. */
 export function getLoadLimits(
   exercise: Exercise,
   settings: readonly ExerciseSetting[],
   units: UnitSystem,
+  inventory?: WeightInventory,
 ): LoadLimits {
   const setting = findSetting(settings, exercise.code);
-  const stepKg = setting?.stepKg ?? DEFAULT_STEP_KG[units];
-  if (!hasLoad(exercise)) return { stepKg, minLoadKg: 0, maxLoadKg: 0 };
-
-  const minLoadKg = getMinLoadKg(exercise.loadType, stepKg, units);
-  const maxLoadKg = Math.max(minLoadKg, setting?.maxLoadKg ?? LOAD_KG_RANGE.max);
-  return { stepKg, minLoadKg, maxLoadKg };
-}
-
-/** Returns the steps that the user can set for an exercise. */
-export function getStepRange(units: UnitSystem): NumberRange {
-  return { min: DEFAULT_STEP_KG[units], max: MAX_STEP_KG };
+  const ownStepKg = setting?.stepKg ?? undefined;
+  const weights = inventory ?? createDefaultInventory(units);
+  const limits = getEquipmentLimits(exercise.loadType, weights, ownStepKg);
+  const isAssumed = ownStepKg === undefined && (!inventory || isOutsideInventory(exercise));
+  return { ...applyMaxLoad(limits, setting?.maxLoadKg ?? Infinity), isAssumed };
 }
 
 export function getTargetRange({ minLoadKg, maxLoadKg }: LoadLimits): NumberRange {
   return { min: minLoadKg, max: maxLoadKg };
-}
-
-export function clampLoad(loadKg: number, limits: LoadLimits): number {
-  return clampToRange(loadKg, getTargetRange(limits));
-}
-
-/** Rounds a load from the other unit system to the nearest step: 60 kg becomes 130 lb. */
-export function alignLoadToUnits(loadKg: number, stepKg: number, units: UnitSystem): number {
-  const hundredths = removeFloatError((loadKg / getMassUnit(units).metricFactor) * 100);
-  return Number.isInteger(hundredths) ? loadKg : roundToStep(loadKg, stepKg);
 }
 
 /** Returns 2 for a pair of dumbbells, whose load is per hand, and otherwise 1. */

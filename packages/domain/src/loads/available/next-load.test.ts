@@ -43,10 +43,33 @@ describe('increase', () => {
     expect(computeNextLoad(buildPerformance({ targetKg: 50, kg: 60 })).loadKg).toBe(62.5);
   });
 
-  test('rises from the lightest of unequal loads', () => {
-    const performance = buildPerformance({ sets: [{ kg: 70 }, { kg: 65 }, { kg: 75 }] });
+  test.each([
+    [55, [50, 55, 60], 57.5],
+    [100, [110, 110, 110, 95], 112.5],
+    [20, [20, 80, 80], 82.5],
+    [60, [60, 60, 70, 70], 62.5],
+  ])(
+    'rises from the median: a target of %d kg lifted as %j gives %d kg',
+    (targetKg, kgs, expected) => {
+      const sets = kgs.map((kg) => ({ kg }));
 
-    expect(computeNextLoad(performance).loadKg).toBe(67.5);
+      expect(
+        computeNextLoad(buildPerformance({ targetKg, targetSets: sets.length, sets })).loadKg,
+      ).toBe(expected);
+    },
+  );
+
+  test('counts a heavier set with fewer reps as its Epley equivalent', () => {
+    expect(computeNextLoad(buildPerformance({ kg: 76, reps: 5 }))).toMatchObject({
+      baseKg: 70,
+      loadKg: 72.5,
+    });
+  });
+
+  test('applies the rating of the last set to the unrated ones', () => {
+    const performance = buildPerformance({ sets: [{ rpe: null }, { rpe: null }, {}] });
+
+    expect(computeNextLoad(performance).loadKg).toBe(62.5);
   });
 
   test('rises by at least the step of a machine stack', () => {
@@ -77,7 +100,7 @@ describe('decrease', () => {
     expect(computeNextLoad(performance)).toMatchObject({ loadKg, reason: 'missedTarget' });
   });
 
-  test('treats easy sets under the target load as a miss', () => {
+  test('follows easy sets under the target load', () => {
     const performance = buildPerformance({ targetKg: 100, kg: 95, rpe: 7, isLowerBody: true });
 
     expect(computeNextLoad(performance).loadKg).toBe(95);
@@ -112,12 +135,22 @@ describe('hold', () => {
   test.each<[string, PerformanceOptions]>([
     ['lowIntensity', { intensity: 'low', reps: 3 }],
     ['noSets', { sets: [] }],
-    ['fewerSets', { sets: [{ kg: 70 }, { kg: 70 }] }],
+    ['fewerSets', { sets: [{}, {}] }],
     ['highEffort', { sets: [{}, {}, { rpe: 9 }] }],
-    ['unrated', { sets: [{}, { rpe: null }, {}] }],
+    ['unrated', { sets: [{}, {}, { rpe: null }] }],
     ['belowTargetReps', { targetReps: 15, minReps: 10, reps: 12 }],
   ])('keeps the target for the reason %s', (reason, options) => {
     expect(computeNextLoad(buildPerformance(options))).toMatchObject({ loadKg: 60, reason });
+  });
+
+  test('holds at the lifted load after two of three sets', () => {
+    const performance = buildPerformance({ targetKg: 20, sets: [{ kg: 100 }, { kg: 100 }] });
+
+    expect(computeNextLoad(performance).loadKg).toBe(100);
+  });
+
+  test('rounds a held Epley equivalent down to an available load', () => {
+    expect(computeNextLoad(buildPerformance({ kg: 75, reps: 5, rpe: 9 })).loadKg).toBe(67.5);
   });
 
   test('holds at a heavier load that was lifted at RPE 9', () => {
@@ -136,6 +169,12 @@ describe('pounds', () => {
     const { loadKg } = computeNextLoad(buildPerformance({ ...inPounds, ...options }));
 
     expect(loadKg).toBeCloseTo(toMetricValue(expectedLb, POUND), 8);
+  });
+
+  test('accepts 154.3 lb for a target of 70 kg', () => {
+    const performance = buildPerformance({ targetKg: 70, kg: toMetricValue(154.3, POUND) });
+
+    expect(computeNextLoad(performance).reason).toBe('completed');
   });
 
   test('does not treat floating-point error in the logged load as a miss', () => {

@@ -1,32 +1,36 @@
-import { reduceLoad, removeFloatError, roundToStep } from '../../training-records/index.ts';
+import { isSameLoad } from '../../training-records/index.ts';
 import { evaluatePerformance, type Outcome, type Performance } from '../next-target/outcome.ts';
-import { clampLoad, DEFAULT_STEP_KG, type LoadLimits } from './limits.ts';
+import { DEFAULT_STEP_KG } from './inventory.ts';
+import type { LoadLimits } from './limits.ts';
+import { clampLoad, raiseLoad, reduceLoad, roundDownToAvailable } from './rounding.ts';
 
 const UPPER_BODY_INCREMENT_KG = 2.5;
 const LOWER_BODY_INCREMENT_KG = 5;
-const MISSED_TARGET_FACTOR = 0.95;
+export const MISSED_TARGET_FACTOR = 0.95;
 
 export interface NextLoadInput extends Performance, Partial<LoadLimits> {}
 
 export interface NextLoad extends Outcome {
   loadKg: number;
-}
-
-/** Returns a whole number of steps, so a 5 lb step gives increments of 5 and 10 lb. */
-function getIncrementKg(isLowerBody: boolean, stepKg: number): number {
-  const incrementKg = isLowerBody ? LOWER_BODY_INCREMENT_KG : UPPER_BODY_INCREMENT_KG;
-  return Math.max(stepKg, roundToStep(incrementKg, stepKg));
+  /** `baseKg`, rounded down to an available load if it is an Epley equivalent. */
+  heldKg: number;
 }
 
 export function computeNextLoad(input: NextLoadInput): NextLoad {
-  const { stepKg = DEFAULT_STEP_KG.metric, minLoadKg = 0, maxLoadKg = Infinity } = input;
-  const { reason, baseKg } = evaluatePerformance(input);
-  let loadKg = baseKg;
+  const { stepKg = DEFAULT_STEP_KG.metric, minLoadKg = 0, maxLoadKg = Infinity, loadKgs } = input;
+  const limits = { stepKg, minLoadKg, maxLoadKg, loadKgs };
+  const outcome = evaluatePerformance(input);
+  const { reason, baseKg } = outcome;
+  const isRealLoad =
+    baseKg === input.targetKg || input.sets.some((set) => isSameLoad(set.kg, baseKg));
+  const heldKg = isRealLoad ? baseKg : roundDownToAvailable(baseKg, limits);
+
+  let loadKg = clampLoad(heldKg, limits);
   if (reason === 'completed') {
-    loadKg = removeFloatError(baseKg + getIncrementKg(input.isLowerBody, stepKg));
+    const incrementKg = input.isLowerBody ? LOWER_BODY_INCREMENT_KG : UPPER_BODY_INCREMENT_KG;
+    loadKg = raiseLoad(baseKg, incrementKg, limits);
   } else if (reason === 'missedTarget') {
-    const liftedKgs = input.sets.slice(0, input.targetSets).map((set) => set.kg);
-    loadKg = Math.min(reduceLoad(baseKg, MISSED_TARGET_FACTOR, stepKg), Math.max(...liftedKgs));
+    loadKg = Math.min(loadKg, reduceLoad(input.targetKg, MISSED_TARGET_FACTOR, limits));
   }
-  return { loadKg: clampLoad(loadKg, { stepKg, minLoadKg, maxLoadKg }), reason, baseKg };
+  return { ...outcome, loadKg, heldKg };
 }

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { buildInventory } from '../../../../../test/support/load-context.ts';
 import { POUND, toDisplayValue, toMetricValue } from '../../common/index.ts';
 import { computeBarLoading } from './plates.ts';
 
@@ -23,4 +24,14 @@ test('has no loading for a load under the empty bar', () => {
 
 test('has no loading for text that is not a number', () => {
   expect(computeBarLoading(Number.NaN, 'metric')).toBeNull();
+});
+
+test.each([
+  [{ barKg: 15 }, 55, [20]],
+  [{ smallestPlateKg: 2.5 }, 22.5, null],
+  [{ smallestPlateKg: 0.5 }, 23, [0.5, 0.5, 0.5]],
+])('with the inventory %j, loads %d kg with %j', (overrides, loadKg, expected) => {
+  expect(computeBarLoading(loadKg, 'metric', buildInventory(overrides))?.plateKgs).toEqual(
+    expected,
+  );
 });

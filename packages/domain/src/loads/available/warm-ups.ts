@@ -1,10 +1,6 @@
-import {
-  isLighter,
-  roundToStep,
-  type SessionExercise,
-  type SetTarget,
-} from '../../training-records/index.ts';
-import { clampLoad, type LoadLimits } from './limits.ts';
+import { isLighter, type SessionExercise, type SetTarget } from '../../training-records/index.ts';
+import type { LoadLimits } from './limits.ts';
+import { roundToAvailable } from './rounding.ts';
 
 /** A working load from this weight gets the longer ramp. */
 const HEAVY_LOAD_KG = 50;
@@ -24,7 +20,7 @@ export function suggestWarmUps(
   const ramp = workingKg >= HEAVY_LOAD_KG ? HEAVY_RAMP : LIGHT_RAMP;
   const warmUps: SetTarget[] = [];
   for (const { fraction, reps } of ramp) {
-    const kg = clampLoad(roundToStep(workingKg * fraction, limits.stepKg), limits);
+    const kg = roundToAvailable(workingKg * fraction, limits, workingKg);
     const previousKg = warmUps.at(-1)?.kg ?? 0;
     if (isLighter(previousKg, kg) && isLighter(kg, workingKg)) warmUps.push({ kg, reps });
   }

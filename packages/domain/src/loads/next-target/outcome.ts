@@ -1,7 +1,10 @@
 import type { Exercise } from '../../exercises/index.ts';
 import {
+  convertLoadKg,
+  getLowerMedian,
   type Intensity,
   isLighter,
+  isSameLoad,
   type PlannedExercise,
   type SetLog,
 } from '../../training-records/index.ts';
@@ -14,10 +17,11 @@ export type ProgressionReason =
   | 'lowIntensity'
   | 'noSets'
   | 'missedTarget'
+  | 'belowTargetLoad'
   | 'fewerSets'
   | 'highEffort'
-  | 'unrated'
   | 'belowTargetReps'
+  | 'unrated'
   | 'completed';
 
 export interface Performance {
@@ -30,12 +34,16 @@ export interface Performance {
   sets: readonly SetValues[];
   /** Defaults to `targetReps`. */
   minReps?: number;
+  /** True when only a missing rating kept the previous workout from earning the increase. */
+  followsUnrated?: boolean;
 }
 
 export interface Outcome {
   reason: ProgressionReason;
-  /** The load from which the next one rises or falls. */
+  /** The median load of `countedSets`, from which the next one rises or falls. */
   baseKg: number;
+  /** The planned sets, with Epley equivalents and with the last rating for the unrated ones. */
+  countedSets: SetValues[];
 }
 
 /** Stretches do not progress, and conditioning takes its length from the session's spare time. */
@@ -43,23 +51,47 @@ export function isProgressive(exercise: Exercise, role: PlannedExercise['role'])
   return role !== 'conditioning' && exercise.pattern !== 'mobility';
 }
 
-function classifySets(sets: readonly SetValues[], input: Performance): ProgressionReason {
-  const { targetSets, targetReps, targetKg, minReps = targetReps } = input;
-  if (input.intensity === 'low') return 'lowIntensity';
-  if (sets.length === 0) return 'noSets';
-  if (sets.some(({ reps, kg }) => reps < minReps || isLighter(kg, targetKg))) return 'missedTarget';
+/** Returns 0 if none of `sets` is rated. */
+export function getMaxRpe(sets: readonly SetValues[]): number {
+  return Math.max(0, ...sets.map((set) => set.rpe ?? 0));
+}
+
+export function getMinReps(sets: readonly SetValues[]): number {
+  return Math.min(...sets.map((set) => set.reps));
+}
+
+function listCountedSets({ sets, targetSets, targetKg, targetReps }: Performance): SetValues[] {
+  const plannedSets = sets.slice(0, targetSets);
+  const lastRpe = plannedSets.at(-1)?.rpe ?? null;
+  return plannedSets.map(({ kg, reps, rpe }) => {
+    const hasEquivalent = isLighter(targetKg, kg) && reps > 0 && reps < targetReps;
+    return hasEquivalent
+      ? { kg: convertLoadKg(kg, reps, targetReps), reps: targetReps, rpe: rpe ?? lastRpe }
+      : { kg: isSameLoad(kg, targetKg) ? targetKg : kg, reps, rpe: rpe ?? lastRpe };
+  });
+}
+
+function classifySets(
+  sets: readonly SetValues[],
+  baseKg: number,
+  performance: Performance,
+): ProgressionReason {
+  const { targetSets, targetReps, targetKg, minReps = targetReps, followsUnrated } = performance;
+  if (getMinReps(sets) < minReps) return 'missedTarget';
+  if (isLighter(baseKg, targetKg)) return 'belowTargetLoad';
   if (sets.length < targetSets) return 'fewerSets';
-  if (sets.some(({ rpe }) => rpe !== null && rpe > MAX_RPE_FOR_INCREASE)) return 'highEffort';
-  if (sets.some(({ rpe }) => rpe === null)) return 'unrated';
-  if (sets.some(({ reps }) => reps < targetReps)) return 'belowTargetReps';
+  if (getMaxRpe(sets) > MAX_RPE_FOR_INCREASE) return 'highEffort';
+  if (getMinReps(sets) < targetReps) return 'belowTargetReps';
+  if (sets.some(({ rpe }) => rpe === null) && !followsUnrated) return 'unrated';
   return 'completed';
 }
 
 export function evaluatePerformance(performance: Performance): Outcome {
-  const sets = performance.sets.slice(0, performance.targetSets);
-  const reason = classifySets(sets, performance);
-  if (reason === 'lowIntensity' || reason === 'noSets' || reason === 'fewerSets') {
-    return { reason, baseKg: performance.targetKg };
-  }
-  return { reason, baseKg: Math.max(performance.targetKg, Math.min(...sets.map((set) => set.kg))) };
+  const unchanged = { baseKg: performance.targetKg, countedSets: [] };
+  if (performance.intensity === 'low') return { ...unchanged, reason: 'lowIntensity' };
+  const countedSets = listCountedSets(performance);
+  if (countedSets.length === 0) return { ...unchanged, reason: 'noSets' };
+
+  const baseKg = getLowerMedian(countedSets.map((set) => set.kg));
+  return { reason: classifySets(countedSets, baseKg, performance), baseKg, countedSets };
 }

@@ -1,58 +1,45 @@
 import type { Exercise } from '../../exercises/index.ts';
-import { formatReps, isLighter } from '../../training-records/index.ts';
-import {
-  MAX_RPE_FOR_INCREASE,
-  type Outcome,
-  type Performance,
-  type ProgressionReason,
-} from './outcome.ts';
+import { formatReps, isSameLoad } from '../../training-records/index.ts';
+import { getMaxRpe, MAX_RPE_FOR_INCREASE, type Outcome, type Performance } from './outcome.ts';
 
-function describeMiss(exercise: Exercise, input: Performance): string {
-  const { sets, targetKg, minReps = input.targetReps } = input;
-  const shortSet = sets.find((set) => set.reps < minReps);
-  if (shortSet) {
-    const shortfall = formatReps(exercise, minReps - shortSet.reps);
-    return `Missed ${shortfall} on set ${sets.indexOf(shortSet) + 1}`;
-  }
-  const lightSetNo = sets.findIndex((set) => isLighter(set.kg, targetKg)) + 1;
-  return `Set ${lightSetNo} was lighter than the target`;
+function describeMiss({ countedSets }: Outcome, exercise: Exercise, minReps: number): string {
+  const setIndex = countedSets.findIndex((set) => set.reps < minReps);
+  const shortfall = formatReps(exercise, minReps - (countedSets[setIndex]?.reps ?? 0));
+  return `Missed ${shortfall} on set ${setIndex + 1}`;
 }
 
-function describeOutcome(
-  reason: ProgressionReason,
+function describeSuccess({ countedSets, baseKg }: Outcome): string {
+  if (countedSets.some((set) => set.rpe === null)) return 'Every rep done, two workouts in a row';
+  const success = `Every set at effort ${MAX_RPE_FOR_INCREASE} or below`;
+  const hasOneLoad = countedSets.every((set) => isSameLoad(set.kg, baseKg));
+  return hasOneLoad ? success : `${success}, counting from your middle load`;
+}
+
+/** Returns the sentence that explains why `performance` had `outcome`. */
+export function describeProgression(
+  outcome: Outcome,
   exercise: Exercise,
-  input: Performance,
+  performance: Performance,
 ): string {
-  switch (reason) {
+  const { targetSets, targetReps, minReps = targetReps } = performance;
+  switch (outcome.reason) {
     case 'lowIntensity':
       return 'A light session changes nothing';
     case 'noSets':
       return 'No sets were logged';
     case 'missedTarget':
-      return describeMiss(exercise, input);
+      return describeMiss(outcome, exercise, minReps);
+    case 'belowTargetLoad':
+      return 'Follows what you lifted, which was under the target';
     case 'fewerSets':
-      return `${input.sets.length} of ${input.targetSets} sets done`;
+      return `${outcome.countedSets.length} of ${targetSets} sets done`;
     case 'highEffort':
-      return `Effort reached ${Math.max(...input.sets.map((set) => set.rpe ?? 0))}`;
+      return `Effort reached ${getMaxRpe(outcome.countedSets)}`;
+    case 'belowTargetReps':
+      return `Goes up once every set reaches ${formatReps(exercise, targetReps)}`;
     case 'unrated':
       return 'Effort wasn’t rated';
-    case 'belowTargetReps':
-      return `Goes up once every set reaches ${formatReps(exercise, input.targetReps)}`;
     case 'completed':
-      return `Every set at effort ${MAX_RPE_FOR_INCREASE} or below`;
+      return describeSuccess(outcome);
   }
-}
-
-/** Returns the sentence that explains why `input` led to `nextLoad`. */
-export function describeProgression(
-  nextLoad: Outcome & { loadKg: number },
-  exercise: Exercise,
-  input: Performance,
-): string {
-  const { reason, loadKg, baseKg } = nextLoad;
-  const outcome = describeOutcome(reason, exercise, input);
-  if (reason === 'missedTarget' || reason === 'fewerSets') return outcome;
-
-  const hasHeavierSet = input.sets.some((set) => isLighter(Math.max(loadKg, baseKg), set.kg));
-  return hasHeavierSet ? `${outcome}, counting from your lightest set` : outcome;
 }

@@ -2,6 +2,7 @@ import { type Exercise, EXERCISES, hasLoad } from '../../exercises/index.ts';
 import { isExerciseAllowed, type Member } from '../../planning/index.ts';
 import { fillSlots } from '../../planning/selection.ts';
 import type { Slot } from '../../planning/slots.ts';
+import { findExerciseRestriction } from '../../screening/index.ts';
 
 const KEY_SLOTS: Slot[] = ['squat', 'chestPress', 'deadlift', 'row', 'overheadPress', 'hinge'];
 
@@ -11,5 +12,10 @@ export function listKeyLifts(member: Member): Exercise[] {
 }
 
 export function listCalibratableLifts(member: Member): Exercise[] {
-  return EXERCISES.filter((exercise) => hasLoad(exercise) && isExerciseAllowed(exercise, member));
+  return EXERCISES.filter(
+    (exercise) =>
+      hasLoad(exercise) &&
+      isExerciseAllowed(exercise, member) &&
+      findExerciseRestriction(member.limits, exercise) === null,
+  );
 }

@@ -39,7 +39,7 @@ export function listNextTargets(
 
 /** True when the last counted session of its planned exercise used the variant of `performed`. */
 export function isLatestVariant(performed: SessionExercise, context: LoadContext): boolean {
-  const entry = findLastVariantEntry(context.history, performed.planned.code);
+  const entry = findLastVariantEntry(context.history, performed.planned.code, context.today);
   return entry?.prescription.code === performed.code;
 }
 
@@ -57,10 +57,5 @@ export function findEasierOffer(exercise: Exercise, context: LoadContext): Exerc
 
 /** True when the member's override of `code` is newer than its last session and its calibration. */
 export function hasActiveOverride(code: string, context: LoadContext): boolean {
-  const exercise = context.catalog.getExercise(code);
-  const { override, progression, calibration } = buildExerciseState(exercise, context);
-  if (!override) return false;
-  return (
-    override.at > (progression?.session.startedAt ?? '') && override.at >= (calibration?.at ?? '')
-  );
+  return buildExerciseState(context.catalog.getExercise(code), context).override !== undefined;
 }

@@ -4,12 +4,20 @@ import {
   buildExerciseSetting,
   buildPerformance,
   prescribeLift,
+  repeatSet,
 } from '../../../../../test/support/load-context.ts';
 import { buildWorkoutInProgress } from '../../../../../test/support/records/workout.ts';
+import { EXERCISES } from '../../exercises/index.ts';
 import { formatLoad } from '../../training-records/index.ts';
+import { RELATED_LIFT_GROUPS } from './related-lifts.ts';
 
 const SQUAT = { code: 'backSquat', targetKg: 60 };
-const CURL = { code: 'dumbbellCurl', targetReps: 15, targetKg: 10 };
+const CURL = {
+  code: 'dumbbellCurl',
+  targetReps: 15,
+  targetKg: 10,
+  repRange: { minReps: 10, expectedReps: 10 },
+};
 
 describe('source of the load', () => {
   test.each([
@@ -49,6 +57,10 @@ describe('source of the load', () => {
   test.each([
     ['light', buildPerformance({ targetKg: 50 }, { date: '2027-01-06', intensity: 'low' })],
     ['skipped', buildPerformance({ targetKg: 50 }, { date: '2027-01-06', sets: [] })],
+    [
+      'extra-set',
+      buildPerformance({ targetKg: 50 }, { date: '2027-01-06', sets: [{ kind: 'extra' }] }),
+    ],
     ['unfinished', buildWorkoutInProgress({ sets: [{ reps: 1 }] })],
   ])('ignores a later %s session', (_kind, laterWorkout) => {
     const workouts = [buildPerformance(SQUAT), laterWorkout];
@@ -69,7 +81,7 @@ describe('progression', () => {
     const workout = buildPerformance(SQUAT, { sets: [{ kg: 60 }, { kg: 70 }, { kg: 80 }] });
 
     expect(prescribeLift(SQUAT, { workouts: [workout] }).reason).toBe(
-      'Every set at effort 8 or below, counting from your lightest set',
+      'Every set at effort 8 or below, counting from your middle load',
     );
   });
 
@@ -148,14 +160,14 @@ describe('progression', () => {
       member: { units: 'imperial' },
     });
 
-    expect(formatLoad(targetKg, 'imperial')).toBe('140 lb');
+    expect(formatLoad(targetKg, 'imperial')).toBe('145 lb');
   });
 
   test.each([
     [[{}, {}, {}], 'Every set at effort 8 or below'],
     [[{}, {}, { rpe: 9 }], 'Effort reached 9'],
     [[{}, {}, { reps: 6 }], 'Missed 2 reps on set 3'],
-    [[{}, { kg: 55 }, {}], 'Set 2 was lighter than the target'],
+    [repeatSet({ kg: 55 }), 'Follows what you lifted, which was under the target'],
     [[{}, {}], '2 of 3 sets done'],
     [[{}, {}, { rpe: null }], 'Effort wasn’t rated'],
   ])('explains the sets %j as "%s"', (sets, expected) => {
@@ -165,10 +177,53 @@ describe('progression', () => {
   });
 });
 
+describe('first load', () => {
+  const workouts = [buildPerformance({ code: 'benchPress', targetKg: 80, targetReps: 5 })];
+
+  test('is 60% of a conservative maximum from a related lift, which it names', () => {
+    expect(prescribeLift({ code: 'inclineBenchPress' }, { workouts })).toMatchObject({
+      targetKg: 42.5,
+      reason: 'A careful start, estimated from your bench presses',
+    });
+  });
+
+  test('follows the calibration of a related lift', () => {
+    expect(
+      prescribeLift({ code: 'deadlift' }, { calibrations: [buildCalibration()] }).targetKg,
+    ).toBe(65);
+  });
+
+  test.each(['machineChestPress', 'smithBenchPress', 'cableChestPress'])(
+    'of %s is not estimated',
+    (code) => {
+      expect(prescribeLift({ code }, { workouts }).targetKg).toBe(5);
+    },
+  );
+
+  test('has a ratio for exactly the free-weight lifts', () => {
+    const lifts = EXERCISES.filter(
+      ({ loadType }) => !['none', 'cable', 'machine'].includes(loadType),
+    );
+
+    expect(RELATED_LIFT_GROUPS.flatMap(Object.keys).sort()).toEqual(
+      lifts.map(({ code }) => code).sort(),
+    );
+  });
+});
+
 describe('time without an exercise', () => {
+  test('suggests a calibration after a year', () => {
+    const workouts = [buildPerformance(SQUAT, { date: '2025-01-07' })];
+
+    expect(prescribeLift(SQUAT, { workouts }).reason).toContain('calibration');
+  });
+
   test.each([
     ['2026-12-11', 100],
     ['2026-12-10', 90],
+    ['2026-10-15', 85],
+    ['2026-07-09', 75],
+    ['2026-01-08', 60],
   ])('after a session on %s whose next load is 100 kg, prescribes %d kg', (date, expected) => {
     const workout = buildPerformance({ targetKg: 95 }, { date });
 

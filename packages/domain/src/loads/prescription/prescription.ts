@@ -1,26 +1,52 @@
-import { type Exercise, hasLoad } from '../../exercises/index.ts';
-import { applyCheckInsToEquipment, isExerciseSuitable } from '../../planning/index.ts';
+import type { Exercise } from '../../exercises/index.ts';
 import {
+  applyCheckInsToEquipment,
+  isExerciseSuitable,
+  planExercise,
+} from '../../planning/index.ts';
+import { findCeilingReason } from '../../screening/index.ts';
+import {
+  getClockHorizon,
   type Intensity,
+  MAX_REASON_LENGTH,
   type PlannedExercise,
-  roundDownToStep,
   type SessionExercise,
 } from '../../training-records/index.ts';
-import { clampLoad, countWeights, getLoadLimits } from '../available/limits.ts';
+import { countWeights } from '../available/limits.ts';
+import { roundDownToAvailable } from '../available/rounding.ts';
 import { isProgressive } from '../next-target/outcome.ts';
-import type { LoadContext } from './context.ts';
+import { getExerciseLimits, type LoadContext } from './context.ts';
 import { buildExerciseState } from './exercise-state.ts';
-import { getStartReps } from './progression.ts';
-import { computeTarget, reduceTarget } from './targets.ts';
+import { getFirstSource } from './first-load.ts';
+import { findTargetSource } from './target-source.ts';
+import type { TargetSource } from './target.ts';
+import { adaptTarget, reduceTarget } from './targets.ts';
 import { selectVariant, type VariantSelection } from './variants.ts';
 
 const LOW_INTENSITY_SET_COUNT = 2;
 const LOW_INTENSITY_FACTOR = 0.8;
 
-function describeFirstTarget(planned: PlannedExercise, exercise: Exercise): string {
-  if (!isProgressive(exercise, planned.role)) return 'Fitted to your goal and session length';
-  if (!hasLoad(exercise)) return 'Your first session sets the baseline';
-  return 'Pick a load you can lift well in every set. It becomes your baseline';
+function getTargetSource(
+  selection: VariantSelection,
+  plannedReps: number,
+  context: LoadContext,
+): TargetSource {
+  const ownSource = findTargetSource(selection, plannedReps);
+  if (ownSource) return ownSource;
+
+  const { exercise, limits, startLoadKg } = selection;
+  const source = getFirstSource(selection, plannedReps, getClockHorizon(context.today), context);
+  if (startLoadKg === undefined) return source;
+  const kg = roundDownToAvailable(startLoadKg / countWeights(exercise), limits);
+  return { ...source, target: { ...source.target, kg }, layoffStartDate: null, hash: null };
+}
+
+/** Appends `ceilingReason` to `reason`, or replaces it if both do not fit. */
+function joinReasons(reason: string, ceilingReason: string | null): string {
+  if (ceilingReason === null) return reason;
+  const cause = ceilingReason.replace(/\.$/, '');
+  const joined = `${reason}. ${cause}`;
+  return joined.length <= MAX_REASON_LENGTH ? joined : cause;
 }
 
 function prescribeExercise(
@@ -28,21 +54,35 @@ function prescribeExercise(
   selection: VariantSelection,
   context: LoadContext,
 ): SessionExercise {
-  const { exercise, limits, reason, startLoadKg = 0 } = selection;
-  const startKg = roundDownToStep(startLoadKg / countWeights(exercise), limits.stepKg);
-  const startReps = getStartReps(exercise, planned, context);
-  const target = isProgressive(exercise, planned.role)
-    ? computeTarget(selection, startReps, context)
-    : undefined;
-  return {
+  const { exercise, limits, progression, futureTimes } = selection;
+  const unchanged = {
     ...planned,
-    code: exercise.code,
-    targetKg: target?.kg ?? clampLoad(startKg, limits),
-    targetReps: target?.reps ?? startReps,
+    targetKg: limits.minLoadKg,
     planned: { code: planned.code, targetReps: planned.targetReps },
-    previous: target?.previous ?? null,
-    reason: reason ?? target?.reason ?? describeFirstTarget(planned, exercise),
+    previous: null,
+    reason: 'Fitted to your goal and session length',
     isSkipped: false,
+  };
+  if (!isProgressive(exercise, planned.role)) return unchanged;
+
+  const { member, today } = context;
+  const { targetReps: plannedReps } =
+    exercise.code === planned.code ? planned : planExercise(exercise, planned, member);
+  const ceilingReason = findCeilingReason(member.limits, exercise);
+  const hasEffortCeiling = ceilingReason !== null;
+  const source = getTargetSource(selection, plannedReps, context);
+  const conditions = { date: today, plannedReps, hasEffortCeiling };
+  const target = adaptTarget(selection, source, conditions, context);
+  return {
+    ...unchanged,
+    code: exercise.code,
+    targetKg: target.kg,
+    targetReps: target.reps,
+    repRange: target.repRange,
+    hasEffortCeiling,
+    derivation: { state: target.state, sourceHash: source.hash, futureTimes },
+    previous: progression?.previous ?? null,
+    reason: joinReasons(selection.reason ?? target.reason, ceilingReason),
   };
 }
 
@@ -63,9 +103,9 @@ export function applyIntensity(
     !isProgressive(exercise, prescription.role) || !context.catalog.hasExercise(exercise.code);
   if (isTargetFixed) return { ...prescription, targetSets };
 
-  const limits = getLoadLimits(exercise, context.settings, context.member.units);
-  const usual = { kg: prescription.targetKg, reps: prescription.targetReps };
-  const { kg, reps } = reduceTarget(exercise, usual, LOW_INTENSITY_FACTOR, limits);
+  const limits = getExerciseLimits(exercise, context);
+  const fullTarget = { kg: prescription.targetKg, reps: prescription.targetReps };
+  const { kg, reps } = reduceTarget(exercise, fullTarget, LOW_INTENSITY_FACTOR, limits);
   return {
     ...prescription,
     targetSets,

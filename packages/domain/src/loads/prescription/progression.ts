@@ -1,90 +1,121 @@
 import { type ExerciseEntry, listWorkingSets } from '../../exercise-history/index.ts';
-import type { Exercise } from '../../exercises/index.ts';
-import { planExercise } from '../../planning/index.ts';
-import {
-  isLighter,
-  type PlannedExercise,
-  type SessionExercise,
-  type SetTarget,
-} from '../../training-records/index.ts';
+import { type Exercise, hasLoad } from '../../exercises/index.ts';
+import { estimateOneRepMaxKg, isLighter, type SetTarget } from '../../training-records/index.ts';
 import { countWeights, type LoadLimits } from '../available/limits.ts';
 import { computeNextLoad, type NextLoadInput } from '../available/next-load.ts';
-import { computeNextReps } from '../next-target/next-reps.ts';
+import { roundDownToAvailable } from '../available/rounding.ts';
+import { getMinReps } from '../next-target/outcome.ts';
 import { describeProgression } from '../next-target/reasons.ts';
-import type { LoadContext } from './context.ts';
+import {
+  isEasyEnoughToProgress,
+  isEffortLimited,
+  isOverEffortLimit,
+  progressLimitedTarget,
+} from './effort-limit.ts';
+import { type Attempt, getRepLimits, progressTarget } from './load-progression.ts';
+import { hashValues, type Target, type TargetSource } from './target.ts';
 
-const ISOLATION_MIN_REPS = 10;
-const MAX_LOADED_REPS = 20;
+/** An entry, with the target against which its sets are judged. */
+export interface PerformedTarget {
+  entry: ExerciseEntry;
+  target: Target;
+}
 
-export interface Progression extends SetTarget {
-  session: ExerciseEntry['session'];
+export interface Progression extends TargetSource {
+  entry: ExerciseEntry;
   previous: SetTarget;
-  reason: string;
   /** True after a success with neither load nor reps left to add. */
   hasReachedCap: boolean;
   /** True after a miss with neither load nor reps left to remove. */
   hasMissedMinimum: boolean;
 }
 
-/** Returns the first rep target of `exercise`, which is the planned exercise or replaces it. */
-export function getStartReps(
-  exercise: Exercise,
-  planned: PlannedExercise,
-  context: LoadContext,
-): number {
-  if (exercise.code === planned.code) return planned.targetReps;
-  return planExercise(exercise, planned, context.member).targetReps;
+export function hashPerformance({ entry, target }: PerformedTarget): number {
+  const { missedKgs, repsAfterMiss, followsUnrated } = target.state;
+  return hashValues([
+    entry.session.date,
+    target.kg,
+    target.reps,
+    target.repRange?.minReps ?? null,
+    repsAfterMiss,
+    ...missedKgs,
+    followsUnrated,
+    ...listWorkingSets(entry).flatMap(({ kg, reps, rpe }) => [kg, reps, rpe]),
+  ]);
 }
 
-function toPlannedExercise(prescription: SessionExercise): PlannedExercise {
-  const { planned, role, targetSets, restSeconds } = prescription;
-  return { ...planned, role, targetSets, restSeconds };
-}
-
-/** Returns the targets that follow from the working sets of `entry`. */
-export function computeProgression(
+function buildNextLoadInput(
   exercise: Exercise,
-  entry: ExerciseEntry,
+  { entry, target }: PerformedTarget,
   limits: LoadLimits,
-  context: LoadContext,
-): Progression {
-  const { targetSets, targetReps, targetKg } = entry.prescription;
+): NextLoadInput {
   const sets = listWorkingSets(entry);
-  const isIsolation = exercise.pattern === 'isolation';
-  const input: NextLoadInput = {
+  // A target that the member's weights cannot make is met by the next lighter load.
+  const availableKg = limits.isAssumed ? limits.maxLoadKg : roundDownToAvailable(target.kg, limits);
+  return {
     ...limits,
-    targetSets,
-    targetReps,
-    targetKg,
-    sets,
+    targetSets: entry.prescription.targetSets,
+    targetReps: target.reps,
+    targetKg: Math.min(target.kg, availableKg),
+    minReps: target.repRange?.minReps,
+    sets: hasLoad(exercise) ? sets : sets.map((set) => ({ ...set, kg: 0 })),
     intensity: entry.session.intensity,
     // The upper-body increment in each hand adds up to the lower-body increment.
     isLowerBody: exercise.isLowerBody && countWeights(exercise) === 1,
-    minReps: isIsolation ? Math.min(ISOLATION_MIN_REPS, targetReps) : targetReps,
+    followsUnrated: target.state.followsUnrated && !isEffortLimited(exercise, target),
   };
-  const nextLoad = computeNextLoad(input);
-  const { loadKg, baseKg, reason } = nextLoad;
+}
 
-  const range = exercise.targetRange ?? {
-    min: getStartReps(exercise, toPlannedExercise(entry.prescription), context),
-    max: MAX_LOADED_REPS,
+function hasReachedCap(attempt: Attempt): boolean {
+  const { exercise, limits, target, nextLoad } = attempt;
+  const isEarned = !isEffortLimited(exercise, target) || isEasyEnoughToProgress(nextLoad);
+  return (
+    nextLoad.reason === 'completed' &&
+    isEarned &&
+    !isLighter(nextLoad.baseKg, limits.maxLoadKg) &&
+    target.reps >= getRepLimits(attempt).max
+  );
+}
+
+function hasMissedMinimum(attempt: Attempt): boolean {
+  const { exercise, limits, target, nextLoad } = attempt;
+  const isTooHard = isEffortLimited(exercise, target) && isOverEffortLimit(nextLoad);
+  return (
+    (nextLoad.reason === 'missedTarget' || isTooHard) &&
+    !isLighter(limits.minLoadKg, nextLoad.baseKg) &&
+    target.reps <= getRepLimits(attempt).min
+  );
+}
+
+/** Returns the target that follows from the working sets of `performed.entry`. */
+export function computeProgression(
+  exercise: Exercise,
+  performed: PerformedTarget,
+  limits: LoadLimits,
+): Progression {
+  const { entry } = performed;
+  const input = buildNextLoadInput(exercise, performed, limits);
+  const nextLoad = computeNextLoad(input);
+  const target = {
+    ...performed.target,
+    kg: input.targetKg,
+    state: { ...performed.target.state, followsUnrated: nextLoad.reason === 'unrated' },
+    reason: describeProgression(nextLoad, exercise, input),
   };
-  const isAtMaxLoad = sets.every((set) => !isLighter(set.kg, limits.maxLoadKg));
-  const reps = isAtMaxLoad
-    ? computeNextReps({ reason, targetReps, sets, measure: exercise.measure, range })
-    : targetReps;
-  const isRepChange = reps !== targetReps;
-  const hasReachedCap = reason === 'completed' && isAtMaxLoad && !isRepChange;
+  const attempt = { exercise, limits, target, nextLoad };
+  const next = isEffortLimited(exercise, target)
+    ? progressLimitedTarget(attempt)
+    : progressTarget(attempt);
+  const isAtCap = hasReachedCap(attempt);
   return {
-    kg: isRepChange ? limits.maxLoadKg : loadKg,
-    reps,
-    session: entry.session,
-    previous: { kg: baseKg, reps: targetReps },
-    reason: hasReachedCap
-      ? 'You’re at the top target for this exercise'
-      : describeProgression(nextLoad, exercise, input),
-    hasReachedCap,
-    hasMissedMinimum:
-      reason === 'missedTarget' && !isRepChange && !isLighter(limits.minLoadKg, baseKg),
+    target: isAtCap ? { ...next, reason: 'You’re at the top target for this exercise' } : next,
+    at: entry.session.startedAt,
+    layoffStartDate: entry.session.date,
+    oneRepMaxKg: estimateOneRepMaxKg(nextLoad.baseKg, getMinReps(nextLoad.countedSets)),
+    hash: hashPerformance(performed),
+    entry,
+    previous: { kg: nextLoad.heldKg, reps: target.reps },
+    hasReachedCap: isAtCap,
+    hasMissedMinimum: hasMissedMinimum(attempt),
   };
 }

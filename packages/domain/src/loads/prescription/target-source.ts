@@ -1,47 +1,38 @@
-import { type Instant, type LocalDate, sortByKey, toLocalDate } from '../../common/index.ts';
-import type { SetTarget } from '../../training-records/index.ts';
+import { toLocalDate } from '../../common/index.ts';
+import { estimateOneRepMaxKg } from '../../training-records/index.ts';
 import { calibrateExercise } from '../available/calibration.ts';
 import type { ExerciseState } from './exercise-state.ts';
+import { createTarget, type TargetSource } from './target.ts';
 
-export interface Target extends SetTarget {
-  reason: string;
-}
-
-/** A session, a calibration or an override, and the target that it gives. */
-export interface TargetSource extends Target {
-  at: Instant;
-  /** The day from which time without the exercise counts, or `null` if it does not. */
-  layoffStartDate: LocalDate | null;
-  previous: SetTarget | null;
-}
-
-/** Returns the newest source of the target of `exercise`, if it has one. */
+/** Returns the newest of the exercise's override, calibration and last session, if it has any. */
 export function findTargetSource(
   { exercise, limits, progression, calibration, override }: ExerciseState,
-  startReps: number,
+  plannedReps: number,
 ): TargetSource | undefined {
-  const previous = progression?.previous ?? null;
-  const sources: TargetSource[] = [];
-
-  if (calibration) {
-    sources.push({
-      kg: calibrateExercise(exercise, calibration, limits).startLoadKg,
-      reps: startReps,
-      reason: 'The starting load from your calibration',
-      at: calibration.at,
-      layoffStartDate: null,
-      previous,
-    });
-  }
-
   if (override?.type === 'target') {
-    const layoffStartDate = toLocalDate(override.at);
-    sources.push({ ...override, reason: 'You chose this target', layoffStartDate, previous });
+    // An override of the load alone keeps the reps that progression has added.
+    const hasSuggestedReps = progression?.target.reps === override.reps;
+    const ownPlannedReps = hasSuggestedReps ? progression.target.state.plannedReps : override.reps;
+    const target = createTarget(override, 'You chose this target', ownPlannedReps);
+    return {
+      target: { ...target, hasEffortCeiling: override.hasEffortCeiling ?? false },
+      at: override.at,
+      layoffStartDate: toLocalDate(override.at),
+      oneRepMaxKg: Math.min(
+        estimateOneRepMaxKg(override.kg, override.reps),
+        progression?.oneRepMaxKg ?? Infinity,
+      ),
+      hash: null,
+    };
   }
+  if (!calibration) return progression;
 
-  if (progression) {
-    const { startedAt, date } = progression.session;
-    sources.push({ ...progression, at: startedAt, layoffStartDate: date });
-  }
-  return sortByKey(sources, (source) => source.at).at(-1);
+  const { est1RM, startLoadKg: kg } = calibrateExercise(exercise, calibration, limits);
+  return {
+    target: createTarget({ kg, reps: plannedReps }, 'The starting load from your calibration'),
+    at: calibration.at,
+    layoffStartDate: null,
+    oneRepMaxKg: est1RM,
+    hash: null,
+  };
 }

@@ -1,22 +1,25 @@
-import {
-  countLongestLayoffDays,
-  getExerciseHistory,
-  MIN_LAYOFF_DAY_COUNT,
-} from '../../exercise-history/index.ts';
+import { clampToRange, type LocalDate } from '../../common/index.ts';
+import { countLongestLayoffDays, getExerciseHistory } from '../../exercise-history/index.ts';
 import { type Exercise, hasLoad } from '../../exercises/index.ts';
+import { EFFORT_CEILING } from '../../screening/index.ts';
 import {
   convertLoadKg,
+  convertReps,
   isLighter,
-  reduceLoad,
-  roundDownToStep,
   type SetTarget,
 } from '../../training-records/index.ts';
-import { alignLoadToUnits, clampLoad, type LoadLimits } from '../available/limits.ts';
-import type { LoadContext } from './context.ts';
-import type { ExerciseState } from './exercise-state.ts';
-import { findTargetSource, type Target } from './target-source.ts';
+import type { LoadLimits } from '../available/limits.ts';
+import { alignLoad, reduceLoad, roundDownToAvailable } from '../available/rounding.ts';
+import { findRestart, isFreshStart } from '../next-target/time-off.ts';
+import type { EquippedExercise, LoadContext } from './context.ts';
+import { createTarget, MAX_LOADED_REPS, type Target, type TargetSource } from './target.ts';
 
-const LAYOFF_FACTOR = 0.9;
+/** What holds on the day of a workout. */
+export interface TargetConditions {
+  date: LocalDate;
+  plannedReps: number;
+  hasEffortCeiling: boolean;
+}
 
 /** Scales the load by `factor`, or the reps if `exercise` has no load. */
 export function reduceTarget(
@@ -26,56 +29,95 @@ export function reduceTarget(
   limits: LoadLimits,
 ): SetTarget {
   if (!hasLoad(exercise)) return { kg, reps: Math.round(reps * factor) };
-  return { kg: clampLoad(reduceLoad(kg, factor, limits.stepKg), limits), reps };
+  return { kg: reduceLoad(kg, factor, limits), reps };
 }
 
 function convertToReps(target: Target, reps: number, limits: LoadLimits): Target {
+  if (target.state.plannedReps === reps) return target;
   const isProgressingByReps = target.reps > reps && !isLighter(target.kg, limits.maxLoadKg);
-  if (target.reps === reps || isProgressingByReps) return target;
-  return {
-    kg: roundDownToStep(convertLoadKg(target.kg, target.reps, reps), limits.stepKg),
-    reps,
-    reason: `Converted from sets of ${target.reps} to sets of ${reps}`,
-  };
-}
-
-function reduceAfterLayoff(exercise: Exercise, target: Target, limits: LoadLimits): Target {
-  const { kg, reps } = reduceTarget(exercise, target, LAYOFF_FACTOR, limits);
-  const isReduced = isLighter(kg, target.kg) || reps < target.reps;
-  return isReduced
-    ? { kg, reps, reason: 'Eased by 10% after four weeks or more without it' }
-    : target;
-}
-
-/** Returns the full-intensity target of `state.exercise`, or `undefined` if it has no source. */
-export function computeTarget(
-  state: ExerciseState,
-  startReps: number,
-  context: LoadContext,
-): (Target & { previous: SetTarget | null }) | undefined {
-  const source = findTargetSource(state, startReps);
-  if (!source) return undefined;
-
-  const { units } = context.member;
-  const { exercise, limits } = state;
-  const isLoaded = hasLoad(exercise);
-  let target = isLoaded ? convertToReps(source, startReps, limits) : source;
-  const history = getExerciseHistory(context.history, exercise.code);
-  // A light session ends a layoff, but the reduction applies until the next counted session.
-  const layoffDayCount = source.layoffStartDate
-    ? countLongestLayoffDays(history, source.layoffStartDate, context.today)
-    : 0;
-  if (layoffDayCount >= MIN_LAYOFF_DAY_COUNT) {
-    target = reduceAfterLayoff(exercise, target, limits);
+  if (target.reps === reps || isProgressingByReps) {
+    return { ...target, state: { ...target.state, plannedReps: reps } };
   }
+  const fromReps = target.repRange?.expectedReps ?? target.reps;
+  const kg = roundDownToAvailable(convertLoadKg(target.kg, fromReps, reps), limits);
+  const reason = `Converted from sets of ${fromReps} to sets of ${reps}`;
+  return { ...createTarget({ kg, reps }, reason), hasEffortCeiling: target.hasEffortCeiling };
+}
 
-  const kg = clampLoad(alignLoadToUnits(target.kg, limits.stepKg, units), limits);
-  const previous = source.previous && {
-    ...source.previous,
-    kg: alignLoadToUnits(source.previous.kg, limits.stepKg, units),
+/** Returns the heaviest load with which `source` may start under the effort ceiling. */
+export function getCeilingLoadKg({ target, oneRepMaxKg }: TargetSource): number {
+  return target.hasEffortCeiling ? Infinity : oneRepMaxKg * EFFORT_CEILING.maxOneRepMaxFraction;
+}
+
+function startEffortCeiling(
+  { exercise, limits }: EquippedExercise,
+  target: Target,
+  source: TargetSource,
+): Target {
+  const { instruction, maxOneRepMaxFraction, minReps } = EFFORT_CEILING;
+  const { plannedReps } = target.state;
+  if (!hasLoad(exercise)) {
+    const reducedReps = Math.round(target.reps * maxOneRepMaxFraction);
+    const reps = Math.max(reducedReps, Math.min(target.reps, exercise.targetRange?.min ?? 1));
+    return createTarget({ kg: 0, reps }, instruction, plannedReps);
+  }
+  const kg = Math.min(target.kg, roundDownToAvailable(getCeilingLoadKg(source), limits));
+  return createTarget({ kg, reps: Math.max(minReps, plannedReps) }, instruction, plannedReps);
+}
+
+function restartTarget(
+  { exercise, limits }: EquippedExercise,
+  target: Target,
+  layoffDayCount: number,
+): Target {
+  const restart = findRestart(layoffDayCount);
+  if (!restart) return target;
+  const reduced = reduceTarget(exercise, target, restart.factor, limits);
+  if (hasLoad(exercise) && !isLighter(reduced.kg, target.kg)) {
+    const minReps = Math.min(target.reps, target.state.plannedReps);
+    reduced.reps = Math.max(minReps, Math.round(target.reps * restart.factor));
+  }
+  if (!isLighter(reduced.kg, target.kg) && reduced.reps === target.reps) return target;
+
+  const suggestsCalibration = isFreshStart(restart) && hasLoad(exercise);
+  const advice = suggestsCalibration ? '. A strength calibration will fit it better' : '';
+  return { ...target, ...reduced, reason: restart.reason + advice };
+}
+
+/** Replaces the load that `source` had above the heaviest available one with reps. */
+function limitToHeaviestLoad(target: Target, source: TargetSource, limits: LoadLimits): Target {
+  const { kg, reps } = source.previous ?? target;
+  if (!isLighter(limits.maxLoadKg, kg) || isLighter(target.kg, limits.maxLoadKg)) return target;
+  const range = { min: target.reps, max: Math.max(target.reps, MAX_LOADED_REPS) };
+  return {
+    ...target,
+    kg: limits.maxLoadKg,
+    reps: clampToRange(convertReps(reps, kg, limits.maxLoadKg), range),
+    repRange: null,
+    reason: 'Limited to the heaviest load you have',
   };
-  const isLimited =
-    isLoaded && kg === limits.maxLoadKg && isLighter(kg, Math.max(target.kg, previous?.kg ?? 0));
-  const reason = isLimited ? 'Limited to the heaviest load you have' : target.reason;
-  return { kg, reps: target.reps, reason, previous };
+}
+
+/** Adapts the target of `source` to the weights, the rep target, the ceiling and any time off. */
+export function adaptTarget(
+  equipped: EquippedExercise,
+  source: TargetSource,
+  { date, plannedReps, hasEffortCeiling }: TargetConditions,
+  context: LoadContext,
+): Target {
+  const { exercise, limits } = equipped;
+  let { target } = source;
+  if (hasLoad(exercise)) {
+    target = convertToReps(limitToHeaviestLoad(target, source, limits), plannedReps, limits);
+  }
+  if (hasEffortCeiling && !target.hasEffortCeiling) {
+    target = startEffortCeiling(equipped, target, source);
+  }
+  if (source.layoffStartDate) {
+    // A light session ends a layoff, but the reduction applies until the next counted session.
+    const history = getExerciseHistory(context.history, exercise.code);
+    const dayCount = countLongestLayoffDays(history, source.layoffStartDate, date);
+    target = restartTarget(equipped, target, dayCount);
+  }
+  return { ...target, kg: alignLoad(target.kg, limits, context.member.units), hasEffortCeiling };
 }

@@ -90,12 +90,12 @@ test('skips the harder variants whose equipment is not at home', () => {
 });
 
 test('does not move to a variant that the workout already has', () => {
-  const planned = ['negativePullUp', 'pullUp'].map((code) => buildPlannedLift({ code }));
-  const context = buildLoadContext({ workouts: [buildCappedPerformance('negativePullUp')] });
+  const planned = ['kneePushUp', 'pushUp'].map((code) => buildPlannedLift({ code }));
+  const context = buildLoadContext({ workouts: [buildCappedPerformance('kneePushUp')] });
 
   expect(prescribeExercises(planned, 'high', context).map(({ code }) => code)).toEqual([
-    'negativePullUp',
-    'pullUp',
+    'kneePushUp',
+    'pushUp',
   ]);
 });
 
@@ -118,3 +118,28 @@ test('prescribes the easier variant once the user accepts it', () => {
 
   expect(prescribeLift({ code: 'backSquat' }, { workouts, settings }).code).toBe('gobletSquat');
 });
+
+test.each([
+  ['kneePushUp', '2027-01-08', 'kneePushUp'],
+  ['pushUp', '2027-01-08', 'kneePushUp'],
+  ['kneePushUp', '2027-01-22', 'pushUp'],
+])(
+  'after a step back, a planned %s and capped knee push-ups on %s give %s',
+  (code, date, expected) => {
+    const cappedReps = getExercise('kneePushUp').targetRange!.max;
+    const workouts = [
+      buildPerformance(
+        { code: 'pushUp', targetKg: 0, planned: KNEE_PUSH_UP },
+        { sets: [{ reps: 2 }] },
+      ),
+      buildPerformance({ code: 'kneePushUp', targetKg: 0, targetReps: cappedReps }, { date }),
+    ];
+    const settings = [
+      buildExerciseSetting({ id: 'pushUp', override: { type: 'easierVariant', at: TEST_INSTANT } }),
+    ];
+
+    expect(prescribeLift({ code }, { workouts, settings, today: '2027-01-25' }).code).toBe(
+      expected,
+    );
+  },
+);

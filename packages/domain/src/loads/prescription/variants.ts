@@ -1,10 +1,17 @@
+import { addCalendarDays, toLocalDate } from '../../common/index.ts';
 import { type ExerciseEntry, findLastVariantEntry } from '../../exercise-history/index.ts';
 import type { Exercise, ExerciseCatalog } from '../../exercises/index.ts';
-import { type Calibration, isLighter } from '../../training-records/index.ts';
+import { applyCheckInsToEquipment, isExerciseSuitable } from '../../planning/index.ts';
+import { hasEffortCeiling } from '../../screening/index.ts';
+import { isLighter } from '../../training-records/index.ts';
 import { calibrateExercise } from '../available/calibration.ts';
 import { countWeights } from '../available/limits.ts';
 import type { LoadContext } from './context.ts';
 import { buildExerciseState, type ExerciseState } from './exercise-state.ts';
+import { getCeilingLoadKg } from './targets.ts';
+
+/** An easier variant that the member chose stays at least this long. */
+const STEP_BACK_DAY_COUNT = 14;
 
 type ExerciseFilter = (exercise: Exercise) => boolean;
 
@@ -28,17 +35,28 @@ export function findVariant(
   return isAvailable(variant) ? variant : findVariant(variant, link, isAvailable, catalog);
 }
 
-function selectAfterCalibration(
-  planned: ExerciseState,
-  calibration: Calibration,
+/** Returns the load with which a calibration or a new effort ceiling restarts the exercise. */
+function findStartLoadKg(
+  { exercise, limits, calibration, progression, override }: ExerciseState,
+  { member }: LoadContext,
+): number | undefined {
+  if (override) return undefined;
+  if (calibration) return calibrateExercise(exercise, calibration, limits).startLoadKg;
+  if (!progression || !hasEffortCeiling(member.limits, exercise)) return undefined;
+  return getCeilingLoadKg(progression);
+}
+
+function avoidEmptyBar(
+  selection: VariantSelection,
   isAvailable: ExerciseFilter,
   context: LoadContext,
 ): VariantSelection {
-  const { exercise, limits } = planned;
-  const { startLoadKg, isUnderEmptyBar } = calibrateExercise(exercise, calibration, limits);
-  const easier =
-    isUnderEmptyBar && findVariant(exercise, 'easierCode', isAvailable, context.catalog);
-  if (!easier) return planned;
+  const { exercise, limits } = selection;
+  const startLoadKg = findStartLoadKg(selection, context) ?? Infinity;
+  if (exercise.loadType !== 'barbell' || !isLighter(startLoadKg, limits.minLoadKg))
+    return selection;
+  const easier = findVariant(exercise, 'easierCode', isAvailable, context.catalog);
+  if (!easier) return selection;
   const reason = 'Your starting load is under the empty bar';
   return { ...buildExerciseState(easier, context), startLoadKg, reason };
 }
@@ -48,9 +66,31 @@ function hasReachedBar(planned: ExerciseState, { exercise, progression }: Exerci
     planned.exercise.loadType === 'barbell' &&
     exercise !== planned.exercise &&
     progression !== undefined &&
-    isLighter(progression.previous.kg, progression.kg) &&
-    isLighter(planned.limits.minLoadKg, progression.kg * countWeights(exercise))
+    isLighter(progression.previous.kg, progression.target.kg) &&
+    isLighter(planned.limits.minLoadKg, progression.target.kg * countWeights(exercise))
   );
+}
+
+/** Follows the member's choice of an easier variant, whichever of the two the plan names. */
+function applyStepBack(
+  selection: VariantSelection,
+  isAvailable: ExerciseFilter,
+  context: LoadContext,
+): VariantSelection {
+  const { exercise, override } = selection;
+  if (override?.type !== 'easierVariant') return selection;
+  const variant = findVariant(exercise, 'easierCode', isAvailable, context.catalog);
+  if (!variant) return selection;
+
+  const easier = buildExerciseState(variant, context);
+  const { progression } = easier;
+  if (!progression || progression.at < override.at) {
+    return { ...easier, reason: 'You chose an easier exercise' };
+  }
+  const returnDate = addCalendarDays(toLocalDate(override.at), STEP_BACK_DAY_COUNT);
+  const isOutgrown = progression.hasReachedCap || hasReachedBar(selection, easier);
+  if (isOutgrown && progression.entry.session.date >= returnDate) return selection;
+  return applyStepBack(easier, isAvailable, context);
 }
 
 function selectAfterSession(
@@ -63,22 +103,21 @@ function selectAfterSession(
   const exercise = catalog.getExercise(entry.prescription.code);
   const last = exercise === planned.exercise ? planned : buildExerciseState(exercise, context);
   const unchanged = isAvailable(exercise) ? last : planned;
-
-  function selectLinkedVariant(
-    link: 'easierCode' | 'harderCode',
-    reason: string,
-  ): VariantSelection {
-    const variant = findVariant(exercise, link, isAvailable, catalog);
-    return variant ? { ...buildExerciseState(variant, context), reason } : unchanged;
-  }
-
-  if (last.override && last.override.at > entry.session.startedAt) {
-    if (last.override.type !== 'easierVariant') return unchanged;
-    return selectLinkedVariant('easierCode', 'You chose an easier exercise');
-  }
+  if (last.override) return unchanged;
   if (hasReachedBar(planned, last)) return { ...planned, reason: 'You’re ready for the barbell' };
   if (!last.progression?.hasReachedCap) return unchanged;
-  return selectLinkedVariant('harderCode', `You’ve outgrown ${exercise.pluralName}`);
+
+  // A step that the workout already has is not skipped for a harder one.
+  const member = applyCheckInsToEquipment(context.member, context.checkIns);
+  const harder = findVariant(
+    exercise,
+    'harderCode',
+    (variant) => isExerciseSuitable(variant, member),
+    catalog,
+  );
+  if (!harder || !isAvailable(harder)) return unchanged;
+  const reason = `You’ve outgrown ${exercise.pluralName}`;
+  return { ...buildExerciseState(harder, context), reason };
 }
 
 /** Selects the exercise that the member performs for `planned.exercise`. */
@@ -87,10 +126,10 @@ export function selectVariant(
   isAvailable: ExerciseFilter,
   context: LoadContext,
 ): VariantSelection {
-  const { calibration, exercise } = planned;
-  const entry = findLastVariantEntry(context.history, exercise.code);
-  if (calibration && calibration.at > (entry?.session.startedAt ?? '')) {
-    return selectAfterCalibration(planned, calibration, isAvailable, context);
-  }
-  return entry ? selectAfterSession(planned, entry, isAvailable, context) : planned;
+  const entry = findLastVariantEntry(context.history, planned.exercise.code, context.today);
+  const followsEntry = entry && entry.session.startedAt >= (planned.calibration?.at ?? '');
+  const selection = followsEntry
+    ? selectAfterSession(planned, entry, isAvailable, context)
+    : planned;
+  return avoidEmptyBar(applyStepBack(selection, isAvailable, context), isAvailable, context);
 }

@@ -1,0 +1,79 @@
+import { type Exercise, hasLoad } from '../../exercises/index.ts';
+import { EFFORT_CEILING } from '../../screening/index.ts';
+import { convertLoadKg, convertReps, type SetTarget } from '../../training-records/index.ts';
+import { findHeavierLoad, roundDownToAvailable } from '../available/rounding.ts';
+import { REP_STEPS } from '../next-target/next-reps.ts';
+import { getMaxRpe, getMinReps, type Outcome } from '../next-target/outcome.ts';
+import { type Attempt, getRepLimits, progressTarget } from './load-progression.ts';
+import type { Target } from './target.ts';
+
+const MAX_RPE = 10;
+const { maxProgressionRpe, minReductionRpe, repsInReserve } = EFFORT_CEILING;
+
+/** True when sets must end well before failure: under the effort ceiling, and in power work. */
+export function isEffortLimited(
+  exercise: Exercise,
+  { hasEffortCeiling }: { hasEffortCeiling?: boolean | null },
+): boolean {
+  return hasEffortCeiling === true || exercise.pattern === 'power';
+}
+
+export function isOverEffortLimit({ countedSets }: Outcome): boolean {
+  return getMaxRpe(countedSets) >= minReductionRpe;
+}
+
+export function isEasyEnoughToProgress({ countedSets }: Outcome): boolean {
+  return getMaxRpe(countedSets) <= maxProgressionRpe;
+}
+
+/** Returns the reps at `loadKg` that leave 4 in reserve, given `set` and its `rpe`. */
+export function countFeasibleReps({ kg, reps }: SetTarget, rpe: number, loadKg: number): number {
+  return convertReps(reps + MAX_RPE - rpe, kg, loadKg) - repsInReserve;
+}
+
+function getMinTargetReps({ hasEffortCeiling, state }: Target): number {
+  return hasEffortCeiling ? EFFORT_CEILING.minReps : state.plannedReps;
+}
+
+function raiseTarget(attempt: Attempt, rpe: number): SetTarget {
+  const { exercise, limits, target } = attempt;
+  const { heldKg, countedSets } = attempt.nextLoad;
+  const heavierKg = findHeavierLoad(heldKg, limits);
+  if (heavierKg !== undefined) {
+    const minReps = getMinTargetReps(target);
+    const reps = countFeasibleReps({ kg: heldKg, reps: getMinReps(countedSets) }, rpe, heavierKg);
+    const maxReps = Math.max(minReps, target.state.plannedReps);
+    if (reps >= minReps) return { kg: heavierKg, reps: Math.min(reps, maxReps) };
+  }
+  const isAtCap = target.reps >= getRepLimits(attempt).max;
+  return { kg: heldKg, reps: isAtCap ? target.reps : target.reps + REP_STEPS[exercise.measure] };
+}
+
+function lowerTarget({ exercise, limits, target, nextLoad }: Attempt, rpe: number): SetTarget {
+  const step = REP_STEPS[exercise.measure];
+  const doneReps = Math.min(target.reps, getMinReps(nextLoad.countedSets));
+  const reps = doneReps - step * (repsInReserve - (MAX_RPE - rpe));
+  if (!hasLoad(exercise)) return { kg: 0, reps: Math.max(step, reps) };
+
+  const kg = Math.min(nextLoad.heldKg, nextLoad.loadKg, target.kg);
+  const minReps = getMinTargetReps(target);
+  if (reps >= minReps) return { kg, reps };
+  const lighterKg = convertLoadKg(kg, reps + repsInReserve, minReps + repsInReserve);
+  return { kg: roundDownToAvailable(lighterKg, limits), reps: minReps };
+}
+
+/** Like `progressTarget`, for an exercise that `isEffortLimited`. It never gives a rep range. */
+export function progressLimitedTarget(attempt: Attempt): Target {
+  const { target, nextLoad } = attempt;
+  const rpe = getMaxRpe(nextLoad.countedSets);
+  if (isOverEffortLimit(nextLoad)) {
+    return { ...target, ...lowerTarget(attempt, rpe), reason: `Effort ${rpe} was too hard` };
+  }
+  if (nextLoad.reason !== 'completed') return progressTarget(attempt);
+  if (!isEasyEnoughToProgress(nextLoad)) {
+    const reason = `Goes up after effort ${maxProgressionRpe} or below`;
+    return { ...target, kg: nextLoad.heldKg, reason };
+  }
+  const reason = `Every set at effort ${maxProgressionRpe} or below`;
+  return { ...target, ...raiseTarget(attempt, rpe), reason };
+}

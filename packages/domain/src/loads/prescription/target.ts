@@ -1,0 +1,42 @@
+import type { Instant, LocalDate } from '../../common/index.ts';
+import type { ProgressionState, RepRange, SetTarget } from '../../training-records/index.ts';
+
+/** The most reps to which a loaded lift progresses. */
+export const MAX_LOADED_REPS = 20;
+
+/** The full-intensity target of one workout. */
+export interface Target extends SetTarget {
+  repRange: RepRange | null;
+  hasEffortCeiling: boolean;
+  state: ProgressionState;
+  reason: string;
+}
+
+/** A session, a calibration, an override or an estimate, and the target that it gives. */
+export interface TargetSource {
+  target: Target;
+  at: Instant;
+  /** The day from which time without the exercise counts, or `null` if it does not. */
+  layoffStartDate: LocalDate | null;
+  oneRepMaxKg: number;
+  /** For a session: the load that was lifted, and its rep target. */
+  previous?: SetTarget;
+  /** The hash of the logged sets behind `target`, or `null` if the member chose it. */
+  hash: number | null;
+}
+
+/** Creates a target that inherits nothing from earlier workouts. */
+export function createTarget({ kg, reps }: SetTarget, reason: string, plannedReps = reps): Target {
+  const state = { plannedReps, missedKgs: [], repsAfterMiss: null, followsUnrated: false };
+  return { kg, reps, repRange: null, hasEffortCeiling: false, state, reason };
+}
+
+/** Returns a 32-bit hash of `values`. They are not objects, because PostgreSQL reorders keys. */
+export function hashValues(values: readonly (number | boolean | string | null)[]): number {
+  const text = values.join();
+  let hash = 0;
+  for (let index = 0; index < text.length; index++) {
+    hash = (Math.imul(hash, 31) + text.charCodeAt(index)) | 0;
+  }
+  return hash;
+}

@@ -1,0 +1,52 @@
+import type { SetValues } from '../loads/index.ts';
+import type { SetLog, TrainingSession } from '../training-records/index.ts';
+import type { CurrentSet } from './cursor.ts';
+
+/** The values of a set from touch or voice. A warm-up brings its own `kind` and `setNo`. */
+export type DraftSet = SetValues & Partial<Pick<SetLog, 'kind' | 'setNo' | 'loggedVia'>>;
+
+/** Returns the record that logs `draft` as `currentSet`. */
+export function createSetLog(
+  session: TrainingSession,
+  { log, setNo, kind }: CurrentSet,
+  draft: DraftSet,
+  id: string,
+  currentTime: Date,
+): SetLog {
+  const at = currentTime.toISOString();
+  return {
+    id,
+    updatedAt: at,
+    sessionId: session.id,
+    date: session.date,
+    exerciseCode: log.exercise.code,
+    setNo,
+    kind,
+    loggedVia: 'touch',
+    at,
+    ...draft,
+  };
+}
+
+/** False once another of `setLogs` has taken the position of the `deleted` set. */
+export function canRestoreSet(deleted: SetLog, setLogs: readonly SetLog[]): boolean {
+  return !setLogs.some(
+    (set) =>
+      set.sessionId === deleted.sessionId &&
+      set.exerciseCode === deleted.exerciseCode &&
+      set.setNo === deleted.setNo &&
+      (set.kind === 'warmUp') === (deleted.kind === 'warmUp'),
+  );
+}
+
+/** True when the finished `session` has only warm-ups without `set`, so both must be deleted. */
+export function isOnlySet(
+  set: SetLog,
+  session: TrainingSession,
+  setLogs: readonly SetLog[],
+): boolean {
+  const otherSets = setLogs.filter(
+    ({ id, sessionId }) => sessionId === session.id && id !== set.id,
+  );
+  return session.status === 'done' && otherSets.every(({ kind }) => kind === 'warmUp');
+}
