@@ -2,19 +2,23 @@ import {
   type AppleHealthSample,
   type AppleHealthSamples,
   convertAppleHealthSamples,
-  type HealthMetric,
   type HealthSamples,
   type TimeInterval,
 } from '@fettle/domain/recovery';
 import type { HealthAccess, HealthStore } from '@fettle/mobile/providers/services/health-store.ts';
 import { addMinutes, format, startOfDay, subDays } from 'date-fns';
 
-type Night = Record<HealthMetric, number>;
+interface Night {
+  sleepMin?: number;
+  restingHr?: number;
+  hrvMs: number;
+  sourceId?: string;
+}
 
 const WAKE_MINUTE = 6 * 60 + 30;
 const AWAKE_DURATION_MIN = 20;
 
-/** These sum to 0, so the baselines are 7 h 20 min, 58 bpm and 50 ms. */
+/** Their median is 0, so the baselines are 7 h 20 min, 58 bpm and 50 ms. */
 const BASELINE_OFFSETS = [1, -2, 0, 3, -1, 2, -3, 0, 1, -1, 2, -2, 1, -1];
 const BASELINE_NIGHTS = BASELINE_OFFSETS.map((offset) => ({
   sleepMin: 440 + offset * 15,
@@ -28,29 +32,39 @@ const HEALTH_SCENARIOS = {
   average: [{ sleepMin: 385, restingHr: 62, hrvMs: 46 }, ...BASELINE_NIGHTS],
   shortSleep: [{ sleepMin: 300, restingHr: 61, hrvMs: 37 }, ...BASELINE_NIGHTS],
   newWatch: BASELINE_NIGHTS.slice(0, 4),
+  changedDevice: [
+    { sleepMin: 460, restingHr: 64, hrvMs: 33, sourceId: 'ring' },
+    ...BASELINE_NIGHTS,
+  ],
+  hrvOnly: [{ hrvMs: 45 }, ...BASELINE_NIGHTS],
   noData: [],
 } satisfies Record<string, Night[]>;
 export type HealthScenario = keyof typeof HEALTH_SCENARIOS;
 
 /** Builds one night as HealthKit stores it: overlapping stages, time in bed, HRV in seconds. */
 function buildNightSamples(night: Night, midnight: Date): AppleHealthSamples {
+  const { sleepMin, restingHr, hrvMs, sourceId = 'watch' } = night;
+
   function formatMinute(minute: number): string {
     return format(addMinutes(midnight, minute), "yyyy-MM-dd'T'HH:mm:ss.SSSxx");
   }
   function buildSample(value: number | string, start: number, end: number): AppleHealthSample {
-    return { value, startDate: formatMinute(start), endDate: formatMinute(end) };
+    return { value, sourceId, startDate: formatMinute(start), endDate: formatMinute(end) };
   }
-
-  const sleepStart = WAKE_MINUTE - night.sleepMin - AWAKE_DURATION_MIN;
-  return {
-    sleep: [
+  function buildSleepSamples(durationMin: number): AppleHealthSample[] {
+    const sleepStart = WAKE_MINUTE - durationMin - AWAKE_DURATION_MIN;
+    return [
       buildSample('INBED', sleepStart - 30, WAKE_MINUTE + 15),
       buildSample('ASLEEP', sleepStart, WAKE_MINUTE),
       buildSample('DEEP', sleepStart + 30, sleepStart + 90),
       buildSample('AWAKE', sleepStart + 120, sleepStart + 120 + AWAKE_DURATION_MIN),
-    ],
-    restingHr: [buildSample(night.restingHr, -1, WAKE_MINUTE)],
-    hrvSeconds: [buildSample(night.hrvMs / 1000, 240, 241)],
+    ];
+  }
+
+  return {
+    sleep: sleepMin ? buildSleepSamples(sleepMin) : [],
+    restingHr: restingHr ? [buildSample(restingHr, -1, WAKE_MINUTE)] : [],
+    hrvSeconds: [buildSample(hrvMs / 1000, 240, 241)],
   };
 }
 

@@ -9,6 +9,8 @@ const SCENARIO_LABELS: Record<HealthScenario, string> = {
   average: 'An average night',
   shortSleep: '5 h of sleep, low HRV',
   newWatch: 'Four days of data',
+  changedDevice: 'First night with another device',
+  hrvOnly: 'Only HRV today',
   noData: 'No data',
 };
 

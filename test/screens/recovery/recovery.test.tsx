@@ -56,6 +56,18 @@ test('says how many more days the baselines need', async () => {
   expect(await screen.findAllByText('Your usual in 4 days')).toHaveLength(3);
 });
 
+test('says which readings are missing when there is only HRV', async () => {
+  await renderLinkedApp('hrvOnly');
+
+  expect(await screen.findByText(/Missing today: sleep and resting heart rate/)).toBeVisible();
+});
+
+test('restarts both heart baselines after a change of device', async () => {
+  await renderLinkedApp('changedDevice');
+
+  expect(await screen.findAllByText('Your usual in 7 days')).toHaveLength(2);
+});
+
 test('offers the health settings when there is no data', async () => {
   const { services } = await renderLinkedApp('noData');
 

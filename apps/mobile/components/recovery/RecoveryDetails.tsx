@@ -1,4 +1,5 @@
 import { formatTimestamp } from '@fettle/domain/common';
+import { describeMissingData } from '@fettle/domain/recovery';
 import type { ReactNode } from 'react';
 import type { RecoveryStatus } from '../../hooks/recovery/useRecovery.ts';
 import { useToday } from '../../hooks/useClock.ts';
@@ -33,7 +34,7 @@ export function RecoveryDetails({ status }: { status: RecoveryStatus }): ReactNo
           icon="moon"
           color={colors.violet}
           title="No recovery score today"
-          message={`Wear your watch or tracker overnight, and check that ${name} lets Fettle read it. Until then, your last workout’s effort sets the intensity.`}
+          message={`${describeMissingData(parts)}\n\nWear your watch or tracker to sleep, and let Fettle read it. Until then, your last rated workout sets the intensity.`}
           action={{ label: `Open ${name}`, onPress: openSettings }}
         />
       )}
@@ -43,7 +44,8 @@ export function RecoveryDetails({ status }: { status: RecoveryStatus }): ReactNo
       ))}
       <Text variant="caption">
         Sleep makes up 40% of the score, and each heart reading 30%. A missing reading is left out.
-        ‘Usual’ is your average over the last 14 days. This is a wellness estimate, not a diagnosis.
+        ‘Usual’ is the middle of your last 14 days, and starts again for heart readings from a new
+        device. This is a wellness estimate, not a diagnosis.
       </Text>
     </>
   );

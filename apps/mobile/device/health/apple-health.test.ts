@@ -36,15 +36,17 @@ test('is unavailable on a device without HealthKit', async () => {
   expect(await appleHealthStore.requestAccess()).toBe('unavailable');
 });
 
-test('converts the units and the timestamps of the library', async () => {
+test('converts the unit, the timestamp and the source of a sample', async () => {
   const date = '2027-01-07T04:00:00.000-0800';
   healthKit.getHeartRateVariabilitySamples = mockMethod(null, [
-    { startDate: date, endDate: date, value: 0.045 },
+    { startDate: date, endDate: date, value: 0.045, sourceId: 'com.example.ring' },
   ]);
 
   const { hrvMs } = await appleHealthStore.readSamples(INTERVAL);
 
-  expect(hrvMs).toEqual([{ timeMs: Date.parse('2027-01-07T12:00:00Z'), value: 45 }]);
+  expect(hrvMs).toEqual([
+    { timeMs: Date.parse('2027-01-07T12:00:00Z'), value: 45, sourceId: 'com.example.ring' },
+  ]);
 });
 
 test('rejects when a query fails', async () => {

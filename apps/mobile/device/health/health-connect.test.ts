@@ -74,3 +74,17 @@ test('follows page tokens until one is empty', async () => {
 
   expect(restingHr.map(({ value }) => value)).toEqual([61, 62]);
 });
+
+test.each([
+  [{ model: 'Ring 2' }, 'com.example.ring/Ring 2'],
+  [null, 'com.example.ring/'],
+])('the source of a record from the device %j is %s', async (device, expectedSourceId) => {
+  const metadata = { dataOrigin: 'com.example.ring', device };
+  jest
+    .mocked(readRecords)
+    .mockResolvedValue({ records: [{ ...buildPage(60).records[0], metadata }] } as never);
+
+  const { restingHr } = await healthConnectStore.readSamples(INTERVAL);
+
+  expect(restingHr[0]?.sourceId).toBe(expectedSourceId);
+});

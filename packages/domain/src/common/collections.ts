@@ -32,6 +32,14 @@ export function sumValues<Item>(items: readonly Item[], getValue: (item: Item) =
   return total;
 }
 
+/** Returns `NaN` if `values` is empty. */
+export function computeMedian(values: readonly number[]): number {
+  const sorted = sortByKey(values, (value) => value);
+  const middleIndex = (sorted.length - 1) / 2;
+  const middleValues = sorted.slice(Math.floor(middleIndex), Math.ceil(middleIndex) + 1);
+  return sumValues(middleValues, (value) => value) / middleValues.length;
+}
+
 /** Adds `item` to `selectedItems` or removes it. The result is in the order of `allItems`. */
 export function toggleSelection<Item>(
   allItems: readonly Item[],

@@ -5,6 +5,8 @@ export interface AppleHealthSample {
   startDate: string;
   endDate: string;
   value: number | string;
+  /** An app's bundle identifier. Each paired watch has its own. */
+  sourceId?: string;
 }
 
 export interface AppleHealthSamples {
@@ -27,7 +29,11 @@ function toInterval(sample: AppleHealthSample): TimeInterval {
 /** A resting heart rate spans a day and can cross midnight, so the midpoint dates a sample. */
 function toQuantitySample(sample: AppleHealthSample, scale: number): QuantitySample {
   const { startMs, endMs } = toInterval(sample);
-  return { timeMs: (startMs + endMs) / 2, value: Number(sample.value) * scale };
+  return {
+    timeMs: (startMs + endMs) / 2,
+    value: Number(sample.value) * scale,
+    sourceId: sample.sourceId ?? '',
+  };
 }
 
 export function convertAppleHealthSamples(samples: AppleHealthSamples): HealthSamples {

@@ -1,7 +1,9 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { type AppleHealthSamples, convertAppleHealthSamples } from './apple-health.ts';
-import { getHealthReadInterval, listDailyHealth } from './daily-health.ts';
+import { getHealthReadInterval, listDailyHealth, listHealthDates } from './daily-health.ts';
 import { convertHealthConnectRecords, type HealthConnectRecords } from './health-connect.ts';
+import { buildRecoveryReport } from './report.ts';
+import type { QuantitySample } from './samples.ts';
 
 const TODAY = '2027-01-07';
 
@@ -69,6 +71,22 @@ describe('sleep', () => {
     expect(summarizeHealthConnect({ sleep }).sleepMin).toBe(240);
   });
 
+  test('counts a whole sleep from 13:00 to 21:00', () => {
+    const sleep = [{ startTime: `${TODAY}T13:00`, endTime: `${TODAY}T21:00` }];
+
+    expect(summarizeHealthConnect({ sleep }).sleepMin).toBe(480);
+  });
+
+  test('dates a sleep from 16:00 to 01:00 by its end', () => {
+    expect(summarizeHealthConnect({ sleep: [buildRecord('16:00', '01:00')] }).sleepMin).toBe(540);
+  });
+
+  test('keeps a night together that is interrupted over midnight', () => {
+    const sleep = [buildRecord('21:00', '23:30'), buildRecord('00:30', '06:00')];
+
+    expect(summarizeHealthConnect({ sleep }).sleepMin).toBe(480);
+  });
+
   test('excludes a nap of the previous afternoon', () => {
     const sleep = [buildRecord('14:00', '15:30'), buildRecord('23:00', '06:00')];
 
@@ -93,7 +111,14 @@ describe('heart metrics', () => {
     expect(summarizeAppleHealth({ hrvSeconds: [buildSample(0.045, '04:00')] }).hrvMs).toBe(45);
   });
 
-  test('averages the HRV of the night and excludes the afternoon', () => {
+  test('prefers the HRV readings taken during sleep', () => {
+    const sleep = [buildSample('ASLEEP', '17:00', '01:00')];
+    const hrvSeconds = [buildSample(0.06, '19:00'), buildSample(0.02, '09:00')];
+
+    expect(summarizeAppleHealth({ sleep, hrvSeconds }).hrvMs).toBe(60);
+  });
+
+  test('without sleep, averages the HRV of the night and excludes the afternoon', () => {
     const hrv = Object.entries({ '16:00': 10, '23:30': 40, '05:00': 50 }).map(([time, value]) => ({
       time: toTimestamp(time),
       heartRateVariabilityMillis: value,
@@ -115,9 +140,40 @@ describe('heart metrics', () => {
   });
 });
 
-test('reads from the evening before the first baseline day until the end of today', () => {
+describe('sources', () => {
+  const dates = listHealthDates(TODAY);
+
+  function buildReadings(sourceId: string, value: number, readingDates: string[]) {
+    return readingDates.map((date) => ({ sourceId, value, timeMs: Date.parse(`${date}T04:00`) }));
+  }
+
+  function getHrvPart(...readings: QuantitySample[][]) {
+    const samples = { asleep: [], awake: [], restingHr: [], hrvMs: readings.flat() };
+    return buildRecoveryReport(listDailyHealth(samples, TODAY), TODAY).parts.at(-1);
+  }
+
+  test('a new device has no baseline', () => {
+    const part = getHrvPart(
+      buildReadings('watch', 135, dates.slice(0, 14)),
+      buildReadings('ring', 90, [TODAY]),
+    );
+
+    expect(part).toMatchObject({ value: 90, baseline: null, missingDayCount: 7 });
+  });
+
+  test('of two devices worn today, the one with more days is used', () => {
+    const part = getHrvPart(
+      buildReadings('watch', 135, dates),
+      buildReadings('ring', 90, dates.slice(-3)),
+    );
+
+    expect(part).toMatchObject({ value: 135, baseline: 135 });
+  });
+});
+
+test('reads from the day before the first baseline day until the end of today', () => {
   expect(getHealthReadInterval(TODAY)).toEqual({
-    startMs: Date.parse('2026-12-23T18:00'),
+    startMs: Date.parse('2026-12-23T00:00'),
     endMs: Date.parse('2027-01-08T00:00'),
   });
 });

@@ -1,22 +1,36 @@
 import { parseISO } from 'date-fns/parseISO';
 import { setHours } from 'date-fns/setHours';
-import { addCalendarDays, type LocalDate, sortByKey, sumValues } from '../common/index.ts';
+import {
+  addCalendarDays,
+  groupByKey,
+  type LocalDate,
+  sortByKey,
+  sumValues,
+} from '../common/index.ts';
 import type { HealthSamples, QuantitySample, TimeInterval } from './samples.ts';
+import { listSleepPeriods, type SleepPeriod } from './sleep-periods.ts';
 
 const BASELINE_DAY_COUNT = 14;
 
 /** A shorter total is a nap on a day whose night was not recorded. */
-const MIN_NIGHT_SLEEP_MIN = 60;
+const MIN_DAILY_SLEEP_MS = 60 * 60_000;
 
 /** Local hours from the midnight that starts a day. A negative hour is on the day before. */
 type HourRange = readonly [startHour: number, endHour: number];
-const SLEEP_HOURS: HourRange = [-6, 18];
-const RESTING_HR_HOURS: HourRange = [0, 24];
+const CALENDAR_DAY_HOURS: HourRange = [0, 24];
 /** Excludes afternoons, so that a value read in the morning is comparable with its baseline. */
-const HRV_HOURS: HourRange = [-2, 12];
+const NIGHT_AND_MORNING_HOURS: HourRange = [-2, 12];
 
 export type HealthMetric = 'sleepMin' | 'restingHr' | 'hrvMs';
 export type DailyHealth = { date: LocalDate } & Record<HealthMetric, number | null>;
+
+interface Day {
+  date: LocalDate;
+  interval: TimeInterval;
+  nightAndMorning: TimeInterval;
+  /** The periods that end on `date`. */
+  sleepPeriods: SleepPeriod[];
+}
 
 function getDayInterval(date: LocalDate, [startHour, endHour]: HourRange): TimeInterval {
   const midnight = parseISO(date);
@@ -26,43 +40,71 @@ function getDayInterval(date: LocalDate, [startHour, endHour]: HourRange): TimeI
   };
 }
 
-/** Returns the duration of the union of `intervals` within `bounds`. */
-function computeUnionMs(intervals: readonly TimeInterval[], bounds: TimeInterval): number {
-  const overlapping = intervals.filter(
-    ({ startMs, endMs }) => endMs > bounds.startMs && startMs < bounds.endMs,
-  );
-  let totalMs = 0;
-  let cursorMs = bounds.startMs;
-  for (const interval of sortByKey(overlapping, ({ startMs }) => startMs)) {
-    const startMs = Math.max(interval.startMs, cursorMs);
-    const endMs = Math.min(interval.endMs, bounds.endMs);
-    if (endMs <= startMs) continue;
-    totalMs += endMs - startMs;
-    cursorMs = endMs;
-  }
-  return totalMs;
+function sumAsleepMs(periods: readonly SleepPeriod[]): number {
+  return sumValues(periods, ({ asleepMs }) => asleepMs);
 }
 
-/** Returns the time that some source reports as asleep and no source reports as awake. */
-function computeSleepMin({ asleep, awake }: HealthSamples, bounds: TimeInterval): number | null {
-  const sleepMs = computeUnionMs([...asleep, ...awake], bounds) - computeUnionMs(awake, bounds);
-  const sleepMin = Math.round(sleepMs / 60_000);
-  return sleepMin >= MIN_NIGHT_SLEEP_MIN ? sleepMin : null;
+function buildDay(date: LocalDate, allPeriods: readonly SleepPeriod[]): Day {
+  const interval = getDayInterval(date, CALENDAR_DAY_HOURS);
+  const periods = allPeriods.filter(
+    ({ endMs }) => endMs >= interval.startMs && endMs < interval.endMs,
+  );
+  return {
+    date,
+    interval,
+    nightAndMorning: getDayInterval(date, NIGHT_AND_MORNING_HOURS),
+    sleepPeriods: sumAsleepMs(periods) >= MIN_DAILY_SLEEP_MS ? periods : [],
+  };
 }
 
 /** A value of 0 is a failed measurement. */
-function computeMeanValue(samples: readonly QuantitySample[], bounds: TimeInterval): number | null {
-  const included = samples.filter(
-    ({ timeMs, value }) => value > 0 && timeMs >= bounds.startMs && timeMs < bounds.endMs,
+function computeMeanValue(
+  samples: readonly QuantitySample[],
+  intervals: readonly TimeInterval[],
+): number | null {
+  const included = intervals.flatMap(({ startMs, endMs }) =>
+    samples.filter(({ timeMs, value }) => timeMs >= startMs && timeMs < endMs && value > 0),
   );
   return included.length > 0 ? sumValues(included, ({ value }) => value) / included.length : null;
 }
 
+function computeRestingHr(samples: readonly QuantitySample[], day: Day): number | null {
+  return computeMeanValue(samples, [day.interval]);
+}
+
+function computeHrvMs(samples: readonly QuantitySample[], day: Day): number | null {
+  return (
+    computeMeanValue(samples, day.sleepPeriods) ?? computeMeanValue(samples, [day.nightAndMorning])
+  );
+}
+
+/**
+ * Returns a value for each of `days`, all from the source that has the latest value. Of several
+ * such sources, the one with the most days is used.
+ */
+function listSingleSourceValues(
+  samples: readonly QuantitySample[],
+  days: readonly Day[],
+  computeValue: (samples: readonly QuantitySample[], day: Day) => number | null,
+): (number | null)[] {
+  const samplesBySource = groupByKey(samples, ({ sourceId }) => sourceId);
+  const series = [...samplesBySource.values()].map((sourceSamples) =>
+    days.map((day) => computeValue(sourceSamples, day)),
+  );
+  const byDayCount = sortByKey(series, (values) => values.filter((value) => value !== null).length);
+  const byLatestDay = sortByKey(byDayCount, (values) =>
+    values.findLastIndex((value) => value !== null),
+  );
+  return byLatestDay.at(-1) ?? [];
+}
+
 /** Returns the interval that contains every sample used by `listDailyHealth`. */
 export function getHealthReadInterval(today: LocalDate): TimeInterval {
+  // The sleep of the first baseline day starts on the day before it.
+  const firstDate = addCalendarDays(today, -BASELINE_DAY_COUNT - 1);
   return {
-    startMs: getDayInterval(addCalendarDays(today, -BASELINE_DAY_COUNT), SLEEP_HOURS).startMs,
-    endMs: getDayInterval(today, RESTING_HR_HOURS).endMs,
+    startMs: getDayInterval(firstDate, CALENDAR_DAY_HOURS).startMs,
+    endMs: getDayInterval(today, CALENDAR_DAY_HOURS).endMs,
   };
 }
 
@@ -74,10 +116,14 @@ export function listHealthDates(today: LocalDate): LocalDate[] {
 }
 
 export function listDailyHealth(samples: HealthSamples, today: LocalDate): DailyHealth[] {
-  return listHealthDates(today).map((date) => ({
+  const allPeriods = listSleepPeriods(samples);
+  const days = listHealthDates(today).map((date) => buildDay(date, allPeriods));
+  const restingHrValues = listSingleSourceValues(samples.restingHr, days, computeRestingHr);
+  const hrvValues = listSingleSourceValues(samples.hrvMs, days, computeHrvMs);
+  return days.map(({ date, sleepPeriods }, index) => ({
     date,
-    sleepMin: computeSleepMin(samples, getDayInterval(date, SLEEP_HOURS)),
-    restingHr: computeMeanValue(samples.restingHr, getDayInterval(date, RESTING_HR_HOURS)),
-    hrvMs: computeMeanValue(samples.hrvMs, getDayInterval(date, HRV_HOURS)),
+    sleepMin: sleepPeriods.length > 0 ? Math.round(sumAsleepMs(sleepPeriods) / 60_000) : null,
+    restingHr: restingHrValues[index] ?? null,
+    hrvMs: hrvValues[index] ?? null,
   }));
 }

@@ -1,8 +1,13 @@
-import type { HealthSamples, TimeInterval } from './samples.ts';
+import type { HealthSamples, QuantitySample, TimeInterval } from './samples.ts';
 
 interface IntervalRecord {
   startTime: string;
   endTime: string;
+}
+
+interface InstantRecord {
+  time: string;
+  metadata?: { dataOrigin?: string; device?: { model?: string } | null };
 }
 
 interface SleepSession extends IntervalRecord {
@@ -12,8 +17,8 @@ interface SleepSession extends IntervalRecord {
 /** Records as react-native-health-connect returns them. */
 export interface HealthConnectRecords {
   sleep: SleepSession[];
-  restingHr: { time: string; beatsPerMinute: number }[];
-  hrv: { time: string; heartRateVariabilityMillis: number }[];
+  restingHr: (InstantRecord & { beatsPerMinute: number })[];
+  hrv: (InstantRecord & { heartRateVariabilityMillis: number })[];
 }
 
 /** Sleeping, light, deep and REM. */
@@ -35,17 +40,17 @@ function listAsleepIntervals(session: SleepSession): TimeInterval[] {
   return intervals.length > 0 ? intervals : [toInterval(session)];
 }
 
+/** One app can write for several devices. */
+function toQuantitySample({ time, metadata }: InstantRecord, value: number): QuantitySample {
+  const sourceId = [metadata?.dataOrigin, metadata?.device?.model].join('/');
+  return { timeMs: Date.parse(time), value, sourceId };
+}
+
 export function convertHealthConnectRecords(records: HealthConnectRecords): HealthSamples {
   return {
     asleep: records.sleep.flatMap(listAsleepIntervals),
     awake: records.sleep.flatMap((session) => listStageIntervals(session, AWAKE_STAGES)),
-    restingHr: records.restingHr.map((record) => ({
-      timeMs: Date.parse(record.time),
-      value: record.beatsPerMinute,
-    })),
-    hrvMs: records.hrv.map((record) => ({
-      timeMs: Date.parse(record.time),
-      value: record.heartRateVariabilityMillis,
-    })),
+    restingHr: records.restingHr.map((record) => toQuantitySample(record, record.beatsPerMinute)),
+    hrvMs: records.hrv.map((record) => toQuantitySample(record, record.heartRateVariabilityMillis)),
   };
 }

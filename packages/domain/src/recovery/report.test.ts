@@ -23,7 +23,30 @@ test('has no baseline with six previous days', () => {
 });
 
 test('has a baseline with seven previous days', () => {
-  expect(getHrvPart([...buildPreviousDays(6), buildDay(14, { hrvMs: 57 })]).baseline).toBe(51);
+  expect(getHrvPart([...buildPreviousDays(6), buildDay(14, { hrvMs: 57 })]).baseline).toBe(50);
+});
+
+test('the baseline is the median, which an outlier does not move', () => {
+  const days = [40, 42, 44, 46, 48, 50, 52, 200].map((hrvMs, index) =>
+    buildDay(index + 1, { hrvMs }),
+  );
+
+  expect(getHrvPart(days).baseline).toBe(47);
+});
+
+test.each([
+  ['HRV', { restingHr: null, hrvMs: 45 }],
+  ['a resting heart rate', { hrvMs: null }],
+])('%s alone gives no score', (_, values) => {
+  const days = [buildDay(0, { sleepMin: null, ...values }), ...buildPreviousDays(14)];
+
+  expect(buildRecoveryReport(days, TODAY).recovery).toBeNull();
+});
+
+test('a reading has no rating on a day without a score', () => {
+  const days = [buildDay(0, { sleepMin: null, restingHr: null }), ...buildPreviousDays(14)];
+
+  expect(getHrvPart(days).rating).toBeNull();
 });
 
 test('excludes today and older days from the baseline', () => {

@@ -1,4 +1,4 @@
-import { listKeys, type LocalDate, sortByKey, sumValues } from '../common/index.ts';
+import { computeMedian, listKeys, type LocalDate, sortByKey } from '../common/index.ts';
 import { type DailyHealth, type HealthMetric, listHealthDates } from './daily-health.ts';
 import {
   classifyScore,
@@ -49,7 +49,7 @@ function getMetricHistory(days: (DailyHealth | undefined)[], metric: HealthMetri
   return {
     value: days.at(-1)?.[metric] ?? null,
     previousValues,
-    baseline: missingDayCount > 0 ? null : sumValues(recorded, (value) => value) / recorded.length,
+    baseline: missingDayCount > 0 ? null : computeMedian(recorded),
     missingDayCount,
   };
 }
@@ -94,10 +94,10 @@ export function buildRecoveryReport(
     baselineHrvMs: histories.hrvMs.baseline,
   };
   const scores = scoreMetrics(inputs);
+  const recovery = computeRecovery(inputs);
   const parts = listKeys(METRIC_WEIGHTS).map((metric) => {
-    const score = scores[metric];
+    const score = recovery && scores[metric];
     return { ...histories[metric], metric, rating: score === null ? null : classifyScore(score) };
   });
-  const recovery = computeRecovery(inputs);
   return { parts, recovery: recovery && { ...recovery, summary: summarizeParts(parts, recovery) } };
 }

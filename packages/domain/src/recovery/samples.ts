@@ -7,6 +7,8 @@ export interface TimeInterval {
 export interface QuantitySample {
   timeMs: number;
   value: number;
+  /** Identifies the device or app. Values from two sources are not comparable. */
+  sourceId: string;
 }
 
 /** Health data in a platform-independent form. Intervals may overlap and are in any order. */

@@ -57,9 +57,15 @@ export function classifyScore(unroundedScore: number): Recovery {
   return { score, intensity: score >= MIN_MODERATE_SCORE ? 'moderate' : 'low' };
 }
 
-/** Returns the weighted mean of the metrics that have a score, or `null` if none has. */
+/**
+ * Returns the weighted mean of the metrics that have a score. It needs sleep or both heart metrics,
+ * because one heart metric alone varies too much from day to day.
+ */
 export function computeRecovery(inputs: RecoveryInputs): Recovery | null {
   const scores = scoreMetrics(inputs);
+  const hasBothHeartScores = scores.restingHr !== null && scores.hrvMs !== null;
+  if (scores.sleepMin === null && !hasBothHeartScores) return null;
+
   let weightedSum = 0;
   let totalWeight = 0;
   for (const metric of listKeys(METRIC_WEIGHTS)) {
@@ -68,5 +74,5 @@ export function computeRecovery(inputs: RecoveryInputs): Recovery | null {
     weightedSum += score * METRIC_WEIGHTS[metric];
     totalWeight += METRIC_WEIGHTS[metric];
   }
-  return totalWeight > 0 ? classifyScore(weightedSum / totalWeight) : null;
+  return classifyScore(weightedSum / totalWeight);
 }
