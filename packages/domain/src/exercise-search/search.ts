@@ -1,96 +1,76 @@
 import MiniSearch from 'minisearch';
-import { type Exercise, EXERCISES, MUSCLE_LABELS } from '../exercises/index.ts';
-import {
-  EXERCISE_CATEGORY_LABELS,
-  formatExerciseEquipment,
-  getExerciseCategory,
-} from './filters.ts';
+import { sortByKey } from '../common/index.ts';
+import { type Exercise, MUSCLE_LABELS } from '../exercises/index.ts';
+import { ALIASES_BY_CODE } from './aliases.ts';
+import { formatExerciseSubtitle } from './filters.ts';
+import { replaceSynonyms, splitWords } from './words.ts';
 
 export const MAX_EXERCISE_QUERY_LENGTH = 60;
 
-/** Maps slang, abbreviations and split compounds, in the singular, to the words of the catalog. */
-const SYNONYMS = {
-  ab: 'core',
-  'bar bell': 'barbell',
-  bb: 'barbell',
-  'body weight': 'bodyweight',
-  db: 'dumbbell',
-  'dead lift': 'deadlift',
-  delt: 'shoulder',
-  'dumb bell': 'dumbbell',
-  kb: 'kettlebell',
-  'kettle bell': 'kettlebell',
-  'kick back': 'kickback',
-  ohp: 'overhead press',
-  'over head': 'overhead',
-  pec: 'chest',
-  'press up': 'push up',
-  pressup: 'push up',
-  'pull down': 'pulldown',
-  'pull over': 'pullover',
-  'push down': 'pushdown',
-  rdl: 'romanian deadlift',
-};
+const searchIndex = new MiniSearch({
+  fields: ['name', 'aliases', 'primaryMuscle', 'keywords'],
+  // `listTerms` and `searchExercises` have already normalized the text.
+  tokenize: (text) => text.split(' '),
+  searchOptions: {
+    combineWith: 'AND',
+    prefix: true,
+    boost: { name: 4, aliases: 2, primaryMuscle: 2 },
+  },
+});
+const indexedExercises = new Map<string, Exercise>();
 
-let cachedIndex: MiniSearch | undefined;
-
-/** Splits `text` into lowercase words without a plural "s". */
-function splitWords(text: string): string[] {
-  const words = text.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
-  return words.map((word) => word.replace(/([^s])s$/, '$1'));
+/** Keeps the words as written beside their synonyms, so that a prefix of either matches. */
+function listTerms(text: string): string[] {
+  const words = splitWords(text);
+  return [...new Set([...words, ...replaceSynonyms(words)])];
 }
 
-function replaceSynonyms(words: string[]): string {
-  // The surrounding spaces restrict a match to whole words.
-  let text = ` ${words.join(' ')} `;
-  for (const [phrase, replacement] of Object.entries(SYNONYMS)) {
-    text = text.replace(` ${phrase} `, ` ${replacement} `);
-  }
-  return text;
+/** Joins adjacent words, so that "pushup" matches "Push-up". */
+function listCompounds(name: string): string[] {
+  const words = splitWords(name);
+  return words.slice(1).map((word, index) => words[index] + word);
 }
 
-function listKeywords(exercise: Exercise): string[] {
-  return [
-    EXERCISE_CATEGORY_LABELS[getExerciseCategory(exercise)],
-    formatExerciseEquipment(exercise),
-    ...exercise.muscles.map((muscle) => MUSCLE_LABELS[muscle]),
-  ];
-}
+/** Adds `exercise` to the index, or replaces an earlier version of it. */
+function indexExercise(exercise: Exercise): void {
+  const { code, name, muscles } = exercise;
+  if (indexedExercises.get(code) === exercise) return;
+  if (indexedExercises.has(code)) searchIndex.discard(code);
+  indexedExercises.set(code, exercise);
 
-function buildIndex(): MiniSearch {
-  const searchIndex = new MiniSearch({
-    fields: ['name', 'compounds', 'keywords'],
-    tokenize: splitWords,
-    searchOptions: { combineWith: 'AND', prefix: true, boost: { name: 4 } },
+  const keywords = listTerms(`${formatExerciseSubtitle(exercise)} ${muscles.join(' ')}`);
+  searchIndex.add({
+    id: code,
+    name: listTerms(name).join(' '),
+    aliases: ALIASES_BY_CODE[code]?.flatMap(listTerms).join(' '),
+    primaryMuscle: listTerms(MUSCLE_LABELS[muscles[0]]).join(' '),
+    keywords: [...keywords, ...listCompounds(name)].join(' '),
   });
-  for (const exercise of EXERCISES) {
-    const nameWords = splitWords(exercise.name);
-    searchIndex.add({
-      id: exercise.code,
-      name: exercise.name,
-      // Adjacent words are also indexed as one, so that "pushup" matches "Push-up".
-      compounds: nameWords.map((word, index) => word + (nameWords[index + 1] ?? '')).join(' '),
-      keywords: listKeywords(exercise).join(' '),
-    });
-  }
-  return searchIndex;
+}
+
+/** Returns 0 if `terms` are the whole name, 1 if they are a whole alias, and otherwise 2. */
+function rankWholeMatch({ code, name }: Exercise, terms: string): number {
+  const equalsTerms = (text: string): boolean => splitWords(text).join(' ') === terms;
+  if (equalsTerms(name)) return 0;
+  return ALIASES_BY_CODE[code]?.some(equalsTerms) ? 1 : 2;
 }
 
 /**
- * Returns the members of `exercises` whose name, category, muscles or equipment match every word
+ * Returns the members of `exercises` whose names, category, muscles or equipment match every word
  * of `query`, best match first. A query without words returns `exercises` in their order.
  */
 export function searchExercises(
   exercises: readonly Exercise[],
   query: string,
 ): readonly Exercise[] {
-  const words = splitWords(query);
-  if (words.length === 0) return exercises;
+  const terms = replaceSynonyms(splitWords(query)).join(' ');
+  if (terms === '') return exercises;
 
-  const searchIndex = (cachedIndex ??= buildIndex());
-  const expandedQuery = replaceSynonyms(words);
-  const exactResults = searchIndex.search(expandedQuery);
+  exercises.forEach(indexExercise);
+  const exactResults = searchIndex.search(terms);
   const results =
-    exactResults.length > 0 ? exactResults : searchIndex.search(expandedQuery, { fuzzy: 0.3 });
-  return results.flatMap((result) => exercises.find(({ code }) => code === result.id) ?? []);
+    exactResults.length > 0 ? exactResults : searchIndex.search(terms, { fuzzy: 0.3 });
+  const exercisesByCode = new Map(exercises.map((exercise) => [exercise.code, exercise]));
+  const matches = results.flatMap((result) => exercisesByCode.get(result.id) ?? []);
+  return sortByKey(matches, (exercise) => rankWholeMatch(exercise, terms));
 }
