@@ -37,6 +37,21 @@ test('"My equipment" uses the equipment in the profile', async () => {
   expect(screen.queryByText('Back squat')).toBeNull();
 });
 
+test('a full gym without machines gains them in one tap', async () => {
+  await renderApp('/exercises', {
+    profile: {
+      equipment: ['barbell', 'dumbbells', 'kettlebell', 'bench', 'cable', 'bands', 'pullUpBar'],
+    },
+  });
+  await pressControl('radio', 'My equipment');
+  await typeText('Search exercises', 'hack squat');
+  expect(screen.queryByText('Hack squat')).toBeNull();
+
+  await pressButton('Add machines');
+
+  expect(await screen.findByText('Hack squat')).toBeOnTheScreen();
+});
+
 test('a row opens its exercise', async () => {
   await renderApp('/exercises');
 

@@ -5,6 +5,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme.ts';
 import { Column, Divider, EmptyState, TextInput } from '../ui/index.ts';
 import { ExerciseRow } from './ExerciseRow.tsx';
+import { MachineOffer } from './MachineOffer.tsx';
 
 interface ExerciseListProps {
   exercises: readonly Exercise[];
@@ -49,6 +50,7 @@ export function ExerciseList({ exercises, onSelect, filters }: ExerciseListProps
         keyExtractor={(exercise) => exercise.code}
         renderItem={({ item }) => <ExerciseRow exercise={item} onSelect={onSelect} />}
         ItemSeparatorComponent={Divider}
+        ListHeaderComponent={MachineOffer}
         ListEmptyComponent={
           <EmptyState
             icon="search"

@@ -9,18 +9,22 @@ export function TechniqueCard({ exercise }: { exercise: Exercise }): ReactNode {
   const [primaryMuscle, ...secondaryMuscles] = exercise.muscles;
   return (
     <Card gap={spacing.lg}>
-      <Column gap={spacing.sm}>
-        <Text variant="overline" role="heading">
-          How to do it
-        </Text>
-        {exercise.cues.map((cue) => (
-          <Row key={cue} align="flex-start">
-            <Icon name="checkmark-circle" color={colors.orange} />
-            <Text>{cue}</Text>
-          </Row>
-        ))}
-      </Column>
-      <Divider />
+      {exercise.cues.length > 0 && (
+        <>
+          <Column gap={spacing.sm}>
+            <Text variant="overline" role="heading">
+              How to do it
+            </Text>
+            {exercise.cues.map((cue) => (
+              <Row key={cue} align="flex-start">
+                <Icon name="checkmark-circle" color={colors.orange} />
+                <Text>{cue}</Text>
+              </Row>
+            ))}
+          </Column>
+          <Divider />
+        </>
+      )}
       <Column gap={spacing.sm}>
         <Text variant="overline" role="heading">
           Muscles

@@ -19,7 +19,7 @@ const TEST_CLIP_CODES = new Map([
   ['squat60s', 'bodyweightSquat'],
 ]);
 
-/** Returns `undefined` for a code that only a newer version of the app has a clip for. */
+/** Returns `undefined` for a member's own exercise, and for a code from a newer release. */
 export function findClip(clipCode: string): Clip | undefined {
   return CLIPS_BY_CODE.get(clipCode);
 }

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { EQUIPMENT } from '../profile/index.ts';
 import { EXERCISES, findExercise, getExercise } from './catalog.ts';
 
 test('has a unique code for each exercise', () => {
@@ -37,6 +38,24 @@ test('links only to variants that are in the catalog', () => {
   const codes = EXERCISES.flatMap(({ easierCode, harderCode }) => [easierCode, harderCode]);
 
   expect(codes.filter((code) => code && !findExercise(code))).toEqual([]);
+});
+
+test.each(EQUIPMENT)('has an exercise for the equipment %s', (item) => {
+  expect(EXERCISES.flatMap((exercise) => exercise.equipment)).toContain(item);
+});
+
+test('accepts added load or assistance only without an external load', () => {
+  const loadTypes = EXERCISES.filter(
+    (exercise) => exercise.acceptsAddedLoad || exercise.acceptsAssistance,
+  ).map((exercise) => exercise.loadType);
+
+  expect(new Set(loadTypes)).toEqual(new Set(['none']));
+});
+
+test('lists the knee and the ankle as stressed by every jump', () => {
+  for (const jump of EXERCISES.filter((exercise) => exercise.isJumping)) {
+    expect(jump.stressedAreas).toEqual(expect.arrayContaining(['knee', 'ankle']));
+  }
 });
 
 test('names the placeholder of an unknown exercise after its code', () => {

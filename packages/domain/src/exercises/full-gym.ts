@@ -14,3 +14,8 @@ const FULL_GYM_MINIMUM: readonly Equipment[] = [
 export function hasFullGym(equipment: readonly Equipment[]): boolean {
   return FULL_GYM_MINIMUM.every((item) => equipment.includes(item));
 }
+
+/** True for a full gym with no other item. It may be a home gym, so only the member can add more. */
+export function isMinimalFullGym(equipment: readonly Equipment[]): boolean {
+  return hasFullGym(equipment) && equipment.length === FULL_GYM_MINIMUM.length;
+}

@@ -100,7 +100,7 @@ export const BARBELL_LOWER_EXERCISES = defineExercises(SHARED_OPTIONS, [
     stressedAreas: ['ankle', 'lowerBack'],
     hasFallRisk: true,
     cues: [
-      'Rest the bar on your upper back, inside the rack.',
+      'Rest the bar on your upper back, feet hip-width apart.',
       'Rise as high as you can onto your toes.',
       'Pause, then lower slowly.',
     ],
