@@ -1,5 +1,7 @@
+import type { Vector3Tuple } from 'three';
 import { addHangingArms, CROSSED_ARMS, swingArm } from '../motion/arms.ts';
 import { lerp, sampleCurve } from '../motion/curves.ts';
+import { placeFoot, swingLeg } from '../motion/legs.ts';
 import { getHingePosture, STANDING, WIDE_STANCE } from '../motion/postures.ts';
 import type { Posture } from '../pose/types.ts';
 import { holdInBothHands } from '../props/attachment.ts';
@@ -76,5 +78,24 @@ export const HINGE_CLIPS: ClipsByCode = {
     durationSeconds: 3,
     camera: { azimuth: 66 },
     getPose: (progress) => ({ ...getHingePosture(0.9 * progress), ...CROSSED_ARMS }),
+  },
+  singleLegDeadlift: {
+    durationSeconds: 3.6,
+    camera: { azimuth: 70 },
+    props: [HELD_DUMBBELLS],
+    getPose(progress) {
+      const hips: Vector3Tuple = [0, lerp(0.906, 0.885, progress), lerp(0.02, -0.1, progress)];
+      const right = swingLeg(hips, {
+        thigh: lerp(-4, -74, progress),
+        kneeFlexion: lerp(48, 8, progress),
+        plantarFlexion: 0,
+      });
+      const posture = {
+        ...getHingePosture(progress),
+        hips,
+        legs: { left: placeFoot({ x: 0.05 }), right },
+      };
+      return addHangingArms(posture, { x: 0.17, z: lerp(0.19, 0.3, progress) });
+    },
   },
 };

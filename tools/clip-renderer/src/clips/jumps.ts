@@ -1,4 +1,4 @@
-import { MathUtils } from 'three';
+import { ConeGeometry, MathUtils } from 'three';
 import { aimArm, swingArm } from '../motion/arms.ts';
 import {
   alternateLimbs,
@@ -11,13 +11,17 @@ import {
 import { FORWARD, getFrontalDirection, movePoint, UP } from '../motion/directions.ts';
 import { placeFoot } from '../motion/legs.ts';
 import { getSquatPosture } from '../motion/postures.ts';
-import type { LegPose } from '../pose/types.ts';
+import type { LegPose, Pose } from '../pose/types.ts';
+import { fixModels } from '../props/attachment.ts';
+import { RUBBER } from '../props/materials.ts';
+import { createMesh, createMirroredPair } from '../props/primitives.ts';
 import type { ClipsByCode } from './types.ts';
 
 /** The distance that the hips descend in a full squat. */
 const SQUAT_DESCENT = 0.48;
 /** The distance that the hips rise before the toes leave the floor. */
 const TIPTOE_RISE = 0.06;
+const SHUFFLE = { halfStance: 0.22, stepLength: 0.42 };
 
 /** `phase` is 1 while the leg supports the body and -1 while it trails behind the other leg. */
 function getSkaterLeg(phase: number): LegPose {
@@ -28,6 +32,34 @@ function getSkaterLeg(phase: number): LegPose {
     height: sampleCurve(phase, phases, [0.1, 0.16, 0.14, 0, 0]),
     pitch: sampleCurve(phase, phases, [75, 55, 25, 8, 0]),
   });
+}
+
+/** Two side steps toward +X. The left foot leads, and the feet never cross. */
+function getShufflePose(progress: number): Pose {
+  const leftSteps = smoothstep(progress, 0, 0.26) + smoothstep(progress, 0.46, 0.84);
+  const rightSteps = smoothstep(progress, 0.16, 0.54) + smoothstep(progress, 0.74, 1);
+  const leftX = SHUFFLE.halfStance + SHUFFLE.stepLength * (leftSteps - 1);
+  const rightX = -SHUFFLE.halfStance + SHUFFLE.stepLength * (rightSteps - 1);
+  return {
+    hips: [(leftX + rightX) / 2, lerp(0.7, 0.76, sampleArc(progress, 0, 1)), -0.12],
+    torsoPitch: 30,
+    neckFlexion: -22,
+    legs: {
+      left: placeFoot({
+        x: leftX,
+        yaw: 10,
+        height: 0.06 * sampleArc(leftSteps % 1, 0, 1),
+        pitch: 8,
+      }),
+      right: placeFoot({
+        x: -rightX,
+        yaw: 10,
+        height: 0.06 * sampleArc(rightSteps % 1, 0, 1),
+        pitch: 8,
+      }),
+    },
+    arms: swingArm({ angle: 10, elbowFlexion: 80, abduction: 14 }),
+  };
 }
 
 export const JUMP_CLIPS: ClipsByCode = {
@@ -92,5 +124,15 @@ export const JUMP_CLIPS: ClipsByCode = {
         }),
       };
     },
+  },
+  lateralShuffle: {
+    durationSeconds: 2.6,
+    camera: { azimuth: 14, elevation: 10 },
+    props: [
+      fixModels(
+        createMirroredPair(createMesh(new ConeGeometry(0.07, 0.18), RUBBER, [0.95, 0.09, 0.2])),
+      ),
+    ],
+    getPose: getShufflePose,
   },
 };

@@ -5,14 +5,34 @@ import { lerp, lerpVector, smoothstep } from '../motion/curves.ts';
 import { FORWARD, getFrontalDirection, INWARD } from '../motion/directions.ts';
 import { placeFoot } from '../motion/legs.ts';
 import { getSeatedPosture, STANDING } from '../motion/postures.ts';
+import type { Pose, Posture } from '../pose/types.ts';
 import { holdInHand, placeModel } from '../props/attachment.ts';
-import { BENCH_HEIGHT, createBench, WALL } from '../props/furniture.ts';
+import { BENCH_HEIGHT, WALL } from '../props/furniture.ts';
 import { BAND_UNDER_FEET } from '../props/resistance.ts';
 import { HELD_BARBELL, HELD_DUMBBELLS, KETTLEBELL } from '../props/weights.ts';
+import { FLAT_BENCH } from './benches.ts';
 import type { ClipsByCode } from './types.ts';
 
 /** The ball rests on the back of the forearm. */
 const RACKED_KETTLEBELL = KETTLEBELL.clone().rotateX(MathUtils.degToRad(-128));
+
+function getBarbellPressPose(posture: Posture, progress: number): Pose {
+  // The head moves under the bar after the bar has passed it.
+  const lockout = smoothstep(progress, 0.5, 1);
+  return {
+    ...posture,
+    torsoPitch: lerp(-4, 1, lockout),
+    neckFlexion: lerp(-8, 0, lockout),
+    arms: {
+      space: 'shoulder',
+      shape: 'grip',
+      hand: [0.09, lerp(0.06, 0.558, progress), lerp(0.16, 0.02, lockout)],
+      elbow: lerpVector([0.3, -1, 0.6], [1, -0.2, 0.6], progress),
+      palm: FORWARD,
+      knuckles: [0, 1, -0.1],
+    },
+  };
+}
 
 export const OVERHEAD_PRESS_CLIPS: ClipsByCode = {
   overheadPress: {
@@ -20,29 +40,13 @@ export const OVERHEAD_PRESS_CLIPS: ClipsByCode = {
     posterProgress: 0,
     camera: { azimuth: 36 },
     props: [HELD_BARBELL],
-    getPose(progress) {
-      // The head moves under the bar after the bar has passed it.
-      const lockout = smoothstep(progress, 0.5, 1);
-      return {
-        ...STANDING,
-        torsoPitch: lerp(-4, 1, lockout),
-        neckFlexion: lerp(-8, 0, lockout),
-        arms: {
-          space: 'shoulder',
-          shape: 'grip',
-          hand: [0.09, lerp(0.06, 0.558, progress), lerp(0.16, 0.02, lockout)],
-          elbow: lerpVector([0.3, -1, 0.6], [1, -0.2, 0.6], progress),
-          palm: FORWARD,
-          knuckles: [0, 1, -0.1],
-        },
-      };
-    },
+    getPose: (progress) => getBarbellPressPose(STANDING, progress),
   },
   seatedDumbbellPress: {
     durationSeconds: 3,
     posterProgress: 0,
     camera: { azimuth: 28 },
-    props: [HELD_DUMBBELLS, placeModel(createBench(1.05), [0, 0, -0.38])],
+    props: [HELD_DUMBBELLS, FLAT_BENCH],
     getPose: (progress) => ({
       ...getSeatedPosture(BENCH_HEIGHT),
       arms: aimArm({
@@ -85,6 +89,7 @@ export const OVERHEAD_PRESS_CLIPS: ClipsByCode = {
   wallSlide: {
     durationSeconds: 3.4,
     posterProgress: 0,
+    hasHairBun: true,
     camera: { azimuth: 26 },
     scenery: [placeModel(WALL, [0, 0, -0.098], 180)],
     getPose: (progress) => ({
@@ -99,5 +104,27 @@ export const OVERHEAD_PRESS_CLIPS: ClipsByCode = {
         palm: FORWARD,
       }),
     }),
+  },
+  seatedOverheadPress: {
+    durationSeconds: 3,
+    camera: { azimuth: 32 },
+    props: [HELD_BARBELL, FLAT_BENCH],
+    getPose: (progress) => getBarbellPressPose(getSeatedPosture(BENCH_HEIGHT), progress),
+  },
+  arnoldPress: {
+    durationSeconds: 3.4,
+    posterProgress: 0,
+    camera: { azimuth: 28 },
+    props: [HELD_DUMBBELLS, FLAT_BENCH],
+    getPose(progress) {
+      const turn = smoothstep(progress, 0, 0.75);
+      const arms = aimArm({
+        shape: 'grip',
+        upperArm: getFrontalDirection(lerp(46, 170, progress), lerp(88, 22, turn)),
+        forearm: [-0.03, 1, lerp(0.15, -0.03, turn)],
+        palm: getFrontalDirection(90, lerp(262, 90, turn)),
+      });
+      return { ...getSeatedPosture(BENCH_HEIGHT), arms };
+    },
   },
 };

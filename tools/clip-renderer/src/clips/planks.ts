@@ -2,15 +2,19 @@ import type { Vector3Tuple } from 'three';
 import { aimArm, HAND_ON_HIP, placePalm, placePalmOnWall } from '../motion/arms.ts';
 import { lerp } from '../motion/curves.ts';
 import { DOWN, FORWARD, INWARD } from '../motion/directions.ts';
-import { placeFoot } from '../motion/legs.ts';
+import { placeFoot, placeForefoot } from '../motion/legs.ts';
 import { getKneelingPosture, getLeaningPosture } from '../motion/postures.ts';
 import type { ArmPose, Pose, Posture } from '../pose/types.ts';
 import { placeModel } from '../props/attachment.ts';
-import { createPlatform, MAT, WALL } from '../props/furniture.ts';
+import { BENCH_HEIGHT, createBench, createPlatform, MAT, WALL } from '../props/furniture.ts';
 import type { ClipsByCode } from './types.ts';
 
 const PLANK_MAT = placeModel(MAT, [0, 0, 0.85]);
 const TUCKED_ELBOW: Vector3Tuple = [0.6, 0.3, -1];
+const DIAMOND_ARM: ArmPose = {
+  ...placePalm([0.085, 0, 1.22], [0.45, 0.3, -1]),
+  knuckles: [-0.55, -0.1, 1],
+};
 const WALL_Z = 0.72;
 const WORKTOP = { height: 0.75, z: 1.08 };
 
@@ -34,6 +38,31 @@ export const PLANK_CLIPS: ClipsByCode = {
       const foot = placeFoot({ x: 0.09, pitch: lerp(62, 72, progress) });
       const posture = getLeaningPosture(lerp(73.9, 88.5, progress), foot);
       return getPushUpPose(posture, placePalm([0.23, 0, 1.29], TUCKED_ELBOW), progress);
+    },
+  },
+  diamondPushUp: {
+    durationSeconds: 2.6,
+    posterProgress: 0,
+    camera: { azimuth: 36, elevation: 12 },
+    scenery: [PLANK_MAT],
+    getPose(progress) {
+      const foot = placeFoot({ x: 0.09, pitch: lerp(62, 70, progress) });
+      return getPushUpPose(
+        getLeaningPosture(lerp(74.4, 86, progress), foot),
+        DIAMOND_ARM,
+        progress,
+      );
+    },
+  },
+  declinePushUp: {
+    durationSeconds: 2.8,
+    posterProgress: 0,
+    camera: { azimuth: 72, elevation: 10 },
+    props: [placeModel(createBench(0.8), [0, 0, 0.1], 90)],
+    getPose(progress) {
+      const foot = placeForefoot({ x: 0.09, height: BENCH_HEIGHT, pitch: lerp(74, 80, progress) });
+      const posture = getLeaningPosture(lerp(93, 103, progress), { ...foot, knee: DOWN });
+      return getPushUpPose(posture, placePalm([0.23, 0, 1.38], TUCKED_ELBOW), progress);
     },
   },
   kneePushUp: {

@@ -1,12 +1,17 @@
 import type { Vector3Tuple } from 'three';
 import { cosDegrees, sinDegrees } from '../math.ts';
-import { aimArm, swingArm } from '../motion/arms.ts';
+import { addHangingArms, aimArm, CARRYING_ARM, swingArm } from '../motion/arms.ts';
 import { lerp, lerpVector } from '../motion/curves.ts';
 import { DOWN, getFrontalDirection } from '../motion/directions.ts';
-import { getHingePosture, STAGGERED_STANCE, STANDING } from '../motion/postures.ts';
+import {
+  getHingePosture,
+  getShrugPosture,
+  STAGGERED_STANCE,
+  STANDING,
+} from '../motion/postures.ts';
 import type { ArmPose } from '../pose/types.ts';
 import { BAND_BETWEEN_HANDS, createCableRope, createCableTower } from '../props/resistance.ts';
-import { HELD_DUMBBELLS } from '../props/weights.ts';
+import { HELD_BARBELL, HELD_DUMBBELLS } from '../props/weights.ts';
 import type { ClipsByCode } from './types.ts';
 
 const PULLEY: Vector3Tuple = [0, 1.6, 1.15];
@@ -88,5 +93,31 @@ export const SHOULDER_CLIPS: ClipsByCode = {
       const forearm = getFrontalDirection(angle, planeYaw + 6);
       return { ...STANDING, arms: aimArm({ shape: 'flat', upperArm, forearm, palm: DOWN }) };
     },
+  },
+  frontRaise: {
+    durationSeconds: 3,
+    camera: { azimuth: 56 },
+    props: [HELD_DUMBBELLS],
+    getPose: (progress) => ({
+      ...STANDING,
+      arms: swingArm({
+        shape: 'grip',
+        angle: lerp(16, 86, progress),
+        abduction: 2,
+        supination: -88,
+      }),
+    }),
+  },
+  dumbbellShrug: {
+    durationSeconds: 2.6,
+    camera: { azimuth: 22, cropHeight: 0.62 },
+    props: [HELD_DUMBBELLS],
+    getPose: (progress) => ({ ...getShrugPosture(progress), arms: CARRYING_ARM }),
+  },
+  barbellShrug: {
+    durationSeconds: 2.6,
+    camera: { azimuth: 24, cropHeight: 0.5 },
+    props: [HELD_BARBELL],
+    getPose: (progress) => addHangingArms(getShrugPosture(progress), { x: 0.25, z: 0.15 }),
   },
 };

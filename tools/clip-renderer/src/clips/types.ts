@@ -24,6 +24,8 @@ export interface Clip {
   /** The progress of the thumbnail and of the first frame. The default is 1. */
   posterProgress?: number;
   isBarefoot?: boolean;
+  /** For a clip with a surface or a bar behind the head, which the ponytail would intersect. */
+  hasHairBun?: boolean;
   camera: CameraView;
   /** Props that the video keeps in frame. */
   props?: Prop[];

@@ -25,19 +25,27 @@ interface ArmDirections {
   /** Must differ from `upperArm`, because the difference defines the plane of the elbow. */
   forearm: Vector3Tuple;
   palm: Vector3Tuple;
+  /** The default keeps the wrist straight. */
+  knuckles?: Vector3Tuple;
 }
 
-/** Poses an arm by the directions of its segments, with a straight wrist. */
-export function aimArm({ shape, upperArm, forearm, palm }: ArmDirections): ArmPose {
+/** Poses an arm by the directions of its segments. */
+export function aimArm({
+  shape,
+  upperArm,
+  forearm,
+  palm,
+  knuckles = forearm,
+}: ArmDirections): ArmPose {
   const elbowPosition = movePoint([0, 0, 0], upperArm, UPPER_ARM_LENGTH);
   let hand = movePoint(elbowPosition, forearm, FOREARM_LENGTH);
   if (shape === 'grip') {
-    const palmNormal = new Vector3(...palm).projectOnPlane(new Vector3(...forearm));
-    hand = movePoint(hand, forearm, HANDLE_OFFSET.knuckles);
+    const palmNormal = new Vector3(...palm).projectOnPlane(new Vector3(...knuckles));
+    hand = movePoint(hand, knuckles, HANDLE_OFFSET.knuckles);
     hand = movePoint(hand, palmNormal.toArray(), HANDLE_OFFSET.palm);
   }
   const elbow = movePoint(elbowPosition, forearm, -UPPER_ARM_LENGTH);
-  return { space: 'shoulder', shape, hand, elbow, palm, knuckles: forearm };
+  return { space: 'shoulder', shape, hand, elbow, palm, knuckles };
 }
 
 interface ArmAngles {
@@ -48,17 +56,21 @@ interface ArmAngles {
   abduction?: number;
   /** For a hanging arm, 0 turns the palm inward, 90 forward and -90 backward. */
   supination?: number;
+  /** In the same direction as `elbowFlexion`. */
+  wristFlexion?: number;
 }
 
 /** Poses an arm by its joint angles in the sagittal plane. */
 export function swingArm(angles: ArmAngles): ArmPose {
   const { shape = 'relaxed', angle, elbowFlexion = 8, abduction = 0, supination = 0 } = angles;
   const forearmAngle = angle + elbowFlexion;
+  const handAngle = forearmAngle + (angles.wristFlexion ?? 0);
   return aimArm({
     shape,
     upperArm: getSagittalDirection(angle, abduction),
     forearm: getSagittalDirection(forearmAngle, abduction),
-    palm: getSagittalDirection(forearmAngle + 90, supination - 90),
+    palm: getSagittalDirection(handAngle + 90, supination - 90),
+    knuckles: getSagittalDirection(handAngle, abduction),
   });
 }
 

@@ -2,7 +2,7 @@ import { Vector3, type Vector3Tuple } from 'three';
 import { ANKLE_HEIGHT, HIP_HALF_WIDTH, SHIN_LENGTH, THIGH_LENGTH } from '../figure/measurements.ts';
 import { createRotation, getFalloff, sinDegrees, X_AXIS, Y_AXIS } from '../math.ts';
 import type { LegPose } from '../pose/types.ts';
-import { getSagittalDirection, movePoint } from './directions.ts';
+import { addPitchedOffset, getSagittalDirection, movePoint } from './directions.ts';
 
 // Offsets from the ankle of a flat foot.
 const TOE_JOINT_OFFSET = new Vector3(0, -0.045, 0.126);
@@ -32,6 +32,26 @@ export function placeFoot(placement: FootPlacement = {}): LegPose {
     footPitch: pitch,
     toeExtension: Math.max(0, pitch) * getFalloff(height, TOE_CONTACT_HEIGHTS),
   };
+}
+
+/** Puts the ball of the foot on a raised surface. The heel can drop below its edge. */
+export function placeForefoot({
+  x = 0.11,
+  z = 0,
+  height = 0,
+  pitch = 0,
+}: Omit<FootPlacement, 'yaw'>): LegPose {
+  const toeJoint = getToeJoint([x, ANKLE_HEIGHT + height, z], 0);
+  return {
+    ankle: addPitchedOffset(toeJoint, TOE_JOINT_OFFSET.clone().negate().toArray(), pitch),
+    knee: [0.05, 0, 1],
+    footPitch: pitch,
+    toeExtension: Math.max(0, pitch),
+  };
+}
+
+export function getToeJoint(ankle: Vector3Tuple, footPitch: number): Vector3Tuple {
+  return addPitchedOffset(ankle, TOE_JOINT_OFFSET.toArray(), footPitch);
 }
 
 interface LegAngles {

@@ -60,6 +60,12 @@ export function getSeatedPosture(seatHeight: number): SymmetricPosture {
   };
 }
 
+/** The hips are at z = 0, and the back rests on a pad with the negative `torsoPitch`. */
+export function getReclinedPosture(seatHeight: number, torsoPitch: number): SymmetricPosture {
+  const legs = placeFoot({ x: 0.22, z: 0.42, yaw: 10 });
+  return { ...getSeatedPosture(seatHeight), torsoPitch, legs };
+}
+
 /** The head points toward -Z. The knees are bent and the feet are flat on the floor. */
 export function getSupinePosture(surfaceHeight: number): SymmetricPosture {
   return {
@@ -84,4 +90,8 @@ export function getKneelingPosture(lean: number): SymmetricPosture {
   const kneeFlexion = KNEELING_LEG.kneeFlexion - lean;
   const legs = swingLeg(hips, { ...KNEELING_LEG, thigh: -lean, kneeFlexion });
   return { hips, torsoPitch: lean, legs };
+}
+
+export function getShrugPosture(lift: number): Posture {
+  return { ...STANDING, shoulderElevation: lerp(-4, 24, lift) };
 }

@@ -2,7 +2,7 @@ import { MathUtils } from 'three';
 import type { Side, Skeleton } from '../figure/skeleton.ts';
 import { createRotation, Y_AXIS, Z_AXIS } from '../math.ts';
 import { resolveArmTarget } from './arm-target.ts';
-import type { ArmPose } from './types.ts';
+import type { ArmPose, Posture } from './types.ts';
 
 const CLAVICLE_ELEVATION_FRACTION = 0.4;
 // Scapulohumeral rhythm: above this angle to the torso, the shoulder rises with the upper arm.
@@ -14,12 +14,14 @@ export function poseShoulder(
   skeleton: Skeleton,
   side: Side,
   arm: ArmPose,
-  retraction: number,
+  { shoulderRetraction = 0, shoulderElevation = 0 }: Posture,
 ): void {
   function setElevation(degrees: number): void {
     const clavicleDegrees = degrees * CLAVICLE_ELEVATION_FRACTION;
-    const clavicleElevation = createRotation(Z_AXIS, side * clavicleDegrees);
-    const clavicleRotation = createRotation(Y_AXIS, side * retraction).multiply(clavicleElevation);
+    const clavicleElevation = createRotation(Z_AXIS, side * (clavicleDegrees + shoulderElevation));
+    const clavicleRotation = createRotation(Y_AXIS, side * shoulderRetraction).multiply(
+      clavicleElevation,
+    );
     const scapulaRotation = createRotation(Z_AXIS, side * (degrees - clavicleDegrees));
     skeleton.getBone('clavicle', side).setLocalRotation(clavicleRotation);
     skeleton.getBone('shoulder01', side).setLocalRotation(scapulaRotation);

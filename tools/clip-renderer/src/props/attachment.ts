@@ -22,6 +22,38 @@ export function placeModel(model: Object3D, position: Vector3Tuple, yaw = 0): Pr
   return () => group;
 }
 
+interface Placement {
+  position: Vector3Tuple;
+  pitch?: number;
+  yaw?: number;
+}
+
+export function animateModel(model: Object3D, getPlacement: (progress: number) => Placement): Prop {
+  const group = createGroup(model.clone());
+  return (_skeleton, progress) => {
+    const { position, pitch = 0, yaw = 0 } = getPlacement(progress);
+    group.position.set(...position);
+    group.quaternion.copy(createRotation(Y_AXIS, yaw).multiply(createRotation(X_AXIS, pitch)));
+    return group;
+  };
+}
+
+/** Combines `models`, which are in world coordinates and do not move. */
+export function fixModels(...models: Object3D[]): Prop {
+  return placeModel(createGroup(...models), [0, 0, 0]);
+}
+
+/** `model` is in the `chest` space of `ArmPose`. */
+export function attachToChest(model: Object3D): Prop {
+  const group = createGroup(model.clone());
+  return (skeleton) => {
+    const chest = skeleton.getBone('spine01');
+    group.position.copy(chest.transformPoint(skeleton.getRestHips()));
+    group.quaternion.copy(chest.rotation);
+    return group;
+  };
+}
+
 export function holdInHand(model: Object3D, side: Side): Prop {
   const group = createGroup(model.clone());
   return (skeleton) => {

@@ -29,13 +29,15 @@ export const DOOR_FRAME = createGroup(
 );
 
 /** Two uprights, each with a hook for the bar and a safety bar. */
-export const BENCH_RACK = createGroup(
-  createUprights(0.54, 1.1),
-  ...SIDES.flatMap((side) => [
-    createBox(FRAME, [0.04, 0.03, 0.09], [side * 0.54, 0.96, 0.06]),
-    createBox(FRAME, [0.04, 0.04, 0.55], [side * 0.54, 0.6, 0.29]),
-  ]),
-);
+export function createBenchRack(safetyBarHeight: number): Group {
+  return createGroup(
+    createUprights(0.54, safetyBarHeight + 0.5),
+    ...SIDES.flatMap((side) => [
+      createBox(FRAME, [0.04, 0.03, 0.09], [side * 0.54, safetyBarHeight + 0.36, 0.06]),
+      createBox(FRAME, [0.04, 0.04, 0.55], [side * 0.54, safetyBarHeight, 0.29]),
+    ]),
+  );
+}
 
 export function createUprights(halfSpacing: number, height: number): Group {
   return createGroup(

@@ -11,14 +11,34 @@ import {
   Vector3,
   type Vector3Tuple,
 } from 'three';
-import { getCentroid, getDirection, Y_AXIS } from '../math.ts';
+import { createRotation, getCentroid, getDirection, X_AXIS, Y_AXIS } from '../math.ts';
 
 const UNIT_BOX = new BoxGeometry();
 const UNIT_CYLINDER = new CylinderGeometry();
-const UNIT_SPHERE = new SphereGeometry();
+const UNIT_SPHERE = new SphereGeometry(1, 20, 12);
 
 export function createGroup(...children: Object3D[]): Group {
   return new Group().add(...children);
+}
+
+/** Combines `leftParts` with their mirror image on the right. */
+export function createMirroredPair(...leftParts: Object3D[]): Group {
+  const left = createGroup(...leftParts);
+  const right = left.clone();
+  right.scale.x = -1;
+  return createGroup(left, right);
+}
+
+/** Moves the origin of `parts` to `origin`, and tips them forward by `pitch` degrees. */
+export function createPitchedGroup(
+  origin: Vector3Tuple,
+  pitch: number,
+  ...parts: Object3D[]
+): Group {
+  const group = createGroup(...parts);
+  group.position.set(...origin);
+  group.quaternion.copy(createRotation(X_AXIS, pitch));
+  return group;
 }
 
 export function createMesh(

@@ -1,25 +1,18 @@
 import type { Vector3Tuple } from 'three';
 import { sinDegrees } from '../math.ts';
-import { lerp, lerpVector, sampleArc, sampleCurve, smoothstep } from '../motion/curves.ts';
-import { FORWARD } from '../motion/directions.ts';
+import { lerp, sampleArc, sampleCurve, smoothstep } from '../motion/curves.ts';
+import { BACKWARD, FORWARD } from '../motion/directions.ts';
+import { gripHandle } from '../motion/grips.ts';
 import { placeFoot, swingLeg } from '../motion/legs.ts';
-import { getSeatedPosture, STAGGERED_STANCE } from '../motion/postures.ts';
 import type { LegPose, Pose } from '../pose/types.ts';
-import { placeModel } from '../props/attachment.ts';
-import { BENCH_HEIGHT, createBench, createPlatform, createPullUpBar } from '../props/furniture.ts';
-import {
-  createBand,
-  createBandAnchor,
-  createCableBar,
-  createCableTower,
-} from '../props/resistance.ts';
+import { fixModels, placeModel } from '../props/attachment.ts';
+import { createPlatform, createPullUpBar } from '../props/furniture.ts';
 import type { ClipsByCode } from './types.ts';
 
 const HIGH_BAR_HEIGHT = 2.15;
+const HIGH_BAR = fixModels(createPullUpBar(HIGH_BAR_HEIGHT));
 const LOW_BAR_HEIGHT = 1.96;
 const STEP_HEIGHT = 0.59;
-const PULLEY: Vector3Tuple = [0, 1.85, 0.06];
-const BAND_ANCHOR: Vector3Tuple = [0, 2.15, 0.75];
 
 /** `lift` is 0 in a full hang and 1 with the chin over the bar. */
 function getPullUpPose(lift: number, barHeight: number): Pose {
@@ -67,11 +60,11 @@ function getStepUpLeg(progress: number, stepStart: number, stepEnd: number): Leg
   });
 }
 
-export const VERTICAL_PULL_CLIPS: ClipsByCode = {
+export const HANGING_CLIPS: ClipsByCode = {
   pullUp: {
     durationSeconds: 3.2,
     camera: { azimuth: 30, elevation: 4 },
-    scenery: [placeModel(createPullUpBar(HIGH_BAR_HEIGHT), [0, 0, 0])],
+    scenery: [HIGH_BAR],
     getPose: (progress) => getPullUpPose(progress, HIGH_BAR_HEIGHT),
   },
   negativePullUp: {
@@ -88,44 +81,31 @@ export const VERTICAL_PULL_CLIPS: ClipsByCode = {
       return { ...getPullUpPose(lift, LOW_BAR_HEIGHT), legs: { left, right } };
     },
   },
-  latPulldown: {
-    durationSeconds: 3,
-    posterProgress: 0,
-    camera: { azimuth: 56 },
-    props: [
-      createCableBar(PULLEY, 1),
-      createCableTower(PULLEY, 0.95),
-      placeModel(createBench(0.42), [0, 0, -0.04]),
-    ],
+  chinUp: {
+    durationSeconds: 3.2,
+    camera: { azimuth: 36, elevation: 4 },
+    scenery: [HIGH_BAR],
     getPose: (progress) => ({
-      ...getSeatedPosture(BENCH_HEIGHT),
-      torsoPitch: lerp(-5, -14, progress),
-      shoulderRetraction: 12 * progress,
+      ...getPullUpPose(progress, HIGH_BAR_HEIGHT),
       arms: {
-        space: 'shoulder',
-        shape: 'grip',
-        hand: lerpVector([0.14, 0.54, 0.1], [0.14, 0.03, 0.18], progress),
-        elbow: [0.7, -0.8, 0.15],
-        palm: FORWARD,
-        knuckles: [0.05, 1, lerp(0.1, 0.5, progress)],
+        ...gripHandle([0.19, HIGH_BAR_HEIGHT, 0], [0.15, -0.8, 0.7], BACKWARD),
+        knuckles: [0, 1, 0.2 * progress],
       },
     }),
   },
-  bandPulldown: {
-    durationSeconds: 3,
-    camera: { azimuth: 62 },
-    props: [createBand(BAND_ANCHOR)],
-    scenery: [createBandAnchor(BAND_ANCHOR)],
-    getPose: (progress) => ({
-      ...STAGGERED_STANCE,
-      shoulderRetraction: 12 * progress,
-      arms: {
-        space: 'shoulder',
-        shape: 'grip',
-        hand: lerpVector([0.02, 0.47, 0.31], [0.13, 0.01, 0.19], progress),
-        elbow: [0.6, -1, 0],
-        palm: [-0.7, -0.5, 0.6],
-      },
-    }),
+  hangingLegRaise: {
+    durationSeconds: 3.2,
+    camera: { azimuth: 56, elevation: 4 },
+    scenery: [HIGH_BAR],
+    getPose(progress) {
+      const hips: Vector3Tuple = [0, HIGH_BAR_HEIGHT - lerp(1.065, 1.045, progress), -0.03];
+      return {
+        ...getPullUpPose(0, HIGH_BAR_HEIGHT),
+        hips,
+        torsoPitch: -20 * progress,
+        spineFlexion: 20 * progress,
+        legs: swingLeg(hips, { thigh: lerp(4, 98, progress), kneeFlexion: 10, plantarFlexion: 25 }),
+      };
+    },
   },
 };
