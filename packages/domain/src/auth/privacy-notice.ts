@@ -16,7 +16,7 @@ export const PRIVACY_NOTICE: readonly ArticleSection[] = [
   },
   {
     title: 'What other people see',
-    text: 'Your groups and friends see your display name, the entries and results that you choose to share, and your count in a duel with them. They never see your email address.',
+    text: 'Your groups and friends see your display name, the entries and results that you choose to share, and your count in a duel with them. They never see your email address. If you report someone, only we receive the report.',
   },
   {
     title: 'AI help',
