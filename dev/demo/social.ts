@@ -86,7 +86,7 @@ export async function seedSocialDemo(
   trainer: SignedInUser,
 ): Promise<void> {
   const currentTime = backend.clock.getCurrentTime();
-  const template = { ...buildDemoMember(toLocalDate(currentTime)), weekCount: 6 };
+  const template = { ...buildDemoMember(toLocalDate(currentTime)), weekCount: 12 };
 
   function registerPeer(
     displayName: string,
@@ -115,7 +115,7 @@ export async function seedSocialDemo(
     { user: member, value: 22, cameraVerified: true },
   ]);
   await shareProgress(kettle, template, gym.id, ['sitToStand1Min']);
-  await shareProgress(rower, template, gym.id, ['restingHeartRate']);
+  await shareProgress(rower, template, gym.id, ['restingHeartRate', 'singleLegStanceEyesClosed']);
   await shareProgress(trailfox, template, gym.id, ['pushUp', 'sitAndReach']);
 
   await createClient(member).addFriend((await createClient(rower).getFriendCode()).code);

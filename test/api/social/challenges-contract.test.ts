@@ -5,6 +5,7 @@ import {
   buildChallengeRequest,
   buildEntryRequest,
   createGym,
+  createSocialUser,
   DAY_MS,
 } from '../../support/social.ts';
 
@@ -169,5 +170,66 @@ describe.each(await setUpBothBackends())('$name', ({ backend }) => {
       rowCount: 2,
       nextOffset: null,
     });
+  });
+
+  test('ranks an entry that was recorded in time and arrives a day late', async () => {
+    const recordedAt = getInstant(13);
+    backend.clock.advanceTime(15 * DAY_MS);
+
+    await submitEntry({ value: 30, recordedAt });
+
+    expect(await listRankedValues()).toEqual([30]);
+  });
+
+  test('rejects an entry that was recorded in time and arrives three days late', async () => {
+    const recordedAt = getInstant(13);
+    backend.clock.advanceTime(17 * DAY_MS);
+
+    await expect(submitEntry({ recordedAt })).rejects.toMatchObject({ code: 'challenge_ended' });
+  });
+
+  test('gives one rank to three entries that all display as 45.4 kg', async () => {
+    const { id } = await createChallenge({ testCode: 'gripStrength', variant: null });
+    const thirdMember = await createSocialUser(backend, 'rower42');
+    await thirdMember.social.joinGroup(gym.group.inviteCode);
+    await gym.owner.social.submitEntry(id, buildEntryRequest({ value: 45.4 }));
+    await gym.member.social.submitEntry(id, buildEntryRequest({ value: 45.4 }));
+    await thirdMember.social.submitEntry(id, buildEntryRequest({ value: 45.359237 }));
+
+    const { items } = await gym.owner.social.getRankings(id, 'all');
+
+    expect(items.map(({ rank }) => rank)).toEqual([1, 1, 1]);
+  });
+
+  test('lets a member delete a private entry', async () => {
+    await gym.member.social.deleteEntry(await submitEntry({ shared: false }));
+
+    expect(await gym.member.social.listEntries(gym.challenge.id)).toEqual([]);
+  });
+
+  test('ranks the next best entry after the owner removes the best one twice', async () => {
+    await submitEntry({ value: 25 });
+    const falseEntry = await submitEntry({ value: 150 });
+
+    await gym.owner.social.deleteEntry(falseEntry);
+    await gym.owner.social.deleteEntry(falseEntry);
+
+    expect(await listRankedValues()).toEqual([25]);
+  });
+
+  test('notifies a member whose entry the owner removed', async () => {
+    await gym.owner.social.deleteEntry(await submitEntry());
+
+    expect(await gym.member.social.listNotices()).toMatchObject([
+      { type: 'entryRemoved', subjectName: 'January push-ups' },
+    ]);
+  });
+
+  test('does not let the owner remove a private entry', async () => {
+    const entry = await submitEntry({ shared: false });
+
+    await gym.owner.social.deleteEntry(entry);
+
+    expect(await gym.member.social.listEntries(gym.challenge.id)).toEqual([entry]);
   });
 });

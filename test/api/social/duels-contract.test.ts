@@ -103,4 +103,69 @@ describe.each(await setUpBothBackends())('$name', ({ backend }) => {
 
     expect(items.map((duel) => duel.status)).toEqual(['pending', 'declined']);
   });
+
+  test('returns the stored duel for a repeated request', async () => {
+    const { challenger, opponent, duelId } = await createPendingDuel(backend);
+
+    expect(await startDuel(challenger, opponent)).toMatchObject({ id: duelId });
+  });
+
+  function buildCurrentResult() {
+    const recordedAt = backend.clock.getCurrentTime().toISOString();
+    return { value: 41, cameraVerified: true, recordedAt };
+  }
+
+  test('completes a duel with a result that was recorded in time and arrives a day late', async () => {
+    const { challenger, opponent, duelId } = await createAcceptedDuel(backend);
+    await submitCount(challenger, duelId, 34);
+    const result = buildCurrentResult();
+
+    backend.clock.advanceTime(8 * DAY_MS);
+
+    expect(await opponent.social.submitDuelResult(duelId, result)).toMatchObject({
+      status: 'completed',
+    });
+  });
+
+  test('gives an unanswered duel no grace period', async () => {
+    const { challenger, duelId } = await createPendingDuel(backend);
+    const result = buildCurrentResult();
+
+    backend.clock.advanceTime(7 * DAY_MS);
+
+    await expect(challenger.social.submitDuelResult(duelId, result)).rejects.toMatchObject({
+      code: 'duel_expired',
+    });
+  });
+
+  test('lets the challenger cancel an unanswered duel after recording', async () => {
+    const { challenger, opponent, duelId } = await createPendingDuel(backend);
+    await submitCount(challenger, duelId, 34);
+
+    await challenger.social.cancelDuel(duelId);
+
+    expect(await opponent.social.getDuel(duelId)).toMatchObject({
+      status: 'declined',
+      cancelledBy: 'challenger',
+      rivalResult: null,
+    });
+  });
+
+  test('rejects a withdrawal after the own result', async () => {
+    const { opponent, duelId } = await createAcceptedDuel(backend);
+    await submitCount(opponent, duelId, 41);
+
+    await expect(opponent.social.cancelDuel(duelId)).rejects.toMatchObject({
+      code: 'result_already_submitted',
+    });
+  });
+
+  test('does not disclose a screening answer by rejecting the invitation', async () => {
+    const challenger = await createSocialUser(backend, 'rower42');
+    const opponent = await createSocialUser(backend, 'kettle88', {
+      profile: { hasWarningSymptom: true },
+    });
+
+    expect(await startDuel(challenger, opponent)).toMatchObject({ status: 'pending' });
+  });
 });

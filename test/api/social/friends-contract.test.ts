@@ -72,4 +72,13 @@ describe.each(await setUpBothBackends())('$name', ({ backend }) => {
       { displayName: 'kettle88', isAddedByCode: false },
     ]);
   });
+
+  test('continues from added friends to group members across offsets', async () => {
+    await createGym(backend, user, friend);
+    await addFriendship(user, friend);
+
+    expect((await user.social.listFriends('', 2)).items).toMatchObject([
+      { displayName: 'kettle88' },
+    ]);
+  });
 });

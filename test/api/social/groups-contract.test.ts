@@ -115,11 +115,88 @@ describe.each(await setUpBothBackends())('$name', ({ backend }) => {
     { search: ' KETT ', expectedNames: ['kettle88'] },
     { search: 'elan', expectedNames: ['Élan5'] },
     { search: '%', expectedNames: [] },
+    { search: '_', expectedNames: [] },
+    { search: '\\', expectedNames: [] },
   ])('lists $expectedNames for the member search "$search"', async ({ search, expectedNames }) => {
     const { group, owner } = await createGym(backend, await createSocialUser(backend, 'Élan5'));
 
     const { items } = await owner.social.listMembers(group.id, search);
 
     expect(items.map((member) => member.displayName)).toEqual(expectedNames);
+  });
+
+  test('creates one group for a repeated id', async () => {
+    const trainer = await createTrainer(backend);
+    const group = await trainer.social.createGroup('Sunday Runners', crypto.randomUUID());
+
+    expect(await trainer.social.createGroup('Sunday Runners', group.id)).toEqual(group);
+  });
+
+  test('rejects a new id with the name of an own group', async () => {
+    const { owner } = await createGym(backend);
+
+    await expect(
+      owner.social.createGroup('northside gym', crypto.randomUUID()),
+    ).rejects.toMatchObject({ code: 'group_name_taken' });
+  });
+
+  test('rejects the id of another trainer’s group', async () => {
+    const trainer = await createTrainer(backend);
+    const { group } = await createGym(backend, trainer);
+
+    await expect(trainer.social.createGroup('Gym', group.id)).rejects.toMatchObject({
+      code: 'group_id_taken',
+    });
+  });
+
+  describe('a removed member', () => {
+    async function removeMember() {
+      const gym = await createGym(backend);
+      await gym.owner.social.removeMember(gym.group.id, gym.member.id);
+      return gym;
+    }
+
+    test('cannot rejoin with the same code', async () => {
+      const { member, group } = await removeMember();
+
+      await expect(member.social.joinGroup(group.inviteCode)).rejects.toMatchObject({
+        code: 'removed_from_group',
+      });
+    });
+
+    test('can rejoin with a renewed code', async () => {
+      const { owner, member, group } = await removeMember();
+
+      const { inviteCode } = await owner.social.renewInviteCode(group.id);
+
+      expect(await member.social.joinGroup(inviteCode!)).toMatchObject({ id: group.id });
+    });
+
+    test('gets one notice when the removal is repeated', async () => {
+      const { owner, member, group } = await removeMember();
+
+      await owner.social.removeMember(group.id, member.id);
+
+      expect(await member.social.listNotices()).toMatchObject([
+        { type: 'memberRemoved', subjectName: 'Northside Gym' },
+      ]);
+    });
+  });
+
+  test('notifies every member of a closed group except its owner', async () => {
+    const { owner, member, group } = await createGym(backend);
+
+    await owner.social.closeGroup(group.id);
+
+    expect(await member.social.listNotices()).toMatchObject([{ type: 'groupClosed' }]);
+    expect(await owner.social.listNotices()).toEqual([]);
+  });
+
+  test('notifies the members of a group whose owner deletes their account', async () => {
+    const { owner, member } = await createGym(backend);
+
+    await owner.api.sendRequest('DELETE', '/account');
+
+    expect(await member.social.listNotices()).toMatchObject([{ type: 'groupClosed' }]);
   });
 });

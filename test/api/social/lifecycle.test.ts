@@ -1,3 +1,4 @@
+import { eraseDeletedAccounts } from '@fettle/api/account/deletion';
 import { removeUserFromSocial } from '@fettle/api/social/account-removal';
 import { expireDuels } from '@fettle/api/social/expiry';
 import { duels } from '@fettle/db';
@@ -28,6 +29,18 @@ describe('expireDuels', () => {
   ])('stores $status for a duel unanswered for $elapsedMs ms', async ({ elapsedMs, status }) => {
     const { duelId } = await createPendingDuel(backend);
     backend.clock.advanceTime(elapsedMs);
+
+    await expireDuels(backend.dependencies);
+
+    expect(await findStoredDuel(duelId)).toMatchObject({ status });
+  });
+
+  test.each([
+    { dayCount: 8, status: 'accepted' },
+    { dayCount: 9, status: 'expired' },
+  ])('stores $status for an accepted duel after $dayCount days', async ({ dayCount, status }) => {
+    const { duelId } = await createAcceptedDuel(backend);
+    backend.clock.advanceTime(dayCount * DAY_MS);
 
     await expireDuels(backend.dependencies);
 
@@ -120,4 +133,26 @@ test('the export contains the social data of the caller', async () => {
     friends: [{ displayName: 'coach7' }],
     duels: [duel],
   });
+});
+
+test('the export contains blocks, removals and notices', async () => {
+  const { owner, member, group } = await createGym(backend);
+  await member.social.setBlocking(owner.id, true);
+  await owner.social.removeMember(group.id, member.id);
+
+  expect(await member.api.sendRequest('GET', '/social/export')).toMatchObject({
+    blockedPeople: [{ displayName: 'coach7' }],
+    groupRemovals: [{ groupId: group.id }],
+    notices: [{ type: 'memberRemoved' }],
+  });
+});
+
+test('the erasure of a trainer deletes the notices that name their groups', async () => {
+  const { owner, member } = await createGym(backend);
+  await owner.api.sendRequest('DELETE', '/account');
+  backend.clock.advanceTime(8 * DAY_MS);
+
+  await eraseDeletedAccounts(backend.dependencies);
+
+  expect(await member.social.listNotices()).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { friendships } from '@fettle/db';
+import { blockedUsers, friendships } from '@fettle/db';
 import { expect, test } from 'vitest';
 import { setUpRealBackend } from '../../support/backends.ts';
 import { insertMembers, insertUsers } from '../../support/bulk-users.ts';
@@ -56,4 +56,29 @@ test('returns each of 60 members once across two pages', async () => {
   expect(userIds).toHaveLength(60);
   expect(new Set(userIds).size).toBe(60);
   expect(secondPage.nextOffset).toBeNull();
+});
+
+test('rejects the 6th report of an hour', async () => {
+  const { owner, member } = await createGym(backend);
+  const report = {
+    subjectType: 'person',
+    subjectId: owner.id,
+    reason: 'other',
+    comment: '',
+  } as const;
+  for (let index = 0; index < 5; index++) await member.social.sendReport(report);
+
+  await expect(member.social.sendReport(report)).rejects.toMatchObject({ status: 429 });
+});
+
+test('rejects the 501st block of a user', async () => {
+  const { owner, member } = await createGym(backend);
+  const blockedIds = await insertUsers(backend.database, member.id, 500);
+  await backend.database
+    .insert(blockedUsers)
+    .values(blockedIds.map((blockedId) => ({ userId: member.id, blockedId })));
+
+  await expect(member.social.setBlocking(owner.id, true)).rejects.toMatchObject({
+    code: 'block_limit',
+  });
 });

@@ -105,4 +105,55 @@ describe.each(await setUpBothBackends())('$name', ({ backend }) => {
 
     expect(await listSharedResults()).toEqual([]);
   });
+
+  test('returns the older results from an offset', async () => {
+    await shareResult({ rawValue: 10, takenOn: '2026-10-01' });
+    await shareResult({ rawValue: 20, takenOn: '2026-11-01' });
+    await shareResult({ rawValue: 30, takenOn: '2026-12-01' });
+
+    const { items } = await gym.owner.social.listSharedResults(gym.group.id, 1);
+
+    expect(items).toMatchObject([{ previousValue: 10 }, { previousValue: null }]);
+  });
+
+  test('lists a member’s newest shared result of each test, without a BMI score', async () => {
+    await shareResult({ rawValue: 10, takenOn: '2026-09-01' });
+    await shareResult({ testCode: 'bmi', takenOn: '2026-10-01' });
+    await shareResult({ rawValue: 20, takenOn: '2026-11-01' });
+    await saveResult({ rawValue: 30, takenOn: '2026-12-01' });
+
+    expect((await gym.owner.social.listProgress(gym.group.id)).items).toMatchObject([
+      {
+        displayName: 'kettle88',
+        results: [
+          { rawValue: 20, previousValue: 10 },
+          { testCode: 'bmi', score: null },
+        ],
+      },
+    ]);
+  });
+
+  test.each([
+    { search: 'KETT', expectedNames: ['kettle88'] },
+    { search: 'coach', expectedNames: [] },
+  ])('lists the progress of $expectedNames for "$search"', async ({ search, expectedNames }) => {
+    await shareResult();
+
+    const { items } = await gym.owner.social.listProgress(gym.group.id, search);
+
+    expect(items.map(({ displayName }) => displayName)).toEqual(expectedNames);
+  });
+
+  test('returns a member’s shared history, without BMI scores', async () => {
+    await shareResult({ testCode: 'bmi', rawValue: 26, takenOn: '2026-10-01' });
+    await saveResult({ testCode: 'bmi', rawValue: 25, takenOn: '2026-11-01' });
+    await shareResult({ testCode: 'bmi', rawValue: 24, takenOn: '2026-12-01' });
+
+    const { results } = await gym.owner.social.getMemberProgress(gym.group.id, gym.member.id);
+
+    expect(results).toMatchObject([
+      { rawValue: 24, score: null },
+      { rawValue: 26, score: null },
+    ]);
+  });
 });

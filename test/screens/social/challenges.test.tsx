@@ -1,13 +1,20 @@
 import type { Profile } from '@fettle/domain/profile';
-import { expect, jest, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
+  buildChallengeRequest,
   buildEntryRequest,
   createGroup,
   createGym,
   createSocialUser,
 } from '../../support/social.ts';
-import { advanceTimers, pressButton, pressControl, typeText } from '../support/app.tsx';
+import {
+  advanceTimers,
+  pressAsSecondTap,
+  pressButton,
+  pressControl,
+  typeText,
+} from '../support/app.tsx';
 import { createSocialPhone, setSwitch } from './support.ts';
 
 async function createMemberPhone(profile?: Partial<Profile>) {
@@ -83,16 +90,141 @@ test('the share default presets the switch of an entry', async () => {
   expect(await screen.findByRole('button', { name: 'Submit and share' })).toBeOnTheScreen();
 });
 
-test('a shared typed entry is ranked on the all-entries board', async () => {
+test('a shared typed entry opens the board that holds it', async () => {
   const phone = await createMemberPhone();
+  await phone.member.social.submitEntry(phone.challenge.id, buildEntryRequest());
   await phone.openChallenge();
   await typeCount('26');
   await setSwitch('Show in the rankings', true);
+
   await pressButton('Submit and share');
 
-  await pressControl('radio', 'All entries');
-
   expect(await screen.findByText('26 reps')).toBeOnTheScreen();
+});
+
+test('the tab previews all entries while none is camera verified', async () => {
+  const phone = await createMemberPhone();
+  await phone.member.social.submitEntry(
+    phone.challenge.id,
+    buildEntryRequest({ cameraVerified: false }),
+  );
+
+  await phone.launchApp('/social');
+
+  expect(await screen.findByText('kettle88')).toBeOnTheScreen();
+});
+
+test('the second tap of a double tap publishes no entry', async () => {
+  const phone = await createMemberPhone({ sharesEntriesByDefault: true });
+  await phone.openChallenge();
+
+  await typeCount('26');
+  await pressAsSecondTap('Submit and share');
+
+  expect(await phone.user.social.listEntries(phone.challenge.id)).toEqual([]);
+});
+
+describe('deleting an own entry', () => {
+  async function submitEntry() {
+    await typeCount('26');
+    await pressButton('Submit privately');
+  }
+
+  async function deleteEntry() {
+    await pressButton(/^Your entries/);
+    await pressButton('Delete 26 push-ups');
+    await pressButton('Delete entry');
+  }
+
+  test('removes a sent one from the server', async () => {
+    const phone = await createMemberPhone();
+    await phone.user.social.submitEntry(phone.challenge.id, buildEntryRequest({ value: 26 }));
+    await phone.openChallenge();
+
+    await deleteEntry();
+
+    expect(await phone.user.social.listEntries(phone.challenge.id)).toEqual([]);
+  });
+
+  test('stops a queued one from being sent', async () => {
+    const phone = await createMemberPhone();
+    await phone.openChallenge();
+    await phone.setOnline(false);
+    await submitEntry();
+
+    await deleteEntry();
+    await phone.setOnline(true);
+
+    expect(await phone.user.social.listEntries(phone.challenge.id)).toEqual([]);
+  });
+
+  test('removes one whose response was lost from the server', async () => {
+    const phone = await createMemberPhone();
+    await phone.openChallenge();
+    phone.dropNextResponse(/^POST .*entries$/);
+    await submitEntry();
+
+    await deleteEntry();
+
+    expect(await phone.user.social.listEntries(phone.challenge.id)).toEqual([]);
+  });
+});
+
+test('a trainer who retries the removal of an entry removes only that entry', async () => {
+  const phone = await createSocialPhone({ profile: { role: 'trainer' } });
+  const member = await createSocialUser(phone.backend, 'kettle88');
+  const group = await createGroup(phone.user, member);
+  const { id } = await phone.user.social.createChallenge(
+    buildChallengeRequest(phone.backend, group.id),
+  );
+  await member.social.submitEntry(id, buildEntryRequest({ value: 25 }));
+  await member.social.submitEntry(id, buildEntryRequest({ value: 150 }));
+  await phone.launchApp(`/challenges/${id}`);
+  await pressButton(/kettle88/);
+  await pressButton(/^Remove this entry/);
+  phone.dropNextResponse(/^DELETE/);
+
+  await pressButton('Remove');
+  await pressButton('Remove');
+
+  expect(await member.social.listEntries(id)).toMatchObject([{ value: 25 }]);
+});
+
+test('reconnecting removes a deleted member from a cached board that is not displayed', async () => {
+  const phone = await createMemberPhone();
+  await phone.owner.social.submitEntry(phone.challenge.id, buildEntryRequest());
+  await phone.member.social.submitEntry(phone.challenge.id, buildEntryRequest());
+  await phone.openChallenge();
+  await screen.findByText('kettle88');
+  await phone.setOnline(false);
+  await phone.launchApp('/settings');
+  await phone.member.api.sendRequest('DELETE', '/account');
+
+  await phone.setOnline(true);
+  await phone.setOnline(false);
+  await phone.openChallenge();
+
+  expect(await screen.findByText('coach7')).toBeOnTheScreen();
+  expect(screen.queryByText('kettle88')).toBeNull();
+});
+
+test('a link to enter a challenge that screening excludes gives the reason instead', async () => {
+  const phone = await createMemberPhone({ screeningFlags: ['medicalCondition'] });
+
+  await phone.launchApp(`/challenges/${phone.challenge.id}/enter`);
+
+  expect(await screen.findByText(/all-out contests.*medical condition/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Take the test' })).toBeNull();
+});
+
+test('a challenge in a test that this release lacks has readable rankings', async () => {
+  const phone = await createMemberPhone();
+  await phone.member.social.submitEntry(phone.challenge.id, buildEntryRequest({ value: 41 }));
+  phone.respondWithUnknownTest();
+
+  await phone.openChallenge();
+
+  expect(await screen.findByRole('button', { name: /kettle88.*41/ })).toBeOnTheScreen();
 });
 
 test('unsharing the only entry removes the user from the board', async () => {

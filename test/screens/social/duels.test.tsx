@@ -8,7 +8,7 @@ import {
   startDuel,
   submitCount,
 } from '../../support/social.ts';
-import { advanceTimers, pressButton, pressControl } from '../support/app.tsx';
+import { advanceTimers, pressAsSecondTap, pressButton, pressControl } from '../support/app.tsx';
 import { performCameraTest } from '../support/camera.ts';
 import { createSocialPhone } from './support.ts';
 
@@ -84,6 +84,89 @@ test('a rematch opens a new duel with the same rival', async () => {
   await pressButton('Rematch');
 
   expect(await screen.findByText('Your turn against rower42')).toBeOnTheScreen();
+});
+
+test('the second tap of a double tap sends no rematch', async () => {
+  const phone = await createAcceptedPhone();
+  await submitCount(phone.rival, phone.duelId, 34);
+  await phone.openDuel();
+  await pressButton('Record your result');
+  await performCameraTest(phone.services, 3);
+
+  await pressButton('Save result');
+  await pressAsSecondTap('Rematch');
+
+  expect((await phone.user.social.listDuels()).items).toMatchObject([{ status: 'completed' }]);
+});
+
+test('a screen reader can reach the winner’s trophy', async () => {
+  await openCompletedDuel();
+
+  expect(await screen.findByRole('img', { name: 'Winner' })).toBeOnTheScreen();
+});
+
+test('a lost response to a decline leaves no dialog on the next duel', async () => {
+  const phone = await createChallengedPhone();
+  phone.backend.clock.advanceTime(60_000);
+  await startDuel(await createSocialUser(phone.backend, 'trailfox'), phone.user);
+  await phone.launchApp('/social');
+  phone.dropNextResponse(/decline$/);
+
+  await pressButton('Decline');
+  await pressButton('Decline duel');
+
+  expect(await screen.findByText('trailfox challenged you')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Decline duel' })).toBeNull();
+});
+
+test('retrying a new duel after a lost response opens that duel', async () => {
+  const phone = await openCompletedDuel();
+  phone.dropNextResponse(/^POST \/duels$/);
+  await pressButton('Rematch');
+
+  await pressButton('Rematch');
+
+  expect(await screen.findByText('Your turn against rower42')).toBeOnTheScreen();
+});
+
+test('a cached duel expires at its deadline while the phone is offline', async () => {
+  const phone = await createAcceptedPhone();
+  await phone.openDuel();
+  await phone.setOnline(false);
+
+  jest.setSystemTime(Date.now() + 7 * DAY_MS);
+  await advanceTimers(60_000);
+
+  expect(screen.getByText('Duel expired')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Record your result' })).toBeNull();
+});
+
+test('a member withdraws from an accepted duel', async () => {
+  await (await createAcceptedPhone()).openDuel();
+
+  await pressButton('Withdraw from duel');
+  await pressButton('Call it off');
+
+  expect(await screen.findByText('You called it off.')).toBeOnTheScreen();
+});
+
+test('a duel that screening excludes gives the reason and cannot be accepted', async () => {
+  const phone = await createChallengedPhone({ hasWarningSymptom: true });
+
+  await phone.launchApp('/social');
+
+  expect(await screen.findByText(/doctor.*Only you can see this/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Accept duel' })).toBeNull();
+});
+
+test('a duel in a test that this release lacks is readable and cannot be accepted', async () => {
+  const phone = await createChallengedPhone();
+  phone.respondWithUnknownTest();
+
+  await phone.openDuel();
+
+  expect(await screen.findByText(/^Side plank/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Accept duel' })).toBeNull();
 });
 
 describe('a result recorded offline', () => {

@@ -1,5 +1,5 @@
-import { expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { expect, jest, test } from '@jest/globals';
+import { act, screen } from '@testing-library/react-native';
 import { createGroup, createGym, createSocialUser } from '../../support/social.ts';
 import { advanceTimers, pressButton, typeText } from '../support/app.tsx';
 import { createSocialPhone, setSwitch } from './support.ts';
@@ -148,4 +148,47 @@ test('a member search without matches shows the empty state', async () => {
   await typeText('Search by name', 'rower');
 
   expect(await screen.findByText('Nobody by that name')).toBeOnTheScreen();
+});
+
+test('joining opens the group even if the connection is lost just afterwards', async () => {
+  const phone = await createSocialPhone();
+  const { group } = await createGym(phone.backend);
+  await phone.launchApp('/social');
+  await pressButton('Join with code');
+  await typeText('Invite code', group.inviteCode);
+  phone.onNextResponse(/join$/, () => {
+    jest
+      .spyOn(phone.backend.app, 'request')
+      .mockImplementation(() => Promise.reject(new TypeError()));
+  });
+
+  await pressButton('Join group');
+  await act(() => phone.services.connectivity.setOnline(false));
+  await advanceTimers(1000);
+
+  expect(await screen.findByText('Run by coach7')).toBeOnTheScreen();
+});
+
+test('a name that the trainer already uses gets an inline message', async () => {
+  const phone = await createSocialPhone({ profile: { role: 'trainer' } });
+  await createGroup(phone.user);
+  await phone.launchApp('/groups/new');
+
+  await typeText('Group name', 'Northside Gym');
+  await pressButton('Create group');
+
+  expect(await screen.findByText(/You already run a group with this name/)).toBeOnTheScreen();
+});
+
+test('a removed member sees a notice until they dismiss it', async () => {
+  const phone = await createSocialPhone();
+  const { owner, group } = await createGym(phone.backend, phone.user);
+  await owner.social.removeMember(group.id, phone.user.id);
+  await phone.launchApp('/social');
+  await screen.findByText('You were removed from Northside Gym');
+
+  await pressButton('Dismiss');
+  await advanceTimers(100);
+
+  expect(screen.queryByText('You were removed from Northside Gym')).toBeNull();
 });

@@ -1,10 +1,11 @@
+import type { AssessmentResult } from '@fettle/domain/assessment';
 import type { Profile } from '@fettle/domain/profile';
 import { createUpsert } from '@fettle/domain/sync';
 import { describe, expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { buildAssessmentResult } from '../../support/records/assessment.ts';
 import { createGroup, createGym, createSocialUser } from '../../support/social.ts';
-import { advanceTimers, pressButton } from '../support/app.tsx';
+import { advanceTimers, pressButton, pressControl, typeText } from '../support/app.tsx';
 import { createSocialPhone, setSwitch } from './support.ts';
 
 async function openResult(profile: Partial<Profile> = {}, takenAt = '2027-01-07T08:59') {
@@ -86,16 +87,67 @@ test('a member unshares a result from the group’s shared progress', async () =
   expect(await screen.findByText('Nothing shared yet')).toBeOnTheScreen();
 });
 
-test('a trainer sees a shared result in their own units', async () => {
-  const phone = await createSocialPhone({ profile: { role: 'trainer', units: 'imperial' } });
-  const result = buildAssessmentResult({ testCode: 'gripStrength', rawValue: 40 });
-  const member = await createSocialUser(phone.backend, 'kettle88', {
-    changes: [createUpsert('assessmentResults', result)],
+describe('a trainer', () => {
+  /** Creates a trainer's phone, and the member `kettle88` who shares `results` with them. */
+  async function createTrainerPhone(results: AssessmentResult[], profile?: Partial<Profile>) {
+    const phone = await createSocialPhone({ profile: { ...profile, role: 'trainer' } });
+    const member = await createSocialUser(phone.backend, 'kettle88', {
+      changes: results.map((result) => createUpsert('assessmentResults', result)),
+    });
+    const group = await createGroup(phone.user, member);
+    for (const { id } of results) await member.social.setResultSharing(id, group.id, true);
+    return { ...phone, openProgress: () => phone.launchApp(`/groups/${group.id}/progress`) };
+  }
+
+  test('sees a member’s result in their own units', async () => {
+    const result = buildAssessmentResult({ testCode: 'gripStrength', rawValue: 40 });
+    const phone = await createTrainerPhone([result], { units: 'imperial' });
+    await phone.openProgress();
+
+    await pressButton(/kettle88/);
+
+    expect(await screen.findByText('88.2 lb')).toBeOnTheScreen();
   });
-  const group = await createGroup(phone.user, member);
-  await member.social.setResultSharing(result.id, group.id, true);
 
-  await phone.launchApp(`/groups/${group.id}/progress/${member.id}`);
+  test('sees each member’s trend in the list', async () => {
+    const phone = await createTrainerPhone([
+      buildAssessmentResult({ rawValue: 10, takenOn: '2026-11-01' }),
+      buildAssessmentResult({ rawValue: 22, takenOn: '2027-01-01' }),
+    ]);
 
-  expect(await screen.findByText('88.2 lb')).toBeOnTheScreen();
+    await phone.openProgress();
+
+    expect(await screen.findByRole('button', { name: /kettle88.*Improving/ })).toBeOnTheScreen();
+  });
+
+  test('searches the list by name', async () => {
+    await (await createTrainerPhone([buildAssessmentResult()])).openProgress();
+
+    await typeText('Search by name', 'rower');
+
+    expect(await screen.findByText('Nobody by that name')).toBeOnTheScreen();
+  });
+
+  test('can read a member’s result in a test that this release lacks', async () => {
+    const phone = await createTrainerPhone([
+      buildAssessmentResult({ takenOn: '2026-11-01' }),
+      buildAssessmentResult({ rawValue: 30 }),
+    ]);
+    phone.respondWithUnknownTest();
+    await phone.openProgress();
+
+    await pressButton(/kettle88/);
+
+    expect(await screen.findByText(/^Side plank/)).toBeOnTheScreen();
+  });
+
+  test('can read the latest result in a test that this release lacks', async () => {
+    const phone = await createTrainerPhone([buildAssessmentResult()]);
+    phone.respondWithUnknownTest();
+    await phone.openProgress();
+
+    await pressControl('radio', 'Latest');
+
+    expect(await screen.findByText(/^Side plank/)).toBeOnTheScreen();
+  });
 });

@@ -18,8 +18,8 @@ function ExitDialog({ resultId, isResultDeleted, groups }: ExitDialogProps): Rea
   const { shares, shareResult } = useResultSharing(resultId);
   const [isAnswered, setIsAnswered] = useState(false);
   const [blockedAction, setBlockedAction] = useState<{ repeat: () => void } | null>(null);
-  const isPrivate = !shares.data?.length;
-  const disablePrevention = usePreventRemove(isPrivate && !isAnswered, setBlockedAction);
+  const needsAnswer = !shares.data?.length && !isAnswered && !isResultDeleted;
+  const disablePrevention = usePreventRemove(needsAnswer, setBlockedAction);
 
   function repeatBlockedAction(): void {
     disablePrevention();

@@ -9,6 +9,7 @@ import {
   TEST_VARIANTS,
 } from '../assessment/index.ts';
 import { instantSchema, roundToDecimals } from '../common/index.ts';
+import { findCompetitionRestriction } from '../screening/index.ts';
 
 /** The precision at which values are compared, which is that of the metric display. */
 export const COMPARISON_DECIMAL_COUNT = 1;
@@ -62,7 +63,7 @@ export function findCompetitionExclusion(
   member: AssessedMember,
 ): string | null {
   const { protocols, exclusion } = selectTestProtocols(getFitnessTest(testCode), member, variant);
-  return protocols.length === 0 ? exclusion : null;
+  return protocols[0] ? findCompetitionRestriction(member, protocols[0]) : exclusion;
 }
 
 /** Positive if `left` is better than `right`, negative if it is worse, and zero if equal. */

@@ -25,6 +25,7 @@ describe('applyDuelAction', () => {
   const ACTIONS = {
     accept: { type: 'accept' },
     decline: { type: 'decline' },
+    cancel: { type: 'cancel' },
     submit: { type: 'submitResult', result: buildResult(20) },
   } satisfies Record<string, DuelAction>;
 
@@ -34,6 +35,15 @@ describe('applyDuelAction', () => {
     ['pending', 'opponent', 'submit', { errorCode: 'duel_not_accepted' }],
     ['pending', 'challenger', 'accept', { errorCode: 'opponent_required' }],
     ['pending', 'challenger', 'submit', { duel: { status: 'pending' } }],
+    [
+      'pending',
+      'challenger',
+      'cancel',
+      { duel: { status: 'declined', cancelledBy: 'challenger' } },
+    ],
+    ['accepted', 'opponent', 'cancel', { duel: { status: 'declined', cancelledBy: 'opponent' } }],
+    ['declined', 'challenger', 'cancel', { duel: { status: 'declined' } }],
+    ['expired', 'challenger', 'cancel', { errorCode: 'duel_expired' }],
     ['accepted', 'opponent', 'accept', { duel: { status: 'accepted' } }],
     ['accepted', 'opponent', 'decline', { errorCode: 'duel_already_accepted' }],
     ['declined', 'opponent', 'decline', { duel: { status: 'declined' } }],
@@ -100,6 +110,15 @@ test.each([
   });
 
   expect(describeDuel(view, 'metric')).toEqual({ headline, detail });
+});
+
+test.each([
+  ['challenger', 'rower42 called it off.'],
+  ['opponent', 'You called it off.'],
+] as const)('tells the opponent of a duel cancelled by the %s "%s"', (cancelledBy, detail) => {
+  const view = buildOpponentView({ status: 'declined', cancelledBy });
+
+  expect(describeDuel(view, 'metric')).toEqual({ headline: 'Duel cancelled', detail });
 });
 
 test('the most urgent duel is the first to expire among those that require an action', () => {

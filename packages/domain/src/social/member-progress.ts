@@ -1,4 +1,9 @@
-import { getFitnessTest, isKnownTest } from '../assessment/index.ts';
+import {
+  classifyResultChange,
+  getFitnessTest,
+  isKnownTest,
+  type ResultChange,
+} from '../assessment/index.ts';
 import { groupByKey } from '../common/index.ts';
 import type { Person } from './people.ts';
 import type { SharedResult } from './shared-results.ts';
@@ -8,21 +13,21 @@ export interface MemberProgress extends Person {
   results: SharedResult[];
 }
 
-export type Trend = 'improved' | 'declined' | 'mixed' | 'same';
+export type Trend = ResultChange | 'mixed';
 
-/** Returns `null` for a first result, and for a test in which neither direction is better. */
+/**
+ * Returns `null` for a first result. A real change of body composition or heart rate is `null`
+ * too, because whether it is an improvement depends on screening answers that are not shared.
+ */
 export function getResultTrend({
   testCode,
   variant,
   rawValue,
   previousValue,
-}: SharedResult): Trend | null {
-  if (previousValue === null) return null;
-  if (rawValue === previousValue) return 'same';
-  const { domain, higherIsBetter } = getFitnessTest(testCode);
-  if (domain === 'bodyComposition' || !isKnownTest(testCode, variant)) return null;
-  const isHigher = rawValue > previousValue;
-  return isHigher === higherIsBetter ? 'improved' : 'declined';
+}: SharedResult): ResultChange | null {
+  if (previousValue === null || !isKnownTest(testCode, variant)) return null;
+  const change = classifyResultChange({ testCode, previousValue, currentValue: rawValue });
+  return change === 'unchanged' || getFitnessTest(testCode).isPerformanceTest ? change : null;
 }
 
 /** `latestResults` holds a member's newest result of each test. */
@@ -30,7 +35,7 @@ export function getMemberTrend(latestResults: readonly SharedResult[]): Trend | 
   const trends = latestResults.map(getResultTrend);
   if (trends.includes('improved')) return trends.includes('declined') ? 'mixed' : 'improved';
   if (trends.includes('declined')) return 'declined';
-  return trends.includes('same') ? 'same' : null;
+  return trends.includes('unchanged') ? 'unchanged' : null;
 }
 
 /** Returns one list for each test and variant, preserving the order of `results`. */

@@ -25,6 +25,7 @@ import {
   EmptyState,
   SectionHeader,
   SegmentedControl,
+  Text,
   Touchable,
 } from '../../ui/index.ts';
 import { ExclusionNotice } from '../common/ExclusionNotice.tsx';
@@ -119,6 +120,14 @@ export function ChallengeScreen({ challenge }: { challenge: ChallengeView }): Re
         header={header}
         hasDividers={false}
         renderRow={renderRow}
+        footer={
+          isOwner &&
+          Boolean(rankings.data?.rowCount) && (
+            <Text variant="caption" align="center">
+              Tap a name to remove a false entry.
+            </Text>
+          )
+        }
         emptyState={
           <EmptyState
             icon="podium"

@@ -37,7 +37,7 @@ export function PersonSheet({ person, actions = [], onClose }: PersonSheetProps)
 
   const blockAction: PersonAction = {
     title: 'Block',
-    description: 'No more duels, and their name is hidden',
+    description: 'Stop duels and hide their name',
     icon: 'ban',
     dialog: {
       title: `Block ${displayName}?`,
@@ -71,7 +71,7 @@ export function PersonSheet({ person, actions = [], onClose }: PersonSheetProps)
       <ListCard>
         <ListRow
           title="Report"
-          description="Tell us about their name or behaviour"
+          description="Flag their name or behaviour"
           leading={<IconTile name="flag" color={colors.amber} />}
           onPress={reportPerson}
         />

@@ -1,4 +1,4 @@
-import { formatCount, formatRelativeDate, toLocalDate } from '@fettle/domain/common';
+import { formatRelativeDate, toLocalDate } from '@fettle/domain/common';
 import { getMemberTrend, type MemberProgress } from '@fettle/domain/social';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -19,7 +19,7 @@ export function MemberProgressRow({ groupId, member }: MemberProgressRowProps): 
   return (
     <ListRow
       title={displayName}
-      description={date && `${formatCount(results.length, 'test')} · ${date}`}
+      description={date}
       leading={<Avatar name={displayName} size={40} />}
       trailing={<TrendPill trend={getMemberTrend(results)} />}
       onPress={() => router.navigate(`/groups/${groupId}/progress/${userId}`)}

@@ -45,7 +45,7 @@ function UnshareButton({ groupId, result }: SharedResultRowProps): ReactNode {
 function describeChange(result: SharedResult, unitSystem: UnitSystem): string {
   const { testCode, rawValue, previousValue } = result;
   if (previousValue === null) return '';
-  if (getResultTrend(result) === 'same') return ', about the same';
+  if (getResultTrend(result) === 'unchanged') return ', about the same';
   const direction = rawValue > previousValue ? 'up' : 'down';
   return `, ${direction} from ${formatTestNumber(testCode, previousValue, unitSystem)}`;
 }

@@ -4,11 +4,11 @@ import { colors } from '../../../theme.ts';
 import { Pill } from '../../ui/index.ts';
 
 const TREND_PILLS = {
-  improved: { label: 'Improving', icon: 'trending-up', color: colors.green },
-  declined: { label: 'Slipping', icon: 'trending-down', color: colors.amber },
-  mixed: { label: 'Mixed', icon: 'swap-vertical', color: colors.blue },
-  same: { label: 'About the same' },
-} as const;
+  improved: { label: 'Improving', color: colors.green },
+  declined: { label: 'Slipping', color: colors.amber },
+  mixed: { label: 'Mixed', color: colors.blue },
+  unchanged: { label: 'About the same' },
+};
 
 export function TrendPill({ trend }: { trend: Trend | null }): ReactNode {
   return trend && <Pill {...TREND_PILLS[trend]} />;
