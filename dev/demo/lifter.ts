@@ -2,6 +2,7 @@ import { clampToRange } from '@fettle/domain/common';
 import { type Exercise, getExercise } from '@fettle/domain/exercises';
 import { isProgressive, type SetValues } from '@fettle/domain/loads';
 import type { SessionExercise } from '@fettle/domain/training-records';
+import { getRepRange } from '@fettle/domain/workout';
 
 /** The sets of five with which the simulated member calibrates. */
 export const CALIBRATION_WEIGHTS_KG: Record<string, number> = {
@@ -52,7 +53,8 @@ function chooseLoadKg({ code, previous, targetKg }: SessionExercise, maxKg: numb
 
 /** Returns the sets of a simulated member who has trained for `dayIndex` days. */
 export function simulateSets(prescription: SessionExercise, dayIndex: number): SetValues[] {
-  const { targetSets, targetReps } = prescription;
+  const { targetSets } = prescription;
+  const targetReps = getRepRange(prescription).expectedReps;
   const exercise = getExercise(prescription.code);
   const strengthFactor = getStrengthFactor(dayIndex);
   const maxKg = getInitialMaxKg(exercise) * strengthFactor;

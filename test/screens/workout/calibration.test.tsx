@@ -94,3 +94,18 @@ test('a start load is never under the lightest dumbbell', async () => {
 
   expect(screen.getByText('2.5 kg')).toBeOnTheScreen();
 });
+
+test('a start load under the effort ceiling says why it is limited', async () => {
+  await renderApp('/calibration', { profile: { screeningFlags: ['medicalCondition'], hasWarningSymptom: false, trainingExperience: 'intermediate' } });
+
+  await typeText('Back squat weight', '80');
+  await typeText('Back squat reps', '5');
+
+  expect(screen.getByText(/Stop with 4 reps to spare.*medical condition/)).toBeOnTheScreen();
+});
+
+test('calibration waits for a doctor after a warning symptom', async () => {
+  await renderApp('/calibration', { profile: { hasWarningSymptom: true } });
+
+  expect(await screen.findByText('See a doctor first')).toBeOnTheScreen();
+});

@@ -81,6 +81,16 @@ test('a workout opened on Monday and first logged on Wednesday is filed on Wedne
   ]);
 });
 
+test('a workout started with the clock a year ahead continues today', async () => {
+  const startedAt = new Date('2028-01-07T08:00').toISOString();
+  const phone = await openWorkout({ date: '2028-01-07', startedAt, sets: [{}] });
+
+  await pressButton('Skip rest');
+  await pressButton('Log set');
+
+  expect(await listSyncedRecords(phone, 'setLogs')).toMatchObject([{ setNo: 1, date: '2027-01-07' }, { setNo: 2, date: '2027-01-07' }]);
+});
+
 test('the exercises of an at-home check-in remain after a restart', async () => {
   const { restartApp } = await openWorkout({}, { profile: { homeEquipment: ['dumbbells'] } });
   await pressButton('Workout overview');

@@ -110,7 +110,7 @@ test('a load in pounds is unchanged after a sync and a restart', async () => {
 
   await phone.restartApp();
 
-  expect(await screen.findByText('8 reps at 233 lb')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Set 1 logged: 8 reps at 233 lb')).toBeOnTheScreen();
 });
 
 test('an effort is explained in words', async () => {
@@ -123,7 +123,7 @@ test('an effort is explained in words', async () => {
 
 test('the next set keeps the load, but not a miss or the effort', async () => {
   const phone = await openWorkout({ exercises: [buildSessionExercise({ restSeconds: 0 })] });
-  await typeText('Load', '70');
+  await typeText('Load', '55');
   await typeText('Reps', '6');
   await pressControl('radio', 'Effort 9');
   await pressAndWait('Log set');
@@ -131,8 +131,8 @@ test('the next set keeps the load, but not a miss or the effort', async () => {
   await pressButton('Log set');
 
   expect(await listSyncedRecords(phone, 'setLogs')).toMatchObject([
-    { setNo: 1, kg: 70, reps: 6, rpe: 9 },
-    { setNo: 2, kg: 70, reps: 8, rpe: null },
+    { setNo: 1, kg: 55, reps: 6, rpe: 9 },
+    { setNo: 2, kg: 55, reps: 8, rpe: null },
   ]);
 });
 

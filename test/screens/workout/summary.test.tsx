@@ -153,3 +153,9 @@ test('lists a skipped exercise, and counts its sets as planned', async () => {
   expect(await screen.findByText('1 of 4')).toBeOnTheScreen();
   expect(screen.getByText('Skipped')).toBeOnTheScreen();
 });
+
+test('shows the rep range that follows a large step', async () => {
+  await openSummary(buildPerformance({ code: 'dumbbellCurl', targetReps: 15, targetKg: 10 }));
+
+  expect(await screen.findByText('9–15 reps')).toBeOnTheScreen();
+});

@@ -59,3 +59,13 @@ test('a next load between two of the member’s weights is refused', async () =>
 
   expect(screen.getByText('Your weights make 60 or 62.5 kg')).toBeOnTheScreen();
 });
+
+test('a member without a full gym is asked for their dumbbells with their equipment', async () => {
+  const { launchApp } = await renderApp('/plan-settings', { changes: buildPerformance(ROW).changes, profile: { equipment: ['dumbbells'] } });
+
+  await pressControl('checkbox', '5 kg dumbbell');
+  await pressButton('Save');
+  await launchApp('/exercises/dumbbellRow');
+
+  expect(await screen.findByText('10 → 11 reps')).toBeOnTheScreen();
+});

@@ -4,11 +4,11 @@ import {
   type NumberRange,
   validateNumber,
 } from '@fettle/domain/common';
+import type { LiftValues } from '@fettle/domain/loads';
 import { CALIBRATION_KG_RANGE, CALIBRATION_REPS_RANGE } from '@fettle/domain/training-records';
 import { getLoadUnit } from '@fettle/domain/workout';
 import { useProfile } from '../../hooks/useProfile.ts';
 import { useCatalog } from '../../hooks/workout/useCatalog.ts';
-import type { LiftValues } from '../../hooks/workout/useSaveCalibrations.ts';
 import { spacing } from '../../theme.ts';
 import { withForm } from '../form/index.ts';
 import { Poster } from '../media/Poster.tsx';

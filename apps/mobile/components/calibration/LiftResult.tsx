@@ -1,5 +1,5 @@
 import { getMassUnit } from '@fettle/domain/common';
-import { calibrateExercise } from '@fettle/domain/loads';
+import { calibrateExercise, type LiftValues } from '@fettle/domain/loads';
 import { EFFORT_CEILING, findCeilingReason } from '@fettle/domain/screening';
 import {
   calibrationInputSchema,
@@ -12,7 +12,6 @@ import { useAnnouncement } from '../../hooks/useAnnouncement.ts';
 import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { useExerciseSetting } from '../../hooks/workout/useExerciseSetting.ts';
 import { useMember } from '../../hooks/workout/useMember.ts';
-import type { LiftValues } from '../../hooks/workout/useSaveCalibrations.ts';
 import { colors } from '../../theme.ts';
 import { MetricTile, Notice, Row } from '../ui/index.ts';
 

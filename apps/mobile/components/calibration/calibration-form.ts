@@ -1,7 +1,6 @@
 import type { Exercise } from '@fettle/domain/exercises';
-import { findLatestCalibration } from '@fettle/domain/loads';
+import { findLatestCalibration, type LiftValues } from '@fettle/domain/loads';
 import type { Calibration } from '@fettle/domain/training-records';
-import type { LiftValues } from '../../hooks/workout/useSaveCalibrations.ts';
 
 export const EMPTY_CALIBRATION_FORM: { lifts: LiftValues[] } = { lifts: [] };
 

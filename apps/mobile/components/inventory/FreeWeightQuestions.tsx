@@ -13,7 +13,8 @@ interface FreeWeightQuestionsProps {
 /** Asks a member without a full gym which dumbbells and kettlebells they have. */
 export function FreeWeightQuestions({ answers, onChange }: FreeWeightQuestionsProps): ReactNode {
   const { equipment, units } = answers;
-  if (hasFullGym(equipment)) return null;
+  // Entered weights stay visible, because they also limit the loads of a full gym.
+  if (hasFullGym(equipment) && !answers.inventory) return null;
   const inventory = answers.inventory ?? {
     ...createDefaultInventory(units),
     dumbbells: createDumbbells('list', units),

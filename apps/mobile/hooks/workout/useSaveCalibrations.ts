@@ -1,15 +1,8 @@
-import { findLatestCalibration } from '@fettle/domain/loads';
+import { type LiftValues, listChangedLifts } from '@fettle/domain/loads';
 import { createDeletion } from '@fettle/domain/sync';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { useServices } from '../../providers/services-context.ts';
 import { createSave, type Mutation } from '../../storage/record-store.ts';
-
-/** A lift whose two fields are blank is not calibrated. */
-export interface LiftValues {
-  exerciseCode: string;
-  weightKg: number | null;
-  reps: number | null;
-}
 
 /** Returns a function that replaces the calibration of each changed lift. */
 export function useSaveCalibrations(): (lifts: readonly LiftValues[]) => Promise<void> {
@@ -20,10 +13,6 @@ export function useSaveCalibrations(): (lifts: readonly LiftValues[]) => Promise
     const stored = store
       .getRecords('calibrations')
       .filter((record) => record.exerciseCode === exerciseCode);
-    const latest = findLatestCalibration(stored, exerciseCode);
-    // Saving an unchanged lift would make it newer than its sessions, and reset its load.
-    if (latest?.weightKg === weightKg && latest.reps === reps) return [];
-
     const deletions = stored.map((record) => createDeletion('calibrations', record));
     if (weightKg === null || reps === null) return deletions;
     const at = clock.getCurrentTime().toISOString();
@@ -33,5 +22,5 @@ export function useSaveCalibrations(): (lifts: readonly LiftValues[]) => Promise
     ];
   }
 
-  return (lifts) => store.commitMutations(lifts.flatMap(listMutations));
+  return (lifts) => store.commitMutations(listChangedLifts(lifts, store.getRecords('calibrations')).flatMap(listMutations));
 }

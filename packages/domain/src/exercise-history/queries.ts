@@ -34,10 +34,10 @@ export function findLastVariantEntry(
   return sortByKey(entries, (entry) => entry.session.startedAt).at(-1);
 }
 
-/** Returns the recent entries of all exercises that are dated `from` or later. */
-export function listEntriesSince(history: TrainingHistory, from: LocalDate): ExerciseEntry[] {
+/** Returns the recent entries of all exercises that are dated from `from` to `to`. */
+export function listEntriesSince(history: TrainingHistory, from: LocalDate, to?: LocalDate): ExerciseEntry[] {
   return [...history.values()].flatMap(({ recentEntries }) =>
-    recentEntries.filter((entry) => entry.session.date >= from),
+    recentEntries.filter(({ session: { date } }) => date >= from && (!to || date <= to)),
   );
 }
 

@@ -1,6 +1,6 @@
 import type { SetValues } from '../loads/index.ts';
 import type { SetLog, TrainingSession } from '../training-records/index.ts';
-import type { CurrentSet } from './cursor.ts';
+import { type CurrentSet, getTimerSeconds, type SetTimer } from './cursor.ts';
 
 /** The values of a set from touch or voice. A warm-up brings its own `kind` and `setNo`. */
 export type DraftSet = SetValues & Partial<Pick<SetLog, 'kind' | 'setNo' | 'loggedVia'>>;
@@ -49,4 +49,10 @@ export function isOnlySet(
     ({ id, sessionId }) => sessionId === session.id && id !== set.id,
   );
   return session.status === 'done' && otherSets.every(({ kind }) => kind === 'warmUp');
+}
+
+/** A running countdown replaces the seconds of `draft` with the elapsed ones. */
+export function applySetTimer(draft: DraftSet, timer: SetTimer | null, currentTime: Date): DraftSet {
+  if (!timer?.durationSeconds) return draft;
+  return { ...draft, reps: getTimerSeconds(timer, currentTime.getTime()) };
 }

@@ -1,6 +1,6 @@
 import type { SetValues } from '@fettle/domain/loads';
 import type { SetLog } from '@fettle/domain/training-records';
-import { findTimerAlert, getTimerSeconds, type LoggedWorkout } from '@fettle/domain/workout';
+import { applySetTimer, findTimerAlert, type LoggedWorkout } from '@fettle/domain/workout';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useProfile } from '../../../hooks/useProfile.ts';
@@ -42,11 +42,7 @@ export function ActiveWorkoutScreen({ session, setLogs }: LoggedWorkout): ReactN
 
   function submitSet(set: SetValues): Promise<void> {
     Keyboard.dismiss();
-    if (!setTimer?.durationSeconds) return workout.logSet(set);
-    return workout.logSet({
-      ...set,
-      reps: getTimerSeconds(setTimer, clock.getCurrentTime().getTime()),
-    });
+    return workout.logSet(applySetTimer(set, setTimer, clock.getCurrentTime()));
   }
 
   function renderContent(): ReactNode {

@@ -1,5 +1,6 @@
 import {
   describeTargetChange,
+  describeTargetReps,
   findEasierOffer,
   formatTargetValue,
   hasActiveOverride,
@@ -82,6 +83,7 @@ function VariantButton({ last, next, context }: NextTargetRowProps): ReactNode {
 export function NextTargetRow(props: NextTargetRowProps): ReactNode {
   const { last, next, context } = props;
   const { name } = context.catalog.getExercise(next.code);
+  const repsNote = describeTargetReps(next);
   const isShortScreen = useIsShortScreen();
   const [isEditing, setIsEditing] = useState(false);
   return (
@@ -95,6 +97,7 @@ export function NextTargetRow(props: NextTargetRowProps): ReactNode {
                 {name}
               </Text>
               <ChangeText {...props} />
+{repsNote !== null && <Text variant="smallLabel">{repsNote}</Text>}
             </Column>
             <Button
               label="Change"

@@ -65,3 +65,18 @@ export function findLatestCalibration(
   const matches = calibrations.filter((calibration) => calibration.exerciseCode === exerciseCode);
   return sortByKey(matches, (calibration) => calibration.at).at(-1);
 }
+
+/** A lift whose two fields are blank is not calibrated. */
+export interface LiftValues {
+  exerciseCode: string;
+  weightKg: number | null;
+  reps: number | null;
+}
+
+/** Saving an unchanged lift would make it newer than its sessions, and reset its load. */
+export function listChangedLifts(lifts: readonly LiftValues[], calibrations: readonly Calibration[]): LiftValues[] {
+  return lifts.filter(({ exerciseCode, weightKg, reps }) => {
+    const latest = findLatestCalibration(calibrations, exerciseCode);
+    return latest?.weightKg !== weightKg || latest.reps !== reps;
+  });
+}

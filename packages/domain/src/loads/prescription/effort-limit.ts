@@ -35,18 +35,21 @@ function getMinTargetReps({ hasEffortCeiling, state }: Target): number {
   return hasEffortCeiling ? EFFORT_CEILING.minReps : state.plannedReps;
 }
 
-function raiseTarget(attempt: Attempt, rpe: number): SetTarget {
+function raiseTarget(attempt: Attempt, rpe: number): Pick<Target, 'kg' | 'reps' | 'reason'> {
   const { exercise, limits, target } = attempt;
-  const { heldKg, countedSets } = attempt.nextLoad;
-  const heavierKg = findHeavierLoad(heldKg, limits);
+  const { heldKg: kg, countedSets } = attempt.nextLoad;
+  const reason = `Every set at effort ${maxProgressionRpe} or below`;
+  const heavierKg = findHeavierLoad(kg, limits);
   if (heavierKg !== undefined) {
-    const minReps = getMinTargetReps(target);
-    const reps = countFeasibleReps({ kg: heldKg, reps: getMinReps(countedSets) }, rpe, heavierKg);
-    const maxReps = Math.max(minReps, target.state.plannedReps);
-    if (reps >= minReps) return { kg: heavierKg, reps: Math.min(reps, maxReps) };
+    const reps = countFeasibleReps({ kg, reps: getMinReps(countedSets) }, rpe, heavierKg);
+    if (reps >= getMinTargetReps(target)) {
+      return { kg: heavierKg, reps: Math.min(reps, target.state.plannedReps), reason };
+    }
   }
-  const isAtCap = target.reps >= getRepLimits(attempt).max;
-  return { kg: heldKg, reps: isAtCap ? target.reps : target.reps + REP_STEPS[exercise.measure] };
+  if (target.reps >= getRepLimits(attempt).max) {
+    return { kg, reps: target.reps, reason: 'The next load is too big a jump for now' };
+  }
+  return { kg, reps: target.reps + REP_STEPS[exercise.measure], reason };
 }
 
 function lowerTarget({ exercise, limits, target, nextLoad }: Attempt, rpe: number): SetTarget {

@@ -1,10 +1,10 @@
-import type { Exercise } from '../../exercises/index.ts';
+import { type Exercise, hasLoad } from '../../exercises/index.ts';
 import {
   applyCheckInsToEquipment,
   isExerciseSuitable,
   planExercise,
 } from '../../planning/index.ts';
-import { findCeilingReason } from '../../screening/index.ts';
+import { EFFORT_CEILING, findCeilingReason } from '../../screening/index.ts';
 import {
   getClockHorizon,
   type Intensity,
@@ -25,6 +25,12 @@ import { selectVariant, type VariantSelection } from './variants.ts';
 
 const LOW_INTENSITY_SET_COUNT = 2;
 const LOW_INTENSITY_FACTOR = 0.8;
+
+/** Returns the plan's rep target for `exercise`, which is the planned exercise or replaces it. */
+function getPlannedReps(exercise: Exercise, planned: PlannedExercise, hasEffortCeiling: boolean, { member }: LoadContext): number {
+  const { targetReps } = exercise.code === planned.code ? planned : planExercise(exercise, planned, member);
+  return hasEffortCeiling && hasLoad(exercise) ? Math.max(EFFORT_CEILING.minReps, targetReps) : targetReps;
+}
 
 function getTargetSource(
   selection: VariantSelection,
@@ -66,10 +72,9 @@ function prescribeExercise(
   if (!isProgressive(exercise, planned.role)) return unchanged;
 
   const { member, today } = context;
-  const { targetReps: plannedReps } =
-    exercise.code === planned.code ? planned : planExercise(exercise, planned, member);
   const ceilingReason = findCeilingReason(member.limits, exercise);
   const hasEffortCeiling = ceilingReason !== null;
+  const plannedReps = getPlannedReps(exercise, planned, hasEffortCeiling, context);
   const source = getTargetSource(selection, plannedReps, context);
   const conditions = { date: today, plannedReps, hasEffortCeiling };
   const target = adaptTarget(selection, source, conditions, context);

@@ -4,7 +4,7 @@ import {
   formatLoad,
   formatLoadValue,
   formatReps,
-  isLighter,
+  isSameLoad,
   type SessionExercise,
 } from '../../training-records/index.ts';
 
@@ -44,7 +44,7 @@ export function describeTargetChange(
 ): TargetChange | null {
   if (!previous) return null;
   const differenceKg = targetKg - previous.kg;
-  if (hasLoad(exercise) && isLighter(0, Math.abs(differenceKg))) {
+  if (hasLoad(exercise) && !isSameLoad(targetKg, previous.kg)) {
     const change = describeDifference(differenceKg, formatLoad(Math.abs(differenceKg), units));
     return {
       ...change,
@@ -57,4 +57,11 @@ export function describeTargetChange(
   if (repDifference === 0) return null;
   const change = describeDifference(repDifference, formatReps(exercise, Math.abs(repDifference)));
   return { ...change, from: String(previous.reps), to: formatReps(exercise, targetReps) };
+}
+
+/** Formats a rep range, or reps that changed together with the load. Otherwise returns `null`. */
+export function describeTargetReps({ targetKg, targetReps, repRange, previous }: SessionExercise): string | null {
+  if (repRange) return `${repRange.minReps}–${targetReps} reps`;
+  const haveBothChanged = previous !== null && previous.reps !== targetReps && !isSameLoad(previous.kg, targetKg);
+  return haveBothChanged ? `${targetReps} reps` : null;
 }

@@ -54,7 +54,7 @@ function startEffortCeiling(
   target: Target,
   source: TargetSource,
 ): Target {
-  const { instruction, maxOneRepMaxFraction, minReps } = EFFORT_CEILING;
+  const { instruction, maxOneRepMaxFraction } = EFFORT_CEILING;
   const { plannedReps } = target.state;
   if (!hasLoad(exercise)) {
     const reducedReps = Math.round(target.reps * maxOneRepMaxFraction);
@@ -62,7 +62,7 @@ function startEffortCeiling(
     return createTarget({ kg: 0, reps }, instruction, plannedReps);
   }
   const kg = Math.min(target.kg, roundDownToAvailable(getCeilingLoadKg(source), limits));
-  return createTarget({ kg, reps: Math.max(minReps, plannedReps) }, instruction, plannedReps);
+  return createTarget({ kg, reps: plannedReps }, instruction);
 }
 
 function restartTarget(
