@@ -96,7 +96,13 @@ test('a start load is never under the lightest dumbbell', async () => {
 });
 
 test('a start load under the effort ceiling says why it is limited', async () => {
-  await renderApp('/calibration', { profile: { screeningFlags: ['medicalCondition'], hasWarningSymptom: false, trainingExperience: 'intermediate' } });
+  await renderApp('/calibration', {
+    profile: {
+      screeningFlags: ['medicalCondition'],
+      hasWarningSymptom: false,
+      trainingExperience: 'intermediate',
+    },
+  });
 
   await typeText('Back squat weight', '80');
   await typeText('Back squat reps', '5');

@@ -88,7 +88,10 @@ test('a workout started with the clock a year ahead continues today', async () =
   await pressButton('Skip rest');
   await pressButton('Log set');
 
-  expect(await listSyncedRecords(phone, 'setLogs')).toMatchObject([{ setNo: 1, date: '2027-01-07' }, { setNo: 2, date: '2027-01-07' }]);
+  expect(await listSyncedRecords(phone, 'setLogs')).toMatchObject([
+    { setNo: 1, date: '2027-01-07' },
+    { setNo: 2, date: '2027-01-07' },
+  ]);
 });
 
 test('the exercises of an at-home check-in remain after a restart', async () => {

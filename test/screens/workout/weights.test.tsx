@@ -61,7 +61,10 @@ test('a next load between two of the member’s weights is refused', async () =>
 });
 
 test('a member without a full gym is asked for their dumbbells with their equipment', async () => {
-  const { launchApp } = await renderApp('/plan-settings', { changes: buildPerformance(ROW).changes, profile: { equipment: ['dumbbells'] } });
+  const { launchApp } = await renderApp('/plan-settings', {
+    changes: buildPerformance(ROW).changes,
+    profile: { equipment: ['dumbbells'] },
+  });
 
   await pressControl('checkbox', '5 kg dumbbell');
   await pressButton('Save');

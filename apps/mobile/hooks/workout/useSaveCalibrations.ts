@@ -22,5 +22,8 @@ export function useSaveCalibrations(): (lifts: readonly LiftValues[]) => Promise
     ];
   }
 
-  return (lifts) => store.commitMutations(listChangedLifts(lifts, store.getRecords('calibrations')).flatMap(listMutations));
+  return (lifts) =>
+    store.commitMutations(
+      listChangedLifts(lifts, store.getRecords('calibrations')).flatMap(listMutations),
+    );
 }

@@ -35,7 +35,11 @@ export function findLastVariantEntry(
 }
 
 /** Returns the recent entries of all exercises that are dated from `from` to `to`. */
-export function listEntriesSince(history: TrainingHistory, from: LocalDate, to?: LocalDate): ExerciseEntry[] {
+export function listEntriesSince(
+  history: TrainingHistory,
+  from: LocalDate,
+  to?: LocalDate,
+): ExerciseEntry[] {
   return [...history.values()].flatMap(({ recentEntries }) =>
     recentEntries.filter(({ session: { date } }) => date >= from && (!to || date <= to)),
   );

@@ -52,7 +52,11 @@ export function isOnlySet(
 }
 
 /** A running countdown replaces the seconds of `draft` with the elapsed ones. */
-export function applySetTimer(draft: DraftSet, timer: SetTimer | null, currentTime: Date): DraftSet {
+export function applySetTimer(
+  draft: DraftSet,
+  timer: SetTimer | null,
+  currentTime: Date,
+): DraftSet {
   if (!timer?.durationSeconds) return draft;
   return { ...draft, reps: getTimerSeconds(timer, currentTime.getTime()) };
 }

@@ -97,7 +97,7 @@ export function NextTargetRow(props: NextTargetRowProps): ReactNode {
                 {name}
               </Text>
               <ChangeText {...props} />
-{repsNote !== null && <Text variant="smallLabel">{repsNote}</Text>}
+              {repsNote !== null && <Text variant="smallLabel">{repsNote}</Text>}
             </Column>
             <Button
               label="Change"

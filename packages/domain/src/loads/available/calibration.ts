@@ -74,7 +74,10 @@ export interface LiftValues {
 }
 
 /** Saving an unchanged lift would make it newer than its sessions, and reset its load. */
-export function listChangedLifts(lifts: readonly LiftValues[], calibrations: readonly Calibration[]): LiftValues[] {
+export function listChangedLifts(
+  lifts: readonly LiftValues[],
+  calibrations: readonly Calibration[],
+): LiftValues[] {
   return lifts.filter(({ exerciseCode, weightKg, reps }) => {
     const latest = findLatestCalibration(calibrations, exerciseCode);
     return latest?.weightKg !== weightKg || latest.reps !== reps;

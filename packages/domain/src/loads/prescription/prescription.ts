@@ -27,9 +27,17 @@ const LOW_INTENSITY_SET_COUNT = 2;
 const LOW_INTENSITY_FACTOR = 0.8;
 
 /** Returns the plan's rep target for `exercise`, which is the planned exercise or replaces it. */
-function getPlannedReps(exercise: Exercise, planned: PlannedExercise, hasEffortCeiling: boolean, { member }: LoadContext): number {
-  const { targetReps } = exercise.code === planned.code ? planned : planExercise(exercise, planned, member);
-  return hasEffortCeiling && hasLoad(exercise) ? Math.max(EFFORT_CEILING.minReps, targetReps) : targetReps;
+function getPlannedReps(
+  exercise: Exercise,
+  planned: PlannedExercise,
+  hasEffortCeiling: boolean,
+  { member }: LoadContext,
+): number {
+  const { targetReps } =
+    exercise.code === planned.code ? planned : planExercise(exercise, planned, member);
+  return hasEffortCeiling && hasLoad(exercise)
+    ? Math.max(EFFORT_CEILING.minReps, targetReps)
+    : targetReps;
 }
 
 function getTargetSource(

@@ -60,8 +60,14 @@ export function describeTargetChange(
 }
 
 /** Formats a rep range, or reps that changed together with the load. Otherwise returns `null`. */
-export function describeTargetReps({ targetKg, targetReps, repRange, previous }: SessionExercise): string | null {
+export function describeTargetReps({
+  targetKg,
+  targetReps,
+  repRange,
+  previous,
+}: SessionExercise): string | null {
   if (repRange) return `${repRange.minReps}–${targetReps} reps`;
-  const haveBothChanged = previous !== null && previous.reps !== targetReps && !isSameLoad(previous.kg, targetKg);
+  const haveBothChanged =
+    previous !== null && previous.reps !== targetReps && !isSameLoad(previous.kg, targetKg);
   return haveBothChanged ? `${targetReps} reps` : null;
 }
