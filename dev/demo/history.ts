@@ -1,4 +1,5 @@
 import type { Change } from '@fettle/domain/sync';
+import { buildActivityHistory } from './activities.ts';
 import { buildAssessmentHistory, buildCheckUpHistory } from './assessments.ts';
 import { buildBodyScanHistory } from './body-scans.ts';
 import type { DemoMember } from './member.ts';
@@ -11,6 +12,7 @@ export function buildDemoHistory(member: DemoMember): Change[] {
     ...buildCheckUpHistory(member),
     ...buildBodyScanHistory(member),
     ...buildTrainingHistory(member),
+    ...buildActivityHistory(member),
     ...buildNutritionHistory(member),
   ];
 }

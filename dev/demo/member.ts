@@ -38,6 +38,7 @@ export function buildDemoMember(today: LocalDate): DemoMember {
       heightCm: 180,
       weightKg: 80,
       goalPath: 'muscleGain',
+      trainingExperience: 'intermediate',
       equipment: EQUIPMENT,
       homeEquipment: ['dumbbells', 'bands'],
       trainingWeekdays: listTrainingWeekdays(today),

@@ -1,4 +1,4 @@
-import { assessmentResultSchema, findWeakestDomain } from '@fettle/domain/assessment';
+import { assessmentResultSchema } from '@fettle/domain/assessment';
 import {
   addCalendarDays,
   computeAge,
@@ -11,10 +11,13 @@ import { indexSessions, type TrainingHistory } from '@fettle/domain/exercise-his
 import { BUILT_IN_CATALOG } from '@fettle/domain/exercises';
 import { prescribeExercises } from '@fettle/domain/loads';
 import {
+  buildPlanningMember,
+  capIntensity,
   estimateWorkoutSeconds,
   fitToSessionLength,
   type Member,
   type Plan,
+  type PlanDraft,
   type PlannedWorkout,
   planWeek,
 } from '@fettle/domain/planning';
@@ -57,11 +60,13 @@ function createSimulation(demoMember: DemoMember): Simulation {
   const results = buildAssessmentHistory(demoMember).flatMap((change) =>
     change.type === 'upsert' ? [assessmentResultSchema.parse(change.record)] : [],
   );
-  const member = {
-    ...buildMemberProfile(profile, computeAge(birthDate, today), today),
-    weakestDomain: findWeakestDomain(results),
-    calibratedCodes: Object.keys(CALIBRATION_WEIGHTS_KG),
-  };
+  const member = buildPlanningMember({
+    member: buildMemberProfile(profile, computeAge(birthDate, today), today),
+    today,
+    history: new Map(),
+    results,
+    calibrations,
+  });
   return { member, startDate, calibrations, workouts: [] };
 }
 
@@ -75,6 +80,7 @@ function getRecentHistory({ workouts }: Simulation): TrainingHistory {
 
 function startSession(
   simulation: Simulation,
+  plan: PlanDraft,
   workout: PlannedWorkout,
   date: LocalDate,
 ): TrainingSession {
@@ -89,7 +95,8 @@ function startSession(
     calibrations,
     settings: [],
   };
-  const intensity = (workouts.length + 1) % LOW_INTENSITY_INTERVAL === 0 ? 'low' : 'high';
+  const isTired = (workouts.length + 1) % LOW_INTENSITY_INTERVAL === 0;
+  const intensity = capIntensity(isTired ? 'low' : 'high', member, plan);
   const prescriptions = prescribeExercises(workout.exercises, intensity, context);
   const startedAt = toInstant(date, '18:00');
   return {
@@ -101,7 +108,7 @@ function startSession(
     name: workout.name,
     status: 'inProgress',
     intensity,
-    adjustments: intensity === 'low' ? ['tired'] : [],
+    adjustments: isTired ? ['tired'] : [],
     exercises: fitToSessionLength(prescriptions, member.sessionMin),
     startedAt,
     finishedAt: null,
@@ -134,8 +141,13 @@ function buildSetLogs(session: TrainingSession, dayIndex: number): SetLog[] {
   return setLogs;
 }
 
-function performWorkout(simulation: Simulation, workout: PlannedWorkout, date: LocalDate): void {
-  const started = startSession(simulation, workout, date);
+function performWorkout(
+  simulation: Simulation,
+  plan: PlanDraft,
+  workout: PlannedWorkout,
+  date: LocalDate,
+): void {
+  const started = startSession(simulation, plan, workout, date);
   const setLogs = buildSetLogs(started, countDaysBetween(simulation.startDate, date));
   const finishTime = new Date(setLogs.at(-1)?.at ?? started.startedAt);
   simulation.workouts.push({ session: finishSession(started, setLogs, finishTime), setLogs });
@@ -161,7 +173,7 @@ export function buildTrainingHistory(demoMember: DemoMember): Change[] {
     });
     plans.push({ ...plan, updatedAt: createdAt });
     for (const day of plan.days) {
-      if (day.workout && day.date < today) performWorkout(simulation, day.workout, day.date);
+      if (day.workout && day.date < today) performWorkout(simulation, plan, day.workout, day.date);
     }
   }
 

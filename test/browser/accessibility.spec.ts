@@ -11,6 +11,7 @@ const PUBLIC_PATHS = ['/welcome', '/privacy', '/terms', '/delete-account'];
 const PATHS_BY_ROLE = {
   member: [
     '/',
+    '/plan',
     '/plan-settings',
     '/recovery',
     '/calibration',

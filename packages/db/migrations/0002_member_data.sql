@@ -93,6 +93,17 @@ CREATE TABLE "week_menus" (
 	CONSTRAINT "week_menus_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "activities" (
+	"user_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"id" uuid NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"date" date NOT NULL,
+	"type" text NOT NULL,
+	"duration_min" integer NOT NULL,
+	CONSTRAINT "activities_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "blocked_users" (
 	"user_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -126,6 +137,9 @@ CREATE TABLE "sync_commits" (
 ALTER TABLE "assessment_results" ADD COLUMN "is_from_scan" boolean;--> statement-breakpoint
 ALTER TABLE "assessment_results" ADD COLUMN "is_pregnant" boolean;--> statement-breakpoint
 ALTER TABLE "food_logs" ADD COLUMN "amount" jsonb;--> statement-breakpoint
+ALTER TABLE "plans" ADD COLUMN "block" jsonb;--> statement-breakpoint
+ALTER TABLE "plans" ADD COLUMN "focus_work" jsonb;--> statement-breakpoint
+ALTER TABLE "plans" ADD COLUMN "changes" jsonb;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "weighs_in_stones" boolean;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "training_experience" text;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "inventory" jsonb;--> statement-breakpoint
@@ -153,6 +167,7 @@ ALTER TABLE "saved_foods" ADD CONSTRAINT "saved_foods_user_id_users_id_fk" FOREI
 ALTER TABLE "shopping_ticks" ADD CONSTRAINT "shopping_ticks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "target_check_ins" ADD CONSTRAINT "target_check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "week_menus" ADD CONSTRAINT "week_menus_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activities" ADD CONSTRAINT "activities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocked_users" ADD CONSTRAINT "blocked_users_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocked_users" ADD CONSTRAINT "blocked_users_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_notices" ADD CONSTRAINT "group_notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -169,6 +184,7 @@ CREATE INDEX "saved_foods_version_index" ON "saved_foods" USING btree ("user_id"
 CREATE INDEX "shopping_ticks_version_index" ON "shopping_ticks" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "target_check_ins_version_index" ON "target_check_ins" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "week_menus_version_index" ON "week_menus" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "activities_version_index" ON "activities" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "blocked_users_blocked_index" ON "blocked_users" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "group_notices_trainer_index" ON "group_notices" USING btree ("trainer_id");--> statement-breakpoint
 CREATE INDEX "group_removals_user_index" ON "group_removals" USING btree ("user_id");--> statement-breakpoint

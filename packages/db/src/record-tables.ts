@@ -9,6 +9,7 @@ export const RECORD_TABLES = {
   calibrations: schema.calibrations,
   exerciseSettings: schema.exerciseSettings,
   plans: schema.plans,
+  activities: schema.activities,
   trainingSessions: schema.trainingSessions,
   setLogs: schema.setLogs,
   nutritionPlans: schema.nutritionPlans,

@@ -70,17 +70,17 @@ test.each(['/', '/plan-settings'])(
   },
 );
 
-test('the card names the block for the weakest domain', async () => {
+test('the card names the focus that the workout includes', async () => {
   const results = [
-    buildAssessmentResult({ domain: 'balance', score: 20 }),
-    buildAssessmentResult({ domain: 'strength', score: 70 }),
+    buildAssessmentResult({ domain: 'balance', rawValue: 3, score: 20 }),
+    buildAssessmentResult({ domain: 'strength', score: 80 }),
   ];
   await renderApp('/', {
     profile,
     changes: results.map((result) => createUpsert('assessmentResults', result)),
   });
 
-  expect(await screen.findByText(/short block for balance/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Includes work on your focus: balance/)).toBeOnTheScreen();
 });
 
 test('a new member is prompted to calibrate', async () => {

@@ -32,7 +32,7 @@ export function leaveCheckUp(reportId: string | null): void {
 }
 
 export function openPlan(): void {
-  router.dismissTo('/');
+  router.navigate('/plan');
 }
 
 export function openExercise(exerciseCode: string): void {

@@ -1,10 +1,5 @@
 import { formatDate } from '@fettle/domain/common';
-import {
-  capIntensity,
-  type Member,
-  type PlannedWorkout,
-  type ScheduledDay,
-} from '@fettle/domain/planning';
+import { capIntensity, type PlannedWorkout, type ScheduledDay } from '@fettle/domain/planning';
 import type { ReactNode } from 'react';
 import type { WeekPlan } from '../../hooks/planning/useWeekPlan.ts';
 import { useWorkoutTargets } from '../../hooks/planning/useWorkoutTargets.ts';
@@ -16,11 +11,12 @@ import { WorkoutHeading } from './WorkoutHeading.tsx';
 interface UpcomingWorkoutCardProps {
   overline: string;
   workout: PlannedWorkout;
-  member: Member;
+  week: WeekPlan;
 }
 
-function UpcomingWorkoutCard({ overline, workout, member }: UpcomingWorkoutCardProps): ReactNode {
-  const intensity = capIntensity('high', member);
+function UpcomingWorkoutCard({ overline, workout, week }: UpcomingWorkoutCardProps): ReactNode {
+  const { plan, member } = week;
+  const intensity = capIntensity('high', member, plan);
   const exercises = useWorkoutTargets(workout, { member, intensity, checkIns: [] });
   return (
     <Card>
@@ -39,5 +35,5 @@ function UpcomingWorkoutCard({ overline, workout, member }: UpcomingWorkoutCardP
 export function OtherDayCard({ week, day }: { week: WeekPlan; day: ScheduledDay }): ReactNode {
   const overline = formatDate(day.date, 'EEEE d MMMM');
   if (day.status !== 'planned') return <DayStatusCard overline={overline} day={day} />;
-  return <UpcomingWorkoutCard overline={overline} workout={day.workout} member={week.member} />;
+  return <UpcomingWorkoutCard overline={overline} workout={day.workout} week={week} />;
 }

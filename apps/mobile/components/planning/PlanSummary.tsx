@@ -1,4 +1,3 @@
-import { FITNESS_DOMAIN_LABELS } from '@fettle/domain/assessment';
 import { formatCount } from '@fettle/domain/common';
 import { GOAL_PATH_LABELS } from '@fettle/domain/profile';
 import { router } from 'expo-router';
@@ -6,7 +5,7 @@ import type { ReactNode } from 'react';
 import type { PlanUpdates } from '../../hooks/planning/usePlanUpdates.ts';
 import type { WeekPlan } from '../../hooks/planning/useWeekPlan.ts';
 import { useCatalog } from '../../hooks/workout/useCatalog.ts';
-import { colors, domainStyles } from '../../theme.ts';
+import { colors } from '../../theme.ts';
 import { Button, IconTile, ListCard, ListRow, Pill, SectionHeader } from '../ui/index.ts';
 
 const SOURCE_PILLS = {
@@ -22,7 +21,7 @@ export function PlanSummary({
   updates: PlanUpdates;
 }): ReactNode {
   const catalog = useCatalog();
-  const { goalPath, trainingWeekdays, sessionMin, weakestDomain } = week.member;
+  const { goalPath, trainingWeekdays, sessionMin } = week.member;
   return (
     <>
       <SectionHeader title="Your plan" />
@@ -31,20 +30,8 @@ export function PlanSummary({
           title={GOAL_PATH_LABELS[goalPath]}
           description={`${formatCount(trainingWeekdays.length, 'day')} a week · ${sessionMin} min`}
           trailing={<Pill {...SOURCE_PILLS[week.plan.source]} />}
+          onPress={() => router.navigate('/plan')}
         />
-        {weakestDomain && (
-          <ListRow
-            leading={
-              <IconTile
-                name={domainStyles[weakestDomain].icon}
-                color={domainStyles[weakestDomain].color}
-              />
-            }
-            title={`${FITNESS_DOMAIN_LABELS[weakestDomain]} focus`}
-            description="Your lowest-scoring area"
-            onPress={() => router.navigate(`/areas/${weakestDomain}`)}
-          />
-        )}
         <ListRow
           leading={<IconTile name="play-circle" />}
           title="Exercise library"

@@ -6,6 +6,7 @@ import { useWeekPlan, type WeekPlan } from '../../hooks/planning/useWeekPlan.ts'
 import { useSessionInProgress } from '../../hooks/workout/useSessionInProgress.ts';
 import { Button, LoadingState, Row } from '../ui/index.ts';
 import { ResumeCard } from '../workout/ResumeCard.tsx';
+import { BlockLink } from './BlockLink.tsx';
 import { CalibrationPrompt } from './CalibrationPrompt.tsx';
 import { CheckInPicker } from './CheckInPicker.tsx';
 import { OtherDayCard } from './OtherDayCard.tsx';
@@ -30,6 +31,7 @@ function WeekContent({ week }: { week: WeekPlan }): ReactNode {
 
   return (
     <>
+      <BlockLink plan={week.plan} />
       <WeekStrip
         days={days}
         today={week.today}

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useMember } from '../../hooks/workout/useMember.ts';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { colors, spacing } from '../../theme.ts';
+import { WeightsRow } from '../inventory/WeightsRow.tsx';
 import { Avatar, Column, ListCard, Row, Text } from '../ui/index.ts';
 import { SettingsLink } from './SettingsLink.tsx';
 
@@ -40,6 +41,7 @@ export function ProfileSettings(): ReactNode {
           title="Goal and training"
           description={`${GOAL_PATH_LABELS[profile.goalPath]} · ${formatCount(profile.trainingWeekdays.length, 'day')} a week`}
         />
+        <WeightsRow />
         <SettingsLink
           path="/settings/diet"
           icon="restaurant"

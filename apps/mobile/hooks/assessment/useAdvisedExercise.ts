@@ -1,9 +1,10 @@
 import {
   findAdvisedExercise,
+  type FitnessDomain,
   formatWeeklyCount,
   type TrainingAdvice,
 } from '@fettle/domain/assessment';
-import { isExerciseSuitable } from '@fettle/domain/planning';
+import { findFocusWork, isExerciseSuitable } from '@fettle/domain/planning';
 import { useWeekPlan } from '../planning/useWeekPlan.ts';
 import { useCatalog } from '../workout/useCatalog.ts';
 
@@ -22,13 +23,17 @@ function describeExercise(name: string, weeklyCount: number): string {
 export function useAdvisedExercise({
   exerciseCodes,
   weeklyCount,
-}: TrainingAdvice): AdvisedExercise | null {
+  domain,
+}: TrainingAdvice & { domain?: FitnessDomain }): AdvisedExercise | null {
   const { getExercise } = useCatalog();
   const weekPlan = useWeekPlan();
   if (!weekPlan) return null;
 
   const workouts = weekPlan.plan.days.flatMap((day) => day.workout ?? []);
-  const planned = findAdvisedExercise(exerciseCodes, workouts);
+  const focusWork = domain
+    ? findFocusWork(weekPlan.plan, domain)
+    : weekPlan.plan.focusWork?.find(({ code }) => exerciseCodes.includes(code));
+  const planned = focusWork ?? findAdvisedExercise(exerciseCodes, workouts);
   if (planned) {
     const description = describeExercise(getExercise(planned.code).name, planned.weeklyCount);
     return { code: planned.code, description, isPlanned: true };

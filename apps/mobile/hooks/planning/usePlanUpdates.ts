@@ -1,4 +1,4 @@
-import { planWeek } from '@fettle/domain/planning';
+import { planWeek, type TrainingBlock } from '@fettle/domain/planning';
 import { useMutation } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
@@ -18,6 +18,8 @@ const OUTCOME_MESSAGES: Record<AiPlanOutcome, string> = {
 
 export interface PlanUpdates {
   regeneratePlan: () => Promise<void>;
+  /** Replans the week for the member's choice of focus, or for a skipped easier week. */
+  changeBlock: (block: TrainingBlock) => void;
   isUpdating: boolean;
   aiHelpNotice: ReactNode;
 }
@@ -42,18 +44,24 @@ export function usePlanUpdates(week: WeekPlan): PlanUpdates {
     if (isFocused && !week.isStored) storePlan(week);
   }, [isFocused, week, storePlan]);
 
-  function rebuildPlan(): void {
+  function replanWeek(block?: TrainingBlock): WeekPlan {
     const createdAt = clock.getCurrentTime().toISOString();
-    const plan = planWeek({ ...week, latestPlan: week.plan, createdAt });
-    storePlan(
-      { ...week, plan },
-      { onSuccess: (outcome) => showToast({ message: OUTCOME_MESSAGES[outcome] }) },
-    );
+    return { ...week, plan: planWeek({ ...week, latestPlan: week.plan, createdAt, block }) };
+  }
+
+  function changeBlock(block: TrainingBlock): void {
+    storePlan(replanWeek(block));
+  }
+
+  function rebuildPlan(): void {
+    storePlan(replanWeek(), {
+      onSuccess: (outcome) => showToast({ message: OUTCOME_MESSAGES[outcome] }),
+    });
   }
 
   async function regeneratePlan(): Promise<void> {
     if ((await checkConsent()) !== 'noticeOpened' && !isPending) rebuildPlan();
   }
 
-  return { regeneratePlan, isUpdating: isPending, aiHelpNotice };
+  return { regeneratePlan, changeBlock, isUpdating: isPending, aiHelpNotice };
 }

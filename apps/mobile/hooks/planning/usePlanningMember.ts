@@ -1,6 +1,4 @@
-import { findWeakestDomain } from '@fettle/domain/assessment';
-import { listPerformedCodes } from '@fettle/domain/exercise-history';
-import { getPlanningHistoryStart, type Member } from '@fettle/domain/planning';
+import { buildPlanningMember, type Member } from '@fettle/domain/planning';
 import { useMemo } from 'react';
 import { useToday } from '../useClock.ts';
 import { useRecords } from '../useRecords.ts';
@@ -14,12 +12,7 @@ export function usePlanningMember(): Member {
   const results = useRecords('assessmentResults');
   const calibrations = useRecords('calibrations');
   return useMemo(
-    () => ({
-      ...member,
-      weakestDomain: findWeakestDomain(results),
-      calibratedCodes: calibrations.map((calibration) => calibration.exerciseCode),
-      recentCodes: listPerformedCodes(history, getPlanningHistoryStart(today)),
-    }),
-    [member, results, calibrations, history, today],
+    () => buildPlanningMember({ member, today, history, results, calibrations }),
+    [member, today, history, results, calibrations],
   );
 }

@@ -35,6 +35,7 @@ export function useTodayIntensity({
     recoveryIntensity: recovery?.intensity ?? null,
     lastEffort,
     screening: member,
+    plan,
     checkIns: getDayCheckIns(plan, today),
   });
   return { ...decision, recovery, lastEffort };

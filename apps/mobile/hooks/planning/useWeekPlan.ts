@@ -1,4 +1,4 @@
-import { getWeekStart, sortByKey } from '@fettle/domain/common';
+import { type LocalDate, sortByKey } from '@fettle/domain/common';
 import {
   getPlanningHistoryStart,
   isPlanCurrent,
@@ -9,7 +9,7 @@ import {
 import { useMemo } from 'react';
 import { useServices } from '../../providers/services-context.ts';
 import { useToday } from '../useClock.ts';
-import { useDatedRecords } from '../useRecords.ts';
+import { useDatedRecords, useLatestRecords } from '../useRecords.ts';
 import { usePlanningMember } from './usePlanningMember.ts';
 
 export interface WeekPlan extends Pick<WeekPlanInput, 'member' | 'today' | 'sessions'> {
@@ -18,23 +18,35 @@ export interface WeekPlan extends Pick<WeekPlanInput, 'member' | 'today' | 'sess
   isStored: boolean;
 }
 
+/** Returns the newest plan that has started, however old, because the block continues from it. */
+function useLatestPlan(today: LocalDate): { latestPlan: PlanDraft | null; isLoading: boolean } {
+  function hasStarted(plan: PlanDraft): boolean {
+    return plan.weekStart <= today;
+  }
+
+  const { records, isLoading } = useLatestRecords('plans', (plans) => plans.some(hasStarted));
+  const latestPlan = sortByKey(records.filter(hasStarted), (plan) => plan.weekStart).at(-1) ?? null;
+  return { latestPlan, isLoading };
+}
+
 /** Returns this week's plan for the current preferences, or `undefined` while records load. */
 export function useWeekPlan(): WeekPlan | undefined {
   const { clock } = useServices();
   const today = useToday();
-  const from = getPlanningHistoryStart(today);
+  const { latestPlan, isLoading } = useLatestPlan(today);
+  const historyStart = getPlanningHistoryStart(today);
+  const from =
+    latestPlan && latestPlan.weekStart < historyStart ? latestPlan.weekStart : historyStart;
   const sessions = useDatedRecords('trainingSessions', { from });
-  const plans = useDatedRecords('plans', { from, to: getWeekStart(today) });
   const member = usePlanningMember();
 
   return useMemo(() => {
-    if (!sessions || !plans) return undefined;
+    if (!sessions || isLoading) return undefined;
     const inputs = { member, today, sessions };
-    const latestPlan = sortByKey(plans, (plan) => plan.weekStart).at(-1) ?? null;
     if (latestPlan && isPlanCurrent(latestPlan, member, today)) {
       return { ...inputs, plan: latestPlan, isStored: true };
     }
     const createdAt = clock.getCurrentTime().toISOString();
     return { ...inputs, plan: planWeek({ ...inputs, latestPlan, createdAt }), isStored: false };
-  }, [sessions, plans, member, today, clock]);
+  }, [sessions, latestPlan, isLoading, member, today, clock]);
 }

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import {
+  buildBlock,
   buildMember,
   buildWeekPlanInput,
   listPlanCodes,
@@ -10,6 +11,12 @@ import { estimateWorkoutSeconds, type Member } from '../planning/index.ts';
 import { buildAiPlanRequest, buildValidAiPlanSchema, planWeekWithAi } from './index.ts';
 
 const BARBELL_CODES = ['backSquat', 'benchPress', 'barbellRow', 'deadlift'];
+const ANKLE_AREA = {
+  domain: 'flexibility',
+  score: 5,
+  exerciseCodes: ['ankleRock'],
+  weeklyCount: 4,
+} as const;
 const member = buildMember({
   trainingWeekdays: ['monday', 'thursday'],
   equipment: ['barbell', 'bench'],
@@ -31,7 +38,7 @@ test('a request has preferences and activity, but no age, screening or test resu
     ...member,
     screeningFlags: ['pregnancy'],
     medications: [{ rxcui: null, name: 'semaglutide', classes: ['glp1'] }],
-    weakestDomain: 'bodyComposition',
+    priorityAreas: [ANKLE_AREA],
   };
   const sets = [
     buildSetLog({ kind: 'warmUp' }),
@@ -101,5 +108,33 @@ test('advanced lifts of an AI plan are replaced for an older adult', () => {
     'wallPushUp',
     'doorwayRow',
     'hipHinge',
+  ]);
+});
+
+test('an AI plan has the focus work of the member', () => {
+  expect(listPlanCodes(planBarbellWeek({ priorityAreas: [ANKLE_AREA] }))).toContain('ankleRock');
+});
+
+test('an AI plan keeps the block of the plan that it replaces', () => {
+  const block = buildBlock({ number: 2, weekNumber: 5 });
+  const latestPlan = { ...planBarbellWeek({}), block };
+
+  const plan = planWeekWithAi(
+    buildWeekPlanInput(member, { latestPlan }),
+    buildAiPlan(BARBELL_CODES, BARBELL_CODES),
+  );
+
+  expect(plan.block).toEqual(block);
+});
+
+test('three full-body workouts of an AI plan are split on consecutive days', () => {
+  const input = buildWeekPlanInput({ trainingWeekdays: ['friday', 'saturday', 'sunday'] });
+
+  const plan = planWeekWithAi(input, buildAiPlan(BARBELL_CODES, BARBELL_CODES, BARBELL_CODES));
+
+  expect(listPlanWorkouts(plan).map(({ name }) => name)).toEqual([
+    'Lower body A',
+    'Upper body A',
+    'Full body A',
   ]);
 });

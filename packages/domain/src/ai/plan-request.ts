@@ -1,8 +1,8 @@
 import { groupByKey } from '../common/index.ts';
 import { findExercise } from '../exercises/index.ts';
+import { countLiftingDays } from '../planning/day-kinds.ts';
 import { computeMeanRpe } from '../planning/intensity.ts';
 import type { Member } from '../planning/member.ts';
-import { countLiftingDays } from '../planning/splits.ts';
 import type { SetLog } from '../training-records/index.ts';
 import type { AiPlanRequest } from './schema.ts';
 

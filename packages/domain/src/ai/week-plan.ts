@@ -1,4 +1,5 @@
 import { type Exercise, getExercise } from '../exercises/index.ts';
+import { hasThreeConsecutiveLiftingDays } from '../planning/day-kinds.ts';
 import type { Member } from '../planning/member.ts';
 import type { PlanDraft } from '../planning/schema.ts';
 import { selectClosestExercise } from '../planning/selection.ts';
@@ -18,10 +19,29 @@ function selectSuitableLifts(codes: readonly string[], member: Member): Exercise
   return lifts;
 }
 
+/**
+ * The model does not know the weekdays. If three full-body workouts would be on consecutive days,
+ * the first two become a lower-body and an upper-body workout.
+ */
+function listWorkoutCodes({ workouts }: AiPlan, member: Member): string[][] {
+  const workoutCodes = workouts.map(({ exerciseCodes }) => exerciseCodes);
+  const isAllFullBody = workoutCodes.every(
+    (codes) => nameBodyRegion(codes.map(getExercise)) === 'Full body',
+  );
+  if (!isAllFullBody || !hasThreeConsecutiveLiftingDays(member)) return workoutCodes;
+
+  const codes = [...new Set(workoutCodes.slice(0, 2).flat())];
+  return [
+    codes.filter((code) => getExercise(code).isLowerBody),
+    codes.filter((code) => !getExercise(code).isLowerBody),
+    ...workoutCodes.slice(2),
+  ];
+}
+
 /** Plans the week of `input.today` around the lifts of a validated `aiPlan`. */
 export function planWeekWithAi(input: WeekPlanInput, aiPlan: AiPlan): PlanDraft {
   const workoutCounts = new Map<string, number>();
-  const selections = aiPlan.workouts.map(({ exerciseCodes }) => {
+  const selections = listWorkoutCodes(aiPlan, input.member).map((exerciseCodes) => {
     const lifts = selectSuitableLifts(exerciseCodes, input.member);
     const region = nameBodyRegion(lifts);
     const letterIndex = workoutCounts.get(region) ?? 0;

@@ -1,5 +1,5 @@
-import { groupByKey, sortByKey } from '../common/index.ts';
-import { FITNESS_DOMAINS, type FitnessDomain } from './fitness-test.ts';
+import { groupByKey } from '../common/index.ts';
+import { FITNESS_DOMAINS } from './fitness-test.ts';
 import { type AssessmentResult, isScoredResult, type ScoredResult } from './schema.ts';
 
 /** The id breaks ties, so that every phone gets the same order. */
@@ -50,10 +50,4 @@ export function listDomainScores(results: readonly AssessmentResult[]): ScoredRe
 /** False for a result in a domain that only a newer version of the app has. */
 export function hasKnownDomain(result: AssessmentResult): boolean {
   return FITNESS_DOMAINS.includes(result.domain);
-}
-
-/** Returns the domain with the lowest score, or `null` if no result is scored. */
-export function findWeakestDomain(results: readonly AssessmentResult[]): FitnessDomain | null {
-  const [weakest] = sortByKey(listDomainScores(results), (result) => result.score);
-  return weakest?.domain ?? null;
 }

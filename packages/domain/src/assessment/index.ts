@@ -6,7 +6,6 @@ export * from './check-up.ts';
 export * from './check-up-report.ts';
 export {
   findLatestResult,
-  findWeakestDomain,
   hasKnownDomain,
   listDomainScores,
   sortResultsByTime,

@@ -1,14 +1,13 @@
 import type { LocalDate } from '../common/index.ts';
 import { BUILT_IN_CATALOG, type Exercise, type ExerciseCatalog } from '../exercises/index.ts';
 import type { CheckIn, Intensity, PlannedExercise } from '../training-records/index.ts';
-import { planConditioningExercise } from './conditioning.ts';
 import { isExerciseAllowed } from './eligibility.ts';
 import type { Member } from './member.ts';
-import { isLift, isSameMovement } from './movements.ts';
+import { isLift, isSameMovement, isSteadyCardio } from './movements.ts';
 import type { PlanDraft } from './schema.ts';
 import { fillSlots, selectClosestExercise } from './selection.ts';
 import type { Slot } from './slots.ts';
-import { planExercise } from './targets.ts';
+import { planConditioningExercise, planExercise } from './targets.ts';
 
 const MOBILITY_SET_COUNT = 2;
 const UPPER_MOBILITY_SLOTS: Slot[] = ['shoulderMobility', 'spineMobility'];
@@ -46,6 +45,9 @@ function replaceExercises(
     const replacement = findReplacement(exercise, selected);
     if (!replacement) return [];
     selected.push(replacement);
+    if (isSteadyCardio(exercise) && isSteadyCardio(replacement)) {
+      return [{ ...planConditioningExercise(replacement, member), targetReps: planned.targetReps }];
+    }
     return isLift(replacement)
       ? [planExercise(replacement, planned, member)]
       : [planConditioningExercise(replacement, member)];
@@ -111,13 +113,18 @@ export function applyCheckInsToExercises(
       catalog,
     );
   }
-  return replaceExercises(
+  adapted = replaceExercises(
     adapted,
     createDisallowedReplacement(equippedMember),
     equippedMember,
     completed,
     catalog,
   );
+  // Injuries can rule out every replacement for leg work.
+  const isEmptied = adapted.length === 0 && exercises.length > 0 && completed.length === 0;
+  return isEmptied
+    ? [planConditioningExercise(catalog.getExercise('gentleWalk'), member)]
+    : adapted;
 }
 
 /** `intensity` must not already include the effect of `checkIns`. */

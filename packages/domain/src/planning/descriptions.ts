@@ -2,17 +2,19 @@ import { FITNESS_DOMAIN_LABELS } from '../assessment/index.ts';
 import {
   formatCount,
   formatDate,
+  formatList,
   formatNumber,
   type LocalDate,
   sumValues,
 } from '../common/index.ts';
 import type { ExerciseCatalog } from '../exercises/index.ts';
-import type { CheckIn, Intensity } from '../training-records/index.ts';
+import type { CheckIn, Intensity, TrainingSession } from '../training-records/index.ts';
+import { getBlock, isEasierWeek } from './blocks.ts';
+import { describeWalkRun } from './cardio.ts';
 import { estimateWorkoutSeconds } from './duration.ts';
 import type { SessionEffort } from './intensity.ts';
 import type { Member } from './member.ts';
-import type { OfferedWorkout } from './schedule.ts';
-import type { PlannedWorkout } from './schema.ts';
+import type { PlanDraft, PlannedWorkout } from './schema.ts';
 
 const MOBILITY_WORKOUT_NAME = 'Gentle mobility';
 
@@ -29,7 +31,7 @@ const EFFORT_SUMMARIES: Record<Intensity, string> = {
   low: 'time to recover',
 };
 
-function estimateMinutes({ exercises }: PlannedWorkout, catalog: ExerciseCatalog): number {
+export function estimateMinutes({ exercises }: PlannedWorkout, catalog: ExerciseCatalog): number {
   return Math.ceil(estimateWorkoutSeconds(exercises, catalog) / 60);
 }
 
@@ -82,7 +84,8 @@ export function describeLastEffort(
 
 interface SessionContext {
   today: LocalDate;
-  member: Pick<Member, 'weakestDomain'>;
+  member: Pick<Member, 'walkRunCount'>;
+  plan: PlanDraft;
   catalog: ExerciseCatalog;
   isCapped: boolean;
   /** The workout before it was adapted. */
@@ -97,19 +100,24 @@ function describeMove(plannedDate: LocalDate, today: LocalDate): string {
 
 /** Returns one sentence for each way in which `session` was adapted to the member. */
 export function listSessionNotes(
-  session: OfferedWorkout & { adjustments: readonly CheckIn[] },
-  { today, member: { weakestDomain }, catalog, isCapped, workout }: SessionContext,
+  session: Pick<TrainingSession, 'plannedDate' | 'adjustments' | 'exercises'>,
+  { today, member, plan, catalog, isCapped, workout }: SessionContext,
 ): string[] {
   const notes: string[] = [];
   const { plannedDate } = session;
   if (plannedDate && plannedDate !== today) notes.push(describeMove(plannedDate, today));
-  if (isCapped) notes.push('Kept below high intensity because of your health check.');
+  if (isEasierWeek(getBlock(plan))) notes.push('Lighter, because this is your easier week.');
+  else if (isCapped) notes.push('Kept below high intensity because of your health check.');
   notes.push(...session.adjustments.map((checkIn) => CHECK_IN_EFFECTS[checkIn]));
 
-  if (weakestDomain && session.exercises.some(({ role }) => role === 'focus')) {
-    const area = FITNESS_DOMAIN_LABELS[weakestDomain].toLowerCase();
-    notes.push(`Includes a short block for ${area}, your lowest-scoring area.`);
-  }
+  const plannedCodes = session.exercises.map(({ planned }) => planned.code);
+  const focusLabels = (plan.focusWork ?? [])
+    .filter(({ code }) => plannedDate !== null && plannedCodes.includes(code))
+    .map(({ domain }) => FITNESS_DOMAIN_LABELS[domain].toLowerCase());
+  if (focusLabels.length > 0)
+    notes.push(`Includes work on your focus: ${formatList(focusLabels)}.`);
+  const walkRunNote = plannedCodes.includes('walkRun') ? describeWalkRun(member) : null;
+  if (walkRunNote !== null) notes.push(walkRunNote);
 
   const unknownCount = workout.exercises.filter(({ code }) => !catalog.hasExercise(code)).length;
   if (unknownCount > 0) {

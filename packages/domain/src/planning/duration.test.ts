@@ -20,8 +20,12 @@ test('counts both sides of a one-sided exercise', () => {
   expect(estimateWorkoutSeconds([lunges])).toBe(615);
 });
 
-test('shortens steady cardio before it removes a set', () => {
-  expect(fitToSessionLength([squats, walk], 20)).toEqual([squats, { ...walk, targetReps: 540 }]);
+test('removes sets and keeps the minutes of steady cardio', () => {
+  expect(fitToSessionLength([squats, walk], 22)).toEqual([{ ...squats, targetSets: 2 }, walk]);
+});
+
+test('shortens steady cardio that alone exceeds the session', () => {
+  expect(fitToSessionLength([walk], 10)).toEqual([{ ...walk, targetReps: 540 }]);
 });
 
 test('removes sets from the end of a workout without cardio', () => {

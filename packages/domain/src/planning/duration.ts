@@ -4,7 +4,6 @@ import type { PlannedExercise } from '../training-records/index.ts';
 import { isSteadyCardio } from './movements.ts';
 
 const SECONDS_PER_REP = 3;
-export const MIN_STEADY_CARDIO_SECONDS = 180;
 
 /** The time to set up an exercise. For a barbell it includes the warm-up sets. */
 function getSetupSeconds(loadType: LoadType): number {
@@ -29,25 +28,45 @@ export function estimateWorkoutSeconds(
   return sumValues(exercises, (planned) => estimateExerciseSeconds(planned, catalog));
 }
 
-/** Removes a minute of steady cardio, or else a set of the last exercise with the most sets. */
+/** A bodyweight target grows from week to week, so the middle of its range is budgeted. */
+export function estimateBudgetSeconds(planned: PlannedExercise): number {
+  const { targetRange, pattern } = BUILT_IN_CATALOG.getExercise(planned.code);
+  const isFixed = planned.role === 'conditioning' || pattern === 'mobility';
+  if (!targetRange || isFixed) return estimateExerciseSeconds(planned);
+  return estimateExerciseSeconds({
+    ...planned,
+    targetReps: (targetRange.min + targetRange.max) / 2,
+  });
+}
+
+/** Removes the cool-down, else a set, else an exercise, and only then a minute of steady cardio. */
 function shortenWorkout<Item extends PlannedExercise>(
   exercises: readonly Item[],
   catalog: ExerciseCatalog,
 ): Item[] {
-  const cardio = exercises.find((item) => isSteadyCardio(catalog.getExercise(item.code)));
-  if (cardio && cardio.targetReps <= MIN_STEADY_CARDIO_SECONDS) {
-    return exercises.filter((item) => item !== cardio);
-  }
-  if (cardio) {
-    return exercises.map((item) =>
-      item === cardio ? { ...item, targetReps: item.targetReps - 60 } : item,
-    );
+  const candidates = exercises.filter((item) => !isSteadyCardio(catalog.getExercise(item.code)));
+  if (candidates.length === 0) {
+    const longest = sortByKey(exercises, (item) => item.targetReps).at(-1);
+    return exercises.flatMap((item) => {
+      if (item !== longest) return [item];
+      return item.targetReps > 60 ? [{ ...item, targetReps: item.targetReps - 60 }] : [];
+    });
   }
 
-  const longest = sortByKey(exercises, (item) => item.targetSets).at(-1);
-  if (longest?.targetSets === 1) return exercises.slice(0, -1);
+  const coolDown = candidates.findLast(({ role }) => role === 'conditioning');
+  const hasLifting = candidates.some(({ role }) => role === 'main');
+  if (coolDown && hasLifting) return exercises.filter((item) => item !== coolDown);
+
+  // An accessory loses its third set before a main lift loses any.
+  const reducible =
+    candidates.findLast(({ role, targetSets }) => role === 'accessory' && targetSets > 2) ??
+    sortByKey(candidates, (item) => item.targetSets).at(-1);
+  if (reducible?.targetSets === 1) {
+    const removed = candidates.findLast(({ role }) => role !== 'focus') ?? candidates.at(-1);
+    return exercises.filter((item) => item !== removed);
+  }
   return exercises.map((item) =>
-    item === longest ? { ...item, targetSets: item.targetSets - 1 } : item,
+    item === reducible ? { ...item, targetSets: item.targetSets - 1 } : item,
   );
 }
 

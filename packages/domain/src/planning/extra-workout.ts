@@ -2,14 +2,21 @@ import { addCalendarDays, type LocalDate } from '../common/index.ts';
 import { listEntriesSince, type TrainingHistory } from '../exercise-history/index.ts';
 import type { Exercise, ExerciseCatalog } from '../exercises/index.ts';
 import type { PlannedExercise } from '../training-records/index.ts';
-import { RECOVERY_DAY } from './goals.ts';
+import { getBlock } from './blocks.ts';
+import { GENTLE_DAY, RECOVERY_DAY } from './goals.ts';
 import type { Member } from './member.ts';
 import { getMovementGroup, isLift } from './movements.ts';
 import type { OfferedWorkout } from './schedule.ts';
-import type { PlannedWorkout } from './schema.ts';
+import type { PlanDraft } from './schema.ts';
 import { fillSlots } from './selection.ts';
 import type { Slot } from './slots.ts';
-import { buildConditioningWorkout, buildLiftingWorkout, nameBodyRegion } from './workouts.ts';
+import type { WorkoutOutline } from './support-work.ts';
+import {
+  buildWorkout,
+  nameBodyRegion,
+  outlineConditioningDay,
+  outlineLiftingDay,
+} from './workouts.ts';
 
 const EXTRA_WORKOUT_SLOTS: Slot[] = [
   'squat',
@@ -25,6 +32,8 @@ const EXTRA_WORKOUT_SLOTS: Slot[] = [
 interface ExtraWorkoutInput {
   member: Member;
   today: LocalDate;
+  /** This week's plan, whose rep targets and cardio level apply. */
+  plan?: Pick<PlanDraft, 'block'>;
   catalog: ExerciseCatalog;
   history: TrainingHistory;
   movableWorkout: OfferedWorkout | null;
@@ -38,17 +47,19 @@ function listLifts(exercises: readonly PlannedExercise[], catalog: ExerciseCatal
     .filter(isLift);
 }
 
-/** Builds a walk with stretches when `lifts` has no multi-joint lift. */
-function buildWorkout(lifts: readonly Exercise[], member: Member): PlannedWorkout {
-  if (!lifts.some(getMovementGroup)) return buildConditioningWorkout(RECOVERY_DAY, member);
-  const selection = { name: nameBodyRegion(lifts), lifts };
-  return buildLiftingWorkout(selection, [selection], member);
+/** Outlines a walk with stretches when `lifts` has no multi-joint lift. */
+function outlineExtraWorkout(lifts: readonly Exercise[], member: Member): WorkoutOutline {
+  if (lifts.some(getMovementGroup)) {
+    return outlineLiftingDay({ name: nameBodyRegion(lifts), lifts }, 0, member);
+  }
+  return outlineConditioningDay(member.limits.isGentleOnly ? GENTLE_DAY : RECOVERY_DAY);
 }
 
 /** Plans the workout for "Train anyway". It avoids the muscles trained since yesterday. */
 export function planExtraWorkout({
   member,
   today,
+  plan = {},
   catalog,
   history,
   movableWorkout,
@@ -70,7 +81,8 @@ export function planExtraWorkout({
     return movableWorkout;
 
   const lifts = fillSlots(EXTRA_WORKOUT_SLOTS, member).filter(isRecovered);
-  const workout = buildWorkout(lifts, { ...member, weakestDomain: null });
+  const outline = outlineExtraWorkout(lifts, member);
+  const workout = buildWorkout(outline, [outline], { ...member, block: getBlock(plan) });
   // The power work of the sport goal can use muscles that `lifts` avoids.
   const exercises = workout.exercises.filter((exercise) =>
     listLifts([exercise], catalog).every(isRecovered),

@@ -1,15 +1,26 @@
 import type { GoalPath } from '../profile/index.ts';
 import type { Slot } from './slots.ts';
 
-export interface WorkoutTemplate {
+/** The part of a workout that is not lifting. */
+export interface Conditioning {
+  /** A member who is not ready to run gets a walk-run or a walk. */
+  pace: 'walk' | 'run';
+  /** The fraction of the session that steady cardio builds up to. */
+  cardioFraction: number;
+  /** Intervals and speed work. */
+  drillSlots: readonly Slot[];
+  /** Filled only in spare time. */
+  coolDownSlots: readonly Slot[];
+}
+
+export interface ConditioningDay extends Conditioning {
   name: string;
-  slots: readonly Slot[];
 }
 
 interface GoalRules {
   /** Further training days are conditioning days. */
   maxLiftingDayCount: number;
-  /** Counted for the primary muscle of each lift. */
+  /** Counted for the primary muscle of each lift, without the sets of a focus or a peak week. */
   maxWeeklySetsPerMuscle: number;
   maxLiftCount: number;
   mainSetCount: number;
@@ -19,31 +30,49 @@ interface GoalRules {
   /** After a set of a main lift. The longest that fits the session is used. */
   restSecondsOptions: readonly [number, ...number[]];
   hasPowerWork: boolean;
-  /** The fraction of a session that is kept for `finisherSlots` once the main lifts fit. */
-  conditioningFraction: number;
-  finisherSlots: readonly Slot[];
-  conditioningDays: readonly [WorkoutTemplate, ...WorkoutTemplate[]];
+  afterLifting: Conditioning;
+  conditioningDays: readonly [ConditioningDay, ...ConditioningDay[]];
 }
 
-export const RECOVERY_DAY: WorkoutTemplate = {
+export const RECOVERY_DAY: ConditioningDay = {
   name: 'Walk and stretch',
-  slots: ['walk', 'spineMobility', 'hipMobility', 'hamstringMobility'],
+  pace: 'walk',
+  cardioFraction: 0.7,
+  drillSlots: [],
+  coolDownSlots: ['spineMobility', 'hipMobility', 'hamstringMobility'],
 };
-const RUN_DAY: WorkoutTemplate = {
+export const GENTLE_DAY: ConditioningDay = {
+  ...RECOVERY_DAY,
+  name: 'Gentle walk and stretch',
+  cardioFraction: 0.4,
+};
+const RUN_DAY: ConditioningDay = {
   name: 'Steady cardio',
-  slots: ['run', 'hipMobility', 'hamstringMobility'],
+  pace: 'run',
+  cardioFraction: 0.7,
+  drillSlots: [],
+  coolDownSlots: ['hipMobility', 'hamstringMobility'],
 };
-const INTERVAL_DAY: WorkoutTemplate = {
+const INTERVAL_DAY: ConditioningDay = {
   name: 'Intervals',
-  slots: ['intervals', 'sprints', 'walk', 'hipMobility'],
+  pace: 'walk',
+  cardioFraction: 0.6,
+  drillSlots: ['intervals', 'agility'],
+  coolDownSlots: ['hipMobility'],
 };
-const SPEED_DAY: WorkoutTemplate = {
+const SPEED_DAY: ConditioningDay = {
   name: 'Speed and stamina',
-  slots: ['run', 'sprints', 'balance', 'hipMobility'],
+  pace: 'run',
+  cardioFraction: 0.3,
+  drillSlots: ['sprints', 'agility', 'sprinterHamstrings'],
+  coolDownSlots: ['balance', 'hipMobility'],
 };
-const BALANCE_DAY: WorkoutTemplate = {
+const BALANCE_DAY: ConditioningDay = {
   name: 'Walk and balance',
-  slots: ['walk', 'balance', 'shoulderMobility'],
+  pace: 'walk',
+  cardioFraction: 0.7,
+  drillSlots: ['balance'],
+  coolDownSlots: ['shoulderMobility'],
 };
 
 export const GOAL_RULES: Record<GoalPath, GoalRules> = {
@@ -57,8 +86,12 @@ export const GOAL_RULES: Record<GoalPath, GoalRules> = {
     otherLoadedReps: 12,
     restSecondsOptions: [60],
     hasPowerWork: false,
-    conditioningFraction: 0.25,
-    finisherSlots: ['intervals', 'walk'],
+    afterLifting: {
+      pace: 'walk',
+      cardioFraction: 0.18,
+      drillSlots: [],
+      coolDownSlots: ['intervals'],
+    },
     conditioningDays: [INTERVAL_DAY, RECOVERY_DAY],
   },
   muscleGain: {
@@ -71,8 +104,12 @@ export const GOAL_RULES: Record<GoalPath, GoalRules> = {
     otherLoadedReps: 10,
     restSecondsOptions: [120, 90],
     hasPowerWork: false,
-    conditioningFraction: 0,
-    finisherSlots: ['spineMobility', 'hipMobility'],
+    afterLifting: {
+      pace: 'walk',
+      cardioFraction: 0,
+      drillSlots: [],
+      coolDownSlots: ['spineMobility', 'hipMobility'],
+    },
     conditioningDays: [RECOVERY_DAY],
   },
   general: {
@@ -85,8 +122,12 @@ export const GOAL_RULES: Record<GoalPath, GoalRules> = {
     otherLoadedReps: 10,
     restSecondsOptions: [90, 60],
     hasPowerWork: false,
-    conditioningFraction: 0.12,
-    finisherSlots: ['walk', 'spineMobility'],
+    afterLifting: {
+      pace: 'walk',
+      cardioFraction: 0.16,
+      drillSlots: [],
+      coolDownSlots: ['spineMobility'],
+    },
     conditioningDays: [RUN_DAY, RECOVERY_DAY],
   },
   sport: {
@@ -99,8 +140,12 @@ export const GOAL_RULES: Record<GoalPath, GoalRules> = {
     otherLoadedReps: 6,
     restSecondsOptions: [180, 120, 90],
     hasPowerWork: true,
-    conditioningFraction: 0,
-    finisherSlots: ['sprints', 'run', 'hipMobility'],
+    afterLifting: {
+      pace: 'run',
+      cardioFraction: 0.12,
+      drillSlots: [],
+      coolDownSlots: ['agility', 'hipMobility'],
+    },
     conditioningDays: [SPEED_DAY, RECOVERY_DAY],
   },
   health: {
@@ -113,8 +158,12 @@ export const GOAL_RULES: Record<GoalPath, GoalRules> = {
     otherLoadedReps: 12,
     restSecondsOptions: [60],
     hasPowerWork: false,
-    conditioningFraction: 0.25,
-    finisherSlots: ['walk', 'balance', 'hamstringMobility'],
+    afterLifting: {
+      pace: 'walk',
+      cardioFraction: 0.27,
+      drillSlots: [],
+      coolDownSlots: ['balance', 'hamstringMobility'],
+    },
     conditioningDays: [BALANCE_DAY, RECOVERY_DAY],
   },
 };

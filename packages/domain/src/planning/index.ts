@@ -1,3 +1,6 @@
+export { hasPrerequisite } from './ability.ts';
+export * from './activity.ts';
+export { getBlock, getEasierWeekStart, isEasierWeek, startNextBlock } from './blocks.ts';
 export {
   applyCheckInsToExercises,
   applyCheckInsToIntensity,
@@ -5,11 +8,11 @@ export {
   setDayCheckIns,
   applyCheckInsToEquipment,
 } from './check-ins.ts';
-export { planConditioningExercise } from './conditioning.ts';
 export * from './descriptions.ts';
 export { estimateWorkoutSeconds, fitToSessionLength } from './duration.ts';
 export * from './eligibility.ts';
 export * from './extra-workout.ts';
+export { describeFocusWork, findFocusWork } from './focus.ts';
 export * from './history.ts';
 export { capIntensity, decideIntensity, EFFORT_WINDOW_DAYS, findLastEffort } from './intensity.ts';
 export type { IntensityDecision, SessionEffort } from './intensity.ts';
@@ -17,6 +20,9 @@ export { isLift, isSteadyCardio } from './movements.ts';
 export { buildWeekSchedule } from './schedule.ts';
 export type { DayStatus, OfferedWorkout, ScheduledDay, UnplannedDay } from './schedule.ts';
 export * from './schema.ts';
-export { planExercise } from './targets.ts';
-export type { Member } from './member.ts';
+export { planConditioningExercise, planExercise, replanExercise } from './targets.ts';
+export { buildPlanningMember } from './planning-member.ts';
+export type { FocusArea, Member } from './member.ts';
 export { isPlanCurrent, planWeek, type WeekPlanInput } from './week-plan.ts';
+export * from './week-workouts.ts';
+export { getWorkoutKey } from './workout-key.ts';

@@ -1,5 +1,4 @@
 import { sumValues, toLocalDate } from '../common/index.ts';
-import { hasScreeningFlag, type ScreeningAnswers } from '../profile/index.ts';
 import {
   type CheckIn,
   findLastSet,
@@ -9,7 +8,10 @@ import {
   type SetLog,
   type TrainingSession,
 } from '../training-records/index.ts';
+import { getBlock, isEasierWeek } from './blocks.ts';
 import { applyCheckInsToIntensity } from './check-ins.ts';
+import type { Member } from './member.ts';
+import type { PlanDraft } from './schema.ts';
 
 const MS_PER_HOUR = 3_600_000;
 export const EFFORT_WINDOW_DAYS = 7;
@@ -54,7 +56,9 @@ export interface IntensityInput {
   /** `null` without health data. */
   recoveryIntensity: Intensity | null;
   lastEffort: SessionEffort | null;
-  screening: ScreeningAnswers;
+  screening: Pick<Member, 'limits'>;
+  /** This week's plan. */
+  plan?: Pick<PlanDraft, 'block'>;
   checkIns: readonly CheckIn[];
 }
 
@@ -62,7 +66,7 @@ export interface IntensityDecision {
   intensity: Intensity;
   /** The intensity from recovery or effort alone. */
   baseIntensity: Intensity;
-  /** True when a screening flag lowered `baseIntensity`. */
+  /** True when a screening flag or the easier week lowered `baseIntensity`. */
   isCapped: boolean;
 }
 
@@ -74,14 +78,19 @@ function getEffortIntensity(effort: SessionEffort | null): Intensity {
   return isRecovering ? 'low' : 'moderate';
 }
 
-export function capIntensity(intensity: Intensity, screening: ScreeningAnswers): Intensity {
-  return intensity === 'high' && hasScreeningFlag(screening) ? 'moderate' : intensity;
+export function capIntensity(
+  intensity: Intensity,
+  { limits }: Pick<Member, 'limits'>,
+  plan: Pick<PlanDraft, 'block'> = {},
+): Intensity {
+  if (isEasierWeek(getBlock(plan))) return 'low';
+  return intensity === 'high' && limits.flags.length > 0 ? 'moderate' : intensity;
 }
 
-/** Applies recovery or effort, then the screening cap, then the check-ins. */
+/** Applies recovery or effort, then the cap, then the check-ins. */
 export function decideIntensity(input: IntensityInput): IntensityDecision {
   const baseIntensity = input.recoveryIntensity ?? getEffortIntensity(input.lastEffort);
-  const cappedIntensity = capIntensity(baseIntensity, input.screening);
+  const cappedIntensity = capIntensity(baseIntensity, input.screening, input.plan);
   return {
     intensity: applyCheckInsToIntensity(cappedIntensity, input.checkIns),
     baseIntensity,

@@ -1,6 +1,10 @@
 import type { FitnessDomain } from '../assessment/index.ts';
 import type { Profile } from '../profile/index.ts';
 import type { MemberLimits } from '../screening/index.ts';
+import type { TrainingBlock } from './schema.ts';
+
+const MIN_AVERAGE_SCORE = 30;
+const MAX_AVERAGE_SCORE = 70;
 
 type TrainingPreferences = Pick<
   Profile,
@@ -14,17 +18,50 @@ type TrainingPreferences = Pick<
   | 'medications'
 >;
 
-/** What the planner knows about a member. */
+/** A fitness domain, and the work that addresses its test. */
+export interface FocusArea {
+  domain: FitnessDomain;
+  /** `null` for a domain without a scored test. */
+  score: number | null;
+  /** In order of preference. */
+  exerciseCodes: readonly string[];
+  /** From 2 to 4. It rises as the score falls. */
+  weeklyCount: number;
+}
+
+export interface StalledLift {
+  code: string;
+  targetReps: number;
+}
+
+/** What the planner knows about a member. `buildPlanningMember` derives it from their records. */
 export interface Member extends TrainingPreferences {
   age: number;
   limits: MemberLimits;
-  weakestDomain?: FitnessDomain | null;
+  /** The areas, at most two, that the test results single out. */
+  priorityAreas?: readonly FocusArea[];
+  /** One entry for each domain that has a score. */
+  testedAreas?: readonly FocusArea[];
   calibratedCodes?: readonly string[];
   /** The exercises performed in recent sessions. */
   recentCodes?: readonly string[];
+  stalledLifts?: readonly StalledLift[];
+  /** The number of walk-runs performed so far. */
+  walkRunCount?: number;
+  /** The block for which workouts are built. The planner sets it. */
+  block?: TrainingBlock;
 }
 
 /** Returns the exercises that `member` has calibrated or recently performed. */
 export function listFamiliarCodes({ calibratedCodes = [], recentCodes = [] }: Member): string[] {
   return [...calibratedCodes, ...recentCodes];
+}
+
+export type ScoreBand = 'low' | 'average' | 'high';
+
+/** An untested domain counts as average. */
+export function getScoreBand({ testedAreas = [] }: Member, domain: FitnessDomain): ScoreBand {
+  const score = testedAreas.find((area) => area.domain === domain)?.score ?? MIN_AVERAGE_SCORE;
+  if (score < MIN_AVERAGE_SCORE) return 'low';
+  return score > MAX_AVERAGE_SCORE ? 'high' : 'average';
 }

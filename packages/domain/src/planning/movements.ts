@@ -20,6 +20,12 @@ export function getMovementGroup(exercise: Exercise): MovementGroup | undefined 
   return MOVEMENT_GROUPS[exercise.pattern];
 }
 
+/** The first of `lifts` in each movement group is a main lift. */
+export function isMainLift(lift: Exercise, lifts: readonly Exercise[]): boolean {
+  const group = getMovementGroup(lift);
+  return group !== undefined && lifts.find((other) => getMovementGroup(other) === group) === lift;
+}
+
 /** True for resistance work, with or without an external load. */
 export function isLift(exercise: Exercise): boolean {
   return !CONDITIONING_PATTERNS.has(exercise.pattern);

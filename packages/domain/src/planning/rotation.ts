@@ -1,6 +1,7 @@
 import type { TrainingSession } from '../training-records/index.ts';
 import { listPendingWorkouts } from './schedule.ts';
 import type { Plan, PlannedWorkout } from './schema.ts';
+import { getWorkoutKey } from './workout-key.ts';
 
 /** The days of the latest plan, which are empty without one, and the sessions since its start. */
 interface PlanProgress extends Pick<Plan, 'days'> {
@@ -15,13 +16,15 @@ function createRotation(workouts: readonly PlannedWorkout[], startIndex: number)
   return () => workouts[nextIndex++ % workouts.length] ?? null;
 }
 
-/** Returns the index in `workouts` of each of `candidates` whose name it contains. */
+/** Returns the index in `workouts` of each of `candidates` whose key it contains. */
 function listIndexes(
   workouts: readonly PlannedWorkout[],
   candidates: readonly PlannedWorkout[],
 ): number[] {
-  const names = workouts.map(({ name }) => name);
-  return candidates.map(({ name }) => names.indexOf(name)).filter((index) => index >= 0);
+  const keys = workouts.map(getWorkoutKey);
+  return candidates
+    .map((candidate) => keys.indexOf(getWorkoutKey(candidate)))
+    .filter((index) => index >= 0);
 }
 
 function findPendingIndex(

@@ -1,8 +1,14 @@
 import { z } from 'zod';
-import { buildTextSchema, instantSchema, localDateSchema } from '../common/index.ts';
+import { FITNESS_DOMAINS } from '../assessment/fitness-test.ts';
+import { buildTextSchema, codeSchema, instantSchema, localDateSchema } from '../common/index.ts';
 import { CHECK_INS, plannedExerciseSchema } from '../training-records/index.ts';
 
+export const BLOCK_WEEK_COUNT = 8;
+export const MAX_FOCUS_COUNT = 2;
+
 export const plannedWorkoutSchema = z.object({
+  /** Read it through `getWorkoutKey`. */
+  key: buildTextSchema(60).nullish(),
   name: buildTextSchema(60),
   exercises: z.array(plannedExerciseSchema).min(1).max(20),
 });
@@ -15,6 +21,31 @@ const planDaySchema = z.object({
   checkIns: z.array(z.enum(CHECK_INS)).max(CHECK_INS.length),
 });
 
+const trainingBlockSchema = z.object({
+  number: z.int32().min(1),
+  /** Advances only after a week in which the member trained. The last week is the easier one. */
+  weekNumber: z.int().min(1).max(BLOCK_WEEK_COUNT),
+  /** The number of weeks, in all blocks, for which cardio has progressed. */
+  cardioWeekCount: z.int32().min(0),
+  /** The member's own focus areas. With `null`, they follow the test results. */
+  chosenDomains: z.array(z.enum(FITNESS_DOMAINS)).max(MAX_FOCUS_COUNT).nullable(),
+  /** The main lifts that have the alternate rep target since a stall. */
+  alternateRepCodes: z.array(codeSchema).max(200),
+});
+export type TrainingBlock = z.infer<typeof trainingBlockSchema>;
+
+/** The exercise for a focus area, and the number of workouts in a full week that have it. */
+const focusWorkSchema = z.object({
+  domain: z.enum(FITNESS_DOMAINS),
+  code: codeSchema,
+  weeklyCount: z.int().min(1).max(7),
+});
+export type FocusWork = z.infer<typeof focusWorkSchema>;
+
+/** A difference from the week before. A week has at most one for each `topic`. */
+const planChangeSchema = z.object({ topic: buildTextSchema(80), reason: buildTextSchema(240) });
+export type PlanChange = z.infer<typeof planChangeSchema>;
+
 export const planSchema = z
   .object({
     id: localDateSchema,
@@ -22,6 +53,10 @@ export const planSchema = z
     weekStart: localDateSchema,
     days: z.array(planDaySchema).length(7),
     source: z.enum(['ai', 'rules']),
+    /** Read it through `getBlock`. */
+    block: trainingBlockSchema.nullish(),
+    focusWork: z.array(focusWorkSchema).max(MAX_FOCUS_COUNT).nullish(),
+    changes: z.array(planChangeSchema).max(60).nullish(),
     /** Identifies the preferences and results that the plan was built from. */
     inputKey: buildTextSchema(2000),
     /** True for a plan generated without a user action. It never replaces a stored plan. */

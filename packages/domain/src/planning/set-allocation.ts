@@ -1,73 +1,31 @@
 import { groupByKey, sortByKey, sumValues } from '../common/index.ts';
-import { type Exercise, getExercise, hasLoad, type Muscle } from '../exercises/index.ts';
+import { type Exercise, getExercise, type Muscle } from '../exercises/index.ts';
 import type { PlannedExercise } from '../training-records/index.ts';
-import { estimateExerciseSeconds } from './duration.ts';
-import { GOAL_RULES } from './goals.ts';
+import { getBlock, isPeakWeek } from './blocks.ts';
+import { estimateBudgetSeconds } from './duration.ts';
+import { MIN_SET_COUNT, planFullLifts } from './lift-targets.ts';
 import type { Member } from './member.ts';
 import { getMovementGroup } from './movements.ts';
-import { planExercise } from './targets.ts';
-
-const MIN_SET_COUNT = 2;
-/** The fraction of the lifting time that main lifts may take before their rest is shortened. */
-const MAIN_LIFT_FRACTION = 0.8;
-const MAX_ACCESSORY_REST_SECONDS = 90;
 
 interface LiftLimits {
   availableSeconds: number;
   maxLiftCount: number;
-  /** The most sets in this workout for the lifts with one primary muscle. */
+  /** The maximum number of sets in this workout for the lifts with one primary muscle. */
   getMaxSetCount: (muscle: Muscle) => number;
 }
 
-/** A bodyweight target grows from week to week, so the middle of its range is budgeted. */
-function estimateBudgetSeconds(planned: PlannedExercise): number {
-  const { targetRange } = getExercise(planned.code);
-  const targetReps = targetRange ? (targetRange.min + targetRange.max) / 2 : planned.targetReps;
-  return estimateExerciseSeconds({ ...planned, targetReps });
-}
-
-/** The first lift of each movement group is a main lift. */
-function isMainLift(lift: Exercise, lifts: readonly Exercise[]): boolean {
-  const group = getMovementGroup(lift);
-  return group !== undefined && lifts.find((other) => getMovementGroup(other) === group) === lift;
-}
-
-/** Gives every lift its goal's full number of sets. */
-function planFullLifts(
-  lifts: readonly Exercise[],
-  mainRestSeconds: number,
-  member: Member,
-): PlannedExercise[] {
-  const { mainSetCount, accessorySetCount } = GOAL_RULES[member.goalPath];
-  const accessoryRestSeconds = Math.min(mainRestSeconds, MAX_ACCESSORY_REST_SECONDS);
-  return lifts.map((lift) => {
-    const isMain = isMainLift(lift, lifts);
-    const planned = isMain
-      ? planExercise(lift, { role: 'main', targetSets: mainSetCount }, member)
-      : planExercise(lift, { role: 'accessory', targetSets: accessorySetCount }, member);
-    if (!hasLoad(lift) || !getMovementGroup(lift)) return planned;
-    return { ...planned, restSeconds: isMain ? mainRestSeconds : accessoryRestSeconds };
-  });
+function isMain({ role }: PlannedExercise): boolean {
+  return role === 'main';
 }
 
 function reduceToMinimumSets(planned: PlannedExercise): PlannedExercise {
   return { ...planned, targetSets: MIN_SET_COUNT };
 }
 
-/** Returns the goal's longest rest at which the main lifts fit in full, or else its shortest. */
-function chooseRestSeconds(
-  lifts: readonly Exercise[],
-  availableSeconds: number,
-  member: Member,
-): number {
-  const { restSecondsOptions } = GOAL_RULES[member.goalPath];
-  const mainLifts = lifts.filter((lift) => isMainLift(lift, lifts));
-  const longestFitting = restSecondsOptions.find(
-    (restSeconds) =>
-      sumValues(planFullLifts(mainLifts, restSeconds, member), estimateBudgetSeconds) <=
-      availableSeconds,
-  );
-  return longestFitting ?? Math.min(...restSecondsOptions);
+/** Returns the time of two sets of each main lift of `lifts`, at the shortest rest. */
+export function estimateMinLiftingSeconds(lifts: readonly Exercise[], member: Member): number {
+  const mainLifts = planFullLifts(lifts, 0, member).filter(isMain);
+  return sumValues(mainLifts.map(reduceToMinimumSets), estimateBudgetSeconds);
 }
 
 function isWithinLimits(lifts: readonly PlannedExercise[], limits: LiftLimits): boolean {
@@ -94,6 +52,18 @@ function addWithinLimits(
   return accepted;
 }
 
+/** Adds a set to each main lift that has time for it. An accessory can lose a set, but stays. */
+function addPeakSets(allocated: readonly PlannedExercise[], limits: LiftLimits): PlannedExercise[] {
+  const mainLifts = allocated.filter(isMain);
+  const accessories = allocated.filter((lift) => !isMain(lift));
+  const peakLifts = mainLifts.map((lift) => ({ ...lift, targetSets: lift.targetSets + 1 }));
+  return addWithinLimits(
+    [...mainLifts, ...accessories.map(reduceToMinimumSets)],
+    [...peakLifts, ...accessories],
+    { ...limits, getMaxSetCount: () => Infinity },
+  );
+}
+
 /** Multi-joint lifts come first and core work last. */
 function getOrderRank(lift: Exercise): number {
   if (getMovementGroup(lift)) return 0;
@@ -106,19 +76,14 @@ export function allocateSets(
   limits: LiftLimits,
   member: Member,
 ): PlannedExercise[] {
-  const { conditioningFraction } = GOAL_RULES[member.goalPath];
-  const liftingSeconds = limits.availableSeconds - member.sessionMin * 60 * conditioningFraction;
-  const restSeconds = chooseRestSeconds(lifts, liftingSeconds * MAIN_LIFT_FRACTION, member);
-  const fullLifts = planFullLifts(lifts, restSeconds, member);
-  const mainLifts = fullLifts.filter((lift) => lift.role === 'main');
-  const accessories = fullLifts.filter((lift) => lift.role === 'accessory');
+  const fullLifts = planFullLifts(lifts, limits.availableSeconds, member);
+  const mainLifts = fullLifts.filter(isMain);
+  const accessories = fullLifts.filter((lift) => !isMain(lift));
+  const candidates = [...mainLifts.map(reduceToMinimumSets), ...mainLifts, ...accessories];
+  const baseLifts = addWithinLimits([], candidates, limits);
 
-  // Only the first sets of the main lifts may use the time that is kept for conditioning.
-  const minimum = addWithinLimits([], mainLifts.map(reduceToMinimumSets), limits);
-  const allocated = addWithinLimits(minimum, [...mainLifts, ...accessories], {
-    ...limits,
-    availableSeconds: liftingSeconds,
-  });
+  const hasPeakSets = isPeakWeek(getBlock(member)) && member.limits.flags.length === 0;
+  const allocated = hasPeakSets ? addPeakSets(baseLifts, limits) : baseLifts;
   return sortByKey(lifts, getOrderRank).flatMap((lift) =>
     allocated.filter(({ code }) => code === lift.code),
   );

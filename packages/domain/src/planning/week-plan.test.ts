@@ -109,7 +109,13 @@ test.each([
   buildMember({ equipment: ['bands'] }),
   buildMember({ screeningFlags: ['injury'] }),
   buildMember({ medications: [{ rxcui: null, name: 'semaglutide', classes: ['glp1'] }] }),
-  buildMember({ weakestDomain: 'balance' }),
+  buildMember({
+    priorityAreas: [
+      { domain: 'balance', score: 20, exerciseCodes: ['tandemStand'], weeklyCount: 4 },
+    ],
+  }),
+  buildMember({ trainingExperience: 'advanced' }),
+  buildMember({ hasWarningSymptom: true }),
   buildMember({ calibratedCodes: ['backSquat'] }),
   buildMember({ age: 65 }),
 ])('treats a plan as outdated after input change %#', (member) => {

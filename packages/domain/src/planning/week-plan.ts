@@ -1,80 +1,62 @@
 import { getWeekStart, type Instant, listWeekDates, type LocalDate } from '../common/index.ts';
-import { WEEKDAYS } from '../profile/index.ts';
-import { isOlderAdult } from '../screening/index.ts';
 import type { TrainingSession } from '../training-records/index.ts';
-import { GOAL_RULES } from './goals.ts';
+import { advanceBlock, FIRST_BLOCK } from './blocks.ts';
+import { listPlanChanges } from './changes.ts';
+import { buildWorkoutCycle, type WorkoutCycle } from './cycle.ts';
+import { listDayKinds } from './day-kinds.ts';
+import { getPlanningHistoryStart } from './history.ts';
+import { buildPlanInputKey } from './input-key.ts';
 import type { Member } from './member.ts';
 import { createConditioningRotation, createLiftingRotation } from './rotation.ts';
-import type { PlanDraft, PlannedWorkout } from './schema.ts';
-import { fillSlots } from './selection.ts';
-import { countLiftingDays, listSplitTemplates } from './splits.ts';
-import { buildConditioningWorkout, buildLiftingWorkout, type LiftSelection } from './workouts.ts';
+import type { PlanDraft, PlannedWorkout, TrainingBlock } from './schema.ts';
+import { selectBlockLifts } from './selection.ts';
+import { listSplitWorkouts, WORKOUT_SLOTS } from './splits.ts';
+import type { LiftSelection } from './workouts.ts';
 
 export interface WeekPlanInput {
   member: Member;
   today: LocalDate;
   createdAt: Instant;
-  /** The newest recent plan. With `null`, the days before `today` are rest days. */
+  /** The newest plan. Without one in the last four weeks, the days before `today` are rest days. */
   latestPlan: PlanDraft | null;
-  /** At least the sessions since the start of `latestPlan`. */
+  /** Must include the sessions since the start of `latestPlan`. */
   sessions: readonly TrainingSession[];
+  /** The block as the member changed it. By default it follows from `latestPlan`. */
+  block?: TrainingBlock;
 }
 
-type DayKind = 'lifting' | 'conditioning' | 'rest';
+function resolveBlock({
+  member,
+  today,
+  latestPlan,
+  sessions,
+  block,
+}: WeekPlanInput): TrainingBlock {
+  if (block) return block;
+  if (!latestPlan?.block) return FIRST_BLOCK;
 
-/** Serializes the inputs whose change makes a stored plan outdated. */
-function buildPlanInputKey(member: Member): string {
-  return JSON.stringify([
-    member.goalPath,
-    member.sessionMin,
-    [...member.trainingWeekdays].sort(),
-    [...member.equipment].sort(),
-    [...new Set(member.calibratedCodes)].sort(),
-    member.weakestDomain ?? null,
-    member.limits,
-    isOlderAdult(member),
-  ]);
+  const weekStart = getWeekStart(today);
+  const hasTrained = sessions.some(({ date }) => date >= latestPlan.weekStart && date < weekStart);
+  return hasTrained ? advanceBlock(latestPlan.block, member) : latestPlan.block;
 }
 
-/** Returns the kind of each weekday, with the lifting days spread over the training days. */
-function listDayKinds(member: Member): DayKind[] {
-  const trainingWeekdays = WEEKDAYS.filter((weekday) => member.trainingWeekdays.includes(weekday));
-  const liftingDayCount = countLiftingDays(member);
-  const liftingWeekdays = Array.from(
-    { length: liftingDayCount },
-    (_, index) => trainingWeekdays[Math.ceil((index * trainingWeekdays.length) / liftingDayCount)],
-  );
-  return WEEKDAYS.map((weekday) => {
-    if (liftingWeekdays.includes(weekday)) return 'lifting';
-    return trainingWeekdays.includes(weekday) ? 'conditioning' : 'rest';
-  });
-}
-
-/** Plans the week of `input.today` around `selections`. Started days and check-ins are kept. */
-export function planWeekFromSelections(
-  input: WeekPlanInput,
-  selections: readonly LiftSelection[],
-  source: PlanDraft['source'],
-): PlanDraft {
+/** Gives the workouts of `cycle` their dates. Started days and check-ins are kept. */
+function scheduleWorkouts(cycle: WorkoutCycle, input: WeekPlanInput): PlanDraft['days'] {
   const { member, today, latestPlan, sessions } = input;
   const weekStart = getWeekStart(today);
   const storedPlan = latestPlan?.weekStart === weekStart ? latestPlan : null;
-  const dayKinds = listDayKinds(member);
-  const conditioningWorkouts = GOAL_RULES[member.goalPath].conditioningDays.map((template) =>
-    buildConditioningWorkout(template, member),
-  );
-  const liftingWorkouts = selections.map((selection) =>
-    buildLiftingWorkout(selection, selections, member),
-  );
+  const hasRecentPlan =
+    latestPlan !== null && latestPlan.weekStart >= getPlanningHistoryStart(today);
+  const dayKinds = listDayKinds(member, cycle.liftingWorkouts.length);
   const previous = { days: latestPlan?.days ?? [], sessions };
-  const takeConditioningWorkout = createConditioningRotation(conditioningWorkouts, previous);
-  const takeLiftingWorkout = createLiftingRotation(liftingWorkouts, previous);
+  const takeConditioningWorkout = createConditioningRotation(cycle.conditioningWorkouts, previous);
+  const takeLiftingWorkout = createLiftingRotation(cycle.liftingWorkouts, previous);
 
   // New weekdays do not apply to a day that is over or that already has a session.
   function isTrainingDay(date: LocalDate, dayIndex: number): boolean {
     const isClosed = date < today || sessions.some((session) => session.date === date);
     if (isClosed && storedPlan) return Boolean(storedPlan.days[dayIndex]?.workout);
-    if (isClosed && !latestPlan) return false;
+    if (isClosed && !hasRecentPlan) return false;
     return dayKinds[dayIndex] !== 'rest';
   }
 
@@ -82,29 +64,50 @@ export function planWeekFromSelections(
     const isStarted = sessions.some((session) => session.plannedDate === date);
     if (isStarted && storedPlan) return storedPlan.days[dayIndex]?.workout ?? null;
     if (!isTrainingDay(date, dayIndex)) return null;
-    return dayKinds[dayIndex] === 'conditioning' ? takeConditioningWorkout() : takeLiftingWorkout();
+    if (dayKinds[dayIndex] === 'conditioning') return takeConditioningWorkout();
+    return takeLiftingWorkout() ?? takeConditioningWorkout();
   }
 
-  return {
+  return listWeekDates(weekStart).map((date, dayIndex) => ({
+    date,
+    workout: planDayWorkout(date, dayIndex),
+    checkIns: storedPlan?.days[dayIndex]?.checkIns ?? [],
+  }));
+}
+
+/** Plans the week of `input.today` around `selections`. Rules plans and AI plans both end here. */
+export function planWeekFromSelections(
+  input: WeekPlanInput,
+  selections: readonly LiftSelection[],
+  source: PlanDraft['source'],
+): PlanDraft {
+  const { today, latestPlan, createdAt } = input;
+  const block = resolveBlock(input);
+  const member = { ...input.member, block };
+  const { isGentleOnly } = member.limits;
+  const cycle = buildWorkoutCycle(isGentleOnly ? [] : selections, member);
+
+  const weekStart = getWeekStart(today);
+  const plan: PlanDraft = {
     id: weekStart,
     weekStart,
-    days: listWeekDates(weekStart).map((date, dayIndex) => ({
-      date,
-      workout: planDayWorkout(date, dayIndex),
-      checkIns: storedPlan?.days[dayIndex]?.checkIns ?? [],
-    })),
-    source,
+    days: scheduleWorkouts(cycle, input),
+    source: isGentleOnly ? 'rules' : source,
+    block,
+    focusWork: cycle.focusWork,
     inputKey: buildPlanInputKey(member),
-    isAutomatic: storedPlan === null,
-    createdAt: input.createdAt,
+    isAutomatic: latestPlan?.weekStart !== weekStart,
+    createdAt,
   };
+  return { ...plan, changes: listPlanChanges(latestPlan, plan, member) };
 }
 
 /** Plans the week of `input.today` from the templates. */
 export function planWeek(input: WeekPlanInput): PlanDraft {
-  const selections = listSplitTemplates(countLiftingDays(input.member)).map(({ name, slots }) => ({
+  const blockNumber = resolveBlock(input).number;
+  const selections = listSplitWorkouts(input.member).map((name) => ({
     name,
-    lifts: fillSlots(slots, input.member),
+    lifts: selectBlockLifts(WORKOUT_SLOTS[name], input.member, blockNumber),
   }));
   return planWeekFromSelections(input, selections, 'rules');
 }

@@ -1,11 +1,13 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   buildWeekPlanInput,
   listPlanCodes,
+  listPlanExercises,
   listPlanWorkouts,
 } from '../../../../test/support/records/planning.ts';
-import { getExercise } from '../exercises/index.ts';
-import { WEEKDAYS } from '../profile/index.ts';
+import { sumValues } from '../common/index.ts';
+import { getExercise, hasLoad, type Muscle } from '../exercises/index.ts';
+import { suggestTrainingWeekdays, WEEKDAYS } from '../profile/index.ts';
 import { type Member, planWeek } from './index.ts';
 
 function planMonday(member: Partial<Member>) {
@@ -84,8 +86,38 @@ test('keeps the bodyweight variant that the history has reached', () => {
   expect(listMainCodes({ equipment: [], recentCodes: ['pushUp'] })).toContain('pushUp');
 });
 
-test('adds a hamstring stretch when flexibility is the weakest domain', () => {
-  expect(planMonday({ weakestDomain: 'flexibility' })).toContainEqual(
-    expect.objectContaining({ code: 'hamstringStretch', role: 'focus' }),
-  );
+test.each([[['monday', 'tuesday', 'wednesday']], [['monday', 'saturday', 'sunday']]] as const)(
+  'splits the body on the consecutive days %j',
+  (weekdays) => {
+    const plan = planWeek(buildWeekPlanInput({ trainingWeekdays: [...weekdays] }));
+
+    expect(listPlanWorkouts(plan).map(({ name }) => name)).toEqual([
+      'Lower body A',
+      'Upper body A',
+      'Full body B',
+    ]);
+  },
+);
+
+describe.each([3, 4, 5, 6])('muscle gain in a gym on %i days of an hour', (dayCount) => {
+  const member = {
+    goalPath: 'muscleGain',
+    sessionMin: 60,
+    trainingWeekdays: suggestTrainingWeekdays(dayCount),
+  } as const;
+  const loadedLifts = listPlanExercises(planWeek(buildWeekPlanInput(member))).filter(hasLoad);
+
+  function countDirectSets(muscle: Muscle) {
+    return sumValues(loadedLifts, (lift) => (lift.muscles[0] === muscle ? lift.targetSets : 0));
+  }
+
+  test('has six direct, loaded sets for each large muscle', () => {
+    const muscles: Muscle[] = ['quadriceps', 'hamstrings', 'glutes', 'chest', 'back', 'shoulders'];
+
+    expect(muscles.filter((muscle) => countDirectSets(muscle) < 6)).toEqual([]);
+  });
+
+  test('loads the calves', () => {
+    expect(countDirectSets('calves')).toBeGreaterThan(0);
+  });
 });

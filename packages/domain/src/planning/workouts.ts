@@ -1,34 +1,40 @@
-import type { FitnessDomain } from '../assessment/index.ts';
-import type { Exercise, Muscle } from '../exercises/index.ts';
+import { sortByKey, sumValues } from '../common/index.ts';
+import { type Exercise, getExercise, type Muscle } from '../exercises/index.ts';
 import type { PlannedExercise } from '../training-records/index.ts';
-import { planConditioning } from './conditioning.ts';
-import { estimateWorkoutSeconds } from './duration.ts';
-import { GOAL_RULES, type WorkoutTemplate } from './goals.ts';
+import { planSteadyCardio } from './cardio.ts';
+import { estimateBudgetSeconds, fitToSessionLength } from './duration.ts';
+import { addsCardioMinutes } from './focus.ts';
+import { type ConditioningDay, GOAL_RULES } from './goals.ts';
 import type { Member } from './member.ts';
-import { getMovementGroup } from './movements.ts';
+import { getMovementGroup, isLift, isSteadyCardio } from './movements.ts';
 import type { PlannedWorkout } from './schema.ts';
 import { fillSlots } from './selection.ts';
-import { allocateSets } from './set-allocation.ts';
+import { allocateSets, estimateMinLiftingSeconds } from './set-allocation.ts';
 import type { Slot } from './slots.ts';
-import { planExercise } from './targets.ts';
+import { mergeSets, planDrill, planSupportWork, type WorkoutOutline } from './support-work.ts';
+import { getWorkoutKey } from './workout-key.ts';
 
-/** Below this length, the power and focus blocks have one set fewer. */
-const SHORT_SESSION_MIN = 30;
+type WorkoutPart = 'power' | 'lift' | 'drill' | 'steadyCardio' | 'balance' | 'mobility';
 
-const FOCUS_SLOTS: Record<FitnessDomain, Slot> = {
-  strength: 'strengthFocus',
-  cardio: 'sprints',
-  flexibility: 'hamstringMobility',
-  balance: 'balance',
-  bodyComposition: 'intervals',
-  functional: 'movementFocus',
-};
+const LIFTING_DAY_ORDER: WorkoutPart[] = [
+  'power',
+  'lift',
+  'drill',
+  'steadyCardio',
+  'balance',
+  'mobility',
+];
+const CONDITIONING_DAY_ORDER: WorkoutPart[] = [
+  'steadyCardio',
+  'power',
+  'drill',
+  'lift',
+  'balance',
+  'mobility',
+];
 
 /** The lifts chosen for one workout, in order of priority. */
-export interface LiftSelection {
-  name: string;
-  lifts: readonly Exercise[];
-}
+export type LiftSelection = Pick<WorkoutOutline, 'name' | 'lifts'>;
 
 /** Returns `Upper body`, `Lower body` or `Full body`. */
 export function nameBodyRegion(lifts: readonly Exercise[]): string {
@@ -37,56 +43,101 @@ export function nameBodyRegion(lifts: readonly Exercise[]): string {
   return multiJointLifts.every((lift) => lift.isLowerBody) ? 'Lower body' : 'Full body';
 }
 
-function planFocusBlock(selected: readonly Exercise[], member: Member): PlannedExercise[] {
-  if (!member.weakestDomain) return [];
-  const targetSets = member.sessionMin < SHORT_SESSION_MIN ? 1 : 2;
-  return fillSlots([FOCUS_SLOTS[member.weakestDomain]], member, selected).map((exercise) =>
-    planExercise(exercise, { role: 'focus', targetSets }, member),
-  );
-}
-
-function planPowerBlock(workoutIndex: number, member: Member): PlannedExercise[] {
-  if (!GOAL_RULES[member.goalPath].hasPowerWork) return [];
-  const slot = workoutIndex % 2 === 0 ? 'verticalPower' : 'horizontalPower';
-  const targetSets = member.sessionMin < SHORT_SESSION_MIN ? 2 : 3;
-  return fillSlots([slot], member).map((exercise) =>
-    planExercise(exercise, { role: 'accessory', targetSets }, member),
-  );
-}
-
-/** Builds power work, lifts, the focus block and conditioning for one of `weekSelections`. */
-export function buildLiftingWorkout(
+export function outlineLiftingDay(
   selection: LiftSelection,
-  weekSelections: readonly LiftSelection[],
+  dayIndex: number,
+  member: Member,
+): WorkoutOutline {
+  const { hasPowerWork, afterLifting } = GOAL_RULES[member.goalPath];
+  const powerSlot = dayIndex % 2 === 0 ? 'verticalPower' : 'horizontalPower';
+  const powerSlots: Slot[] = hasPowerWork ? [powerSlot] : [];
+  return { ...selection, powerSlots, conditioning: afterLifting, focuses: [] };
+}
+
+export function outlineConditioningDay(day: ConditioningDay): WorkoutOutline {
+  return { name: day.name, lifts: [], powerSlots: [], conditioning: day, focuses: [] };
+}
+
+function getWorkoutPart(exercise: Exercise): WorkoutPart {
+  const { pattern } = exercise;
+  if (pattern === 'power' || pattern === 'balance' || pattern === 'mobility') return pattern;
+  if (isLift(exercise)) return 'lift';
+  return isSteadyCardio(exercise) ? 'steadyCardio' : 'drill';
+}
+
+/** Removes sets from the last entry that has the most, until `exercises` fit or have one each. */
+function trimSets(exercises: readonly PlannedExercise[], maxSeconds: number): PlannedExercise[] {
+  let trimmed = [...exercises];
+  while (sumValues(trimmed, estimateBudgetSeconds) > maxSeconds) {
+    const longest = sortByKey(trimmed, (item) => item.targetSets).at(-1);
+    if (!longest || longest.targetSets === 1) break;
+    trimmed = trimmed.map((item) =>
+      item === longest ? { ...item, targetSets: item.targetSets - 1 } : item,
+    );
+  }
+  return trimmed;
+}
+
+function planCoolDown(
+  slots: readonly Slot[],
+  planned: readonly PlannedExercise[],
+  availableSeconds: number,
+  member: Member,
+): PlannedExercise[] {
+  const selected = planned.map(({ code }) => getExercise(code));
+  const coolDown: PlannedExercise[] = [];
+  for (const exercise of fillSlots(slots, member, selected)) {
+    const candidate = planDrill(exercise, member);
+    const totalSeconds = sumValues([...planned, ...coolDown, candidate], estimateBudgetSeconds);
+    if (totalSeconds <= availableSeconds) coolDown.push(candidate);
+  }
+  return coolDown;
+}
+
+/**
+ * Allocates the session's time to `outline`, which is one of `weekOutlines`. Time goes to steady
+ * cardio, one set of each support exercise, two sets of each main lift, the other support sets, the
+ * other lifting sets and the cool-down, in that order.
+ */
+export function buildWorkout(
+  outline: WorkoutOutline,
+  weekOutlines: readonly WorkoutOutline[],
   member: Member,
 ): PlannedWorkout {
-  const { maxWeeklySetsPerMuscle, maxLiftCount, finisherSlots } = GOAL_RULES[member.goalPath];
+  const { name, lifts, conditioning, focuses } = outline;
+  const { maxWeeklySetsPerMuscle, maxLiftCount } = GOAL_RULES[member.goalPath];
 
   function getMaxSetCount(muscle: Muscle): number {
-    const workouts = weekSelections.filter(({ lifts }) =>
-      lifts.some((lift) => lift.muscles[0] === muscle),
+    const outlines = weekOutlines.filter((other) =>
+      other.lifts.some((lift) => lift.muscles[0] === muscle),
     );
-    return Math.floor(maxWeeklySetsPerMuscle / workouts.length);
+    return Math.floor(maxWeeklySetsPerMuscle / outlines.length);
   }
 
-  const powerBlock = planPowerBlock(weekSelections.indexOf(selection), member);
-  const focusBlock = planFocusBlock(selection.lifts.filter(getMovementGroup), member);
-  const lifts = selection.lifts.filter(
-    (lift) => !focusBlock.some(({ code }) => code === lift.code),
+  const cardio = planSteadyCardio(conditioning, focuses.find(addsCardioMinutes), member);
+  const nonCardioSeconds = member.sessionMin * 60 - (cardio?.reservedSeconds ?? 0);
+  const fullSupportWork = planSupportWork(outline, member);
+  const reservedWork = trimSets(
+    fullSupportWork,
+    nonCardioSeconds - estimateMinLiftingSeconds(lifts, member),
   );
-  const availableSeconds =
-    member.sessionMin * 60 - estimateWorkoutSeconds([...powerBlock, ...focusBlock]);
-  const liftBlock = allocateSets(lifts, { availableSeconds, maxLiftCount, getMaxSetCount }, member);
+  const availableSeconds = nonCardioSeconds - sumValues(reservedWork, estimateBudgetSeconds);
+  const liftWork = allocateSets(lifts, { availableSeconds, maxLiftCount, getMaxSetCount }, member);
+  const supportWork = trimSets(
+    fullSupportWork,
+    nonCardioSeconds - sumValues(liftWork, estimateBudgetSeconds),
+  );
+  const work = mergeSets([...liftWork, ...supportWork]);
+  const coolDown = planCoolDown(conditioning.coolDownSlots, work, nonCardioSeconds, member);
 
-  const exercises = [...powerBlock, ...liftBlock, ...focusBlock];
-  const conditioning = planConditioning(finisherSlots, exercises, member);
-  return { name: selection.name, exercises: [...exercises, ...conditioning] };
-}
-
-export function buildConditioningWorkout(
-  { name, slots }: WorkoutTemplate,
-  member: Member,
-): PlannedWorkout {
-  const focusBlock = planFocusBlock([], member);
-  return { name, exercises: [...planConditioning(slots, focusBlock, member), ...focusBlock] };
+  const order = lifts.length > 0 ? LIFTING_DAY_ORDER : CONDITIONING_DAY_ORDER;
+  const exercises = sortByKey(
+    [...work, ...(cardio ? [cardio.planned] : []), ...coolDown],
+    ({ code }) => order.indexOf(getWorkoutPart(getExercise(code))),
+  );
+  return {
+    key: getWorkoutKey({ name }),
+    name,
+    exercises: fitToSessionLength(exercises, member.sessionMin),
+  };
 }

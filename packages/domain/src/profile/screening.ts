@@ -36,10 +36,6 @@ export function listScreeningFlags(answers: ScreeningAnswers): ScreeningFlag[] {
   return [...flags];
 }
 
-export function hasScreeningFlag(answers: ScreeningAnswers): boolean {
-  return listScreeningFlags(answers).length > 0;
-}
-
 /** Formats `flags` as a phrase: `pregnancy, an injury and a beta blocker`. */
 export function describeScreeningFlags(flags: readonly ScreeningFlag[]): string {
   return formatList(flags.map((flag) => SCREENING_FLAG_PHRASES[flag]));

@@ -64,7 +64,7 @@ export function listLimitEffects(limits: MemberLimits): LimitEffect[] {
     effects.push({ topic: 'exercises', title: 'Low impact', description: impactReason });
   }
   if (limits.needsPelvicFloorWork) {
-    const description = 'Every workout includes a few minutes of it.';
+    const description = 'Every workout includes two minutes of it.';
     effects.push({ topic: 'exercises', title: 'Pelvic-floor work', description });
   }
   effects.push({

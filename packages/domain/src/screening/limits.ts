@@ -46,6 +46,8 @@ export interface MemberLimits {
   trimester: Trimester | null;
   /** True from a warning symptom until a doctor's clearance: only walking and mobility. */
   isGentleOnly: boolean;
+  /** True with `isGentleOnly`, in the third trimester and for 12 weeks after a birth. */
+  isVolumeReduced: boolean;
   /** The flag that puts every lift under the effort ceiling. See also `injuredAreas`. */
   ceilingFlag: ScreeningFlag | null;
   injuredAreas: BodyArea[];
@@ -75,13 +77,15 @@ export function computeLimits(member: ScreenedMember, date: LocalDate): MemberLi
   if (hasGivenBirthWithin(member, BIRTH_RECOVERY_DAYS, date)) flags.push('recentBirth');
 
   const trimester = getTrimester(member, date);
+  const isGentleOnly = flags.includes('warningSymptom') && member.hasMedicalClearance !== true;
   const injuredAreas = flags.includes('injury') ? (member.injuredAreas ?? []) : [];
   const hasUnlocatedInjury = flags.includes('injury') && injuredAreas.length === 0;
   const isHeavyBeginner = isBeginner(member) && computeBmi(member) >= MIN_LOW_IMPACT_BMI;
   return {
     flags,
     trimester,
-    isGentleOnly: flags.includes('warningSymptom') && member.hasMedicalClearance !== true,
+    isGentleOnly,
+    isVolumeReduced: isGentleOnly || trimester === 3 || flags.includes('recentBirth'),
     ceilingFlag: findFlag(CEILING_FLAGS, flags) ?? (hasUnlocatedInjury ? 'injury' : null),
     injuredAreas,
     impactCause: findFlag(NO_IMPACT_FLAGS, flags) ?? (isHeavyBeginner ? 'bodyWeight' : null),

@@ -12,6 +12,7 @@ import {
   targetCheckInSchema,
   weekMenuSchema,
 } from '../nutrition/schema.ts';
+import { activitySchema } from '../planning/activity.ts';
 import { planSchema } from '../planning/schema.ts';
 import { shoppingTickSchema } from '../shopping/schema.ts';
 import {
@@ -82,6 +83,11 @@ export const COLLECTIONS = {
     dateField: 'weekStart',
     isDeletable: false,
     getPrecedence: getPlanPrecedence,
+  }),
+  activities: defineCollection(activitySchema, {
+    label: 'Activity',
+    dateField: 'date',
+    isDeletable: true,
   }),
   trainingSessions: defineCollection(trainingSessionSchema, {
     label: 'Workout',

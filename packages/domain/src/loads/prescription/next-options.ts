@@ -1,6 +1,6 @@
 import { findLastVariantEntry } from '../../exercise-history/index.ts';
 import type { Exercise } from '../../exercises/index.ts';
-import { isExerciseSuitable, planExercise } from '../../planning/index.ts';
+import { isExerciseSuitable, replanExercise } from '../../planning/index.ts';
 import type { SessionExercise } from '../../training-records/index.ts';
 import { isProgressive } from '../next-target/outcome.ts';
 import type { LoadContext } from './context.ts';
@@ -28,7 +28,7 @@ export function listNextTargets(
 ): NextTarget[] {
   const progressive = performed.filter((last) => hasNextTarget(last, context));
   const plannedExercises = progressive.map((last) =>
-    planExercise(context.catalog.getExercise(last.planned.code), last, context.member),
+    replanExercise(context.catalog.getExercise(last.planned.code), last, context.member),
   );
   const prescriptions = prescribeExercises(plannedExercises, 'high', context);
   return progressive.flatMap((last, index) => {

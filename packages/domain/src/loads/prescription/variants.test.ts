@@ -75,9 +75,21 @@ test('moves to a harder variant after 20 reps at the heaviest load owned', () =>
 });
 
 test('does not move an older adult to a variant with a fall risk', () => {
-  const options = { workouts: [buildCappedPerformance('wallSlide')], member: { age: 72 } };
+  const options = {
+    workouts: [buildCappedPerformance('wallSlide')],
+    member: { age: 72, trainingExperience: 'advanced' as const },
+  };
 
   expect(prescribeLift({ code: 'wallSlide' }, options).code).toBe('wallSlide');
+});
+
+test.each([
+  ['kneePushUp', 'wallSlide'],
+  ['pushUp', 'pikePushUp'],
+])('a beginner on %s who has outgrown wall slides gets %s', (pressCode, expected) => {
+  const workouts = [buildCappedPerformance('wallSlide'), buildCappedPerformance(pressCode)];
+
+  expect(prescribeLift({ code: 'wallSlide' }, { workouts }).code).toBe(expected);
 });
 
 test('skips the harder variants whose equipment is not at home', () => {

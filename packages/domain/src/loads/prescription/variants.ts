@@ -1,7 +1,11 @@
 import { addCalendarDays, toLocalDate } from '../../common/index.ts';
 import { type ExerciseEntry, findLastVariantEntry } from '../../exercise-history/index.ts';
 import type { Exercise, ExerciseCatalog } from '../../exercises/index.ts';
-import { applyCheckInsToEquipment, isExerciseSuitable } from '../../planning/index.ts';
+import {
+  applyCheckInsToEquipment,
+  hasPrerequisite,
+  isExerciseSuitable,
+} from '../../planning/index.ts';
 import { hasEffortCeiling } from '../../screening/index.ts';
 import { isLighter } from '../../training-records/index.ts';
 import { calibrateExercise } from '../available/calibration.ts';
@@ -112,7 +116,8 @@ function selectAfterSession(
   const harder = findVariant(
     exercise,
     'harderCode',
-    (variant) => isExerciseSuitable(variant, member),
+    (variant) =>
+      isExerciseSuitable(variant, member) && hasPrerequisite(variant, member, context.history),
     catalog,
   );
   if (!harder || !isAvailable(harder)) return unchanged;

@@ -1,0 +1,147 @@
+import { expect, test } from 'vitest';
+import {
+  buildPlan,
+  buildWeekPlanInput,
+  listChangeReasons,
+  listPlanCodes,
+  listPlanExercises,
+  listPlanWorkouts,
+  planNextWeek,
+  planWeeks,
+} from '../../../../test/support/records/planning.ts';
+import { buildFinishedWorkout } from '../../../../test/support/records/workout.ts';
+import {
+  capIntensity,
+  getBlock,
+  getEasierWeekStart,
+  getWorkoutKey,
+  type PlanDraft,
+  planWeek,
+  startNextBlock,
+} from './index.ts';
+
+const lifter = { goalPath: 'muscleGain', sessionMin: 75 } as const;
+const plans = planWeeks(9, lifter);
+const [firstWeek, thirdWeek, fourthWeek, easierWeek, ninthWeek] = [0, 2, 3, 7, 8].map(
+  (index) => plans[index]!,
+);
+
+function listCodes(plan: PlanDraft, role: string) {
+  return listPlanExercises(plan)
+    .filter((exercise) => exercise.role === role)
+    .map(({ code }) => code);
+}
+
+test('a block has eight weeks', () => {
+  expect(plans.map((plan) => getBlock(plan).weekNumber)).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 1]);
+});
+
+test('a week without training is repeated, with its reason', () => {
+  const plan = planWeek(buildWeekPlanInput(lifter, { today: '2027-01-25', latestPlan: thirdWeek }));
+
+  expect(listChangeReasons(plan)).toEqual([
+    'This is week 3 again, because a block counts only the weeks you train.',
+  ]);
+});
+
+test('a block continues after months away', () => {
+  const sessions = [buildFinishedWorkout({ date: '2027-01-18' }).session];
+
+  const plan = planWeek(
+    buildWeekPlanInput(lifter, { today: '2027-06-07', latestPlan: thirdWeek, sessions }),
+  );
+
+  expect(getBlock(plan)).toMatchObject({ number: 1, weekNumber: 4 });
+});
+
+test('replanning a week does not advance the block', () => {
+  const sessions = [buildFinishedWorkout({ date: '2027-01-18' }).session];
+
+  const plan = planWeek(
+    buildWeekPlanInput(lifter, { today: '2027-01-20', latestPlan: thirdWeek, sessions }),
+  );
+
+  expect(getBlock(plan).weekNumber).toBe(3);
+});
+
+test('a plan that was stored without a block is followed by the first week', () => {
+  expect(getBlock(planNextWeek(buildPlan()))).toMatchObject({ number: 1, weekNumber: 1 });
+});
+
+test('only the eighth week has low intensity', () => {
+  const { member } = buildWeekPlanInput(lifter);
+
+  expect(plans.slice(6).map((plan) => capIntensity('high', member, plan))).toEqual([
+    'high',
+    'low',
+    'high',
+  ]);
+});
+
+test('the third week expects the easier week five weeks later', () => {
+  expect(getEasierWeekStart(thirdWeek!)).toBe('2027-02-22');
+});
+
+test('skipping the easier week replaces its reason with that of a new block', () => {
+  const block = startNextBlock(getBlock(easierWeek!));
+
+  const plan = planWeek(
+    buildWeekPlanInput(lifter, { today: '2027-02-22', latestPlan: easierWeek, block }),
+  );
+
+  expect(listChangeReasons(plan)).toEqual([
+    'A new block starts, so sets return to normal, main lifts stay and smaller exercises rotate.',
+  ]);
+});
+
+test('a main lift has one more set in weeks 4 to 7', () => {
+  const setCounts = plans.map(
+    (plan) => listPlanExercises(plan).find(({ code }) => code === 'backSquat')?.targetSets,
+  );
+
+  expect(setCounts).toEqual([4, 4, 4, 5, 5, 5, 5, 4, 4]);
+});
+
+test('the added set removes no accessory', () => {
+  expect(listCodes(fourthWeek!, 'accessory')).toEqual(listCodes(firstWeek!, 'accessory'));
+});
+
+test('a new block rotates the accessories', () => {
+  expect(listPlanCodes(firstWeek!)).toContain('lateralRaise');
+  expect(listPlanCodes(ninthWeek!)).toContain('cableLateralRaise');
+});
+
+test('a workout keeps its key in a new block', () => {
+  expect(listPlanWorkouts(ninthWeek!).map(getWorkoutKey)).toEqual([
+    'full-body-a',
+    'full-body-b',
+    'full-body-c',
+  ]);
+});
+
+test.each(['fatLoss', 'muscleGain', 'general', 'sport', 'health'] as const)(
+  'each week of the %s goal that differs from the last has a reason',
+  (goalPath) => {
+    const weeks = planWeeks(18, { goalPath });
+
+    const unexplainedWeeks = weeks
+      .slice(1)
+      .filter(
+        (plan, index) =>
+          JSON.stringify(listPlanWorkouts(plan)) !==
+            JSON.stringify(listPlanWorkouts(weeks[index]!)) && listChangeReasons(plan).length === 0,
+      );
+    expect(unexplainedWeeks.map(({ weekStart }) => weekStart)).toEqual([]);
+  },
+);
+
+test('new settings add their reason to those of the week', () => {
+  const plan = planWeek(
+    buildWeekPlanInput({ ...lifter, sessionMin: 30 }, { latestPlan: firstWeek }),
+  );
+
+  expect(listChangeReasons(plan)).toEqual([
+    'Your first block builds for seven weeks, then eases off for a check-up.',
+    'Your workouts were rebuilt for your new plan settings.',
+  ]);
+});

@@ -1,0 +1,70 @@
+import { addCalendarDays, type LocalDate } from '../common/index.ts';
+import { findExercise, hasLoad } from '../exercises/index.ts';
+import { hasEffortCeiling } from '../screening/index.ts';
+import type { Member, StalledLift } from './member.ts';
+import { BLOCK_WEEK_COUNT, type PlanDraft, type TrainingBlock } from './schema.ts';
+import { getTargetReps } from './targets.ts';
+
+/** From this week until the easier week, main lifts have one more set. */
+export const FIRST_PEAK_WEEK_NUMBER = 4;
+
+export const FIRST_BLOCK: TrainingBlock = {
+  number: 1,
+  weekNumber: 1,
+  cardioWeekCount: 0,
+  chosenDomains: null,
+  alternateRepCodes: [],
+};
+
+/** A plan that was stored without a block is in the first week of the first one. */
+export function getBlock({ block }: Pick<PlanDraft, 'block'>): TrainingBlock {
+  return block ?? FIRST_BLOCK;
+}
+
+export function isEasierWeek({ weekNumber }: TrainingBlock): boolean {
+  return weekNumber === BLOCK_WEEK_COUNT;
+}
+
+export function isPeakWeek(block: TrainingBlock): boolean {
+  return block.weekNumber >= FIRST_PEAK_WEEK_NUMBER && !isEasierWeek(block);
+}
+
+/** Returns the Monday of the easier week, provided that the member trains in each week until then. */
+export function getEasierWeekStart(plan: PlanDraft): LocalDate {
+  return addCalendarDays(plan.weekStart, 7 * (BLOCK_WEEK_COUNT - getBlock(plan).weekNumber));
+}
+
+/** The focus of the new block follows the test results again. */
+export function startNextBlock(block: TrainingBlock): TrainingBlock {
+  return { ...block, number: block.number + 1, weekNumber: 1, chosenDomains: null };
+}
+
+/** An effort ceiling holds a load by design, and a lift without a load has no other rep target. */
+function needsNewRepTarget({ code, targetReps }: StalledLift, member: Member): boolean {
+  const exercise = findExercise(code);
+  if (!exercise || !hasLoad(exercise) || hasEffortCeiling(member.limits, exercise)) return false;
+  return getTargetReps(exercise, member) === targetReps;
+}
+
+/** Switches each stalled lift between the goal's rep target and the alternate one. */
+function switchRepTargets(block: TrainingBlock, member: Member): string[] {
+  const codes = new Set(block.alternateRepCodes);
+  for (const lift of member.stalledLifts ?? []) {
+    if (!needsNewRepTarget(lift, { ...member, block })) continue;
+    if (codes.has(lift.code)) codes.delete(lift.code);
+    else codes.add(lift.code);
+  }
+  return [...codes];
+}
+
+/** Returns the block of the week after one of `block` in which `member` trained. */
+export function advanceBlock(block: TrainingBlock, member: Member): TrainingBlock {
+  const nextBlock = isEasierWeek(block)
+    ? startNextBlock(block)
+    : { ...block, weekNumber: block.weekNumber + 1 };
+  return {
+    ...nextBlock,
+    cardioWeekCount: member.limits.isVolumeReduced ? 0 : block.cardioWeekCount + 1,
+    alternateRepCodes: switchRepTargets(block, member),
+  };
+}

@@ -1,0 +1,50 @@
+import {
+  type AssessmentResult,
+  buildAssessedMember,
+  getTrainingAdvice,
+  listDomainScores,
+  listTrainingPriorities,
+  type ScoredResult,
+} from '../assessment/index.ts';
+import type { LocalDate } from '../common/index.ts';
+import {
+  getExerciseHistory,
+  listPerformedCodes,
+  type TrainingHistory,
+} from '../exercise-history/index.ts';
+import type { MemberProfile } from '../screening/index.ts';
+import type { Calibration } from '../training-records/index.ts';
+import { getPlanningHistoryStart } from './history.ts';
+import type { FocusArea, Member } from './member.ts';
+import { listStalledLifts } from './stalls.ts';
+
+interface MemberRecords {
+  member: MemberProfile;
+  today: LocalDate;
+  history: TrainingHistory;
+  results: readonly AssessmentResult[];
+  calibrations: readonly Calibration[];
+}
+
+function toFocusArea(result: ScoredResult): FocusArea {
+  const { exerciseCodes, weeklyCount } = getTrainingAdvice(result);
+  return { domain: result.domain, score: result.score, exerciseCodes, weeklyCount };
+}
+
+export function buildPlanningMember(records: MemberRecords): Member & MemberProfile {
+  const { member, today, history, results, calibrations } = records;
+  const priorities = listTrainingPriorities(
+    results,
+    buildAssessedMember(member, member.age, today),
+  );
+  const recentCodes = listPerformedCodes(history, getPlanningHistoryStart(today));
+  return {
+    ...member,
+    priorityAreas: priorities.map(({ result }) => toFocusArea(result)),
+    testedAreas: listDomainScores(results).map(toFocusArea),
+    calibratedCodes: calibrations.map((calibration) => calibration.exerciseCode),
+    recentCodes,
+    stalledLifts: listStalledLifts(history, recentCodes),
+    walkRunCount: getExerciseHistory(history, 'walkRun').entryCount,
+  };
+}

@@ -1,0 +1,58 @@
+import { sumValues } from '../common/index.ts';
+import {
+  type ExerciseEntry,
+  type ExerciseHistory,
+  getExerciseHistory,
+  isCounted,
+  type TrainingHistory,
+} from '../exercise-history/index.ts';
+import { isLighter, type SetTarget } from '../training-records/index.ts';
+import type { StalledLift } from './member.ts';
+
+export const STALL_WORKOUT_COUNT = 4;
+
+/** Returns the heaviest load of `entry`, and the mean reps of the sets at that load. */
+function summarizeEntry({ sets }: ExerciseEntry): SetTarget {
+  const kg = Math.max(...sets.map((set) => set.kg));
+  const heaviestSets = sets.filter((set) => !isLighter(set.kg, kg));
+  return { kg, reps: sumValues(heaviestSets, (set) => set.reps) / heaviestSets.length };
+}
+
+/** Returns the counted entries since the last layoff or change of rep target, newest first. */
+function listComparableEntries({ recentEntries, layoffs }: ExerciseHistory): ExerciseEntry[] {
+  const restartDate = layoffs.at(-1)?.to ?? '';
+  const entries = recentEntries.filter(isCounted);
+  const plannedReps = entries[0]?.prescription.planned.targetReps;
+  const endIndex = entries.findIndex(
+    ({ session, prescription }) =>
+      session.date < restartDate || prescription.planned.targetReps !== plannedReps,
+  );
+  return endIndex === -1 ? entries : entries.slice(0, endIndex);
+}
+
+/** True when an earlier entry equals each of the last four in both load and reps. */
+function hasStalled(entries: readonly ExerciseEntry[]): boolean {
+  if (entries.length <= STALL_WORKOUT_COUNT) return false;
+  const results = entries.map(summarizeEntry);
+  return results
+    .slice(0, STALL_WORKOUT_COUNT)
+    .every((result, index) =>
+      results
+        .slice(index + 1)
+        .some((earlier) => !isLighter(earlier.kg, result.kg) && earlier.reps >= result.reps),
+    );
+}
+
+/** Returns those of `codes` that are main lifts without progress in their last four workouts. */
+export function listStalledLifts(
+  history: TrainingHistory,
+  codes: readonly string[],
+): StalledLift[] {
+  return codes.flatMap((code) => {
+    const entries = listComparableEntries(getExerciseHistory(history, code));
+    const mainEntry = entries.find(
+      ({ prescription }) => prescription.role === 'main' && prescription.planned.code === code,
+    );
+    return mainEntry && hasStalled(entries) ? [mainEntry.prescription.planned] : [];
+  });
+}
