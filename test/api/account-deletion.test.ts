@@ -23,6 +23,7 @@ describe.each(await setUpBothBackends())('$name', ({ backend }) => {
 
     await expect(createUser(backend, { email: account.email })).rejects.toMatchObject({
       code: 'account_deleted',
+      accountId: account.id,
     });
   });
 });

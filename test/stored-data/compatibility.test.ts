@@ -1,13 +1,15 @@
 import { readFileSync } from 'node:fs';
 import { migrateDatabase } from '@fettle/db';
 import { sortByKey } from '@fettle/domain/common';
-import type { CollectionName, DatedCollection } from '@fettle/domain/sync';
+import { type CollectionName, createUpsert, type DatedCollection } from '@fettle/domain/sync';
 import { openUserSession, type UserSession } from '@fettle/mobile/providers/user-session.ts';
 import { expect, test } from 'vitest';
 import { createBackendFetch } from '../../dev/backend.ts';
 import { FakeKeyValueStore } from '../../dev/fakes/key-value-store.ts';
 import { setUpRealBackend } from '../support/backends.ts';
+import { TEST_DATE, TEST_INSTANT } from '../support/records/common.ts';
 import { toSocialUser } from '../support/social.ts';
+import { pullPage, pushChanges } from '../support/sync-requests.ts';
 import { createUser } from '../support/users.ts';
 import { createClient } from '../sync/support/client.ts';
 import { FIXTURE_ACCOUNT, FIXTURE_ENTRIES, listFixtureRecords } from './phone-storage.ts';
@@ -32,9 +34,12 @@ await backend.database.$client.query(
 await migrateDatabase(backend.database);
 const member = await createUser(backend, { email: FIXTURE_ACCOUNT.email, profile: null });
 
-function openFixturePhone() {
+function openFixturePhone(extraValues: Record<string, unknown> = {}) {
   const keyValueStore = new FakeKeyValueStore();
   for (const [key, text] of FIXTURE_ENTRIES) keyValueStore.values.set(key, text);
+  for (const [key, value] of Object.entries(extraValues)) {
+    keyValueStore.values.set(`fettle:v1:${FIXTURE_ACCOUNT.id}:${key}`, JSON.stringify(value));
+  }
   return openUserSession(
     { apiUrl: '', fetch: createBackendFetch(backend), clock: backend.clock, keyValueStore },
     member,
@@ -78,6 +83,25 @@ test.each(FORMAT_1_COLLECTIONS)(
     );
   },
 );
+
+test('the coach preferences of storage format 1 move to the profile', async () => {
+  const { store } = await openFixturePhone({ 'local:coach-listening': false, 'local:coach-muted': true });
+
+  expect(store.getProfile()).toMatchObject({ isCoachListening: false, isCoachMuted: true });
+});
+
+test('a collection that storage format 1 pulled without knowing it is downloaded again', async () => {
+  const bodyWeight = { id: TEST_DATE, date: TEST_DATE, weightKg: 80, updatedAt: TEST_INSTANT };
+  await pushChanges(member, createUpsert('bodyWeights', bodyWeight));
+  const { store, syncClient } = await openFixturePhone({
+    'records:bodyWeights:all': [{ ...bodyWeight, weightKg: 90 }],
+    checkpoint: { cursor: (await pullPage(member)).cursor, rejectedChanges: [] },
+  });
+
+  await syncClient.runSync();
+
+  expect(await store.loadRecords('bodyWeights')).toMatchObject([bodyWeight]);
+});
 
 test('a database of migration 0000 keeps its accounts', () => {
   expect(member.account).toEqual(FIXTURE_ACCOUNT);

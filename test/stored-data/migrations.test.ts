@@ -4,10 +4,14 @@ import { expect, test } from 'vitest';
 import { FakeKeyValueStore } from '../../dev/fakes/key-value-store.ts';
 import { FIXTURE_ACCOUNT, FIXTURE_ENTRIES } from './phone-storage.ts';
 
+const KEY_PREFIX = `fettle:v1:${FIXTURE_ACCOUNT.id}:`;
+
 /** Migrates the format 1 fixture, ends the process after `writeLimit` writes, and migrates again. */
 async function migrateFixture(writeLimit = Infinity) {
   const keyValueStore = new FakeKeyValueStore();
   for (const [key, text] of FIXTURE_ENTRIES) keyValueStore.values.set(key, text);
+  keyValueStore.values.set(`${KEY_PREFIX}local:coach-listening`, 'false');
+  keyValueStore.values.set(`${KEY_PREFIX}records:savedFoods:2027-01`, '[]');
   const storage = new UserStorage(keyValueStore, FIXTURE_ACCOUNT.id);
   keyValueStore.writeLimit = writeLimit;
   await migrateStorage(storage).catch(() => {});
@@ -22,7 +26,7 @@ test('migrated storage has no derived session field', async () => {
   );
 });
 
-test.each([0, 1, 2, 3, 4, 5])(
+test.each(Array.from({ length: 10 }, (_, index) => index))(
   'a migration that ends after %i writes resumes',
   async (writeLimit) => {
     expect(await migrateFixture(writeLimit)).toEqual(await migrateFixture());

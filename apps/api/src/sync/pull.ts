@@ -3,10 +3,11 @@ import { PULL_PAGE_VERSION_COUNT, type PullQuery, toProfileChange } from '@fettl
 import { between, sql } from 'drizzle-orm';
 import { CHANGE_ROWS } from './change-rows.ts';
 import { type Counter, requireKnownCommit, selectCounter } from './commits.ts';
+import type { JsonChunks } from './json-chunks.ts';
 import { selectProfile, type UserTransaction } from './queries.ts';
 
 /** Far above the size of any one record, so every page makes progress. */
-export const MAX_PAGE_BYTES = 4_000_000;
+const MAX_PAGE_BYTES = 4_000_000;
 
 interface PageRows extends Record<string, unknown> {
   /** The changes, separated by commas. `null` if there are none. */
@@ -34,33 +35,36 @@ async function selectPageRows(
   return rows[0];
 }
 
-/** Returns the `PullResponse` for `cursor` as JSON text. */
+/** Returns the `PullResponse` for `cursor`. */
 export async function readPage(
   scope: UserTransaction,
   counter: Counter | undefined,
   cursor: number,
-): Promise<string> {
+): Promise<JsonChunks> {
   if (!counter || cursor === counter.version) {
-    return JSON.stringify({ changes: [], cursor, hasMore: false, commitId: counter?.commitId });
+    return [JSON.stringify({ changes: [], cursor, hasMore: false, commitId: counter?.commitId })];
   }
 
   const lastVersion = Math.min(counter.version, cursor + PULL_PAGE_VERSION_COUNT);
   const { json, omittedVersion } = await selectPageRows(scope, cursor, lastVersion);
   const endCursor = omittedVersion === null ? lastVersion : Number(omittedVersion) - 1;
   const profile = await selectProfile(scope, between(profiles.version, cursor + 1, endCursor));
-  const changes = [profile && JSON.stringify(toProfileChange(profile)), json]
-    .filter(Boolean)
-    .join();
   const hasMore = endCursor < counter.version;
-  return `{"changes":[${changes}],"cursor":${endCursor},"hasMore":${hasMore},"commitId":"${counter.commitId}"}`;
+  return [
+    `{"cursor":${endCursor},"hasMore":${hasMore},"commitId":"${counter.commitId}","changes":[`,
+    profile ? JSON.stringify(toProfileChange(profile)) : '',
+    profile && json ? ',' : '',
+    json ?? '',
+    ']}',
+  ];
 }
 
-/** Reads one page from a single snapshot, and returns the `PullResponse` as JSON text. */
+/** Reads one page from a single snapshot, and returns the `PullResponse`. */
 export function pullChanges(
   database: Database,
   userId: string,
   { cursor, commitId }: PullQuery,
-): Promise<string> {
+): Promise<JsonChunks> {
   return database.transaction(
     async (transaction) => {
       const scope = { transaction, userId };

@@ -3,18 +3,19 @@ import { mergeBatch, type PushRequest } from '@fettle/domain/sync';
 import type { AppDependencies } from '../dependencies.ts';
 import { appendCommit, lockCounter, requireKnownCommit } from './commits.ts';
 import { createHistoryDivergedError, createStorageFullError } from './errors.ts';
+import type { JsonChunks } from './json-chunks.ts';
 import { loadState } from './load-state.ts';
 import { readPage } from './pull.ts';
 import type { UserTransaction } from './queries.ts';
 import { isOverQuota, updateMeasuredSize } from './quota.ts';
 import { writeState } from './writes.ts';
 
-/** Returns the `PushResponse` as JSON text, or `null` if the account is full. */
+/** Returns the `PushResponse`, or `null` if the account is full. */
 async function applyRequest(
   scope: UserTransaction,
   clock: Clock,
   { changes, cursor, commitId }: PushRequest,
-): Promise<string | null> {
+): Promise<JsonChunks | null> {
   let counter = await lockCounter(scope);
   await requireKnownCommit(scope, counter, commitId);
   if (cursor !== undefined && cursor > counter.version) throw createHistoryDivergedError();
@@ -33,20 +34,23 @@ async function applyRequest(
     });
   }
 
-  const page = cursor === undefined ? '' : `,"page":${await readPage(scope, counter, cursor)}`;
-  return `{"rejections":${JSON.stringify(merged.rejections)},"commitId":"${counter.commitId}"${page}}`;
+  return [
+    `{"rejections":${JSON.stringify(merged.rejections)},"commitId":"${counter.commitId}"`,
+    ...(cursor === undefined ? [] : [',"page":', ...(await readPage(scope, counter, cursor))]),
+    '}',
+  ];
 }
 
-/** Applies the valid changes in one transaction, and returns the `PushResponse` as JSON text. */
+/** Applies the valid changes in one transaction, and returns the `PushResponse`. */
 export async function pushChanges(
   { database, clock }: AppDependencies,
   userId: string,
   request: PushRequest,
-): Promise<string> {
-  const json = await database.transaction((transaction) =>
+): Promise<JsonChunks> {
+  const chunks = await database.transaction((transaction) =>
     applyRequest({ transaction, userId }, clock, request),
   );
   // Thrown after the transaction, so that the measured size is committed.
-  if (json === null) throw createStorageFullError();
-  return json;
+  if (chunks === null) throw createStorageFullError();
+  return chunks;
 }

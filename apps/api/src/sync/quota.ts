@@ -6,7 +6,7 @@ import type { Counter } from './commits.ts';
 import type { UserTransaction } from './queries.ts';
 
 /** As JSON, ten years of use take about 30 MB, and an import of 200,000 sets about 100 MB. */
-export const MAX_ACCOUNT_BYTES = 200_000_000;
+const MAX_ACCOUNT_BYTES = 200_000_000;
 
 /** A full account can still delete records. This bounds the tombstones that it adds. */
 const TOMBSTONE_ALLOWANCE_BYTES = 20_000_000;

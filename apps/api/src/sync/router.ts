@@ -5,11 +5,10 @@ import type { AccountGuard, SignedInEnv } from '../auth/guard.ts';
 import type { AppDependencies } from '../dependencies.ts';
 import { limitBodySize } from '../http/body-limit.ts';
 import { rejectInvalidInput } from '../http/validation.ts';
+import { respondWithChunks } from './json-chunks.ts';
 import { pullChanges } from './pull.ts';
 import { pushChanges } from './push.ts';
 import { limitConcurrentUploads } from './upload-limit.ts';
-
-const JSON_HEADERS = { 'content-type': 'application/json' };
 
 export function createSyncRouter(
   dependencies: AppDependencies,
@@ -20,8 +19,8 @@ export function createSyncRouter(
 
   router.get('/', zValidator('query', pullQuerySchema, rejectInvalidInput), async (context) => {
     const query = context.req.valid('query');
-    const json = await pullChanges(dependencies.database, context.var.account.id, query);
-    return context.body(json, 200, JSON_HEADERS);
+    const chunks = await pullChanges(dependencies.database, context.var.account.id, query);
+    return respondWithChunks(context, chunks);
   });
 
   router.put(
@@ -31,8 +30,8 @@ export function createSyncRouter(
     zValidator('json', pushRequestSchema, rejectInvalidInput),
     async (context) => {
       const request = context.req.valid('json');
-      const json = await pushChanges(dependencies, context.var.account.id, request);
-      return context.body(json, 200, JSON_HEADERS);
+      const chunks = await pushChanges(dependencies, context.var.account.id, request);
+      return respondWithChunks(context, chunks);
     },
   );
 
