@@ -32,7 +32,10 @@ describe('an account of more than 200 MB', () => {
   test('cannot store a record', async () => {
     const user = await createUserWithCounter(FULL_COUNTER);
 
-    await expect(pushChanges(user, createUpsert('setLogs', buildSetLog()))).rejects.toMatchObject({ status: 413, code: 'storage_full' });
+    await expect(pushChanges(user, createUpsert('setLogs', buildSetLog()))).rejects.toMatchObject({
+      status: 413,
+      code: 'storage_full',
+    });
   });
 
   test('can delete a record', async () => {
@@ -67,19 +70,27 @@ test('an account is measured when its writes can have filled it', async () => {
 
   await pushChanges(user);
 
-  const [counter] = await database.select().from(syncCounters).where(eq(syncCounters.userId, user.account.id));
+  const [counter] = await database
+    .select()
+    .from(syncCounters)
+    .where(eq(syncCounters.userId, user.account.id));
   expect(counter?.measuredBytes).toBe(JSON.stringify(change).length);
 });
 
 test('a page ends before 4 MB, and the next one has the remaining records', async () => {
-  const changes = Array.from({ length: 5 }, () => createUpsert('trainingSessions', buildTrainingSession()));
+  const changes = Array.from({ length: 5 }, () =>
+    createUpsert('trainingSessions', buildTrainingSession()),
+  );
   const user = await createUser(backend, { profile: null, changes });
   await database.update(trainingSessions).set({ note: 'x'.repeat(1_000_000) });
 
   const firstPage = await pullPage(user);
   const secondPage = await pullPage(user, firstPage.cursor);
 
-  expect([firstPage, secondPage].map((page) => [page.changes.length, page.hasMore])).toEqual([[3, true], [2, false]]);
+  expect([firstPage, secondPage].map((page) => [page.changes.length, page.hasMore])).toEqual([
+    [3, true],
+    [2, false],
+  ]);
 });
 
 test('a push removes the commits that are over 10,000 versions old', async () => {
@@ -87,7 +98,10 @@ test('a push removes the commits that are over 10,000 versions old', async () =>
 
   await pushChanges(user, createUpsert('setLogs', buildSetLog()));
 
-  const commits = await database.select().from(syncCommits).where(eq(syncCommits.userId, user.account.id));
+  const commits = await database
+    .select()
+    .from(syncCommits)
+    .where(eq(syncCommits.userId, user.account.id));
   expect(commits).toMatchObject([{ version: 10_001 }]);
 });
 
@@ -101,7 +115,11 @@ describe('uploads in progress', () => {
         controller.close();
       },
     });
-    const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json', 'content-length': '4000000' };
+    const headers = {
+      authorization: `Bearer ${token}`,
+      'content-type': 'application/json',
+      'content-length': '4000000',
+    };
     const init = { method: 'PUT', headers, body, duplex: 'half' };
     return (await backend.app.request('/sync', init)).status;
   }

@@ -2,7 +2,13 @@ import { ACCOUNT_KEY } from '@fettle/mobile/storage/key-value-store.ts';
 import { expect, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createUser } from '../support/users.ts';
-import { advanceTimers, createSignedInPhone, pressButton, renderApp, typeText } from './support/app.tsx';
+import {
+  advanceTimers,
+  createSignedInPhone,
+  pressButton,
+  renderApp,
+  typeText,
+} from './support/app.tsx';
 
 type Phone = Awaited<ReturnType<typeof createSignedInPhone>>;
 

@@ -5,7 +5,13 @@ import { screen } from '@testing-library/react-native';
 import { buildFoodLog } from '../support/records/nutrition.ts';
 import { pushChanges } from '../support/sync-requests.ts';
 import { changeAppState } from './support/app-state.ts';
-import { advanceTimers, createSignedInPhone, pressButton, pressControl, renderApp } from './support/app.tsx';
+import {
+  advanceTimers,
+  createSignedInPhone,
+  pressButton,
+  pressControl,
+  renderApp,
+} from './support/app.tsx';
 import { openWorkout } from './workout/support.ts';
 
 function buildProfileChange(fields: object) {
@@ -44,21 +50,28 @@ test('leaving the app syncs the sets of a workout in progress', async () => {
   expect(serverLog.listRecords('setLogs')).toHaveLength(1);
 });
 
-test.each([/^Everything/, 'Food log'])('the export %s includes a change that was only on the server', async (name) => {
-  const { user, services } = await renderApp('/settings/export');
-  await pushChanges(user, createUpsert('foodLogs', buildFoodLog({ name: 'Banana' })));
+test.each([/^Everything/, 'Food log'])(
+  'the export %s includes a change that was only on the server',
+  async (name) => {
+    const { user, services } = await renderApp('/settings/export');
+    await pushChanges(user, createUpsert('foodLogs', buildFoodLog({ name: 'Banana' })));
 
-  await pressButton(name);
+    await pressButton(name);
 
-  expect(services.sharing.sharedFiles[0]?.content).toContain('Banana');
-});
+    expect(services.sharing.sharedFiles[0]?.content).toContain('Banana');
+  },
+);
 
 test('the sync summary counts a queued duel result', async () => {
   const phone = await createSignedInPhone();
   await saveQueuedResult((await phone.openStoredSession()).localValues, {
     id: crypto.randomUUID(),
     label: '22 push-ups',
-    submission: { type: 'duel', duelId: crypto.randomUUID(), result: { value: 22, cameraVerified: false } },
+    submission: {
+      type: 'duel',
+      duelId: crypto.randomUUID(),
+      result: { value: 22, cameraVerified: false },
+    },
     rejection: null,
   });
   phone.services.connectivity.setOnline(false);
@@ -71,7 +84,8 @@ test('the sync summary counts a queued duel result', async () => {
 test('the sync screen says how to make room in a full account', async () => {
   const phone = await createSignedInPhone();
   await (await phone.openStoredSession()).store.saveRecord('foodLogs', buildFoodLog());
-  phone.services.fetch = async () => Response.json({ code: 'storage_full', message: '' }, { status: 413 });
+  phone.services.fetch = async () =>
+    Response.json({ code: 'storage_full', message: '' }, { status: 413 });
 
   await phone.launchApp('/settings/sync');
 

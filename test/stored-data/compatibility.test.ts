@@ -85,7 +85,10 @@ test.each(FORMAT_1_COLLECTIONS)(
 );
 
 test('the coach preferences of storage format 1 move to the profile', async () => {
-  const { store } = await openFixturePhone({ 'local:coach-listening': false, 'local:coach-muted': true });
+  const { store } = await openFixturePhone({
+    'local:coach-listening': false,
+    'local:coach-muted': true,
+  });
 
   expect(store.getProfile()).toMatchObject({ isCoachListening: false, isCoachMuted: true });
 });
