@@ -79,10 +79,12 @@ test('the walk’s fields are in view after its timer on a small phone', async (
   page,
   backend,
 }) => {
+  await page.clock.install();
   await page.setViewportSize({ width: 360, height: 640 });
   await openApp(page, await createUser(backend), '/tests/vo2Max');
   await pressButton(page, /1-mile walk/);
   await pressButton(page, 'Start timer');
+  await page.getByRole('timer').waitFor();
   await page.clock.fastForward('15:00');
   await pressButton(page, 'Stop');
   await page.getByText('Find your pulse', { exact: true }).waitFor();

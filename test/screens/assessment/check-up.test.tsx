@@ -2,7 +2,7 @@ import { createUpsert } from '@fettle/domain/sync';
 import { describe, expect, test } from '@jest/globals';
 import { screen, within } from '@testing-library/react-native';
 import { buildCheckUp, buildScoredResult } from '../../support/records/assessment.ts';
-import { pressAsSecondTap, pressButton, renderApp } from '../support/app.tsx';
+import { pressAsSecondTap, pressButton, renderApp, typeText } from '../support/app.tsx';
 import { listStoredResults, saveEntry } from './support.ts';
 
 describe('steps', () => {
@@ -44,6 +44,21 @@ describe('steps', () => {
     await pressButton('End now');
 
     expect(await screen.findByText('First result · 62 bpm')).toBeOnTheScreen();
+  });
+
+  test('a third-trimester check-up ends in a report that names its comparison group', async () => {
+    await renderApp('/check-up', {
+      profile: { sex: 'female', screeningFlags: ['pregnancy'], dueDate: '2027-02-10' },
+    });
+    await pressButton('Start check-up');
+    await typeText('Left foot', '8');
+    await saveEntry('Right foot', '8');
+    await pressButton('Next: Balance');
+    await saveEntry('Try 1', '30');
+    await pressButton('Finish check-up');
+
+    expect(await screen.findByRole('heading', { name: 'Your check-up' })).toBeOnTheScreen();
+    expect(screen.getByText(/women who are not pregnant/)).toBeOnTheScreen();
   });
 
   test('skipping every area gives no report', async () => {

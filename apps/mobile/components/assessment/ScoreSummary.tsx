@@ -47,6 +47,6 @@ export function ScoreSummary({ result, isOnShareCard }: ScoreSummaryProps): Reac
 }
 
 const styles = StyleSheet.create({
-  sentence: { maxWidth: 170 },
+  sentence: { maxWidth: 186 },
   pills: { marginTop: spacing.xs },
 });

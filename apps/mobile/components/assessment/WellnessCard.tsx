@@ -11,6 +11,7 @@ import { PregnancyNote } from './PregnancyNote.tsx';
 import { WellnessFigure, WellnessRequirement } from './WellnessFigure.tsx';
 
 const RADAR_RADIUS_RANGE = { min: 44, max: 72 };
+const COMPACT_RADAR_RADIUS = 48;
 
 /** The window width that the gutters, the text and the radar's icons take. */
 const RESERVED_WIDTH = 246;
@@ -20,6 +21,7 @@ interface WellnessCardProps {
   /** Replaces the comparison with the member's age. */
   progress?: WellnessProgress;
   previousScores?: readonly ScoredResult[];
+  isCompact?: boolean;
   onPress?: () => void;
 }
 
@@ -27,6 +29,7 @@ export function WellnessCard({
   overview,
   progress,
   previousScores,
+  isCompact,
   onPress,
 }: WellnessCardProps): ReactNode {
   const { wellnessAge, domainScores } = overview;
@@ -46,11 +49,11 @@ export function WellnessCard({
               <WellnessFigure wellnessAge={wellnessAge} progress={progress} />
             )}
           </Column>
-          <Column style={styles.radar}>
+          <Column style={[styles.radar, isCompact && styles.compactRadar]}>
             <DomainRadar
               domainScores={domainScores}
               previousScores={previousScores}
-              radius={radius}
+              radius={isCompact ? COMPACT_RADAR_RADIUS : radius}
             />
           </Column>
         </Row>
@@ -71,4 +74,5 @@ const styles = StyleSheet.create({
   requirement: { marginRight: spacing.lg },
   // A hexagon is narrower than its square frame.
   radar: { marginLeft: -spacing.md, marginRight: -spacing.lg, marginVertical: spacing.md },
+  compactRadar: { marginLeft: spacing.sm, marginRight: -spacing.xs },
 });

@@ -7,6 +7,7 @@ import {
 } from '@fettle/domain/assessment';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAssessmentOverview } from '../../hooks/assessment/useAssessmentOverview.ts';
 import { useAge } from '../../hooks/useProfile.ts';
 import { colors, spacing, textStyles } from '../../theme.ts';
 import { Column, ProgressBar, Text } from '../ui/index.ts';
@@ -58,12 +59,15 @@ export function WellnessFigure({
 
 /** Replaces the wellness age while too few domains have a score. */
 export function WellnessRequirement({ scoredCount }: { scoredCount: number }): ReactNode {
+  const { scorableCount } = useAssessmentOverview();
   return (
     <Column gap={spacing.sm}>
       <Text variant="heading">Complete {MIN_WELLNESS_DOMAIN_COUNT} areas to see your estimate</Text>
       <ProgressBar fraction={scoredCount / MIN_WELLNESS_DOMAIN_COUNT} />
       <Text variant="caption">
         {scoredCount} of {MIN_WELLNESS_DOMAIN_COUNT} scored
+        {scorableCount < MIN_WELLNESS_DOMAIN_COUNT &&
+          `. Your health answers allow ${scorableCount} for now.`}
       </Text>
     </Column>
   );

@@ -110,9 +110,7 @@ export function CountReview({
         <ListCard>
           <ListRow
             title="Not quite right?"
-            description={
-              problem ? 'Set your own count. It gets no badge.' : 'Editing removes the badge.'
-            }
+            description={problem ? 'Set your own count.' : 'Editing removes the badge.'}
             trailing={stepper}
           />
         </ListCard>

@@ -4,13 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { applyOpacity, radii } from '../../theme.ts';
 import { Text } from '../ui/index.ts';
-import { computeTrendAxis } from './axis.ts';
+import type { Axis } from './axis.ts';
 import { ChartFrame, type ChartPoint, getValueY, type PlotProps } from './ChartFrame.tsx';
 
 const VALUE_LABEL_WIDTH = 48;
 const VALUE_LABEL_OFFSET = 24;
-/** The space for a label above the highest point, as a fraction of the plotted range. */
+/** As fractions of the plotted range: the space for the highest label and the lowest marker. */
 const TOP_MARGIN_FRACTION = 0.2;
+const BOTTOM_MARGIN_FRACTION = 0.12;
+/** The band begins before the point that it surrounds, so that it contains the label. */
+const BAND_MARGIN = 20;
 
 interface BandChartProps {
   /** The accessible name. */
@@ -23,16 +26,19 @@ interface BandChartProps {
   color: string;
 }
 
+function fitAxis(values: readonly number[]): Axis {
+  const span = Math.max(...values) - Math.min(...values);
+  return {
+    min: Math.min(...values) - span * BOTTOM_MARGIN_FRACTION,
+    step: span * (1 + BOTTOM_MARGIN_FRACTION + TOP_MARGIN_FRACTION),
+    sectionCount: 1,
+  };
+}
+
 /** A line chart with the value of each point above it, and a shaded range. */
 export function BandChart({ label, points, band, decimalCount, color }: BandChartProps): ReactNode {
   const values = points.map((point) => point.value);
-  const span = Math.max(...values, band.max) - Math.min(...values, band.min);
-  const labelValue = Math.max(...values) + span * TOP_MARGIN_FRACTION;
-  const axis = computeTrendAxis(
-    [...values, band.min, band.max, labelValue],
-    0,
-    10 ** -decimalCount,
-  );
+  const axis = fitAxis([...values, band.min, band.max]);
   const lastIndex = points.length - 1;
 
   function getPointX(index: number, plotWidth: number): number {
@@ -45,7 +51,7 @@ export function BandChart({ label, points, band, decimalCount, color }: BandChar
     const bandStyle = {
       top,
       height: getValueY(axis, band.min) - top,
-      left: getPointX(Math.max(lastIndex - 1, 0), width),
+      left: lastIndex === 0 ? 0 : getPointX(lastIndex - 1, width) - BAND_MARGIN,
       backgroundColor: applyOpacity(color, 0.16),
     };
     return (
@@ -86,6 +92,7 @@ export function BandChart({ label, points, band, decimalCount, color }: BandChar
       points={points}
       axis={axis}
       decimalCount={decimalCount}
+      hasYLabels={false}
       maxLabelCount={4}
       highlightedIndex={lastIndex}
       getPointX={getPointX}

@@ -46,6 +46,7 @@ interface ChartFrameProps {
   renderPlot: (plotProps: PlotProps) => ReactNode;
   /** The precision of the values in the accessible name. */
   decimalCount?: number;
+  hasYLabels?: boolean;
 }
 
 /** Returns the distance of `value` from the top of the plot. */
@@ -63,8 +64,10 @@ export function ChartFrame({
   getPointX,
   renderPlot,
   decimalCount = 1,
+  hasYLabels = true,
 }: ChartFrameProps): ReactNode {
   const [width, setWidth] = useState(0);
+  const plotLeft = hasYLabels ? Y_LABEL_WIDTH : 0;
   const labelStride = Math.ceil(points.length / maxLabelCount);
   const description = points.map(
     (point) => `${point.label}: ${formatNumber(point.value, decimalCount)}`,
@@ -87,7 +90,7 @@ export function ChartFrame({
 
   function renderXLabel(point: ChartPoint, index: number): ReactNode {
     if ((points.length - 1 - index) % labelStride !== 0) return null;
-    const left = Y_LABEL_WIDTH + getPointX(index, width) - X_LABEL_WIDTH / 2;
+    const left = plotLeft + getPointX(index, width) - X_LABEL_WIDTH / 2;
     return (
       <Text
         key={index}
@@ -110,11 +113,11 @@ export function ChartFrame({
       accessible
       role="img"
       aria-label={[label, ...description].join('. ')}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width - Y_LABEL_WIDTH)}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width - plotLeft)}
       style={styles.frame}
     >
-      {listAxisLabels(axis).map(renderYLabel)}
-      <View key={width} style={styles.plot}>
+      {hasYLabels && listAxisLabels(axis).map(renderYLabel)}
+      <View key={width} style={[styles.plot, { left: plotLeft }]}>
         {width > 0 && renderPlot(plotProps)}
       </View>
       {points.map(renderXLabel)}
@@ -126,7 +129,6 @@ const styles = StyleSheet.create({
   frame: { height: PLOT_TOP_MARGIN + PLOT_HEIGHT + LABEL_HEIGHT + 8, pointerEvents: 'none' },
   plot: {
     position: 'absolute',
-    left: Y_LABEL_WIDTH,
     right: 0,
     top: 0,
     bottom: 0,

@@ -19,7 +19,6 @@ import type { SoundCue } from '../../providers/services/app-services.ts';
 
 interface CameraTestOptions extends CameraTestConfig {
   onFinish: (count: CameraCount) => void;
-  /** Called only before the first repetition. After it, a problem finishes the test. */
   onTooSlow: () => void;
   onError: (error: unknown) => void;
 }
@@ -57,14 +56,13 @@ export function useCameraTest({
     pose: [],
   });
 
-  /** Finishes the test with its count so far. Returns false if there is no count to keep. */
-  function interruptTest(problem: CountProblem): boolean {
+  /** Finishes a test that has a count, so that the count is kept. */
+  function interruptTest(problem: CountProblem): void {
     const state = stateRef.current;
-    if (state.phase !== 'counting' || state.counter.count === 0) return false;
+    if (state.phase !== 'counting' || state.counter.count === 0) return;
     const count = { count: state.counter.count, problem };
     stateRef.current = { phase: 'finished', ...count };
     onFinish(count);
-    return true;
   }
 
   const handleAppState = useEffectEvent((appState: string) => {
@@ -78,7 +76,8 @@ export function useCameraTest({
   }, []);
 
   function handleError(error: unknown): void {
-    if (!interruptTest('interrupted')) onError(error);
+    interruptTest('interrupted');
+    onError(error);
   }
 
   function handleFrame(frame: PoseFrame): void {
@@ -86,7 +85,8 @@ export function useCameraTest({
     if (previous.phase === 'finished') return;
     frameRateRef.current = advanceFrameRate(frameRateRef.current, frame.timestampMs);
     if (isFrameRateTooLow(frameRateRef.current)) {
-      if (!interruptTest('tooSlow')) onTooSlow();
+      interruptTest('tooSlow');
+      onTooSlow();
       return;
     }
 

@@ -57,6 +57,15 @@ function formatMinRealChange(
   return formatTestAmount(testCode, stepCount * step, unitSystem);
 }
 
+function describeMinRealChange(
+  result: AssessmentResult,
+  isIncrease: boolean,
+  unitSystem: UnitSystem,
+): string {
+  const amount = formatMinRealChange(result, isIncrease, unitSystem);
+  return `A real change is ${amount} or more, beyond the shaded band.`;
+}
+
 /** Differences that are each too small to be real can add up to a real change. */
 function describeTrend(
   { result, history: [first] }: TestProgress,
@@ -64,7 +73,7 @@ function describeTrend(
 ): string | null {
   if (!first || compareResults(first, result) === 'unchanged') return null;
   const difference = describeResultDifference(first, result, unitSystem);
-  return `Since ${formatDate(first.takenOn, 'MMMM yyyy')} it adds up to one: ${difference}.`;
+  return `Since ${formatDate(first.takenOn, 'MMMM yyyy')} the change is real: ${difference}.`;
 }
 
 /** Returns the sentences that say how large a difference was, and how large a real one is. */
@@ -72,14 +81,13 @@ export function describeTestProgress(progress: TestProgress, unitSystem: UnitSys
   const { result, previous, comparison } = progress;
   const { higherIsBetter } = getFitnessTest(result.testCode);
   if (!previous) {
-    const minChange = formatMinRealChange(result, higherIsBetter, unitSystem);
-    return `Retest after 8 weeks. A difference of ${minChange} or more is a real change.`;
+    return `Retest after 8 weeks. ${describeMinRealChange(result, higherIsBetter, unitSystem)}`;
   }
   const difference = describeResultDifference(previous, result, unitSystem);
   const isIncrease = difference === null ? higherIsBetter : result.rawValue > previous.rawValue;
   const sentences = [
     difference === null ? 'The same as last time.' : `${difference} than last time.`,
-    `It takes ${formatMinRealChange(previous, isIncrease, unitSystem)} to be a real change.`,
+    describeMinRealChange(previous, isIncrease, unitSystem),
     comparison === 'unchanged' ? describeTrend(progress, unitSystem) : null,
   ];
   return sentences.filter((sentence) => sentence !== null).join(' ');

@@ -7,7 +7,12 @@ import {
   sortResultsByTime,
 } from './domain-scores.ts';
 import { compareResults, countRealPoints, type ResultComparison } from './real-change.ts';
-import type { AssessmentResult, CheckUpRecord, ScoredResult } from './schema.ts';
+import {
+  type AssessmentResult,
+  type CheckUpRecord,
+  hasNorms,
+  type ScoredResult,
+} from './schema.ts';
 import { convertPointsToYears, deriveWellnessAge } from './wellness-age.ts';
 import {
   describeWellnessComparison,
@@ -35,8 +40,8 @@ export interface CheckUpReport extends CheckUpSummary {
   latestResults: AssessmentResult[];
   domainScores: ScoredResult[];
   wellnessAge: number | null;
-  /** What the report compares with. `null` without an earlier result. */
-  baseline: { date: LocalDate; domainScores: ScoredResult[]; wellnessAge: number | null } | null;
+  /** What the report compares with. `null` without an earlier wellness age. */
+  baseline: { date: LocalDate; domainScores: ScoredResult[]; wellnessAge: number } | null;
 }
 
 function hasStartedBy(record: CheckUpRecord | undefined, result: AssessmentResult): boolean {
@@ -56,7 +61,7 @@ export function listCheckUpSummaries(
   const sortedRecords = sortByKey(records, (record) => record.startedAt);
   const resultsByIndex = sortedRecords.map((): AssessmentResult[] => []);
   let recordIndex = -1;
-  for (const result of sortResultsByTime(allResults)) {
+  for (const result of sortResultsByTime(allResults.filter(hasNorms))) {
     while (hasStartedBy(sortedRecords[recordIndex + 1], result)) recordIndex++;
     const record = sortedRecords[recordIndex];
     if (record && !hasEndedBefore(record, result)) resultsByIndex[recordIndex]?.push(result);
@@ -72,11 +77,8 @@ function buildBaseline(results: readonly AssessmentResult[]): CheckUpReport['bas
   const lastResult = findLatestResult(results);
   if (!lastResult) return null;
   const domainScores = listDomainScores(results);
-  return {
-    date: lastResult.takenOn,
-    domainScores,
-    wellnessAge: deriveWellnessAge(domainScores, lastResult.age),
-  };
+  const wellnessAge = deriveWellnessAge(domainScores, lastResult.age);
+  return wellnessAge === null ? null : { date: lastResult.takenOn, domainScores, wellnessAge };
 }
 
 /** Compares `summary` with the results as of `previousSummary`, or else as of its own start. */
@@ -86,7 +88,9 @@ export function buildCheckUpReport(
   allResults: readonly AssessmentResult[],
 ): CheckUpReport {
   const { record, lastResult } = summary;
-  const resultsToEnd = allResults.filter(({ takenAt }) => takenAt <= lastResult.takenAt);
+  const resultsToEnd = allResults
+    .filter(hasNorms)
+    .filter(({ takenAt }) => takenAt <= lastResult.takenAt);
   const resultsToStart = resultsToEnd.filter(({ takenAt }) => takenAt < record.startedAt);
   const baselineTime = previousSummary?.lastResult.takenAt ?? record.startedAt;
   const baselineResults = resultsToStart.filter(({ takenAt }) => takenAt <= baselineTime);
@@ -125,7 +129,7 @@ export function describeWellnessProgress(report: CheckUpReport): WellnessProgres
     countRealPoints(previous, result),
   );
   const isComparable = !lastResult.isPregnant && (pointCount !== 0 || !changes.some(isNewTest));
-  if (!baseline || baseline.wellnessAge === null || !isComparable) {
+  if (!baseline || !isComparable) {
     return describeWellnessComparison(wellnessAge, lastResult.age, `age ${lastResult.age}`);
   }
   const date = formatDate(baseline.date, 'd MMMM');

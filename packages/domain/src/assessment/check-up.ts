@@ -40,14 +40,17 @@ function buildStep(status: DomainStatus, checkUp: CheckUp | null): CheckUpStep {
   return { state: 'pending', domain, test: preferredTest };
 }
 
-/** Returns a step for each domain. All-out tests come last, as they would raise a resting pulse. */
+/** All-out tests follow the others, as they would raise a resting pulse. */
+function getStepRank({ preferredTest }: DomainStatus): number {
+  if (!preferredTest) return 2;
+  return preferredTest.protocols[0].isAllOut ? 1 : 0;
+}
+
 export function listCheckUpSteps(
   statuses: readonly DomainStatus[],
   checkUp: CheckUp | null,
 ): CheckUpStep[] {
-  return sortByKey(statuses, (status) => (status.preferredTest?.protocols[0].isAllOut ? 1 : 0)).map(
-    (status) => buildStep(status, checkUp),
-  );
+  return sortByKey(statuses, getStepRank).map((status) => buildStep(status, checkUp));
 }
 
 export function listPendingTests(steps: readonly CheckUpStep[]): FitnessTest[] {

@@ -26,6 +26,12 @@ describe('suggestions', () => {
     expect(computeOverview(buildDomainScores([60, 70, 80])).suggestion?.domain).toBe('balance');
   });
 
+  test('a competition result without norms leaves its domain untested', () => {
+    const squats = buildAssessmentResult({ testCode: 'squat60s', score: null });
+
+    expect(computeOverview([squats]).testedCount).toBe(0);
+  });
+
   test('a domain that screening leaves unscored is not suggested', () => {
     const overview = computeOverview(
       buildDomainScores([60]),
@@ -79,7 +85,12 @@ describe('largest gain', () => {
   });
 
   test('the largest gain is not in body composition after an underweight result', () => {
-    const lowBmi = buildAssessmentResult({ testCode: 'bmi', rawValue: 18, score: null });
+    const lowBmi = buildAssessmentResult({
+      testCode: 'bmi',
+      rawValue: 18,
+      score: null,
+      unscoredReason: 'lowWeight',
+    });
 
     expect(findLargestGain(computeOverview([pushUps, highBmi, lowBmi]))?.result).toBe(pushUps);
   });

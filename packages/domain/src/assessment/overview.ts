@@ -4,7 +4,7 @@ import { isKnownTest } from './catalog/index.ts';
 import { findLatestResult } from './domain-scores.ts';
 import { FITNESS_DOMAINS, type FitnessDomain, type FitnessTest } from './fitness-test.ts';
 import { findScoreTarget } from './next-target.ts';
-import { type AssessmentResult, isScoredResult, type ScoredResult } from './schema.ts';
+import { type AssessmentResult, hasNorms, isScoredResult, type ScoredResult } from './schema.ts';
 import { convertPointsToYears, deriveWellnessAge } from './wellness-age.ts';
 
 const RETEST_INTERVAL_DAYS = 8 * 7;
@@ -29,6 +29,8 @@ export interface AssessmentOverview {
   wellnessAge: number | null;
   /** The number of domains with a result, scored or not. */
   testedCount: number;
+  /** The number of domains that have a score, or a test that screening lets give one. */
+  scorableCount: number;
   /** The first untested domain that can be scored, or else the most overdue retest. */
   suggestion: DomainStatus | undefined;
   nextRetestOn: LocalDate | undefined;
@@ -41,7 +43,7 @@ export function computeDomainStatus(
   member: AssessedMember,
   today: LocalDate,
 ): DomainStatus {
-  const latestResult = findLatestResult(domainResults);
+  const latestResult = findLatestResult(domainResults.filter(hasNorms));
   const scoredResult = findLatestResult(domainResults.filter(isScoredResult));
   const tests = listScorableTests(domain, member);
   // Repeating the last test keeps the domain's scores comparable over time.
@@ -81,6 +83,7 @@ export function computeAssessmentOverview(
     domainScores,
     wellnessAge: deriveWellnessAge(domainScores, member.age),
     testedCount: statuses.filter((status) => status.latestResult).length,
+    scorableCount: statuses.filter((status) => status.scoredResult ?? status.preferredTest).length,
     suggestion: suggestDomain(statuses),
     nextRetestOn: statuses.flatMap((status) => status.retestOn ?? []).sort()[0],
   };

@@ -4,7 +4,7 @@ import { listLatestResults } from './domain-scores.ts';
 import type { FitnessDomain } from './fitness-test.ts';
 import { findScoreTarget } from './next-target.ts';
 import { findResultPrompt } from './risk-prompts.ts';
-import { type AssessmentResult, isScoredResult, type ScoredResult } from './schema.ts';
+import { type AssessmentResult, hasNorms, isScoredResult, type ScoredResult } from './schema.ts';
 import { getTrainingAdvice, MAX_PRIORITY_SCORE, type TrainingAdvice } from './training-advice.ts';
 
 const MAX_PRIORITY_COUNT = 2;
@@ -23,9 +23,7 @@ export function listTrainingPriorities(
   member: AssessedMember,
 ): TrainingPriority[] {
   if (isPregnant(member)) return [];
-  const candidates = listLatestResults(
-    results.filter(({ unscoredReason }) => unscoredReason !== 'noNorms'),
-  )
+  const candidates = listLatestResults(results.filter(hasNorms))
     .filter(isScoredResult)
     .filter((result) => result.score <= MAX_PRIORITY_SCORE)
     .filter((result) => findScoreTarget(result, 'metric') !== null);

@@ -1,7 +1,7 @@
 import { type NumberRange, roundToDecimals } from '../common/index.ts';
 import { findFitnessTest, isKnownTest } from './catalog/index.ts';
 import type { TestCode } from './fitness-test.ts';
-import type { AssessmentResult } from './schema.ts';
+import { type AssessmentResult, hasNorms } from './schema.ts';
 import { findGuardReason, isInHealthyRange } from './scoring-limits.ts';
 
 export type ResultChange = 'improved' | 'unchanged' | 'declined';
@@ -93,8 +93,8 @@ export function isSameTest(left: AssessmentResult, right: AssessmentResult): boo
   );
 }
 
-function isUnscoredForHealth({ unscoredReason }: AssessmentResult): boolean {
-  return unscoredReason !== null && unscoredReason !== 'noNorms';
+function isUnscoredForHealth(result: AssessmentResult): boolean {
+  return result.score === null && hasNorms(result);
 }
 
 /** Compares two results of one domain. */

@@ -33,8 +33,8 @@ const MIN_CHAIR_STANDS = [
   { minAge: 90, female: 4, male: 7 },
 ];
 
-const FALL_RISK = 'is linked with a higher chance of falls. Training can improve it.';
-const DAILY_TASK_RISK = 'is linked with finding everyday tasks harder. Training can improve it.';
+const FALL_RISK = 'is linked with a higher chance of falls. Training can help.';
+const DAILY_TASK_RISK = 'is linked with finding everyday tasks harder. Training can help.';
 const METABOLIC_RISK = 'chance of heart and blood sugar problems, however you compare with others.';
 
 const GUARD_MESSAGES: Partial<Record<UnscoredReason, string>> = {
@@ -72,7 +72,7 @@ function findStancePrompt({ rawValue, age }: RiskInput): RiskPrompt | null {
   if (seconds < 5) return buildPrompt(`Under 5 seconds on one leg ${FALL_RISK}`);
   if (seconds >= 10 || age < 51 || age > 75) return null;
   return buildPrompt(
-    'At your age, under 10 seconds on one leg is linked with poorer health in later years. Training can improve it.',
+    'At your age, under 10 seconds on one leg is linked with poorer health in later years. Training can help.',
   );
 }
 

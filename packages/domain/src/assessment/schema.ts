@@ -70,3 +70,8 @@ export const checkUpRecordSchema = z.object({
   endedAt: instantSchema.nullable(),
 });
 export type CheckUpRecord = z.infer<typeof checkUpRecordSchema>;
+
+/** False for a test or variant that only a competition uses. It does not assess its domain. */
+export function hasNorms(result: AssessmentResult): boolean {
+  return result.unscoredReason !== 'noNorms';
+}

@@ -20,18 +20,30 @@ function computeLatestProgress(results: AssessmentResult[]) {
 }
 
 test.each([
-  ['pushUp', [22], 'Retest after 8 weeks. A difference of 5 push-ups or more is a real change.'],
-  ['pushUp', [22, 15], '7 fewer push-ups than last time. It takes 5 push-ups to be a real change.'],
+  [
+    'pushUp',
+    [22],
+    'Retest after 8 weeks. A real change is 5 push-ups or more, beyond the shaded band.',
+  ],
+  [
+    'pushUp',
+    [22, 15],
+    '7 fewer push-ups than last time. A real change is 5 push-ups or more, beyond the shaded band.',
+  ],
   [
     'restingHeartRate',
     [70, 68],
-    '2 bpm slower than last time. It takes 12 bpm to be a real change.',
+    '2 bpm slower than last time. A real change is 12 bpm or more, beyond the shaded band.',
   ],
-  ['sitToStand1Min', [39, 39], 'The same as last time. It takes 8 stands to be a real change.'],
+  [
+    'sitToStand1Min',
+    [39, 39],
+    'The same as last time. A real change is 8 stands or more, beyond the shaded band.',
+  ],
   [
     'chairStand30s',
     [4, 8, 9],
-    '1 more stand than last time. It takes 3 stands to be a real change. Since January 2027 it adds up to one: 5 more stands.',
+    '1 more stand than last time. A real change is 3 stands or more, beyond the shaded band. Since January 2027 the change is real: 5 more stands.',
   ],
 ] as const)('%s values of %j read "%s"', (testCode, rawValues, expected) => {
   const progress = computeLatestProgress(buildSeries(testCode, rawValues));
@@ -50,7 +62,7 @@ test('a change in a run is stated as a distance', () => {
   );
 
   expect(describeTestProgress(computeLatestProgress(runs), 'metric')).toBe(
-    '320 m further than last time. It takes 157 m to be a real change.',
+    '320 m further than last time. A real change is 157 m or more, beyond the shaded band.',
   );
 });
 

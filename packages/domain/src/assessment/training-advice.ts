@@ -37,7 +37,7 @@ const TIPS: Record<FitnessDomain, Record<AdviceLevel, string>> = {
   flexibility: {
     start: 'Stretch when you’re warm, only to a mild pull, for about 30 seconds a side.',
     build: 'Hold each stretch for 30 to 60 seconds, and lift through your full range.',
-    maintain: 'You move freely. Lifting through your full range is enough to keep it.',
+    maintain: 'Your range is good. A short stretch after your workouts will keep it.',
   },
   balance: {
     start: 'Practise beside a worktop, with a hand ready to steady you. A minute or two is enough.',
@@ -51,8 +51,7 @@ const TIPS: Record<FitnessDomain, Record<AdviceLevel, string>> = {
     maintain: 'There’s nothing to change here. Staying active helps you keep your muscle.',
   },
   functional: {
-    start:
-      'Stand up from a firm chair a few times in a row. Use your hands until you don’t need to.',
+    start: 'Stand up from a firm chair a few times in a row. Use your hands if you need to.',
     build: 'Lower slowly and stand up fast, and take the stairs when you can.',
     maintain: 'Everyday moves come easily. Add load or work one leg at a time to go further.',
   },

@@ -12,6 +12,7 @@ import { useToday } from '../../../hooks/useClock.ts';
 import { useRecords } from '../../../hooks/useRecords.ts';
 import { spacing } from '../../../theme.ts';
 import { Card, Column, DetailScreen, Divider, SectionHeader } from '../../ui/index.ts';
+import { RiskPromptCard } from '../RiskPromptCard.tsx';
 import { ScoreHistoryChart } from '../ScoreHistoryChart.tsx';
 import { StartTestButton } from '../StartTestButton.tsx';
 import { AreaSummary } from './AreaSummary.tsx';
@@ -34,6 +35,7 @@ export function AreaScreen({ domain }: { domain: FitnessDomain }): ReactNode {
   const header = (
     <Column gap={spacing.md}>
       <AreaSummary status={status} />
+      <RiskPromptCard results={results.slice(-1)} />
       <TestList domain={domain} />
       {results.length > 0 && <SectionHeader title="History" />}
       {scores.length > 1 && (

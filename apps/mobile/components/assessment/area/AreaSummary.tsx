@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { domainStyles } from '../../../theme.ts';
 import { Card, EmptyState, IconCaption, Notice } from '../../ui/index.ts';
 import { openResult } from '../navigation.ts';
+import { PregnancyNote } from '../PregnancyNote.tsx';
 import { ResultHeading } from '../ResultHeading.tsx';
 import { ScoreSummary } from '../ScoreSummary.tsx';
 import { TargetFooter } from '../TargetFooter.tsx';
@@ -35,6 +36,7 @@ export function AreaSummary({ status }: { status: DomainStatus }): ReactNode {
         <ScoreSummary result={scoredResult} />
         <TargetFooter result={scoredResult} />
       </Card>
+      <PregnancyNote results={[scoredResult]} />
       {isRetestDue && (
         <Notice
           tone="warning"

@@ -25,10 +25,11 @@ function CheckUpHeading({
   checkUp: { isStarted, hasResults, steps, pendingTests },
 }: CheckUpProps): ReactNode {
   if (!isStarted) {
+    const hasEveryArea = pendingTests.length === steps.length;
     return (
       <PageTitle
-        overline="About 20 minutes"
-        title="One test in each area"
+        overline={hasEveryArea ? 'About 20 minutes' : undefined}
+        title={hasEveryArea ? 'One test in each area' : 'The tests that suit you'}
         description="Stop at any point and carry on later."
       />
     );

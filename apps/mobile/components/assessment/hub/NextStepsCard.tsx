@@ -17,7 +17,11 @@ interface NextStepsCardProps {
 function describeCheckUp(checkUp: CheckUpController): { title: string; description: string } {
   const pendingCount = checkUp.pendingTests.length;
   if (!checkUp.isStarted) {
-    return { title: 'Full check-up', description: 'Every area in about 20 minutes' };
+    const description =
+      pendingCount === checkUp.steps.length
+        ? 'Every area in about 20 minutes'
+        : 'The tests that suit you';
+    return { title: 'Full check-up', description };
   }
   if (pendingCount === 0 && !checkUp.hasResults) {
     return { title: 'Your check-up', description: 'Nothing tested yet' };

@@ -10,7 +10,7 @@ import { useAdvisedExercise } from '../../../hooks/assessment/useAdvisedExercise
 import { useAssessedMember } from '../../../hooks/assessment/useAssessedMember.ts';
 import { colors, domainStyles } from '../../../theme.ts';
 import { Poster } from '../../media/Poster.tsx';
-import { IconTile, ListCard, ListRow, Pill, SectionHeader } from '../../ui/index.ts';
+import { IconTile, ListCard, ListRow, Pill, SectionHeader, Touchable } from '../../ui/index.ts';
 import { DomainIcon } from '../DomainIcon.tsx';
 import { openExercise } from '../navigation.ts';
 
@@ -33,12 +33,13 @@ function PriorityRow({ priority }: { priority: TrainingPriority }): ReactNode {
     );
   }
   return (
-    <ListRow
-      {...rowProps}
-      leading={<Poster clipCode={exercise.code} size={IMAGE_SIZE} />}
-      description={exercise.description}
-      onPress={() => openExercise(exercise.code)}
-    />
+    <Touchable onPress={() => openExercise(exercise.code)}>
+      <ListRow
+        {...rowProps}
+        leading={<Poster clipCode={exercise.code} size={IMAGE_SIZE} />}
+        description={exercise.description}
+      />
+    </Touchable>
   );
 }
 

@@ -40,6 +40,7 @@ export function ReportScreen({ summary, previousSummary, isLatest }: ReportScree
         overview={report}
         progress={describeWellnessProgress(report)}
         previousScores={report.baseline?.domainScores}
+        isCompact
       />
       <RiskPromptCard results={report.results} />
       <ChangeList changes={report.changes} />

@@ -1,6 +1,7 @@
 import {
   type AssessmentResult,
   describeAsymmetry,
+  findResultPrompt,
   hasKnownDomain,
   isKnownTest,
   isScoredResult,
@@ -46,6 +47,8 @@ export function ResultScreen({ result, sharing }: ResultScreenProps): ReactNode 
     return <UnknownResultScreen result={result} />;
   }
   const isScored = isScoredResult(result);
+  // What to do about a risk prompt matters more than the wellness age, so it comes first.
+  const hasPrompt = findResultPrompt(result) !== null;
   const asymmetry = describeAsymmetry(result, units);
   return (
     <DetailScreen
@@ -59,9 +62,10 @@ export function ResultScreen({ result, sharing }: ResultScreenProps): ReactNode 
       {asymmetry !== null && (
         <Notice icon="swap-horizontal" title="Your two sides differ" message={asymmetry} />
       )}
-      <WellnessEffectCard result={result} />
+      {!hasPrompt && <WellnessEffectCard result={result} />}
       <ProgressCard result={result} />
       {isScored && <AdviceCard result={result} />}
+      {hasPrompt && <WellnessEffectCard result={result} />}
       <SuggestionCard />
       {isScored && <EvidenceCard result={result} />}
       {sharing}

@@ -1,6 +1,7 @@
 import { findResultPrompt, listScoreNotes, type ScoredResult } from '@fettle/domain/assessment';
 import type { ReactNode } from 'react';
 import { Card, IconCaption } from '../../ui/index.ts';
+import { Disclaimer } from '../Disclaimer.tsx';
 import { ResultHeading } from '../ResultHeading.tsx';
 import { ScoreSummary } from '../ScoreSummary.tsx';
 import { TargetFooter } from '../TargetFooter.tsx';
@@ -12,7 +13,11 @@ export function ScoreCard({ result }: { result: ScoredResult }): ReactNode {
     <Card>
       <ResultHeading result={result} />
       <ScoreSummary result={result} />
-      {findResultPrompt(result) === null && <DistributionCurve result={result} markerLabel="You" />}
+      {findResultPrompt(result) ? (
+        <Disclaimer />
+      ) : (
+        <DistributionCurve result={result} markerLabel="You" />
+      )}
       {listScoreNotes(result).map((note) => (
         <IconCaption key={note} icon="information-circle-outline" text={note} />
       ))}

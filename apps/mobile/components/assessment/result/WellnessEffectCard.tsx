@@ -19,7 +19,8 @@ import { DIFFERENCE_COLORS, WellnessRequirement } from '../WellnessFigure.tsx';
 
 const CAUSE_CAPTIONS: Partial<Record<WellnessEffectCause, string>> = {
   newDomain: 'Your estimate now includes this area.',
-  differentTest: 'This area now uses a different test, so its score isn’t a change in you.',
+  differentTest:
+    'Your last score in this area came from another test, so the two can’t be compared.',
 };
 
 function EffectPill({ before, after, cause }: WellnessEffect & { after: number }): ReactNode {
