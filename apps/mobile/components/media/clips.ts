@@ -12,8 +12,9 @@ const CLIPS_BY_CODE = new Map<string, Clip>(Object.entries(CLIP_ASSETS));
 /** A key is a test code, or `testCode:variant`. Any other test's clip has the code of the test. */
 const TEST_CLIP_CODES = new Map([
   ['pushUp:knees', 'kneePushUp'],
-  ['vo2Max', 'briskWalk'],
-  ['vo2Max:run', 'easyRun'],
+  ['benchPressRatio', 'benchPress'],
+  ['vo2Max', 'easyRun'],
+  ['vo2Max:walk', 'briskWalk'],
   ['chairStand30s', 'chairSitToStand'],
   ['sitToStand1Min', 'chairSitToStand'],
   ['squat60s', 'bodyweightSquat'],
