@@ -1,7 +1,55 @@
+import { createEatenEntry, resolveMealPlan } from '@fettle/domain/nutrition';
 import { createUpsert } from '@fettle/domain/sync';
+import {
+  listNewLogSaves,
+  listPlanSaves,
+  listSwapSaves,
+} from '@fettle/mobile/hooks/nutrition/nutrition-store.ts';
 import { expect, test } from 'vitest';
-import { buildFoodLog, buildNutritionPlan } from '../support/records/nutrition.ts';
-import { createClientPair } from './support/client.ts';
+import { TEST_DATE } from '../support/records/common.ts';
+import {
+  buildFoodLog,
+  buildMealPlanContext,
+  buildNutritionPlan,
+} from '../support/records/nutrition.ts';
+import { createClientPair, type TestClient } from './support/client.ts';
+
+const LUNCH_ENTRY = createEatenEntry(buildNutritionPlan().meals[1]!, TEST_DATE);
+
+async function syncBoth(first: TestClient, second: TestClient) {
+  for (const client of [first, second, first]) await client.syncClient.runSync();
+}
+
+async function tickLunch({ store }: TestClient) {
+  await store.commitMutations(await listNewLogSaves(store, LUNCH_ENTRY, () => crypto.randomUUID()));
+}
+
+async function untickLunch({ store }: TestClient) {
+  const [log] = await store.loadRecords('foodLogs');
+  await store.deleteRecord('foodLogs', log!);
+}
+
+async function loadContext({ store }: TestClient) {
+  return buildMealPlanContext(store.getProfile()!, {
+    storedPlans: await store.loadRecords('nutritionPlans'),
+    swaps: await store.loadRecords('mealSwaps'),
+  });
+}
+
+async function storeTodayPlan(client: TestClient) {
+  await client.store.commitMutations(listPlanSaves(TEST_DATE, await loadContext(client)));
+}
+
+async function swapMeal(client: TestClient, code: 'breakfast' | 'dinner', recipeCode: string) {
+  await client.store.commitMutations(
+    listSwapSaves(TEST_DATE, { code, recipeCode }, await loadContext(client)),
+  );
+  await storeTodayPlan(client);
+}
+
+async function listTodayRecipes(client: TestClient) {
+  return resolveMealPlan(TEST_DATE, await loadContext(client)).meals.map((meal) => meal.recipeCode);
+}
 
 test('a food log whose response was lost is stored once after the retry', async () => {
   const [sender, receiver] = await createClientPair();
@@ -27,16 +75,51 @@ test('a deleted food log is removed from a stale phone', async () => {
   expect(await receiver.store.loadRecords('foodLogs')).toEqual([]);
 });
 
-test('a swap is not replaced by a plan that another phone generated later', async () => {
+test('a meal ticked on two phones has one log', async () => {
   const [first, second] = await createClientPair();
-  const swappedPlan = buildNutritionPlan({ code: 'dinner', recipeCode: 'lentilKofta' });
-  await first.store.saveRecord('nutritionPlans', swappedPlan);
-  await second.store.saveRecord('nutritionPlans', buildNutritionPlan());
 
-  await first.syncClient.runSync();
-  await second.syncClient.runSync();
+  await tickLunch(first);
+  await tickLunch(second);
+  await syncBoth(first, second);
 
-  expect(await second.store.loadRecords('nutritionPlans')).toMatchObject([
-    { meals: swappedPlan.meals },
-  ]);
+  expect(await first.store.loadRecords('foodLogs')).toHaveLength(1);
+});
+
+test('a meal unticked on one phone can be ticked again on both, and has one log', async () => {
+  const [first, second] = await createClientPair();
+  await tickLunch(first);
+  await untickLunch(first);
+  await syncBoth(first, second);
+
+  await tickLunch(first);
+  await tickLunch(second);
+  await syncBoth(first, second);
+
+  expect(await second.store.loadRecords('foodLogs')).toHaveLength(1);
+});
+
+test('a dinner swapped on one phone survives a later weight change on a stale phone', async () => {
+  const [first, second] = await createClientPair({
+    changes: [createUpsert('nutritionPlans', buildNutritionPlan())],
+  });
+  await swapMeal(first, 'dinner', 'lentilKofta');
+
+  second.clock.advanceTime(60_000);
+  await second.store.updateProfile({ weightKg: 75 });
+  await storeTodayPlan(second);
+  await syncBoth(first, second);
+
+  expect(await listTodayRecipes(second)).toContain('lentilKofta');
+});
+
+test('different meals of one day can be swapped on two phones', async () => {
+  const [first, second] = await createClientPair();
+
+  await swapMeal(first, 'dinner', 'lentilKofta');
+  await swapMeal(second, 'breakfast', 'chiaPudding');
+  await syncBoth(first, second);
+
+  expect(await listTodayRecipes(first)).toEqual(
+    expect.arrayContaining(['lentilKofta', 'chiaPudding']),
+  );
 });

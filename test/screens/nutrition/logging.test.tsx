@@ -226,3 +226,60 @@ test('the date picker opens a day in an earlier year', async () => {
 
   expect(await screen.findByText('Birthday cake')).toBeOnTheScreen();
 });
+
+test('an entry logged in grams is edited in grams', async () => {
+  await renderApp('/nutrition');
+  await pressButton('Add food');
+  await typeText('Search foods', '150 g rice');
+  await pressButton(/White rice, cooked/);
+  await pressButton('Add to log');
+
+  await pressButton(/White rice, cooked/);
+  await typeText('Amount', '200');
+  await pressButton('Save');
+
+  await expectEatenKcal(260);
+});
+
+test('a tap on the selected unit keeps the amount', async () => {
+  await renderApp('/food/add');
+  await typeText('Search foods', '150 g rice');
+  await pressButton(/White rice, cooked/);
+
+  await pressControl('radio', 'grams');
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('150');
+});
+
+test('energy typed in kilojoules is logged in kilocalories', async () => {
+  await renderApp('/nutrition');
+  await typeSoupEntry();
+
+  await typeText('Calories', '1046');
+  await pressControl('radio', 'kJ');
+  await pressButton('Add to log');
+
+  await expectEatenKcal(250);
+});
+
+test('more protein than the calories can hold gets a message', async () => {
+  await renderApp('/nutrition');
+  await typeSoupEntry();
+
+  await typeText('Protein', '900');
+  await pressButton('Add to log');
+
+  expect(await screen.findByText(/is about 3,600 kcal/)).toBeOnTheScreen();
+});
+
+test('an eaten meal stays ticked after a move to another slot', async () => {
+  await renderApp('/nutrition', { changes: [EATEN_LUNCH] });
+
+  await pressButton(/Lunch ·/);
+  await pressButton('Edit what you ate');
+  await pressControl('radio', 'Dinner');
+  await pressButton('Save');
+  await pressButton('Back');
+
+  expect(await screen.findByRole('checkbox', { name: LUNCH_TOGGLE })).toBeChecked();
+});

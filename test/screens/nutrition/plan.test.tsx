@@ -1,8 +1,9 @@
+import { WEEKDAYS } from '@fettle/domain/profile';
 import { createUpsert } from '@fettle/domain/sync';
 import { expect, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { buildNutritionPlan } from '../../support/records/nutrition.ts';
+import { buildEnergyHistory, buildNutritionPlan } from '../../support/records/nutrition.ts';
 import { pressButton, pressControl, renderApp } from '../support/app.tsx';
 
 const DAY_MS = 86_400_000;
@@ -77,14 +78,16 @@ test('a swap made offline is kept after a restart', async () => {
   await act(async () => phone.services.connectivity.setOnline(false));
 
   await pressButton('Swap');
-  await pressButton(/Lentil cottage pie/);
+  await pressButton(/Smoky plant chilli/);
   await phone.launchApp('/meals/week');
 
-  expect(await screen.findByText('Lentil cottage pie')).toBeOnTheScreen();
+  expect(await screen.findByText('Smoky plant chilli')).toBeOnTheScreen();
 });
 
-test('the week ahead has seven dinners', async () => {
+test('next week has seven dinners', async () => {
   await renderApp('/meals/week');
+
+  await pressControl('radio', 'Next week');
 
   expect(await screen.findAllByText(/^Dinner ·/)).toHaveLength(7);
 });
@@ -108,7 +111,7 @@ test('a future meal cannot be marked as eaten', async () => {
 
 test('a day that misses its targets says so', async () => {
   await renderApp('/nutrition', {
-    profile: { goalPath: 'muscleGain', heightCm: 230, weightKg: 300 },
+    profile: { goalPath: 'muscleGain', heightCm: 230, weightKg: 300, trainingWeekdays: WEEKDAYS },
   });
 
   expect(await screen.findByText(/kcal under your target/)).toBeOnTheScreen();
@@ -141,4 +144,55 @@ test('a goal adjustment of zero has no sign', async () => {
   await renderApp('/meals/targets', { profile: { goalPath: 'general' } });
 
   expect(await screen.findByText('0')).toBeOnTheScreen();
+});
+
+test('a dislike removes a meal from today’s plan', async () => {
+  await renderApp('/nutrition', { changes: [SALMON_PLAN] });
+
+  await pressButton(/Diet and allergies/);
+  await pressButton(/Foods you dislike/);
+  await pressControl('checkbox', 'Salmon');
+  await pressButton('Done');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: /Dinner/ })).not.toHaveTextContent(/Salmon/);
+});
+
+test('a week is stored when it is shown', async () => {
+  const phone = await renderApp('/meals/week');
+
+  const { store } = await phone.openStoredSession();
+
+  expect(await store.loadRecords('weekMenus')).toMatchObject([{ weekStart: '2027-01-04' }]);
+});
+
+test('a low intake on GLP-1 therapy shows a prompt', async () => {
+  const { logs } = buildEnergyHistory({ dayCount: 3, dailyKcal: 900 });
+
+  await renderApp('/nutrition', {
+    profile: { screeningFlags: ['glp1'] },
+    changes: logs.map((log) => createUpsert('foodLogs', log)),
+  });
+
+  expect(await screen.findByText('You may be eating too little')).toBeOnTheScreen();
+});
+
+test('a shopping tick made offline is kept after a restart', async () => {
+  const phone = await renderApp('/meals/shopping');
+  await act(async () => phone.services.connectivity.setOnline(false));
+
+  await pressControl('checkbox', /Olive oil/);
+  await phone.launchApp('/meals/shopping');
+
+  expect(await screen.findByRole('checkbox', { name: /Olive oil/ })).toBeChecked();
+});
+
+test('the shopping list is shared as text', async () => {
+  const phone = await renderApp('/meals/shopping');
+
+  await pressButton('Share list');
+
+  expect(phone.services.sharing.sharedTexts).toEqual([
+    expect.stringContaining('• Olive oil: 1 bottle'),
+  ]);
 });

@@ -1,16 +1,31 @@
 import { localDateSchema } from '@fettle/domain/common';
-import { MAX_FOOD_NAME_LENGTH, suggestMealSlot } from '@fettle/domain/nutrition';
+import { MAX_FOOD_NAME_LENGTH, type SavedFood, suggestMealSlot } from '@fettle/domain/nutrition';
 import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useToday } from '../../hooks/useClock.ts';
 import { useServices } from '../../providers/services-context.ts';
 import { useToasts } from '../../providers/toast-context.ts';
-import { Button, DetailScreen, navigateBack, TextInput } from '../ui/index.ts';
+import {
+  buildOptions,
+  Button,
+  DetailScreen,
+  navigateBack,
+  SegmentedControl,
+  TextInput,
+} from '../ui/index.ts';
 import { formatDiaryDate } from './display.ts';
 import { EMPTY_FOOD_FORM, type FoodFormValues } from './food-form.ts';
 import { FoodEntrySheet } from './FoodEntrySheet.tsx';
 import { FoodSearchResults } from './FoodSearchResults.tsx';
+import { LogMealSheet, type MealToLog } from './LogMealSheet.tsx';
+import { PastMeals } from './PastMeals.tsx';
 import { RecentFoods } from './RecentFoods.tsx';
+import { SavedFoods } from './SavedFoods.tsx';
+
+const SOURCE_LABELS = { recent: 'Recent', saved: 'My foods', past: 'Past meals' };
+const SOURCE_OPTIONS = buildOptions(SOURCE_LABELS);
+
+type FoodSource = keyof typeof SOURCE_LABELS;
 
 /** `dateParameter` applies if it is a past date. Otherwise the entry is for today. */
 export function AddFoodScreen({ dateParameter }: { dateParameter?: string }): ReactNode {
@@ -20,6 +35,9 @@ export function AddFoodScreen({ dateParameter }: { dateParameter?: string }): Re
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
   const [formValues, setFormValues] = useState<FoodFormValues | null>(null);
+  const [mealToLog, setMealToLog] = useState<MealToLog | null>(null);
+  const [source, setSource] = useState<FoodSource>('recent');
+  const isSearching = deferredQuery !== '';
   const date = localDateSchema.safeParse(dateParameter).data ?? today;
   const pastDate = date < today ? date : null;
 
@@ -32,7 +50,18 @@ export function AddFoodScreen({ dateParameter }: { dateParameter?: string }): Re
     [clock, pastDate],
   );
 
+  function openSavedMeal({ name, items }: SavedFood): void {
+    Keyboard.dismiss();
+    setMealToLog({ title: name, items, slot: suggestMealSlot(clock.getCurrentTime().getHours()) });
+  }
+
+  function selectSource(nextSource: FoodSource): void {
+    Keyboard.dismiss();
+    setSource(nextSource);
+  }
+
   function handleSaved(): void {
+    setMealToLog(null);
     setFormValues(null);
     showToast({ message: 'Added to your log.' });
     navigateBack();
@@ -63,13 +92,37 @@ export function AddFoodScreen({ dateParameter }: { dateParameter?: string }): Re
         clearButtonMode="while-editing"
         returnKeyType="search"
       />
-      <RecentFoods query={deferredQuery} onSelect={openForm} />
+      {!isSearching && (
+        <SegmentedControl
+          label="Choose from"
+          options={SOURCE_OPTIONS}
+          value={source}
+          onChange={selectSource}
+        />
+      )}
+      {(isSearching || source === 'saved') && (
+        <SavedFoods query={deferredQuery} onSelectFood={openForm} onSelectMeal={openSavedMeal} />
+      )}
+      {(isSearching || source === 'recent') && (
+        <RecentFoods query={deferredQuery} onSelect={openForm} />
+      )}
+      {!isSearching && source === 'past' && (
+        <PastMeals targetDate={pastDate ?? today} onSelect={setMealToLog} />
+      )}
       <FoodSearchResults query={deferredQuery} onSelect={openForm} />
       {formValues && (
         <FoodEntrySheet
           initialValues={formValues}
           onSaved={handleSaved}
           onClose={() => setFormValues(null)}
+        />
+      )}
+      {mealToLog && (
+        <LogMealSheet
+          meal={mealToLog}
+          initialDate={pastDate ?? today}
+          onSaved={handleSaved}
+          onClose={() => setMealToLog(null)}
         />
       )}
     </DetailScreen>

@@ -3,7 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../hooks/useClock.ts';
 import { useServices } from '../../providers/services-context.ts';
-import { Button, IconButton, Row, Sheet, Text, Touchable } from '../ui/index.ts';
+import { radii } from '../../theme.ts';
+import { Button, Card, FieldFrame, IconButton, Row, Sheet, Text, Touchable } from '../ui/index.ts';
 import { formatDiaryDate } from './display.ts';
 
 interface DateStepperProps {
@@ -80,6 +81,22 @@ export function DateStepper(props: DateStepperProps): ReactNode {
   );
 }
 
+/** A labelled `DateStepper` for today or a past day. */
+export function DayField({
+  label = 'Day',
+  ...props
+}: Omit<DateStepperProps, 'maxDate'> & { label?: string }): ReactNode {
+  const today = useToday();
+  return (
+    <FieldFrame label={label}>
+      <Card style={styles.field}>
+        <DateStepper {...props} maxDate={today} />
+      </Card>
+    </FieldFrame>
+  );
+}
+
 const styles = StyleSheet.create({
+  field: { padding: 0, borderRadius: radii.md },
   date: { flex: 1 },
 });

@@ -13,11 +13,11 @@ interface EatenToggleProps {
 }
 
 export function EatenToggle({ meal, date, log }: EatenToggleProps): ReactNode {
-  const { saveEntry, deleteLog } = useFoodLogActions(date);
+  const { addEntries, deleteLog } = useFoodLogActions(date);
   const color = log ? colors.green : colors.mutedText;
 
   async function toggleEaten(): Promise<void> {
-    await (log ? deleteLog(log) : saveEntry(createEatenEntry(meal, date)));
+    await (log ? deleteLog(log) : addEntries([createEatenEntry(meal, date)]));
   }
 
   return (

@@ -1,10 +1,5 @@
-import {
-  formatCount,
-  formatNumber,
-  formatQuantity,
-  formatSignedNumber,
-  getMassUnit,
-} from '@fettle/domain/common';
+import { formatBodyWeight } from '@fettle/domain/body-weight';
+import { formatCount, formatNumber, formatSignedNumber } from '@fettle/domain/common';
 import {
   type EnergyAdjustment,
   getNutritionGoalLabel,
@@ -21,7 +16,6 @@ const ADJUSTMENT_DESCRIPTIONS: Record<EnergyAdjustment['reason'], string> = {
   deficit: 'A 20% cut, up to 500 kcal',
   surplus: '10% extra to build with',
   pregnancy: 'No weight loss in pregnancy, and extra from the second trimester',
-  glp1: 'No cut, as GLP-1 medication already lowers your appetite',
   lowWeight: 'No cut, as your weight is already low for your height',
 };
 
@@ -45,9 +39,8 @@ function EnergyRow({ icon, color, value, ...rowProps }: EnergyRowProps): ReactNo
 
 /** The terms that add up to the calorie target. */
 export function EnergyBreakdown({ calculation }: { calculation: TargetCalculation }): ReactNode {
-  const { restingKcal, activityKcal, adjustment, floorKcal, targets } = calculation;
+  const { restingKcal, activityKcal, adjustment, correctionKcal, floorKcal, targets } = calculation;
   const profile = useProfile();
-  const massUnit = getMassUnit(profile.units);
   return (
     <>
       <SectionHeader title="Calories" hint="kcal a day" />
@@ -56,7 +49,7 @@ export function EnergyBreakdown({ calculation }: { calculation: TargetCalculatio
           icon="bed"
           color={colors.violet}
           title="At rest"
-          description={`From your age, sex, height and weight of ${formatQuantity(profile.weightKg, massUnit)}`}
+          description={`From your age, sex, height and weight of ${formatBodyWeight(profile.weightKg, profile)}`}
           value={formatNumber(restingKcal)}
         />
         <EnergyRow
@@ -73,6 +66,15 @@ export function EnergyBreakdown({ calculation }: { calculation: TargetCalculatio
           description={ADJUSTMENT_DESCRIPTIONS[adjustment.reason]}
           value={formatSignedNumber(adjustment.kcal)}
         />
+        {correctionKcal !== 0 && (
+          <EnergyRow
+            icon="scale"
+            color={colors.teal}
+            title="Weekly check-ins"
+            description="The changes you accepted, from your weight trend"
+            value={formatSignedNumber(correctionKcal)}
+          />
+        )}
         {floorKcal > 0 && (
           <EnergyRow
             icon="shield-checkmark"

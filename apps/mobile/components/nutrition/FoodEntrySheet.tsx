@@ -1,24 +1,21 @@
 import {
   buildFoodEntry,
-  createSingleServing,
   type FoodLog,
   foodLogSchema,
-  MEAL_SLOT_LABELS,
+  listItemServings,
 } from '@fettle/domain/nutrition';
 import { useStore } from '@tanstack/react-form';
-import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
 import { useFoodLogActions } from '../../hooks/nutrition/useFoodLogActions.ts';
 import { useToday } from '../../hooks/useClock.ts';
-import { radii } from '../../theme.ts';
-import { DiscardDialog, useAppForm } from '../form/index.ts';
-import { buildOptions, Button, Card, FieldFrame, Row, Sheet } from '../ui/index.ts';
-import { DateStepper } from './DateStepper.tsx';
-import { type FoodFormValues, prefillFoodForm, toFoodEntryFields } from './food-form.ts';
+import { FormSheet } from '../form/FormSheet.tsx';
+import { useAppForm } from '../form/index.ts';
+import { Button, Row } from '../ui/index.ts';
+import { DayField } from './DateStepper.tsx';
+import { SLOT_OPTIONS } from './display.ts';
+import { type FoodFormValues, prefillFoodForm, readFormItem } from './food-form.ts';
 import { NutrientFields } from './NutrientFields.tsx';
 import { ServingFields } from './ServingFields.tsx';
-
-const SLOT_OPTIONS = buildOptions(MEAL_SLOT_LABELS);
 
 interface FoodEntrySheetProps {
   initialValues: FoodFormValues;
@@ -35,23 +32,18 @@ export function FoodEntrySheet({
   onClose,
 }: FoodEntrySheetProps): ReactNode {
   const today = useToday();
-  const [isDiscardOpen, setIsDiscardOpen] = useState(false);
   const form = useAppForm({
     defaultValues: initialValues,
     canSubmitWhenInvalid: true,
     onSubmit: submitEntry,
   });
   const date = useStore(form.store, (state) => state.values.date) ?? today;
-  const { saveEntry, deleteLog } = useFoodLogActions(date);
+  const { addEntries, replaceLog, deleteLog } = useFoodLogActions(date);
 
   async function submitEntry({ value }: { value: FoodFormValues }): Promise<void> {
-    await saveEntry(buildFoodEntry(toFoodEntryFields(value, date), editedLog), editedLog);
+    const entry = buildFoodEntry({ ...readFormItem(value), date, slot: value.slot }, editedLog);
+    await (editedLog ? replaceLog(editedLog, entry) : addEntries([entry]));
     onSaved();
-  }
-
-  function requestClose(): void {
-    if (form.state.isDirty) setIsDiscardOpen(true);
-    else onClose();
   }
 
   const footer = (
@@ -70,7 +62,12 @@ export function FoodEntrySheet({
     </Row>
   );
   return (
-    <Sheet title={editedLog ? 'Edit entry' : 'Log food'} onClose={requestClose} footer={footer}>
+    <FormSheet
+      title={editedLog ? 'Edit entry' : 'Log food'}
+      hasUnsavedChanges={() => form.state.isDirty}
+      onClose={onClose}
+      footer={footer}
+    >
       <form.AppField name="name" validators={{ onChange: foodLogSchema.shape.name }}>
         {(field) => <field.TextField label="Name" />}
       </form.AppField>
@@ -80,29 +77,16 @@ export function FoodEntrySheet({
         {(field) => <field.SegmentedField label="Meal" options={SLOT_OPTIONS} />}
       </form.AppField>
       <form.AppField name="date">
-        {(field) => (
-          <FieldFrame label="Day">
-            <Card style={styles.dateCard}>
-              <DateStepper date={date} maxDate={today} onChange={field.handleChange} />
-            </Card>
-          </FieldFrame>
-        )}
+        {(field) => <DayField date={date} onChange={field.handleChange} />}
       </form.AppField>
-      {isDiscardOpen && (
-        <DiscardDialog onDiscard={onClose} onClose={() => setIsDiscardOpen(false)} />
-      )}
-    </Sheet>
+    </FormSheet>
   );
 }
 
 export function EditFoodSheet({ log, onClose }: { log: FoodLog; onClose: () => void }): ReactNode {
   const { name, slot, date } = log;
-  const values = { ...prefillFoodForm(name, createSingleServing(log)), slot, date };
+  const values = { ...prefillFoodForm(name, listItemServings(log)), slot, date };
   return (
     <FoodEntrySheet initialValues={values} editedLog={log} onSaved={onClose} onClose={onClose} />
   );
 }
-
-const styles = StyleSheet.create({
-  dateCard: { padding: 0, borderRadius: radii.md },
-});

@@ -1,7 +1,15 @@
 import { formatNumber } from '@fettle/domain/common';
-import type { Nutrients } from '@fettle/domain/nutrition';
+import {
+  computeServingNutrients,
+  formatServingAmount,
+  type Nutrients,
+  type ServingChoices,
+} from '@fettle/domain/nutrition';
 import type { ReactNode } from 'react';
-import { Column, ListRow, Text } from '../ui/index.ts';
+import { StyleSheet } from 'react-native';
+import { colors } from '../../theme.ts';
+import { Column, IconButton, type IconName, ListRow, Row, Text, Touchable } from '../ui/index.ts';
+import { type FoodFormValues, prefillFoodForm } from './food-form.ts';
 
 interface FoodRowProps {
   name: string;
@@ -11,7 +19,7 @@ interface FoodRowProps {
   onPress: () => unknown;
 }
 
-/** A food or a recipe that the user can choose. */
+/** A food or a recipe that the member can choose. */
 export function FoodRow({ name, detail, nutrients, onPress }: FoodRowProps): ReactNode {
   const energy = (
     <Column align="flex-end">
@@ -22,3 +30,44 @@ export function FoodRow({ name, detail, nutrients, onPress }: FoodRowProps): Rea
   const description = `${detail} · ${formatNumber(nutrients.proteinG)} g protein`;
   return <ListRow title={name} description={description} trailing={energy} onPress={onPress} />;
 }
+
+interface ServingRowProps {
+  name: string;
+  choices: ServingChoices;
+  onSelect: (values: FoodFormValues) => void;
+}
+
+/** A food in its preselected amount. */
+export function ServingRow({ name, choices, onSelect }: ServingRowProps): ReactNode {
+  return (
+    <FoodRow
+      name={name}
+      detail={formatServingAmount(choices.serving, choices.quantity)}
+      nutrients={computeServingNutrients(choices.serving, choices.quantity)}
+      onPress={() => onSelect(prefillFoodForm(name, choices))}
+    />
+  );
+}
+
+interface FoodRowWithActionProps {
+  title: string;
+  description: string;
+  onPress: () => unknown;
+  action: { icon: IconName; label: string; onPress: () => unknown };
+}
+
+/** A food or a meal that the member can choose, with a second action beside it. */
+export function FoodRowWithAction({ onPress, action, ...text }: FoodRowWithActionProps): ReactNode {
+  return (
+    <Row>
+      <Touchable onPress={onPress} style={styles.food}>
+        <ListRow {...text} />
+      </Touchable>
+      <IconButton {...action} color={colors.mutedText} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  food: { flex: 1 },
+});

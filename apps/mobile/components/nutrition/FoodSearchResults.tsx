@@ -1,9 +1,8 @@
-import { computeServingNutrients, formatServingAmount } from '@fettle/domain/nutrition';
 import { memo, type ReactNode } from 'react';
 import { useFoodSearch } from '../../hooks/nutrition/useFoodSearch.ts';
 import { EmptyState, ListCard, LoadingState, SectionHeader, Text } from '../ui/index.ts';
-import { type FoodFormValues, prefillFoodForm } from './food-form.ts';
-import { FoodRow } from './FoodRow.tsx';
+import type { FoodFormValues } from './food-form.ts';
+import { ServingRow } from './FoodRow.tsx';
 
 const MIN_QUERY_LENGTH = 2;
 
@@ -35,18 +34,14 @@ export const FoodSearchResults = memo(function Results({
     <>
       <SectionHeader title="Foods" />
       <ListCard>
-        {foods.map((food) => {
-          const choices = foodSearch.listFoodServings(food, query);
-          return (
-            <FoodRow
-              key={food.name}
-              name={food.name}
-              detail={formatServingAmount(choices.serving, choices.quantity)}
-              nutrients={computeServingNutrients(choices.serving, choices.quantity)}
-              onPress={() => onSelect(prefillFoodForm(food.name, choices))}
-            />
-          );
-        })}
+        {foods.map((food) => (
+          <ServingRow
+            key={food.name}
+            name={food.name}
+            choices={foodSearch.listFoodServings(food, query)}
+            onSelect={onSelect}
+          />
+        ))}
       </ListCard>
       <Text variant="caption" align="center">
         Typical values from the USDA National Nutrient Database.

@@ -8,9 +8,8 @@ import {
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useMealPlan } from '../../hooks/nutrition/useMealPlan.ts';
+import { useTodayPlanSnapshot, useWeekMealPlans } from '../../hooks/nutrition/useMealPlan.ts';
 import { useSelectedDate } from '../../hooks/nutrition/useSelectedDate.ts';
-import { useTodayPlanSnapshot } from '../../hooks/nutrition/useTodayPlanSnapshot.ts';
 import { useToday } from '../../hooks/useClock.ts';
 import { useProfile } from '../../hooks/useProfile.ts';
 import { useDatedRecords } from '../../hooks/useRecords.ts';
@@ -20,6 +19,8 @@ import { DateStepper } from './DateStepper.tsx';
 import { DayMeals } from './DayMeals.tsx';
 import { DayTotals } from './DayTotals.tsx';
 import { EditFoodSheet } from './FoodEntrySheet.tsx';
+import { FullyLoggedSwitch } from './FullyLoggedSwitch.tsx';
+import { LowIntakeNotice } from './LowIntakeNotice.tsx';
 import { NutritionAdviceBanner } from './NutritionAdviceBanner.tsx';
 import { PlanLinks } from './PlanLinks.tsx';
 import { WeekTrend } from './WeekTrend.tsx';
@@ -30,7 +31,7 @@ export function NutritionScreen(): ReactNode {
   const today = useToday();
   const [date, selectDate] = useSelectedDate(today);
   const [editedLog, setEditedLog] = useState<FoodLog | null>(null);
-  const plan = useMealPlan(date);
+  const plan = useWeekMealPlans(date)?.find((dayPlan) => dayPlan.date === date);
   const weekStart = getWeekStart(date);
   const weekLogs = useDatedRecords('foodLogs', {
     from: weekStart,
@@ -52,6 +53,7 @@ export function NutritionScreen(): ReactNode {
   return (
     <TabScreen overline={`${goalLabel} plan`} title="Nutrition" footer={footer}>
       <NutritionAdviceBanner />
+      <LowIntakeNotice />
       <Card gap={0} style={styles.dayCard}>
         <DateStepper date={date} maxDate={getLastMealPlanDate(today)} onChange={selectDate} />
         <Divider />
@@ -62,10 +64,11 @@ export function NutritionScreen(): ReactNode {
         )}
       </Card>
       {plan && dayLogs && <DayMeals plan={plan} logs={dayLogs} onEditLog={setEditedLog} />}
+      {dayLogs && date < today && <FullyLoggedSwitch date={date} logs={dayLogs} />}
+      <PlanLinks />
       {plan && weekLogs && weekStart <= today && (
         <WeekTrend plan={plan} logs={weekLogs} today={today} />
       )}
-      <PlanLinks />
       {editedLog && <EditFoodSheet log={editedLog} onClose={() => setEditedLog(null)} />}
     </TabScreen>
   );

@@ -17,13 +17,13 @@ function openRecipe({ meal, date }: MealRowProps): void {
 }
 
 /** A meal that opens its recipe. */
-export function PlannedMealRow(props: MealRowProps): ReactNode {
+export function PlannedMealRow(props: MealRowProps & { isLeftover?: boolean }): ReactNode {
   const { icon, color } = SLOT_STYLES[props.meal.slot];
   return (
     <ListRow
       leading={<IconTile name={icon} color={color} size={36} />}
       title={props.meal.name}
-      description={describeMeal(props.meal)}
+      description={describeMeal(props.meal, props.isLeftover)}
       onPress={() => openRecipe(props)}
     />
   );

@@ -1,11 +1,11 @@
 import { addCalendarDays } from '@fettle/domain/common';
-import { createSingleServing, listRecentFoods } from '@fettle/domain/nutrition';
+import { applyQueryAmount, listItemServings, listRecentFoods } from '@fettle/domain/nutrition';
 import type { ReactNode } from 'react';
 import { useToday } from '../../hooks/useClock.ts';
 import { useDatedRecords } from '../../hooks/useRecords.ts';
 import { EmptyState, ListCard, SectionHeader } from '../ui/index.ts';
-import { type FoodFormValues, prefillFoodForm } from './food-form.ts';
-import { FoodRow } from './FoodRow.tsx';
+import type { FoodFormValues } from './food-form.ts';
+import { ServingRow } from './FoodRow.tsx';
 
 const RECENT_DAY_COUNT = 30;
 
@@ -32,15 +32,14 @@ export function RecentFoods({ query, onSelect }: RecentFoodsProps): ReactNode {
   if (foods.length === 0) return null;
   return (
     <>
-      <SectionHeader title="Recent" />
+      {query !== '' && <SectionHeader title="Recent" />}
       <ListCard>
         {foods.map((log) => (
-          <FoodRow
+          <ServingRow
             key={log.id}
             name={log.name}
-            detail="As last time"
-            nutrients={log}
-            onPress={() => onSelect(prefillFoodForm(log.name, createSingleServing(log)))}
+            choices={applyQueryAmount(listItemServings(log), query)}
+            onSelect={onSelect}
           />
         ))}
       </ListCard>

@@ -1,7 +1,7 @@
+import type { LocalDate } from '@fettle/domain/common';
 import {
   createEatenEntry,
   type FoodLog,
-  type MealPlan,
   type MealPlanContext,
   type PlannedMeal,
 } from '@fettle/domain/nutrition';
@@ -12,19 +12,20 @@ import { EditFoodSheet } from './FoodEntrySheet.tsx';
 import { SwapMealSheet } from './SwapMealSheet.tsx';
 
 interface RecipeActionsProps {
-  plan: MealPlan;
+  date: LocalDate;
   meal: PlannedMeal;
   context: MealPlanContext;
+  hasLeftovers: boolean;
 }
 
 /** A past meal cannot be swapped, and a future one cannot be eaten. */
 export function UneatenMealActions(props: RecipeActionsProps): ReactNode {
-  const { plan, meal, context } = props;
-  const { saveEntry } = useFoodLogActions(plan.date);
+  const { date, meal, context } = props;
+  const { addEntries } = useFoodLogActions(date);
   const [isSwapOpen, setIsSwapOpen] = useState(false);
   return (
     <Row>
-      {plan.date >= context.today && (
+      {date >= context.today && (
         <Button
           label="Swap"
           icon="swap-horizontal"
@@ -33,11 +34,11 @@ export function UneatenMealActions(props: RecipeActionsProps): ReactNode {
           onPress={() => setIsSwapOpen(true)}
         />
       )}
-      {plan.date <= context.today && (
+      {date <= context.today && (
         <Button
           label="Mark as eaten"
           flex={3}
-          onPress={() => saveEntry(createEatenEntry(meal, plan.date))}
+          onPress={() => addEntries([createEatenEntry(meal, date)])}
         />
       )}
       {isSwapOpen && <SwapMealSheet {...props} onClose={() => setIsSwapOpen(false)} />}

@@ -6,11 +6,25 @@ import {
   type Recipe,
 } from '@fettle/domain/nutrition';
 import { ALLERGEN_LABELS } from '@fettle/domain/profile';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../hooks/useProfile.ts';
 import { colors, radii, spacing } from '../../theme.ts';
-import { Card, Column, ListCard, Notice, Row, SectionHeader, Text } from '../ui/index.ts';
+import {
+  Card,
+  Column,
+  ListCard,
+  Notice,
+  Row,
+  SectionHeader,
+  SegmentedControl,
+  Text,
+} from '../ui/index.ts';
+
+const BATCH_OPTIONS = [
+  { value: true, label: 'With next lunch' },
+  { value: false, label: 'Dinner only' },
+];
 
 function AllergenNotice({ recipe }: { recipe: Recipe }): ReactNode {
   const names = listRecipeAllergens(recipe).map((code) => ALLERGEN_LABELS[code].toLowerCase());
@@ -26,14 +40,31 @@ function AllergenNotice({ recipe }: { recipe: Recipe }): ReactNode {
   );
 }
 
-/** The ingredients of one planned portion, its allergens and the method. */
-export function RecipeDetails({ recipe, meal }: { recipe: Recipe; meal: PlannedMeal }): ReactNode {
+interface RecipeDetailsProps {
+  recipe: Recipe;
+  meal: PlannedMeal;
+  /** The next day's lunch, if it is cooked with `meal`. */
+  leftoverLunch?: PlannedMeal;
+}
+
+/** The ingredients of a planned meal, its allergens and the method. */
+export function RecipeDetails({ recipe, meal, leftoverLunch }: RecipeDetailsProps): ReactNode {
   const { units } = useProfile();
+  const [isBatch, setIsBatch] = useState(true);
+  const portions = leftoverLunch && isBatch ? [meal, leftoverLunch] : [meal];
   return (
     <>
       <SectionHeader title="Ingredients" hint="Sized for your targets" />
+      {leftoverLunch && (
+        <SegmentedControl
+          label="Amounts"
+          options={BATCH_OPTIONS}
+          value={isBatch}
+          onChange={setIsBatch}
+        />
+      )}
       <ListCard>
-        {describeIngredients(recipe, meal, units).map(({ name, amount }) => (
+        {describeIngredients(recipe, portions, units).map(({ name, amount }) => (
           <Row key={name} accessible justify="space-between" style={styles.ingredient}>
             <Text>{name}</Text>
             <Text variant="label" style={styles.amount}>
@@ -54,6 +85,13 @@ export function RecipeDetails({ recipe, meal }: { recipe: Recipe; meal: PlannedM
           </Row>
         ))}
       </Card>
+      {portions.length > 1 && (
+        <Notice
+          icon="repeat"
+          title="Save just under half for lunch"
+          message="Cool it and put it in the fridge within an hour."
+        />
+      )}
     </>
   );
 }

@@ -1,9 +1,17 @@
 import { type LocalDate, localDateSchema } from '@fettle/domain/common';
-import { findRecipe, getRecipeDiet, MEAL_SLOT_LABELS } from '@fettle/domain/nutrition';
+import {
+  findLeftoverLunch,
+  findPlannedMeal,
+  findRecipe,
+  getRecipeDiet,
+  isLeftoverMeal,
+  isOnGlp1Therapy,
+  MEAL_SLOT_LABELS,
+} from '@fettle/domain/nutrition';
 import { DIET_LABELS } from '@fettle/domain/profile';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useMealPlan, useMealPlanContext } from '../../hooks/nutrition/useMealPlan.ts';
+import { useMealPlanContext, useWeekMealPlans } from '../../hooks/nutrition/useMealPlan.ts';
 import { useDatedRecords } from '../../hooks/useRecords.ts';
 import { colors } from '../../theme.ts';
 import {
@@ -11,6 +19,7 @@ import {
   EmptyState,
   HexagonBadge,
   LoadingState,
+  Notice,
   PageTitle,
   Pill,
   Row,
@@ -34,9 +43,9 @@ function MissingMealScreen(): ReactNode {
 
 function PlannedRecipeScreen({ date, mealCode }: { date: LocalDate; mealCode: string }): ReactNode {
   const context = useMealPlanContext(date);
-  const plan = useMealPlan(date);
+  const weekPlans = useWeekMealPlans(date);
   const logs = useDatedRecords('foodLogs', { from: date, to: date });
-  if (!context || !plan || !logs) {
+  if (!context || !weekPlans || !logs) {
     return (
       <DetailScreen title="Recipe">
         <LoadingState />
@@ -44,16 +53,22 @@ function PlannedRecipeScreen({ date, mealCode }: { date: LocalDate; mealCode: st
     );
   }
 
-  const meal = plan.meals.find(({ code }) => code === mealCode);
+  const meal = findPlannedMeal(weekPlans, date, mealCode);
   const recipe = meal && findRecipe(meal.recipeCode);
   if (!meal || !recipe) return <MissingMealScreen />;
 
   const log = logs.find((candidate) => candidate.mealCode === mealCode);
   const diet = getRecipeDiet(recipe);
+  const leftoverLunch = findLeftoverLunch(weekPlans, date, meal.code);
   const footer = log ? (
     <EatenMealActions log={log} />
   ) : (
-    <UneatenMealActions plan={plan} meal={meal} context={context} />
+    <UneatenMealActions
+      date={date}
+      meal={meal}
+      context={context}
+      hasLeftovers={leftoverLunch !== undefined}
+    />
   );
   return (
     <DetailScreen title={MEAL_SLOT_LABELS[meal.slot]} footer={footer}>
@@ -74,7 +89,20 @@ function PlannedRecipeScreen({ date, mealCode }: { date: LocalDate; mealCode: st
         )}
       </Row>
       <NutrientsCard label="Your portion" nutrients={meal} />
-      <RecipeDetails recipe={recipe} meal={meal} />
+      {isLeftoverMeal(weekPlans, date, meal.code) && (
+        <Notice
+          icon="repeat"
+          title="Leftovers from dinner"
+          message="This was cooked the evening before. If you reheat it, do so once, until it’s steaming hot."
+        />
+      )}
+      {isOnGlp1Therapy(context.profile) && (
+        <Notice
+          title="Protein first"
+          message="Start with the protein, eat slowly, and stop when you feel full."
+        />
+      )}
+      <RecipeDetails recipe={recipe} meal={meal} leftoverLunch={leftoverLunch} />
     </DetailScreen>
   );
 }

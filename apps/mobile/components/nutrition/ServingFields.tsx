@@ -25,11 +25,15 @@ export const ServingFields = withForm({
       if (quantity === null || validateNumber(quantity, SERVING_QUANTITY_RANGE, QUANTITY_UNIT))
         return;
       const nutrients = computeServingNutrients(serving, quantity);
-      for (const name of listKeys(nutrients)) form.setFieldValue(name, nutrients[name]);
+      for (const name of listKeys(nutrients)) {
+        form.setFieldValue(name, nutrients[name], { dontUpdateMeta: true });
+      }
+      void form.validateField('kcal', 'change');
     }
 
-    /** Keeps a typed quantity, because many users enter the number before they choose its unit. */
+    /** Keeps a typed quantity, because many members enter the number before they choose its unit. */
     function selectServing(serving: Serving): void {
+      if (serving.label === selectedServing?.label) return;
       form.setFieldValue('serving', serving);
       if (!form.getFieldMeta('quantity')?.isDirty) {
         form.setFieldValue('quantity', serving.defaultQuantity, { dontUpdateMeta: true });

@@ -1,34 +1,40 @@
+import type { LocalDate } from '@fettle/domain/common';
 import {
   listMealAlternatives,
   MEAL_SLOT_LABELS,
-  type MealPlan,
   type MealPlanContext,
   type PlannedMeal,
   type Recipe,
-  resolveMealPlan,
 } from '@fettle/domain/nutrition';
 import type { ReactNode } from 'react';
-import { createMealPlanSave } from '../../hooks/nutrition/useMealPlan.ts';
+import { listSwapSaves } from '../../hooks/nutrition/nutrition-store.ts';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { colors } from '../../theme.ts';
 import { EmptyState, ListCard, Sheet, Text } from '../ui/index.ts';
 import { FoodRow } from './FoodRow.tsx';
 
 interface SwapMealSheetProps {
-  plan: MealPlan;
+  date: LocalDate;
   meal: PlannedMeal;
   context: MealPlanContext;
+  /** True for a dinner that is also the next day's lunch. */
+  hasLeftovers: boolean;
   onClose: () => void;
 }
 
-export function SwapMealSheet({ plan, meal, context, onClose }: SwapMealSheetProps): ReactNode {
+export function SwapMealSheet({
+  date,
+  meal,
+  context,
+  hasLeftovers,
+  onClose,
+}: SwapMealSheetProps): ReactNode {
   const { store } = useUserSession();
-  const alternatives = listMealAlternatives(plan, meal, context.profile);
+  const alternatives = listMealAlternatives(date, meal.code, context);
 
   async function swapMeal(recipe: Recipe): Promise<void> {
     const swap = { code: meal.code, recipeCode: recipe.code };
-    const swappedPlan = resolveMealPlan(plan.date, context, swap);
-    await store.commitMutations([createMealPlanSave(swappedPlan, { isAutomatic: false })]);
+    await store.commitMutations(listSwapSaves(date, swap, context));
     onClose();
   }
 
@@ -44,6 +50,7 @@ export function SwapMealSheet({ plan, meal, context, onClose }: SwapMealSheetPro
         <>
           <Text color={colors.mutedText}>
             These all suit your diet and allergies. Portions adjust to keep your day on target.
+            {hasLeftovers && ' The next day’s lunch changes too.'}
           </Text>
           <ListCard>
             {alternatives.map(({ recipe, portion }) => (

@@ -1,7 +1,8 @@
-import { computeNutritionTargets } from '@fettle/domain/nutrition';
+import { computeTargetsOnDate } from '@fettle/domain/nutrition';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useAge, useProfile } from '../../hooks/useProfile.ts';
+import { useTargetContext } from '../../hooks/nutrition/useMealPlan.ts';
+import { useToday } from '../../hooks/useClock.ts';
 import { Button, DetailScreen, Text } from '../ui/index.ts';
 import { EnergyBreakdown } from './EnergyBreakdown.tsx';
 import { MacroBreakdown } from './MacroBreakdown.tsx';
@@ -9,7 +10,7 @@ import { NutrientsCard } from './NutrientsCard.tsx';
 import { NutritionAdviceBanner } from './NutritionAdviceBanner.tsx';
 
 export function TargetsScreen(): ReactNode {
-  const calculation = computeNutritionTargets(useProfile(), useAge());
+  const calculation = computeTargetsOnDate(useToday(), useTargetContext());
   return (
     <DetailScreen title="Your targets">
       <NutritionAdviceBanner />
@@ -17,14 +18,14 @@ export function TargetsScreen(): ReactNode {
       <EnergyBreakdown calculation={calculation} />
       <MacroBreakdown calculation={calculation} />
       <Text variant="caption">
-        These are estimates from the Mifflin-St Jeor equation, not medical advice. Keep your weight
-        up to date and they will follow it.
+        These are estimates from the Mifflin-St Jeor equation, not medical advice. Log your weight
+        and meals, and a weekly check-in will adjust them to you.
       </Text>
       <Button
         label="Update my weight"
         variant="secondary"
         size="medium"
-        onPress={() => router.navigate('/settings/body')}
+        onPress={() => router.navigate('/weight')}
       />
     </DetailScreen>
   );

@@ -1,28 +1,34 @@
-import { formatNumber, listWeekDates, type LocalDate } from '@fettle/domain/common';
-import { sumNutrients } from '@fettle/domain/nutrition';
-import type { ReactNode } from 'react';
-import { useMealPlan } from '../../hooks/nutrition/useMealPlan.ts';
+import { formatNumber } from '@fettle/domain/common';
+import { isLeftoverMeal, type MealPlan, sumNutrients } from '@fettle/domain/nutrition';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useWeekMealPlans } from '../../hooks/nutrition/useMealPlan.ts';
 import { useToday } from '../../hooks/useClock.ts';
-import { DetailScreen, ListCard, LoadingState, SectionHeader } from '../ui/index.ts';
+import { Button, DetailScreen, ListCard, LoadingState, SectionHeader } from '../ui/index.ts';
 import { formatDiaryDate, formatKcal } from './display.ts';
 import { NutritionAdviceBanner } from './NutritionAdviceBanner.tsx';
 import { PlannedMealRow } from './PlannedMealRow.tsx';
 import { ShortfallNotice } from './ShortfallNotice.tsx';
+import { getPlanWeekStart, type PlanWeek, WeekSelector } from './WeekSelector.tsx';
 
-function PlannedDay({ date, today }: { date: LocalDate; today: LocalDate }): ReactNode {
-  const plan = useMealPlan(date);
-  if (!plan) return <LoadingState />;
+function PlannedDay({ plan, weekPlans }: { plan: MealPlan; weekPlans: MealPlan[] }): ReactNode {
+  const today = useToday();
   const { kcal, proteinG } = sumNutrients(plan.meals);
   return (
     <>
       <SectionHeader
-        title={formatDiaryDate(date, today)}
+        title={formatDiaryDate(plan.date, today)}
         hint={`${formatKcal(kcal)} · ${formatNumber(proteinG)} g protein`}
       />
       <ShortfallNotice plan={plan} />
       <ListCard>
         {plan.meals.map((meal) => (
-          <PlannedMealRow key={meal.code} meal={meal} date={date} />
+          <PlannedMealRow
+            key={meal.code}
+            meal={meal}
+            date={plan.date}
+            isLeftover={isLeftoverMeal(weekPlans, plan.date, meal.code)}
+          />
         ))}
       </ListCard>
     </>
@@ -31,12 +37,25 @@ function PlannedDay({ date, today }: { date: LocalDate; today: LocalDate }): Rea
 
 export function WeekAheadScreen(): ReactNode {
   const today = useToday();
+  const [week, setWeek] = useState<PlanWeek>('current');
+  const weekPlans = useWeekMealPlans(getPlanWeekStart(week, today));
+  const footer = (
+    <Button
+      label="Shopping list"
+      icon="cart-outline"
+      onPress={() => router.navigate(`/meals/shopping?week=${week}`)}
+    />
+  );
   return (
-    <DetailScreen title="Week ahead">
+    <DetailScreen title="Week ahead" footer={footer}>
+      <WeekSelector value={week} onChange={setWeek} />
       <NutritionAdviceBanner />
-      {listWeekDates(today).map((date) => (
-        <PlannedDay key={date} date={date} today={today} />
-      ))}
+      {!weekPlans && <LoadingState />}
+      {weekPlans
+        ?.filter((plan) => plan.date >= today)
+        .map((plan) => (
+          <PlannedDay key={plan.date} plan={plan} weekPlans={weekPlans} />
+        ))}
     </DetailScreen>
   );
 }

@@ -1,13 +1,15 @@
 import { addCalendarDays, formatDate, formatNumber, type LocalDate } from '@fettle/domain/common';
 import { MEAL_SLOT_LABELS, type MealSlot } from '@fettle/domain/nutrition';
 import { colors } from '../../theme.ts';
-import type { IconName } from '../ui/index.ts';
+import { buildOptions, type IconName } from '../ui/index.ts';
 
 export const MACRO_STYLES = [
   { field: 'proteinG', label: 'Protein', color: colors.green },
   { field: 'carbsG', label: 'Carbs', color: colors.blue },
   { field: 'fatG', label: 'Fat', color: colors.orange },
 ] as const;
+
+export const SLOT_OPTIONS = buildOptions(MEAL_SLOT_LABELS);
 
 export const SLOT_STYLES: Record<MealSlot, { icon: IconName; color: string }> = {
   breakfast: { icon: 'sunny', color: colors.orange },
@@ -20,9 +22,12 @@ export function formatKcal(kcal: number): string {
   return `${formatNumber(kcal)} kcal`;
 }
 
-/** Formats `Lunch · 720 kcal`. */
-export function describeMeal({ slot, kcal }: { slot: MealSlot; kcal: number }): string {
-  return `${MEAL_SLOT_LABELS[slot]} · ${formatKcal(kcal)}`;
+/** Formats `Lunch · 720 kcal`, or `Lunch · 720 kcal · Leftovers`. */
+export function describeMeal(
+  { slot, kcal }: { slot: MealSlot; kcal: number },
+  isLeftover = false,
+): string {
+  return `${MEAL_SLOT_LABELS[slot]} · ${formatKcal(kcal)}${isLeftover ? ' · Leftovers' : ''}`;
 }
 
 /** Formats `Today, 7 Jan`, `Monday, 4 Jan`, or `Mon, 28 Dec 2026` in another year. */

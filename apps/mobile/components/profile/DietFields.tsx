@@ -2,6 +2,7 @@ import { ALLERGEN_LABELS, DIET_LABELS, DIETS } from '@fettle/domain/profile';
 import { spacing } from '../../theme.ts';
 import { withForm } from '../form/index.ts';
 import { buildOptions, Chip, ChipGrid, Column, FieldFrame } from '../ui/index.ts';
+import { DislikesField } from './DislikesField.tsx';
 import { EMPTY_PROFILE_FORM } from './profile-form.ts';
 
 const ALLERGEN_OPTIONS = buildOptions(ALLERGEN_LABELS);
@@ -36,6 +37,7 @@ export const DietFields = withForm({
           />
         )}
       </form.AppField>
+      <form.AppField name="dislikedFoods">{() => <DislikesField />}</form.AppField>
     </Column>
   ),
 });

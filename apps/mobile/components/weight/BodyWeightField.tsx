@@ -27,7 +27,9 @@ function StonesField({ autoFocus }: { autoFocus?: boolean }): ReactNode {
   const field = useFieldContext<number | null>();
   const error = useFieldError();
   const [weight, setWeight] = useState<StonesAndPounds>(() =>
-    field.state.value ? toStonesAndPounds(field.state.value) : { stones: null, pounds: null },
+    field.state.value && field.state.meta.isValid
+      ? toStonesAndPounds(field.state.value)
+      : { stones: null, pounds: null },
   );
 
   function updateWeight(nextWeight: StonesAndPounds): void {

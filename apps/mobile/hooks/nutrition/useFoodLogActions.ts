@@ -1,20 +1,16 @@
 import type { LocalDate } from '@fettle/domain/common';
-import {
-  findStoredMealPlan,
-  type FoodEntry,
-  type FoodLog,
-  resolveMealPlan,
-} from '@fettle/domain/nutrition';
+import type { FoodEntry, FoodLog } from '@fettle/domain/nutrition';
 import { createDeletion } from '@fettle/domain/sync';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { useServices } from '../../providers/services-context.ts';
 import { useToasts } from '../../providers/toast-context.ts';
-import { createSave } from '../../storage/record-store.ts';
-import { createMealPlanSave, useMealPlanContext } from './useMealPlan.ts';
+import { createSave, type Mutation } from '../../storage/record-store.ts';
+import { listNewLogSaves, listPlanSaves } from './nutrition-store.ts';
+import { useMealPlanContext } from './useMealPlan.ts';
 
 interface FoodLogActions {
-  /** Stores `entry`, in place of `editedLog` if that is given. */
-  saveEntry: (entry: FoodEntry, editedLog?: FoodLog) => Promise<void>;
+  addEntries: (entries: FoodEntry[]) => Promise<void>;
+  replaceLog: (log: FoodLog, entry: FoodEntry) => Promise<void>;
   /** Deletes `log` and offers to undo. */
   deleteLog: (log: FoodLog) => Promise<void>;
 }
@@ -26,29 +22,34 @@ export function useFoodLogActions(date: LocalDate): FoodLogActions {
   const { showToast, hideToast } = useToasts();
   const context = useMealPlanContext(date);
 
-  async function saveEntry(entry: FoodEntry, editedLog?: FoodLog): Promise<void> {
-    // A record's date is immutable, so a move to another day is a deletion and a new record.
-    const id = editedLog?.date === entry.date ? editedLog.id : generateId();
-    const mutations = [createSave('foodLogs', { ...entry, id })];
-    if (editedLog && editedLog.id !== id) mutations.push(createDeletion('foodLogs', editedLog));
-    if (context && !findStoredMealPlan(date, context)) {
-      mutations.push(createMealPlanSave(resolveMealPlan(date, context), { isAutomatic: true }));
-    }
-    await store.commitMutations(mutations);
+  async function commitWithPlan(mutations: Mutation[]): Promise<void> {
+    await store.commitMutations([...mutations, ...(context ? listPlanSaves(date, context) : [])]);
     // An Undo that is still displayed could log the same meal twice.
     hideToast();
+  }
+
+  async function addEntries(entries: FoodEntry[]): Promise<void> {
+    const saves = entries.map((entry) => listNewLogSaves(store, entry, generateId));
+    await commitWithPlan((await Promise.all(saves)).flat());
+  }
+
+  async function replaceLog(log: FoodLog, entry: FoodEntry): Promise<void> {
+    if (log.date === entry.date) {
+      await commitWithPlan([createSave('foodLogs', { ...entry, id: log.id })]);
+      return;
+    }
+    // A record's date is immutable, so a move to another day is a deletion and a new record.
+    const saves = await listNewLogSaves(store, entry, generateId);
+    await commitWithPlan([...saves, createDeletion('foodLogs', log)]);
   }
 
   async function deleteLog(log: FoodLog): Promise<void> {
     await store.deleteRecord('foodLogs', log);
     showToast({
       message: 'Removed from your log.',
-      action: {
-        label: 'Undo',
-        onPress: () => store.saveRecord('foodLogs', { ...log, id: generateId() }),
-      },
+      action: { label: 'Undo', onPress: () => addEntries([log]) },
     });
   }
 
-  return { saveEntry, deleteLog };
+  return { addEntries, replaceLog, deleteLog };
 }

@@ -1,35 +1,74 @@
-import { type LocalDate, toLocalDate } from '@fettle/domain/common';
-import { type MealPlan, type MealPlanContext, resolveMealPlan } from '@fettle/domain/nutrition';
-import { useMemo } from 'react';
+import { addCalendarDays, getWeekStart, type LocalDate, toLocalDate } from '@fettle/domain/common';
+import {
+  type MealPlan,
+  type MealPlanContext,
+  resolveWeekMealPlans,
+  type TargetContext,
+} from '@fettle/domain/nutrition';
+import { useEffect, useMemo } from 'react';
 import { useUserSession } from '../../providers/auth-context.ts';
-import { createSave, type Mutation } from '../../storage/record-store.ts';
+import { useToasts } from '../../providers/toast-context.ts';
 import { useToday } from '../useClock.ts';
 import { useProfile } from '../useProfile.ts';
-import { useLatestRecords } from '../useRecords.ts';
+import { useDatedRecords, useLatestRecords, useRecords } from '../useRecords.ts';
+import { listMenuSaves, listPlanSaves } from './nutrition-store.ts';
 
-export function createMealPlanSave(plan: MealPlan, options: { isAutomatic: boolean }): Mutation {
-  return createSave('nutritionPlans', { ...plan, id: plan.date, ...options });
+export function useTargetContext(): TargetContext {
+  const profile = useProfile();
+  const { birthDate } = useUserSession().account;
+  const checkIns = useRecords('targetCheckIns');
+  return useMemo(() => ({ profile, birthDate, checkIns }), [profile, birthDate, checkIns]);
 }
 
-/** Returns the inputs of the plans from `firstDate` on, or `undefined` while storage is read. */
-export function useMealPlanContext(firstDate: LocalDate): MealPlanContext | undefined {
-  const profile = useProfile();
-  const { account, store } = useUserSession();
-  const { birthDate } = account;
-  const profileUpdateTime = store.getProfileUpdateTime();
+/** Returns the inputs of the plans in the week of `date`, or `undefined` while storage is read. */
+export function useMealPlanContext(date: LocalDate): MealPlanContext | undefined {
+  const targetContext = useTargetContext();
+  const profileUpdateTime = useUserSession().store.getProfileUpdateTime();
   const profileUpdatedOn = profileUpdateTime && toLocalDate(profileUpdateTime);
   const today = useToday();
-  const { records: storedPlans, isLoading } = useLatestRecords('nutritionPlans', (plans) =>
-    plans.some((plan) => plan.date <= firstDate),
+  const from = getWeekStart(date);
+  const { records, isLoading } = useLatestRecords('nutritionPlans', (plans) =>
+    plans.some((plan) => plan.date <= from),
   );
-  return useMemo(
-    () => (isLoading ? undefined : { profile, profileUpdatedOn, birthDate, today, storedPlans }),
-    [isLoading, profile, profileUpdatedOn, birthDate, today, storedPlans],
-  );
+  const storedPlans = isLoading ? undefined : records;
+  const storedMenus = useDatedRecords('weekMenus', { from: addCalendarDays(from, -7), to: from });
+  const swaps = useDatedRecords('mealSwaps', { from, to: addCalendarDays(from, 6) });
+  const todayLogs = useDatedRecords('foodLogs', { from: today, to: today });
+
+  return useMemo(() => {
+    if (!storedPlans || !storedMenus || !swaps || !todayLogs) return undefined;
+    const storedRecords = { storedPlans, storedMenus, swaps, todayLogs };
+    return { ...targetContext, profileUpdatedOn, today, ...storedRecords };
+  }, [targetContext, profileUpdatedOn, today, storedPlans, storedMenus, swaps, todayLogs]);
 }
 
-/** Returns `undefined` while storage is read. */
-export function useMealPlan(date: LocalDate): MealPlan | undefined {
-  const context = useMealPlanContext(date);
-  return useMemo(() => context && resolveMealPlan(date, context), [date, context]);
+/**
+ * Returns the plans of the week of `date`, or `undefined` while storage is read. It stores the
+ * week's recipes, so that they stay as the member saw them.
+ */
+export function useWeekMealPlans(date: LocalDate): MealPlan[] | undefined {
+  const { store } = useUserSession();
+  const { showError } = useToasts();
+  const weekStart = getWeekStart(date);
+  const context = useMealPlanContext(weekStart);
+
+  useEffect(() => {
+    if (!context || weekStart < getWeekStart(context.today)) return;
+    const saves = listMenuSaves(weekStart, context);
+    if (saves.length > 0) store.commitMutations(saves).catch(showError);
+  }, [weekStart, context, store, showError]);
+
+  return useMemo(() => context && resolveWeekMealPlans(weekStart, context), [weekStart, context]);
+}
+
+/** Stores today's plan whenever it changes, so that the day keeps it once it is past. */
+export function useTodayPlanSnapshot(): void {
+  const { store } = useUserSession();
+  const { showError } = useToasts();
+  const context = useMealPlanContext(useToday());
+
+  useEffect(() => {
+    const saves = context ? listPlanSaves(context.today, context) : [];
+    if (saves.length > 0) store.commitMutations(saves).catch(showError);
+  }, [context, store, showError]);
 }

@@ -60,6 +60,7 @@ export const weekMenus = pgTable(
     weekStart: date().notNull(),
     isAutomatic: boolean().notNull(),
     dietPref: text().$type<WeekMenu['dietPref']>().notNull(),
+    dailySnackCount: integer().notNull(),
     recipeCodes: jsonb().$type<WeekMenu['recipeCodes']>().notNull(),
   },
   (table) => buildRecordIndexes('week_menus', table),

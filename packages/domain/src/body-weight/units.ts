@@ -1,5 +1,4 @@
 import {
-  type DisplayUnit,
   formatQuantity,
   getMassUnit,
   POUND,
@@ -11,6 +10,7 @@ import {
 import { BODY_WEIGHT_KG_RANGE, type Profile } from '../profile/index.ts';
 
 const POUNDS_PER_STONE = 14;
+const MIN_WEEKLY_CHANGE_KG = 0.05;
 
 export type BodyWeightUnits = Pick<Profile, 'units' | 'weighsInStones'>;
 
@@ -35,9 +35,14 @@ export function convertStonesToKg({ stones, pounds }: StonesAndPounds): number {
   return toMetricValue((stones ?? 0) * POUNDS_PER_STONE + (pounds ?? 0), POUND);
 }
 
-/** Returns the unit of a difference between two body weights. */
-export function getWeightChangeUnit({ units, weighsInStones }: BodyWeightUnits): DisplayUnit {
-  return weighsInStones ? POUND : getMassUnit(units);
+export function isWeightSteady(weeklyChangeKg: number): boolean {
+  return Math.abs(weeklyChangeKg) < MIN_WEEKLY_CHANGE_KG;
+}
+
+/** Formats the size of a change, without its sign: `0.2 kg`, `0.4 lb`. */
+export function formatWeightChange(changeKg: number, weightUnits: BodyWeightUnits): string {
+  const unit = weightUnits.weighsInStones ? POUND : getMassUnit(weightUnits.units);
+  return formatQuantity(Math.abs(changeKg), unit);
 }
 
 /** Formats `77.9 kg`, `171.7 lb` or `12 st 3.7 lb`. */

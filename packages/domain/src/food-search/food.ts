@@ -29,6 +29,8 @@ export interface FoodIndexTable {
   exactNames: [key: string, foodIndex: number][];
   names: [foodIndex: number, termCount: number][];
   postings: [term: string, nameIndexes: number[]][];
+  /** For each term, the names that have it as their noun: `bread` in `Banana bread`. */
+  nounPostings: [term: string, nameIndexes: number[]][];
 }
 
 export function encodeFoodRow(food: Food): FoodRow {

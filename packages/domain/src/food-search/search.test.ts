@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { MAX_FOOD_NAME_LENGTH } from '../nutrition/index.ts';
+import { MAX_FOOD_NAME_LENGTH, validateFoodEnergy } from '../nutrition/index.ts';
+import { scaleNutrients } from '../nutrition/nutrients.ts';
 import { decodeFoodRow } from './food.ts';
 import { searchFoods } from './search.ts';
 import { FOOD_ROWS } from './tables.ts';
@@ -48,6 +49,29 @@ const EXPECTED_FIRST_RESULTS = {
     '2 slices of toast': 'Toast, white',
   },
   'an amount word in a name': { 'pound cake': 'Pound cake', 'quarter pounder': 'Cheeseburger' },
+  'a variant': {
+    'Vegan sausage': 'Vegetarian sausage',
+    'plant-based bacon': 'Bacon, meatless',
+    'sugar free red bull': 'Energy drink, sugar-free',
+    'red bull zero': 'Energy drink, sugar-free',
+    'fat free cottage cheese': 'Cottage cheese, fat-free',
+    'low fat cheddar': 'Cheese, cheddar, reduced fat',
+  },
+  'a preparation': {
+    'cayenne, ground': 'Spices, pepper, red or cayenne',
+    'ground chicken': 'Chicken, ground, raw',
+    'Lentils, raw': 'Lentils, raw',
+  },
+  'a brand': {
+    'Kirkland, Protein Bar, Chocolate Chip Cookie Dough': 'Protein bar',
+    'Fage 0% greek yogurt': 'Greek yoghurt, fat-free',
+    'Tesco chicken breast fillets': 'Chicken breast, cooked',
+  },
+  'a noun that is a modifier elsewhere': {
+    'Ceylon cinnamon': 'Spices, cinnamon, ground',
+    'egg w/ salt': 'Egg, boiled',
+  },
+  'the start of a dish': { 'chicken tikka': 'Chicken curry' },
   'a prefix': { bana: 'Banana', can: 'Melon, cantaloupe' },
   'a less common food': { 'black pepper': 'Spices, pepper, black', quince: 'Quinces, raw' },
 };
@@ -56,6 +80,14 @@ describe.each(Object.entries(EXPECTED_FIRST_RESULTS))('%s', (_category, expected
   test.each(Object.entries(expectedNames))('%s finds %s first', (query, expectedName) => {
     expect(searchFoods(query)[0]?.name).toBe(expectedName);
   });
+});
+
+test('both foods of a combination are in the first three results', () => {
+  const names = searchFoods('sardines and rice')
+    .slice(0, 3)
+    .map((food) => food.name);
+
+  expect(names).toEqual(expect.arrayContaining(['White rice, cooked', 'Sardines, tinned in oil']));
 });
 
 test('nutrients are per 100 g', () => {
@@ -89,4 +121,10 @@ test('no portion label ends with a comma', () => {
 
 test('each food name fits in a food log', () => {
   expect(FOOD_ROWS.filter(([name]) => name.length > MAX_FOOD_NAME_LENGTH)).toEqual([]);
+});
+
+test('the food form accepts 500 g of each food that has energy', () => {
+  const foods = FOOD_ROWS.map(decodeFoodRow).filter((food) => food.kcal > 0);
+
+  expect(foods.filter((food) => validateFoodEnergy(scaleNutrients(food, 5)))).toEqual([]);
 });

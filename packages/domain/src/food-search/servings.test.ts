@@ -11,7 +11,8 @@ test.each([
   ['150g rice', '150 grams', 195],
   ['6 oz chicken breast', '6 ounces', 281],
   ['milk', '250 ml glass', 129],
-  ['300 ml milk', '300 ml', 150],
+  ['300 ml milk', '300 ml', 155],
+  ['100 ml olive oil', '100 ml', 806],
   ['almonds', '1 handful', 162],
   ['10 cashews', '1 handful', 155],
 ])('"%s" preselects %s, which has %i kcal', (query, expectedAmount, expectedKcal) => {
@@ -36,6 +37,13 @@ test.each([
   ['1/2 banana', '0.5 × medium banana'],
   ['1½ bananas', '1.5 × medium banana'],
   ['half a pint of beer', '0.5 × 568 ml pint'],
+  ['2 beers', '2 × 568 ml pint'],
+  ['two lattes', '2 × 350 ml cup'],
+  ['3 oreos', '3 × biscuit'],
+  ['200 ml cream', '200 ml'],
+  ['2 tbsp milk', '2 × tablespoon'],
+  ['7up', '330 ml can'],
+  ['4 cheese pizza', '1 slice'],
   ['2% milk', '250 ml glass'],
 ])('the amount in "%s" is %s', (query, expectedAmount) => {
   const { serving, quantity } = listFoodServings(searchFoods(query)[0]!, query);

@@ -1,84 +1,61 @@
-import { roundToDecimals } from '../common/index.ts';
-import { GRAMS_PER_OUNCE } from '../nutrition/measures.ts';
+import { splitTerms } from '../nutrition/food-terms.ts';
+import { GRAMS_PER_OUNCE, MILLILITERS_PER_FLUID_OUNCE } from '../nutrition/measures.ts';
 import { scaleNutrients } from '../nutrition/nutrients.ts';
-import type { Serving, ServingChoices } from '../nutrition/servings.ts';
-import type { Food, FoodPortion } from './food.ts';
+import { findQueryMeasure, normalizeQueryNumbers } from '../nutrition/query-amount.ts';
+import { applyQueryAmount } from '../nutrition/query-serving.ts';
 import {
-  findQueryCount,
-  findQueryMeasure,
-  type FoodUnit,
-  normalizeQueryNumbers,
-} from './query-amount.ts';
-import { isQualifierTerm, splitTerms } from './terms.ts';
+  createServing,
+  isVolumeLabel,
+  type Serving,
+  type ServingChoices,
+  UNIT_LABELS,
+} from '../nutrition/servings.ts';
+import type { Food, FoodPortion } from './food.ts';
 
-const GRAM: FoodPortion = { label: 'grams', grams: 1 };
-/** The drinks in the table are within 5% of the density of water. */
-const MILLILITER: FoodPortion = { label: 'ml', grams: 1 };
-const OUNCE: FoodPortion = { label: 'ounces', grams: GRAMS_PER_OUNCE };
-const UNIT_PORTIONS: Record<FoodUnit, FoodPortion> = {
-  gram: GRAM,
-  milliliter: MILLILITER,
-  ounce: OUNCE,
-};
-const UNITS = Object.values(UNIT_PORTIONS);
+const GRAM: FoodPortion = { label: UNIT_LABELS.gram, grams: 1 };
+const OUNCE: FoodPortion = { label: UNIT_LABELS.ounce, grams: GRAMS_PER_OUNCE };
 
-function isVolumePortion({ label }: FoodPortion): boolean {
-  return label.includes(' ml ');
-}
+/** US measures, as in the USDA table. */
+const MILLILITERS_BY_LABEL = new Map([
+  ['cup', 236.6],
+  ['fl oz', MILLILITERS_PER_FLUID_OUNCE],
+  ['tablespoon', 14.8],
+  ['tbsp', 14.8],
+  ['teaspoon', 4.9],
+  ['tsp', 4.9],
+]);
 
-/** False for a label such as `0.5 cup`, which a typed `2 cups` must not multiply. */
-function isSingleItem(portion: FoodPortion): boolean {
-  return isVolumePortion(portion) || !/^\d/.test(portion.label);
-}
-
-function toServing(food: Food, portion: FoodPortion): Serving {
-  return {
-    label: portion.label,
-    isUnit: UNITS.includes(portion),
-    grams: isVolumePortion(portion) ? null : portion.grams,
-    defaultQuantity: portion === GRAM || portion === MILLILITER ? 100 : 1,
-    nutrients: scaleNutrients(food, portion.grams / 100),
-  };
-}
-
-/** Returns the portion whose label has the most of `terms`, if any label has one. */
-function findNamedPortion(portions: FoodPortion[], terms: string[]): FoodPortion | undefined {
-  const matchCounts = portions.map(
-    ({ label }) => splitTerms(label).filter((term) => terms.includes(term)).length,
-  );
-  return portions[matchCounts.indexOf(Math.max(1, ...matchCounts))];
-}
-
-/** A count is ignored unless the query names its portion: `10 cashews` is not 10 handfuls. */
-function findTypedAmount(
-  normalizedQuery: string,
-  portions: FoodPortion[],
-  units: FoodPortion[],
-): { portion: FoodPortion; quantity: number } | undefined {
-  const measure = findQueryMeasure(normalizedQuery);
-  if (measure) {
-    const portion = UNIT_PORTIONS[measure.unit];
-    return units.includes(portion) ? { portion, quantity: measure.quantity } : undefined;
+/** Returns the density from the first portion that is a volume, or else that of water. */
+function estimateGramsPerMilliliter({ portions }: Food): number {
+  for (const { label, grams } of portions) {
+    const milliliters = isVolumeLabel(label) ? parseFloat(label) : MILLILITERS_BY_LABEL.get(label);
+    if (milliliters) return grams / milliliters;
   }
-  const quantity = findQueryCount(normalizedQuery);
-  const portion = findNamedPortion(portions.filter(isSingleItem), splitTerms(normalizedQuery));
-  return quantity && portion ? { portion, quantity } : undefined;
+  return 1;
+}
+
+/** Returns the spoon or cup of a drink that `query` names and the table lacks: `2 tbsp milk`. */
+function listTypedVolumes(drink: Food, query: string): FoodPortion[] {
+  return splitTerms(query).flatMap((label) => {
+    const milliliters = MILLILITERS_BY_LABEL.get(label);
+    if (!milliliters || drink.portions.some((portion) => portion.label.includes(label))) return [];
+    return { label, grams: milliliters * estimateGramsPerMilliliter(drink) };
+  });
 }
 
 /** Lists the servings of `food`, and preselects the amount or the size that `query` names. */
 export function listFoodServings(food: Food, query: string): ServingChoices {
-  const { portions } = food;
-  const units = portions.some(isVolumePortion) ? UNITS : [GRAM, OUNCE];
-  const typedAmount = findTypedAmount(normalizeQueryNumbers(query), portions, units);
-  const namedSize = findNamedPortion(portions, splitTerms(query).filter(isQualifierTerm));
-  const selectedPortion = typedAmount?.portion ?? namedSize ?? portions[0] ?? GRAM;
+  function toServing({ label, grams }: FoodPortion): Serving {
+    return createServing(label, grams, scaleNutrients(food, grams / 100));
+  }
 
-  // The selection and grams come first, so that both are visible without scrolling.
-  const orderedPortions = [...new Set([selectedPortion, GRAM, ...portions, ...units])];
-  const serving = toServing(food, selectedPortion);
-  return {
-    servings: orderedPortions.map((portion) => toServing(food, portion)),
-    serving,
-    quantity: typedAmount ? roundToDecimals(typedAmount.quantity, 2) : serving.defaultQuantity,
-  };
+  const isDrink = food.portions.some(({ label }) => isVolumeLabel(label));
+  const isVolumeTyped = findQueryMeasure(normalizeQueryNumbers(query))?.unit === 'milliliter';
+  const milliliter = { label: UNIT_LABELS.milliliter, grams: estimateGramsPerMilliliter(food) };
+  const units = isDrink || isVolumeTyped ? [GRAM, milliliter, OUNCE] : [GRAM, OUNCE];
+  const volumes = isDrink ? listTypedVolumes(food, query).slice(0, 1) : [];
+
+  const servings = [...food.portions, ...volumes, ...units].map(toServing);
+  const serving = servings[0] ?? toServing(GRAM);
+  return applyQueryAmount({ servings, serving, quantity: serving.defaultQuantity }, query);
 }

@@ -4,6 +4,8 @@ import { FOOD_INDEX } from './tables.ts';
 
 export interface TermMatch {
   nameIndexes: readonly number[];
+  /** The names that have the term as their noun. */
+  nounNameIndexes: readonly number[];
   /** 1 for an exact match, less for a prefix or a misspelling. */
   quality: number;
 }
@@ -18,10 +20,23 @@ const QUALITY_LOSS_PER_EDIT = 0.22;
 const SAME_LETTERS_EDIT_COUNT = 0.95;
 
 const NAME_INDEXES_BY_TERM = new Map(FOOD_INDEX.postings);
+const NAME_INDEXES_BY_NOUN = new Map(FOOD_INDEX.nounPostings);
 const INDEXED_TERMS = [...NAME_INDEXES_BY_TERM.keys()];
 
 function createMatch(indexedTerm: string, quality: number): TermMatch {
-  return { nameIndexes: NAME_INDEXES_BY_TERM.get(indexedTerm) ?? [], quality };
+  return {
+    nameIndexes: NAME_INDEXES_BY_TERM.get(indexedTerm) ?? [],
+    nounNameIndexes: NAME_INDEXES_BY_NOUN.get(indexedTerm) ?? [],
+    quality,
+  };
+}
+
+export function isKnownNoun(term: string): boolean {
+  return NAME_INDEXES_BY_NOUN.has(term);
+}
+
+export function isKnownTerm(term: string): boolean {
+  return NAME_INDEXES_BY_TERM.has(term);
 }
 
 function getDistinctLetters(term: string): string {

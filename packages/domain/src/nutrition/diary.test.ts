@@ -8,6 +8,7 @@ import {
   listRecentFoods,
   suggestMealSlot,
   summarizeIntake,
+  validateFoodEnergy,
 } from './diary.ts';
 
 const plan = buildNutritionPlan();
@@ -26,7 +27,7 @@ test('a meal that was replanned after it was eaten is replaced by its log', () =
   expect(listDiaryRows(plan, [log])[1]).toEqual({ meal: null, log });
 });
 
-test('a meal logged on two phones has a row for each log', () => {
+test('a meal with two logs has a row for each', () => {
   const rows = listDiaryRows(plan, [buildFoodLog(lunchEntry), buildFoodLog(lunchEntry)]);
 
   expect(rows.filter((row) => row.log)).toHaveLength(2);
@@ -36,6 +37,12 @@ test('a planned meal with edited calories stays on plan', () => {
   const entry = buildFoodEntry({ ...lunchEntry, kcal: 740 }, buildFoodLog(lunchEntry));
 
   expect(entry).toMatchObject({ offPlan: false, mealCode: 'lunch' });
+});
+
+test('a planned meal moved to another slot is still the planned meal', () => {
+  const entry = buildFoodEntry({ ...lunchEntry, slot: 'dinner' }, buildFoodLog(lunchEntry));
+
+  expect(entry).toMatchObject({ slot: 'dinner', offPlan: false, mealCode: 'lunch' });
 });
 
 test('a planned meal moved to another day is off-plan', () => {
@@ -55,10 +62,23 @@ test('recent foods are the latest off-plan log of each name', () => {
   expect(listRecentFoods(logs, '').map((log) => log.kcal)).toEqual([150, 200]);
 });
 
-test('a query filters recent foods', () => {
-  const logs = [buildFoodLog({ name: 'Iced latte' }), buildFoodLog({ name: 'Scone' })];
+test.each([
+  ['LAT', 'Iced latte'],
+  ['the glace', 'Thé glacé'],
+  ['eggs boiled', 'Egg, boiled'],
+  ['shepherds pie', 'Shepherd’s pie'],
+  ['200 g yogurt', 'Greek yoghurt'],
+  ['борщ', 'Борщ'],
+])('the query "%s" finds the recent food %s', (query, name) => {
+  const logs = [buildFoodLog({ name }), buildFoodLog({ name: 'Scone' })];
 
-  expect(listRecentFoods(logs, 'LAT').map((log) => log.name)).toEqual(['Iced latte']);
+  expect(listRecentFoods(logs, query).map((log) => log.name)).toEqual([name]);
+});
+
+test('macronutrients with more energy than the calories get a message', () => {
+  expect(validateFoodEnergy({ kcal: 10, proteinG: 900, carbsG: 0, fatG: 0 })).toBe(
+    'This much protein, carbs and fat is about 3,600 kcal. Check the numbers.',
+  );
 });
 
 test.each([

@@ -1,16 +1,25 @@
-import { groupByKey, type LocalDate, listKeys, sortByKey } from '../common/index.ts';
-import { type Nutrients, scaleNutrients, sumNutrients } from './nutrients.ts';
+import { formatNumber, groupByKey, type LocalDate, listKeys, sortByKey } from '../common/index.ts';
+import { filterByFoodName } from './food-terms.ts';
+import { KCAL_PER_GRAM, type Nutrients, scaleNutrients, sumNutrients } from './nutrients.ts';
 import {
   type FoodEntry,
+  type FoodItem,
   type FoodLog,
   MEAL_CODES,
   MEAL_SLOT_LABELS,
+  type MealCode,
   type MealPlan,
   type MealSlot,
   type PlannedMeal,
 } from './schema.ts';
 
 const MAX_RECENT_FOOD_COUNT = 15;
+/** Carbs can include fibre and sugar alcohols, which have about half the energy. */
+const MIN_KCAL_PER_CARB_GRAM = 2;
+/** This much can be a sweetener without energy, such as erythritol. */
+const MAX_SWEETENER_GRAMS = 50;
+/** Allows for rounded labels, and for foods as poorly digested as cocoa powder. */
+const MACRO_ENERGY_TOLERANCE = { factor: 1.5, kcal: 20 };
 const SLOT_ORDER = listKeys(MEAL_SLOT_LABELS);
 
 /** The part of an entry that the user fills in. */
@@ -19,12 +28,16 @@ export type FoodEntryFields = Omit<FoodEntry, 'offPlan' | 'mealCode'>;
 /** A planned meal with its log if it was eaten, or a log that matches no planned meal. */
 export type DiaryRow = { meal: PlannedMeal; log: FoodLog | null } | { meal: null; log: FoodLog };
 
+function sortLogs(logs: readonly FoodLog[]): FoodLog[] {
+  return sortByKey(logs, (log) => `${SLOT_ORDER.indexOf(log.slot)} ${log.updatedAt}`);
+}
+
 /**
  * Returns the planned meals in eating order, then the other `logs` of the day. Every log is in one
  * row. A meal that was eaten and then replanned or renamed is replaced by its log.
  */
 export function listDiaryRows(plan: MealPlan, logs: readonly FoodLog[]): DiaryRow[] {
-  const sortedLogs = sortByKey(logs, (log) => `${SLOT_ORDER.indexOf(log.slot)} ${log.updatedAt}`);
+  const sortedLogs = sortLogs(logs);
   const rows: DiaryRow[] = [];
   for (const mealCode of MEAL_CODES) {
     const meal = plan.meals.find(({ code }) => code === mealCode);
@@ -41,23 +54,65 @@ export function createEatenEntry(meal: PlannedMeal, date: LocalDate): FoodEntry 
   return { date, slot, name, kcal, proteinG, carbsG, fatG, offPlan: false, mealCode: code };
 }
 
-/** The entry is off-plan unless it edits a planned meal's log and keeps its day and slot. */
+/**
+ * Returns the id of the log for a planned meal's tick, as a version 8 UUID. Two phones derive the
+ * same id, and so store one log. `tickCount` gives a new id after a deletion, which is final.
+ */
+export function buildMealLogId(date: LocalDate, mealCode: MealCode, tickCount: number): string {
+  const mealIndex = MEAL_CODES.indexOf(mealCode);
+  const countDigits = String(tickCount).padStart(12, '0');
+  return `${date.replaceAll('-', '')}-000${mealIndex}-8000-8000-${countDigits}`;
+}
+
+/** The entry is off-plan unless it edits a planned meal's log and keeps its day. */
 export function buildFoodEntry(fields: FoodEntryFields, editedLog?: FoodLog): FoodEntry {
-  const isSameMeal = editedLog?.date === fields.date && editedLog.slot === fields.slot;
-  const mealCode = isSameMeal ? editedLog.mealCode : null;
+  const mealCode = editedLog?.date === fields.date ? editedLog.mealCode : null;
   return { ...fields, mealCode, offPlan: mealCode === null };
 }
 
-/** Returns the latest off-plan log of each name that contains `query`, newest first. */
-export function listRecentFoods(logs: readonly FoodLog[], query: string): FoodLog[] {
-  const text = query.trim().toLowerCase();
-  const matchingLogs = logs.filter((log) => log.offPlan && log.name.toLowerCase().includes(text));
-  const newestFirst = sortByKey(matchingLogs, (log) => log.updatedAt).reverse();
-  const groups = [...groupByKey(newestFirst, (log) => log.name.toLowerCase()).values()];
-  return groups.slice(0, MAX_RECENT_FOOD_COUNT).flatMap((group) => group.slice(0, 1));
+/** Returns the inline message if the macronutrients hold more energy than `kcal` allows. */
+export function validateFoodEnergy({
+  kcal,
+  proteinG,
+  carbsG,
+  fatG,
+}: Nutrients): string | undefined {
+  const proteinAndFatKcal = proteinG * KCAL_PER_GRAM.protein + fatG * KCAL_PER_GRAM.fat;
+  const maxKcal = kcal * MACRO_ENERGY_TOLERANCE.factor + MACRO_ENERGY_TOLERANCE.kcal;
+  const minCarbsKcal = Math.max(0, carbsG - MAX_SWEETENER_GRAMS) * MIN_KCAL_PER_CARB_GRAM;
+  const isImpossible = proteinAndFatKcal + minCarbsKcal > maxKcal;
+  if (!isImpossible) return undefined;
+  const macroKcal = formatNumber(proteinAndFatKcal + carbsG * KCAL_PER_GRAM.carbs);
+  return `This much protein, carbs and fat is about ${macroKcal} kcal. Check the numbers.`;
 }
 
-/** Returns the meal that is usual at `hour`, from 0 to 23 in local time. */
+/** Returns the latest off-plan log of each name that matches `query`, newest first. */
+export function listRecentFoods(logs: readonly FoodLog[], query: string): FoodLog[] {
+  const offPlanLogs = logs.filter((log) => log.offPlan);
+  const newestFirst = sortByKey(offPlanLogs, (log) => log.updatedAt).reverse();
+  const groups = [...groupByKey(newestFirst, (log) => log.name.toLowerCase()).values()];
+  const latestLogs = groups.flatMap((group) => group.slice(0, 1));
+  return filterByFoodName(latestLogs, query).slice(0, MAX_RECENT_FOOD_COUNT);
+}
+
+export function toFoodItem({ name, kcal, proteinG, carbsG, fatG, amount }: FoodItem): FoodItem {
+  return { name, kcal, proteinG, carbsG, fatG, amount };
+}
+
+export interface LoggedMeal {
+  slot: MealSlot;
+  items: FoodItem[];
+}
+
+/** Groups one day's `logs` by slot, in eating order. */
+export function listLoggedMeals(logs: readonly FoodLog[]): LoggedMeal[] {
+  return [...groupByKey(sortLogs(logs), (log) => log.slot)].map(([slot, slotLogs]) => ({
+    slot,
+    items: slotLogs.map(toFoodItem),
+  }));
+}
+
+/** Returns the meal that is typically eaten at `hour`, from 0 to 23 in local time. */
 export function suggestMealSlot(hour: number): MealSlot {
   if (hour >= 5 && hour < 11) return 'breakfast';
   if (hour >= 12 && hour < 15) return 'lunch';

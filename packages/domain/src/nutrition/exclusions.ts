@@ -1,11 +1,15 @@
 import { listKeys } from '../common/index.ts';
 import { type Allergen, ALLERGENS, type Diet, type Profile } from '../profile/index.ts';
+import { listDislikedIngredients } from './dislikes.ts';
 import { type IngredientCode, INGREDIENTS } from './ingredients/index.ts';
 import type { IngredientOrigin } from './ingredients/ingredient.ts';
 import { findRecipe } from './recipes/index.ts';
 import type { Recipe } from './recipes/recipe.ts';
 
-export type FoodPreferences = Pick<Profile, 'dietPref' | 'allergies' | 'screeningFlags'>;
+export type FoodPreferences = Pick<
+  Profile,
+  'dietPref' | 'allergies' | 'dislikedFoods' | 'screeningFlags'
+>;
 
 const ORIGINS_BY_DIET: Record<Diet, readonly IngredientOrigin[]> = {
   vegan: ['plant'],
@@ -17,23 +21,45 @@ const ORIGINS_BY_DIET: Record<Diet, readonly IngredientOrigin[]> = {
 /** Cold-smoked fish can carry listeria. */
 const EXCLUDED_IN_PREGNANCY: readonly IngredientCode[] = ['smokedSalmon'];
 
-function listIngredientCodes(recipe: Recipe): IngredientCode[] {
+export function listIngredientCodes(recipe: Recipe): IngredientCode[] {
   return [...listKeys(recipe.protein), ...listKeys(recipe.energy), ...listKeys(recipe.fixed)];
 }
 
-function isIngredientAllowed(code: IngredientCode, preferences: FoodPreferences): boolean {
+function isIngredientSafe(code: IngredientCode, preferences: FoodPreferences): boolean {
   const { origin, allergens } = INGREDIENTS[code];
   if (!ORIGINS_BY_DIET[preferences.dietPref].includes(origin)) return false;
   if (allergens.some((allergen) => preferences.allergies.includes(allergen))) return false;
   return !preferences.screeningFlags.includes('pregnancy') || !EXCLUDED_IN_PREGNANCY.includes(code);
 }
 
-export function isRecipeAllowed(recipe: Recipe, preferences: FoodPreferences): boolean {
-  return listIngredientCodes(recipe).every((code) => isIngredientAllowed(code, preferences));
+/** True if the member's diet, allergies and pregnancy permit `recipe`. */
+function isRecipeSafe(recipe: Recipe, preferences: FoodPreferences): boolean {
+  return listIngredientCodes(recipe).every((code) => isIngredientSafe(code, preferences));
 }
 
-export function findAllowedRecipe(code: string, preferences: FoodPreferences): Recipe | undefined {
+function isRecipeDisliked(recipe: Recipe, { dislikedFoods }: FoodPreferences): boolean {
+  const { protein, energy, fixed } = recipe;
+  return (dislikedFoods ?? []).some((dislike) =>
+    listDislikedIngredients(dislike).some(
+      (code) => code in protein || code in energy || code in fixed,
+    ),
+  );
+}
+
+export function isRecipeAllowed(recipe: Recipe, preferences: FoodPreferences): boolean {
+  return isRecipeSafe(recipe, preferences) && !isRecipeDisliked(recipe, preferences);
+}
+
+export function findSafeRecipe(code: string, preferences: FoodPreferences): Recipe | undefined {
   const recipe = findRecipe(code);
+  return recipe && isRecipeSafe(recipe, preferences) ? recipe : undefined;
+}
+
+export function findAllowedRecipe(
+  code: string | undefined,
+  preferences: FoodPreferences,
+): Recipe | undefined {
+  const recipe = code === undefined ? undefined : findRecipe(code);
   return recipe && isRecipeAllowed(recipe, preferences) ? recipe : undefined;
 }
 

@@ -1,47 +1,51 @@
-import { sumValues } from '../common/index.ts';
-import { sumNutrients } from './nutrients.ts';
-import type { MealTarget } from './portions.ts';
-import type { MealCode, MealPlan, MealSlot } from './schema.ts';
+import { MEAL_CODES, type MealCode, type MealSlot } from './schema.ts';
 
 export interface MealShare {
   code: MealCode;
   slot: MealSlot;
-  /** The meal's share of the day's targets, relative to the other meals. */
+  /** The meal's share of the day's energy, relative to the other meals. */
   weight: number;
-  /** The lowest daily target that includes the meal. Extra snacks limit the portion sizes. */
-  minKcalTarget: number;
-  /** The most recipes that the meal rotates through. */
-  rotationLength: number;
 }
 
-/**
- * In planning order. Dinner is first, so its candidates are the same every day and their rotation
- * cannot repeat. Breakfasts and snacks are last, because they best make up missing protein.
- */
-const MEAL_SHARES: readonly MealShare[] = [
-  { code: 'dinner', slot: 'dinner', weight: 33, minKcalTarget: 0, rotationLength: 13 },
-  { code: 'lunch', slot: 'lunch', weight: 30, minKcalTarget: 0, rotationLength: 11 },
-  { code: 'breakfast', slot: 'breakfast', weight: 24, minKcalTarget: 0, rotationLength: 8 },
-  { code: 'eveningSnack', slot: 'snack', weight: 13, minKcalTarget: 3500, rotationLength: 6 },
-  { code: 'morningSnack', slot: 'snack', weight: 13, minKcalTarget: 2700, rotationLength: 6 },
-  { code: 'afternoonSnack', slot: 'snack', weight: 13, minKcalTarget: 0, rotationLength: 6 },
-];
+/** A day has a meal if it has at least `minSnackCount` snacks. */
+const MEALS: Record<MealCode, { slot: MealSlot; minSnackCount: number }> = {
+  breakfast: { slot: 'breakfast', minSnackCount: 0 },
+  morningSnack: { slot: 'snack', minSnackCount: 2 },
+  lunch: { slot: 'lunch', minSnackCount: 0 },
+  afternoonSnack: { slot: 'snack', minSnackCount: 1 },
+  dinner: { slot: 'dinner', minSnackCount: 0 },
+  eveningSnack: { slot: 'snack', minSnackCount: 3 },
+};
 
-export function listMealShares(kcalTarget: number): MealShare[] {
-  return MEAL_SHARES.filter((share) => kcalTarget >= share.minKcalTarget);
+export interface MealPattern {
+  weights: Record<MealSlot, number>;
+  /** The daily targets from which a day has a first, second and third snack. */
+  snackThresholdsKcal: number[];
+  /** The share of its energy that each recipe should be able to supply as protein. */
+  minProteinFraction: number;
 }
 
-/** A meal's target is its share of what the earlier meals leave, which corrects their error. */
-export function computeMealTarget(plan: MealPlan, mealCode: MealCode): MealTarget {
-  const shares = listMealShares(plan.kcalTarget);
-  const remainingShares = shares.slice(shares.findIndex(({ code }) => code === mealCode));
-  const remainingWeight = sumValues(remainingShares, ({ weight }) => weight);
-  const fraction = (remainingShares[0]?.weight ?? 0) / remainingWeight;
-  const planned = sumNutrients(
-    plan.meals.filter((meal) => !remainingShares.some(({ code }) => code === meal.code)),
-  );
-  return {
-    kcal: (plan.kcalTarget - planned.kcal) * fraction,
-    proteinG: (plan.proteinG - planned.proteinG) * fraction,
-  };
+export const REGULAR_MEALS: MealPattern = {
+  weights: { breakfast: 24, lunch: 30, snack: 13, dinner: 33 },
+  snackThresholdsKcal: [0, 2700, 3500],
+  minProteinFraction: 0,
+};
+
+/** For GLP-1 therapy, on which a large meal causes nausea. */
+export const SMALL_MEALS: MealPattern = {
+  weights: { breakfast: 21, lunch: 24, snack: 15, dinner: 25 },
+  snackThresholdsKcal: [0, 0, 1700],
+  minProteinFraction: 0.27,
+};
+
+export function countDailySnacks(pattern: MealPattern, kcalTarget: number): number {
+  return pattern.snackThresholdsKcal.filter((threshold) => kcalTarget >= threshold).length;
+}
+
+/** Returns a day's meals in eating order. */
+export function listMealShares(pattern: MealPattern, dailySnackCount: number): MealShare[] {
+  return MEAL_CODES.filter((code) => MEALS[code].minSnackCount <= dailySnackCount).map((code) => {
+    const { slot } = MEALS[code];
+    return { code, slot, weight: pattern.weights[slot] };
+  });
 }

@@ -7,6 +7,8 @@ export interface Nutrients {
   fatG: number;
 }
 
+export const KCAL_PER_GRAM = { protein: 4, carbs: 4, fat: 9 };
+
 export function sumNutrients(items: readonly Nutrients[]): Nutrients {
   const total = { kcal: 0, proteinG: 0, carbsG: 0, fatG: 0 };
   for (const item of items) {
@@ -25,6 +27,10 @@ export function scaleNutrients(nutrients: Nutrients, factor: number): Nutrients 
     carbsG: nutrients.carbsG * factor,
     fatG: nutrients.fatG * factor,
   };
+}
+
+export function subtractNutrients(total: Nutrients, items: readonly Nutrients[]): Nutrients {
+  return sumNutrients([total, scaleNutrients(sumNutrients(items), -1)]);
 }
 
 /** Rounds energy to whole kilocalories and macronutrients to 0.1 g. */

@@ -1,86 +1,113 @@
-import { addCalendarDays, computeAge, type LocalDate, sortByKey } from '../common/index.ts';
+import { addCalendarDays, getWeekStart, listWeekDates, type LocalDate } from '../common/index.ts';
 import type { Profile } from '../profile/index.ts';
-import { findAllowedRecipe } from './exclusions.ts';
-import type { Nutrients } from './nutrients.ts';
-import { generateMealPlan } from './planner.ts';
-import type { MealPlan, PlannedMeal } from './schema.ts';
-import { applyMealSwaps, type MealSwap } from './swaps.ts';
-import { computeNutritionTargets } from './targets.ts';
+import { findAllowedRecipe, findSafeRecipe } from './exclusions.ts';
+import { listMealShares, type MealPattern, REGULAR_MEALS, SMALL_MEALS } from './meal-shares.ts';
+import {
+  computeTargetsOnDate,
+  findStoredMealPlan,
+  findStoredWeekMenu,
+  type MealPlanContext,
+  resolveTargets,
+} from './plan-context.ts';
+import { type DayChoices, type MealChoice, planDayMeals } from './planner.ts';
+import type { MealPlan, PlannedMeal, WeekMenu } from './schema.ts';
+import { isOnGlp1Therapy } from './targets.ts';
+import { findMenuRecipeCode, planWeekMenu } from './week-menu.ts';
 
-export interface MealPlanContext {
-  profile: Profile;
-  /** The day of the last change to `profile`. The default is `today`. */
-  profileUpdatedOn?: LocalDate;
-  birthDate: LocalDate;
-  today: LocalDate;
-  storedPlans: readonly MealPlan[];
-}
+export type MealSwap = Pick<PlannedMeal, 'code' | 'recipeCode'>;
 
-/** Returns the last day of the week ahead, which begins `today`. */
+/** Returns next week's Sunday. */
 export function getLastMealPlanDate(today: LocalDate): LocalDate {
-  return addCalendarDays(today, 6);
+  return addCalendarDays(getWeekStart(today), 13);
 }
 
-export function findStoredMealPlan(
+function getMealPattern(profile: Profile): MealPattern {
+  return isOnGlp1Therapy(profile) ? SMALL_MEALS : REGULAR_MEALS;
+}
+
+/** Returns the stored menu with any excluded recipe replaced, or else a new menu. */
+export function resolveWeekMenu(weekStart: LocalDate, context: MealPlanContext): WeekMenu {
+  const { profile } = context;
+  const { targets } = computeTargetsOnDate(weekStart, context);
+  const previousMenu = findStoredWeekMenu(addCalendarDays(weekStart, -7), context);
+  return planWeekMenu(
+    { weekStart, targets, preferences: profile, pattern: getMealPattern(profile), previousMenu },
+    findStoredWeekMenu(weekStart, context),
+  );
+}
+
+/** Returns the swaps of `date`. Of two for one meal, the first applies. */
+function listDaySwaps(date: LocalDate, context: MealPlanContext): MealSwap[] {
+  const swaps = context.swaps?.filter((swap) => swap.date === date) ?? [];
+  return [
+    ...swaps.map(({ mealCode, recipeCode }) => ({ code: mealCode, recipeCode })),
+    ...(findStoredMealPlan(date, context)?.meals.filter((meal) => meal.isSwapped) ?? []),
+  ];
+}
+
+function listEatenMeals(date: LocalDate, context: MealPlanContext): PlannedMeal[] {
+  const logs = context.todayLogs?.filter((log) => log.date === date) ?? [];
+  const meals = findStoredMealPlan(date, context)?.meals ?? [];
+  return meals.filter((meal) =>
+    logs.some((log) => log.mealCode === meal.code && log.name === meal.name),
+  );
+}
+
+export function resolveDayChoices(
   date: LocalDate,
   context: MealPlanContext,
-): MealPlan | undefined {
-  return context.storedPlans.find((plan) => plan.date === date);
-}
+  newSwap?: MealSwap,
+): DayChoices {
+  const { profile } = context;
+  const menu = resolveWeekMenu(getWeekStart(date), context);
+  const swaps = [newSwap, ...listDaySwaps(date, context)];
+  const eatenMeals = listEatenMeals(date, context);
 
-/**
- * A past day before the last profile change takes the targets last stored before it, or else those
- * first stored after it. Any other day takes those of the current profile.
- */
-function resolveTargets(date: LocalDate, context: MealPlanContext): Nutrients {
-  const { today, profileUpdatedOn = today } = context;
-  if (date < today && date < profileUpdatedOn) {
-    const plans = sortByKey(context.storedPlans, (plan) => plan.date);
-    const source = plans.filter((plan) => plan.date < date).at(-1) ?? plans[0];
-    if (source) return { ...source, kcal: source.kcalTarget };
+  const choices: MealChoice[] = [];
+  for (const share of listMealShares(getMealPattern(profile), menu.dailySnackCount)) {
+    if (eatenMeals.some((meal) => meal.code === share.code)) continue;
+    const swap = swaps.find((candidate) => candidate?.code === share.code);
+    const swappedRecipe = findAllowedRecipe(swap?.recipeCode, profile);
+    const recipe =
+      swappedRecipe ?? findAllowedRecipe(findMenuRecipeCode(menu, date, share), profile);
+    if (recipe) choices.push({ ...share, recipe, isSwapped: swappedRecipe !== undefined });
   }
-  return computeNutritionTargets(context.profile, computeAge(context.birthDate, date)).targets;
+  return { targets: resolveTargets(date, context), eatenMeals, choices };
 }
 
-/** Returns the previous day's dinner if it is past or swapped, and so outside the rotation. */
-function findPreviousDinner(date: LocalDate, context: MealPlanContext): PlannedMeal | undefined {
-  const previousDate = addCalendarDays(date, -1);
-  return findStoredMealPlan(previousDate, context)?.meals.find(
-    (meal) => meal.code === 'dinner' && (meal.isSwapped || previousDate < context.today),
+/** True if `plan` has the targets and the recipes of `day`, so that its portions still apply. */
+function isPlanCurrent(plan: MealPlan, { targets, eatenMeals, choices }: DayChoices): boolean {
+  if (plan.kcalTarget !== targets.kcal || plan.proteinG !== targets.proteinG) return false;
+  if (plan.meals.length !== eatenMeals.length + choices.length) return false;
+  return choices.every(({ code, recipe }) =>
+    plan.meals.some((meal) => meal.code === code && meal.recipeCode === recipe.code),
   );
 }
 
 /**
- * Returns the plan to display for `date`. A stored past day is kept, less the meals that are now
- * excluded. Any other day is generated from the current profile, its stored swaps and `newSwap`.
+ * Returns the plan to display for `date`. A stored past day is kept, less the meals that a diet or
+ * an allergy now excludes. Any other day follows the week's menu, its swaps and `newSwap`. The
+ * result is the stored plan itself while that is current.
  */
 export function resolveMealPlan(
   date: LocalDate,
   context: MealPlanContext,
   newSwap?: MealSwap,
 ): MealPlan {
-  const { profile, today } = context;
   const stored = findStoredMealPlan(date, context);
-  if (stored && date < today) {
-    const meals = stored.meals.filter((meal) => findAllowedRecipe(meal.recipeCode, profile));
+  if (stored && date < context.today) {
+    const meals = stored.meals.filter((meal) => findSafeRecipe(meal.recipeCode, context.profile));
     return { ...stored, meals };
   }
-  const previousDinner = findPreviousDinner(date, context);
-  const plan = generateMealPlan({
-    date,
-    targets: resolveTargets(date, context),
-    preferences: profile,
-    avoidedRecipeCodes: previousDinner ? [previousDinner.recipeCode] : [],
-  });
-  const storedSwaps = stored?.meals.filter((meal) => meal.isSwapped) ?? [];
-  return applyMealSwaps(plan, newSwap ? [newSwap, ...storedSwaps] : storedSwaps, profile);
+  const day = resolveDayChoices(date, context, newSwap);
+  if (stored && isPlanCurrent(stored, day)) return stored;
+
+  const { kcal, proteinG, carbsG, fatG } = day.targets;
+  return { date, kcalTarget: kcal, proteinG, carbsG, fatG, meals: planDayMeals(day) };
 }
 
-function buildPlanKey({ kcalTarget, proteinG, meals }: MealPlan): string {
-  return [kcalTarget, proteinG, ...meals.map((meal) => meal.recipeCode)].join();
-}
-
-/** Compares the targets and the recipes, from which the rest of a plan derives. */
-export function areMealPlansEqual(left: MealPlan, right: MealPlan): boolean {
-  return buildPlanKey(left) === buildPlanKey(right);
+/** Returns the plans from Monday to Sunday. */
+export function resolveWeekMealPlans(weekStart: LocalDate, context: MealPlanContext): MealPlan[] {
+  const weekContext = { ...context, storedMenus: [resolveWeekMenu(weekStart, context)] };
+  return listWeekDates(weekStart).map((date) => resolveMealPlan(date, weekContext));
 }

@@ -1,53 +1,46 @@
-import { countDaysBetween, type LocalDate, sortByKey } from '../common/index.ts';
-import { type FoodPreferences, isRecipeAllowed } from './exclusions.ts';
-import { computeMealTarget, listMealShares, type MealShare } from './meal-shares.ts';
-import type { Nutrients } from './nutrients.ts';
-import { fitPortion } from './portions.ts';
-import { RECIPES_BY_SLOT } from './recipes/index.ts';
+import { sortByKey, sumValues } from '../common/index.ts';
+import type { MealShare } from './meal-shares.ts';
+import { type Nutrients, scaleNutrients, subtractNutrients } from './nutrients.ts';
+import { fitPortions } from './portions.ts';
 import type { Recipe } from './recipes/recipe.ts';
-import { selectRecipe } from './rotation.ts';
-import { MEAL_CODES, type MealPlan } from './schema.ts';
+import { MEAL_CODES, type PlannedMeal } from './schema.ts';
 
-/** The earliest date that a record can have. */
-const ROTATION_START_DATE = '1900-01-01';
+/** A meal whose recipe is decided and whose portion is not. */
+export interface MealChoice extends MealShare {
+  recipe: Recipe;
+  isSwapped: boolean;
+}
 
-interface MealPlanRequest {
-  date: LocalDate;
+/** The inputs from which a day's portions follow. */
+export interface DayChoices {
   targets: Nutrients;
-  preferences: FoodPreferences;
-  avoidedRecipeCodes?: readonly string[];
+  eatenMeals: PlannedMeal[];
+  choices: MealChoice[];
 }
 
-/** Returns `plan` with the meal of `share` set to a portion of `recipe`. */
-export function setPlannedMeal(
-  plan: MealPlan,
-  { code, slot }: MealShare,
-  { recipe, isSwapped }: { recipe: Recipe; isSwapped: boolean },
-): MealPlan {
-  const portion = fitPortion(recipe, computeMealTarget(plan, code));
-  const meals = [
-    ...plan.meals.filter((meal) => meal.code !== code),
-    { code, slot, name: recipe.name, recipeCode: recipe.code, isSwapped, ...portion },
-  ];
-  return { ...plan, meals: sortByKey(meals, (meal) => MEAL_CODES.indexOf(meal.code)) };
+function sizeMeals(choices: readonly MealChoice[], targets: Nutrients): PlannedMeal[] {
+  const portions = fitPortions(choices, targets);
+  return choices.flatMap(({ code, slot, recipe, isSwapped }, index) => {
+    const portion = portions[index];
+    if (!portion) return [];
+    return { code, slot, name: recipe.name, recipeCode: recipe.code, isSwapped, ...portion };
+  });
 }
 
-/** Generates one day's meals, deterministically. A meal with no allowed recipe is omitted. */
-export function generateMealPlan(request: MealPlanRequest): MealPlan {
-  const { date, targets, preferences, avoidedRecipeCodes = [] } = request;
-  const { kcal, proteinG, carbsG, fatG } = targets;
-  const dayIndex = countDaysBetween(ROTATION_START_DATE, date);
+/** A swapped meal is sized alone, so that it has the portion that the list of swaps displayed. */
+export function sizeSwappedMeals(swaps: readonly MealChoice[], day: DayChoices): PlannedMeal[] {
+  const remainder = subtractNutrients(day.targets, day.eatenMeals);
+  const totalWeight = sumValues(day.choices, ({ weight }) => weight);
+  return swaps.flatMap((swap) =>
+    sizeMeals([swap], scaleNutrients(remainder, swap.weight / totalWeight)),
+  );
+}
 
-  let plan: MealPlan = { date, kcalTarget: kcal, proteinG, carbsG, fatG, meals: [] };
-  for (const share of listMealShares(kcal)) {
-    const recipe = selectRecipe({
-      recipes: RECIPES_BY_SLOT[share.slot].filter((item) => isRecipeAllowed(item, preferences)),
-      target: computeMealTarget(plan, share.code),
-      rotationLength: share.rotationLength,
-      dayIndex,
-      avoidedRecipeCodes: [...avoidedRecipeCodes, ...plan.meals.map((meal) => meal.recipeCode)],
-    });
-    if (recipe) plan = setPlannedMeal(plan, share, { recipe, isSwapped: false });
-  }
-  return plan;
+/** Returns the day's meals in eating order. The uneaten ones share what the eaten ones leave. */
+export function planDayMeals(day: DayChoices): PlannedMeal[] {
+  const swaps = day.choices.filter((choice) => choice.isSwapped);
+  const otherChoices = day.choices.filter((choice) => !choice.isSwapped);
+  const fixedMeals = [...day.eatenMeals, ...sizeSwappedMeals(swaps, day)];
+  const otherMeals = sizeMeals(otherChoices, subtractNutrients(day.targets, fixedMeals));
+  return sortByKey([...fixedMeals, ...otherMeals], (meal) => MEAL_CODES.indexOf(meal.code));
 }

@@ -35,7 +35,7 @@ export const MAX_FOOD_NAME_LENGTH = 140;
 export const FOOD_KCAL_RANGE: NumberRange = { min: 0, max: 5000, isInteger: true };
 export const FOOD_MACRO_GRAMS_RANGE: NumberRange = { min: 0, max: 900 };
 export const SERVING_QUANTITY_RANGE: NumberRange = { min: 0.1, max: 5000 };
-export const MAX_SAVED_MEAL_ITEM_COUNT = 30;
+const MAX_SAVED_MEAL_ITEM_COUNT = 30;
 
 /** The id of a record that is unique for a date and a code. */
 export const datedIdSchema = z.string().regex(/^\d{4}-\d\d-\d\d:[A-Za-z0-9]{1,60}$/);
@@ -66,7 +66,7 @@ const plannedMealSchema = z.object({
   energyScale: scaleSchema,
   /** Without it, `energyScale` applies to the fats too. */
   fatScale: scaleSchema.nullish(),
-  /** True if the user chose the recipe. It is kept when the plan is generated again. */
+  /** True if the member chose the recipe. */
   isSwapped: z.boolean(),
 });
 export type PlannedMeal = z.infer<typeof plannedMealSchema>;
@@ -101,6 +101,7 @@ export const weekMenuSchema = z
     /** True for a menu generated without a member's action. It never replaces a stored menu. */
     isAutomatic: z.boolean(),
     dietPref: z.enum(DIETS),
+    dailySnackCount: z.int().min(1).max(3),
     recipeCodes: z.record(slotSchema, recipeCodesSchema),
   })
   .refine((menu) => menu.id === menu.weekStart, 'id must equal weekStart');
@@ -148,7 +149,10 @@ export type FoodItem = z.infer<typeof foodItemSchema>;
 export const savedFoodSchema = z.object({
   ...recordFields,
   name: buildTextSchema(MAX_FOOD_NAME_LENGTH, 'Enter a name'),
-  items: z.array(foodItemSchema).min(1).max(MAX_SAVED_MEAL_ITEM_COUNT),
+  items: z
+    .array(foodItemSchema)
+    .min(1)
+    .max(MAX_SAVED_MEAL_ITEM_COUNT, `A meal can have up to ${MAX_SAVED_MEAL_ITEM_COUNT} foods`),
 });
 export type SavedFood = z.infer<typeof savedFoodSchema>;
 

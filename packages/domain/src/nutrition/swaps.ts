@@ -1,54 +1,56 @@
-import { findAllowedRecipe, type FoodPreferences, isRecipeAllowed } from './exclusions.ts';
-import { computeMealTarget, listMealShares } from './meal-shares.ts';
-import { setPlannedMeal } from './planner.ts';
-import { fitPortion, type Portion } from './portions.ts';
-import { RECIPES_BY_SLOT } from './recipes/index.ts';
+import { addCalendarDays, getWeekStart, groupByKey, type LocalDate } from '../common/index.ts';
+import { isRecipeAllowed } from './exclusions.ts';
+import { findLeftoverLunch } from './leftovers.ts';
+import type { DatedMealSwap, MealPlanContext } from './plan-context.ts';
+import { type MealSwap, resolveDayChoices, resolveWeekMealPlans } from './plan-resolution.ts';
+import { sizeSwappedMeals } from './planner.ts';
+import type { Portion } from './portions.ts';
+import { listSlotRecipes } from './recipes/index.ts';
 import type { Recipe } from './recipes/recipe.ts';
-import type { MealCode, MealPlan, MealSlot, PlannedMeal } from './schema.ts';
+import type { MealCode, MealPlan } from './schema.ts';
 
-const INTERCHANGEABLE_SLOTS: Record<MealSlot, MealSlot[]> = {
-  breakfast: ['breakfast'],
-  lunch: ['lunch', 'dinner'],
-  snack: ['snack'],
-  dinner: ['dinner', 'lunch'],
-};
+/** The limit on the lunches and dinners of one week that have the same recipe. */
+export const MAX_WEEKLY_REPEAT_COUNT = 3;
 
-export type MealSwap = Pick<PlannedMeal, 'code' | 'recipeCode'>;
-
-/** Returns the allowed recipes that can replace `meal` and are not already in `plan`. */
-export function listMealAlternatives(
-  plan: MealPlan,
-  meal: PlannedMeal,
-  preferences: FoodPreferences,
-): { recipe: Recipe; portion: Portion }[] {
-  const target = computeMealTarget(plan, meal.code);
-  const plannedCodes = plan.meals.map(({ recipeCode }) => recipeCode);
-  return INTERCHANGEABLE_SLOTS[meal.slot]
-    .flatMap((slot) => RECIPES_BY_SLOT[slot])
-    .filter((recipe) => !plannedCodes.includes(recipe.code) && isRecipeAllowed(recipe, preferences))
-    .map((recipe) => ({ recipe, portion: fitPortion(recipe, target) }));
+/** Returns the records that `swap` needs. A dinner's leftover lunch changes with it. */
+export function listSwapRecords(
+  date: LocalDate,
+  { code, recipeCode }: MealSwap,
+  weekPlans: readonly MealPlan[],
+): DatedMealSwap[] {
+  const record = { date, mealCode: code, recipeCode };
+  if (!findLeftoverLunch(weekPlans, date, code)) return [record];
+  return [record, { date: addCalendarDays(date, 1), mealCode: 'lunch', recipeCode }];
 }
 
-/**
- * Applies the first of `swaps` for each meal, unless `preferences` exclude it. The other meals keep
- * their recipes, and their portions are resized to keep the day on target.
- */
-export function applyMealSwaps(
-  plan: MealPlan,
-  swaps: readonly MealSwap[],
-  preferences: FoodPreferences,
-): MealPlan {
-  function findMealRecipe(meals: readonly MealSwap[], code: MealCode): Recipe | undefined {
-    const meal = meals.find((candidate) => candidate.code === code);
-    return meal && findAllowedRecipe(meal.recipeCode, preferences);
+/** Returns the allowed recipes that are not planned on `date` and keep to the weekly limit. */
+export function listMealAlternatives(
+  date: LocalDate,
+  mealCode: MealCode,
+  context: MealPlanContext,
+): { recipe: Recipe; portion: Portion }[] {
+  const day = resolveDayChoices(date, context);
+  const choice = day.choices.find(({ code }) => code === mealCode);
+  if (!choice) return [];
+
+  const weekPlans = resolveWeekMealPlans(getWeekStart(date), context);
+  const dayMeals = weekPlans.find((plan) => plan.date === date)?.meals ?? [];
+  const mainMeals = weekPlans
+    .flatMap((plan) => plan.meals)
+    .filter(({ slot }) => slot === 'lunch' || slot === 'dinner');
+  const mainMealsByRecipe = groupByKey(mainMeals, (meal) => meal.recipeCode);
+  const servingCount = findLeftoverLunch(weekPlans, date, mealCode) ? 2 : 1;
+
+  function isAvailable(recipe: Recipe): boolean {
+    if (dayMeals.some((meal) => meal.recipeCode === recipe.code)) return false;
+    const plannedCount = mainMealsByRecipe.get(recipe.code)?.length ?? 0;
+    if (plannedCount + servingCount > MAX_WEEKLY_REPEAT_COUNT) return false;
+    return isRecipeAllowed(recipe, context.profile);
   }
 
-  let swappedPlan = plan;
-  for (const share of listMealShares(plan.kcalTarget)) {
-    const swappedRecipe = findMealRecipe(swaps, share.code);
-    const recipe = swappedRecipe ?? findMealRecipe(plan.meals, share.code);
-    const isSwapped = swappedRecipe !== undefined;
-    if (recipe) swappedPlan = setPlannedMeal(swappedPlan, share, { recipe, isSwapped });
-  }
-  return swappedPlan;
+  return listSlotRecipes(choice.slot)
+    .filter(isAvailable)
+    .flatMap((recipe) =>
+      sizeSwappedMeals([{ ...choice, recipe }], day).map((portion) => ({ recipe, portion })),
+    );
 }

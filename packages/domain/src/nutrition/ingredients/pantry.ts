@@ -7,6 +7,9 @@ import {
   measureBySpoon,
 } from './ingredient.ts';
 
+const LENTIL_PASTA_LABEL = { kcal: 340, proteinG: 26, carbsG: 54, fatG: 1.7 };
+const NUTRITIONAL_YEAST_LABEL = { kcal: 345, proteinG: 48, carbsG: 30, fatG: 4.5 };
+const PEA_MINCE_LABEL = { kcal: 365, proteinG: 60, carbsG: 18, fatG: 6 };
 const PEA_PROTEIN_LABEL = { kcal: 385, proteinG: 80, carbsG: 3, fatG: 6 };
 const SEITAN_LABEL = { kcal: 140, proteinG: 25, carbsG: 6, fatG: 2 };
 const SOY_YOGURT_LABEL = { kcal: 46, proteinG: 4, carbsG: 2.1, fatG: 2.3 };
@@ -36,6 +39,9 @@ export const PANTRY_INGREDIENTS = defineIngredients('plant', {
   gramFlour: ['Gram (chickpea) flour', '16157', BY_WEIGHT],
   hummus: ['Hummus', '16158', BY_WEIGHT, 'sesame', 'sulphites'],
   kidneyBeans: ['Tinned kidney beans, drained', '16145', BY_WEIGHT],
+  lentilPasta: ['Red lentil pasta (100% lentil), dry', LENTIL_PASTA_LABEL, BY_WEIGHT],
+  nutritionalYeast: ['Nutritional yeast', NUTRITIONAL_YEAST_LABEL, BY_WEIGHT],
+  peaMince: ['Pea protein mince (100% pea), dry', PEA_MINCE_LABEL, BY_WEIGHT],
   peaProtein: ['Pure pea protein powder', PEA_PROTEIN_LABEL, BY_WEIGHT],
   redLentils: ['Red lentils, dry', '16144', BY_WEIGHT],
   seitan: ['Seitan', SEITAN_LABEL, BY_WEIGHT, 'gluten', 'soy', 'celery', 'lupin'],

@@ -225,4 +225,17 @@ export const BREAKFAST_RECIPES: readonly Recipe[] = [
       'Chill overnight and top with the raspberries.',
     ],
   },
+  {
+    code: 'bananaProteinPancakes',
+    name: 'Banana protein pancakes',
+    durationMin: 15,
+    protein: { peaProtein: 25, gramFlour: 25 },
+    energy: { banana: 120, oliveOil: 9 },
+    fixed: { blueberries: 60, cinnamon: 1 },
+    steps: [
+      'Mash the banana, and whisk in the protein, flour, cinnamon and enough water for a thick batter.',
+      'Fry spoonfuls in the oil for 3 minutes a side, until cooked through.',
+      'Top with the blueberries.',
+    ],
+  },
 ];

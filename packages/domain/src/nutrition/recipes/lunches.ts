@@ -257,4 +257,30 @@ export const LUNCH_RECIPES: readonly Recipe[] = [
       'Add the pasta and cook until tender.',
     ],
   },
+  {
+    code: 'lentilPastaSalad',
+    name: 'Lemony lentil pasta salad',
+    durationMin: 15,
+    protein: { lentilPasta: 100, nutritionalYeast: 10 },
+    energy: { hempSeeds: 20, oliveOil: 9 },
+    fixed: { cucumber: 80, cherryTomatoes: 100, parsley: 10, lemon: 24 },
+    steps: [
+      'Boil the pasta, then rinse it under cold water.',
+      'Whisk the oil, lemon juice and yeast.',
+      'Toss with the pasta, the chopped vegetables and parsley, and the seeds.',
+    ],
+  },
+  {
+    code: 'minceLettuceCups',
+    name: 'Lime and chilli lettuce cups',
+    durationMin: 20,
+    protein: { peaMince: 55 },
+    energy: { rice: 50, oliveOil: 13.5 },
+    fixed: { lettuce: 80, carrot: 60, lime: 22, ginger: 4, chiliFlakes: 1 },
+    steps: [
+      'Boil the rice. Cover the pea mince with boiling water for 10 minutes, then drain it.',
+      'Fry the mince in the oil with the ginger and chilli, then add the lime juice.',
+      'Spoon into the lettuce leaves with the rice and grated carrot.',
+    ],
+  },
 ];

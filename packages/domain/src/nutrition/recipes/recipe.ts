@@ -9,7 +9,7 @@ export interface Recipe {
   durationMin: number;
   /** The protein sources, which scale together. */
   protein: IngredientGrams;
-  /** The starches and fats, which scale together. */
+  /** The starches, which scale together, and the fats, which do too. */
   energy: IngredientGrams;
   /** Vegetables and seasoning, which are the same in every portion. */
   fixed: IngredientGrams;

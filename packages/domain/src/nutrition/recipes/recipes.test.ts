@@ -1,8 +1,13 @@
 import { expect, test } from 'vitest';
-import { computeIngredientNutrients, describeIngredients } from '../amounts.ts';
+import {
+  computeAmountNutrients,
+  describeIngredients,
+  getRecipeParts,
+  scalePart,
+} from '../amounts.ts';
 import { INGREDIENTS } from '../ingredients/index.ts';
 import nutrientTable from '../ingredients/nutrients.table.json' with { type: 'json' };
-import { RECIPES } from './index.ts';
+import { findRecipe, RECIPES } from './index.ts';
 
 test('recipe codes are unique', () => {
   expect(new Set(RECIPES.map((recipe) => recipe.code)).size).toBe(RECIPES.length);
@@ -25,7 +30,7 @@ test.each(['oil', 'butter', 'egg', 'milk', 'yoghurt', 'flour', 'stock', 'honey',
   (word) => {
     const pattern = new RegExp(`\\b${word}`, 'i');
     const inconsistentRecipes = RECIPES.filter((recipe) => {
-      const rows = describeIngredients(recipe, { proteinScale: 1, energyScale: 1 }, 'metric');
+      const rows = describeIngredients(recipe, [{ proteinScale: 1, energyScale: 1 }], 'metric');
       return pattern.test(recipe.steps.join(' ')) && !rows.some(({ name }) => pattern.test(name));
     });
 
@@ -34,5 +39,7 @@ test.each(['oil', 'butter', 'egg', 'milk', 'yoghurt', 'flour', 'stock', 'honey',
 );
 
 test('nutrients follow the rounded amount, so 2.8 eggs count as 3', () => {
-  expect(computeIngredientNutrients({ eggs: 100 }, 1.4).kcal).toBe(214.5);
+  const twoEggs = getRecipeParts(findRecipe('avocadoEggs')!).protein;
+
+  expect(computeAmountNutrients(scalePart(twoEggs, 1.4)).kcal).toBe(214.5);
 });

@@ -136,4 +136,16 @@ export const SNACK_RECIPES: readonly Recipe[] = [
     fixed: { raspberries: 60 },
     steps: ['Stir the protein powder into the yoghurt. Top with the raspberries, seeds and syrup.'],
   },
+  {
+    code: 'appleCinnamonDip',
+    name: 'Apple with cinnamon protein dip',
+    durationMin: 5,
+    protein: { peaProtein: 20 },
+    energy: { apple: 180, hempSeeds: 10 },
+    fixed: { cinnamon: 1 },
+    steps: [
+      'Stir the protein, seeds and cinnamon with a little water until thick and smooth.',
+      'Slice the apple and dip.',
+    ],
+  },
 ];

@@ -1,5 +1,5 @@
 import { sumValues } from '../common/index.ts';
-import { MILLILITERS_PER_FLUID_OUNCE, OUNCES_PER_POUND } from '../nutrition/measures.ts';
+import { MILLILITERS_PER_FLUID_OUNCE, OUNCES_PER_POUND } from './measures.ts';
 
 export type FoodUnit = 'gram' | 'milliliter' | 'ounce';
 

@@ -1,0 +1,1 @@
+export { WeightScreen as default } from '../../components/weight/WeightScreen.tsx';

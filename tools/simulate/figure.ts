@@ -1,0 +1,7 @@
+/** One line of the simulation report. */
+export interface Figure {
+  label: string;
+  value: string;
+  target: string;
+  isMet: boolean;
+}
