@@ -84,7 +84,9 @@ function buildCurrentRecords(member: DemoMember): Change[] {
     { name: 'Café breakfast', items: OFF_PLAN_FOODS.slice(0, 2) },
   ];
   const tick = { weekStart, ingredientCode: 'oliveOil', boughtGrams: 460 };
+  const checkIn = { date: addCalendarDays(weekStart, -7), correctionKcal: 0 };
   return [
+    createUpsert('targetCheckIns', { ...checkIn, id: checkIn.date, updatedAt }),
     createUpsert('weekMenus', { ...menu, id: weekStart, updatedAt, isAutomatic: true }),
     createUpsert('shoppingTicks', {
       ...tick,

@@ -89,6 +89,7 @@ CREATE TABLE "week_menus" (
 	"week_start" date NOT NULL,
 	"is_automatic" boolean NOT NULL,
 	"diet_pref" text NOT NULL,
+	"daily_snack_count" integer NOT NULL,
 	"recipe_codes" jsonb NOT NULL,
 	CONSTRAINT "week_menus_user_id_id_pk" PRIMARY KEY("user_id","id")
 );

@@ -4,10 +4,11 @@ import { estimateExpenditure } from './expenditure.ts';
 
 const TODAY = '2027-01-07';
 
-test('the estimate is the intake plus 7,700 kcal for each kilogram lost', () => {
+test('the estimate is the intake plus 7,700 kcal for each kilogram lost, at today’s weight', () => {
   const history = buildEnergyHistory({ dayCount: 21, dailyKcal: 1800, kgPerDay: -0.05 });
 
-  expect(estimateExpenditure(history, TODAY)?.kcal).toBeCloseTo(2185, 0);
+  // 1,800 + 385, less 7 for the half kilogram lost since the middle of the window.
+  expect(estimateExpenditure(history, TODAY)?.kcal).toBeCloseTo(2178, 0);
 });
 
 test('20 days give no estimate', () => {
