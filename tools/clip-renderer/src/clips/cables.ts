@@ -30,7 +30,7 @@ export const CABLE_CLIPS: ClipsByCode = {
     durationSeconds: 3,
     posterProgress: 0.3,
     camera: { azimuth: 20 },
-    props: [createCableCrossover([1, 1.8, -0.3], -0.45)],
+    props: [createCableCrossover([1, 1.8, -0.05], -0.25)],
     getPose: (progress) => ({
       ...STAGGERED_STANCE,
       torsoPitch: 14,

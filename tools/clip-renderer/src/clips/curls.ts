@@ -81,12 +81,12 @@ export const CURL_CLIPS: ClipsByCode = {
     camera: { azimuth: -12, elevation: 6 },
     props: [holdInHand(DUMBBELL, LEFT), placeModel(createBench(1.05), [0, 0, -0.04], 90)],
     getPose(progress) {
-      const forearmAngle = lerp(-10, -122, progress);
+      const forearmAngle = lerp(-10, -116, progress);
       const left = aimArm({
         shape: 'grip',
         upperArm: [0.05, -1, -0.05],
-        forearm: getFrontalDirection(forearmAngle, -35),
-        palm: getFrontalDirection(forearmAngle - 90, -35),
+        forearm: getFrontalDirection(forearmAngle, -52),
+        palm: getFrontalDirection(forearmAngle - 90, -52),
       });
       return {
         ...getSeatedPosture(BENCH_HEIGHT),

@@ -53,7 +53,7 @@ export const HIP_THRUST_CLIPS: ClipsByCode = {
       arms: {
         space: 'pelvis',
         shape: 'relaxed',
-        hand: [0.16, lerp(0.2, 0.12, progress), 0.155],
+        hand: [0.172, lerp(0.2, 0.12, progress), 0.155],
         elbow: [1, 0, -0.3],
         palm: INWARD,
         knuckles: DOWN,
