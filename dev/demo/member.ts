@@ -1,4 +1,5 @@
 import type { LocalDate } from '@fettle/domain/common';
+import { createDefaultInventory } from '@fettle/domain/loads';
 import {
   EQUIPMENT,
   type Profile,
@@ -41,6 +42,10 @@ export function buildDemoMember(today: LocalDate): DemoMember {
       trainingExperience: 'intermediate',
       equipment: EQUIPMENT,
       homeEquipment: ['dumbbells', 'bands'],
+      homeInventory: {
+        ...createDefaultInventory('metric'),
+        dumbbells: { type: 'list', loadKgs: [5, 8, 10] },
+      },
       trainingWeekdays: listTrainingWeekdays(today),
       sessionMin: 50,
     },

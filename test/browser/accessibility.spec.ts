@@ -13,6 +13,7 @@ const PATHS_BY_ROLE = {
     '/',
     '/plan',
     '/plan-settings',
+    '/weights',
     '/recovery',
     '/calibration',
     '/history',

@@ -1,4 +1,4 @@
-import { FITNESS_TESTS } from '@fettle/domain/assessment';
+import { FITNESS_DOMAINS, FITNESS_TESTS } from '@fettle/domain/assessment';
 import {
   BODY_AREAS,
   EQUIPMENT,
@@ -56,5 +56,6 @@ export const anyBlock = fc
     number: fc.integer({ min: 1, max: 6 }),
     weekNumber: fc.integer({ min: 1, max: 8 }),
     cardioWeekCount: fc.nat(30),
+    chosenDomains: fc.option(fc.subarray([...FITNESS_DOMAINS], { maxLength: 2 }), { freq: 2 }),
   })
   .map(buildBlock);

@@ -1,7 +1,7 @@
 import { createUpsert } from '@fettle/domain/sync';
 import { expect, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
-import { buildAssessmentResult } from '../../support/records/assessment.ts';
+import { buildScoredResult } from '../../support/records/assessment.ts';
 import { buildFinishedWorkout, buildWorkoutInProgress } from '../../support/records/workout.ts';
 import { advanceTimers, pressButton, pressControl, renderApp } from '../support/app.tsx';
 import { buildStoredPlanChange, THURSDAY_PROFILE as profile } from './support.ts';
@@ -71,13 +71,10 @@ test.each(['/', '/plan-settings'])(
 );
 
 test('the card names the focus that the workout includes', async () => {
-  const results = [
-    buildAssessmentResult({ domain: 'balance', rawValue: 3, score: 20 }),
-    buildAssessmentResult({ domain: 'strength', score: 80 }),
-  ];
+  const result = buildScoredResult({ testCode: 'singleLegStanceEyesClosed', rawValue: 3 });
   await renderApp('/', {
     profile,
-    changes: results.map((result) => createUpsert('assessmentResults', result)),
+    changes: [createUpsert('assessmentResults', result)],
   });
 
   expect(await screen.findByText(/Includes work on your focus: balance/)).toBeOnTheScreen();

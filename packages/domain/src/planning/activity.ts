@@ -53,17 +53,17 @@ export interface CardioMinutes {
 
 export function countCardioMinutes(week: CardioWeek): CardioMinutes {
   const { weekStart, history, activities, upcomingWorkouts, catalog } = week;
-  const nextWeekStart = addCalendarDays(weekStart, 7);
+  const weekEnd = addCalendarDays(weekStart, 6);
 
   function isCardio({ code }: { code: string }): boolean {
     const { pattern, measure } = catalog.getExercise(code);
     return pattern === 'cardio' && measure === 'seconds';
   }
 
-  const doneSets = listEntriesSince(history, weekStart)
-    .filter(({ session, prescription }) => session.date < nextWeekStart && isCardio(prescription))
+  const doneSets = listEntriesSince(history, weekStart, weekEnd)
+    .filter(({ prescription }) => isCardio(prescription))
     .flatMap(({ sets }) => sets);
-  const weekActivities = activities.filter(({ date }) => date >= weekStart && date < nextWeekStart);
+  const weekActivities = activities.filter(({ date }) => date >= weekStart && date <= weekEnd);
   const upcomingCardio = upcomingWorkouts.flatMap(({ exercises }) => exercises.filter(isCardio));
   return {
     doneMin:

@@ -65,7 +65,7 @@ export function planExtraWorkout({
   movableWorkout,
 }: ExtraWorkoutInput): OfferedWorkout {
   const yesterday = addCalendarDays(today, -1);
-  const recentPrescriptions = listEntriesSince(history, yesterday).map(
+  const recentPrescriptions = listEntriesSince(history, yesterday, today).map(
     (entry) => entry.prescription,
   );
   const recentLifts = listLifts(recentPrescriptions, catalog);
