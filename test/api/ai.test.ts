@@ -1,6 +1,7 @@
 import { createApp, createLogger } from '@fettle/api';
 import { createAiModel } from '@fettle/api/ai/model';
-import { buildAiPlanRequest } from '@fettle/domain/ai';
+import { buildAiPlanRequest, listAiLifts } from '@fettle/domain/ai';
+import { CHECK_INS } from '@fettle/domain/training-records';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import type { SignedInUser } from '../../dev/backend.ts';
 import { setUpRealBackend } from '../support/backends.ts';
@@ -49,10 +50,27 @@ async function postRequest(path: string, body: object, user?: SignedInUser) {
   return api.sendRequest('POST', path, { body });
 }
 
+function listNamesMissingFromPrompt(names: string[]) {
+  const instructions = aiServer.requests[0]!.messages[0]!.content;
+  return names.filter((name) => !instructions.includes(`"${name}"`));
+}
+
 describe.each([
-  { path: '/ai/plan', body: PLAN_REQUEST, answer: buildCannedAiPlan(3), hourlyLimit: 10 },
-  { path: '/ai/command', body: COMMAND_REQUEST, answer: UNKNOWN_ANSWER, hourlyLimit: 60 },
-])('POST $path', ({ path, body, answer, hourlyLimit }) => {
+  {
+    path: '/ai/plan',
+    body: PLAN_REQUEST,
+    answer: buildCannedAiPlan(3),
+    expected: buildCannedAiPlan(3),
+    hourlyLimit: 10,
+  },
+  {
+    path: '/ai/command',
+    body: COMMAND_REQUEST,
+    answer: UNKNOWN_ANSWER,
+    expected: { type: 'unknown' },
+    hourlyLimit: 60,
+  },
+])('POST $path', ({ path, body, answer, expected, hourlyLimit }) => {
   test('requires sign-in', async () => {
     expect((await backend.app.request(path, { method: 'POST' })).status).toBe(401);
   });
@@ -85,6 +103,33 @@ describe.each([
     expect(aiServer.requests).toHaveLength(1);
   });
 
+  test('sets the temperature to 0', async () => {
+    setModelAnswer(answer);
+
+    await postRequest(path, body);
+
+    expect(aiServer.requests[0]!.temperature).toBe(0);
+  });
+
+  test('has a description for everything that its prompt lists', async () => {
+    setModelAnswer(answer);
+
+    await postRequest(path, body);
+
+    expect(aiServer.requests[0]!.messages[0]!.content).not.toContain('undefined');
+  });
+
+  test.each([
+    ['in a code fence', '```json\n', '\n```'],
+    ['between sentences', 'Here it is:\n', '\nGood luck!'],
+    ['after reasoning', '<think>Maybe {"type":"next"}?</think>\n\n```json\n', '\n```'],
+    ['after reasoning with no opening tag', 'Maybe {"type":"next"}?</think>', ''],
+  ])('accepts an answer %s', async (_description, prefix, suffix) => {
+    aiServer.createResponse = () => buildCompletion(prefix + JSON.stringify(answer) + suffix);
+
+    expect(await postRequest(path, body)).toEqual(expected);
+  });
+
   test(`allows ${hourlyLimit} requests an hour`, async () => {
     setModelAnswer(answer);
     const user = await createConsentingUser();
@@ -96,6 +141,22 @@ describe.each([
 
 test('returns a valid plan from the model', async () => {
   expect(await postRequest('/ai/plan', PLAN_REQUEST)).toEqual(buildCannedAiPlan(3));
+});
+
+test('constrains the exercise codes to the lifts that the member can do', async () => {
+  await postRequest('/ai/plan', PLAN_REQUEST);
+
+  expect(aiServer.requests[0]!.response_format.json_schema.schema).toHaveProperty(
+    'properties.workouts.items.properties.exerciseCodes.items.enum',
+    listAiLifts(PLAN_REQUEST).map(({ code }) => code),
+  );
+});
+
+test('the plan prompt names each field of the request and the answer', async () => {
+  await postRequest('/ai/plan', PLAN_REQUEST);
+
+  const fieldNames = [...Object.keys(PLAN_REQUEST), 'meanRpe', 'workouts', 'exerciseCodes'];
+  expect(listNamesMissingFromPrompt(fieldNames)).toEqual([]);
 });
 
 test('sends the configured model id and key', async () => {
@@ -153,6 +214,37 @@ test('returns a command without the fields that the model left empty', async () 
     reps: 8,
     weight: 60,
   });
+});
+
+test('accepts a command that omits the fields that do not apply', async () => {
+  setModelAnswer({ type: 'next' });
+
+  expect(await postRequest('/ai/command', COMMAND_REQUEST)).toEqual({ type: 'next' });
+});
+
+test('the command prompt names each field of the answer and each check-in', async () => {
+  setModelAnswer(UNKNOWN_ANSWER);
+
+  await postRequest('/ai/command', COMMAND_REQUEST);
+
+  expect(listNamesMissingFromPrompt([...Object.keys(UNKNOWN_ANSWER), ...CHECK_INS])).toEqual([]);
+});
+
+test('the command format requires every field, as strict structured output does', async () => {
+  setModelAnswer(UNKNOWN_ANSWER);
+
+  await postRequest('/ai/command', COMMAND_REQUEST);
+
+  expect(aiServer.requests[0]!.response_format.json_schema.schema).toMatchObject({
+    required: expect.arrayContaining(Object.keys(UNKNOWN_ANSWER)),
+    additionalProperties: false,
+  });
+});
+
+test('does not send a transcript that mentions health to the model', async () => {
+  await postRequest('/ai/command', { transcript: 'my knee hurts since the surgery' });
+
+  expect(aiServer.requests).toEqual([]);
 });
 
 test.each([

@@ -7,6 +7,8 @@ import { Hono } from 'hono';
 interface ModelRequest {
   authorization: string | undefined;
   model: string;
+  temperature: number;
+  response_format: { json_schema: { schema: object } };
   messages: { role: string; content: string }[];
 }
 

@@ -1,29 +1,39 @@
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeBackend } from '../../../dev/fake-api/index.ts';
+import { authenticateUser } from '../../../dev/fake-api/state.ts';
 import { buildCannedAiPlan } from '../../support/canned-ai-plans.ts';
 import { advanceTimers, pressButton, pressControl, renderApp } from '../support/app.tsx';
 import { loadStoredPlans, THURSDAY_PROFILE } from './support.ts';
 
+const UNKNOWN_WORDS = 'the twins partied until dawn';
+
 interface AiOptions {
   answer?: object;
   delayMs?: number;
+  path?: string;
 }
 
 async function renderWithAi(
   aiHelpConsent: boolean | null,
-  { answer = buildCannedAiPlan(3), delayMs = 0 }: AiOptions = {},
+  { answer = buildCannedAiPlan(3), delayMs = 0, path = '/' }: AiOptions = {},
 ) {
   const onAiRequest = jest.fn();
   const backend = createFakeBackend();
   backend.app.post('/ai/*', async (context) => {
-    onAiRequest(context.req.path);
+    const { profile } = authenticateUser(backend, context).syncLog.state;
+    onAiRequest({ path: context.req.path, hasConsent: profile?.fields.aiHelpConsent });
     await new Promise((resolve) => setTimeout(resolve, delayMs));
     return context.req.raw.signal.aborted ? Response.error() : context.json(answer);
   });
-  const phone = await renderApp('/', { backend, profile: { ...THURSDAY_PROFILE, aiHelpConsent } });
+  const phone = await renderApp(path, { backend, profile: { ...THURSDAY_PROFILE, aiHelpConsent } });
   await advanceTimers(100);
   return { ...phone, onAiRequest };
+}
+
+async function sayCommand({ services }: Awaited<ReturnType<typeof renderWithAi>>, words: string) {
+  await act(() => services.speechRecognizer.hearSpeech(`hey coach ${words}`));
+  await advanceTimers(3000);
 }
 
 test('with consent a new week gets an AI plan', async () => {
@@ -101,15 +111,57 @@ test('an unanswered notice does not return after a restart', async () => {
 });
 
 test('with consent an unrecognised command is interpreted by AI help', async () => {
-  const { services } = await renderWithAi(true, {
+  const phone = await renderWithAi(true, {
     answer: { type: 'checkIn', checkIns: ['tired'] },
   });
   await pressButton('Talk to the coach');
 
-  await act(() => services.speechRecognizer.hearSpeech('hey coach the twins partied until dawn'));
-  await advanceTimers(3000);
+  await sayCommand(phone, UNKNOWN_WORDS);
 
   expect(await screen.findByRole('checkbox', { name: 'Tired', checked: true })).toBeOnTheScreen();
+});
+
+test('a command just after consent is sent after the consent has synced', async () => {
+  const phone = await renderWithAi(null, { answer: { type: 'next' } });
+  await pressButton('Talk to the coach');
+  await sayCommand(phone, UNKNOWN_WORDS);
+  await advanceTimers(10_000);
+  await pressButton('Turn on AI help');
+
+  await sayCommand(phone, UNKNOWN_WORDS);
+
+  expect(phone.onAiRequest.mock.calls).toEqual([[{ path: '/ai/command', hasConsent: true }]]);
+});
+
+test('a command that mentions health is not sent', async () => {
+  const phone = await renderWithAi(true);
+  await pressButton('Talk to the coach');
+
+  await sayCommand(phone, 'my doctor changed my insulin');
+
+  expect(phone.onAiRequest).not.toHaveBeenCalledWith(
+    expect.objectContaining({ path: '/ai/command' }),
+  );
+});
+
+test('accepting the coach’s notice offers a new plan', async () => {
+  const phone = await renderWithAi(null);
+  await pressButton('Talk to the coach');
+  await sayCommand(phone, UNKNOWN_WORDS);
+
+  await pressButton('Turn on AI help');
+
+  expect(await screen.findByText('Get a new plan now?')).toBeOnTheScreen();
+});
+
+test('the offer after the switch in Settings stores an AI plan', async () => {
+  const phone = await renderWithAi(false, { path: '/settings' });
+  await fireEvent(await screen.findByLabelText('AI help'), 'valueChange', true);
+
+  await pressButton('Get a new plan');
+  await advanceTimers(100);
+
+  expect(await loadStoredPlans(phone)).toMatchObject([{ source: 'ai' }]);
 });
 
 test('the switch in Settings withdraws consent', async () => {

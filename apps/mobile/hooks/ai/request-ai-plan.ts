@@ -33,6 +33,13 @@ async function fetchAiPlan(
 
 export type AiPlanOutcome = 'stored' | 'noConsent' | 'unavailable' | 'superseded';
 
+export const AI_PLAN_MESSAGES: Record<AiPlanOutcome, string> = {
+  stored: 'AI help chose this week’s exercises.',
+  noConsent: 'Your plan is up to date with your settings and history.',
+  unavailable: 'AI help isn’t available right now, so this is your standard plan.',
+  superseded: 'Your plan changed in the meantime, so we kept the newer one.',
+};
+
 /** Replaces the unstarted workouts of the stored `week.plan` with those of an AI plan. */
 export async function requestAiPlan(
   userSession: UserSession,

@@ -1,24 +1,38 @@
-import { AI_REQUEST_TIMEOUT_MS, aiCommandRequestSchema } from '@fettle/domain/ai';
+import { AI_REQUEST_TIMEOUT_MS, aiCommandRequestSchema, mentionsHealth } from '@fettle/domain/ai';
 import { type VoiceCommand, voiceCommandSchema } from '@fettle/domain/coach';
-import type { ReactNode } from 'react';
+import type { Change } from '@fettle/domain/sync';
+import { type ReactNode, useState } from 'react';
+import { AiPlanOffer } from '../../components/ai/AiPlanOffer.tsx';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { useAiConsent } from './useAiConsent.tsx';
 
 const UNKNOWN_COMMAND: VoiceCommand = { type: 'unknown' };
 
 interface AiCommand {
-  /** Resolves to `unknown` without consent and on any failure. */
+  /** Resolves to `unknown` without consent, for a mention of health, and on any failure. */
   resolveCommand: (transcript: string) => Promise<VoiceCommand>;
+  /** The consent notice, and after its acceptance the offer of a new plan. */
   aiHelpNotice: ReactNode;
 }
 
+function isConsentChange(change: Change): boolean {
+  return change.type === 'profile' && 'aiHelpConsent' in change.fields;
+}
+
 export function useAiCommand(): AiCommand {
-  const { api } = useUserSession();
-  const { checkConsent, aiHelpNotice } = useAiConsent();
+  const { api, syncClient, syncStore } = useUserSession();
+  const [isOfferOpen, setIsOfferOpen] = useState(false);
+  const { checkConsent, aiHelpNotice } = useAiConsent(() => setIsOfferOpen(true));
 
   async function resolveCommand(transcript: string): Promise<VoiceCommand> {
+    if (mentionsHealth(transcript)) return UNKNOWN_COMMAND;
     try {
       if ((await checkConsent()) !== 'granted') return UNKNOWN_COMMAND;
+      // The server checks its own copy of the consent.
+      if (syncStore.listPendingChanges().some(isConsentChange)) {
+        const isSynced = await syncClient.runSync();
+        if (!isSynced) return UNKNOWN_COMMAND;
+      }
       const body = aiCommandRequestSchema.parse({ transcript });
       const answer = await api.sendRequest('POST', '/ai/command', {
         body,
@@ -30,5 +44,6 @@ export function useAiCommand(): AiCommand {
     }
   }
 
-  return { resolveCommand, aiHelpNotice };
+  const planOffer = isOfferOpen && <AiPlanOffer onClose={() => setIsOfferOpen(false)} />;
+  return { resolveCommand, aiHelpNotice: aiHelpNotice || planOffer };
 }

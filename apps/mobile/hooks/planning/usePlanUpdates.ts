@@ -5,16 +5,9 @@ import { type ReactNode, useEffect } from 'react';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { useServices } from '../../providers/services-context.ts';
 import { useToasts } from '../../providers/toast-context.ts';
-import { type AiPlanOutcome, requestAiPlan } from '../ai/request-ai-plan.ts';
+import { AI_PLAN_MESSAGES, type AiPlanOutcome, requestAiPlan } from '../ai/request-ai-plan.ts';
 import { useAiConsent } from '../ai/useAiConsent.tsx';
 import type { WeekPlan } from './useWeekPlan.ts';
-
-const OUTCOME_MESSAGES: Record<AiPlanOutcome, string> = {
-  stored: 'AI help chose this week’s exercises.',
-  noConsent: 'Your plan is up to date with your settings and history.',
-  unavailable: 'AI help isn’t available right now, so this is your standard plan.',
-  superseded: 'Your plan changed in the meantime, so we kept the newer one.',
-};
 
 export interface PlanUpdates {
   regeneratePlan: () => Promise<void>;
@@ -55,7 +48,7 @@ export function usePlanUpdates(week: WeekPlan): PlanUpdates {
 
   function rebuildPlan(): void {
     storePlan(replanWeek(), {
-      onSuccess: (outcome) => showToast({ message: OUTCOME_MESSAGES[outcome] }),
+      onSuccess: (outcome) => showToast({ message: AI_PLAN_MESSAGES[outcome] }),
     });
   }
 

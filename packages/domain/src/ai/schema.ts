@@ -10,19 +10,29 @@ const MAX_WORKOUT_COUNT = 6;
 const MAX_TRANSCRIPT_LENGTH = 200;
 
 const exerciseActivitySchema = z.strictObject({
-  code: codeSchema.refine((code) => findExercise(code) !== undefined, 'Unknown exercise code'),
-  setCount: z.int().min(1),
-  heaviestKg: loadKgSchema,
-  meanRpe: buildNumberSchema({ min: 1, max: 10 }).nullable(),
+  code: codeSchema
+    .refine((code) => findExercise(code) !== undefined, 'Unknown exercise code')
+    .describe('the exercise'),
+  setCount: z.int().min(1).describe('the number of working sets'),
+  heaviestKg: loadKgSchema.describe('the heaviest load in kilograms'),
+  meanRpe: buildNumberSchema({ min: 1, max: 10 })
+    .nullable()
+    .describe('the mean effort from 1 (very easy) to 10 (maximal), or null if unrated'),
 });
 
-/** Has no free text, identity, screening answer or health value. Other fields are rejected. */
+/**
+ * Has no free text, identity, screening answer or health value. Other fields are rejected. The
+ * descriptions are part of the prompt.
+ */
 export const aiPlanRequestSchema = z.strictObject({
-  goalPath: profileSchema.shape.goalPath,
-  equipment: profileSchema.shape.equipment,
-  sessionMin: profileSchema.shape.sessionMin,
-  workoutCount: z.int().min(1).max(MAX_WORKOUT_COUNT),
-  recentActivity: z.array(exerciseActivitySchema).max(EXERCISES.length),
+  goalPath: profileSchema.shape.goalPath.describe('the training goal'),
+  equipment: profileSchema.shape.equipment.describe('the available equipment'),
+  sessionMin: profileSchema.shape.sessionMin.describe('the session length in minutes'),
+  workoutCount: z.int().min(1).max(MAX_WORKOUT_COUNT).describe('the number of workouts to plan'),
+  recentActivity: z
+    .array(exerciseActivitySchema)
+    .max(EXERCISES.length)
+    .describe('the exercises logged in recent weeks'),
 });
 export type AiPlanRequest = z.infer<typeof aiPlanRequestSchema>;
 

@@ -20,7 +20,7 @@ export const PRIVACY_NOTICE: readonly ArticleSection[] = [
   },
   {
     title: 'AI help',
-    text: 'Only if you turn it on, your goals, training preferences, equipment and logged workouts, and the text of commands that the coach doesn’t know, are sent to an AI model. Your identity, medications and health values are not.',
+    text: 'Only if you turn it on, your goal, training preferences, equipment and logged workouts are sent to an AI model. So is a command that the coach doesn’t know, word for word. We hold back commands that plainly mention your health or a medication, but can miss some, so leave out anything private. We never send your account details, screening answers, medication list, test results or health store readings.',
   },
   {
     title: 'Your choices',
