@@ -1,7 +1,10 @@
 import { requireAdult } from '@fettle/api/auth/age-gate';
 import { createInvalidCodeError } from '@fettle/api/http/errors';
-import { codeRequestSchema, codeVerificationSchema } from '@fettle/domain/auth';
-import type { LocalDate } from '@fettle/domain/common';
+import {
+  codeRequestSchema,
+  type CodeVerification,
+  codeVerificationSchema,
+} from '@fettle/domain/auth';
 import { Hono } from 'hono';
 import {
   authenticateUser,
@@ -12,10 +15,13 @@ import {
 } from './state.ts';
 import { FakeSyncLog } from './sync-log.ts';
 
-function findOrCreateUser(state: FakeApiState, email: string, birthDate?: LocalDate): FakeUser {
+function findOrCreateUser(
+  state: FakeApiState,
+  { email, birthDate, utcOffsetMin }: CodeVerification,
+): FakeUser {
   const existingUser = [...state.usersById.values()].find((user) => user.account.email === email);
   if (existingUser) return existingUser;
-  requireAdult(birthDate, state.clock);
+  requireAdult(birthDate, state.clock, utcOffsetMin);
   const account = { id: crypto.randomUUID(), email, birthDate };
   const user = { account, isDeleted: false, syncLog: new FakeSyncLog(state.clock) };
   state.usersById.set(account.id, user);
@@ -33,9 +39,10 @@ export function createFakeAccountRouter(state: FakeApiState): Hono {
   });
 
   router.post('/auth/code/verify', async (context) => {
-    const { email, code, birthDate } = codeVerificationSchema.parse(await context.req.json());
-    if (code !== state.mailer.findLatestCode(email)) throw createInvalidCodeError();
-    return context.json(issueCredentials(state, findOrCreateUser(state, email, birthDate)));
+    const verification = codeVerificationSchema.parse(await context.req.json());
+    const expectedCode = state.mailer.findLatestCode(verification.email);
+    if (verification.code !== expectedCode) throw createInvalidCodeError();
+    return context.json(issueCredentials(state, findOrCreateUser(state, verification)));
   });
 
   router.post('/auth/sign-out', (context) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { userInfo } from 'node:os';
-import { connectDatabase, type Database, migrateDatabase } from '@fettle/db';
+import { connectDatabase, type Database, migrateDatabase, NO_QUERY_TIMEOUT } from '@fettle/db';
 import { Client, escapeIdentifier, type QueryResult } from 'pg';
 
 const SERVER_URL =
@@ -46,7 +46,7 @@ export interface TemporaryDatabase {
 export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   const databaseName = `fettle_test_${randomUUID().slice(0, 8)}`;
   const databaseUrl = await ensureDatabase(databaseName);
-  const database = connectDatabase(databaseUrl, () => {});
+  const database = connectDatabase(databaseUrl, () => {}, NO_QUERY_TIMEOUT);
   await migrateDatabase(database);
   return {
     database,

@@ -18,14 +18,19 @@ export function buildProductionEnvironment(databaseUrl: string): Record<string, 
     // Callers that send mail replace this with the address of their own SMTP server.
     SMTP_URL: 'smtp://127.0.0.1:1',
     MAIL_FROM: 'Fettle <hello@example.com>',
+    TRUSTED_PROXY_COUNT: '1',
   };
 }
 
 /** Runs the production entry point with only `environment` set, and waits until it listens. */
 export async function startProductionProcess(
   environment: Record<string, string>,
+  [command, ...commandArguments]: [string, ...string[]] = [
+    process.execPath,
+    'apps/api/src/main.ts',
+  ],
 ): Promise<ProductionProcess> {
-  const child = spawn(process.execPath, ['apps/api/src/main.ts'], {
+  const child = spawn(command, commandArguments, {
     env: { NODE_ENV: 'production', ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

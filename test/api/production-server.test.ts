@@ -1,13 +1,12 @@
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createTemporaryDatabase } from '../../dev/server/databases.ts';
 import {
   buildProductionEnvironment,
   startProductionProcess,
 } from '../../dev/server/production-process.ts';
+import { startSmtpServer } from '../support/smtp-server.ts';
 import { generateEmail } from '../support/users.ts';
 
 const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
@@ -15,25 +14,12 @@ afterAll(dropDatabase);
 
 /** Starts the API with a loopback SMTP server that passes each message to `onMessage`. */
 async function startServers(onMessage: (message: string) => unknown = () => {}) {
-  const smtpServer = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    onData: (stream, _session, acceptMessage) =>
-      void text(stream)
-        .then(onMessage)
-        .then(() => acceptMessage()),
-  });
-  const listener = smtpServer.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
+  const smtpUrl = await startSmtpServer({ onMessage });
   const api = await startProductionProcess({
     ...buildProductionEnvironment(databaseUrl),
-    SMTP_URL: `smtp://127.0.0.1:${listener.address().port}`,
+    SMTP_URL: smtpUrl,
   });
-  onTestFinished(() => {
-    api.child.kill('SIGKILL');
-    smtpServer.close();
-  });
+  onTestFinished(() => void api.child.kill('SIGKILL'));
   return api;
 }
 
@@ -79,8 +65,15 @@ test('finishes a request that is in progress at SIGTERM', async () => {
   expect((await requestCode(url)).status).toBe(200);
 });
 
-test('exits with code 0 after SIGTERM', async () => {
-  const { child, url } = await startServers();
+test('npm start exits with code 0 after SIGTERM', async () => {
+  const environment = { ...buildProductionEnvironment(databaseUrl), PATH: process.env.PATH! };
+  const { child, url } = await startProductionProcess(environment, [
+    'npm',
+    'start',
+    '--silent',
+    '--no-update-notifier',
+  ]);
+  onTestFinished(() => void child.kill('SIGTERM'));
   await fetch(`${url}/health`);
 
   child.kill('SIGTERM');
@@ -92,6 +85,7 @@ test.each([
   ['AUTH_SECRET', ''],
   ['AUTH_SECRET', 'short'],
   ['PUBLIC_URL', 'http://api.example.com'],
+  ['TRUSTED_PROXY_COUNT', ''],
   ['AI_MODEL_ID', 'model-without-url'],
 ])('refuses to start when %s is %j', (name, value) => {
   expect(runEntryPoint('main.ts', { [name]: value })).toMatchObject({

@@ -30,6 +30,18 @@ test.each(['/privacy', '/terms'])('%s names the operator and their address', asy
   expect(page).toMatch(/run by example\.com.*write to operator@example\.com/);
 });
 
+test.each([
+  ['/', 200, 'Welcome'],
+  ['/privacy/', 200, 'Privacy'],
+  ['/delete-account/', 200, 'Delete your account'],
+  ['/delete-account/confirm', 404, 'Page not found'],
+])('a browser that opens %s gets status %i and the page "%s"', async (path, status, title) => {
+  const response = await backend.app.request(path, { headers: { accept: 'text/html,*/*' } });
+
+  expect(response.status).toBe(status);
+  expect(await response.text()).toContain(`<h1>${title}</h1>`);
+});
+
 test('the operator is readable without an account', async () => {
   const response = await backend.app.request('/operator');
 
@@ -62,6 +74,13 @@ test('the deletion form requires the confirmation word', async () => {
   const page = await submitForm('/delete-account/confirm', { ...fields, confirmation: 'yes' });
 
   expect(page).toContain('<p role="alert">Type DELETE to confirm</p>');
+});
+
+test('a deletion code works only once', async () => {
+  const fields = await requestDeletionCode((await createUser(backend)).account.email);
+  await submitForm('/delete-account/confirm', fields);
+
+  expect(await submitForm('/delete-account/confirm', fields)).toContain('has been used');
 });
 
 test('a sign-in code does not confirm a deletion', async () => {

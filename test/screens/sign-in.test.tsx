@@ -42,6 +42,12 @@ test('a new adult is offered a passkey', async () => {
   expect(await screen.findByText('Skip the code next time')).toBeOnTheScreen();
 });
 
+test('a member can sign up on the morning of their 18th birthday', async () => {
+  await signUp('2009-01-07');
+
+  expect(await screen.findByText('Skip the code next time')).toBeOnTheScreen();
+});
+
 test('a new user under 18 sees the refusal inline', async () => {
   await signUp('2009-01-08');
 

@@ -14,6 +14,7 @@ import { limitBodySize } from './http/body-limit.ts';
 import { createErrorHandler } from './http/errors.ts';
 import { createSocialRouter } from './social/router.ts';
 import { createSyncRouter } from './sync/router.ts';
+import { renderNotFoundPage } from './web/pages.ts';
 import { createWebRouter } from './web/router.ts';
 
 const CONTENT_SECURITY_POLICY = {
@@ -28,7 +29,8 @@ export function createApp(dependencies: AppDependencies): Hono {
   const auth = createAuth(dependencies);
   const requireAccount = createAccountGuard(auth, dependencies.database);
 
-  const app = new Hono();
+  // `strict: false` ignores a trailing slash.
+  const app = new Hono({ strict: false });
   app.use(secureHeaders({ contentSecurityPolicy: CONTENT_SECURITY_POLICY }));
   app.use(async (context, next) => {
     // Keeps personal data out of proxies and the phone's HTTP cache.
@@ -45,12 +47,16 @@ export function createApp(dependencies: AppDependencies): Hono {
   app.route('/account', createAccountRouter(dependencies, requireAccount));
   app.route('/ai', createAiRouter(dependencies, requireAccount));
   app.route('/', createSocialRouter(dependencies, requireAccount));
-  app.route('/', createWebRouter(dependencies, auth));
+  app.route('/', createWebRouter(dependencies));
   app.get('/health', async (context) => {
     await dependencies.database.select({ id: users.id }).from(users).limit(1);
     return context.json({ status: 'ok' });
   });
-  app.notFound((context) => context.json({ code: 'not_found', message: 'No such route.' }, 404));
+  app.notFound((context) =>
+    context.req.header('accept')?.includes('text/html')
+      ? context.html(renderNotFoundPage(), 404)
+      : context.json({ code: 'not_found', message: 'No such route.' }, 404),
+  );
   app.onError(createErrorHandler(dependencies.logger));
   return app;
 }

@@ -29,7 +29,12 @@ export const serverConfigSchema = databaseConfigSchema.extend({
   AUTH_SECRET: z.string().min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
-  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).max(10).default(0),
+  // No default is safe: too few makes all clients share one limit, too many trusts a forged header.
+  TRUSTED_PROXY_COUNT: z.coerce
+    .number('Expected the number of proxies that append to X-Forwarded-For, such as 1')
+    .int()
+    .min(0)
+    .max(10),
   APP_ID: z.string().default('app.fettle'),
   APPLE_TEAM_ID: z
     .string()

@@ -1,7 +1,11 @@
+import { connectDatabase } from '@fettle/db';
 import { PgBoss } from 'pg-boss';
 import { eraseDeletedAccounts } from './account/deletion.ts';
 import type { AppDependencies } from './dependencies.ts';
 import { expireDuels } from './social/expiry.ts';
+
+/** Erasing a large account takes longer than a request's query may. */
+const JOB_QUERY_TIMEOUT_MS = 120_000;
 
 interface ScheduledJob {
   name: string;
@@ -19,15 +23,23 @@ export async function startJobs(
   databaseUrl: string,
   dependencies: AppDependencies,
 ): Promise<PgBoss> {
-  const scheduler = new PgBoss(databaseUrl);
-  scheduler.on('error', (error) => dependencies.logger.error({ error }, 'job scheduler failed'));
+  const { logger } = dependencies;
+  const database = connectDatabase(
+    databaseUrl,
+    (error) => logger.warn({ error }, 'database connection lost'),
+    JOB_QUERY_TIMEOUT_MS,
+  );
+  const pool = database.$client;
+  const scheduler = new PgBoss({ db: { executeSql: (text, values) => pool.query(text, values) } });
+  scheduler.on('error', (error) => logger.error({ error }, 'job scheduler failed'));
+  scheduler.once('stopped', () => void pool.end());
   await scheduler.start();
   for (const { name, cronExpression, runJob } of JOBS) {
     await scheduler.createQueue(name);
     await scheduler.schedule(name, cronExpression);
     await scheduler.work(name, () =>
-      runJob(dependencies).catch((error: unknown) => {
-        dependencies.logger.error({ error, job: name }, 'job failed');
+      runJob({ ...dependencies, database }).catch((error: unknown) => {
+        logger.error({ error, job: name }, 'job failed');
         // pg-boss stores the thrown error, and a query error contains its parameters.
         throw new Error(`Job ${name} failed`);
       }),

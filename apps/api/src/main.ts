@@ -1,5 +1,4 @@
-import { once } from 'node:events';
-import { promisify } from 'node:util';
+import type { Server } from 'node:http';
 import { connectDatabase } from '@fettle/db';
 import { serve } from '@hono/node-server';
 import { createAiModel } from './ai/model.ts';
@@ -9,7 +8,11 @@ import type { AppDependencies } from './dependencies.ts';
 import { getClientAddress } from './http/client-address.ts';
 import { startJobs } from './jobs.ts';
 import { createLogger } from './logger.ts';
+import { shutDownServer, waitForStopSignal } from './shutdown.ts';
 import { createSmtpMailer } from './smtp-mailer.ts';
+
+/** The app does not wait longer than this for a response. */
+const SHUTDOWN_TIMEOUT_MS = 15_000;
 
 const config = readConfig(serverConfigSchema);
 const aiConfig = readConfig(aiConfigSchema);
@@ -40,15 +43,11 @@ const scheduler = await startJobs(config.DATABASE_URL, dependencies);
 const server = serve(
   { fetch: createApp(dependencies).fetch, hostname: config.HOST, port: config.PORT },
   ({ port }) => logger.info({ port }, 'listening'),
-);
+) as Server;
 
-/** Finishes the requests and jobs in progress. The process exits when nothing is left open. */
-async function shutDownServer(): Promise<void> {
-  logger.info('shutting down');
-  await promisify(server.close.bind(server))();
-  await scheduler.stop();
-  await database.$client.end();
-}
-
-await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-await shutDownServer();
+await waitForStopSignal();
+logger.info('shutting down');
+const outcome = await shutDownServer({ server, scheduler, database }, SHUTDOWN_TIMEOUT_MS);
+if (outcome === 'timedOut') logger.error('shutdown timed out');
+// A socket to an unresponsive peer would keep the process alive.
+process.exit(outcome === 'finished' ? 0 : 1);

@@ -2,12 +2,15 @@ import { createTransport } from 'nodemailer';
 import { isLoopbackUrl } from './config.ts';
 import type { Mailer } from './dependencies.ts';
 
-/** Shorter than the app's 15 s request timeout, so that the user is told about the mail failure. */
+/** For each step. A server that does not respond at all fails before the request is answered. */
 const SMTP_TIMEOUT_MS = 10_000;
 
 /** Requires TLS, except for a relay on the same machine. */
-export function createSmtpMailer(smtpUrl: string, senderAddress: string): Mailer {
-  const isLocalRelay = isLoopbackUrl(smtpUrl);
+export function createSmtpMailer(
+  smtpUrl: string,
+  senderAddress: string,
+  isLocalRelay: boolean = isLoopbackUrl(smtpUrl),
+): Mailer {
   const transport = createTransport(
     {
       url: smtpUrl,

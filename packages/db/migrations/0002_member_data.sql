@@ -8,6 +8,16 @@ CREATE TABLE "check_ups" (
 	CONSTRAINT "check_ups_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "mailed_codes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"recipient_hash" text NOT NULL,
+	"requester_hash" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"requester_failure_count" integer DEFAULT 0 NOT NULL,
+	"other_failure_count" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "body_weights" (
 	"user_id" uuid NOT NULL,
 	"version" bigint NOT NULL,
@@ -177,6 +187,7 @@ ALTER TABLE "group_removals" ADD CONSTRAINT "group_removals_group_id_groups_id_f
 ALTER TABLE "group_removals" ADD CONSTRAINT "group_removals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_commits" ADD CONSTRAINT "sync_commits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "check_ups_version_index" ON "check_ups" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "mailed_codes_recipient_index" ON "mailed_codes" USING btree ("recipient_hash");--> statement-breakpoint
 CREATE INDEX "body_weights_version_index" ON "body_weights" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "diary_days_version_index" ON "diary_days" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "meal_swaps_version_index" ON "meal_swaps" USING btree ("user_id","version");--> statement-breakpoint

@@ -1,8 +1,8 @@
-import { authSessions, deletedSessions, users, verifications } from '@fettle/db';
+import { authSessions, deletedSessions, mailedCodes, users, verifications } from '@fettle/db';
 import { ERASURE_DELAY_DAYS } from '@fettle/domain/auth';
 import { subDays } from 'date-fns';
 import { and, eq, isNull, lte } from 'drizzle-orm';
-import { hashSessionToken } from '../auth/hashes.ts';
+import { hashSessionToken } from '../hashes.ts';
 import type { AppDependencies } from '../dependencies.ts';
 import { removeUserFromSocial } from '../social/account-removal.ts';
 
@@ -48,7 +48,8 @@ export async function eraseDeletedAccounts(dependencies: AppDependencies): Promi
     .where(lte(users.deletedRequestedAt, subDays(currentTime, ERASURE_DELAY_DAYS)));
   for (const { id } of dueUsers) await eraseAccount(dependencies, id);
 
-  // A verification contains an email address, and has no foreign key to its user.
+  // These tables have no foreign key to a user.
   await database.delete(verifications).where(lte(verifications.expiresAt, currentTime));
+  await database.delete(mailedCodes).where(lte(mailedCodes.expiresAt, currentTime));
   await database.delete(deletedSessions).where(lte(deletedSessions.expiresAt, currentTime));
 }

@@ -1,15 +1,13 @@
 import { passkey } from '@better-auth/passkey';
 import { authAccounts, authSessions, passkeys, users, verifications } from '@fettle/db';
-import { SIGN_IN_CODE_LIFETIME_MIN } from '@fettle/domain/auth';
 import { betterAuth } from 'better-auth';
 import { drizzleAdapter } from 'better-auth/adapters/drizzle';
-import { bearer, emailOTP } from 'better-auth/plugins';
+import { bearer } from 'better-auth/plugins';
 import { secondsInDay } from 'date-fns/constants';
 import type { AppDependencies } from '../dependencies.ts';
 import { listPasskeyOrigins } from './app-association.ts';
-import { computeHmac } from './hashes.ts';
+import { sessionPlugin } from './session-plugin.ts';
 
-const MAX_CODE_ATTEMPT_COUNT = 5;
 const SESSION_LIFETIME_DAYS = 180;
 
 export type Auth = ReturnType<typeof createAuth>;
@@ -49,13 +47,7 @@ export function createAuth({ database, authSecret, publicUrl, appIdentity }: App
     plugins: [
       // Without the signature, a token read from the database would be a valid credential.
       bearer({ requireSignature: true }),
-      emailOTP({
-        expiresIn: SIGN_IN_CODE_LIFETIME_MIN * 60,
-        allowedAttempts: MAX_CODE_ATTEMPT_COUNT,
-        storeOTP: { hash: async (code) => computeHmac(authSecret, code) },
-        // Better Auth ignores a failure of this callback, so `codes.ts` sends the mail.
-        sendVerificationOTP: async () => {},
-      }),
+      sessionPlugin,
       passkey({
         rpID: new URL(publicUrl).hostname,
         origin: listPasskeyOrigins(publicUrl, appIdentity),

@@ -1,88 +1,86 @@
+import { randomInt } from 'node:crypto';
 import { SIGN_IN_CODE_LIFETIME_MIN } from '@fettle/domain/auth';
-import { isAPIError } from 'better-auth/api';
 import type { Context } from 'hono';
-import type { AppDependencies } from '../dependencies.ts';
+import type { AppDependencies, Mail } from '../dependencies.ts';
 import { createInvalidCodeError, RequestError } from '../http/errors.ts';
-import { createRateLimiter, type RateLimiter } from '../http/rate-limit.ts';
-import type { Auth } from './better-auth.ts';
+import { waitWithTimeout } from '../timeout.ts';
+import { createCodeLimits } from './code-limits.ts';
+import { type CodePurpose, type CodeRequest, createCodeStore } from './code-store.ts';
 
-const RATE_LIMIT_WINDOW_SECONDS = 15 * 60;
+/** Shorter than the app's 15 s request timeout. A slower delivery continues after the response. */
+const MAX_DELIVERY_WAIT_MS = 12_000;
 
-/** Each purpose has its own Better Auth code type, so a code is valid for one purpose only. */
-const CODE_PURPOSES = {
-  signIn: { type: 'sign-in', subject: 'Your Fettle sign-in code' },
-  deletion: { type: 'email-verification', subject: 'Your code to delete your Fettle account' },
-} as const;
+const MAIL_SUBJECTS: Record<CodePurpose, string> = {
+  signIn: 'Your Fettle sign-in code',
+  deletion: 'Your code to delete your Fettle account',
+};
 
 interface MailedCodes {
   sendCode: (context: Context, email: string) => Promise<void>;
-  /** Verifies `code` without consuming it, then reports whether `email` has an account. */
-  checkCode: (context: Context, email: string, code: string) => Promise<{ hasAccount: boolean }>;
+  /** Throws unless `code` is valid, and leaves it valid. */
+  checkCode: (context: Context, email: string, code: string) => Promise<void>;
+  /** Invalidates every code of `email`. Throws if a concurrent request has already done so. */
+  consumeCodes: (email: string) => Promise<void>;
 }
 
-function getAuthErrorCode(error: unknown): string | undefined {
-  return isAPIError(error) ? error.body?.code : undefined;
+function buildCodeMail(purpose: CodePurpose, email: string, code: string): Mail {
+  const subject = MAIL_SUBJECTS[purpose];
+  const text =
+    `${subject} is ${code}.\n\n` +
+    `It works once and expires in ${SIGN_IN_CODE_LIFETIME_MIN} minutes. ` +
+    'If you didn’t ask for it, you can ignore this email.\n';
+  return { to: email, subject, text };
 }
 
-export function throwCodeError(error: unknown): never {
-  switch (getAuthErrorCode(error)) {
-    case 'INVALID_OTP':
-      throw createInvalidCodeError();
-    case 'OTP_EXPIRED':
-      throw new RequestError(400, 'expired_code', 'That code has expired. Ask for a new one.');
-    case 'TOO_MANY_ATTEMPTS':
-      throw new RequestError(400, 'expired_code', 'Too many wrong tries. Ask for a new code.');
-    default:
-      throw error;
-  }
-}
-
-/** Sends and checks one-time codes, with rate limits by email address and by client address. */
+/**
+ * Sends and checks one-time codes that are valid for `purpose` only. Better Auth's email plugin
+ * keeps one code and one attempt count for an email address, so any client could cancel the code.
+ */
 export function createMailedCodes(
   dependencies: AppDependencies,
-  auth: Auth,
-  purpose: keyof typeof CODE_PURPOSES,
+  purpose: CodePurpose,
 ): MailedCodes {
   const { mailer, logger, getClientAddress } = dependencies;
-  const { type, subject } = CODE_PURPOSES[purpose];
+  const limits = createCodeLimits(dependencies);
+  const store = createCodeStore(dependencies, purpose);
 
-  function createLimiter(name: string, maxRequestCount: number): RateLimiter {
-    const windowSeconds = RATE_LIMIT_WINDOW_SECONDS;
-    return createRateLimiter(dependencies, { name, maxRequestCount, windowSeconds });
+  async function deliverCode(request: CodeRequest): Promise<void> {
+    const code = String(randomInt(1_000_000)).padStart(6, '0');
+    try {
+      await mailer.sendMail(buildCodeMail(purpose, request.email, code));
+    } catch (error) {
+      logger.error({ error }, 'mail delivery failed');
+      await limits.refundRequest(request);
+      throw new RequestError(502, 'mail_failed', 'We couldn’t send the email. Try again.');
+    }
+    // Saved last, so that a refunded request never yields a code that can be guessed.
+    await store.saveCode(request, code);
   }
-  // The address limits are higher because the members of a gym share one address.
-  const limitRequestsByEmail = createLimiter('code-request-email', 5);
-  const limitRequestsByAddress = createLimiter('code-request-address', 60);
-  const limitAttemptsByEmail = createLimiter('code-attempt-email', 15);
-  const limitAttemptsByAddress = createLimiter('code-attempt-address', 180);
 
   return {
     async sendCode(context, email) {
-      await limitRequestsByAddress(getClientAddress(context));
-      await limitRequestsByEmail(email);
-      const code = await auth.api.createVerificationOTP({ body: { email, type } });
-      const text =
-        `${subject} is ${code}.\n\n` +
-        `It works once and expires in ${SIGN_IN_CODE_LIFETIME_MIN} minutes. ` +
-        'If you didn’t ask for it, you can ignore this email.\n';
-      try {
-        await mailer.sendMail({ to: email, subject, text });
-      } catch (error) {
-        logger.error({ error }, 'mail delivery failed');
-        throw new RequestError(502, 'mail_failed', 'We couldn’t send the email. Try again.');
-      }
+      const request = { email, clientAddress: getClientAddress(context) };
+      await limits.countRequest(request);
+      await waitWithTimeout(deliverCode(request), MAX_DELIVERY_WAIT_MS);
     },
 
     async checkCode(context, email, code) {
-      await limitAttemptsByAddress(getClientAddress(context));
-      await limitAttemptsByEmail(email);
-      try {
-        await auth.api.checkVerificationOTP({ body: { email, otp: code, type } });
-        return { hasAccount: true };
-      } catch (error) {
-        if (getAuthErrorCode(error) === 'USER_NOT_FOUND') return { hasAccount: false };
-        return throwCodeError(error);
+      const request = { email, clientAddress: getClientAddress(context) };
+      await limits.countAttempt(request);
+      switch (await store.checkCode(request, code)) {
+        case 'valid':
+          return;
+        case 'wrong':
+          throw createInvalidCodeError();
+        case 'expired':
+          throw new RequestError(400, 'expired_code', 'That code has expired. Ask for a new one.');
+        case 'exhausted':
+          throw new RequestError(400, 'expired_code', 'Too many wrong tries. Ask for a new code.');
       }
+    },
+
+    async consumeCodes(email) {
+      if (!(await store.deleteCodes(email))) throw createInvalidCodeError();
     },
   };
 }

@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import type { MiddlewareHandler } from 'hono';
 import { createAccountDeletedError, createUnauthorizedError } from '../http/errors.ts';
 import type { Auth } from './better-auth.ts';
-import { hashSessionToken } from './hashes.ts';
+import { hashSessionToken } from '../hashes.ts';
 
 export interface SignedInEnv {
   Variables: { account: Account };

@@ -22,7 +22,7 @@ import type { AccountGuard, SignedInEnv } from './guard.ts';
 const MAX_PASSKEY_COUNT = 20;
 const CHALLENGE_RATE_LIMIT = {
   name: 'passkey-challenge',
-  maxRequestCount: 180,
+  maxRequestCount: 600,
   windowSeconds: 15 * 60,
 };
 

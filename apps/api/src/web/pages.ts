@@ -47,6 +47,18 @@ export function renderArticlePage(pageTitle: string, sections: ArticleSection[])
   return renderPage(pageTitle, html`${content}`);
 }
 
+export function renderHomePage(operatorSection: ArticleSection): Html {
+  const introduction = {
+    title: 'Fettle is a phone app',
+    text: 'Test your fitness, and follow training and nutrition plans that adapt to you. Open the app on your phone to sign in.',
+  };
+  return renderArticlePage('Welcome', [introduction, operatorSection]);
+}
+
+export function renderNotFoundPage(): Html {
+  return renderPage('Page not found', html`<p>Check the address, or use a link below.</p>`);
+}
+
 export function renderEmailForm(email: string, errorMessage?: string): Html {
   return renderPage(
     'Delete your account',

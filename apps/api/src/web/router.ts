@@ -1,3 +1,4 @@
+import { users } from '@fettle/db';
 import {
   DELETION_CONFIRMATION_WORD,
   describeOperator,
@@ -9,10 +10,10 @@ import {
 } from '@fettle/domain/auth';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { zValidator } from '@hono/zod-validator';
+import { eq } from 'drizzle-orm';
 import { Hono } from 'hono';
 import { z } from 'zod';
 import { requestAccountDeletion } from '../account/deletion.ts';
-import type { Auth } from '../auth/better-auth.ts';
 import { createMailedCodes } from '../auth/codes.ts';
 import type { AppDependencies } from '../dependencies.ts';
 import { RequestError } from '../http/errors.ts';
@@ -22,6 +23,7 @@ import {
   renderConfirmationForm,
   renderDeletedPage,
   renderEmailForm,
+  renderHomePage,
 } from './pages.ts';
 
 // The handlers validate the values, so that a mistake is shown beside the form.
@@ -37,11 +39,12 @@ const confirmationSchema = z
   .refine(isDeletionConfirmed, `Type ${DELETION_CONFIRMATION_WORD} to confirm`);
 
 /** The pages for people who do not have the app at hand. They need no JavaScript. */
-export function createWebRouter(dependencies: AppDependencies, auth: Auth): Hono {
-  const codes = createMailedCodes(dependencies, auth, 'deletion');
+export function createWebRouter(dependencies: AppDependencies): Hono {
+  const codes = createMailedCodes(dependencies, 'deletion');
   const operatorSection = describeOperator(dependencies.operator);
   const router = new Hono();
 
+  router.get('/', (context) => context.html(renderHomePage(operatorSection)));
   router.get('/static/*', serveStatic({ root: import.meta.dirname }));
   router.get('/operator', (context) => context.json(dependencies.operator));
   router.get('/privacy', (context) =>
@@ -68,16 +71,12 @@ export function createWebRouter(dependencies: AppDependencies, auth: Auth): Hono
     try {
       const email = parseInput(emailSchema, form.email);
       parseInput(confirmationSchema, form.confirmation);
-      const { hasAccount } = await codes.checkCode(
-        context,
-        email,
-        parseInput(signInCodeSchema, form.code),
-      );
-      if (!hasAccount)
-        return await context.html(
-          renderEmailForm(email, 'No Fettle account uses this address.'),
-          404,
-        );
+      await codes.checkCode(context, email, parseInput(signInCodeSchema, form.code));
+      await codes.consumeCodes(email);
+      if ((await dependencies.database.$count(users, eq(users.email, email))) === 0) {
+        const page = renderEmailForm(email, 'No Fettle account uses this address.');
+        return await context.html(page, 404);
+      }
       await requestAccountDeletion(dependencies, email);
       return await context.html(renderDeletedPage());
     } catch (error) {

@@ -20,7 +20,7 @@ export interface CodeSignIn {
 }
 
 export function useCodeSignIn(): CodeSignIn {
-  const { apiUrl, fetch } = useServices();
+  const { apiUrl, fetch, clock } = useServices();
   const authController = useAuthController();
   const [step, setStep] = useState<SignInStep>({ name: 'email', email: '' });
   const [error, setError] = useState<ApiError | null>(null);
@@ -41,10 +41,11 @@ export function useCodeSignIn(): CodeSignIn {
 
   async function verifyCode(verification: CodeVerification): Promise<void> {
     const { email, code } = verification;
+    const utcOffsetMin = -clock.getCurrentTime().getTimezoneOffset();
     setError(null);
     try {
       const credentials = await api.sendRequest<Credentials>('POST', '/auth/code/verify', {
-        body: verification,
+        body: { ...verification, utcOffsetMin },
       });
       await authController.signIn(credentials);
     } catch (requestError) {

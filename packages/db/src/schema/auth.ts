@@ -11,7 +11,7 @@ import {
   varchar,
 } from 'drizzle-orm/pg-core';
 
-// Better Auth defines the columns of these tables, except `deletedSessions` and `rateLimits`.
+// Better Auth defines the columns of the tables from `users` to `passkeys`.
 
 const baseColumns = {
   id: uuid().primaryKey().defaultRandom(),
@@ -100,6 +100,22 @@ export const deletedSessions = pgTable('deleted_sessions', {
   tokenHash: text().primaryKey(),
   expiresAt: timestamp({ withTimezone: true }).notNull(),
 });
+
+/** One row for each one-time code that was mailed. The hashes are keyed. */
+export const mailedCodes = pgTable(
+  'mailed_codes',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    recipientHash: text().notNull(),
+    /** Identifies the client address that requested the code. */
+    requesterHash: text().notNull(),
+    codeHash: text().notNull(),
+    requesterFailureCount: integer().notNull().default(0),
+    otherFailureCount: integer().notNull().default(0),
+    expiresAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  (table) => [index('mailed_codes_recipient_index').on(table.recipientHash)],
+);
 
 /** rate-limiter-flexible defines these columns and their order. */
 export const rateLimits = pgTable('rate_limits', {

@@ -7,6 +7,7 @@ import {
 } from '../common/index.ts';
 
 export const SIGN_IN_CODE_LIFETIME_MIN = 10;
+export const UTC_OFFSET_MIN_RANGE = { min: -12 * 60, max: 14 * 60 };
 
 export const emailSchema = z
   .string()
@@ -28,6 +29,8 @@ export const codeVerificationSchema = z.object({
   code: signInCodeSchema,
   /** Required when `email` has no account. */
   birthDate: localDateSchema.optional(),
+  /** The minutes by which the phone's time zone is ahead of UTC. */
+  utcOffsetMin: z.int().min(UTC_OFFSET_MIN_RANGE.min).max(UTC_OFFSET_MIN_RANGE.max).optional(),
 });
 export type CodeVerification = z.infer<typeof codeVerificationSchema>;
 
