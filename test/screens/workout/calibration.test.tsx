@@ -104,8 +104,8 @@ test('a start load under the effort ceiling says why it is limited', async () =>
     },
   });
 
-  await typeText('Back squat weight', '80');
-  await typeText('Back squat reps', '5');
+  await typeText('Goblet squat weight', '80');
+  await typeText('Goblet squat reps', '5');
 
   expect(screen.getByText(/Stop with 4 reps to spare.*medical condition/)).toBeOnTheScreen();
 });
