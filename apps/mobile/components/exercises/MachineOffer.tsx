@@ -13,7 +13,7 @@ export function MachineOffer(): ReactNode {
   return (
     <ListCard>
       <ListRow
-        title="Does your gym have machines?"
+        title="Machines at your gym?"
         description="Add the leg press, Smith machine, bike and more to your equipment."
         trailing={
           <Button
