@@ -12,7 +12,9 @@ import {
   type RowRange,
   type SharedResult,
   type SharedResultFilter,
+  TREND_DAY_COUNT,
 } from '@fettle/domain/social';
+import { subDays } from 'date-fns/subDays';
 import type { FakeSocialTables } from './tables.ts';
 
 export function sliceRange<Row>(rows: Row[], { offset, limit }: RowRange): Row[] {
@@ -73,12 +75,21 @@ export function selectSharedResults(
   const rows: SharedResult[] = [];
   for (const result of sortByKey(results, ({ takenAt }) => takenAt)) {
     const { id, userId, testCode, variant, rawValue, score, cameraVerified, takenAt } = result;
-    const previousRow = rows.find(
+    const earlierRows = rows.filter(
       (row) => row.userId === userId && row.testCode === testCode && row.variant === variant,
     );
     const fields = { testCode, variant, rawValue, score, cameraVerified, takenAt };
-    const previousValue = previousRow?.rawValue ?? null;
-    rows.unshift({ ...tables.getPerson(userId), ...fields, resultId: id, previousValue });
+    const previousValue = earlierRows[0]?.rawValue ?? null;
+    const trendStartTime = subDays(takenAt, TREND_DAY_COUNT).toISOString();
+    const baselineValue =
+      earlierRows.findLast((row) => row.takenAt >= trendStartTime)?.rawValue ?? previousValue;
+    rows.unshift({
+      ...tables.getPerson(userId),
+      ...fields,
+      resultId: id,
+      previousValue,
+      baselineValue,
+    });
   }
   return rows;
 }

@@ -40,6 +40,7 @@ describe.each(await setUpBothBackends())('$name', ({ backend }) => {
         variant: 'toes',
         rawValue: 22,
         previousValue: null,
+        baselineValue: null,
         score: 73,
         cameraVerified: false,
         takenAt: result.takenAt,
@@ -79,6 +80,17 @@ describe.each(await setUpBothBackends())('$name', ({ backend }) => {
     const [latestResult] = await listSharedResults();
 
     expect(latestResult).toMatchObject({ rawValue: 20, previousValue: 10 });
+  });
+
+  test('takes the oldest value of 180 days as the baseline, or else the previous one', async () => {
+    await shareResult({ rawValue: 5, takenOn: '2025-10-01' });
+    await shareResult({ rawValue: 10, takenOn: '2026-08-01' });
+    await shareResult({ rawValue: 15, takenOn: '2026-10-01' });
+    await shareResult({ rawValue: 20, takenOn: '2026-12-01' });
+
+    const results = await listSharedResults();
+
+    expect(results.map(({ baselineValue }) => baselineValue)).toEqual([10, 10, 5, null]);
   });
 
   test('hides a result as soon as it is unshared', async () => {

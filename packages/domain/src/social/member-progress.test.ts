@@ -3,7 +3,7 @@ import type { TestCode } from '../assessment/index.ts';
 import { getMemberTrend, getResultTrend } from './member-progress.ts';
 
 function buildResult(
-  previousValue: number | null,
+  baselineValue: number | null,
   rawValue: number,
   testCode: TestCode = 'squat60s',
 ) {
@@ -13,7 +13,7 @@ function buildResult(
     ...ids,
     testCode,
     variant: null,
-    previousValue,
+    baselineValue,
     rawValue,
     score: null,
     cameraVerified: false,
@@ -30,8 +30,8 @@ test.each([
   ['bmi', 24, 28, null],
 ] as const)(
   '%s from %s to %d has the trend %s',
-  (testCode, previousValue, rawValue, expectedTrend) => {
-    expect(getResultTrend(buildResult(previousValue, rawValue, testCode))).toBe(expectedTrend);
+  (testCode, baselineValue, rawValue, expectedTrend) => {
+    expect(getResultTrend(buildResult(baselineValue, rawValue, testCode))).toBe(expectedTrend);
   },
 );
 

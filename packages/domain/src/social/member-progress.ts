@@ -23,10 +23,14 @@ export function getResultTrend({
   testCode,
   variant,
   rawValue,
-  previousValue,
+  baselineValue,
 }: SharedResult): ResultChange | null {
-  if (previousValue === null || !isKnownTest(testCode, variant)) return null;
-  const change = classifyResultChange({ testCode, previousValue, currentValue: rawValue });
+  if (baselineValue === null || !isKnownTest(testCode, variant)) return null;
+  const change = classifyResultChange({
+    testCode,
+    previousValue: baselineValue,
+    currentValue: rawValue,
+  });
   return change === 'unchanged' || getFitnessTest(testCode).isPerformanceTest ? change : null;
 }
 

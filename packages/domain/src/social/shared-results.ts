@@ -5,6 +5,8 @@ import type { Group } from './groups.ts';
 import type { Person } from './people.ts';
 
 const NEW_RESULT_MAX_AGE_MIN = 5;
+/** The span of a trend. Steady progress is too small to measure between consecutive results. */
+export const TREND_DAY_COUNT = 180;
 
 export interface ResultShare {
   groupId: string;
@@ -23,6 +25,8 @@ export interface SharedResult
   resultId: string;
   /** The member's preceding value of this test and variant that is shared with the same group. */
   previousValue: number | null;
+  /** The oldest such value of the preceding `TREND_DAY_COUNT` days, or else `previousValue`. */
+  baselineValue: number | null;
 }
 
 export interface SharedResultFilter {

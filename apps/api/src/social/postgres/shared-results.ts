@@ -1,5 +1,10 @@
 import { assessmentResults, profiles, resultShares } from '@fettle/db';
-import type { RowRange, SharedResult, SharedResultFilter } from '@fettle/domain/social';
+import {
+  type RowRange,
+  type SharedResult,
+  type SharedResultFilter,
+  TREND_DAY_COUNT,
+} from '@fettle/domain/social';
 import { and, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { type Executor, personColumns } from './fragments.ts';
 
@@ -11,13 +16,19 @@ const RESULT_JOIN = and(
 );
 
 // A window function runs after the join, so it never reads a result that is not shared.
-const TEST_WINDOW = sql`(
-  partition by ${resultShares.userId}, ${testCode}, ${variant} order by ${takenAt})`;
+const TEST_WINDOW = sql`
+  partition by ${resultShares.userId}, ${testCode}, ${variant} order by ${takenAt}`;
+
+const previousValue = sql<number | null>`lag(${rawValue}) over (${TEST_WINDOW})`;
+const baselineValue = sql<number | null>`coalesce(
+  first_value(${rawValue}) over (
+    ${TEST_WINDOW} range make_interval(days => ${TREND_DAY_COUNT}) preceding exclude group),
+  ${previousValue})`;
 
 interface HistoryQuery {
   groupId: string;
   userIds: string[];
-  /** Selects the rows to return. The other rows still supply `previousValue`. */
+  /** Selects the rows to return. The other rows still supply the earlier values. */
   isSelected: SQL;
 }
 
@@ -36,7 +47,8 @@ async function selectFromHistories(
       score,
       cameraVerified,
       takenAt,
-      previousValue: sql<number | null>`lag(${rawValue}) over ${TEST_WINDOW}`.as('previous_value'),
+      previousValue: previousValue.as('previous_value'),
+      baselineValue: baselineValue.as('baseline_value'),
       isSelected: isSelected.as('is_selected'),
     })
     .from(resultShares)
@@ -78,6 +90,6 @@ export function selectLatestResults(
   groupId: string,
   userIds: string[],
 ): Promise<SharedResult[]> {
-  const isSelected = sql`lead(${takenAt}) over ${TEST_WINDOW} is null`;
+  const isSelected = sql`lead(${takenAt}) over (${TEST_WINDOW}) is null`;
   return selectFromHistories(executor, { groupId, userIds, isSelected });
 }

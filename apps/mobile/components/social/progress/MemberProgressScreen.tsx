@@ -12,7 +12,7 @@ export function MemberProgressScreen({ member }: { member: MemberProgress }): Re
     <DetailScreen title="Shared progress">
       <PageTitle
         title={displayName}
-        description={`${formatCount(results.length, 'result')} shared with you`}
+        description={`${formatCount(results.length, 'result')} · six-month trends`}
         trailing={<Avatar name={displayName} size={56} />}
       />
       {groupResultsByTest(results).map((testResults) => (

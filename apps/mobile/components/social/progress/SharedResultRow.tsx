@@ -1,11 +1,13 @@
 import {
+  classifyResultChange,
   formatTestName,
   formatTestNumber,
   formatTestValue,
   getFitnessTest,
+  isKnownTest,
 } from '@fettle/domain/assessment';
 import { formatRelativeDate, toLocalDate, type UnitSystem } from '@fettle/domain/common';
-import { getResultTrend, type SharedResult } from '@fettle/domain/social';
+import type { SharedResult } from '@fettle/domain/social';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSocialMutations } from '../../../hooks/social/useSocialMutations.ts';
@@ -43,9 +45,10 @@ function UnshareButton({ groupId, result }: SharedResultRowProps): ReactNode {
 
 /** Formats `, up from 13` or `, about the same`. Returns an empty string for a first value. */
 function describeChange(result: SharedResult, unitSystem: UnitSystem): string {
-  const { testCode, rawValue, previousValue } = result;
-  if (previousValue === null) return '';
-  if (getResultTrend(result) === 'unchanged') return ', about the same';
+  const { testCode, variant, rawValue, previousValue } = result;
+  if (previousValue === null || !isKnownTest(testCode, variant)) return '';
+  const change = classifyResultChange({ testCode, previousValue, currentValue: rawValue });
+  if (change === 'unchanged') return ', about the same';
   const direction = rawValue > previousValue ? 'up' : 'down';
   return `, ${direction} from ${formatTestNumber(testCode, previousValue, unitSystem)}`;
 }
