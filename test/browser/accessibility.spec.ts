@@ -35,6 +35,8 @@ const PATHS_BY_ROLE = {
     '/food/add',
     '/meals/targets',
     '/meals/week',
+    '/meals/shopping',
+    '/weight',
     '/social',
     '/groups/join',
     '/challenges/:challenge',

@@ -5,7 +5,6 @@ export { getRecipeDiet, listRecipeAllergens } from './exclusions.ts';
 export { filterByFoodName } from './food-terms.ts';
 export * from './leftovers.ts';
 export * from './logged-days.ts';
-export { MAX_WEEKLY_INGREDIENT_COUNT } from './menu-selection.ts';
 export { type Nutrients, sumNutrients } from './nutrients.ts';
 export {
   type CheckInAnswer,

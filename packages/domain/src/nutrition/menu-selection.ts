@@ -8,7 +8,7 @@ import { listSlotRecipes, RECIPES_BY_SLOT } from './recipes/index.ts';
 import type { Recipe } from './recipes/recipe.ts';
 import type { MealSlot, WeekMenu } from './schema.ts';
 
-export const MAX_WEEKLY_INGREDIENT_COUNT = 40;
+const MAX_WEEKLY_INGREDIENT_COUNT = 40;
 
 /** A Monday, and the earliest date that a record can have. */
 const ROTATION_START_DATE = '1900-01-01';

@@ -10,7 +10,7 @@ import type { Recipe } from './recipes/recipe.ts';
 import type { MealCode, MealPlan } from './schema.ts';
 
 /** The limit on the lunches and dinners of one week that have the same recipe. */
-export const MAX_WEEKLY_REPEAT_COUNT = 3;
+const MAX_WEEKLY_REPEAT_COUNT = 3;
 
 /** Returns the records that `swap` needs. A dinner's leftover lunch changes with it. */
 export function listSwapRecords(
