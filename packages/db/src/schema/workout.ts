@@ -50,6 +50,8 @@ export const setLogs = pgTable(
     kind: text().$type<SetLog['kind']>().notNull(),
     reps: integer().notNull(),
     kg: doublePrecision().notNull(),
+    assistanceKg: doublePrecision(),
+    distanceM: doublePrecision(),
     rpe: integer(),
     loggedVia: text().$type<SetLog['loggedVia']>().notNull(),
     at: instant().notNull(),

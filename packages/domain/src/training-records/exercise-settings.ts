@@ -6,7 +6,7 @@ import {
   type NumberRange,
   recordFields,
 } from '../common/index.ts';
-import { LOAD_KG_RANGE, loadKgSchema, repsSchema } from './sessions.ts';
+import { assistanceKgSchema, LOAD_KG_RANGE, loadKgSchema, repsSchema } from './sessions.ts';
 
 export const CALIBRATION_KG_RANGE: NumberRange = { min: 1, max: LOAD_KG_RANGE.max };
 export const CALIBRATION_REPS_RANGE: NumberRange = { min: 1, max: 10, isInteger: true };
@@ -27,6 +27,7 @@ const targetOverrideSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('target'),
     kg: loadKgSchema,
+    assistanceKg: assistanceKgSchema,
     reps: repsSchema,
     at: instantSchema,
     /** True when it was chosen under the effort ceiling, which then does not lower it. */

@@ -20,6 +20,7 @@ export const LOAD_KG_RANGE: NumberRange = { min: 0, max: 500 };
 
 export const REPS_RANGE: NumberRange = { min: 0, max: 200, isInteger: true };
 export const SECONDS_RANGE: NumberRange = { min: 0, max: 7200, isInteger: true };
+export const DISTANCE_M_RANGE: NumberRange = { min: 0, max: 200_000 };
 export const MAX_SET_NO = 100;
 export const MAX_SESSION_EXERCISE_COUNT = 40;
 export const MAX_NOTE_LENGTH = 500;
@@ -28,6 +29,9 @@ export const MAX_MISSED_LOAD_COUNT = 5;
 export const MAX_FUTURE_TIME_COUNT = 16;
 
 export const loadKgSchema = buildNumberSchema(LOAD_KG_RANGE);
+
+/** The part of the body weight that a machine or a band offsets. The load is then 0. */
+export const assistanceKgSchema = loadKgSchema.nullish();
 
 /** Repetitions, or seconds for an exercise whose `measure` is `seconds`. */
 export const repsSchema = buildNumberSchema(SECONDS_RANGE);
@@ -75,10 +79,11 @@ const derivationSchema = z.object({
 /** An exercise with its targets for one session. Its `code` is unique within the session. */
 const sessionExerciseSchema = plannedExerciseSchema.extend({
   targetKg: loadKgSchema,
+  targetAssistanceKg: assistanceKgSchema,
   /** What the plan prescribed, before progression selected the variant and the targets. */
   planned: plannedExerciseSchema.pick({ code: true, targetReps: true }),
   /** The values from which the targets changed, or `null` without an earlier session. */
-  previous: z.object({ kg: loadKgSchema, reps: repsSchema }).nullable(),
+  previous: z.object({ kg: loadKgSchema, assistanceKg: assistanceKgSchema, reps: repsSchema }).nullable(),
   /** The sentence that explains the targets to the user. */
   reason: buildTextSchema(MAX_REASON_LENGTH),
   /** True when the user dropped the remaining sets. */
@@ -91,7 +96,7 @@ const sessionExerciseSchema = plannedExerciseSchema.extend({
   /** The targets of the sets up to `lastSetNo`, which were logged before the session became light. */
   beforeLowIntensity: plannedExerciseSchema
     .pick({ targetSets: true, targetReps: true })
-    .extend({ targetKg: loadKgSchema, lastSetNo: z.int().min(1).max(MAX_SET_NO) })
+    .extend({ targetKg: loadKgSchema, targetAssistanceKg: assistanceKgSchema, lastSetNo: z.int().min(1).max(MAX_SET_NO) })
     .nullish(),
 });
 export type SessionExercise = z.infer<typeof sessionExerciseSchema>;
@@ -123,11 +128,14 @@ export const setLogSchema = z.object({
   /** The session's `date`, also for a set logged after midnight. */
   date: localDateSchema,
   exerciseCode: codeSchema,
-  /** Warm-ups are numbered separately from the other kinds. */
+  /** Warm-ups are numbered separately. A drop set has the number of the set that it follows. */
   setNo: z.int().min(1).max(MAX_SET_NO),
-  kind: z.enum(['warmUp', 'working', 'extra']),
+  kind: z.enum(['warmUp', 'working', 'extra', 'drop']),
   reps: repsSchema,
+  /** The load lifted. On a bodyweight exercise, the load added to the body weight. */
   kg: loadKgSchema,
+  assistanceKg: assistanceKgSchema,
+  distanceM: buildNumberSchema(DISTANCE_M_RANGE).nullish(),
   rpe: z.int().min(1).max(10).nullable(),
   loggedVia: z.enum(['touch', 'voice']),
   at: instantSchema,
