@@ -169,6 +169,8 @@ ALTER TABLE "sync_counters" ADD COLUMN "commit_id" uuid DEFAULT gen_random_uuid(
 ALTER TABLE "sync_counters" ADD COLUMN "measured_bytes" bigint;--> statement-breakpoint
 ALTER TABLE "sync_counters" ADD COLUMN "written_bytes" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD COLUMN "known_child_count" integer;--> statement-breakpoint
+ALTER TABLE "set_logs" ADD COLUMN "assistance_kg" double precision;--> statement-breakpoint
+ALTER TABLE "set_logs" ADD COLUMN "distance_m" double precision;--> statement-breakpoint
 ALTER TABLE "check_ups" ADD CONSTRAINT "check_ups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "body_weights" ADD CONSTRAINT "body_weights_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diary_days" ADD CONSTRAINT "diary_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -83,7 +83,9 @@ const sessionExerciseSchema = plannedExerciseSchema.extend({
   /** What the plan prescribed, before progression selected the variant and the targets. */
   planned: plannedExerciseSchema.pick({ code: true, targetReps: true }),
   /** The values from which the targets changed, or `null` without an earlier session. */
-  previous: z.object({ kg: loadKgSchema, assistanceKg: assistanceKgSchema, reps: repsSchema }).nullable(),
+  previous: z
+    .object({ kg: loadKgSchema, assistanceKg: assistanceKgSchema, reps: repsSchema })
+    .nullable(),
   /** The sentence that explains the targets to the user. */
   reason: buildTextSchema(MAX_REASON_LENGTH),
   /** True when the user dropped the remaining sets. */
@@ -96,7 +98,11 @@ const sessionExerciseSchema = plannedExerciseSchema.extend({
   /** The targets of the sets up to `lastSetNo`, which were logged before the session became light. */
   beforeLowIntensity: plannedExerciseSchema
     .pick({ targetSets: true, targetReps: true })
-    .extend({ targetKg: loadKgSchema, targetAssistanceKg: assistanceKgSchema, lastSetNo: z.int().min(1).max(MAX_SET_NO) })
+    .extend({
+      targetKg: loadKgSchema,
+      targetAssistanceKg: assistanceKgSchema,
+      lastSetNo: z.int().min(1).max(MAX_SET_NO),
+    })
     .nullish(),
 });
 export type SessionExercise = z.infer<typeof sessionExerciseSchema>;
