@@ -47,6 +47,12 @@ test('screens read a profile without its unknown enum values', async () => {
   });
 });
 
+test('screens read a field that has an unknown variant as unset', async () => {
+  const { store } = await pullProfile({ inventory: { dumbbells: { type: 'digital' } } });
+
+  expect(store.getProfile()?.inventory).toBeNull();
+});
+
 test('saving a form does not replace an unknown enum value', async () => {
   const { store, syncStore } = await pullProfile({ goalPath: 'marathon' });
 

@@ -7,6 +7,7 @@ import {
   type PushResponse,
 } from '@fettle/domain/sync';
 import type { Batch } from '../storage/change-queue.ts';
+import type { RejectedChange } from '../storage/rejected-changes.ts';
 import type { SyncStore } from '../storage/sync-store.ts';
 import { type ApiClient, hasErrorCode } from './client.ts';
 
@@ -18,36 +19,40 @@ export class SyncExchange {
   private readonly api: ApiClient;
   private readonly clock: Clock;
   private readonly changesSentEarly = new WeakSet<Change>();
-  private hasRetriedRejections = false;
+  /** From before this launch. The server may have been upgraded since. */
+  private readonly earlierRejections: ReadonlySet<RejectedChange>;
 
   constructor(store: SyncStore, api: ApiClient, clock: Clock) {
     this.store = store;
     this.api = api;
     this.clock = clock;
+    this.earlierRejections = new Set(store.getCheckpoint().rejectedChanges);
   }
 
   /** Pushes the whole queue and pulls every page. Rejects if a request or a write fails. */
   async exchangeChanges(): Promise<void> {
-    await this.retryRejectionsOnce();
     try {
-      await this.runRoundTrips(() => this.store.getNextBatch());
+      await this.runRoundTrips();
     } catch (error) {
       if (hasErrorCode(error, 'history_diverged')) await this.store.startReconciliation();
       else if (hasErrorCode(error, 'storage_full')) await this.syncWithoutUpserts();
       else throw error;
-      await this.runRoundTrips(() => this.store.getNextBatch());
+      await this.runRoundTrips();
     }
+    await this.retryEarlierRejections();
   }
 
-  /** Once per launch, because the server may have been upgraded since it rejected them. */
-  private async retryRejectionsOnce(): Promise<void> {
-    if (this.hasRetriedRejections) return;
-    this.hasRetriedRejections = true;
-    const { rejectedChanges } = this.store.getCheckpoint();
-    if (rejectedChanges.length > 0) await this.store.retryRejectedChanges(rejectedChanges);
+  /** Runs after the queue has been sent, because a queued change supersedes a rejected one. */
+  private async retryEarlierRejections(): Promise<void> {
+    const rejectedChanges = this.store
+      .getCheckpoint()
+      .rejectedChanges.filter((rejected) => this.earlierRejections.has(rejected));
+    if (rejectedChanges.length === 0) return;
+    await this.store.retryRejectedChanges(rejectedChanges);
+    await this.runRoundTrips();
   }
 
-  private async runRoundTrips(getNextBatch: () => Batch | null): Promise<void> {
+  private async runRoundTrips(getNextBatch = (): Batch | null => this.store.getNextBatch()): Promise<void> {
     let isCurrent = false;
     for (let batch = getNextBatch(); batch || !isCurrent; batch = getNextBatch()) {
       isCurrent = batch ? await this.pushBatch(batch) : await this.pullPage();

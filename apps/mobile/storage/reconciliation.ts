@@ -47,8 +47,10 @@ export class Reconciliation {
     const { partitions } = this.replica;
     const local = partitions.findTarget(pulled);
     const tombstone = local ? undefined : partitions.findTombstone(pulled);
-    if (pulled.type === 'delete')
-      return tombstone !== undefined && isDiscard(pulled) && !isDiscard(tombstone);
+    if (pulled.type === 'delete') {
+      const hasFinalTombstone = tombstone !== undefined && !isDiscard(tombstone);
+      return hasFinalTombstone && isDiscard(pulled);
+    }
     if (!local) return tombstone !== undefined;
 
     const { collection, record } = pulled;

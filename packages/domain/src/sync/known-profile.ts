@@ -10,20 +10,24 @@ const FALLBACK_VALUES: Record<string, unknown> = {
 
 /**
  * Returns `stored` as this release can display it. An enum value of a newer release is left out of
- * a list, and is replaced by a default anywhere else.
+ * a list, and is replaced by a default anywhere else, as is a field that has an unknown variant.
  */
 export function toKnownProfile(stored: Profile): Profile {
   const issues = profileSchema.safeParse(stored).error?.issues ?? [];
-  const enumIssues = issues.filter((issue) => issue.code === 'invalid_value');
-  if (enumIssues.length === 0) return stored;
+  if (issues.length === 0) return stored;
 
   const profile: Profile = JSON.parse(JSON.stringify(stored));
+  const enumIssues = issues.filter((issue) => issue.code === 'invalid_value');
   // In reverse, so that removing an item does not move the index of the next issue.
   for (const { path, values } of enumIssues.reverse()) {
     const parent = getValueAtPath(profile, path.slice(0, -1)) as Record<string, unknown>;
     const key = String(path.at(-1));
     if (Array.isArray(parent)) parent.splice(Number(key), 1);
     else parent[key] = FALLBACK_VALUES[path.join('.')] ?? values[0];
+  }
+  for (const { code, path } of issues) {
+    const name = String(path[0]);
+    if (code === 'invalid_union') Object.assign(profile, { [name]: FALLBACK_VALUES[name] ?? null });
   }
   return profile;
 }

@@ -46,10 +46,14 @@ function isItemKey(editKey: string): boolean {
   return editKey.includes('/');
 }
 
+function getFieldName(editKey: string): string {
+  return editKey.split('/')[0] ?? editKey;
+}
+
 function pickEditTimes(editTimes: EditTimes, fieldNames: readonly string[]): EditTimes {
   return Object.fromEntries(
     Object.entries(editTimes).filter(([editKey]) =>
-      fieldNames.includes(editKey.split('/')[0] ?? ''),
+      fieldNames.includes(getFieldName(editKey)),
     ),
   );
 }
@@ -123,7 +127,9 @@ export function mergeProfileChange(
 
   const acceptedKeys: string[] = [];
   for (const [editKey, time] of Object.entries(getEditTimes(change, storedFields))) {
-    if (time < (editTimes.get(editKey) ?? '')) continue;
+    // A list that release 1.0 stored has one time for all its items.
+    const listTime = change.editTimes ? undefined : editTimes.get(getFieldName(editKey));
+    if (time < (editTimes.get(editKey) ?? listTime ?? '')) continue;
     editTimes.set(editKey, capEditTime(time, currentTime));
     acceptedKeys.push(editKey);
   }
