@@ -33,7 +33,11 @@ function listUserKeys({ user, keyValueStore }: Phone) {
 
 test('“Listen in workouts” stays off after signing out and in', async () => {
   const phone = await renderApp('/settings/voice');
-  await fireEvent(await screen.findByRole('switch', { name: /Listen in workouts/ }), 'valueChange', false);
+  await fireEvent(
+    await screen.findByRole('switch', { name: /Listen in workouts/ }),
+    'valueChange',
+    false,
+  );
   await advanceTimers(0);
   await phone.launchApp('/settings');
   await pressButton('Sign out');

@@ -127,8 +127,12 @@ test('a request without editTimes replaces a list', async () => {
 
 test('a request without editTimes does not replace a later list of release 1.0', async () => {
   const [client] = await createClientPair({ profile: { allergies: ['peanuts'] } }, backend);
-  await backend.database.update(profiles).set({ fieldUpdatedAt: { allergies: '2020-01-02T00:00:00.000Z' } });
-  const changes = [{ type: 'profile', fields: { allergies: [] }, updatedAt: '2020-01-01T00:00:00.000Z' }];
+  await backend.database
+    .update(profiles)
+    .set({ fieldUpdatedAt: { allergies: '2020-01-02T00:00:00.000Z' } });
+  const changes = [
+    { type: 'profile', fields: { allergies: [] }, updatedAt: '2020-01-01T00:00:00.000Z' },
+  ];
 
   await client.api.sendRequest('PUT', '/sync', { body: { changes } });
   await syncInOrder(client);

@@ -52,7 +52,9 @@ export class SyncExchange {
     await this.runRoundTrips();
   }
 
-  private async runRoundTrips(getNextBatch = (): Batch | null => this.store.getNextBatch()): Promise<void> {
+  private async runRoundTrips(
+    getNextBatch = (): Batch | null => this.store.getNextBatch(),
+  ): Promise<void> {
     let isCurrent = false;
     for (let batch = getNextBatch(); batch || !isCurrent; batch = getNextBatch()) {
       isCurrent = batch ? await this.pushBatch(batch) : await this.pullPage();

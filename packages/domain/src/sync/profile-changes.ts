@@ -52,9 +52,7 @@ function getFieldName(editKey: string): string {
 
 function pickEditTimes(editTimes: EditTimes, fieldNames: readonly string[]): EditTimes {
   return Object.fromEntries(
-    Object.entries(editTimes).filter(([editKey]) =>
-      fieldNames.includes(getFieldName(editKey)),
-    ),
+    Object.entries(editTimes).filter(([editKey]) => fieldNames.includes(getFieldName(editKey))),
   );
 }
 
