@@ -3,6 +3,7 @@ export * from './auth.ts';
 export * from './body-scan.ts';
 export * from './fold-text.ts';
 export * from './nutrition.ts';
+export * from './own-training.ts';
 export * from './planning.ts';
 export * from './profile.ts';
 export * from './social.ts';

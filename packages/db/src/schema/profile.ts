@@ -41,6 +41,7 @@ export const profiles = pgTable(
     homeInventory: jsonb().$type<Profile['homeInventory']>(),
     trainingWeekdays: text().array().$type<Weekday[]>().notNull(),
     sessionMin: integer().notNull(),
+    dislikedExercises: text().array(),
     dietPref: text().$type<Profile['dietPref']>().notNull(),
     allergies: text().array().$type<Allergen[]>().notNull(),
     dislikedFoods: text().array(),

@@ -24,6 +24,7 @@ export const trainingSessions = pgTable(
     ...recordColumns,
     planId: date().notNull(),
     plannedDate: date(),
+    routineId: uuid(),
     date: date().notNull(),
     name: text().notNull(),
     status: text().$type<TrainingSession['status']>().notNull(),
@@ -82,6 +83,7 @@ export const exerciseSettings = pgTable(
     stepKg: doublePrecision(),
     maxLoadKg: doublePrecision(),
     override: jsonb().$type<TargetOverride>(),
+    note: text(),
   },
   (table) => buildRecordIndexes('exercise_settings', table),
 );

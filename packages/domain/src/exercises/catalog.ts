@@ -54,6 +54,7 @@ export const EXERCISES: readonly Exercise[] = [
 
 /** The exercises that one member can use. */
 export interface ExerciseCatalog {
+  /** Omits archived exercises, which the functions below still find. */
   exercises: readonly Exercise[];
   /** False for a code in a record that a newer version of the app has synced. */
   hasExercise: (code: string) => boolean;
@@ -66,7 +67,7 @@ export function createCatalog(ownExercises: readonly Exercise[]): ExerciseCatalo
   const exercises = [...EXERCISES, ...ownExercises];
   const exercisesByCode = new Map(exercises.map((exercise) => [exercise.code, exercise]));
   return {
-    exercises,
+    exercises: exercises.filter(({ isArchived }) => !isArchived),
     hasExercise: (code) => exercisesByCode.has(code),
     findExercise: (code) => exercisesByCode.get(code),
     getExercise: (code) => exercisesByCode.get(code) ?? buildUnknownExercise(code),

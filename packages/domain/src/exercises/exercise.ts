@@ -85,6 +85,9 @@ export interface Exercise {
   harderCode?: string;
   /** True for the substitute of an exercise that the catalog lacks. */
   isPlaceholder?: boolean;
+  /** True for an exercise that the member created. */
+  isOwn?: boolean;
+  isArchived?: boolean;
 }
 
 export function hasLoad(exercise: Exercise): boolean {

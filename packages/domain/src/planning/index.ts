@@ -16,7 +16,7 @@ export { describeFocusWork, findFocusWork } from './focus.ts';
 export * from './history.ts';
 export { capIntensity, decideIntensity, EFFORT_WINDOW_DAYS, findLastEffort } from './intensity.ts';
 export type { IntensityDecision, SessionEffort } from './intensity.ts';
-export { isLift, isSteadyCardio } from './movements.ts';
+export { isLift, isMainLift, isSteadyCardio } from './movements.ts';
 export { buildWeekSchedule } from './schedule.ts';
 export type { DayStatus, OfferedWorkout, ScheduledDay, UnplannedDay } from './schedule.ts';
 export * from './schema.ts';

@@ -6,6 +6,7 @@ type Fields = Record<string, unknown>;
 /** The lists that merge by item, each with the function that identifies an item. */
 const ITEM_ID_GETTERS: Partial<Record<keyof Profile, (item: never) => string>> = {
   allergies: String,
+  dislikedExercises: String,
   dislikedFoods: String,
   injuredAreas: String,
   screeningFlags: String,

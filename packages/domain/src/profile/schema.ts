@@ -65,6 +65,8 @@ export const profileSchema = z.object({
   /** The length is the number of training days per week. */
   trainingWeekdays: buildSetSchema(WEEKDAYS).min(1, 'Choose at least one day'),
   sessionMin: buildNumberSchema(SESSION_MIN_RANGE),
+  /** The codes of the exercises that plans and suggested swaps leave out. */
+  dislikedExercises: z.array(codeSchema).max(500).nullish(),
   dietPref: z.enum(DIETS),
   allergies: buildSetSchema(ALLERGENS),
   /** The codes of the foods that meal plans leave out. */

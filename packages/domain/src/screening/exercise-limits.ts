@@ -22,6 +22,7 @@ export const EFFORT_CEILING = {
 
 const NON_LIFT_PATTERNS: MovementPattern[] = ['cardio', 'balance', 'mobility'];
 const GENTLE_CODES = ['gentleWalk', 'pelvicFloorSqueeze'];
+const OWN_EXERCISE_RESTRICTION = 'We can’t check that your own exercise suits your health answers.';
 
 /** Returns the sentence that says why `exercise` has the effort ceiling, or `null` without one. */
 export function findCeilingReason(limits: MemberLimits, exercise: Exercise): string | null {
@@ -44,6 +45,7 @@ function isGentleExercise({ code, pattern }: Exercise): boolean {
 function findExclusion(limits: MemberLimits, exercise: Exercise): string | null {
   if (limits.isGentleOnly && !isGentleExercise(exercise)) return GENTLE_ONLY_REASON;
   if (limits.trimester === null) return null;
+  if (exercise.isOwn) return 'In pregnancy we leave out your own exercises, as we can’t check them.';
   if (exercise.isSupine) return 'In pregnancy we leave out exercises done lying on your back.';
   if (exercise.isProne) return 'In pregnancy we leave out exercises done lying on your front.';
   if (exercise.hasFallRisk) return 'In pregnancy we leave out exercises with a risk of falling.';
@@ -60,6 +62,11 @@ export function findExerciseRestriction(limits: MemberLimits, exercise: Exercise
   const exclusion = findExclusion(limits, exercise);
   if (exclusion !== null) return exclusion;
 
+  const restriction = findRiskRestriction(limits, exercise);
+  return restriction !== null && exercise.isOwn ? OWN_EXERCISE_RESTRICTION : restriction;
+}
+
+function findRiskRestriction(limits: MemberLimits, exercise: Exercise): string | null {
   const areas = limits.injuredAreas.filter((area) => exercise.stressedAreas.includes(area));
   if (areas.length > 0) return `It puts a lot of load on ${describeInjuredAreas(areas)}.`;
   if (exercise.hasFallRisk && limits.flags.includes('fall')) {

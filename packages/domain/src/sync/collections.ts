@@ -12,14 +12,17 @@ import {
   targetCheckInSchema,
   weekMenuSchema,
 } from '../nutrition/schema.ts';
+import { ownExerciseSchema } from '../own-exercises/schema.ts';
 import { activitySchema } from '../planning/activity.ts';
 import { planSchema } from '../planning/schema.ts';
 import { shoppingTickSchema } from '../shopping/schema.ts';
 import {
   calibrationSchema,
   exerciseSettingSchema,
+  routineSchema,
   setLogSchema,
   trainingSessionSchema,
+  workoutEditSchema,
 } from '../training-records/index.ts';
 
 export interface CollectionOptions<Item> {
@@ -75,6 +78,21 @@ export const COLLECTIONS = {
   }),
   exerciseSettings: defineCollection(exerciseSettingSchema, {
     label: 'Exercise setting',
+    dateField: null,
+    isDeletable: false,
+  }),
+  ownExercises: defineCollection(ownExerciseSchema, {
+    label: 'Your exercise',
+    dateField: null,
+    isDeletable: false,
+  }),
+  routines: defineCollection(routineSchema, {
+    label: 'Routine',
+    dateField: null,
+    isDeletable: true,
+  }),
+  workoutEdits: defineCollection(workoutEditSchema, {
+    label: 'Edited workout',
     dateField: null,
     isDeletable: false,
   }),

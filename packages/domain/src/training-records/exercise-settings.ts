@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import {
   buildNumberSchema,
+  buildTextSchema,
   codeSchema,
   instantSchema,
   type NumberRange,
   recordFields,
 } from '../common/index.ts';
-import { assistanceKgSchema, LOAD_KG_RANGE, loadKgSchema, repsSchema } from './sessions.ts';
+import { assistanceKgSchema, LOAD_KG_RANGE, loadKgSchema, MAX_NOTE_LENGTH, repsSchema } from './sessions.ts';
 
 export const CALIBRATION_KG_RANGE: NumberRange = { min: 1, max: LOAD_KG_RANGE.max };
 export const CALIBRATION_REPS_RANGE: NumberRange = { min: 1, max: 10, isInteger: true };
@@ -45,5 +46,7 @@ export const exerciseSettingSchema = z.object({
   maxLoadKg: loadKgSchema.nullable(),
   /** Applies until a counted session or a calibration is newer. */
   override: targetOverrideSchema.nullable(),
+  /** The member's lasting note, such as a seat height. */
+  note: buildTextSchema(MAX_NOTE_LENGTH).nullish(),
 });
 export type ExerciseSetting = z.infer<typeof exerciseSettingSchema>;

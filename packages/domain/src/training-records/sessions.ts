@@ -21,6 +21,8 @@ export const LOAD_KG_RANGE: NumberRange = { min: 0, max: 500 };
 export const REPS_RANGE: NumberRange = { min: 0, max: 200, isInteger: true };
 export const SECONDS_RANGE: NumberRange = { min: 0, max: 7200, isInteger: true };
 export const DISTANCE_M_RANGE: NumberRange = { min: 0, max: 200_000 };
+export const TARGET_SETS_RANGE: NumberRange = { min: 1, max: 10, isInteger: true };
+export const REST_SECONDS_RANGE: NumberRange = { min: 0, max: 600, isInteger: true };
 export const MAX_SET_NO = 100;
 export const MAX_SESSION_EXERCISE_COUNT = 40;
 export const MAX_NOTE_LENGTH = 500;
@@ -40,11 +42,21 @@ export const repsSchema = buildNumberSchema(SECONDS_RANGE);
 export const plannedExerciseSchema = z.object({
   code: codeSchema,
   role: z.enum(['main', 'accessory', 'focus', 'conditioning']),
-  targetSets: z.int().min(1).max(10),
+  targetSets: buildNumberSchema(TARGET_SETS_RANGE),
   targetReps: repsSchema,
-  restSeconds: z.int().min(0).max(600),
+  restSeconds: buildNumberSchema(REST_SECONDS_RANGE),
+  /** True when the member chose the exercise, its sets and its reps, which rules then keep. */
+  isChosen: z.boolean().nullish(),
+  /** Exercises with the same number alternate their sets. */
+  supersetNo: z.int().min(1).max(MAX_SESSION_EXERCISE_COUNT).nullish(),
+  /** The screening restriction that the member saw when they chose the exercise. */
+  acceptedRestriction: buildTextSchema(MAX_REASON_LENGTH).nullish(),
 });
 export type PlannedExercise = z.infer<typeof plannedExerciseSchema>;
+
+export function isSameSuperset(left: PlannedExercise, right: PlannedExercise | undefined): boolean {
+  return Boolean(left.supersetNo) && left.supersetNo === right?.supersetNo;
+}
 
 const repRangeSchema = z.object({
   /** A set with fewer reps is a miss. The top of the range is `targetReps`. */
@@ -113,6 +125,8 @@ export const trainingSessionSchema = z.object({
   planId: localDateSchema,
   /** The plan day that this session performs, or `null` for an extra session. */
   plannedDate: localDateSchema.nullable(),
+  /** The routine that this session performs. */
+  routineId: idSchema.nullish(),
   date: localDateSchema,
   name: buildTextSchema(60),
   status: z.enum(['inProgress', 'done']),

@@ -1,0 +1,3 @@
+export * from './conversion.ts';
+export * from './names.ts';
+export * from './schema.ts';

@@ -1,0 +1,3 @@
+export * from './entries.ts';
+export * from './session-routine.ts';
+export * from './supersets.ts';
