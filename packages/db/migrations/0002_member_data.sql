@@ -104,6 +104,41 @@ CREATE TABLE "week_menus" (
 	CONSTRAINT "week_menus_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "own_exercises" (
+	"user_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"id" text NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"name" text NOT NULL,
+	"muscles" text[] NOT NULL,
+	"equipment" text NOT NULL,
+	"kind" text NOT NULL,
+	"is_archived" boolean NOT NULL,
+	CONSTRAINT "own_exercises_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "routines" (
+	"user_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"id" uuid NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"name" text NOT NULL,
+	"exercises" jsonb NOT NULL,
+	"weekdays" text[] NOT NULL,
+	CONSTRAINT "routines_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "workout_edits" (
+	"user_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"id" text NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"name" text NOT NULL,
+	"exercises" jsonb NOT NULL,
+	"removed_codes" text[] NOT NULL,
+	CONSTRAINT "workout_edits_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "activities" (
 	"user_id" uuid NOT NULL,
 	"version" bigint NOT NULL,
@@ -155,6 +190,7 @@ ALTER TABLE "profiles" ADD COLUMN "weighs_in_stones" boolean;--> statement-break
 ALTER TABLE "profiles" ADD COLUMN "training_experience" text;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "inventory" jsonb;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "home_inventory" jsonb;--> statement-breakpoint
+ALTER TABLE "profiles" ADD COLUMN "disliked_exercises" text[];--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "disliked_foods" text[];--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "due_date" date;--> statement-breakpoint
 ALTER TABLE "profiles" ADD COLUMN "childbirth_date" date;--> statement-breakpoint
@@ -169,8 +205,10 @@ ALTER TABLE "sync_counters" ADD COLUMN "commit_id" uuid DEFAULT gen_random_uuid(
 ALTER TABLE "sync_counters" ADD COLUMN "measured_bytes" bigint;--> statement-breakpoint
 ALTER TABLE "sync_counters" ADD COLUMN "written_bytes" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD COLUMN "known_child_count" integer;--> statement-breakpoint
+ALTER TABLE "exercise_settings" ADD COLUMN "note" text;--> statement-breakpoint
 ALTER TABLE "set_logs" ADD COLUMN "assistance_kg" double precision;--> statement-breakpoint
 ALTER TABLE "set_logs" ADD COLUMN "distance_m" double precision;--> statement-breakpoint
+ALTER TABLE "training_sessions" ADD COLUMN "routine_id" uuid;--> statement-breakpoint
 ALTER TABLE "check_ups" ADD CONSTRAINT "check_ups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "body_weights" ADD CONSTRAINT "body_weights_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diary_days" ADD CONSTRAINT "diary_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -180,6 +218,9 @@ ALTER TABLE "saved_foods" ADD CONSTRAINT "saved_foods_user_id_users_id_fk" FOREI
 ALTER TABLE "shopping_ticks" ADD CONSTRAINT "shopping_ticks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "target_check_ins" ADD CONSTRAINT "target_check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "week_menus" ADD CONSTRAINT "week_menus_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "own_exercises" ADD CONSTRAINT "own_exercises_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routines" ADD CONSTRAINT "routines_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "workout_edits" ADD CONSTRAINT "workout_edits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activities" ADD CONSTRAINT "activities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocked_users" ADD CONSTRAINT "blocked_users_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocked_users" ADD CONSTRAINT "blocked_users_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -198,6 +239,9 @@ CREATE INDEX "saved_foods_version_index" ON "saved_foods" USING btree ("user_id"
 CREATE INDEX "shopping_ticks_version_index" ON "shopping_ticks" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "target_check_ins_version_index" ON "target_check_ins" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "week_menus_version_index" ON "week_menus" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "own_exercises_version_index" ON "own_exercises" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "routines_version_index" ON "routines" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "workout_edits_version_index" ON "workout_edits" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "activities_version_index" ON "activities" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "blocked_users_blocked_index" ON "blocked_users" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "group_notices_trainer_index" ON "group_notices" USING btree ("trainer_id");--> statement-breakpoint

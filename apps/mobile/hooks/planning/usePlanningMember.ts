@@ -11,8 +11,14 @@ export function usePlanningMember(): Member {
   const history = useTrainingHistory();
   const results = useRecords('assessmentResults');
   const calibrations = useRecords('calibrations');
+  const routines = useRecords('routines');
+  const workoutEdits = useRecords('workoutEdits');
   return useMemo(
-    () => buildPlanningMember({ member, today, history, results, calibrations }),
-    [member, today, history, results, calibrations],
+    () => ({
+      ...buildPlanningMember({ member, today, history, results, calibrations }),
+      routines,
+      workoutEdits,
+    }),
+    [member, today, history, results, calibrations, routines, workoutEdits],
   );
 }

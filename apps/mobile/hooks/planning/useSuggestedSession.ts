@@ -30,6 +30,7 @@ export function useSuggestedSession(week: WeekPlan, workout: OfferedWorkout): Su
     name: nameAdaptedWorkout(workout, checkIns, catalog),
     planId: week.plan.id,
     plannedDate: workout.plannedDate,
+    routineId: workout.routineId,
     intensity,
     adjustments: checkIns,
     exercises,

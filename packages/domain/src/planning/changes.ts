@@ -51,6 +51,8 @@ function describeInputChange(topic: InputTopic, { limits }: Member): string {
       return 'Your exercises and their amounts follow your latest test results.';
     case 'calibration':
       return 'Your plan prefers the lifts that you’ve calibrated.';
+    case 'ownTraining':
+      return 'Your plan follows the workouts and exercises that you chose.';
   }
 }
 

@@ -1,7 +1,7 @@
 import type { LocalDate } from '../common/index.ts';
 import { BUILT_IN_CATALOG, type Exercise, type ExerciseCatalog } from '../exercises/index.ts';
 import type { CheckIn, Intensity, PlannedExercise } from '../training-records/index.ts';
-import { isExerciseAllowed } from './eligibility.ts';
+import { findChoiceRestriction, hasEquipmentFor, isExerciseAllowed } from './eligibility.ts';
 import type { Member } from './member.ts';
 import { isLift, isSameMovement, isSteadyCardio } from './movements.ts';
 import type { PlanDraft } from './schema.ts';
@@ -23,7 +23,7 @@ const UPPER_BODY_SLOTS: Slot[] = [
 ];
 
 interface Replacement {
-  shouldReplace: (exercise: Exercise) => boolean;
+  shouldReplace: (exercise: Exercise, planned: PlannedExercise) => boolean;
   /** Returning `undefined` removes the exercise. */
   findReplacement: (exercise: Exercise, selected: readonly Exercise[]) => Exercise | undefined;
 }
@@ -36,12 +36,12 @@ function replaceExercises(
   catalog: ExerciseCatalog,
 ): PlannedExercise[] {
   const unchangedExercises = exercises
-    .map(({ code }) => catalog.getExercise(code))
-    .filter((exercise) => !shouldReplace(exercise));
+    .filter((planned) => !shouldReplace(catalog.getExercise(planned.code), planned))
+    .map(({ code }) => catalog.getExercise(code));
   const selected = [...completed, ...unchangedExercises];
   return exercises.flatMap((planned) => {
     const exercise = catalog.getExercise(planned.code);
-    if (!shouldReplace(exercise)) return [planned];
+    if (!shouldReplace(exercise, planned)) return [planned];
     const replacement = findReplacement(exercise, selected);
     if (!replacement) return [];
     selected.push(replacement);
@@ -65,9 +65,14 @@ function createSoreLegsReplacement(member: Member): Replacement {
   };
 }
 
-function createDisallowedReplacement(member: Member): Replacement {
+/** A member who chose an exercise has its equipment, except at home. */
+function createDisallowedReplacement(member: Member, isAtHome: boolean): Replacement {
   return {
-    shouldReplace: (exercise) => !isExerciseAllowed(exercise, member),
+    shouldReplace: (exercise, planned) => {
+      if (!planned.isChosen) return !isExerciseAllowed(exercise, member);
+      if (isAtHome && !hasEquipmentFor(exercise, member.equipment)) return true;
+      return findChoiceRestriction(exercise, planned, member) !== null;
+    },
     findReplacement: (exercise, selected) => selectClosestExercise(exercise, member, selected),
   };
 }
@@ -115,7 +120,7 @@ export function applyCheckInsToExercises(
   }
   adapted = replaceExercises(
     adapted,
-    createDisallowedReplacement(equippedMember),
+    createDisallowedReplacement(equippedMember, checkIns.includes('atHome')),
     equippedMember,
     completed,
     catalog,

@@ -7,6 +7,7 @@ import { isSteadyCardio } from './movements.ts';
 import type { FocusWork, PlannedWorkout } from './schema.ts';
 import { isDuplicate } from './selection.ts';
 import type { WorkoutOutline } from './support-work.ts';
+import { applyWorkoutEdits } from './workout-edits.ts';
 import {
   buildWorkout,
   type LiftSelection,
@@ -76,7 +77,8 @@ export function buildWorkoutCycle(
   ];
   for (const focus of focuses) outlines = addFocus(outlines, focus);
 
-  const workouts = outlines.map((outline) => buildWorkout(outline, outlines, member));
+  const generatedWorkouts = outlines.map((outline) => buildWorkout(outline, outlines, member));
+  const workouts = applyWorkoutEdits(generatedWorkouts, member);
   return {
     liftingWorkouts: workouts.slice(0, selections.length),
     conditioningWorkouts: workouts.slice(selections.length),

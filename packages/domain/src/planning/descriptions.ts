@@ -12,6 +12,7 @@ import type { CheckIn, Intensity, TrainingSession } from '../training-records/in
 import { getBlock, isEasierWeek } from './blocks.ts';
 import { describeWalkRun } from './cardio.ts';
 import { estimateWorkoutSeconds } from './duration.ts';
+import { findChoiceRestriction } from './eligibility.ts';
 import type { SessionEffort } from './intensity.ts';
 import type { Member } from './member.ts';
 import type { PlanDraft, PlannedWorkout } from './schema.ts';
@@ -84,7 +85,7 @@ export function describeLastEffort(
 
 interface SessionContext {
   today: LocalDate;
-  member: Pick<Member, 'walkRunCount'>;
+  member: Pick<Member, 'walkRunCount' | 'limits'>;
   plan: PlanDraft;
   catalog: ExerciseCatalog;
   isCapped: boolean;
@@ -118,6 +119,12 @@ export function listSessionNotes(
     notes.push(`Includes work on your focus: ${formatList(focusLabels)}.`);
   const walkRunNote = plannedCodes.includes('walkRun') ? describeWalkRun(member) : null;
   if (walkRunNote !== null) notes.push(walkRunNote);
+
+  for (const planned of workout.exercises.filter(({ isChosen }) => isChosen)) {
+    const exercise = catalog.getExercise(planned.code);
+    const restriction = findChoiceRestriction(exercise, planned, member);
+    if (restriction !== null) notes.push(`${exercise.name} is left out. ${restriction}`);
+  }
 
   const unknownCount = workout.exercises.filter(({ code }) => !catalog.hasExercise(code)).length;
   if (unknownCount > 0) {

@@ -1,11 +1,18 @@
 import { FITNESS_DOMAINS } from '../assessment/index.ts';
+import { hashValues } from '../common/index.ts';
 import { isOlderAdult } from '../screening/index.ts';
 import { getScoreBand, type Member } from './member.ts';
 
-const INPUT_TOPICS = ['settings', 'health', 'results', 'calibration'] as const;
+const INPUT_TOPICS = ['settings', 'health', 'results', 'calibration', 'ownTraining'] as const;
 export type InputTopic = (typeof INPUT_TOPICS)[number];
 
 const TOPIC_SEPARATOR = '|';
+
+function hashOwnTraining({ routines = [], workoutEdits = [], dislikedExercises }: Member): number {
+  const records = [...routines.filter(({ weekdays }) => weekdays.length > 0), ...workoutEdits];
+  const versions = records.map(({ id, updatedAt }) => id + updatedAt);
+  return hashValues([...versions, ...(dislikedExercises ?? [])].sort());
+}
 
 /** Serializes the inputs whose change makes a stored plan outdated, one section for each topic. */
 export function buildPlanInputKey(member: Member): string {
@@ -32,6 +39,7 @@ export function buildPlanInputKey(member: Member): string {
       FITNESS_DOMAINS.map((domain) => getScoreBand(member, domain)),
     ],
     calibration: new Set(member.calibratedCodes).size,
+    ownTraining: hashOwnTraining(member),
   };
   return INPUT_TOPICS.map((topic) => JSON.stringify(inputs[topic])).join(TOPIC_SEPARATOR);
 }

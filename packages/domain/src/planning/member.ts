@@ -1,6 +1,7 @@
 import type { FitnessDomain } from '../assessment/index.ts';
 import type { Profile } from '../profile/index.ts';
 import type { MemberLimits } from '../screening/index.ts';
+import type { Routine, WorkoutEdit } from '../training-records/index.ts';
 import type { TrainingBlock } from './schema.ts';
 
 const MIN_AVERAGE_SCORE = 30;
@@ -14,6 +15,7 @@ type TrainingPreferences = Pick<
   | 'homeEquipment'
   | 'trainingWeekdays'
   | 'sessionMin'
+  | 'dislikedExercises'
   | 'screeningFlags'
   | 'medications'
 >;
@@ -48,6 +50,8 @@ export interface Member extends TrainingPreferences {
   stalledLifts?: readonly StalledLift[];
   /** The number of walk-runs performed so far. */
   walkRunCount?: number;
+  routines?: readonly Routine[];
+  workoutEdits?: readonly WorkoutEdit[];
   /** The block for which workouts are built. The planner sets it. */
   block?: TrainingBlock;
 }

@@ -51,13 +51,18 @@ function findTomorrowsLifting(
   return nextDay.workout.exercises.some(({ role }) => role === 'main') ? nextDay.workout : null;
 }
 
-/** Derives each day's status. The workout of a missed day moves to the next training day. */
+/**
+ * Derives each day's status. The workout of a missed day moves to the next training day, but a
+ * routine stays on its weekday.
+ */
 export function buildWeekSchedule(
   plan: Pick<Plan, 'days'>,
   sessions: readonly TrainingSession[],
   today: LocalDate,
 ): WeekSchedule {
-  const queue = listPendingWorkouts(plan, sessions);
+  const pendingWorkouts = listPendingWorkouts(plan, sessions);
+  const queue = pendingWorkouts.filter(({ routineId }) => !routineId);
+  const routines = pendingWorkouts.filter(({ routineId }) => routineId);
   const [nextWorkout = null] = queue;
   const sortedSessions = sortByKey(sessions, (session) => session.startedAt);
 
@@ -73,10 +78,14 @@ export function buildWeekSchedule(
     if (isDoneEarly) return { ...day, status: 'rest' };
     if (workout && date < today) return { ...day, status: 'skipped' };
 
-    const offeredWorkout = workout && queue.shift();
+    const offeredWorkout = workout?.routineId
+      ? routines.find(({ plannedDate }) => plannedDate === date)
+      : workout && queue.shift();
     if (!offeredWorkout) return { ...day, status: 'rest' };
     return { date, status: 'planned', workout: offeredWorkout };
   });
+  const missedRoutine = routines.findLast(({ plannedDate }) => plannedDate && plannedDate < today);
+  if (missedRoutine) return { days, movableWorkout: missedRoutine };
   const isOverdue = queue.length > 0;
   return { days, movableWorkout: isOverdue ? nextWorkout : findTomorrowsLifting(days, today) };
 }

@@ -1,7 +1,18 @@
 import { z } from 'zod';
 import { FITNESS_DOMAINS } from '../assessment/fitness-test.ts';
-import { buildTextSchema, codeSchema, instantSchema, localDateSchema } from '../common/index.ts';
-import { CHECK_INS, plannedExerciseSchema } from '../training-records/index.ts';
+import {
+  buildTextSchema,
+  codeSchema,
+  idSchema,
+  instantSchema,
+  localDateSchema,
+} from '../common/index.ts';
+import {
+  CHECK_INS,
+  MAX_PLANNED_EXERCISE_COUNT,
+  plannedExerciseSchema,
+  workoutNameSchema,
+} from '../training-records/index.ts';
 
 export const BLOCK_WEEK_COUNT = 8;
 export const MAX_FOCUS_COUNT = 2;
@@ -9,8 +20,12 @@ export const MAX_FOCUS_COUNT = 2;
 export const plannedWorkoutSchema = z.object({
   /** Read it through `getWorkoutKey`. */
   key: buildTextSchema(60).nullish(),
-  name: buildTextSchema(60),
-  exercises: z.array(plannedExerciseSchema).min(1).max(20),
+  name: workoutNameSchema,
+  exercises: z.array(plannedExerciseSchema).min(1).max(MAX_PLANNED_EXERCISE_COUNT),
+  /** The member's edit that has been applied. */
+  editId: buildTextSchema(60).nullish(),
+  /** The routine of which this is a copy. */
+  routineId: idSchema.nullish(),
 });
 export type PlannedWorkout = z.infer<typeof plannedWorkoutSchema>;
 

@@ -1,4 +1,5 @@
 import { getWeekStart, type Instant, listWeekDates, type LocalDate } from '../common/index.ts';
+import { WEEKDAYS } from '../profile/index.ts';
 import type { TrainingSession } from '../training-records/index.ts';
 import { advanceBlock, FIRST_BLOCK } from './blocks.ts';
 import { listPlanChanges } from './changes.ts';
@@ -8,6 +9,7 @@ import { getPlanningHistoryStart } from './history.ts';
 import { buildPlanInputKey } from './input-key.ts';
 import type { Member } from './member.ts';
 import { createConditioningRotation, createLiftingRotation } from './rotation.ts';
+import { buildRoutineWorkout, findWeekdayRoutine } from './routine-days.ts';
 import type { PlanDraft, PlannedWorkout, TrainingBlock } from './schema.ts';
 import { selectBlockLifts } from './selection.ts';
 import { listSplitWorkouts, WORKOUT_SLOTS } from './splits.ts';
@@ -48,22 +50,32 @@ function scheduleWorkouts(cycle: WorkoutCycle, input: WeekPlanInput): PlanDraft[
   const hasRecentPlan =
     latestPlan !== null && latestPlan.weekStart >= getPlanningHistoryStart(today);
   const dayKinds = listDayKinds(member, cycle.liftingWorkouts.length);
+  const dayRoutines = WEEKDAYS.map((weekday) => findWeekdayRoutine(member.routines ?? [], weekday));
   const previous = { days: latestPlan?.days ?? [], sessions };
   const takeConditioningWorkout = createConditioningRotation(cycle.conditioningWorkouts, previous);
   const takeLiftingWorkout = createLiftingRotation(cycle.liftingWorkouts, previous);
 
   // New weekdays do not apply to a day that is over or that already has a session.
-  function isTrainingDay(date: LocalDate, dayIndex: number): boolean {
+  function getWorkoutSource(date: LocalDate, dayIndex: number): 'routine' | 'generated' | 'rest' {
     const isClosed = date < today || sessions.some((session) => session.date === date);
-    if (isClosed && storedPlan) return Boolean(storedPlan.days[dayIndex]?.workout);
-    if (isClosed && !hasRecentPlan) return false;
-    return dayKinds[dayIndex] !== 'rest';
+    if (isClosed && storedPlan) {
+      const storedWorkout = storedPlan.days[dayIndex]?.workout;
+      if (!storedWorkout) return 'rest';
+      return storedWorkout.routineId ? 'routine' : 'generated';
+    }
+    if (isClosed && !hasRecentPlan) return 'rest';
+    if (dayRoutines[dayIndex]) return 'routine';
+    return dayKinds[dayIndex] === 'rest' ? 'rest' : 'generated';
   }
 
   function planDayWorkout(date: LocalDate, dayIndex: number): PlannedWorkout | null {
     const isStarted = sessions.some((session) => session.plannedDate === date);
     if (isStarted && storedPlan) return storedPlan.days[dayIndex]?.workout ?? null;
-    if (!isTrainingDay(date, dayIndex)) return null;
+
+    const source = getWorkoutSource(date, dayIndex);
+    const routine = dayRoutines[dayIndex];
+    if (source === 'routine' && routine) return buildRoutineWorkout(routine);
+    if (source !== 'generated') return null;
     if (dayKinds[dayIndex] === 'conditioning') return takeConditioningWorkout();
     return takeLiftingWorkout() ?? takeConditioningWorkout();
   }

@@ -16,7 +16,9 @@ type Entry = PlannedWorkout['exercises'][number] & { exercise: Exercise };
 
 function indexWorkouts({ days }: PlanDraft): Map<string, PlannedWorkout> {
   return new Map(
-    days.flatMap(({ workout }) => (workout ? [[getWorkoutKey(workout), workout]] : [])),
+    days.flatMap(({ workout }) =>
+      workout && !workout.routineId ? [[getWorkoutKey(workout), workout]] : [],
+    ),
   );
 }
 

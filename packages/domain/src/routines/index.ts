@@ -1,3 +1,5 @@
 export * from './entries.ts';
+export * from './schedule.ts';
 export * from './session-routine.ts';
 export * from './supersets.ts';
+export * from './workout-edit.ts';

@@ -45,7 +45,8 @@ function isGentleExercise({ code, pattern }: Exercise): boolean {
 function findExclusion(limits: MemberLimits, exercise: Exercise): string | null {
   if (limits.isGentleOnly && !isGentleExercise(exercise)) return GENTLE_ONLY_REASON;
   if (limits.trimester === null) return null;
-  if (exercise.isOwn) return 'In pregnancy we leave out your own exercises, as we can’t check them.';
+  if (exercise.isOwn)
+    return 'In pregnancy we leave out your own exercises, as we can’t check them.';
   if (exercise.isSupine) return 'In pregnancy we leave out exercises done lying on your back.';
   if (exercise.isProne) return 'In pregnancy we leave out exercises done lying on your front.';
   if (exercise.hasFallRisk) return 'In pregnancy we leave out exercises with a risk of falling.';

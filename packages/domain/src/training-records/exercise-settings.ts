@@ -7,7 +7,13 @@ import {
   type NumberRange,
   recordFields,
 } from '../common/index.ts';
-import { assistanceKgSchema, LOAD_KG_RANGE, loadKgSchema, MAX_NOTE_LENGTH, repsSchema } from './sessions.ts';
+import {
+  assistanceKgSchema,
+  LOAD_KG_RANGE,
+  loadKgSchema,
+  MAX_NOTE_LENGTH,
+  repsSchema,
+} from './sessions.ts';
 
 export const CALIBRATION_KG_RANGE: NumberRange = { min: 1, max: LOAD_KG_RANGE.max };
 export const CALIBRATION_REPS_RANGE: NumberRange = { min: 1, max: 10, isInteger: true };

@@ -9,6 +9,7 @@ import {
 } from '../training-records/index.ts';
 import { predictNextSet } from './prefill.ts';
 import { type ExerciseLog, getNextSetPosition, getRepRange, type SetPosition } from './progress.ts';
+import { findNextInSuperset, getRestSecondsAfter } from './supersets.ts';
 
 export interface SetTimer {
   /** The timer applies only while this is the current exercise. */
@@ -68,7 +69,7 @@ function findCurrentExercise(
 
   const lastIndex = logs.findIndex((log) => log.exercise.code === lastSet?.exerciseCode);
   const searchOrder = [...logs.slice(Math.max(0, lastIndex)), ...logs];
-  return searchOrder.find((log) => log.remainingSetCount > 0);
+  return searchOrder.map((log) => findNextInSuperset(logs, log)).find((log) => log !== undefined);
 }
 
 /** A light session and the effort ceiling have no pattern, which could exceed their targets. */
@@ -125,7 +126,7 @@ export function findRest(
 ): Rest | null {
   if (!lastSet || lastSet.kind === 'warmUp') return null;
   const log = logs.find(({ exercise }) => exercise.code === lastSet.exerciseCode);
-  const durationSeconds = cursor.restSeconds ?? log?.prescription.restSeconds ?? 0;
+  const durationSeconds = cursor.restSeconds ?? (log ? getRestSecondsAfter(logs, log) : 0);
   if (durationSeconds <= 0) return null;
   return { durationSeconds, endsAtMs: Date.parse(lastSet.at) + durationSeconds * 1000 };
 }

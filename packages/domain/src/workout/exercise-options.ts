@@ -5,6 +5,7 @@ import {
   listAlternatives,
   type Member,
 } from '../planning/index.ts';
+import { isExerciseExcluded } from '../screening/index.ts';
 import type { TrainingSession } from '../training-records/index.ts';
 
 /** Returns the exercises that `member` allows in `session` and that it does not have yet. */
@@ -15,9 +16,14 @@ export function listAddableExercises(
 ): Exercise[] {
   const limits = applyCheckInsToEquipment(member, session.adjustments);
   const usedCodes = new Set(session.exercises.map(({ code }) => code));
-  return catalog.exercises.filter(
-    (exercise) => !usedCodes.has(exercise.code) && isExerciseAllowed(exercise, limits),
-  );
+  // The member created an own exercise for equipment that they have, whatever their profile lists.
+  return catalog.exercises
+    .filter((exercise) => !usedCodes.has(exercise.code))
+    .filter((exercise) =>
+      exercise.isOwn
+        ? !isExerciseExcluded(member.limits, exercise)
+        : isExerciseAllowed(exercise, limits),
+    );
 }
 
 /** Returns the addable exercises, with the alternatives to `replaced` first. */

@@ -4,6 +4,7 @@ export {
   measureActivity,
   type SessionActivity,
 } from './active-time.ts';
+export * from './chosen-exercise.ts';
 export * from './cursor.ts';
 export * from './descriptions.ts';
 export * from './effort.ts';
@@ -18,5 +19,6 @@ export * from './set-edits.ts';
 export * from './set-offers.ts';
 export * from './start.ts';
 export * from './summary.ts';
+export { listSupersetLogs } from './supersets.ts';
 export * from './timer-alert.ts';
 export * from './weekly-volume.ts';

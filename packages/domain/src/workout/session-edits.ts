@@ -7,14 +7,7 @@ import {
   prescribeChosenExercise,
   prescribeExercises,
 } from '../loads/index.ts';
-import {
-  applyCheckInsToExercises,
-  applyCheckInsToIntensity,
-  isLift,
-  isSteadyCardio,
-  planConditioningExercise,
-  planExercise,
-} from '../planning/index.ts';
+import { applyCheckInsToExercises, applyCheckInsToIntensity } from '../planning/index.ts';
 import type {
   Intensity,
   PlannedExercise,
@@ -22,14 +15,13 @@ import type {
   SetLog,
   TrainingSession,
 } from '../training-records/index.ts';
+import { planChosenExercise, planReplacement } from './chosen-exercise.ts';
 import { type ExerciseLog, listExerciseLogs } from './progress.ts';
 
 export interface SessionContext extends LoadContext {
   /** Includes the set logs of the edited session. */
   setLogs: readonly SetLog[];
 }
-
-const ADDED_LIFT = { role: 'accessory', targetSets: 3 } as const;
 
 /** A moderate session differs from a high one only in set counts, which edits choose themselves. */
 function getLoadIntensity(session: TrainingSession): Intensity {
@@ -41,26 +33,6 @@ function closeExercise({ prescription, warmUps, sets }: ExerciseLog): SessionExe
   return warmUps.length + sets.length > 0
     ? [{ ...prescription, isSkipped: true, isReplaced: true }]
     : [];
-}
-
-function planAddition(exercise: Exercise, { member }: LoadContext): PlannedExercise {
-  return isLift(exercise)
-    ? planExercise(exercise, ADDED_LIFT, member)
-    : planConditioningExercise(exercise, member);
-}
-
-function planReplacement(
-  exercise: Exercise,
-  log: ExerciseLog,
-  context: SessionContext,
-): PlannedExercise {
-  const { role, restSeconds, targetReps } = log.prescription;
-  const planned = planAddition(exercise, context);
-  if (isLift(exercise) && isLift(log.exercise) && role !== 'conditioning') {
-    return { ...planned, role, restSeconds, targetSets: Math.max(1, log.remainingSetCount) };
-  }
-  const inheritsDuration = isSteadyCardio(exercise) && isSteadyCardio(log.exercise);
-  return inheritsDuration ? { ...planned, targetReps } : planned;
 }
 
 export function setExerciseSkipped(
@@ -80,7 +52,7 @@ export function addSessionExercise(
   exercise: Exercise,
   context: SessionContext,
 ): TrainingSession {
-  const planned = planAddition(exercise, context);
+  const planned = planChosenExercise(exercise, context);
   const added = prescribeChosenExercise(planned, getLoadIntensity(session), context);
   return { ...session, exercises: [...session.exercises, added] };
 }
@@ -94,11 +66,32 @@ export function swapSessionExercise(
 ): TrainingSession {
   const exercises = listExerciseLogs(session, context.setLogs, context.catalog).flatMap((log) => {
     if (log.exercise.code !== replacedCode) return [log.prescription];
-    const planned = planReplacement(exercise, log, context);
+    const { targetReps } = log.prescription.planned;
+    const targetSets = Math.max(1, log.remainingSetCount);
+    const remaining = { ...log.prescription, targetSets, targetReps };
+    const planned = planReplacement(exercise, remaining, context);
     return [
       ...closeExercise(log),
       prescribeChosenExercise(planned, getLoadIntensity(session), context),
     ];
+  });
+  return { ...session, exercises };
+}
+
+export type ExerciseTargets = Pick<PlannedExercise, 'targetSets' | 'targetReps' | 'restSeconds'>;
+
+/** Prescribes `code` again with the member's `targets`. It must have no logged working set. */
+export function setSessionTargets(
+  session: TrainingSession,
+  code: string,
+  targets: ExerciseTargets,
+  context: SessionContext,
+): TrainingSession {
+  const exercises = session.exercises.map((prescription) => {
+    if (prescription.code !== code) return prescription;
+    const chosen = { ...prescription, ...targets, isChosen: true };
+    const prescribed = prescribeChosenExercise(chosen, getLoadIntensity(session), context);
+    return { ...prescribed, targetSets: targets.targetSets };
   });
   return { ...session, exercises };
 }
@@ -153,6 +146,7 @@ function replaceUnsuitedExercises(
     context.checkIns,
     context.member,
     closed.map(({ code }) => code),
+    context.catalog,
   );
   const replacedLogs = openLogs.filter(
     (log) => !adapted.some(({ code }) => code === log.exercise.code),

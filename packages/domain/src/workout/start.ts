@@ -12,7 +12,7 @@ const MAX_FIRST_SET_DELAY_MS = 180 * MS_PER_MINUTE;
 
 export type NewWorkout = Pick<
   TrainingSession,
-  'planId' | 'plannedDate' | 'name' | 'intensity' | 'adjustments' | 'exercises'
+  'planId' | 'plannedDate' | 'routineId' | 'name' | 'intensity' | 'adjustments' | 'exercises'
 >;
 
 export interface LoggedWorkout {

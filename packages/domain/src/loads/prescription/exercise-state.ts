@@ -14,7 +14,7 @@ import { findLatestCalibration } from '../available/calibration.ts';
 import { findSetting } from '../available/limits.ts';
 import { type EquippedExercise, getExerciseLimits, isAtHome, type LoadContext } from './context.ts';
 import type { Progression } from './progression.ts';
-import { replayEntries } from './replay.ts';
+import { replayEntries, type RepTarget } from './replay.ts';
 
 /** What the earlier stages know about one exercise. A prescription computes it once. */
 export interface ExerciseState extends EquippedExercise {
@@ -63,7 +63,11 @@ function listValidTimes(
   return filterPreferred(times, (time) => !misdatedTimes.has(time));
 }
 
-export function buildExerciseState(exercise: Exercise, context: LoadContext): ExerciseState {
+export function buildExerciseState(
+  exercise: Exercise,
+  context: LoadContext,
+  repTarget?: RepTarget,
+): ExerciseState {
   const { code } = exercise;
   const equipped = { exercise, limits: getExerciseLimits(exercise, context) };
   const entries = getExerciseHistory(context.history, code).recentEntries.filter(isCounted);
@@ -80,7 +84,7 @@ export function buildExerciseState(exercise: Exercise, context: LoadContext): Ex
 
   const validEntries = entries.filter(({ session }) => validTimes.includes(session.startedAt));
   const replayed = filterPreferred(validEntries, (entry) => isComparable(entry, equipped, context));
-  const progression = replayEntries(equipped, replayed.reverse(), context);
+  const progression = replayEntries(equipped, replayed.reverse(), context, repTarget);
 
   function isActive(record: { at: Instant } | undefined): boolean {
     return !!record && validTimes.includes(record.at) && record.at > (progression?.at ?? '');

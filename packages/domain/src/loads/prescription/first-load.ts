@@ -1,4 +1,10 @@
-import { type Instant, type LocalDate, sortByKey, toLocalDate } from '../../common/index.ts';
+import {
+  hashValues,
+  type Instant,
+  type LocalDate,
+  sortByKey,
+  toLocalDate,
+} from '../../common/index.ts';
 import { getExerciseHistory, isCounted, listWorkingSets } from '../../exercise-history/index.ts';
 import { type Exercise, hasLoad } from '../../exercises/index.ts';
 import {
@@ -12,7 +18,7 @@ import { START_LOAD_FRACTION } from '../available/calibration.ts';
 import { roundDownToAvailable } from '../available/rounding.ts';
 import type { EquippedExercise, LoadContext } from './context.ts';
 import { RELATED_LIFT_GROUPS } from './related-lifts.ts';
-import { createTarget, hashValues, type TargetSource } from './target.ts';
+import { createTarget, type TargetSource } from './target.ts';
 
 /** Dividing by a low ratio overestimates, so the ratio of a source is raised by this factor. */
 const SOURCE_RATIO_MARGIN = 1.5;

@@ -27,9 +27,11 @@ export function listNextTargets(
   context: LoadContext,
 ): NextTarget[] {
   const progressive = performed.filter((last) => hasNextTarget(last, context));
-  const plannedExercises = progressive.map((last) =>
-    replanExercise(context.catalog.getExercise(last.planned.code), last, context.member),
-  );
+  const plannedExercises = progressive.map((last) => {
+    const exercise = context.catalog.getExercise(last.planned.code);
+    const replanned = replanExercise(exercise, last, context.member);
+    return last.isChosen ? { ...replanned, ...last.planned, isChosen: true } : replanned;
+  });
   const prescriptions = prescribeExercises(plannedExercises, 'high', context);
   return progressive.flatMap((last, index) => {
     const next = prescriptions[index];

@@ -55,6 +55,15 @@ function getTargetSource(
   return { ...source, target: { ...source.target, kg }, layoffStartDate: null, hash: null };
 }
 
+/** Without a load to convert, progression restarts from the reps that the member chose. */
+function restartAtChosenReps(source: TargetSource, reps: number): TargetSource {
+  const { target } = source;
+  if (!source.previous || target.state.plannedReps === reps) return source;
+  const reason = target.reps === reps ? target.reason : 'You chose this target';
+  const state = { ...target.state, plannedReps: reps };
+  return { ...source, target: { ...target, reps, repRange: null, state, reason }, hash: null };
+}
+
 /** Appends `ceilingReason` to `reason`, or replaces it if both do not fit. */
 function joinReasons(reason: string, ceilingReason: string | null): string {
   if (ceilingReason === null) return reason;
@@ -83,7 +92,9 @@ function prescribeExercise(
   const ceilingReason = findCeilingReason(member.limits, exercise);
   const hasEffortCeiling = ceilingReason !== null;
   const plannedReps = getPlannedReps(exercise, planned, hasEffortCeiling, context);
-  const source = getTargetSource(selection, plannedReps, context);
+  const lastSource = getTargetSource(selection, plannedReps, context);
+  const hasChosenReps = planned.isChosen && !hasLoad(exercise) && !hasEffortCeiling;
+  const source = hasChosenReps ? restartAtChosenReps(lastSource, plannedReps) : lastSource;
   const conditions = { date: today, plannedReps, hasEffortCeiling };
   const target = adaptTarget(selection, source, conditions, context);
   return {
@@ -105,7 +116,7 @@ export function applyIntensity(
   intensity: Intensity,
   context: LoadContext,
 ): SessionExercise {
-  if (intensity === 'moderate' && prescription.role === 'accessory') {
+  if (intensity === 'moderate' && prescription.role === 'accessory' && !prescription.isChosen) {
     return { ...prescription, targetSets: Math.max(1, prescription.targetSets - 1) };
   }
   if (intensity !== 'low') return prescription;
@@ -128,6 +139,16 @@ export function applyIntensity(
   };
 }
 
+/** A chosen exercise stays, except under the effort ceiling, whose load can be under the empty bar. */
+function acceptsVariant(
+  exercise: Exercise,
+  planned: PlannedExercise,
+  { member }: LoadContext,
+): boolean {
+  if (!isProgressive(exercise, planned.role)) return false;
+  return !planned.isChosen || findCeilingReason(member.limits, exercise) !== null;
+}
+
 /** Returns a variant and its targets for each planned exercise. None is one of `reservedCodes`. */
 export function prescribeExercises(
   plannedExercises: readonly PlannedExercise[],
@@ -144,8 +165,8 @@ export function prescribeExercises(
   const prescriptions: SessionExercise[] = [];
   for (const planned of plannedExercises) {
     usedCodes.delete(planned.code);
-    const state = buildExerciseState(context.catalog.getExercise(planned.code), context);
-    const selection = isProgressive(state.exercise, planned.role)
+    const state = buildExerciseState(context.catalog.getExercise(planned.code), context, planned);
+    const selection = acceptsVariant(state.exercise, planned, context)
       ? selectVariant(state, isAvailable, context)
       : state;
     usedCodes.add(selection.exercise.code);
@@ -161,6 +182,6 @@ export function prescribeChosenExercise(
   intensity: Intensity,
   context: LoadContext,
 ): SessionExercise {
-  const state = buildExerciseState(context.catalog.getExercise(chosen.code), context);
+  const state = buildExerciseState(context.catalog.getExercise(chosen.code), context, chosen);
   return applyIntensity(prescribeExercise(chosen, state, context), intensity, context);
 }

@@ -1,3 +1,4 @@
+import { hashValues } from '../../common/index.ts';
 import { type ExerciseEntry, listWorkingSets } from '../../exercise-history/index.ts';
 import { type Exercise, hasLoad } from '../../exercises/index.ts';
 import { estimateOneRepMaxKg, isLighter, type SetTarget } from '../../training-records/index.ts';
@@ -13,7 +14,7 @@ import {
   progressLimitedTarget,
 } from './effort-limit.ts';
 import { type Attempt, getRepLimits, progressTarget } from './load-progression.ts';
-import { hashValues, type Target, type TargetSource } from './target.ts';
+import type { Target, TargetSource } from './target.ts';
 
 /** An entry, with the target against which its sets are judged. */
 export interface PerformedTarget {

@@ -1,5 +1,5 @@
 import { type ExerciseEntry, getExerciseHistory } from '../../exercise-history/index.ts';
-import { isSameLoad } from '../../training-records/index.ts';
+import { isSameLoad, type PlannedExercise } from '../../training-records/index.ts';
 import { type EquippedExercise, isAtHome, type LoadContext } from './context.ts';
 import { getFirstSource } from './first-load.ts';
 import {
@@ -10,6 +10,26 @@ import {
 } from './progression.ts';
 import { createTarget, type Target, type TargetSource } from './target.ts';
 import { adaptTarget } from './targets.ts';
+
+/** The number of recent workouts that are searched for one with the same rep target. */
+const REP_TARGET_LOOKBACK_COUNT = 3;
+
+export type RepTarget = Pick<PlannedExercise, 'targetReps' | 'isChosen'>;
+
+/**
+ * Returns the workout from which one with `repTarget` follows. A member's heavy and light day of
+ * one lift progress separately, because each conversion between them would round the load down.
+ */
+function findPrevious(
+  performed: readonly PerformedTarget[],
+  repTarget: RepTarget | undefined,
+): PerformedTarget | undefined {
+  const last = performed.at(-1);
+  if (!last || !repTarget || last.target.hasEffortCeiling) return last;
+  if (!repTarget.isChosen && !last.entry.prescription.isChosen) return last;
+  const recent = performed.slice(-REP_TARGET_LOOKBACK_COUNT);
+  return recent.findLast(({ target }) => target.state.plannedReps === repTarget.targetReps) ?? last;
+}
 
 /** Returns the target that `entry` stores. Without a derivation, `previous` supplies its state. */
 function readStoredTarget(
@@ -59,9 +79,12 @@ export function replayEntries(
   equipped: EquippedExercise,
   entries: readonly ExerciseEntry[],
   context: LoadContext,
+  nextRepTarget?: RepTarget,
 ): Progression | undefined {
-  let previous: PerformedTarget | undefined;
+  const performed: PerformedTarget[] = [];
   for (const entry of entries) {
+    const { planned, isChosen } = entry.prescription;
+    const previous = findPrevious(performed, { targetReps: planned.targetReps, isChosen });
     const stored = readStoredTarget(equipped, entry, previous);
     const source = findChangedSource(equipped, entry, previous, context);
     const conditions = {
@@ -70,7 +93,8 @@ export function replayEntries(
       hasEffortCeiling: stored.hasEffortCeiling,
     };
     const target = source ? adaptTarget(equipped, source, conditions, context) : stored;
-    previous = { entry, target };
+    performed.push({ entry, target });
   }
+  const previous = findPrevious(performed, nextRepTarget);
   return previous && computeProgression(equipped.exercise, previous, equipped.limits);
 }

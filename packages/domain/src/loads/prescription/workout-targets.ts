@@ -7,7 +7,7 @@ import type { Intensity, SessionExercise } from '../../training-records/index.ts
 import type { LoadContext } from './context.ts';
 import { prescribeExercises } from './prescription.ts';
 
-/** Adapts `workout` to the check-ins, gives it targets, and fits it to the session length. */
+/** Adapts `workout` to the check-ins, gives it targets, and fits a generated one to the session length. */
 export function prescribeWorkout(
   workout: PlannedWorkout,
   intensity: Intensity,
@@ -17,5 +17,6 @@ export function prescribeWorkout(
   const knownExercises = workout.exercises.filter(({ code }) => catalog.hasExercise(code));
   const exercises = applyCheckInsToExercises(knownExercises, checkIns, member, [], catalog);
   const prescriptions = prescribeExercises(exercises, intensity, context);
+  if (workout.editId || workout.routineId) return prescriptions;
   return fitToSessionLength(prescriptions, member.sessionMin, catalog);
 }
