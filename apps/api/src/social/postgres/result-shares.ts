@@ -1,8 +1,12 @@
-import { assessmentResults, profiles, resultShares } from '@fettle/db';
-import { and, eq, inArray } from 'drizzle-orm';
+import { assessmentResults, resultShares } from '@fettle/db';
+import { and, eq } from 'drizzle-orm';
 import type { ResultShareStore } from '../operations/store.ts';
-import { buildNameFilter, type Executor, NAME_ORDER, personColumns } from './fragments.ts';
-import { selectLatestResults, selectSharedResults } from './shared-results.ts';
+import type { Executor } from './fragments.ts';
+import {
+  selectLatestResults,
+  selectSharedResults,
+  selectSharingMembers,
+} from './shared-results.ts';
 
 export function createResultShareStore(executor: Executor): ResultShareStore {
   return {
@@ -26,19 +30,8 @@ export function createResultShareStore(executor: Executor): ResultShareStore {
 
     listSharedResults: (filter, range) => selectSharedResults(executor, filter, range),
 
-    listSharingMembers(groupId, search, { offset, limit }) {
-      const memberIds = executor
-        .select({ userId: resultShares.userId })
-        .from(resultShares)
-        .where(eq(resultShares.groupId, groupId));
-      return executor
-        .select(personColumns)
-        .from(profiles)
-        .where(and(inArray(profiles.userId, memberIds), buildNameFilter(search)))
-        .orderBy(...NAME_ORDER)
-        .offset(offset)
-        .limit(limit);
-    },
+    listSharingMembers: (groupId, search, range) =>
+      selectSharingMembers(executor, groupId, search, range),
 
     listLatestResults: (groupId, userIds) => selectLatestResults(executor, groupId, userIds),
 

@@ -1,12 +1,17 @@
 import { assessmentResults, profiles, resultShares } from '@fettle/db';
 import {
+  type Person,
+  type ResultShare,
   type RowRange,
   type SharedResult,
   type SharedResultFilter,
   TREND_DAY_COUNT,
 } from '@fettle/domain/social';
-import { and, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
-import { type Executor, personColumns } from './fragments.ts';
+import { and, desc, eq, getTableColumns, inArray, isNull, type SQL, sql } from 'drizzle-orm';
+import { buildNameFilter, type Executor, NAME_ORDER, personColumns } from './fragments.ts';
+
+/** A group with more shares is paged through an index, and a smaller one by sorting. */
+const MAX_SORTED_SHARE_COUNT = 2000;
 
 const { testCode, variant, rawValue, score, cameraVerified, takenAt } = assessmentResults;
 
@@ -64,21 +69,67 @@ async function selectFromHistories(
   return rows.map(({ isSelected: _isSelected, ...result }) => result);
 }
 
-export async function selectSharedResults(
+/** Selects the plan. The planner alone sometimes scans all users' rows for a small group. */
+async function hasManyShares(executor: Executor, groupId: string): Promise<boolean> {
+  const excessShares = await executor
+    .select({ groupId: resultShares.groupId })
+    .from(resultShares)
+    .where(eq(resultShares.groupId, groupId))
+    .offset(MAX_SORTED_SHARE_COUNT)
+    .limit(1);
+  return excessShares.length > 0;
+}
+
+export async function selectSharingMembers(
+  executor: Executor,
+  groupId: string,
+  search: string,
+  { offset, limit }: RowRange,
+): Promise<Person[]> {
+  // A leading key that is equal in every row and has no index forces a sort.
+  const orderPrefix = (await hasManyShares(executor, groupId)) ? [] : [isNull(profiles.userId)];
+  const memberIds = executor
+    .select({ userId: resultShares.userId })
+    .from(resultShares)
+    .where(eq(resultShares.groupId, groupId));
+  return executor
+    .select(personColumns)
+    .from(profiles)
+    .where(and(inArray(profiles.userId, memberIds), buildNameFilter(search)))
+    .orderBy(...orderPrefix, ...NAME_ORDER)
+    .offset(offset)
+    .limit(limit);
+}
+
+/** Selects a page of shares by the time of their results, newest first. */
+async function selectShares(
   executor: Executor,
   { groupId, userId }: SharedResultFilter,
   { offset, limit }: RowRange,
-): Promise<SharedResult[]> {
+): Promise<ResultShare[]> {
   const memberFilter = userId === null ? undefined : eq(resultShares.userId, userId);
-  // For a large group this scans `assessment_results_time_index` until the page is full.
-  const shares = await executor
-    .select({ userId: resultShares.userId, resultId: resultShares.resultId })
+  const query = executor
+    .select(getTableColumns(resultShares))
     .from(resultShares)
-    .innerJoin(assessmentResults, RESULT_JOIN)
     .where(and(eq(resultShares.groupId, groupId), memberFilter))
-    .orderBy(desc(takenAt), resultShares.resultId)
     .offset(offset)
     .limit(limit);
+  if (userId === null && (await hasManyShares(executor, groupId))) {
+    return query
+      .innerJoin(assessmentResults, RESULT_JOIN)
+      .orderBy(desc(takenAt), resultShares.resultId);
+  }
+  const resultTime = sql`(select ${takenAt} from ${assessmentResults} where ${RESULT_JOIN})`;
+  return query.orderBy(desc(resultTime), resultShares.resultId);
+}
+
+export async function selectSharedResults(
+  executor: Executor,
+  filter: SharedResultFilter,
+  range: RowRange,
+): Promise<SharedResult[]> {
+  const { groupId } = filter;
+  const shares = await selectShares(executor, filter, range);
   const userIds = [...new Set(shares.map((share) => share.userId))];
   const resultIds = shares.map((share) => share.resultId);
   const isSelected = inArray(resultShares.resultId, resultIds);
