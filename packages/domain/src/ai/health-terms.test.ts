@@ -22,6 +22,7 @@ test.each([
 test.each([
   'managed eight with sixty on the bar',
   'ten with the medicine ball',
+  'on my way to the rack',
   'cut the rest period short',
   'I’ll do the next one',
   'what number set is this',

@@ -75,27 +75,26 @@ export function searchMedications(query: string): Medication[] {
     .map(({ rxcui, name, classes }) => ({ rxcui, name, classes }));
 }
 
-/** Returns the entries whose whole name is among `words`. */
-function listNamedEntries(words: readonly string[]): NameEntry[] {
-  const { entries, searchIndex } = getIndex();
-  return searchIndex
-    .search(words.join(' '))
-    .flatMap((result) => entries[result.id] ?? [])
-    .filter((entry) => splitWords(entry.searchName).every((word) => words.includes(word)));
-}
-
-/** Returns whether `text` contains the exact generic or brand name of a medication. */
-export function namesMedication(text: string): boolean {
-  return listNamedEntries(splitWords(text)).length > 0;
-}
-
 /** Creates a free-text entry with each class that `text` names, directly or by a medication. */
 export function createTypedMedication(text: string): Medication {
-  const typedWords = splitWords(text).flatMap(listKnownSpellings);
-  const medicationClasses = listNamedEntries(typedWords).flatMap((entry) => entry.classes);
+  const typedWords = new Set(splitWords(text).flatMap(listKnownSpellings));
+  const medicationClasses = getIndex()
+    .entries.filter((entry) => splitWords(entry.searchName).every((word) => typedWords.has(word)))
+    .flatMap((entry) => entry.classes);
   const namedClasses = listKeys(CLASS_NAME_PATTERNS).filter((className) =>
     CLASS_NAME_PATTERNS[className].test(text),
   );
   const classes = [...new Set([...medicationClasses, ...namedClasses])];
   return { rxcui: null, name: text.trim(), classes };
+}
+
+/**
+ * Returns whether one word of `text` is a generic or brand name. Names of several words are
+ * ignored, because some are everyday phrases, such as `My Way`.
+ */
+export function namesMedication(text: string): boolean {
+  const words = new Set(splitWords(text));
+  return medicationTable
+    .flatMap((row) => [row.name, ...(INTERNATIONAL_NAMES[row.name] ?? []), ...row.brandNames])
+    .some((name) => words.has(name.toLowerCase()));
 }
