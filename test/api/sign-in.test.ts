@@ -1,5 +1,6 @@
+import { eraseDeletedAccounts } from '@fettle/api/account/deletion';
 import { authSessions, mailedCodes } from '@fettle/db';
-import { eq } from 'drizzle-orm';
+import { eq, lte } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { setUpRealBackend } from '../support/backends.ts';
 import { createSignInClient } from '../support/sign-in-client.ts';
@@ -73,6 +74,16 @@ test.each([
   backend.clock.advanceTime(elapsedMin * 60_000);
 
   expect(await verifyCode({ ...verification, birthDate })).toMatchObject(expected);
+});
+
+test('the daily job erases expired codes', async () => {
+  await requestCode();
+  backend.clock.advanceTime(10 * 60_000);
+
+  await eraseDeletedAccounts(backend.dependencies);
+
+  const isExpired = lte(mailedCodes.expiresAt, backend.clock.getCurrentTime());
+  expect(await backend.database.$count(mailedCodes, isExpired)).toBe(0);
 });
 
 test('a sign-up without a birth date leaves the code valid', async () => {

@@ -20,7 +20,7 @@ export function AiHelpSettings(): ReactNode {
       <SwitchRow
         leading={<IconTile name="sparkles" color={colors.violet} />}
         title="AI help"
-        description="Sends your plan settings, recent sets and the exact words of unknown commands to an AI service. Never your account details or saved health information."
+        description="Sends your plan settings, recent sets and the exact words of unknown commands to an AI service."
         value={aiHelpConsent === true}
         onChange={changeConsent}
       />

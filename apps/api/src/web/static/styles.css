@@ -88,7 +88,8 @@ button {
 }
 footer {
   display: flex;
-  gap: 24px;
+  flex-wrap: wrap;
+  column-gap: 24px;
   margin-top: 16px;
 }
 a {
