@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 import type { Figure } from './figure.ts';
+import { measureNutrition } from './nutrition/index.ts';
 import { measurePlanning } from './training/planning-figures.ts';
 import { printMemberWeeks } from './training/print.ts';
 import { measureTraining } from './training/training-figures.ts';
@@ -7,6 +8,7 @@ import { measureTraining } from './training/training-figures.ts';
 const SECTIONS: Record<string, () => Figure[]> = {
   training: measureTraining,
   planning: measurePlanning,
+  nutrition: measureNutrition,
 };
 
 function reportSection(name: string): void {

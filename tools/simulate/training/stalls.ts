@@ -1,6 +1,7 @@
 import { groupByKey, sumValues } from '@fettle/domain/common';
 import { hasLoad } from '@fettle/domain/exercises';
 import type { PerformedExercise, Run } from './records.ts';
+import { findDumbbellKgs } from './workout.ts';
 
 const STALL_WORKOUT_COUNT = 4;
 const LAYOFF_WEEK_COUNT = 4;
@@ -31,9 +32,11 @@ function countLongestStall(lifts: readonly PerformedExercise[]): number {
 }
 
 /** Returns the most workouts that a loaded main lift had between stalling and a new rep target. */
-export function countStallDelay({ workouts }: Run): number {
-  const lifts = workouts
+export function countStallDelay(run: Run): number {
+  const lifts = run.workouts
     .flatMap(({ exercises }) => exercises)
+    // At the heaviest dumbbell, a lift progresses by its reps and then by its variant.
+    .filter(({ exercise, location, targetKg, targetReps, planned }) => targetKg !== findDumbbellKgs(run, exercise, location)?.at(-1) || targetReps <= planned.targetReps)
     .filter(
       ({ exercise, isLight, hasEffortCeiling }) =>
         hasLoad(exercise) && !isLight && !hasEffortCeiling,

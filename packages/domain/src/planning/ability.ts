@@ -1,5 +1,5 @@
 import type { FitnessDomain } from '../assessment/index.ts';
-import type { TrainingHistory } from '../exercise-history/index.ts';
+import { getExerciseHistory, type TrainingHistory } from '../exercise-history/index.ts';
 import { type Exercise, findExercise } from '../exercises/index.ts';
 import type { TrainingExperience } from '../profile/index.ts';
 import { isBeginner, isOlderAdult } from '../screening/index.ts';
@@ -69,8 +69,9 @@ const SCORE_OFFSETS: Record<ScoreBand, number> = { low: -1, average: 0, high: 1 
 const MAX_CAUTIOUS_LEVEL = 1;
 const BARBELL_LIFTER_LEVEL = 2;
 
-/** The exercise that a beginner must have performed before progression leads to the key. */
+/** The exercise that a beginner must have mastered before progression leads to the key. */
 const PREREQUISITE_CODES: Partial<Record<string, string>> = { pikePushUp: 'pushUp' };
+const MIN_PREREQUISITE_REPS = 10;
 
 function needsCautiousStart(member: Member): boolean {
   return isOlderAdult(member) || member.limits.impactCause !== null;
@@ -120,5 +121,6 @@ export function hasPrerequisite(
 ): boolean {
   const prerequisiteCode = PREREQUISITE_CODES[exercise.code];
   if (prerequisiteCode === undefined || history.has(exercise.code)) return true;
-  return !isBeginner(member) || history.has(prerequisiteCode);
+  const { recordSets } = getExerciseHistory(history, prerequisiteCode);
+  return !isBeginner(member) || recordSets.some(({ reps }) => reps >= MIN_PREREQUISITE_REPS);
 }

@@ -62,9 +62,10 @@ export function advanceBlock(block: TrainingBlock, member: Member): TrainingBloc
   const nextBlock = isEasierWeek(block)
     ? startNextBlock(block)
     : { ...block, weekNumber: block.weekNumber + 1 };
+  const cardioWeekCount = block.cardioWeekCount + (isEasierWeek(nextBlock) ? 0 : 1);
   return {
     ...nextBlock,
-    cardioWeekCount: member.limits.isVolumeReduced ? 0 : block.cardioWeekCount + 1,
+    cardioWeekCount: member.limits.isVolumeReduced ? 0 : cardioWeekCount,
     alternateRepCodes: switchRepTargets(block, member),
   };
 }

@@ -61,7 +61,8 @@ function listRunningCodes(member: Member): string[] {
   if (scoreBand === 'low') return getBlock(member).number === 1 ? [] : ['walkRun'];
 
   const isRunner = !isBeginner(member) && (goalPath === 'sport' || scoreBand === 'high');
-  return isRunner ? ['easyRun'] : ['walkRun'];
+  // In the year after a birth, a runner also returns through the walk-run.
+  return isRunner && !member.limits.needsPelvicFloorWork ? ['easyRun'] : ['walkRun'];
 }
 
 function selectCardioExercise(pace: Conditioning['pace'], member: Member): Exercise {

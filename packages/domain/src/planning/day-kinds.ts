@@ -2,11 +2,15 @@ import { WEEKDAYS } from '../profile/index.ts';
 import { GOAL_RULES } from './goals.ts';
 import type { Member } from './member.ts';
 
-type DayKind = 'lifting' | 'conditioning' | 'rest';
-type Schedule = Pick<Member, 'goalPath' | 'trainingWeekdays'>;
+/** A beginner's further days are conditioning days, unless their goal is muscle gain. */
+const MAX_BEGINNER_LIFTING_DAY_COUNT = 3;
 
-export function countLiftingDays({ goalPath, trainingWeekdays }: Schedule): number {
-  return Math.min(trainingWeekdays.length, GOAL_RULES[goalPath].maxLiftingDayCount);
+type DayKind = 'lifting' | 'conditioning' | 'rest';
+type Schedule = Pick<Member, 'goalPath' | 'trainingWeekdays' | 'trainingExperience'>;
+
+export function countLiftingDays({ goalPath, trainingWeekdays, trainingExperience }: Schedule): number {
+  const maxDayCount = trainingExperience === 'beginner' && goalPath !== 'muscleGain' ? MAX_BEGINNER_LIFTING_DAY_COUNT : GOAL_RULES[goalPath].maxLiftingDayCount;
+  return Math.min(trainingWeekdays.length, maxDayCount);
 }
 
 /** Returns the kind of each weekday, with the lifting days spread over the training days. */

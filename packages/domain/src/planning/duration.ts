@@ -57,10 +57,12 @@ function shortenWorkout<Item extends PlannedExercise>(
   const hasLifting = candidates.some(({ role }) => role === 'main');
   if (coolDown && hasLifting) return exercises.filter((item) => item !== coolDown);
 
-  // An accessory loses its third set before a main lift loses any.
+  // Sets after the second go first from accessories, then from main lifts, then from a focus.
+  const bySetCount = sortByKey(candidates, (item) => item.targetSets);
   const reducible =
     candidates.findLast(({ role, targetSets }) => role === 'accessory' && targetSets > 2) ??
-    sortByKey(candidates, (item) => item.targetSets).at(-1);
+    bySetCount.findLast(({ role, targetSets }) => role === 'main' && targetSets > 2) ??
+    bySetCount.at(-1);
   if (reducible?.targetSets === 1) {
     const removed = candidates.findLast(({ role }) => role !== 'focus') ?? candidates.at(-1);
     return exercises.filter((item) => item !== removed);

@@ -63,7 +63,7 @@ const INTERVAL_DAY: ConditioningDay = {
 const SPEED_DAY: ConditioningDay = {
   name: 'Speed and stamina',
   pace: 'run',
-  cardioFraction: 0.3,
+  cardioFraction: 0.2,
   drillSlots: ['sprints', 'agility', 'sprinterHamstrings'],
   coolDownSlots: ['balance', 'hipMobility'],
 };

@@ -37,7 +37,8 @@ export function buildPlanningMember(records: MemberRecords): Member & MemberProf
     results,
     buildAssessedMember(member, member.age, today),
   );
-  const recentCodes = listPerformedCodes(history, getPlanningHistoryStart(today));
+  // An exercise of which the member never completed a rep must not count as familiar.
+  const recentCodes = listPerformedCodes(history, getPlanningHistoryStart(today)).filter((code) => getExerciseHistory(history, code).recordSets.length > 0);
   return {
     ...member,
     priorityAreas: priorities.map(({ result }) => toFocusArea(result)),

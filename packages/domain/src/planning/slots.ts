@@ -21,7 +21,6 @@ export const SLOT_CANDIDATES = {
     'reverseLunge',
     'splitSquat',
     'gobletSquat',
-    'legPress',
     ...UNLOADED_SQUATS,
   ],
   hinge: [
@@ -136,7 +135,7 @@ export const ACCESSORY_ALTERNATIVES: Partial<Record<Slot, readonly string[]>> = 
   lunge: ['dumbbellBulgarianSplitSquat', 'dumbbellSplitSquat', 'dumbbellStepUp'],
   glutes: ['dumbbellHipThrust', 'hipAbduction'],
   legCurl: ['lyingLegCurl'],
-  calves: ['seatedCalfRaise', 'barbellCalfRaise', 'calfPress'],
+  calves: ['seatedCalfRaise', 'calfPress'],
   secondChestPress: ['inclineDumbbellPress', 'machineChestPress', 'cableFly'],
   overheadPress: ['seatedDumbbellPress', 'machineShoulderPress', 'arnoldPress'],
   secondRow: ['singleArmDumbbellRow', 'machineRow'],

@@ -9,7 +9,7 @@ import {
 import { isLighter, type SetTarget } from '../training-records/index.ts';
 import type { StalledLift } from './member.ts';
 
-export const STALL_WORKOUT_COUNT = 4;
+const STALL_WORKOUT_COUNT = 4;
 
 /** Returns the heaviest load of `entry`, and the mean reps of the sets at that load. */
 function summarizeEntry({ sets }: ExerciseEntry): SetTarget {
@@ -30,17 +30,27 @@ function listComparableEntries({ recentEntries, layoffs }: ExerciseHistory): Exe
   return endIndex === -1 ? entries : entries.slice(0, endIndex);
 }
 
-/** True when an earlier entry equals each of the last four in both load and reps. */
+/** True when `entry` is no miss, and none of `earlierEntries` equals its result. */
+function isProgress(entry: ExerciseEntry, earlierEntries: readonly ExerciseEntry[]): boolean {
+  const { repRange, targetReps, targetKg } = entry.prescription;
+  const result = summarizeEntry(entry);
+  const isMiss = !isLighter(targetKg, result.kg) && result.reps < (repRange?.minReps ?? targetReps);
+  if (isMiss) return false;
+  return earlierEntries
+    .map(summarizeEntry)
+    .every((earlier) => isLighter(earlier.kg, result.kg) || earlier.reps < result.reps);
+}
+
 function hasStalled(entries: readonly ExerciseEntry[]): boolean {
   if (entries.length <= STALL_WORKOUT_COUNT) return false;
-  const results = entries.map(summarizeEntry);
-  return results
+  return entries
     .slice(0, STALL_WORKOUT_COUNT)
-    .every((result, index) =>
-      results
-        .slice(index + 1)
-        .some((earlier) => !isLighter(earlier.kg, result.kg) && earlier.reps >= result.reps),
-    );
+    .every((entry, index) => !isProgress(entry, entries.slice(index + 1)));
+}
+
+/** At the member's heaviest load, reps rise above the planned ones, which then have no effect. */
+function isAtHeaviestLoad({ prescription }: ExerciseEntry): boolean {
+  return !prescription.repRange && prescription.targetReps > prescription.planned.targetReps;
 }
 
 /** Returns those of `codes` that are main lifts without progress in their last four workouts. */
@@ -50,6 +60,7 @@ export function listStalledLifts(
 ): StalledLift[] {
   return codes.flatMap((code) => {
     const entries = listComparableEntries(getExerciseHistory(history, code));
+    if (entries.slice(0, 1).some(isAtHeaviestLoad)) return [];
     const mainEntry = entries.find(
       ({ prescription }) => prescription.role === 'main' && prescription.planned.code === code,
     );

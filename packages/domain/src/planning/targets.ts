@@ -7,7 +7,7 @@ import { isLift, isSteadyCardio } from './movements.ts';
 const ISOLATION_REPS = 15;
 const SCREENED_REPS = { standard: 12, alternate: 15 };
 /** The rep target that a stalled lift changes to, keyed by the goal's rep target. */
-const ALTERNATE_REPS: Partial<Record<number, number>> = { 5: 8, 6: 9, 8: 5, 10: 7, 12: 8 };
+const ALTERNATE_REPS: Partial<Record<number, number>> = { 5: 8, 6: 9, 8: 5, 10: 8, 12: 8 };
 
 const LIFT_REST_SECONDS = 60;
 const SPRINT_REST_SECONDS = 75;
@@ -25,7 +25,7 @@ function isSingleJoint({ pattern }: Exercise): boolean {
 function getRepTargets(exercise: Exercise, member: Member): typeof SCREENED_REPS {
   const fixedReps = exercise.targetRange?.min ?? (isSingleJoint(exercise) ? ISOLATION_REPS : null);
   if (fixedReps !== null) return { standard: fixedReps, alternate: fixedReps };
-  if (member.limits.flags.length > 0) return SCREENED_REPS;
+  if (member.limits.flags.length > 0 || member.limits.impactCause !== null) return SCREENED_REPS;
 
   const rules = GOAL_RULES[member.goalPath];
   const standard = exercise.loadType === 'barbell' ? rules.barbellReps : rules.otherLoadedReps;

@@ -25,6 +25,11 @@ export function createRepRange(targetReps: number, fromKg: number, toKg: number)
   };
 }
 
+/** Returns the range in which a load that was completed for `doneReps` builds up to `targetReps`. */
+export function extendRepTarget(doneReps: number, targetReps: number): RepRange {
+  return { minReps: Math.round(targetReps * MIN_REPS_FRACTION), expectedReps: doneReps + 1 };
+}
+
 /** Expects one rep more than `doneReps`, within the range. */
 export function advanceRepRange(
   { minReps }: RepRange,

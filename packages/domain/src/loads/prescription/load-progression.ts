@@ -6,7 +6,7 @@ import type { NextLoad } from '../available/next-load.ts';
 import { clampLoad } from '../available/rounding.ts';
 import { computeNextReps } from '../next-target/next-reps.ts';
 import { getMinReps } from '../next-target/outcome.ts';
-import { advanceRepRange, createRepRange, isLargeStep } from '../next-target/rep-range.ts';
+import { advanceRepRange, createRepRange, extendRepTarget, isLargeStep } from '../next-target/rep-range.ts';
 import { MAX_LOADED_REPS, type Target } from './target.ts';
 
 const REPS_ADDED_AFTER_MISS = 3;
@@ -70,7 +70,7 @@ function followMiss(attempt: Attempt): Target {
     ...target,
     kg: nextLoad.loadKg,
     reps: repsAfterMiss ?? Math.min(target.reps, plannedReps),
-    repRange: null,
+    repRange: repsAfterMiss === null ? null : extendRepTarget(repsAfterMiss - REPS_ADDED_AFTER_MISS, repsAfterMiss),
     state: {
       ...target.state,
       missedKgs: missedKgs.slice(-MAX_MISSED_LOAD_COUNT),
