@@ -36,7 +36,11 @@ export function countStallDelay(run: Run): number {
   const lifts = run.workouts
     .flatMap(({ exercises }) => exercises)
     // At the heaviest dumbbell, a lift progresses by its reps and then by its variant.
-    .filter(({ exercise, location, targetKg, targetReps, planned }) => targetKg !== findDumbbellKgs(run, exercise, location)?.at(-1) || targetReps <= planned.targetReps)
+    .filter(
+      ({ exercise, location, targetKg, targetReps, planned }) =>
+        targetKg !== findDumbbellKgs(run, exercise, location)?.at(-1) ||
+        targetReps <= planned.targetReps,
+    )
     .filter(
       ({ exercise, isLight, hasEffortCeiling }) =>
         hasLoad(exercise) && !isLight && !hasEffortCeiling,

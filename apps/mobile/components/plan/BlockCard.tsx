@@ -40,14 +40,14 @@ function FocusButton({ focusWork, onPress }: FocusButtonProps): ReactNode {
     <Touchable accessibilityHint="Changes your focus" onPress={onPress} style={styles.focusButton}>
       <Row>
         <Row flex={1} style={styles.wrappingRow}>
+          <Text variant="label">{focusWork.length > 0 ? 'Focus' : 'Choose a focus'}</Text>
           {focusWork.map(({ domain }) => (
             <Pill
               key={domain}
-              label={`Focus: ${FITNESS_DOMAIN_LABELS[domain].toLowerCase()}`}
+              label={FITNESS_DOMAIN_LABELS[domain]}
               color={domainStyles[domain].color}
             />
           ))}
-          {focusWork.length === 0 && <Text variant="label">Choose a focus</Text>}
         </Row>
         <Icon name="chevron-forward" size={18} color={colors.mutedText} />
       </Row>

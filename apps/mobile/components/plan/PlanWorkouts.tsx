@@ -28,6 +28,7 @@ function WorkoutRow({ week, item }: { week: WeekPlan; item: WeekWorkout }): Reac
   const intensity = capIntensity('high', member, plan);
   const exercises = useWorkoutTargets(workout, { member, intensity, checkIns: [] });
   const minutes = estimateMinutes({ ...workout, exercises }, catalog);
+  const summary = `${formatDate(date, 'EEE')} · ${formatCount(exercises.length, 'exercise')} · ${minutes} min`;
   const posterExercise = exercises.find(({ role }) => role === 'main') ?? exercises[0];
   return (
     <>
@@ -35,7 +36,7 @@ function WorkoutRow({ week, item }: { week: WeekPlan; item: WeekWorkout }): Reac
         <ListRow
           leading={<Poster clipCode={posterExercise?.code ?? ''} size={44} />}
           title={workout.name}
-          description={`${formatDate(date, 'EEE')} · ${formatCount(exercises.length, 'exercise')} · ${minutes} min`}
+          description={status === 'planned' ? summary : formatDate(date, 'EEEE')}
           trailing={
             <>
               {status !== 'planned' && <Pill {...STATUS_PILLS[status]} />}

@@ -10,7 +10,7 @@ import { PrescriptionList } from './PrescriptionList.tsx';
 import { StartControls } from './StartControls.tsx';
 import { WorkoutHeading } from './WorkoutHeading.tsx';
 
-const TALL_WINDOW_HEIGHT = 760;
+const TALL_WINDOW_HEIGHT = 840;
 
 interface SuggestedSessionCardProps {
   week: WeekPlan;
@@ -22,7 +22,9 @@ export function SuggestedSessionCard({ week, workout }: SuggestedSessionCardProp
   const { session, decision, notes } = useSuggestedSession(week, workout);
 
   // A short window or the advice banner would push the button off the screen.
-  const isStartFirst = height < TALL_WINDOW_HEIGHT || week.member.limits.flags.length > 0;
+  const hasAdviceBanner = week.member.limits.flags.length > 0;
+  const isStartFirst = height < TALL_WINDOW_HEIGHT || hasAdviceBanner;
+  const intensityReason = decision && <IntensityReason decision={decision} />;
   const startControls = <StartControls label="Start workout" week={week} session={session} />;
   return (
     <Card>
@@ -31,8 +33,9 @@ export function SuggestedSessionCard({ week, workout }: SuggestedSessionCardProp
         pill={session && <IntensityPill session={session} />}
         workout={session ?? workout}
       />
-      {decision && <IntensityReason decision={decision} />}
+      {!hasAdviceBanner && intensityReason}
       {isStartFirst && startControls}
+      {hasAdviceBanner && intensityReason}
       <PrescriptionList exercises={session?.exercises} collapsedRowCount={3} />
       {!isStartFirst && startControls}
       {notes.length > 0 && <Text variant="caption">{notes.join(' ')}</Text>}

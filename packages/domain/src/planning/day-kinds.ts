@@ -8,8 +8,15 @@ const MAX_BEGINNER_LIFTING_DAY_COUNT = 3;
 type DayKind = 'lifting' | 'conditioning' | 'rest';
 type Schedule = Pick<Member, 'goalPath' | 'trainingWeekdays' | 'trainingExperience'>;
 
-export function countLiftingDays({ goalPath, trainingWeekdays, trainingExperience }: Schedule): number {
-  const maxDayCount = trainingExperience === 'beginner' && goalPath !== 'muscleGain' ? MAX_BEGINNER_LIFTING_DAY_COUNT : GOAL_RULES[goalPath].maxLiftingDayCount;
+export function countLiftingDays({
+  goalPath,
+  trainingWeekdays,
+  trainingExperience,
+}: Schedule): number {
+  const maxDayCount =
+    trainingExperience === 'beginner' && goalPath !== 'muscleGain'
+      ? MAX_BEGINNER_LIFTING_DAY_COUNT
+      : GOAL_RULES[goalPath].maxLiftingDayCount;
   return Math.min(trainingWeekdays.length, maxDayCount);
 }
 

@@ -38,7 +38,9 @@ export function buildPlanningMember(records: MemberRecords): Member & MemberProf
     buildAssessedMember(member, member.age, today),
   );
   // An exercise of which the member never completed a rep must not count as familiar.
-  const recentCodes = listPerformedCodes(history, getPlanningHistoryStart(today)).filter((code) => getExerciseHistory(history, code).recordSets.length > 0);
+  const recentCodes = listPerformedCodes(history, getPlanningHistoryStart(today)).filter(
+    (code) => getExerciseHistory(history, code).recordSets.length > 0,
+  );
   return {
     ...member,
     priorityAreas: priorities.map(({ result }) => toFocusArea(result)),

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import {
   buildBlock,
+  buildMember,
   buildMemberFromRecords,
   buildWeekPlanInput,
   listChangeReasons,
@@ -13,7 +14,8 @@ import {
   buildSessionExercise,
 } from '../../../../test/support/records/workout.ts';
 import { addCalendarDays } from '../common/index.ts';
-import { type PlanDraft, planWeek } from './index.ts';
+import { getExercise } from '../exercises/index.ts';
+import { type PlanDraft, planWeek, replanExercise } from './index.ts';
 
 const STALLED_KGS = [100, 100, 100, 100, 100];
 
@@ -81,4 +83,21 @@ test('a load that the effort ceiling holds is not a stall', () => {
   const workouts = buildSquatWorkouts(STALLED_KGS, { targetReps: 12 });
 
   expect(getSquatReps(planAfter(workouts, { screeningFlags: ['medicalCondition'] }))).toBe(12);
+});
+
+test('a lift that adds reps at the heaviest load keeps its planned reps', () => {
+  const exercises = [
+    buildSessionExercise({ targetReps: 20, planned: { code: 'backSquat', targetReps: 8 } }),
+  ];
+  const workouts = STALLED_KGS.map((_, index) =>
+    buildFinishedWorkout({ date: addCalendarDays('2027-01-01', index), exercises }),
+  );
+
+  expect(getSquatReps(planAfter(workouts))).toBe(8);
+});
+
+test('the next target of a lift keeps the reps that a stall gave it', () => {
+  const last = buildSessionExercise({ targetReps: 5 });
+
+  expect(replanExercise(getExercise('backSquat'), last, buildMember()).targetReps).toBe(5);
 });

@@ -121,3 +121,14 @@ describe.each([3, 4, 5, 6])('muscle gain in a gym on %i days of an hour', (dayCo
     expect(countDirectSets('calves')).toBeGreaterThan(0);
   });
 });
+
+test('a beginner lifts on three of five days', () => {
+  const plan = planWeek(
+    buildWeekPlanInput({
+      trainingExperience: 'beginner',
+      trainingWeekdays: suggestTrainingWeekdays(5),
+    }),
+  );
+
+  expect(listPlanWorkouts(plan).filter(({ name }) => name.startsWith('Full body'))).toHaveLength(3);
+});

@@ -42,10 +42,10 @@ export function describeEffortLimit(limits: MemberLimits): string {
   if (limits.isGentleOnly) {
     return 'Until you’ve seen a doctor, we plan only gentle walking and mobility.';
   }
-  const reserve = `stop with ${EFFORT_CEILING.repsInReserve} reps to spare`;
-  if (limits.ceilingFlag) return `Your lifts stay light enough to ${reserve}.`;
+  const reserve = `with ${EFFORT_CEILING.repsInReserve} reps to spare`;
+  if (limits.ceilingFlag) return `Stop every set ${reserve}.`;
   if (limits.injuredAreas.length > 0) {
-    return `Lifts that use ${describeInjuredAreas(limits.injuredAreas)} ${reserve}.`;
+    return `Stop lifts that use ${describeInjuredAreas(limits.injuredAreas)} ${reserve}.`;
   }
   return 'Workouts stay at moderate intensity or below.';
 }

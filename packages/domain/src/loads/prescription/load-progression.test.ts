@@ -56,16 +56,20 @@ describe('rep ranges', () => {
 
   test.each([
     [15, [MISS]],
-    [18, [MISS, SUCCESS, MISS]],
-    [20, [MISS, SUCCESS, MISS, SUCCESS, MISS]],
+    [18, [MISS, repeatSet({ reps: 15 }), MISS]],
+    [20, [MISS, repeatSet({ reps: 15 }), MISS, repeatSet({ reps: 18 }), MISS]],
   ])('misses of a large step give the lighter load %d reps', (targetReps, setsByWorkout) => {
     expect(trainRows(...setsByWorkout)).toMatchObject({ targetKg: 10, targetReps });
   });
 
+  test('the added reps are a range that starts one rep above the completed ones', () => {
+    expect(trainRows(MISS).repRange).toEqual({ minReps: 9, expectedReps: 13 });
+  });
+
   test('a miss of the added reps keeps the lighter load', () => {
-    expect(trainRows(MISS, repeatSet({ reps: 13 }))).toMatchObject({
+    expect(trainRows(MISS, repeatSet({ reps: 8 }))).toMatchObject({
       targetKg: 10,
-      targetReps: 13,
+      targetReps: 12,
     });
   });
 

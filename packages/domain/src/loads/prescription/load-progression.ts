@@ -6,7 +6,12 @@ import type { NextLoad } from '../available/next-load.ts';
 import { clampLoad } from '../available/rounding.ts';
 import { computeNextReps } from '../next-target/next-reps.ts';
 import { getMinReps } from '../next-target/outcome.ts';
-import { advanceRepRange, createRepRange, extendRepTarget, isLargeStep } from '../next-target/rep-range.ts';
+import {
+  advanceRepRange,
+  createRepRange,
+  extendRepTarget,
+  isLargeStep,
+} from '../next-target/rep-range.ts';
 import { MAX_LOADED_REPS, type Target } from './target.ts';
 
 const REPS_ADDED_AFTER_MISS = 3;
@@ -70,7 +75,10 @@ function followMiss(attempt: Attempt): Target {
     ...target,
     kg: nextLoad.loadKg,
     reps: repsAfterMiss ?? Math.min(target.reps, plannedReps),
-    repRange: repsAfterMiss === null ? null : extendRepTarget(repsAfterMiss - REPS_ADDED_AFTER_MISS, repsAfterMiss),
+    repRange:
+      repsAfterMiss === null
+        ? null
+        : extendRepTarget(repsAfterMiss - REPS_ADDED_AFTER_MISS, repsAfterMiss),
     state: {
       ...target.state,
       missedKgs: missedKgs.slice(-MAX_MISSED_LOAD_COUNT),
