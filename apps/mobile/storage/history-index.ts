@@ -12,7 +12,7 @@ import type { UserStorage } from './user-storage.ts';
 const MANIFEST_KEY = 'history-index';
 
 /** Increment this when `ExerciseHistory` changes. An index of another version is rebuilt. */
-const INDEX_VERSION = 2;
+const INDEX_VERSION = 3;
 
 /** Written after the values of `codes` and removed before any of them, or their records, change. */
 interface Manifest {

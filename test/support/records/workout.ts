@@ -68,19 +68,21 @@ export interface WorkoutOptions extends Partial<TrainingSession> {
 }
 
 function buildWorkout(session: TrainingSession, sets: WorkoutOptions['sets']): Workout {
-  const setLogs = session.exercises.flatMap(({ code, targetSets, targetReps, targetKg }) =>
-    Array.from({ length: sets?.length ?? targetSets }, (_, index) =>
-      buildSetLog({
-        sessionId: session.id,
-        date: session.date,
-        exerciseCode: code,
-        setNo: index + 1,
-        reps: targetReps,
-        kg: targetKg,
-        at: new Date(Date.parse(session.startedAt) + (index + 1) * 60_000).toISOString(),
-        ...sets?.[index],
-      }),
-    ),
+  const setLogs = session.exercises.flatMap(
+    ({ code, targetSets, targetReps, targetKg, targetAssistanceKg }) =>
+      Array.from({ length: sets?.length ?? targetSets }, (_, index) =>
+        buildSetLog({
+          sessionId: session.id,
+          date: session.date,
+          exerciseCode: code,
+          setNo: index + 1,
+          reps: targetReps,
+          kg: targetKg,
+          ...(targetAssistanceKg && { assistanceKg: targetAssistanceKg }),
+          at: new Date(Date.parse(session.startedAt) + (index + 1) * 60_000).toISOString(),
+          ...sets?.[index],
+        }),
+      ),
   );
   const changes = [
     createUpsert('trainingSessions', session),

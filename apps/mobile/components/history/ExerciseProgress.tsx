@@ -7,6 +7,7 @@ import {
 import { type Exercise, hasLoad } from '@fettle/domain/exercises';
 import { isLatestVariant } from '@fettle/domain/loads';
 import {
+  formatDistance,
   formatLoadValue,
   formatReps,
   formatSet,
@@ -41,12 +42,13 @@ interface HistoryProps {
 
 function RecordTiles({
   exercise,
-  history: { bestSet, heaviestSet, entryCount },
+  history: { bestSet, heaviestSet, metric, metricBest, entryCount },
 }: HistoryProps): ReactNode {
   const { units } = useProfile();
   const today = useToday();
   const { symbol } = getMassUnit(units);
   const isLoaded = hasLoad(exercise);
+  const optionalBest = isLoaded || metric === 'reps' ? undefined : metricBest;
   return (
     <Row>
       {bestSet && !isLoaded && (
@@ -72,7 +74,24 @@ function RecordTiles({
           hint={formatRelativeDate(heaviestSet.date, today)}
         />
       )}
-      {!(bestSet && isLoaded) && <MetricTile label="Sessions" value={String(entryCount)} />}
+      {optionalBest && metric === 'distance' && (
+        <MetricTile
+          label="Farthest"
+          value={formatDistance(optionalBest.score, units)}
+          hint={formatRelativeDate(optionalBest.set.date, today)}
+        />
+      )}
+      {optionalBest && metric !== 'distance' && (
+        <MetricTile
+          label={metric === 'load' ? 'Most added' : 'Least assistance'}
+          value={formatLoadValue(optionalBest.score, units)}
+          unit={symbol}
+          hint={formatRelativeDate(optionalBest.set.date, today)}
+        />
+      )}
+      {!(bestSet && (isLoaded || optionalBest)) && (
+        <MetricTile label="Sessions" value={String(entryCount)} />
+      )}
     </Row>
   );
 }

@@ -4,6 +4,7 @@ import {
   type ExerciseLog,
   formatSessionDate,
   listExerciseLogs,
+  listSetsWithDrops,
   type LoggedWorkout,
 } from '@fettle/domain/workout';
 import { router } from 'expo-router';
@@ -30,7 +31,7 @@ interface ExerciseLogCardProps {
 function ExerciseLogCard({ log, onEditSet, onAddSet }: ExerciseLogCardProps): ReactNode {
   const { exercise, prescription } = log;
   const target = formatPrescription(exercise, prescription, useProfile().units);
-  const sets = [...log.warmUps, ...log.sets];
+  const sets = [...log.warmUps, ...listSetsWithDrops(log)];
   return (
     <ListCard>
       <ListRow

@@ -1,6 +1,6 @@
 import { type NumberRange, validateNumber } from '@fettle/domain/common';
 import { type Exercise, hasLoad } from '@fettle/domain/exercises';
-import { describeLimits } from '@fettle/domain/loads';
+import { describeLimits, hasOptionalLoad } from '@fettle/domain/loads';
 import { LOAD_STEP_KG_RANGE } from '@fettle/domain/profile';
 import { LOAD_KG_RANGE } from '@fettle/domain/training-records';
 import { getLoadUnit } from '@fettle/domain/workout';
@@ -67,7 +67,7 @@ function LoadSettingsEditor({
   );
 }
 
-/** The load step and the heaviest available load of an exercise that has a load. */
+/** The load step and the heaviest available load of an exercise that can have a load. */
 export function LoadSettings({
   exercise,
   children,
@@ -75,7 +75,7 @@ export function LoadSettings({
   const { units } = useProfile();
   const { limits } = useExerciseSetting(exercise);
   const [isEditing, setIsEditing] = useState(false);
-  if (!hasLoad(exercise)) return null;
+  if (!hasLoad(exercise) && !hasOptionalLoad(exercise)) return null;
 
   return (
     <>

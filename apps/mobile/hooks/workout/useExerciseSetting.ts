@@ -32,11 +32,11 @@ export function useExerciseSetting(exercise: Exercise): ExerciseSettingState {
     setting,
     limits: getExerciseLimits(exercise, context),
     saveSetting,
-    overrideTarget({ kg, reps }) {
+    overrideTarget({ kg, assistanceKg, reps }) {
       const at = clock.getCurrentTime().toISOString();
       const hasCeiling = hasEffortCeiling(context.member.limits, exercise);
       return saveSetting({
-        override: { type: 'target', kg, reps, at, hasEffortCeiling: hasCeiling },
+        override: { type: 'target', kg, assistanceKg, reps, at, hasEffortCeiling: hasCeiling },
       });
     },
     chooseEasierVariant() {

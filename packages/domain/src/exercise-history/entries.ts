@@ -3,17 +3,23 @@ import {
   listFinishedSessions,
   type SessionExercise,
   type SetLog,
+  type SetResult,
   type TrainingSession,
 } from '../training-records/index.ts';
 
-export type PerformedSet = Pick<SetLog, 'kind' | 'reps' | 'kg' | 'rpe'>;
+export type PerformedSet = SetResult & Pick<SetLog, 'kind' | 'rpe'>;
 
-/** An exercise that has at least one set, other than a warm-up, in a finished session. */
+/** False for a warm-up and a drop set, which neither progression nor records read. */
+export function isFullSet({ kind }: Pick<SetLog, 'kind'>): boolean {
+  return kind !== 'warmUp' && kind !== 'drop';
+}
+
+/** An exercise that has at least one full set in a finished session. */
 export interface ExerciseEntry {
   /** `intensity` is the one at which the working sets were logged. */
   session: Pick<TrainingSession, 'id' | 'date' | 'startedAt' | 'intensity'> & { isAtHome: boolean };
   prescription: SessionExercise;
-  /** In order, without warm-ups. */
+  /** In order, without warm-ups and drop sets. */
   sets: PerformedSet[];
 }
 
@@ -27,10 +33,13 @@ function buildEntry(
   return {
     session: prescription.beforeLowIntensity ? { ...session, intensity: 'moderate' } : session,
     prescription: { ...prescription, ...targets },
-    sets: setLogs.map(({ setNo, kind, reps, kg, rpe }) => ({
+    sets: setLogs.map(({ setNo, kind, reps, kg, assistanceKg, distanceM, rpe }) => ({
       kind: setNo > lastSetNo ? 'extra' : kind,
       reps,
       kg,
+      // `undefined` takes no space in the stored index.
+      assistanceKg: assistanceKg ?? undefined,
+      distanceM: distanceM ?? undefined,
       rpe,
     })),
   };
@@ -41,7 +50,7 @@ function listSessionEntries(
   setLogs: readonly SetLog[],
 ): ExerciseEntry[] {
   const session = { id, date, startedAt, intensity, isAtHome: adjustments.includes('atHome') };
-  const sortedSets = sortByKey(setLogs, (set) => set.setNo).filter((set) => set.kind !== 'warmUp');
+  const sortedSets = sortByKey(setLogs, (set) => set.setNo).filter(isFullSet);
   const setsByCode = groupByKey(sortedSets, (set) => set.exerciseCode);
   return exercises.flatMap((prescription) => {
     const sets = setsByCode.get(prescription.code);

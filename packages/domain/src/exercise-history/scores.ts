@@ -1,28 +1,35 @@
-import { estimateLoggedOneRepMaxKg, type SetTarget } from '../training-records/index.ts';
+import { estimateLoggedOneRepMaxKg, type SetResult } from '../training-records/index.ts';
 
 const SCORE_FUNCTIONS = {
-  oneRepMax: ({ kg, reps }: SetTarget) => estimateLoggedOneRepMaxKg(kg, reps),
-  load: ({ kg, reps }: SetTarget) => (reps > 0 ? kg : 0),
-  reps: ({ reps }: SetTarget) => reps,
+  oneRepMax: ({ kg, reps }: SetResult) => estimateLoggedOneRepMaxKg(kg, reps),
+  load: ({ kg }: SetResult) => kg,
+  assistance: ({ assistanceKg }: SetResult) => assistanceKg ?? 0,
+  reps: ({ reps }: SetResult) => reps,
+  distance: ({ distanceM }: SetResult) => distanceM ?? 0,
 };
 
-/** What sets are compared by: the estimated one-repetition maximum or the load in kg, or reps. */
+/** What sets are compared by. A score is in kg, except for `reps`, and `distance` in metres. */
 export type SetMetric = keyof typeof SCORE_FUNCTIONS;
 
-export interface ScoredSet<Item extends SetTarget = SetTarget> {
+export interface ScoredSet<Item extends SetResult = SetResult> {
   set: Item;
   score: number;
 }
 
-/** Returns the first of `sets` with the highest score, if any has one. */
-export function findBestSet<Item extends SetTarget>(
+/** The lowest assistance is best. Any other score is best when highest, and must be positive. */
+function isBetterScore(metric: SetMetric, score: number, bestScore: number | undefined): boolean {
+  return metric === 'assistance' ? score < (bestScore ?? Infinity) : score > (bestScore ?? 0);
+}
+
+/** Returns the first of `sets` with the best score. A set of 0 reps has none. */
+export function findBestSet<Item extends SetResult>(
   metric: SetMetric,
   sets: readonly Item[],
 ): ScoredSet<Item> | undefined {
   let best: ScoredSet<Item> | undefined;
   for (const set of sets) {
     const score = SCORE_FUNCTIONS[metric](set);
-    if (score > (best?.score ?? 0)) best = { set, score };
+    if (set.reps > 0 && isBetterScore(metric, score, best?.score)) best = { set, score };
   }
   return best;
 }

@@ -2,6 +2,7 @@ export * from './available/calibration.ts';
 export * from './available/inventory.ts';
 export * from './available/inventory-format.ts';
 export * from './available/limits.ts';
+export * from './available/net-load.ts';
 export * from './available/next-load.ts';
 export * from './available/plates.ts';
 export * from './available/rounding.ts';

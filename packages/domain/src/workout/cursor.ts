@@ -1,5 +1,3 @@
-import { listCountedEntries } from '../exercise-history/index.ts';
-import { hasLoad } from '../exercises/index.ts';
 import { getExerciseLimits, type LoadContext, type LoadLimits } from '../loads/index.ts';
 import {
   findLastSet,
@@ -7,8 +5,8 @@ import {
   type SetLog,
   type SetTarget,
 } from '../training-records/index.ts';
-import { predictNextSet } from './prefill.ts';
-import { type ExerciseLog, getNextSetPosition, getRepRange, type SetPosition } from './progress.ts';
+import { getPrefill } from './exercise-prefill.ts';
+import { type ExerciseLog, getNextSetPosition, type SetPosition } from './progress.ts';
 import { findNextInSuperset, getRestSecondsAfter } from './supersets.ts';
 
 export interface SetTimer {
@@ -54,7 +52,7 @@ export function createUndoCursor(undoneSet: SetLog, setLogs: readonly SetLog[]):
   const previousSet = findLastSet(setLogs.filter((set) => set !== undoneSet));
   return {
     ...createCursor(previousSet?.id ?? undoneSet.sessionId),
-    selectedCode: undoneSet.kind === 'extra' ? null : undoneSet.exerciseCode,
+    selectedCode: ['extra', 'drop'].includes(undoneSet.kind) ? null : undoneSet.exerciseCode,
     restSeconds: 0,
   };
 }
@@ -70,30 +68,6 @@ function findCurrentExercise(
   const lastIndex = logs.findIndex((log) => log.exercise.code === lastSet?.exerciseCode);
   const searchOrder = [...logs.slice(Math.max(0, lastIndex)), ...logs];
   return searchOrder.map((log) => findNextInSuperset(logs, log)).find((log) => log !== undefined);
-}
-
-/** A light session and the effort ceiling have no pattern, which could exceed their targets. */
-function getPrefill(
-  { exercise, prescription, sets }: ExerciseLog,
-  intensity: Intensity,
-  limits: LoadLimits,
-  { history, today }: LoadContext,
-): SetTarget {
-  const { targetKg, targetSets, hasEffortCeiling } = prescription;
-  const { minReps, expectedReps } = getRepRange(prescription);
-  if (intensity === 'low') {
-    return { kg: Math.min(sets.at(-1)?.kg ?? targetKg, targetKg), reps: expectedReps };
-  }
-  const entries = hasEffortCeiling ? [] : listCountedEntries(history, exercise.code, today);
-  const { kg, reps } = predictNextSet({
-    target: { kg: targetKg, reps: expectedReps },
-    targetSets,
-    loggedSets: sets,
-    earlierWorkouts: entries.map((entry) => entry.sets),
-    minReps,
-    limits,
-  });
-  return { kg: hasLoad(exercise) ? kg : 0, reps };
 }
 
 /** Returns the set that is logged next, or `null` if none remains. */

@@ -8,10 +8,13 @@ import {
 } from '../common/index.ts';
 import { hasLoad } from '../exercises/index.ts';
 import {
+  formatDistance,
   formatLoad,
+  formatNetLoad,
   formatPrescription,
   formatReps,
   formatSets,
+  getNetLoadKg,
   type SetLog,
 } from '../training-records/index.ts';
 import type { PersonalRecord } from './personal-records.ts';
@@ -22,6 +25,7 @@ function isExerciseDone({ remainingSetCount, sets }: ExerciseLog): boolean {
 }
 
 export function formatSetName({ kind, setNo }: SetLog): string {
+  if (kind === 'drop') return 'Drop set';
   return kind === 'warmUp' ? 'Warm-up' : `Set ${setNo}`;
 }
 
@@ -40,11 +44,14 @@ export function formatSetsOrTargets(log: ExerciseLog, units: UnitSystem): string
     : formatPrescription(log.exercise, log.prescription, units);
 }
 
-/** Formats `heaviest 60 kg`, `best 15 reps` or `longest 45 s`. `log` must have a set. */
+/** Formats `heaviest 60 kg`, `with 20 kg assist`, `best 15 reps` or `longest 45 s`. */
 function describeTopSet({ exercise, sets }: ExerciseLog, units: UnitSystem): string {
-  const heaviestKg = Math.max(...sets.map((set) => set.kg));
-  if (heaviestKg > 0) return `heaviest ${formatLoad(heaviestKg, units)}`;
-  const mostReps = formatReps(exercise, Math.max(...sets.map((set) => set.reps)));
+  const heaviestKg = Math.max(...sets.map(getNetLoadKg));
+  const load = formatNetLoad(exercise, heaviestKg, units);
+  if (heaviestKg > 0) return `heaviest ${load}`;
+  const topSets = sets.filter((set) => getNetLoadKg(set) === heaviestKg);
+  if (heaviestKg < 0) return `${topSets.length === sets.length ? 'with' : 'down to'} ${load}`;
+  const mostReps = formatReps(exercise, Math.max(...topSets.map((set) => set.reps)));
   return `${exercise.measure === 'reps' ? 'best' : 'longest'} ${mostReps}`;
 }
 
@@ -53,14 +60,17 @@ export function describeExerciseLog(
   log: ExerciseLog,
   units: UnitSystem,
 ): { prefix: string; suffix: string } {
-  const { exercise, sets } = log;
+  const { exercise, sets, dropSets } = log;
   if (exercise.pattern === 'cardio' || exercise.pattern === 'mobility') {
     const totalSeconds = sumValues(sets, (set) => set.reps);
-    return { prefix: `${formatReps(exercise, totalSeconds)} of `, suffix: '' };
+    const distanceM = sumValues(sets, (set) => set.distanceM ?? 0);
+    const suffix = distanceM > 0 ? `, ${formatDistance(distanceM, units)}` : '';
+    return { prefix: `${formatReps(exercise, totalSeconds)} of `, suffix };
   }
+  const drops = dropSets.length > 0 ? `, plus ${formatCount(dropSets.length, 'drop set')}` : '';
   return {
     prefix: `${formatCount(sets.length, 'set')} of `,
-    suffix: `, ${describeTopSet(log, units)}`,
+    suffix: `, ${describeTopSet(log, units)}${drops}`,
   };
 }
 
@@ -69,15 +79,25 @@ export function formatEstimateValue(estimateKg: number, units: UnitSystem): stri
   return (estimateKg / getMassUnit(units).metricFactor).toFixed(1);
 }
 
-/** Formats `Estimated 1RM 76.0 kg, up 6.3 kg` or `Up from 12 reps`. */
-export function describePersonalRecord(
-  { exercise, metric, score, previousScore }: PersonalRecord,
+function describeLoadRecord(
+  { exercise, score, previousScore }: PersonalRecord,
   units: UnitSystem,
 ): string {
-  if (metric === 'load') return `Your heaviest, up from ${formatLoad(previousScore, units)}`;
+  if (score > 0) return `Your heaviest, up from ${formatNetLoad(exercise, previousScore, units)}`;
+  if (score === 0) return 'Your first without assistance';
+  return `Your least assistance, down from ${formatLoad(-previousScore, units)}`;
+}
+
+/** Formats `Estimated 1RM 76.0 kg, up 6.3 kg` or `Up from 12 reps`. */
+export function describePersonalRecord(record: PersonalRecord, units: UnitSystem): string {
+  const { exercise, metric, set, score, previousScore } = record;
+  if (metric === 'load') return describeLoadRecord(record, units);
+  if (metric === 'distance')
+    return `Your farthest, up from ${formatDistance(previousScore, units)}`;
   if (metric === 'reps') {
     const previousReps = formatReps(exercise, previousScore);
-    return `Up from ${previousReps}${hasLoad(exercise) ? ' at this load or more' : ''}`;
+    if (set.assistanceKg) return `Up from ${previousReps} with this assistance or less`;
+    return `Up from ${previousReps}${hasLoad(exercise) || set.kg > 0 ? ' at this load or more' : ''}`;
   }
   const { symbol } = getMassUnit(units);
   const gain = formatEstimateValue(score - previousScore, units);

@@ -7,10 +7,13 @@ export {
 export * from './chosen-exercise.ts';
 export * from './cursor.ts';
 export * from './descriptions.ts';
+export * from './draft-set.ts';
+export * from './drop-sets.ts';
 export * from './effort.ts';
 export * from './exercise-options.ts';
 export * from './finish.ts';
 export * from './inputs.ts';
+export * from './optional-inputs.ts';
 export * from './personal-records.ts';
 export * from './prefill.ts';
 export * from './progress.ts';

@@ -6,11 +6,17 @@ import {
   type TrainingHistory,
 } from '../exercise-history/index.ts';
 import { type Exercise, hasLoad } from '../exercises/index.ts';
-import { isProgressive } from '../loads/index.ts';
-import { isLighter, type SetTarget, type TrainingSession } from '../training-records/index.ts';
+import { hasOptionalLoad, isProgressive } from '../loads/index.ts';
+import {
+  getNetLoadKg,
+  isLighter,
+  type SetResult,
+  type TrainingSession,
+} from '../training-records/index.ts';
 import type { ExerciseLog } from './progress.ts';
 
 interface Improvement extends ScoredSet {
+  /** The scores of `load` are net loads, so less assistance is an improvement. */
   metric: SetMetric;
   previousScore: number;
 }
@@ -21,8 +27,8 @@ export interface PersonalRecord extends Improvement {
 
 function findImprovement(
   metric: SetMetric,
-  sets: readonly SetTarget[],
-  earlierSets: readonly SetTarget[],
+  sets: readonly SetResult[],
+  earlierSets: readonly SetResult[],
 ): Improvement | undefined {
   const previous = findBestSet(metric, earlierSets);
   const best = findBestSet(metric, sets);
@@ -30,41 +36,63 @@ function findImprovement(
   return { ...best, metric, previousScore: previous.score };
 }
 
-function listSetsFromLoad(sets: readonly SetTarget[], minKg: number): SetTarget[] {
-  return sets.filter((set) => !isLighter(set.kg, minKg));
+function listSetsFromLoad(sets: readonly SetResult[], minKg: number): SetResult[] {
+  return sets.filter((set) => !isLighter(getNetLoadKg(set), minKg));
 }
 
-/** Prefers a higher estimated 1RM, then a heavier load, then more reps at a load. */
+function findHeaviestSet(sets: readonly SetResult[]): ScoredSet | undefined {
+  const score = Math.max(...sets.map(getNetLoadKg));
+  const set = sets.find((candidate) => getNetLoadKg(candidate) === score);
+  return set && { set, score };
+}
+
+/** Prefers a higher estimated 1RM, then a heavier net load, then more reps at a load. */
 function findLoadedImprovement(
-  sets: readonly SetTarget[],
-  earlierSets: readonly SetTarget[],
+  exercise: Exercise,
+  sets: readonly SetResult[],
+  earlierSets: readonly SetResult[],
 ): Improvement | undefined {
-  const undominatedSets = sets.filter((set) =>
-    listSetsFromLoad(earlierSets, set.kg).every((earlier) => earlier.reps < set.reps),
+  const undominatedSets = sets.filter(
+    (set) =>
+      set.reps > 0 &&
+      listSetsFromLoad(earlierSets, getNetLoadKg(set)).every((earlier) => earlier.reps < set.reps),
   );
-  const heaviestKg = findBestSet('load', undominatedSets)?.score ?? Infinity;
-  return (
-    findImprovement('oneRepMax', undominatedSets, earlierSets) ??
-    findImprovement('load', undominatedSets, earlierSets) ??
-    findImprovement(
-      'reps',
-      listSetsFromLoad(undominatedSets, heaviestKg),
-      listSetsFromLoad(earlierSets, heaviestKg),
-    )
+  const estimate = hasLoad(exercise) && findImprovement('oneRepMax', undominatedSets, earlierSets);
+  if (estimate) return estimate;
+
+  const heaviest = findHeaviestSet(undominatedSets);
+  const previous = findHeaviestSet(earlierSets);
+  if (!heaviest || !previous) return undefined;
+  if (isLighter(previous.score, heaviest.score)) {
+    return { ...heaviest, metric: 'load', previousScore: previous.score };
+  }
+  return findImprovement(
+    'reps',
+    listSetsFromLoad(undominatedSets, heaviest.score),
+    listSetsFromLoad(earlierSets, heaviest.score),
   );
+}
+
+function findExerciseImprovement(
+  { exercise, prescription, sets }: ExerciseLog,
+  earlierSets: readonly SetResult[],
+): Improvement | undefined {
+  const distanceImprovement = findImprovement('distance', sets, earlierSets);
+  if (distanceImprovement) return distanceImprovement;
+  if (!isProgressive(exercise, prescription.role)) return undefined;
+  return hasLoad(exercise) || hasOptionalLoad(exercise)
+    ? findLoadedImprovement(exercise, sets, earlierSets)
+    : findImprovement('reps', sets, earlierSets);
 }
 
 /** Compares `log` with the sessions before `session`. A first session sets no record. */
 export function findPersonalRecord(
-  { exercise, prescription, sets }: ExerciseLog,
+  log: ExerciseLog,
   session: TrainingSession,
   history: TrainingHistory,
 ): PersonalRecord | undefined {
-  if (!isProgressive(exercise, prescription.role)) return undefined;
-  const { recordSets } = getExerciseHistory(history, exercise.code);
+  const { recordSets } = getExerciseHistory(history, log.exercise.code);
   const earlierSets = recordSets.filter((set) => set.startedAt < session.startedAt);
-  const improvement = hasLoad(exercise)
-    ? findLoadedImprovement(sets, earlierSets)
-    : findImprovement('reps', sets, earlierSets);
-  return improvement && { ...improvement, exercise };
+  const improvement = findExerciseImprovement(log, earlierSets);
+  return improvement && { ...improvement, exercise: log.exercise };
 }

@@ -9,6 +9,7 @@ import {
 
 const NO_CHANGE: SetTarget = { kg: 0, reps: 0 };
 
+/** Each `kg` is a net load, so assistance is negative. */
 export interface PrefillInput {
   /** The median load of the workout, and the reps of its first set. */
   target: SetTarget;
@@ -44,8 +45,8 @@ function getRepeatedChange({ earlierWorkouts }: PrefillInput, setIndex: number):
 
 function shiftLoad(loadKg: number, changeKg: number, limits: LoadLimits | undefined): number {
   if (changeKg === 0) return loadKg;
-  const shiftedKg = Math.max(0, removeFloatError(loadKg + changeKg));
-  return limits ? roundToAvailable(shiftedKg, limits) : shiftedKg;
+  const shiftedKg = removeFloatError(loadKg + changeKg);
+  return limits ? roundToAvailable(shiftedKg, limits) : Math.max(0, shiftedKg);
 }
 
 /** Returns the load of each planned set: the repeated pattern, with the target as its median. */

@@ -1,10 +1,12 @@
 import { sortByKey, sumValues } from '../common/index.ts';
+import { isFullSet } from '../exercise-history/index.ts';
 import type { Exercise, ExerciseCatalog } from '../exercises/index.ts';
-import type {
-  RepRange,
-  SessionExercise,
-  SetLog,
-  TrainingSession,
+import {
+  getSetTarget,
+  type RepRange,
+  type SessionExercise,
+  type SetLog,
+  type TrainingSession,
 } from '../training-records/index.ts';
 
 /** An exercise of a session with what has been logged for it. */
@@ -14,6 +16,8 @@ export interface ExerciseLog {
   warmUps: SetLog[];
   /** The working and the added sets, in order. */
   sets: SetLog[];
+  /** In order of time. */
+  dropSets: SetLog[];
   /** The planned sets that are neither logged nor skipped. */
   remainingSetCount: number;
 }
@@ -40,16 +44,23 @@ export function listExerciseLogs(
   );
   return session.exercises.map((prescription) => {
     const exerciseSets = sessionSets.filter((set) => set.exerciseCode === prescription.code);
+    const dropSets = exerciseSets.filter((set) => set.kind === 'drop');
     const workingCount = exerciseSets.filter((set) => set.kind === 'working').length;
     const unloggedCount = Math.max(0, prescription.targetSets - workingCount);
     return {
       exercise: catalog.getExercise(prescription.code),
       prescription,
       warmUps: exerciseSets.filter((set) => set.kind === 'warmUp'),
-      sets: exerciseSets.filter((set) => set.kind !== 'warmUp'),
+      sets: exerciseSets.filter(isFullSet),
+      dropSets: sortByKey(dropSets, (set) => set.at),
       remainingSetCount: prescription.isSkipped ? 0 : unloggedCount,
     };
   });
+}
+
+/** Returns the sets without warm-ups, each followed by its drop sets. */
+export function listSetsWithDrops({ sets, dropSets }: ExerciseLog): SetLog[] {
+  return sortByKey([...sets, ...dropSets], (set) => set.setNo);
 }
 
 export function countSets(exerciseLogs: readonly ExerciseLog[]): SetCounts {
@@ -80,17 +91,19 @@ export function getNextSetPosition({ prescription, sets }: ExerciseLog): SetPosi
 
 /** Returns an unrated set to add to a finished session, which repeats the last set of `log`. */
 export function draftNextSet(session: TrainingSession, log: ExerciseLog, id: string): SetLog {
-  const { code, targetReps, targetKg } = log.prescription;
-  const { reps = targetReps, kg = targetKg, at = session.startedAt } = log.sets.at(-1) ?? {};
+  const lastSet = log.sets.at(-1);
+  const { reps, kg, assistanceKg } = lastSet ?? getSetTarget(log.prescription);
+  const at = lastSet?.at ?? session.startedAt;
   return {
     ...getNextSetPosition(log),
     id,
     updatedAt: at,
     sessionId: session.id,
     date: session.date,
-    exerciseCode: code,
+    exerciseCode: log.prescription.code,
     reps,
     kg,
+    assistanceKg,
     rpe: null,
     loggedVia: 'touch',
     at,

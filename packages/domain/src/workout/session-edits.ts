@@ -100,8 +100,8 @@ export function setSessionTargets(
 function preserveLoggedSets({ prescription, sets }: ExerciseLog): SessionExercise {
   const lastSetNo = sets.at(-1)?.setNo;
   if (lastSetNo === undefined) return prescription;
-  const { targetSets, targetReps, targetKg } = prescription;
-  return { ...prescription, beforeLowIntensity: { targetSets, targetReps, targetKg, lastSetNo } };
+  const { targetSets, targetReps, targetKg, targetAssistanceKg } = prescription;
+  return { ...prescription, beforeLowIntensity: { targetSets, targetReps, targetKg, targetAssistanceKg, lastSetNo } };
 }
 
 function lowerIntensity(

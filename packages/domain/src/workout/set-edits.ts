@@ -1,3 +1,4 @@
+import { isFullSet } from '../exercise-history/index.ts';
 import type { SetValues } from '../loads/index.ts';
 import type { SetLog, TrainingSession } from '../training-records/index.ts';
 import { type CurrentSet, getTimerSeconds, type SetTimer } from './cursor.ts';
@@ -28,6 +29,12 @@ export function createSetLog(
   };
 }
 
+/** Drop sets share a number, so only their time tells them apart. */
+function hasSameSequence(set: SetLog, other: SetLog): boolean {
+  if (isFullSet(set)) return isFullSet(other);
+  return set.kind === other.kind && (set.kind === 'warmUp' || set.at === other.at);
+}
+
 /** False once another of `setLogs` has taken the position of the `deleted` set. */
 export function canRestoreSet(deleted: SetLog, setLogs: readonly SetLog[]): boolean {
   return !setLogs.some(
@@ -35,11 +42,11 @@ export function canRestoreSet(deleted: SetLog, setLogs: readonly SetLog[]): bool
       set.sessionId === deleted.sessionId &&
       set.exerciseCode === deleted.exerciseCode &&
       set.setNo === deleted.setNo &&
-      (set.kind === 'warmUp') === (deleted.kind === 'warmUp'),
+      hasSameSequence(set, deleted),
   );
 }
 
-/** True when the finished `session` has only warm-ups without `set`, so both must be deleted. */
+/** True when the finished `session` has no full set without `set`, so both must be deleted. */
 export function isOnlySet(
   set: SetLog,
   session: TrainingSession,
@@ -48,7 +55,7 @@ export function isOnlySet(
   const otherSets = setLogs.filter(
     ({ id, sessionId }) => sessionId === session.id && id !== set.id,
   );
-  return session.status === 'done' && otherSets.every(({ kind }) => kind === 'warmUp');
+  return session.status === 'done' && !otherSets.some(isFullSet);
 }
 
 /** A running countdown replaces the seconds of `draft` with the elapsed ones. */

@@ -56,6 +56,7 @@ export function findSetOffer(
   lastSet: SetLog,
   intensity: Intensity,
 ): SetOffer | null {
+  if (lastSet.kind === 'drop') return null;
   if (lastSet.exerciseCode !== log.exercise.code || !hasLoad(log.exercise)) return null;
   const reps = getRepRange(log.prescription).expectedReps;
 

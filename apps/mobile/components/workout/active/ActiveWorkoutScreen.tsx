@@ -10,7 +10,7 @@ import { useServices } from '../../../providers/services-context.ts';
 import { spacing } from '../../../theme.ts';
 import { useAppForm } from '../../form/index.ts';
 import { Column, Screen } from '../../ui/index.ts';
-import { buildSetFormOptions, EMPTY_SET_FORM } from '../sets/set-form.ts';
+import { buildSetFormOptions } from '../sets/set-form.ts';
 import { SetEditor } from '../sets/SetEditor.tsx';
 import { AllDoneView } from './AllDoneView.tsx';
 import { CoachBar } from './CoachBar.tsx';
@@ -33,7 +33,7 @@ export function ActiveWorkoutScreen({ session, setLogs }: LoggedWorkout): ReactN
     currentSet?.prefill,
   ]);
   const form = useAppForm({
-    ...buildSetFormOptions({ ...EMPTY_SET_FORM, ...currentSet?.prefill }, submitSet),
+    ...buildSetFormOptions(currentSet?.prefill, submitSet),
     formId,
   });
 

@@ -29,8 +29,8 @@ function Countdown({ timer, totalSeconds }: { timer: SetTimer; totalSeconds: num
   const seconds = useTimerValue((timeMs) => getTimerSeconds(timer, timeMs));
   const isFinished = seconds === totalSeconds;
   return (
-    <Column gap={spacing.sm} style={styles.countdown}>
-      <Text variant="figure" role="timer" align="center" isTabular>
+    <Column gap={2} justify="center" style={styles.countdown}>
+      <Text variant={isFinished ? 'headline' : 'title'} role="timer" align="center" isTabular>
         {isFinished ? 'Time’s up' : formatTimer(totalSeconds - seconds)}
       </Text>
       <ProgressBar
@@ -71,6 +71,9 @@ export const CurrentSetCard = withForm({
     const { log, setNo, setCount, kind } = currentSet;
     const { exercise } = log;
     const isShortScreen = useIsShortScreen();
+    const countdown = setTimer?.durationSeconds ? (
+      <Countdown timer={setTimer} totalSeconds={setTimer.durationSeconds} />
+    ) : undefined;
     return (
       <SetCard
         title={kind === 'extra' ? `Set ${setNo} (added)` : `Set ${setNo} of ${setCount}`}
@@ -82,11 +85,7 @@ export const CurrentSetCard = withForm({
           )
         }
       >
-        {setTimer?.durationSeconds ? (
-          <Countdown timer={setTimer} totalSeconds={setTimer.durationSeconds} />
-        ) : (
-          <TargetFields form={form} exercise={exercise} purpose="set" />
-        )}
+        <TargetFields form={form} exercise={exercise} purpose="set" countdown={countdown} />
         {!isShortScreen && <Divider />}
         <form.AppField name="rpe">{() => <EffortField measure={exercise.measure} />}</form.AppField>
       </SetCard>
@@ -95,5 +94,11 @@ export const CurrentSetCard = withForm({
 });
 
 const styles = StyleSheet.create({
-  countdown: { padding: spacing.md, borderRadius: radii.md, backgroundColor: colors.page },
+  countdown: {
+    minHeight: 60,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.xs,
+    borderRadius: radii.md,
+    backgroundColor: colors.page,
+  },
 });

@@ -1,6 +1,6 @@
 import { isProgressive } from '@fettle/domain/loads';
 import type { SetLog } from '@fettle/domain/training-records';
-import type { CurrentSet } from '@fettle/domain/workout';
+import { type CurrentSet, listSetsWithDrops } from '@fettle/domain/workout';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ActiveWorkout } from '../../../hooks/workout/useActiveWorkout.ts';
@@ -15,7 +15,8 @@ import { WarmUps } from './WarmUps.tsx';
 
 /** The logged sets or, before the first one, the warm-ups and the reason for the target. */
 function SetsPanel({ log, onLog, onEdit }: ComponentProps<typeof WarmUps>): ReactNode {
-  const { exercise, prescription, sets } = log;
+  const { exercise, prescription } = log;
+  const sets = listSetsWithDrops(log);
   if (sets.length > 0) {
     return (
       <Column style={styles.panel}>

@@ -1,13 +1,18 @@
 import type { SetValues } from '@fettle/domain/loads';
 import type { SetLog } from '@fettle/domain/training-records';
 import {
+  canAddDropSet,
   canRestoreSet,
+  draftDropSet,
   formatSetName,
+  getDropLoad,
   isOnlySet,
   type LoggedWorkout,
 } from '@fettle/domain/workout';
+import { useStore } from '@tanstack/react-form';
 import { type ReactNode, useState } from 'react';
 import { useCatalog } from '../../../hooks/workout/useCatalog.ts';
+import { useExerciseSetting } from '../../../hooks/workout/useExerciseSetting.ts';
 import { useUserSession } from '../../../providers/auth-context.ts';
 import { useServices } from '../../../providers/services-context.ts';
 import { useToasts } from '../../../providers/toast-context.ts';
@@ -27,20 +32,20 @@ interface SetEditorProps {
   onClose: () => void;
 }
 
-export function SetEditor({
+function SetSheet({
   workout: { session, setLogs },
   set,
   isNew,
   onClose,
-}: SetEditorProps): ReactNode {
+  onAddDropSet,
+}: SetEditorProps & { onAddDropSet: () => void }): ReactNode {
   const { generateId } = useServices();
   const { store } = useUserSession();
   const { showToast } = useToasts();
   const [isDeletingWorkout, setIsDeletingWorkout] = useState(false);
   const exercise = useCatalog().getExercise(set.exerciseCode);
-  const form = useAppForm(
-    buildSetFormOptions({ reps: set.reps, kg: set.kg, rpe: set.rpe }, saveSet),
-  );
+  const form = useAppForm({ ...buildSetFormOptions(set, saveSet), formId: set.id });
+  const isUnchanged = useStore(form.store, (state) => state.isDefaultValue);
 
   async function saveSet(values: SetValues): Promise<void> {
     await store.saveRecord('setLogs', { ...set, ...values });
@@ -63,11 +68,21 @@ export function SetEditor({
 
   return (
     <FormSheet title={exercise.name} form={form} onClose={onClose}>
-      <SetCard title={formatSetName(set)}>
+      <SetCard key={set.id} title={formatSetName(set)}>
         <TargetFields form={form} exercise={exercise} purpose="set" />
         <Divider />
         <form.AppField name="rpe">{() => <EffortField measure={exercise.measure} />}</form.AppField>
       </SetCard>
+      {!isNew && canAddDropSet(exercise, set) && (
+        <Button
+          label="Add a drop set"
+          icon="trending-down"
+          variant="outlined"
+          size="medium"
+          isDisabled={!isUnchanged}
+          onPress={onAddDropSet}
+        />
+      )}
       {!isNew && (
         <Button
           label="Delete set"
@@ -88,5 +103,27 @@ export function SetEditor({
         />
       )}
     </FormSheet>
+  );
+}
+
+/** Edits `set`, or a new drop set after it. */
+export function SetEditor({ set, isNew, ...props }: SetEditorProps): ReactNode {
+  const { clock, generateId } = useServices();
+  const exercise = useCatalog().getExercise(set.exerciseCode);
+  const { limits } = useExerciseSetting(exercise);
+  const [dropSet, setDropSet] = useState<SetLog | null>(null);
+
+  function addDropSet(): void {
+    const draft = draftDropSet(set, props.workout, generateId(), clock.getCurrentTime());
+    setDropSet({ ...draft, ...getDropLoad(exercise, set, limits) });
+  }
+
+  return (
+    <SetSheet
+      {...props}
+      set={dropSet ?? set}
+      isNew={dropSet !== null || isNew}
+      onAddDropSet={addDropSet}
+    />
   );
 }

@@ -16,8 +16,14 @@ import {
 const MAX_FONT_SIZE = 28;
 const DIGIT_WIDTH_PER_FONT_SIZE = 0.66;
 
+interface StepperFieldProps {
+  rules: StepperRules;
+  /** At 0, a button that calls this replaces the minus button. */
+  onRemove?: () => void;
+}
+
 /** A number between minus and plus buttons. A tap on the number selects it for typing. */
-export function StepperField({ rules }: { rules: StepperRules }): ReactNode {
+export function StepperField({ rules, onRemove }: StepperFieldProps): ReactNode {
   const { label, unit, range, caption } = rules;
   const field = useFieldContext<number | null>();
   const error = useFieldError();
@@ -38,13 +44,22 @@ export function StepperField({ rules }: { rules: StepperRules }): ReactNode {
         gap={0}
         style={[styles.frame, isFocused && styles.focused, error !== undefined && styles.invalid]}
       >
-        <IconButton
-          icon="remove"
-          label={`Decrease ${label.toLowerCase()}`}
-          shape="circle"
-          isRepeatable
-          onPress={() => field.handleChange(stepValue(value, -1, rules))}
-        />
+        {onRemove && value === 0 ? (
+          <IconButton
+            icon="close"
+            label={`Remove ${label.toLowerCase()}`}
+            shape="circle"
+            onPress={onRemove}
+          />
+        ) : (
+          <IconButton
+            icon="remove"
+            label={`Decrease ${label.toLowerCase()}`}
+            shape="circle"
+            isRepeatable
+            onPress={() => field.handleChange(stepValue(value, -1, rules))}
+          />
+        )}
         <Column flex={1} onLayout={(event) => setWidth(event.nativeEvent.layout.width || Infinity)}>
           <TextInput
             aria-label={label}

@@ -7,10 +7,12 @@ import {
   validateTargetLoad,
 } from '@fettle/domain/workout';
 import { useStore } from '@tanstack/react-form';
+import type { ReactNode } from 'react';
 import { useProfile } from '../../../hooks/useProfile.ts';
 import { useExerciseSetting } from '../../../hooks/workout/useExerciseSetting.ts';
 import { buildNumberValidators, withForm } from '../../form/index.ts';
 import { Column, Row } from '../../ui/index.ts';
+import { OptionalFields } from './OptionalFields.tsx';
 import { PlateGuide } from './PlateGuide.tsx';
 import { EMPTY_SET_FORM } from './set-form.ts';
 import { StepperField } from './StepperField.tsx';
@@ -18,13 +20,15 @@ import { StepperField } from './StepperField.tsx';
 interface TargetFieldsProps {
   exercise: Exercise;
   purpose: InputPurpose;
+  /** Replaces the seconds field. */
+  countdown?: ReactNode;
 }
 
 /** The reps and the load of a set. For a target with a load, the plan decides the reps. */
 export const TargetFields = withForm({
   defaultValues: EMPTY_SET_FORM,
   props: {} as TargetFieldsProps,
-  render: function Fields({ form, exercise, purpose }) {
+  render: function Fields({ form, exercise, purpose, countdown }) {
     const { units } = useProfile();
     const { limits } = useExerciseSetting(exercise);
     const repsRules = getRepsRules(exercise, purpose);
@@ -43,12 +47,14 @@ export const TargetFields = withForm({
         <Row align="flex-start">
           {(purpose === 'set' || !isLoaded) && (
             <Column flex={6}>
-              <form.AppField
-                name="reps"
-                validators={buildNumberValidators(repsRules.range, repsRules.unit)}
-              >
-                {() => <StepperField rules={repsRules} />}
-              </form.AppField>
+              {countdown ?? (
+                <form.AppField
+                  name="reps"
+                  validators={buildNumberValidators(repsRules.range, repsRules.unit)}
+                >
+                  {() => <StepperField rules={repsRules} />}
+                </form.AppField>
+              )}
             </Column>
           )}
           {isLoaded && (
@@ -58,6 +64,7 @@ export const TargetFields = withForm({
               </form.AppField>
             </Column>
           )}
+          {!isLoaded && <OptionalFields form={form} exercise={exercise} purpose={purpose} />}
         </Row>
         {exercise.loadType === 'barbell' && <PlateGuide loadKg={loadKg} />}
       </>

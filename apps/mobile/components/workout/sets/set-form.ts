@@ -1,26 +1,25 @@
 import type { SetValues } from '@fettle/domain/loads';
+import { type DraftValues, toDraftValues, toSetValues } from '@fettle/domain/workout';
 
-/** A field is `null` while it is blank. */
-export type SetFormValues = Record<keyof SetValues, number | null>;
-
-export const EMPTY_SET_FORM: SetFormValues = { reps: null, kg: null, rpe: null };
+export const EMPTY_SET_FORM = toDraftValues();
 
 interface SetFormOptions {
-  defaultValues: SetFormValues;
+  defaultValues: DraftValues;
   canSubmitWhenInvalid: boolean;
-  onSubmit: (submission: { value: SetFormValues }) => Promise<void>;
+  onSubmit: (submission: { value: DraftValues }) => Promise<void>;
 }
 
 /** Builds the `useAppForm` options of a form that has `TargetFields`. */
 export function buildSetFormOptions(
-  defaultValues: SetFormValues,
+  initialSet: Partial<SetValues> | undefined,
   onSubmit: (set: SetValues) => Promise<void>,
 ): SetFormOptions {
   return {
-    defaultValues,
+    defaultValues: toDraftValues(initialSet),
     canSubmitWhenInvalid: true,
-    async onSubmit({ value: { reps, kg, rpe } }) {
-      if (reps !== null && kg !== null) await onSubmit({ reps, kg, rpe });
+    async onSubmit({ value }) {
+      const set = toSetValues(value);
+      if (set) await onSubmit(set);
     },
   };
 }

@@ -8,6 +8,7 @@ import {
   type LoadContext,
   type NextTarget,
 } from '@fettle/domain/loads';
+import { getSetTarget } from '@fettle/domain/training-records';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useExerciseSetting } from '../../../hooks/workout/useExerciseSetting.ts';
@@ -64,7 +65,7 @@ function VariantButton({ last, next, context }: NextTargetRowProps): ReactNode {
         label={`Stay with ${exercise.pluralName}`}
         variant="secondary"
         size="small"
-        onPress={() => overrideTarget({ kg: last.targetKg, reps: last.targetReps })}
+        onPress={() => overrideTarget(getSetTarget(last))}
       />
     );
   }

@@ -1,4 +1,9 @@
-import { formatSet, type SessionExercise, type SetTarget } from '@fettle/domain/training-records';
+import {
+  formatSet,
+  getSetTarget,
+  type SessionExercise,
+  type SetTarget,
+} from '@fettle/domain/training-records';
 import type { ReactNode } from 'react';
 import { useProfile } from '../../../hooks/useProfile.ts';
 import { useCatalog } from '../../../hooks/workout/useCatalog.ts';
@@ -23,12 +28,10 @@ export function TargetEditor({
   onClose,
 }: TargetEditorProps): ReactNode {
   const { units } = useProfile();
-  const { code, targetReps, targetKg, previous, reason } = prescription;
+  const { code, previous, reason } = prescription;
   const exercise = useCatalog().getExercise(code);
   const { overrideTarget, saveSetting } = useExerciseSetting(exercise);
-  const form = useAppForm(
-    buildSetFormOptions({ reps: targetReps, kg: targetKg, rpe: null }, saveTarget),
-  );
+  const form = useAppForm(buildSetFormOptions(getSetTarget(prescription), saveTarget));
 
   async function saveTarget(target: SetTarget): Promise<void> {
     await overrideTarget(target);

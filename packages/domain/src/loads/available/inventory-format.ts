@@ -32,9 +32,11 @@ export function describeKettlebells({ kettlebellKgs, units }: WeightInventory): 
 
 /** Formats `Steps of 2.5 kg, up to 40 kg`, or the listed loads. */
 export function describeLimits(
-  { loadKgs, stepKg, maxLoadKg }: LoadLimits,
+  { loadKgs, stepKg, maxLoadKg, addedLoad }: LoadLimits,
   units: UnitSystem,
 ): string {
+  if (addedLoad) return describeLimits(addedLoad, units);
+  if (maxLoadKg === 0) return `Steps of ${formatLoad(stepKg, units)}`;
   if (loadKgs) return formatLoadList(loadKgs, units);
   const isUnlimited = maxLoadKg + stepKg > LOAD_KG_RANGE.max;
   const limit = isUnlimited ? 'no upper limit' : `up to ${formatLoad(maxLoadKg, units)}`;

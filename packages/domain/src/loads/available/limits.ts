@@ -20,6 +20,8 @@ export interface LoadLimits {
   loadKgs?: readonly number[];
   /** True for defaults, which give way to a load that the member has lifted or chosen. */
   isAssumed?: boolean;
+  /** For a bodyweight exercise: the loads that can be added. Assistance moves by `stepKg`. */
+  addedLoad?: LoadLimits;
 }
 
 function buildSteppedLimits(stepKg: number, minLoadKg = stepKg): LoadLimits {
@@ -57,7 +59,7 @@ function getEquipmentLimits(
   const ownLimits = ownStepKg === undefined ? undefined : buildSteppedLimits(ownStepKg);
   switch (loadType) {
     case 'none':
-      return { stepKg: defaultStepKg, minLoadKg: 0, maxLoadKg: 0 };
+      return { stepKg: ownStepKg ?? defaultStepKg, minLoadKg: 0, maxLoadKg: 0 };
     case 'barbell':
       return buildSteppedLimits(ownStepKg ?? 2 * smallestPlateKg, barKg);
     case 'oneDumbbell':
@@ -105,7 +107,11 @@ export function getLoadLimits(
   const weights = inventory ?? createDefaultInventory(units);
   const limits = getEquipmentLimits(exercise.loadType, weights, ownStepKg);
   const isAssumed = ownStepKg === undefined && (!inventory || isOutsideInventory(exercise));
-  return { ...applyMaxLoad(limits, setting?.maxLoadKg ?? Infinity), isAssumed };
+  const ownMaxLoadKg = setting?.maxLoadKg ?? Infinity;
+  if (!exercise.acceptsAddedLoad) return { ...applyMaxLoad(limits, ownMaxLoadKg), isAssumed };
+
+  const addedLoad = ownStepKg ? buildSteppedLimits(ownStepKg) : getDumbbellLimits(weights);
+  return { ...limits, isAssumed, addedLoad: applyMaxLoad(addedLoad, ownMaxLoadKg) };
 }
 
 export function getTargetRange({ minLoadKg, maxLoadKg }: LoadLimits): NumberRange {

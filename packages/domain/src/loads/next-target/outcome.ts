@@ -7,11 +7,12 @@ import {
   isSameLoad,
   type PlannedExercise,
   type SetLog,
+  type SetResult,
 } from '../../training-records/index.ts';
 
 export const MAX_RPE_FOR_INCREASE = 8;
 
-export type SetValues = Pick<SetLog, 'reps' | 'kg' | 'rpe'>;
+export type SetValues = SetResult & Pick<SetLog, 'rpe'>;
 
 export type ProgressionReason =
   | 'lowIntensity'

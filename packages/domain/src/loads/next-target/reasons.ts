@@ -2,6 +2,8 @@ import type { Exercise } from '../../exercises/index.ts';
 import { formatReps, isSameLoad } from '../../training-records/index.ts';
 import { getMaxRpe, MAX_RPE_FOR_INCREASE, type Outcome, type Performance } from './outcome.ts';
 
+export const BELOW_TARGET_REASON = 'Follows what you lifted, which was under the target';
+
 function describeMiss({ countedSets }: Outcome, exercise: Exercise, minReps: number): string {
   const setIndex = countedSets.findIndex((set) => set.reps < minReps);
   const shortfall = formatReps(exercise, minReps - (countedSets[setIndex]?.reps ?? 0));
@@ -30,7 +32,7 @@ export function describeProgression(
     case 'missedTarget':
       return describeMiss(outcome, exercise, minReps);
     case 'belowTargetLoad':
-      return 'Follows what you lifted, which was under the target';
+      return BELOW_TARGET_REASON;
     case 'fewerSets':
       return `${outcome.countedSets.length} of ${targetSets} sets done`;
     case 'highEffort':

@@ -5,6 +5,7 @@ import {
   type Calibration,
   getClockHorizon,
   getLowerMedian,
+  getNetLoadKg,
   isLighter,
   isSameLoad,
   MAX_FUTURE_TIME_COUNT,
@@ -12,6 +13,7 @@ import {
 } from '../../training-records/index.ts';
 import { findLatestCalibration } from '../available/calibration.ts';
 import { findSetting } from '../available/limits.ts';
+import { hasOptionalLoad } from '../available/net-load.ts';
 import { type EquippedExercise, getExerciseLimits, isAtHome, type LoadContext } from './context.ts';
 import type { Progression } from './progression.ts';
 import { replayEntries, type RepTarget } from './replay.ts';
@@ -45,6 +47,22 @@ function isComparable(
 function filterPreferred<Item>(items: Item[], predicate: (item: Item) => boolean): Item[] {
   const preferred = items.filter(predicate);
   return preferred.length > 0 ? preferred : items;
+}
+
+/** An added load or assistance depends on the location, so each location then has its own target. */
+function listComparableEntries(
+  entries: ExerciseEntry[],
+  equipped: EquippedExercise,
+  context: LoadContext,
+): ExerciseEntry[] {
+  const isLocationSpecific =
+    hasOptionalLoad(equipped.exercise) &&
+    entries.some(({ sets }) => sets.some((set) => getNetLoadKg(set) !== 0));
+  return filterPreferred(entries, (entry) =>
+    isLocationSpecific
+      ? entry.session.isAtHome === isAtHome(context)
+      : isComparable(entry, equipped, context),
+  );
 }
 
 /**
@@ -83,7 +101,7 @@ export function buildExerciseState(
   const validTimes = listValidTimes(times, futureTimes, entries);
 
   const validEntries = entries.filter(({ session }) => validTimes.includes(session.startedAt));
-  const replayed = filterPreferred(validEntries, (entry) => isComparable(entry, equipped, context));
+  const replayed = listComparableEntries(validEntries, equipped, context);
   const progression = replayEntries(equipped, replayed.reverse(), context, repTarget);
 
   function isActive(record: { at: Instant } | undefined): boolean {

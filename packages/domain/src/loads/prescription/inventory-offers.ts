@@ -4,7 +4,7 @@ import {
   listCountedEntries,
   listWorkingSets,
 } from '../../exercise-history/index.ts';
-import type { Exercise } from '../../exercises/index.ts';
+import { type Exercise, hasLoad } from '../../exercises/index.ts';
 import {
   type Dumbbells,
   type WeightInventory,
@@ -110,7 +110,7 @@ function findLighterLoadKg(entry: ExerciseEntry, limits: LoadLimits): number | u
 /** Returns the corrections to the member's weights that would explain an easy, lighter workout. */
 export function listInventoryOffers(exercise: Exercise, context: LoadContext): InventoryOffer[] {
   const [entry] = listCountedEntries(context.history, exercise.code, context.today);
-  if (entry?.session.isAtHome !== isAtHome(context)) return [];
+  if (!hasLoad(exercise) || entry?.session.isAtHome !== isAtHome(context)) return [];
   const limits = getExerciseLimits(exercise, context);
   const kg = findLighterLoadKg(entry, limits);
   if (kg === undefined) return [];

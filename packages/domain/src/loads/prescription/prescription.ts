@@ -7,6 +7,7 @@ import {
 import { EFFORT_CEILING, findCeilingReason } from '../../screening/index.ts';
 import {
   getClockHorizon,
+  getSetTarget,
   type Intensity,
   MAX_REASON_LENGTH,
   type PlannedExercise,
@@ -101,6 +102,7 @@ function prescribeExercise(
     ...unchanged,
     code: exercise.code,
     targetKg: target.kg,
+    targetAssistanceKg: target.assistanceKg,
     targetReps: target.reps,
     repRange: target.repRange,
     hasEffortCeiling,
@@ -128,12 +130,18 @@ export function applyIntensity(
   if (isTargetFixed) return { ...prescription, targetSets };
 
   const limits = getExerciseLimits(exercise, context);
-  const fullTarget = { kg: prescription.targetKg, reps: prescription.targetReps };
-  const { kg, reps } = reduceTarget(exercise, fullTarget, LOW_INTENSITY_FACTOR, limits);
+  const fullTarget = getSetTarget(prescription);
+  const { kg, assistanceKg, reps } = reduceTarget(
+    exercise,
+    fullTarget,
+    LOW_INTENSITY_FACTOR,
+    limits,
+  );
   return {
     ...prescription,
     targetSets,
     targetKg: kg,
+    targetAssistanceKg: assistanceKg,
     targetReps: reps,
     reason: 'A light day, which leaves your usual target unchanged',
   };

@@ -1,7 +1,12 @@
 import { hashValues } from '../../common/index.ts';
 import { type ExerciseEntry, listWorkingSets } from '../../exercise-history/index.ts';
 import { type Exercise, hasLoad } from '../../exercises/index.ts';
-import { estimateOneRepMaxKg, isLighter, type SetTarget } from '../../training-records/index.ts';
+import {
+  estimateOneRepMaxKg,
+  getNetLoadKg,
+  isLighter,
+  type SetTarget,
+} from '../../training-records/index.ts';
 import { countWeights, type LoadLimits } from '../available/limits.ts';
 import { computeNextLoad, type NextLoadInput } from '../available/next-load.ts';
 import { roundDownToAvailable } from '../available/rounding.ts';
@@ -25,6 +30,10 @@ export interface PerformedTarget {
 export interface Progression extends TargetSource {
   entry: ExerciseEntry;
   previous: SetTarget;
+  /** The change that the sets call for, whether or not a limit prevents it. */
+  direction: 'up' | 'hold' | 'down';
+  /** The sentence that explains `direction`. */
+  outcomeReason: string;
   /** True after a success with neither load nor reps left to add. */
   hasReachedCap: boolean;
   /** True after a miss with neither load nor reps left to remove. */
@@ -35,13 +44,13 @@ export function hashPerformance({ entry, target }: PerformedTarget): number {
   const { missedKgs, repsAfterMiss, followsUnrated } = target.state;
   return hashValues([
     entry.session.date,
-    target.kg,
+    getNetLoadKg(target),
     target.reps,
     target.repRange?.minReps ?? null,
     repsAfterMiss,
     ...missedKgs,
     followsUnrated,
-    ...listWorkingSets(entry).flatMap(({ kg, reps, rpe }) => [kg, reps, rpe]),
+    ...listWorkingSets(entry).flatMap((set) => [getNetLoadKg(set), set.reps, set.rpe]),
   ]);
 }
 
@@ -67,22 +76,27 @@ function buildNextLoadInput(
   };
 }
 
+function getDirection({ exercise, target, nextLoad }: Attempt): Progression['direction'] {
+  const isLimited = isEffortLimited(exercise, target);
+  if (nextLoad.reason === 'missedTarget' || (isLimited && isOverEffortLimit(nextLoad)))
+    return 'down';
+  const isEarned = !isLimited || isEasyEnoughToProgress(nextLoad);
+  return nextLoad.reason === 'completed' && isEarned ? 'up' : 'hold';
+}
+
 function hasReachedCap(attempt: Attempt): boolean {
-  const { exercise, limits, target, nextLoad } = attempt;
-  const isEarned = !isEffortLimited(exercise, target) || isEasyEnoughToProgress(nextLoad);
+  const { limits, target, nextLoad } = attempt;
   return (
-    nextLoad.reason === 'completed' &&
-    isEarned &&
+    getDirection(attempt) === 'up' &&
     !isLighter(nextLoad.baseKg, limits.maxLoadKg) &&
     target.reps >= getRepLimits(attempt).max
   );
 }
 
 function hasMissedMinimum(attempt: Attempt): boolean {
-  const { exercise, limits, target, nextLoad } = attempt;
-  const isTooHard = isEffortLimited(exercise, target) && isOverEffortLimit(nextLoad);
+  const { limits, target, nextLoad } = attempt;
   return (
-    (nextLoad.reason === 'missedTarget' || isTooHard) &&
+    getDirection(attempt) === 'down' &&
     !isLighter(limits.minLoadKg, nextLoad.baseKg) &&
     target.reps <= getRepLimits(attempt).min
   );
@@ -116,6 +130,8 @@ export function computeProgression(
     hash: hashPerformance(performed),
     entry,
     previous: { kg: nextLoad.heldKg, reps: target.reps },
+    direction: getDirection(attempt),
+    outcomeReason: next.reason,
     hasReachedCap: isAtCap,
     hasMissedMinimum: hasMissedMinimum(attempt),
   };

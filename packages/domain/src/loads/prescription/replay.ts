@@ -1,13 +1,9 @@
 import { type ExerciseEntry, getExerciseHistory } from '../../exercise-history/index.ts';
-import { isSameLoad, type PlannedExercise } from '../../training-records/index.ts';
+import { getSetTarget, isSameLoad, type PlannedExercise } from '../../training-records/index.ts';
 import { type EquippedExercise, isAtHome, type LoadContext } from './context.ts';
 import { getFirstSource } from './first-load.ts';
-import {
-  computeProgression,
-  hashPerformance,
-  type PerformedTarget,
-  type Progression,
-} from './progression.ts';
+import { computeNextTarget } from './optional-load.ts';
+import { hashPerformance, type PerformedTarget, type Progression } from './progression.ts';
 import { createTarget, type Target, type TargetSource } from './target.ts';
 import { adaptTarget } from './targets.ts';
 
@@ -39,14 +35,18 @@ function readStoredTarget(
 ): Target {
   const { code, targetKg: kg, targetReps: reps, planned, reason, derivation } = prescription;
   const target = {
-    ...createTarget({ kg, reps }, reason, code === planned.code ? planned.targetReps : reps),
+    ...createTarget(
+      getSetTarget(prescription),
+      reason,
+      code === planned.code ? planned.targetReps : reps,
+    ),
     repRange: prescription.repRange ?? null,
     hasEffortCeiling: prescription.hasEffortCeiling ?? false,
   };
   if (derivation) return { ...target, state: derivation.state };
   if (!previous || !isSameLoad(previous.target.kg, kg)) return target;
 
-  const progression = computeProgression(exercise, { entry: previous.entry, target }, limits);
+  const progression = computeNextTarget(exercise, { entry: previous.entry, target }, limits);
   const { followsUnrated } = progression.target.state;
   return { ...target, state: { ...target.state, followsUnrated } };
 }
@@ -62,7 +62,7 @@ function findChangedSource(
   if (session.isAtHome !== isAtHome(context)) return undefined;
   if (previous) {
     if (hashPerformance(previous) === derivation.sourceHash) return undefined;
-    return computeProgression(equipped.exercise, previous, equipped.limits);
+    return computeNextTarget(equipped.exercise, previous, equipped.limits);
   }
 
   const { entryCount, recentEntries } = getExerciseHistory(context.history, equipped.exercise.code);
@@ -96,5 +96,5 @@ export function replayEntries(
     performed.push({ entry, target });
   }
   const previous = findPrevious(performed, nextRepTarget);
-  return previous && computeProgression(equipped.exercise, previous, equipped.limits);
+  return previous && computeNextTarget(equipped.exercise, previous, equipped.limits);
 }

@@ -3,7 +3,10 @@ import { type Exercise, hasLoad } from '../../exercises/index.ts';
 import {
   formatLoad,
   formatLoadValue,
+  formatNetLoad,
   formatReps,
+  getNetLoadKg,
+  getSetTarget,
   isSameLoad,
   type SessionExercise,
 } from '../../training-records/index.ts';
@@ -27,31 +30,46 @@ function describeDifference(
     : { direction: 'down', label: `−${amount}` };
 }
 
-/** Formats the target load, or the target reps of an exercise without a load. */
+function describeLoadChange(
+  exercise: Exercise,
+  fromKg: number,
+  toKg: number,
+  units: UnitSystem,
+): TargetChange {
+  const amount = formatLoad(Math.abs(toKg - fromKg), units);
+  const { direction, label } = describeDifference(toKg - fromKg, amount);
+  const assistanceLabel = `${amount} ${direction === 'up' ? 'less' : 'more'} assist`;
+  return {
+    direction,
+    label: Math.max(fromKg, toKg) <= 0 ? assistanceLabel : label,
+    from: formatLoadValue(Math.abs(fromKg), units),
+    to: formatNetLoad(exercise, toKg, units),
+  };
+}
+
+/** Formats the target load, or the target reps if it has neither a load nor assistance. */
 export function formatTargetValue(
   exercise: Exercise,
-  { targetKg, targetReps }: SessionExercise,
+  prescription: SessionExercise,
   units: UnitSystem,
 ): string {
-  return hasLoad(exercise) ? formatLoad(targetKg, units) : formatReps(exercise, targetReps);
+  const netLoadKg = getNetLoadKg(getSetTarget(prescription));
+  return hasLoad(exercise) || netLoadKg !== 0
+    ? formatNetLoad(exercise, netLoadKg, units)
+    : formatReps(exercise, prescription.targetReps);
 }
 
 /** Describes the change of load or, at an equal load, of reps. Returns `null` if neither changed. */
 export function describeTargetChange(
   exercise: Exercise,
-  { targetKg, targetReps, previous }: SessionExercise,
+  prescription: SessionExercise,
   units: UnitSystem,
 ): TargetChange | null {
+  const { targetReps, previous } = prescription;
   if (!previous) return null;
-  const differenceKg = targetKg - previous.kg;
-  if (hasLoad(exercise) && !isSameLoad(targetKg, previous.kg)) {
-    const change = describeDifference(differenceKg, formatLoad(Math.abs(differenceKg), units));
-    return {
-      ...change,
-      from: formatLoadValue(previous.kg, units),
-      to: formatLoad(targetKg, units),
-    };
-  }
+  const fromKg = getNetLoadKg(previous);
+  const toKg = getNetLoadKg(getSetTarget(prescription));
+  if (!isSameLoad(fromKg, toKg)) return describeLoadChange(exercise, fromKg, toKg, units);
 
   const repDifference = targetReps - previous.reps;
   if (repDifference === 0) return null;
@@ -60,14 +78,10 @@ export function describeTargetChange(
 }
 
 /** Formats a rep range, or reps that changed together with the load. Otherwise returns `null`. */
-export function describeTargetReps({
-  targetKg,
-  targetReps,
-  repRange,
-  previous,
-}: SessionExercise): string | null {
+export function describeTargetReps(prescription: SessionExercise): string | null {
+  const { targetReps, repRange, previous } = prescription;
   if (repRange) return `${repRange.minReps}–${targetReps} reps`;
-  const haveBothChanged =
-    previous !== null && previous.reps !== targetReps && !isSameLoad(previous.kg, targetKg);
-  return haveBothChanged ? `${targetReps} reps` : null;
+  if (previous === null || previous.reps === targetReps) return null;
+  const hasSameLoad = isSameLoad(getNetLoadKg(previous), getNetLoadKg(getSetTarget(prescription)));
+  return hasSameLoad ? null : `${targetReps} reps`;
 }

@@ -26,7 +26,11 @@ export interface TargetSource {
 }
 
 /** Creates a target that inherits nothing from earlier workouts. */
-export function createTarget({ kg, reps }: SetTarget, reason: string, plannedReps = reps): Target {
+export function createTarget(
+  { kg, assistanceKg, reps }: SetTarget,
+  reason: string,
+  plannedReps = reps,
+): Target {
   const state = { plannedReps, missedKgs: [], repsAfterMiss: null, followsUnrated: false };
-  return { kg, reps, repRange: null, hasEffortCeiling: false, state, reason };
+  return { kg, assistanceKg, reps, repRange: null, hasEffortCeiling: false, state, reason };
 }

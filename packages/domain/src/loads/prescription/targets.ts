@@ -5,10 +5,13 @@ import { EFFORT_CEILING } from '../../screening/index.ts';
 import {
   convertLoadKg,
   convertReps,
+  getNetLoadKg,
   isLighter,
   type SetTarget,
+  splitNetLoad,
 } from '../../training-records/index.ts';
 import type { LoadLimits } from '../available/limits.ts';
+import { hasOptionalLoad, reduceNetLoad } from '../available/net-load.ts';
 import { alignLoad, reduceLoad, roundDownToAvailable } from '../available/rounding.ts';
 import { findRestart, isFreshStart } from '../next-target/time-off.ts';
 import type { EquippedExercise, LoadContext } from './context.ts';
@@ -21,15 +24,18 @@ export interface TargetConditions {
   hasEffortCeiling: boolean;
 }
 
-/** Scales the load by `factor`, or the reps if `exercise` has no load. */
+/** Scales the load by `factor`, or the reps if only the body weight remains. */
 export function reduceTarget(
   exercise: Exercise,
-  { kg, reps }: SetTarget,
+  target: SetTarget,
   factor: number,
   limits: LoadLimits,
 ): SetTarget {
-  if (!hasLoad(exercise)) return { kg, reps: Math.round(reps * factor) };
-  return { kg: reduceLoad(kg, factor, limits), reps };
+  const { kg, reps } = target;
+  if (hasLoad(exercise)) return { kg: reduceLoad(kg, factor, limits), reps };
+  const netLoadKg = getNetLoadKg(target);
+  const reducedKg = netLoadKg === 0 ? 0 : reduceNetLoad(exercise, netLoadKg, factor, limits);
+  return { ...splitNetLoad(reducedKg), reps: reducedKg === 0 ? Math.round(reps * factor) : reps };
 }
 
 function convertToReps(target: Target, reps: number, limits: LoadLimits): Target {
@@ -59,7 +65,11 @@ function startEffortCeiling(
   if (!hasLoad(exercise)) {
     const reducedReps = Math.round(target.reps * maxOneRepMaxFraction);
     const reps = Math.max(reducedReps, Math.min(target.reps, exercise.targetRange?.min ?? 1));
-    return createTarget({ kg: 0, reps }, instruction, plannedReps);
+    return createTarget(
+      { kg: 0, assistanceKg: target.assistanceKg, reps },
+      instruction,
+      plannedReps,
+    );
   }
   const kg = Math.min(target.kg, roundDownToAvailable(getCeilingLoadKg(source), limits));
   return createTarget({ kg, reps: plannedReps }, instruction);
@@ -77,7 +87,8 @@ function restartTarget(
     const minReps = Math.min(target.reps, target.state.plannedReps);
     reduced.reps = Math.max(minReps, Math.round(target.reps * restart.factor));
   }
-  if (!isLighter(reduced.kg, target.kg) && reduced.reps === target.reps) return target;
+  const hasLighterLoad = isLighter(getNetLoadKg(reduced), getNetLoadKg(target));
+  if (!hasLighterLoad && reduced.reps === target.reps) return target;
 
   const suggestsCalibration = isFreshStart(restart) && hasLoad(exercise);
   const advice = suggestsCalibration ? '. A strength calibration will fit it better' : '';
@@ -119,5 +130,9 @@ export function adaptTarget(
     const dayCount = countLongestLayoffDays(history, source.layoffStartDate, date);
     target = restartTarget(equipped, target, dayCount);
   }
-  return { ...target, kg: alignLoad(target.kg, limits, context.member.units), hasEffortCeiling };
+  // An added load can be a plate, a vest or a bag, which the inventory does not list.
+  const kg = hasOptionalLoad(exercise)
+    ? target.kg
+    : alignLoad(target.kg, limits, context.member.units);
+  return { ...target, kg, hasEffortCeiling };
 }
