@@ -101,7 +101,10 @@ function preserveLoggedSets({ prescription, sets }: ExerciseLog): SessionExercis
   const lastSetNo = sets.at(-1)?.setNo;
   if (lastSetNo === undefined) return prescription;
   const { targetSets, targetReps, targetKg, targetAssistanceKg } = prescription;
-  return { ...prescription, beforeLowIntensity: { targetSets, targetReps, targetKg, targetAssistanceKg, lastSetNo } };
+  return {
+    ...prescription,
+    beforeLowIntensity: { targetSets, targetReps, targetKg, targetAssistanceKg, lastSetNo },
+  };
 }
 
 function lowerIntensity(
