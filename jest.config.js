@@ -10,6 +10,7 @@ const ES_MODULE_PACKAGES = [
   'gifted-charts-core',
   'hono',
   '@hono',
+  '@noble',
 ];
 
 const ADAPTER_TESTS = '**/apps/mobile/device/**/*.test.{ts,tsx}';

@@ -1,6 +1,7 @@
 import { listWellnessAges } from '@fettle/domain/assessment';
 import { type Instant, sortByKey, toLocalDate } from '@fettle/domain/common';
-import { formatCsv } from '@fettle/domain/data-export';
+import { formatCsv, formatSetsCsv } from '@fettle/domain/data-export';
+import { createMemberCatalog } from '@fettle/domain/own-exercises';
 import { COLLECTION_NAMES, type CollectionName } from '@fettle/domain/sync';
 import type { SharedFile } from '../providers/services/app-services.ts';
 import type { UserSession } from '../providers/user-session.ts';
@@ -40,21 +41,8 @@ function createCsvFile(tableName: string, content: string): SharedFile {
 }
 
 export async function buildSetsExport(store: RecordStore): Promise<SharedFile> {
-  const rows = sortByKey(await store.loadRecords('setLogs'), (setLog) => setLog.at);
-  return createCsvFile(
-    'sets',
-    formatCsv(rows, [
-      'date',
-      'at',
-      'exerciseCode',
-      'setNo',
-      'kind',
-      'reps',
-      'kg',
-      'rpe',
-      'loggedVia',
-    ]),
-  );
+  const catalog = createMemberCatalog(store.getRecords('ownExercises'));
+  return createCsvFile('sets', formatSetsCsv(await store.loadRecords('setLogs'), catalog));
 }
 
 export async function buildResultsExport(store: RecordStore): Promise<SharedFile> {

@@ -102,6 +102,15 @@ export class PartitionCache {
     return this.tombstones.findItem(getTombstonesKey(change), getRecordId(change));
   }
 
+  listTombstoneKeys(collection: CollectionName): string[] {
+    const keyPrefix = `${TOMBSTONES_KEY_PREFIX}${collection}:`;
+    return this.tombstones.listKeys().filter((key) => key.startsWith(keyPrefix));
+  }
+
+  getTombstones(key: string): readonly Deletion[] {
+    return this.tombstones.getItems(key);
+  }
+
   listChildren(parent: RecordChange): Upsert[] {
     return listChildCollections(parent.collection).flatMap(({ collection }) =>
       this.getRecords(buildPartitionKey(collection, getChangeMonth(parent)))

@@ -112,6 +112,16 @@ export class RecordStore {
     });
   }
 
+  /** Returns the ids of `collection` that can no longer be saved. */
+  loadDeletedIds(collection: DeletableCollection): Promise<Set<string>> {
+    const { partitions } = this.replica;
+    return this.replica.runExclusively(async () => {
+      const keys = partitions.listTombstoneKeys(collection);
+      await this.replica.loadPartitions(keys);
+      return new Set(keys.flatMap((key) => partitions.getTombstones(key)).map(({ id }) => id));
+    });
+  }
+
   saveRecord<Name extends CollectionName>(
     collection: Name,
     draft: Draft<RecordOf<Name>>,
@@ -139,12 +149,21 @@ export class RecordStore {
   /** Stores all `mutations` or none. Rejects with `InvalidChangeError` or `StorageWriteError`. */
   commitMutations(mutations: readonly Mutation[]): Promise<void> {
     return this.replica.runExclusively(async () => {
-      const changes: Change[] = [];
-      for (const mutation of mutations) {
-        const change = mutation.type === 'save' ? await this.prepareUpsert(mutation) : mutation;
-        if (change) changes.push(change);
-      }
-      await this.replica.commitChanges(changes);
+      await this.replica.commitChanges(await this.prepareChanges(mutations));
+    });
+  }
+
+  /**
+   * Runs `write`, each of whose commits is atomic. Listeners are notified once, at the end, because
+   * they would index all history again after each commit to an old month.
+   */
+  runBulkWrite(write: (commit: RecordStore['commitMutations']) => Promise<void>): Promise<void> {
+    return this.replica.runExclusively(async () => {
+      await write(async (mutations) => {
+        const changes = await this.prepareChanges(mutations);
+        await this.replica.commitChanges(changes, { shouldNotify: false });
+      });
+      await this.replica.updateHistoryIndex();
     });
   }
 
@@ -162,10 +181,19 @@ export class RecordStore {
     });
   }
 
+  private async prepareChanges(mutations: readonly Mutation[]): Promise<Change[]> {
+    const changes: Change[] = [];
+    for (const mutation of mutations) {
+      const change = mutation.type === 'save' ? await this.prepareUpsert(mutation) : mutation;
+      if (change) changes.push(change);
+    }
+    return changes;
+  }
+
   /** Returns `null` if the stored version takes precedence over `draft`. */
   private async prepareUpsert({ collection, draft }: Save): Promise<Change | null> {
     const key = buildPartitionKey(collection, getRecordMonth(collection, draft));
-    await this.replica.loadPartitions([key]);
+    if (!this.replica.partitions.isLoaded(key)) await this.replica.loadPartitions([key]);
 
     const stored = this.replica.partitions.findRecord(key, draft.id);
     const input = { ...stored, ...draft, updatedAt: this.getTimeAfter(stored?.updatedAt) };

@@ -76,12 +76,12 @@ export class Replica extends Observable {
   }
 
   /** Queues and applies `changes`. Rejects, with no effect, if the queue entry is not written. */
-  async commitChanges(changes: Change[]): Promise<void> {
+  async commitChanges(changes: Change[], { shouldNotify = true } = {}): Promise<void> {
     if (changes.length === 0) return;
     await this.loadAffectedPartitions(changes);
     await this.queue.appendEntry(changes);
     this.applyChanges(changes);
-    this.notifyListeners();
+    if (shouldNotify) this.notifyListeners();
     // The queue entry makes the changes durable. It is not removed until this write has succeeded.
     await this.writeDirtyValues().catch(() => undefined);
   }

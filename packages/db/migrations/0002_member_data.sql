@@ -180,6 +180,20 @@ CREATE TABLE "sync_commits" (
 	CONSTRAINT "sync_commits_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "workout_imports" (
+	"user_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"id" uuid NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"source" text NOT NULL,
+	"first_date" date NOT NULL,
+	"last_date" date NOT NULL,
+	"workout_count" integer NOT NULL,
+	"own_exercise_codes" text[] NOT NULL,
+	"is_complete" boolean NOT NULL,
+	CONSTRAINT "workout_imports_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 ALTER TABLE "assessment_results" ADD COLUMN "is_from_scan" boolean;--> statement-breakpoint
 ALTER TABLE "assessment_results" ADD COLUMN "is_pregnant" boolean;--> statement-breakpoint
 ALTER TABLE "food_logs" ADD COLUMN "amount" jsonb;--> statement-breakpoint
@@ -209,6 +223,7 @@ ALTER TABLE "exercise_settings" ADD COLUMN "note" text;--> statement-breakpoint
 ALTER TABLE "set_logs" ADD COLUMN "assistance_kg" double precision;--> statement-breakpoint
 ALTER TABLE "set_logs" ADD COLUMN "distance_m" double precision;--> statement-breakpoint
 ALTER TABLE "training_sessions" ADD COLUMN "routine_id" uuid;--> statement-breakpoint
+ALTER TABLE "training_sessions" ADD COLUMN "import_id" uuid;--> statement-breakpoint
 ALTER TABLE "check_ups" ADD CONSTRAINT "check_ups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "body_weights" ADD CONSTRAINT "body_weights_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diary_days" ADD CONSTRAINT "diary_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -229,6 +244,7 @@ ALTER TABLE "group_notices" ADD CONSTRAINT "group_notices_trainer_id_users_id_fk
 ALTER TABLE "group_removals" ADD CONSTRAINT "group_removals_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_removals" ADD CONSTRAINT "group_removals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_commits" ADD CONSTRAINT "sync_commits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "workout_imports" ADD CONSTRAINT "workout_imports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "check_ups_version_index" ON "check_ups" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "mailed_codes_recipient_index" ON "mailed_codes" USING btree ("recipient_hash");--> statement-breakpoint
 CREATE INDEX "body_weights_version_index" ON "body_weights" USING btree ("user_id","version");--> statement-breakpoint
@@ -247,5 +263,6 @@ CREATE INDEX "blocked_users_blocked_index" ON "blocked_users" USING btree ("bloc
 CREATE INDEX "group_notices_trainer_index" ON "group_notices" USING btree ("trainer_id");--> statement-breakpoint
 CREATE INDEX "group_removals_user_index" ON "group_removals" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sync_commits_version_index" ON "sync_commits" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "workout_imports_version_index" ON "workout_imports" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "assessment_results_time_index" ON "assessment_results" USING btree ("taken_at");--> statement-breakpoint
 CREATE INDEX "profiles_name_index" ON "profiles" USING btree (lower(regexp_replace(normalize("display_name", NFD), '[\u0300-\u036f]', '', 'g')),"user_id");

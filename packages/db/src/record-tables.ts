@@ -13,6 +13,7 @@ export const RECORD_TABLES = {
   workoutEdits: schema.workoutEdits,
   plans: schema.plans,
   activities: schema.activities,
+  workoutImports: schema.workoutImports,
   trainingSessions: schema.trainingSessions,
   setLogs: schema.setLogs,
   nutritionPlans: schema.nutritionPlans,

@@ -8,6 +8,7 @@ import {
 import { getPlanningHistoryStart } from '@fettle/domain/planning';
 import { ApiError } from '../../api/client.ts';
 import type { UserSession } from '../../providers/user-session.ts';
+import { isKnownEmptySession } from '../../storage/empty-sessions.ts';
 import type { WeekPlan } from '../planning/useWeekPlan.ts';
 
 /** Resolves to `undefined` offline, and on a timeout, a refusal or an invalid answer. */
@@ -55,7 +56,8 @@ export async function requestAiPlan(
 
   // A session, a check-in or another plan may have been stored during the request.
   const { weekStart, createdAt } = week.plan;
-  const sessions = await store.loadRecords('trainingSessions', { from: weekStart });
+  const storedSessions = await store.loadRecords('trainingSessions', { from: weekStart });
+  const sessions = storedSessions.filter((session) => !isKnownEmptySession(store, session));
   const [latestPlan] = await store.loadRecords('plans', { from: weekStart, to: weekStart });
   if (latestPlan?.createdAt !== createdAt) return 'superseded';
 

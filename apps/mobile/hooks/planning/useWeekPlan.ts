@@ -10,6 +10,7 @@ import { useMemo } from 'react';
 import { useServices } from '../../providers/services-context.ts';
 import { useToday } from '../useClock.ts';
 import { useDatedRecords, useLatestRecords } from '../useRecords.ts';
+import { useNonEmptySessions } from '../workout/useNonEmptySessions.ts';
 import { usePlanningMember } from './usePlanningMember.ts';
 
 export interface WeekPlan extends Pick<WeekPlanInput, 'member' | 'today' | 'sessions'> {
@@ -37,7 +38,7 @@ export function useWeekPlan(): WeekPlan | undefined {
   const historyStart = getPlanningHistoryStart(today);
   const from =
     latestPlan && latestPlan.weekStart < historyStart ? latestPlan.weekStart : historyStart;
-  const sessions = useDatedRecords('trainingSessions', { from });
+  const sessions = useNonEmptySessions(useDatedRecords('trainingSessions', { from }));
   const member = usePlanningMember();
 
   return useMemo(() => {

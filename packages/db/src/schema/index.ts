@@ -8,4 +8,5 @@ export * from './planning.ts';
 export * from './profile.ts';
 export * from './social.ts';
 export * from './sync.ts';
+export * from './workout-imports.ts';
 export * from './workout.ts';

@@ -25,6 +25,7 @@ export const trainingSessions = pgTable(
     planId: date().notNull(),
     plannedDate: date(),
     routineId: uuid(),
+    importId: uuid(),
     date: date().notNull(),
     name: text().notNull(),
     status: text().$type<TrainingSession['status']>().notNull(),

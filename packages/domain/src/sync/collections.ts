@@ -24,6 +24,7 @@ import {
   trainingSessionSchema,
   workoutEditSchema,
 } from '../training-records/index.ts';
+import { workoutImportSchema } from '../workout-import/schema.ts';
 
 export interface CollectionOptions<Item> {
   /** The name of one record, as the member reads it. */
@@ -105,6 +106,11 @@ export const COLLECTIONS = {
   activities: defineCollection(activitySchema, {
     label: 'Activity',
     dateField: 'date',
+    isDeletable: true,
+  }),
+  workoutImports: defineCollection(workoutImportSchema, {
+    label: 'Workout import',
+    dateField: null,
     isDeletable: true,
   }),
   trainingSessions: defineCollection(trainingSessionSchema, {

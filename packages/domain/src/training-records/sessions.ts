@@ -104,6 +104,8 @@ const sessionExerciseSchema = plannedExerciseSchema.extend({
   isSkipped: z.boolean(),
   /** True when another exercise took over the remaining sets. */
   isReplaced: z.boolean().nullish(),
+  /** True for sets from another app, which set the next target and earn no increase. */
+  isImported: z.boolean().nullish(),
   repRange: repRangeSchema.nullish(),
   hasEffortCeiling: z.boolean().nullish(),
   derivation: derivationSchema.nullish(),
@@ -127,6 +129,8 @@ export const trainingSessionSchema = z.object({
   plannedDate: localDateSchema.nullable(),
   /** The routine that this session performs. */
   routineId: idSchema.nullish(),
+  /** The import that stored this session. */
+  importId: idSchema.nullish(),
   date: localDateSchema,
   name: buildTextSchema(60),
   status: z.enum(['inProgress', 'done']),

@@ -1,0 +1,14 @@
+import type { SetLog, TrainingSession } from '../training-records/index.ts';
+
+/** Returns the ids of the sessions that have a set other than a warm-up. */
+export function collectPerformedIds(setLogs: readonly SetLog[]): Set<string> {
+  return new Set(setLogs.filter(({ kind }) => kind !== 'warmUp').map((set) => set.sessionId));
+}
+
+/** A finished session is empty until a past workout's first set, or after its sets are deleted. */
+export function isEmptySession(
+  { id, status }: TrainingSession,
+  performedIds: ReadonlySet<string>,
+): boolean {
+  return status === 'done' && !performedIds.has(id);
+}

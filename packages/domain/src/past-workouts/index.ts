@@ -1,0 +1,3 @@
+export * from './empty-sessions.ts';
+export * from './past-session.ts';
+export * from './templates.ts';
