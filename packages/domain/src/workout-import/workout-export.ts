@@ -104,7 +104,9 @@ function findExceededLimit(
 /** Converts `file` to metric sets. `unitSystem` applies only if the file names no unit. */
 export function convertExportFile(file: ExportFile, unitSystem: UnitSystem): WorkoutExport {
   const skippedRows = [...file.skippedRows];
-  const codesByName = new Map<string, string | null>(file.isOldestLayout ? OLDEST_LAYOUT_CODES : []);
+  const codesByName = new Map<string, string | null>(
+    file.isOldestLayout ? OLDEST_LAYOUT_CODES : [],
+  );
 
   function getCode(name: string): string | null {
     if (!codesByName.has(name)) codesByName.set(name, findCatalogCode(name));
