@@ -6,7 +6,7 @@ import { BLOCK_WEEK_COUNT, type PlanDraft, type TrainingBlock } from './schema.t
 import { getTargetReps } from './targets.ts';
 
 /** From this week until the easier week, main lifts have one more set. */
-export const FIRST_PEAK_WEEK_NUMBER = 4;
+const FIRST_PEAK_WEEK_NUMBER = 4;
 
 export const FIRST_BLOCK: TrainingBlock = {
   number: 1,

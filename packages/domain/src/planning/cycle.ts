@@ -1,9 +1,8 @@
-import { sortByKey } from '../common/index.ts';
 import { type Exercise, getExercise } from '../exercises/index.ts';
 import { type Focus, listFocuses } from './focus.ts';
 import { GENTLE_DAY, GOAL_RULES } from './goals.ts';
 import type { Member } from './member.ts';
-import { isSteadyCardio } from './movements.ts';
+import { isLift, isSteadyCardio } from './movements.ts';
 import type { FocusWork, PlannedWorkout } from './schema.ts';
 import { isDuplicate } from './selection.ts';
 import type { WorkoutOutline } from './support-work.ts';
@@ -31,21 +30,26 @@ function outlineConditioningDays(dayCount: number, member: Member): WorkoutOutli
   );
 }
 
-/** Adds `focus` to `weeklyCount` outlines, preferring those that train its half of the body. */
+/** Prefers the days that train the half of the body that `exercise` does. A lift gets no other. */
+function listFocusDays(
+  outlines: readonly WorkoutOutline[],
+  { exercise, weeklyCount }: Focus,
+): WorkoutOutline[] {
+  const matches = outlines.filter(({ lifts }) =>
+    lifts.some((lift) => lift.pattern !== 'core' && lift.isLowerBody === exercise.isLowerBody),
+  );
+  const others = isLift(exercise) && matches.length > 0 ? [] : outlines;
+  return [...new Set([...matches, ...others])].slice(0, weeklyCount);
+}
+
 function addFocus(outlines: readonly WorkoutOutline[], focus: Focus): WorkoutOutline[] {
-  const { exercise, weeklyCount, domain } = focus;
-  const chosenOutlines = sortByKey(outlines, ({ lifts }) =>
-    lifts.some((lift) => lift.pattern !== 'core' && lift.isLowerBody === exercise.isLowerBody)
-      ? 0
-      : 1,
-  ).slice(0, weeklyCount);
   // Days with one name are one workout, so they get the same work.
-  const chosenNames = chosenOutlines.map(({ name }) => name);
+  const chosenNames = listFocusDays(outlines, focus).map(({ name }) => name);
 
   return outlines.map((outline) => {
     if (!chosenNames.includes(outline.name)) return outline;
     const { lifts, conditioning, focuses } = outline;
-    const pace = domain === 'cardio' && lifts.length > 0 ? 'run' : conditioning.pace;
+    const pace = focus.domain === 'cardio' && lifts.length > 0 ? 'run' : conditioning.pace;
     return { ...outline, conditioning: { ...conditioning, pace }, focuses: [...focuses, focus] };
   });
 }

@@ -92,3 +92,12 @@ test.each([
 
   expect(plan.focusWork).toMatchObject([{ domain }]);
 });
+
+test('a focus lift is added only to the days that train its half of the body', () => {
+  const plan = planAfterTest(
+    { testCode: 'sitToStand1Min', score: 5 },
+    { trainingWeekdays: ['monday', 'tuesday', 'thursday', 'friday'] },
+  );
+
+  expect(findFocusWork(plan, 'functional')?.weeklyCount).toBe(2);
+});

@@ -1,9 +1,14 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { anyBlock, anyMember } from '../../../../test/support/generated-members.ts';
-import { buildCalibration, buildLoadContext } from '../../../../test/support/load-context.ts';
+import {
+  buildCalibration,
+  buildLoadContext,
+  buildPerformance,
+} from '../../../../test/support/load-context.ts';
 import { buildWeekPlanInput, listPlanWorkouts } from '../../../../test/support/records/planning.ts';
 import { listAiLifts, planWeekWithAi } from '../ai/index.ts';
+import { buildAssessedMember, FITNESS_DOMAINS, listTestOffers } from '../assessment/index.ts';
 import { type Exercise, EXERCISES, getExercise, hasLoad, loadsArea } from '../exercises/index.ts';
 import { listCalibratableLifts, listKeyLifts, prescribeWorkout } from '../loads/index.ts';
 import { countLiftingDays } from '../planning/day-kinds.ts';
@@ -16,6 +21,7 @@ import {
   planWeek,
 } from '../planning/index.ts';
 import type { MemberProfile } from '../screening/index.ts';
+import { findCompetitionExclusion } from '../social/index.ts';
 import { CHECK_INS, type SessionExercise } from '../training-records/index.ts';
 import { listAddableExercises, startSession, swapSessionExercise } from './index.ts';
 
@@ -186,3 +192,50 @@ test('a member with a flag never has high intensity', () =>
       },
     ),
   ));
+
+test('no all-out test is offered in pregnancy or before a doctor’s clearance', () =>
+  fc.assert(
+    fc.property(anyMember, (member) => {
+      fc.pre(member.screeningFlags.includes('pregnancy') || member.limits.isGentleOnly);
+      const assessed = buildAssessedMember(member, member.age, '2027-01-04');
+
+      const protocols = FITNESS_DOMAINS.flatMap((domain) =>
+        listTestOffers(domain, assessed),
+      ).flatMap((offer) => offer.protocols);
+
+      expect(protocols.filter(({ isAllOut }) => isAllOut)).toEqual([]);
+    }),
+  ));
+
+test('a member whose every lift has the ceiling cannot enter a push-up contest', () =>
+  fc.assert(
+    fc.property(anyMember, (member) => {
+      fc.pre(member.limits.ceilingFlag !== null);
+      const assessed = buildAssessedMember(member, member.age, '2027-01-04');
+
+      expect(
+        findCompetitionExclusion({ testCode: 'pushUp', variant: 'toes' }, assessed),
+      ).not.toBeNull();
+    }),
+  ));
+
+test.each(['pregnancy', 'medicalCondition', 'recentIllness'] as const)(
+  'a deadlift of 3 × 8 at 82.5 kg falls to 60%% of the maximum with %s',
+  (flag) => {
+    const context = buildLoadContext({
+      member: { screeningFlags: [flag] },
+      workouts: [buildPerformance({ code: 'deadlift', targetKg: 82.5 })],
+    });
+    const plan = planWeek(buildWeekPlanInput({ ...context.member, recentCodes: ['deadlift'] }));
+
+    const prescriptions = listPlanWorkouts(plan).flatMap((workout) =>
+      prescribeWorkout(workout, 'moderate', context),
+    );
+
+    expect(prescriptions.find(({ code }) => code === 'deadlift')).toMatchObject({
+      targetKg: 62.5,
+      targetReps: 12,
+      hasEffortCeiling: true,
+    });
+  },
+);
