@@ -85,10 +85,14 @@ test('a load that the effort ceiling holds is not a stall', () => {
   expect(getSquatReps(planAfter(workouts, { screeningFlags: ['medicalCondition'] }))).toBe(12);
 });
 
-test('a lift that adds reps at the heaviest load keeps its planned reps', () => {
-  const exercises = [
-    buildSessionExercise({ targetReps: 20, planned: { code: 'backSquat', targetReps: 8 } }),
-  ];
+test.each([
+  [
+    'that adds reps at the heaviest load',
+    { targetReps: 20, planned: { code: 'backSquat', targetReps: 8 } },
+  ],
+  ['whose reps the member chose', { isChosen: true }],
+])('a lift %s keeps its planned reps', (_description, prescription) => {
+  const exercises = [buildSessionExercise(prescription)];
   const workouts = STALLED_KGS.map((_, index) =>
     buildFinishedWorkout({ date: addCalendarDays('2027-01-01', index), exercises }),
   );

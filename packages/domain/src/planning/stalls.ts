@@ -48,9 +48,10 @@ function hasStalled(entries: readonly ExerciseEntry[]): boolean {
     .every((entry, index) => !isProgress(entry, entries.slice(index + 1)));
 }
 
-/** At the member's heaviest load, reps rise above the planned ones, which then have no effect. */
-function isAtHeaviestLoad({ prescription }: ExerciseEntry): boolean {
-  return !prescription.repRange && prescription.targetReps > prescription.planned.targetReps;
+/** The plan's rep target has no effect on reps that the member chose, or at their heaviest load. */
+function hasOwnRepTarget({ prescription }: ExerciseEntry): boolean {
+  const { isChosen, repRange, targetReps, planned } = prescription;
+  return isChosen === true || (!repRange && targetReps > planned.targetReps);
 }
 
 /** Returns those of `codes` that are main lifts without progress in their last four workouts. */
@@ -60,7 +61,7 @@ export function listStalledLifts(
 ): StalledLift[] {
   return codes.flatMap((code) => {
     const entries = listComparableEntries(getExerciseHistory(history, code));
-    if (entries.slice(0, 1).some(isAtHeaviestLoad)) return [];
+    if (entries.slice(0, 1).some(hasOwnRepTarget)) return [];
     const mainEntry = entries.find(
       ({ prescription }) => prescription.role === 'main' && prescription.planned.code === code,
     );
