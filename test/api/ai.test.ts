@@ -19,6 +19,10 @@ const UNKNOWN_ANSWER = {
   weight: null,
   unit: null,
   rpe: null,
+  addedWeight: null,
+  assistance: null,
+  meters: null,
+  isDropSet: null,
   checkIns: null,
 };
 const MODEL_FAILURE = { status: 502, code: 'ai_failed' };

@@ -4,8 +4,7 @@ import type { RecognizerMode } from '../../../dev/fakes/speech-recognizer.ts';
 import { buildWorkoutInProgress } from '../../support/records/workout.ts';
 import { changeAppState } from '../support/app-state.ts';
 import { advanceTimers, createSignedInPhone, pressButton, renderApp } from '../support/app.tsx';
-
-type Phone = Awaited<ReturnType<typeof createSignedInPhone>>;
+import { listSetLogs, sayText } from './support.ts';
 
 const FIRST_CUE = 'Back squat, set 1 of 3: 8 reps at 60 kilos';
 
@@ -20,16 +19,6 @@ async function renderWorkout(mode: RecognizerMode = 'finalResults') {
 
 function renderWorkoutTab() {
   return renderApp('/', { profile: { trainingWeekdays: ['thursday'] } });
-}
-
-async function sayText({ services }: Phone, text: string) {
-  await act(() => services.speechRecognizer.hearSpeech(text));
-  await advanceTimers(1500);
-  await advanceTimers(0);
-}
-
-async function listSetLogs({ openStoredSession }: Phone) {
-  return (await openStoredSession()).store.loadRecords('setLogs');
 }
 
 describe('during a workout', () => {
@@ -184,6 +173,16 @@ describe('on the Workout tab', () => {
 
     const { store } = await phone.openStoredSession();
     expect(await store.loadRecords('trainingSessions')).toMatchObject([{ adjustments: ['tired'] }]);
+  });
+
+  test('undoes the check-ins of the last sentence', async () => {
+    const phone = await renderWorkoutTab();
+    await pressButton('Talk to the coach');
+    await sayText(phone, 'I’m tired and at home');
+
+    await sayText(phone, 'Hey coach undo');
+
+    expect(screen.queryAllByRole('checkbox', { checked: true })).toEqual([]);
   });
 
   test('stops listening when another screen opens', async () => {

@@ -98,7 +98,6 @@ test('the exercises of an at-home check-in remain after a restart', async () => 
   const { restartApp } = await openWorkout({}, { profile: { homeEquipment: ['dumbbells'] } });
   await pressButton('Workout overview');
   await pressControl('checkbox', 'At home');
-  await pressButton('Adjust');
 
   await restartApp();
 
@@ -110,7 +109,6 @@ test('a tired check-in lightens the next set of a moderate session', async () =>
 
   await pressButton('Workout overview');
   await pressControl('checkbox', 'Tired');
-  await pressButton('Adjust');
   await pressButton('Close');
 
   expect(screen.getByLabelText('Load')).toHaveDisplayValue('47.5');

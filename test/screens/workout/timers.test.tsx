@@ -138,7 +138,6 @@ test('a check-in that keeps the exercise keeps its timer running', async () => {
 
   await pressButton('Workout overview');
   await pressControl('checkbox', 'Tired');
-  await pressButton('Adjust');
 
   expect(screen.getByText('0:30')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
-import type { CheckIn } from '@fettle/domain/training-records';
+import type { CoachAction } from '@fettle/domain/coach';
+import type { CheckIn, Intensity } from '@fettle/domain/training-records';
 import { useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,9 +13,9 @@ interface SuggestionCoachProps {
   /** The reply to "next": `Full body A: 3 exercises, about 35 minutes.` */
   sessionSummary: string;
   appliedCheckIns: readonly CheckIn[];
+  intensity: Intensity | undefined;
   onStart: () => unknown;
-  /** Receives only check-ins that are not in `appliedCheckIns`. */
-  onCheckIns: (checkIns: CheckIn[]) => unknown;
+  onChangeCheckIns: (checkIns: CheckIn[]) => unknown;
   /** The start button, with `flex={1}`. */
   children: ReactNode;
 }
@@ -23,19 +24,34 @@ interface SuggestionCoachProps {
 export function SuggestionCoach({
   sessionSummary,
   appliedCheckIns,
+  intensity,
   onStart,
-  onCheckIns,
+  onChangeCheckIns,
   children,
 }: SuggestionCoachProps): ReactNode {
   const [isListening, setIsListening] = useState(false);
+  const [spokenCheckIns, setSpokenCheckIns] = useState<CheckIn[]>([]);
   const { status, caption, dispatch, aiHelpNotice } = useCoach({
-    session: { status: 'suggested', summary: sessionSummary, appliedCheckIns },
+    session: { status: 'suggested', summary: sessionSummary, appliedCheckIns, intensity },
     isListening,
-    performAction: (action) =>
-      action.type === 'checkIn' ? onCheckIns(action.checkIns) : onStart(),
+    performAction,
   });
   // The microphone does not turn itself on again when the user returns to the tab.
   useFocusEffect(useCallback(() => () => setIsListening(false), []));
+
+  /** Removes the last check-in, with any others of the same sentence. */
+  function undoCheckIns(): unknown {
+    const isLastSpoken = spokenCheckIns.at(-1) === appliedCheckIns.at(-1);
+    const undone = isLastSpoken ? spokenCheckIns : appliedCheckIns.slice(-1);
+    return onChangeCheckIns(appliedCheckIns.filter((checkIn) => !undone.includes(checkIn)));
+  }
+
+  function performAction(action: CoachAction): unknown {
+    if (action.type === 'undo') return undoCheckIns();
+    if (action.type !== 'checkIn') return onStart();
+    setSpokenCheckIns(action.checkIns);
+    return onChangeCheckIns([...appliedCheckIns, ...action.checkIns]);
+  }
 
   function toggleListening(): void {
     setIsListening(!isListening);

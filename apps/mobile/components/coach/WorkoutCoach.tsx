@@ -1,6 +1,5 @@
-import type { CoachAction, CoachedWorkoutState, SpokenSet } from '@fettle/domain/coach';
-import type { CheckIn } from '@fettle/domain/training-records';
-import type { ReactNode } from 'react';
+import type { CoachAction, CoachedWorkoutState } from '@fettle/domain/coach';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCoach } from '../../hooks/coach/useCoach.ts';
 import { useCoachPreferences } from '../../hooks/coach/useCoachPreferences.ts';
@@ -10,49 +9,29 @@ import { IconButton } from '../ui/index.ts';
 import { CaptionCard } from './CaptionCard.tsx';
 import { CoachStatusLine } from './CoachStatusLine.tsx';
 
-/** Each action may return a promise. The coach reports a rejection to the user. */
-export interface CoachedWorkout extends CoachedWorkoutState {
-  /** Logs `currentSet` with `loggedVia: 'voice'` and stops the set timer. */
-  logSet: (set: SpokenSet) => unknown;
-  undoLastSet: () => unknown;
-  /** Also ends a rest. */
-  startSetTimer: () => unknown;
-  skipRest: () => unknown;
-  /** Finishes without a dialog. The coach asks for confirmation while sets remain. */
-  finishWorkout: () => unknown;
-  applyCheckIns: (checkIns: CheckIn[]) => unknown;
-}
-
-function performWorkoutAction(workout: CoachedWorkout, action: CoachAction): unknown {
-  switch (action.type) {
-    case 'logSet':
-      return workout.logSet(action.set);
-    case 'checkIn':
-      return workout.applyCheckIns(action.checkIns);
-    case 'start':
-      return workout.startSetTimer();
-    case 'undo':
-      return workout.undoLastSet();
-    case 'skipRest':
-      return workout.skipRest();
-    case 'finish':
-      return workout.finishWorkout();
-  }
+interface WorkoutCoachProps {
+  workout: CoachedWorkoutState;
+  /** May return a promise. The coach reports a rejection to the member. */
+  onAction: (action: CoachAction) => unknown;
 }
 
 /** The first child of a workout's raised footer. It must stay mounted between sets and rests. */
-export function WorkoutCoach({ workout }: { workout: CoachedWorkout }): ReactNode {
+export function WorkoutCoach({ workout, onAction }: WorkoutCoachProps): ReactNode {
   const { playCue } = useServices();
   const { isListening, isMuted, setListening, setMuted } = useCoachPreferences();
   const { status, caption, dispatch, aiHelpNotice } = useCoach({
     session: { ...workout, status: 'inProgress' },
     isListening,
     async performAction(action) {
-      await performWorkoutAction(workout, action);
+      await onAction(action);
       // A tone confirms these, because the coach is silent in a set and after its screen closes.
       if (action.type === 'start' || action.type === 'finish') playCue(action.type);
     },
   });
+
+  useEffect(() => {
+    if (caption?.isUnspoken) playCue('caption');
+  }, [caption, playCue]);
 
   return (
     <View style={styles.coach}>

@@ -30,8 +30,9 @@ export function StartControls({ week, session, ...buttonProps }: StartControlsPr
         session ? describeWorkoutAloud(session, catalog) : 'Your workout is still loading.'
       }
       appliedCheckIns={checkIns}
+      intensity={session?.intensity}
       onStart={startSession}
-      onCheckIns={(newCheckIns) => setCheckIns([...checkIns, ...newCheckIns])}
+      onChangeCheckIns={setCheckIns}
     >
       <Button {...buttonProps} icon="play" flex={1} isDisabled={!session} onPress={startSession} />
     </SuggestionCoach>

@@ -5,8 +5,8 @@ import {
   type TrainingSession,
 } from '@fettle/domain/training-records';
 import {
-  createCursor,
   createSetLog,
+  createSetTimer,
   createUndoCursor,
   type CurrentSet,
   type DraftSet,
@@ -14,26 +14,19 @@ import {
   findCurrentSet,
   findRest,
   listExerciseLogs,
+  type LoggedWorkout,
   measureActivity,
   type Rest,
   type SessionActivity,
   type SetTimer,
-  type WorkoutCursor,
 } from '@fettle/domain/workout';
-import { useUserSession } from '../../providers/auth-context.ts';
 import { useServices } from '../../providers/services-context.ts';
-import type { LocalValue } from '../../storage/local-value-store.ts';
-import { useLocalValue } from '../useLocalValue.ts';
 import { useLoadContext } from './useLoadContext.ts';
 import { useTimerValue } from './useTimerValue.ts';
+import { useWorkoutChanges, type WorkoutChanges } from './useWorkoutChanges.ts';
 
-const WORKOUT_CURSOR: LocalValue<WorkoutCursor | null> = {
-  key: 'workout-cursor',
-  defaultValue: null,
-};
-
-export interface ActiveWorkout {
-  session: TrainingSession;
+/** A workout in progress, with the actions that touch and voice share. */
+export interface ActiveWorkout extends LoggedWorkout, WorkoutChanges {
   exerciseLogs: ExerciseLog[];
   activity: SessionActivity;
   lastSet: SetLog | undefined;
@@ -50,7 +43,8 @@ export interface ActiveWorkout {
   /** With `null`, the workout continues in order. */
   selectExercise: (code: string | null) => Promise<void>;
   setRestSeconds: (restSeconds: number) => Promise<void>;
-  startSetTimer: (durationSeconds: number | null) => Promise<void>;
+  /** Also ends a rest. `draftReps` is the value of the reps or seconds field. */
+  startSetTimer: (draftReps: number | null) => Promise<void>;
   cancelSetTimer: () => Promise<void>;
 }
 
@@ -59,53 +53,62 @@ export function useActiveWorkout(
   setLogs: readonly SetLog[],
 ): ActiveWorkout {
   const { clock, generateId } = useServices();
-  const { store } = useUserSession();
-  const [storedCursor, saveCursor] = useLocalValue(WORKOUT_CURSOR);
+  const changes = useWorkoutChanges({ session, setLogs });
+  const { cursor, applyChange, commitChange } = changes;
 
   const context = useLoadContext(session.adjustments);
   const exerciseLogs = listExerciseLogs(session, setLogs, context.catalog);
   const lastSet = findLastSet(setLogs);
-  const anchorId = lastSet?.id ?? session.id;
-  const cursor = storedCursor?.anchorId === anchorId ? storedCursor : createCursor(anchorId);
   const currentSet = findCurrentSet(exerciseLogs, lastSet, cursor, session.intensity, context);
   const exerciseCode = currentSet?.log.exercise.code;
+  const setTimer = cursor.setTimer?.exerciseCode === exerciseCode ? cursor.setTimer : null;
   const rest = currentSet && findRest(exerciseLogs, lastSet, cursor);
   const isResting = useTimerValue(
     (currentTimeMs) => rest !== null && currentTimeMs < rest.endsAtMs,
   );
 
   return {
+    ...changes,
     session,
+    setLogs,
     exerciseLogs,
     activity: measureActivity(session, setLogs),
     lastSet,
     currentSet,
     rest,
     isResting,
-    setTimer: cursor.setTimer?.exerciseCode === exerciseCode ? cursor.setTimer : null,
+    setTimer,
     async logSet(draft) {
       if (!currentSet) return;
-      const set = createSetLog(session, currentSet, draft, generateId(), clock.getCurrentTime());
-      await store.saveRecord('setLogs', set);
+      const addedSet = createSetLog(
+        session,
+        currentSet,
+        draft,
+        generateId(),
+        clock.getCurrentTime(),
+      );
+      await commitChange('logSet', { addedSet });
     },
     async rateLastSet(rpe) {
-      if (lastSet) await store.saveRecord('setLogs', { ...lastSet, rpe });
+      if (lastSet) await commitChange('rateSet', { editedSet: { ...lastSet, rpe } });
     },
-    acceptOffer: ({ kg, reps }) => saveCursor({ ...cursor, acceptedSet: { kg, reps } }),
+    acceptOffer: ({ kg, reps }) =>
+      commitChange('acceptOffer', { cursor: { ...cursor, acceptedSet: { kg, reps } } }),
     async undoLastSet() {
-      if (!lastSet) return;
-      await store.deleteRecord('setLogs', lastSet);
-      await saveCursor(createUndoCursor(lastSet, setLogs));
+      if (lastSet)
+        await applyChange({ deletedSet: lastSet, cursor: createUndoCursor(lastSet, setLogs) });
     },
     selectExercise: (selectedCode) =>
-      saveCursor({ ...cursor, selectedCode, acceptedSet: undefined }),
-    setRestSeconds: (restSeconds) => saveCursor({ ...cursor, restSeconds }),
-    async startSetTimer(durationSeconds) {
-      if (!exerciseCode) return;
-      const startedAtMs = clock.getCurrentTime().getTime();
-      const setTimer = { exerciseCode, startedAtMs, durationSeconds };
-      await saveCursor({ ...cursor, restSeconds: 0, setTimer });
+      commitChange('changeExercises', {
+        cursor: { ...cursor, selectedCode, acceptedSet: undefined },
+      }),
+    setRestSeconds: (restSeconds) =>
+      commitChange('changeRest', { cursor: { ...cursor, restSeconds } }),
+    async startSetTimer(draftReps) {
+      if (!currentSet) return;
+      const timer = createSetTimer(currentSet, draftReps, setTimer, clock.getCurrentTime());
+      await commitChange('changeTimer', { cursor: { ...cursor, restSeconds: 0, setTimer: timer } });
     },
-    cancelSetTimer: () => saveCursor({ ...cursor, setTimer: null }),
+    cancelSetTimer: () => commitChange('changeTimer', { cursor: { ...cursor, setTimer: null } }),
   };
 }

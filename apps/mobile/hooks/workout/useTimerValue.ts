@@ -9,7 +9,7 @@ function subscribeToTimer(listener: () => void): () => void {
 }
 
 /** Returns a value derived from the current time, and re-renders only when it changes. */
-export function useTimerValue<Value extends number | boolean>(
+export function useTimerValue<Value extends number | boolean | null>(
   selectValue: (currentTimeMs: number) => Value,
 ): Value {
   const { clock } = useServices();

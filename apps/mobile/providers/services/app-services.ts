@@ -54,7 +54,8 @@ export interface Sharing {
   shareText: (text: string) => Promise<void>;
 }
 
-export type SoundCue = 'tick' | 'start' | 'finish';
+/** `caption` is a double vibration without a tone. */
+export type SoundCue = 'tick' | 'start' | 'finish' | 'caption';
 
 export interface DatePickerProps {
   label: string;

@@ -1,34 +1,47 @@
 import type { UnitSystem } from '../common/index.ts';
 import type { Exercise } from '../exercises/index.ts';
-import type { CheckIn, SetLog } from '../training-records/index.ts';
+import type { SetValues } from '../loads/index.ts';
+import type { CheckIn, Intensity, SetLoad, SetTarget } from '../training-records/index.ts';
+import type { DraftValues, UndoStep } from '../workout/index.ts';
 
 export interface CoachedSet {
-  exercise: Pick<Exercise, 'name' | 'measure' | 'loadType' | 'isPerSide'>;
+  exercise: Exercise;
   /** From 1 to `setCount`. */
   setNo: number;
   setCount: number;
-  /** In the exercise's `measure`. */
-  targetReps: number;
-  targetKg: number;
+  target: SetTarget;
+  /** What a tap on "Log set" would log: the fields on screen, with the seconds of a countdown. */
+  draft: DraftValues;
 }
 
-export type SpokenSet = Pick<SetLog, 'reps' | 'kg' | 'rpe'>;
+export interface CoachedLastSet {
+  exercise: Exercise;
+  values: SetValues;
+  /** The prefilled load of a drop set, or `null` if none can follow. */
+  dropLoad: SetLoad | null;
+}
+
+interface CheckInState {
+  appliedCheckIns: readonly CheckIn[];
+  /** `undefined` while the suggested session loads. */
+  intensity: Intensity | undefined;
+}
 
 /** What the coach knows about the workout in progress. */
-export interface CoachedWorkoutState {
+export interface CoachedWorkoutState extends CheckInState {
   /** The set that is logged next, also during a rest. `null` when no set remains. */
   currentSet: CoachedSet | null;
-  /** The number of set logs in the session, of any kind. */
-  loggedSetCount: number;
-  isSetTimerRunning: boolean;
+  lastSet: CoachedLastSet | null;
+  /** What "undo" reverses. */
+  lastAction: Pick<UndoStep, 'id' | 'action'> | null;
+  /** `ended` once a countdown has reached 0. */
+  timerStatus: 'off' | 'running' | 'ended';
   isResting: boolean;
-  appliedCheckIns: readonly CheckIn[];
 }
 
-interface SuggestedSessionState {
+interface SuggestedSessionState extends CheckInState {
   /** The reply to "next". */
   summary: string;
-  appliedCheckIns: readonly CheckIn[];
 }
 
 export interface CoachContext {

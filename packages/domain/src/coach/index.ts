@@ -1,9 +1,9 @@
+export type { CoachAction } from './action.ts';
 export * from './command.ts';
 export * from './context.ts';
 export * from './machine.ts';
 export { parseVoiceCommand } from './parser/parse-command.ts';
 export { toSpokenText } from './phrases.ts';
-export type { CoachAction } from './responses.ts';
 export * from './state.ts';
 export type { RecognitionResult } from './utterance.ts';
 export * from './voices.ts';

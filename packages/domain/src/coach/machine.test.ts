@@ -1,13 +1,12 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { buildCoachContext } from '../../../../test/support/coach.ts';
+import { AFTER_FIRST_SET, buildCoachContext } from '../../../../test/support/coach.ts';
 import type { CoachedWorkoutState } from './context.ts';
 import { reduceCoach } from './machine.ts';
 import { type CoachEvent, INITIAL_COACH_STATE } from './state.ts';
 
 const IDLE = { type: 'idle' };
 const SQUAT_CUE = { type: 'speaking', text: 'Back squat, set 1 of 3: 8 reps at 60 kg' };
-const AFTER_FIRST_SET = { loggedSetCount: 1, isResting: true };
 
 /** Creates a coach that has finished its first cue. */
 function createCoach(workout: Partial<CoachedWorkoutState> = {}) {
@@ -88,13 +87,32 @@ describe('the wake phrase', () => {
 
 describe('recognition', () => {
   test('ignores the final result of a command that was handled as an interim result', () => {
-    const coach = createCoach({ isSetTimerRunning: true });
+    const coach = createCoach({ timerStatus: 'running' });
     const { recognitionId } = coach.state;
     coach.sendResult('Hey coach log set eight reps', false);
     coach.dispatch({ type: 'activityTimedOut' });
     coach.dispatch({ type: 'actionSucceeded' });
     coach.sendResult('Hey coach, log set 8 reps.', true, recognitionId);
     expect(coach.state.activity).toEqual(IDLE);
+  });
+
+  test.each([
+    [['Hey coach log set 50 kilos', '6', '6 reps'], 'logSet', { reps: 6, kg: 50 }],
+    [['Hey coach', 'log set 50 kilos', '6 reps'], 'logSet', { reps: 6, kg: 50 }],
+    [['Hey coach actually', '9 reps'], 'correctSet', { reps: 9 }],
+  ])('joins the interim results %j, which restart after a pause', (transcripts, type, set) => {
+    const coach = createCoach(AFTER_FIRST_SET);
+    for (const transcript of transcripts) coach.sendResult(transcript, false);
+    coach.dispatch({ type: 'activityTimedOut' });
+    expect(coach.state.activity).toMatchObject({ action: { type, set } });
+  });
+
+  test('replaces an interim result with its revision', () => {
+    const coach = createCoach();
+    coach.sendResult('Hey coach', true);
+    coach.sendResult('6 reps', false);
+    coach.sendUtterance('16 reps at 50');
+    expect(coach.state.activity).toMatchObject({ action: { set: { reps: 16, kg: 50 } } });
   });
 
   test('discards a command that an interruption truncated', () => {
@@ -118,11 +136,14 @@ describe('an unknown command', () => {
     expect(coach.state.activity).toEqual({ type: 'resolving', transcript: 'crack on' });
   });
 
-  test('is not passed to AI help without the wake phrase', () => {
+  test('gets the fallback phrase, without AI help, after a tap', () => {
     const coach = createCoach();
     coach.dispatch({ type: 'microphonePressed' });
     coach.sendUtterance('my locker code is 1234');
-    expect(coach.state.activity).toEqual(IDLE);
+    expect(coach.state.activity).toEqual({
+      type: 'speaking',
+      text: 'Sorry, try: next, log set, start',
+    });
   });
 
   test('is not passed to AI help when a revision removes the wake phrase', () => {
@@ -158,7 +179,7 @@ describe('speech', () => {
   test('stops when the set timer starts', () => {
     const coach = createCoach();
     coach.sendUtterance('Hey coach undo');
-    coach.setWorkout({ isSetTimerRunning: true });
+    coach.setWorkout({ timerStatus: 'running' });
     expect(coach.state.activity).toEqual(IDLE);
   });
 
@@ -176,7 +197,7 @@ describe('speech', () => {
     );
     await fc.assert(
       fc.property(fc.array(steps), (sequence) => {
-        const coach = createCoach({ isSetTimerRunning: true });
+        const coach = createCoach({ timerStatus: 'running' });
         for (const step of sequence) {
           if (typeof step === 'string') coach.sendUtterance(`Hey coach ${step}`);
           else coach.dispatch(step);
@@ -186,8 +207,14 @@ describe('speech', () => {
     );
   });
 
+  test('resumes when a countdown ends', () => {
+    const coach = createCoach({ timerStatus: 'running' });
+    coach.setWorkout({ timerStatus: 'ended' });
+    expect(coach.state.activity).toEqual({ type: 'speaking', text: 'Time’s up. Say log set' });
+  });
+
   test('resumes with the read-back when a timed set is logged', () => {
-    const coach = createCoach({ isSetTimerRunning: true });
+    const coach = createCoach({ timerStatus: 'running' });
     coach.logFirstSet();
     expect(coach.state.activity).toEqual({ type: 'speaking', text: 'Logged 8 reps at 60 kg' });
   });
@@ -204,7 +231,7 @@ describe('the caption', () => {
   test('is removed when another set is logged by touch', () => {
     const coach = createCoach();
     coach.logFirstSet();
-    coach.setWorkout({ loggedSetCount: 2 });
+    coach.setWorkout({ lastAction: { id: 'second', action: 'logSet' } });
     expect(coach.state.caption).toBeNull();
   });
 });

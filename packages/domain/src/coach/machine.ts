@@ -1,7 +1,7 @@
 import type { VoiceCommand } from './command.ts';
 import type { CoachContext } from './context.ts';
 import { MAX_VOICE_COMMAND_LENGTH, parseVoiceCommand } from './parser/parse-command.ts';
-import { describeUpcomingSet } from './phrases.ts';
+import { describeNextStep } from './phrases.ts';
 import { respondToCommand } from './responses.ts';
 import {
   type CoachActivity,
@@ -20,22 +20,27 @@ import {
 
 const IDLE: CoachActivity = { type: 'idle' };
 
-function isSilent({ session, isMuted }: CoachContext): boolean {
-  return isMuted || (session.status === 'inProgress' && session.isSetTimerRunning);
+function isSetRunning({ session }: CoachContext): boolean {
+  return session.status === 'inProgress' && session.timerStatus === 'running';
 }
 
-function countLoggedSets({ session }: CoachContext): number {
-  return session.status === 'inProgress' ? session.loggedSetCount : 0;
+function getLastActionId({ session }: CoachContext): string | null {
+  return session.status === 'inProgress' ? (session.lastAction?.id ?? null) : null;
 }
 
 /** Returns what the coach announces unprompted in `context`. */
-function getCue({ session, unitSystem }: CoachContext): string | null {
-  if (session.status === 'suggested' || session.isResting || session.isSetTimerRunning) return null;
-  return describeUpcomingSet(session.currentSet, unitSystem);
+function getCue(context: CoachContext): string | null {
+  const { session, unitSystem } = context;
+  if (session.status === 'suggested' || session.isResting || isSetRunning(context)) return null;
+  return describeNextStep(session, unitSystem);
 }
 
-function giveReply(state: CoachState, caption: CoachCaption): CoachState {
-  return { ...state, caption, activity: { type: 'speaking', text: caption.text } };
+function giveReply(state: CoachState, caption: CoachCaption, context: CoachContext): CoachState {
+  return {
+    ...state,
+    caption: { ...caption, isUnspoken: isSetRunning(context) },
+    activity: { type: 'speaking', text: caption.text },
+  };
 }
 
 function discardUtterance(state: CoachState): CoachState {
@@ -49,7 +54,7 @@ function handleCommand(
 ): CoachState {
   const isFinishPrompted = state.caption?.isFinishPrompt ?? false;
   const { reply, action, isFinishPrompt } = respondToCommand(command, context, isFinishPrompted);
-  if (!action) return giveReply(state, { text: reply, isFinishPrompt });
+  if (!action) return giveReply(state, { text: reply, isFinishPrompt }, context);
   return { ...state, activity: { type: 'acting', action, reply } };
 }
 
@@ -71,15 +76,17 @@ function handleUtterance(
   const transcript = getUtteranceText(utterance);
   const command = parseVoiceCommand(transcript);
   if (command.type !== 'unknown') return handleCommand(idleState, command, context);
-  if (transcript === '' || utterance.wakePhrase === 'none') return idleState;
+  if (transcript === '' || utterance.trigger === 'revised') return idleState;
+  // Only speech after the wake phrase may go to AI help.
+  if (utterance.trigger === 'tap') return handleCommand(idleState, command, context);
   return { ...idleState, activity: { type: 'resolving', transcript } };
 }
 
-/** After a change by touch, Undo and a pending command would apply to the wrong set. */
+/** After a change by touch, Undo and a pending command would apply to the wrong action. */
 function handleContextChange(state: CoachState, context: CoachContext): CoachState {
-  const loggedSetCount = countLoggedSets(context);
-  if (loggedSetCount === state.loggedSetCount || state.activity.type === 'acting') return state;
-  return { ...discardUtterance(state), caption: null, loggedSetCount };
+  const lastActionId = getLastActionId(context);
+  if (lastActionId === state.lastActionId || state.activity.type === 'acting') return state;
+  return { ...discardUtterance(state), caption: null, lastActionId };
 }
 
 function handleEvent(state: CoachState, event: CoachEvent, context: CoachContext): CoachState {
@@ -103,11 +110,12 @@ function handleEvent(state: CoachState, event: CoachEvent, context: CoachContext
     case 'actionSucceeded':
       if (activity.type !== 'acting') return state;
       return giveReply(
-        { ...state, loggedSetCount: countLoggedSets(context) },
-        { text: activity.reply, canUndo: activity.action.type === 'logSet' },
+        { ...state, lastActionId: getLastActionId(context) },
+        { text: activity.reply, canUndo: activity.action.type !== 'undo' },
+        context,
       );
     case 'actionFailed':
-      return giveReply(state, { text: event.message });
+      return giveReply(state, { text: event.message }, context);
     case 'undoPressed':
       if (!caption?.canUndo || activity.type === 'acting') return state;
       return handleCommand(discardUtterance(state), { type: 'undo' }, context);
@@ -137,6 +145,7 @@ export function reduceCoach(
   context: CoachContext,
 ): CoachState {
   const nextState = updateCue(handleEvent(state, event, context), context);
-  const mustStopSpeech = nextState.activity.type === 'speaking' && isSilent(context);
+  const isSilent = context.isMuted || isSetRunning(context);
+  const mustStopSpeech = nextState.activity.type === 'speaking' && isSilent;
   return mustStopSpeech ? { ...nextState, activity: IDLE } : nextState;
 }

@@ -1,5 +1,5 @@
+import type { CoachAction } from './action.ts';
 import type { VoiceCommand } from './command.ts';
-import type { CoachAction } from './responses.ts';
 import { getUtteranceText, type RecognitionResult, type Utterance } from './utterance.ts';
 
 /** The time to begin a command after the wake phrase or a tap. */
@@ -22,6 +22,8 @@ export type CoachActivity =
 export interface CoachCaption {
   text: string;
   canUndo?: boolean;
+  /** True when a running set kept the coach from saying `text`. A vibration signals it. */
+  isUnspoken?: boolean;
   /** While this caption is displayed, "finish" ends a workout that has sets left. */
   isFinishPrompt?: boolean;
 }
@@ -33,8 +35,8 @@ export interface CoachState {
   recognitionId: number;
   /** The cue that was announced last, or `null` during a rest or a set. */
   announcedCue: string | null;
-  /** The last known count, which detects a set that is logged or deleted by touch. */
-  loggedSetCount: number;
+  /** The id of the workout's last known action, which detects a later one by touch. */
+  lastActionId: string | null;
 }
 
 export type CoachEvent =
@@ -50,7 +52,7 @@ export const INITIAL_COACH_STATE: CoachState = {
   caption: null,
   recognitionId: 0,
   announcedCue: null,
-  loggedSetCount: 0,
+  lastActionId: null,
 };
 
 /** Recognition is stopped in every other activity, so the coach cannot hear its own voice. */

@@ -6,15 +6,15 @@ import {
   isCounted,
   type TrainingHistory,
 } from '../exercise-history/index.ts';
-import { isLighter, type SetTarget } from '../training-records/index.ts';
+import { getNetLoadKg, isLighter, type SetTarget } from '../training-records/index.ts';
 import type { StalledLift } from './member.ts';
 
 const STALL_WORKOUT_COUNT = 4;
 
-/** Returns the heaviest load of `entry`, and the mean reps of the sets at that load. */
+/** Returns the heaviest net load of `entry`, and the mean reps of the sets at that load. */
 function summarizeEntry({ sets }: ExerciseEntry): SetTarget {
-  const kg = Math.max(...sets.map((set) => set.kg));
-  const heaviestSets = sets.filter((set) => !isLighter(set.kg, kg));
+  const kg = Math.max(...sets.map(getNetLoadKg));
+  const heaviestSets = sets.filter((set) => !isLighter(getNetLoadKg(set), kg));
   return { kg, reps: sumValues(heaviestSets, (set) => set.reps) / heaviestSets.length };
 }
 

@@ -1,4 +1,8 @@
+import type { NumberRange } from '../common/index.ts';
+import type { Exercise } from '../exercises/index.ts';
 import type { SetValues } from '../loads/index.ts';
+import { DISTANCE_M_RANGE, LOAD_KG_RANGE } from '../training-records/index.ts';
+import { getRepsRules } from './inputs.ts';
 
 /** The fields of a set before it is saved. A blank field is `null`, and an unused one is 0. */
 export type DraftValues = Record<keyof SetValues, number | null>;
@@ -29,4 +33,18 @@ export function toSetValues({
     distanceM: distanceM === 0 ? null : distanceM,
     rpe,
   };
+}
+
+function isInRange(value: number | null, { min, max, isInteger }: NumberRange): boolean {
+  return value !== null && value >= min && value <= max && (!isInteger || Number.isInteger(value));
+}
+
+/** Applies the ranges of the set form's fields. */
+export function isValidDraft(draft: DraftValues, exercise: Exercise): boolean {
+  return (
+    isInRange(draft.reps, getRepsRules(exercise, 'set').range) &&
+    isInRange(draft.kg, LOAD_KG_RANGE) &&
+    isInRange(draft.assistanceKg, LOAD_KG_RANGE) &&
+    isInRange(draft.distanceM, DISTANCE_M_RANGE)
+  );
 }

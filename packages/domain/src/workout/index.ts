@@ -5,6 +5,7 @@ export {
   type SessionActivity,
 } from './active-time.ts';
 export * from './chosen-exercise.ts';
+export * from './check-in-effect.ts';
 export * from './cursor.ts';
 export * from './descriptions.ts';
 export * from './draft-set.ts';
@@ -24,4 +25,5 @@ export * from './start.ts';
 export * from './summary.ts';
 export { listSupersetLogs } from './supersets.ts';
 export * from './timer-alert.ts';
+export * from './undo.ts';
 export * from './weekly-volume.ts';

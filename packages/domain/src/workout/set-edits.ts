@@ -58,12 +58,31 @@ export function isOnlySet(
   return session.status === 'done' && !otherSets.some(isFullSet);
 }
 
+/** Returns the elapsed seconds of a countdown, or `null` if `timer` is not one. */
+export function getCountdownSeconds(timer: SetTimer | null, currentTimeMs: number): number | null {
+  return timer?.durationSeconds ? getTimerSeconds(timer, currentTimeMs) : null;
+}
+
 /** A running countdown replaces the seconds of `draft` with the elapsed ones. */
 export function applySetTimer(
   draft: DraftSet,
   timer: SetTimer | null,
   currentTime: Date,
 ): DraftSet {
-  if (!timer?.durationSeconds) return draft;
-  return { ...draft, reps: getTimerSeconds(timer, currentTime.getTime()) };
+  return { ...draft, reps: getCountdownSeconds(timer, currentTime.getTime()) ?? draft.reps };
+}
+
+/** A timed set counts down from `draftReps`, or again from the duration of `previousTimer`. */
+export function createSetTimer(
+  { log: { exercise } }: CurrentSet,
+  draftReps: number | null,
+  previousTimer: SetTimer | null,
+  currentTime: Date,
+): SetTimer {
+  const seconds = previousTimer?.durationSeconds ?? draftReps;
+  return {
+    exerciseCode: exercise.code,
+    startedAtMs: currentTime.getTime(),
+    durationSeconds: exercise.measure === 'seconds' ? seconds : null,
+  };
 }

@@ -58,7 +58,7 @@ export function ActiveWorkoutScreen({ session, setLogs }: LoggedWorkout): ReactN
 
   const footer = (
     <>
-      <CoachBar workout={workout} loggedSetCount={setLogs.length} />
+      <CoachBar form={form} workout={workout} />
       <WorkoutActions form={form} workout={workout} />
     </>
   );
@@ -79,6 +79,7 @@ export function ActiveWorkoutScreen({ session, setLogs }: LoggedWorkout): ReactN
         <SetEditor
           workout={{ session, setLogs }}
           set={editedSet}
+          onCommit={workout.commitChange}
           onClose={() => setEditedSet(null)}
         />
       )}

@@ -1,39 +1,17 @@
-import type { ReactNode } from 'react';
+import { useStore } from '@tanstack/react-form';
 import type { ActiveWorkout } from '../../../hooks/workout/useActiveWorkout.ts';
-import { useEndWorkout } from '../../../hooks/workout/useEndWorkout.ts';
-import { useSessionEdits } from '../../../hooks/workout/useSessionEdits.ts';
-import { type CoachedWorkout, WorkoutCoach } from '../../coach/WorkoutCoach.tsx';
+import { useCoachedWorkout } from '../../../hooks/workout/useCoachedWorkout.ts';
+import { WorkoutCoach } from '../../coach/WorkoutCoach.tsx';
+import { withForm } from '../../form/index.ts';
+import { EMPTY_SET_FORM } from '../sets/set-form.ts';
 
-interface CoachBarProps {
-  workout: ActiveWorkout;
-  loggedSetCount: number;
-}
-
-/** Connects the voice coach to `workout`. */
-export function CoachBar({ workout, loggedSetCount }: CoachBarProps): ReactNode {
-  const { session, currentSet } = workout;
-  const { finishWorkout } = useEndWorkout(session);
-  const { applyCheckIns } = useSessionEdits(workout);
-  const isTimed = currentSet?.log.exercise.measure === 'seconds';
-
-  const coachedWorkout: CoachedWorkout = {
-    currentSet: currentSet && {
-      exercise: currentSet.log.exercise,
-      setNo: currentSet.setNo,
-      setCount: currentSet.setCount,
-      targetReps: currentSet.prefill.reps,
-      targetKg: currentSet.prefill.kg,
-    },
-    loggedSetCount,
-    isSetTimerRunning: workout.setTimer !== null,
-    isResting: workout.isResting,
-    appliedCheckIns: session.adjustments,
-    logSet: (set) => workout.logSet({ ...set, loggedVia: 'voice' }),
-    undoLastSet: workout.undoLastSet,
-    startSetTimer: () => workout.startSetTimer(isTimed ? currentSet.prefill.reps : null),
-    skipRest: () => workout.setRestSeconds(0),
-    finishWorkout,
-    applyCheckIns,
-  };
-  return <WorkoutCoach workout={coachedWorkout} />;
-}
+/** Connects the voice coach to `workout` and to the form of its current set. */
+export const CoachBar = withForm({
+  defaultValues: EMPTY_SET_FORM,
+  props: {} as { workout: ActiveWorkout },
+  render: function Coach({ form, workout }) {
+    const formValues = useStore(form.store, ({ values }) => values);
+    const { state, performAction } = useCoachedWorkout(workout, formValues);
+    return <WorkoutCoach workout={state} onAction={performAction} />;
+  },
+});

@@ -18,6 +18,7 @@ import {
 import { DiscardWorkoutDialog } from '../DiscardWorkoutDialog.tsx';
 import { AddExerciseButton } from './AddExerciseButton.tsx';
 import { SessionCheckIns } from './SessionCheckIns.tsx';
+import { UndoButton } from './UndoButton.tsx';
 
 function StatusPill({ log, isCurrent }: { log: ExerciseLog; isCurrent: boolean }): ReactNode {
   if (isCurrent) return <Pill label="Now" color={colors.orange} />;
@@ -63,7 +64,8 @@ export function OverviewSheet({ workout, onClose }: OverviewSheetProps): ReactNo
         ))}
       </ListCard>
       <AddExerciseButton workout={workout} />
-      <SessionCheckIns applied={session.adjustments} onApply={edits.applyCheckIns} />
+      <SessionCheckIns workout={workout} />
+      <UndoButton workout={workout} />
       <SectionHeader title="Need to stop?" />
       <Button
         label="Leave and resume later"

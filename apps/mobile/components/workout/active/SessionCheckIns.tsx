@@ -1,29 +1,24 @@
 import { CHECK_IN_EFFECTS } from '@fettle/domain/planning';
 import type { CheckIn } from '@fettle/domain/training-records';
-import { type ReactNode, useState } from 'react';
-import { CheckInChips } from '../../planning/CheckInChips.tsx';
-import { ConfirmDialog } from '../../ui/index.ts';
+import { ALREADY_LIGHTEST_MESSAGE, hasCheckInEffect } from '@fettle/domain/workout';
+import type { ReactNode } from 'react';
+import type { ActiveWorkout } from '../../../hooks/workout/useActiveWorkout.ts';
+import { useSessionEdits } from '../../../hooks/workout/useSessionEdits.ts';
+import { useToasts } from '../../../providers/toast-context.ts';
+import { CheckInChips } from '../CheckInChips.tsx';
 
-interface SessionCheckInsProps {
-  applied: readonly CheckIn[];
-  onApply: (checkIns: CheckIn[]) => Promise<void>;
-}
+export function SessionCheckIns({ workout }: { workout: ActiveWorkout }): ReactNode {
+  const { adjustments, intensity } = workout.session;
+  const { applyCheckIns, removeCheckIn } = useSessionEdits(workout);
+  const { showToast } = useToasts();
 
-/** A check-in cannot be removed from a started session, so a tap asks first. */
-export function SessionCheckIns({ applied, onApply }: SessionCheckInsProps): ReactNode {
-  const [pendingCheckIn, setPendingCheckIn] = useState<CheckIn | null>(null);
-  return (
-    <>
-      <CheckInChips checkIns={applied} onToggle={setPendingCheckIn} />
-      {pendingCheckIn && !applied.includes(pendingCheckIn) && (
-        <ConfirmDialog
-          title="Adjust the rest of this workout?"
-          message={`${CHECK_IN_EFFECTS[pendingCheckIn]} The sets you’ve logged stay as they are.`}
-          confirmLabel="Adjust"
-          onConfirm={() => onApply([pendingCheckIn])}
-          onClose={() => setPendingCheckIn(null)}
-        />
-      )}
-    </>
-  );
+  async function toggleCheckIn(checkIn: CheckIn): Promise<void> {
+    if (adjustments.includes(checkIn)) return removeCheckIn(checkIn);
+    if (!hasCheckInEffect(checkIn, intensity))
+      return showToast({ message: `${ALREADY_LIGHTEST_MESSAGE}.` });
+    await applyCheckIns([checkIn]);
+    return showToast({ message: CHECK_IN_EFFECTS[checkIn] });
+  }
+
+  return <CheckInChips checkIns={adjustments} onToggle={toggleCheckIn} />;
 }

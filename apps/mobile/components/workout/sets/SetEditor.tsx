@@ -8,9 +8,12 @@ import {
   getDropLoad,
   isOnlySet,
   type LoggedWorkout,
+  type WorkoutAction,
+  type WorkoutChange,
 } from '@fettle/domain/workout';
 import { useStore } from '@tanstack/react-form';
 import { type ReactNode, useState } from 'react';
+import { saveSetChange } from '../../../hooks/workout/session-store.ts';
 import { useCatalog } from '../../../hooks/workout/useCatalog.ts';
 import { useExerciseSetting } from '../../../hooks/workout/useExerciseSetting.ts';
 import { useUserSession } from '../../../providers/auth-context.ts';
@@ -29,6 +32,8 @@ interface SetEditorProps {
   set: SetLog;
   /** True if `set` is not stored yet. */
   isNew?: boolean;
+  /** Replaces the direct write, so that a workout in progress can undo it. */
+  onCommit?: (action: WorkoutAction, change: WorkoutChange) => Promise<void>;
   onClose: () => void;
 }
 
@@ -36,6 +41,7 @@ function SetSheet({
   workout: { session, setLogs },
   set,
   isNew,
+  onCommit,
   onClose,
   onAddDropSet,
 }: SetEditorProps & { onAddDropSet: () => void }): ReactNode {
@@ -47,8 +53,13 @@ function SetSheet({
   const form = useAppForm({ ...buildSetFormOptions(set, saveSet), formId: set.id });
   const isUnchanged = useStore(form.store, (state) => state.isDefaultValue);
 
+  function commitChange(action: WorkoutAction, change: WorkoutChange): Promise<void> {
+    return onCommit ? onCommit(action, change) : saveSetChange(store, change);
+  }
+
   async function saveSet(values: SetValues): Promise<void> {
-    await store.saveRecord('setLogs', { ...set, ...values });
+    if (isNew) await commitChange('logSet', { addedSet: { ...set, ...values } });
+    else await commitChange('editSet', { editedSet: { ...set, ...values } });
     onClose();
   }
 
@@ -57,11 +68,11 @@ function SetSheet({
     if (!canRestoreSet(set, storedSets)) {
       return showToast({ message: 'You’ve already logged that set again.' });
     }
-    return store.saveRecord('setLogs', { ...set, id: generateId() });
+    return commitChange('logSet', { addedSet: { ...set, id: generateId() } });
   }
 
   async function deleteSet(): Promise<void> {
-    await store.deleteRecord('setLogs', set);
+    await commitChange('deleteSet', { deletedSet: set });
     onClose();
     showToast({ message: 'Set deleted.', action: { label: 'Undo', onPress: restoreSet } });
   }

@@ -28,8 +28,10 @@ const CHECK_IN_RULES: RewriteRule[] = [
   ],
   [
     buildPattern(
-      '(a|this)( \\w+){0,2} cold(?! (drink|shower|day|one|beer|morning|room|gym))',
-      `(^|(?<=\\b(i|feel|feeling|and|but|tired)${LINKING_WORDS} ))(cold|freezing|chilly)(?! (water|drink|shower|out|outside|weather|in here|hands))`,
+      '(a|this)( \\w+){0,2} (?<!(bit|little|tad|touch|is|so|too|very|really) )cold(?! (drink|shower|day|one|beer|morning|room|gym))',
+      '(have|got|caught) a little cold',
+      // "I am cold" is about the temperature. The word counts only alone or in a list of check-ins.
+      '(?<=^(#\\w+ (and )?)*)cold(?=$| and| #| at home)',
       'head cold|sick(?! (lift|set|song))|ill|unwell|poorly|flu|sniffl(es|y)|congested',
       'under the weather|not feel(ing)?( very| too| so)? well',
       '(runny|stuffy|blocked) nose|nose is (running|blocked)|sore throat|(bunged|stuffed) up',

@@ -44,6 +44,13 @@ const TRANSCRIPTS_BY_TYPE = {
     'rest’s over, let’s go',
     'cut the rest short',
   ],
+  skipExercise: [
+    'skip this exercise',
+    'let’s skip the rest of this exercise',
+    'leave out this stretch',
+  ],
+  otherSide: ['other side', 'switch legs', 'start the second side'],
+  done: ['done', 'I’m done', 'finished', 'all done'],
   finish: [
     'finish',
     'Finnish work out',
@@ -66,7 +73,6 @@ const TRANSCRIPTS_BY_TYPE = {
   unknown: [
     '',
     '…',
-    'done',
     'stop',
     'don’t start yet',
     'I’m not ready',
@@ -78,7 +84,7 @@ const TRANSCRIPTS_BY_TYPE = {
     'I need more rest',
     'start the rest timer',
     'start over',
-    'skip this exercise',
+    'don’t skip this exercise',
     'skip the rest of the workout',
     'delete my account',
     'next song',

@@ -2,11 +2,11 @@ import type { VoiceCommand } from '../command.ts';
 import { applyRules, buildPattern, hasMatch, isCoveredBy, type RewriteRule } from './patterns.ts';
 
 interface KeywordCommand {
-  type: Exclude<VoiceCommand['type'], 'checkIn' | 'unknown'>;
+  type: Exclude<VoiceCommand['type'], 'checkIn' | 'correctSet' | 'unknown'>;
   /** The text must contain a match. */
   required: RegExp;
   /** The other words that the text may contain, besides `NEUTRAL_PATTERN`. */
-  optional: RegExp;
+  optional?: RegExp;
 }
 
 const SIMPLIFICATION_RULES: RewriteRule[] = [
@@ -38,6 +38,18 @@ const KEYWORD_COMMANDS: KeywordCommand[] = [
     ),
   },
   {
+    type: 'skipExercise',
+    required: buildPattern(
+      '(skip|skipping|leave out|pass on)( rest of)?( that)? (exercise|lift|move|movement|stretch)',
+    ),
+    optional: buildPattern('move on|go|next'),
+  },
+  {
+    type: 'otherSide',
+    required: buildPattern('(other|second|next|switch(ing)?|change|swap) (sides?|legs?|arms?)'),
+    optional: buildPattern('start|switch|timer?|go|do|on|onto|ready'),
+  },
+  {
     type: 'undo',
     required: buildPattern(
       'undo|^and do( that)?$|revert|unlog|take (that |it |last |set )*(back|off)',
@@ -50,10 +62,14 @@ const KEYWORD_COMMANDS: KeywordCommand[] = [
     ),
   },
   {
+    type: 'done',
+    required: buildPattern('^((i am|i have|i|that is) )?(all )?(done|finished)( with that)?$'),
+  },
+  {
     type: 'finish',
     required: buildPattern(
       `(end|stop|quit|close|save|${DONE})( with)?( that)? (workout|training|working out)`,
-      `workout (is )?${DONE}|finish|^finished$|^end( it)?( here)?$|(am|are|all|me) (done|finished)`,
+      `workout (is )?${DONE}|finish|^end( it)?( here)?$|(am|are|all|me) (done|finished)`,
       `(${DONE}|it|all|enough|stop) for (today|day|tonight)`,
       'call(ing)? it( day| night| quits|$)|wrap',
     ),
@@ -94,7 +110,7 @@ const KEYWORD_COMMANDS: KeywordCommand[] = [
 export function parseKeywordCommand(normalizedText: string): VoiceCommand | null {
   const text = applyRules(normalizedText, SIMPLIFICATION_RULES);
   const command = KEYWORD_COMMANDS.find(
-    ({ required, optional }) =>
+    ({ required, optional = NEUTRAL_PATTERN }) =>
       hasMatch(text, required) && isCoveredBy(text, required, optional, NEUTRAL_PATTERN),
   );
   return command ? { type: command.type } : null;

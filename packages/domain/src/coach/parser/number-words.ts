@@ -43,13 +43,13 @@ const IDIOM_RULES: RewriteRule[] = [
   [buildPattern('a double'), 'two reps'],
   [buildPattern('a triple'), 'three reps'],
   [buildPattern('(?<!half )a dozen'), 'twelve'],
-  [buildPattern('(?<!half )a minute'), 'one minute'],
+  [buildPattern('(?<!half )a (minute|mile|kilometre|kilometer)'), 'one $1'],
 ];
 
 const FRACTION_RULES: RewriteRule[] = [
   [/(point [27]) (5)\b(?! reps)/g, '$1$2'],
   [/(\d) point (\d)/g, '$1.$2'],
-  [/(\d)( kg| lb| minutes?)? and (?:a |1 )?half\b/g, '$1.5$2'],
+  [/(\d)( kg| lb| minutes?| miles?)? and (?:a |1 )?half\b/g, '$1.5$2'],
 ];
 
 const TENS_PATTERN = buildPattern(`(${TENS})(?: (${ONES})\\b(?! hundred))?`);

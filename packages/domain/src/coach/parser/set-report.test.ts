@@ -125,6 +125,39 @@ describe('a set report', () => {
   });
 });
 
+test.each([
+  ['oops that was 9 reps', { reps: 9 }],
+  ['Whoops, nine reps', { reps: 9 }],
+  ['actually 9 reps', { reps: 9 }],
+  ['no wait, it was 9', { reps: 9 }],
+  ['make that 9 reps', { reps: 9 }],
+  ['9 reps, not 8', { reps: 9 }],
+  ['that was actually 9 at 65', { reps: 9, weight: 65 }],
+  ['change the last set to 65 kilos', { weight: 65, unit: 'kg' }],
+  ['sorry, I meant effort 9', { rpe: 9 }],
+  ['actually 5.5 km', { meters: 5500 }],
+])('reads "%s" as a correction', (transcript, expected) => {
+  expect(parseVoiceCommand(transcript)).toStrictEqual({ type: 'correctSet', ...expected });
+});
+
+test.each([
+  ['8 reps with 20 kilos of assistance', { reps: 8, assistance: 20, unit: 'kg' }],
+  ['8 reps assisted by 20', { reps: 8, assistance: 20 }],
+  ['8 assisted pull-ups at 20', { reps: 8, assistance: 20 }],
+  ['8 reps -20', { reps: 8, assistance: 20 }],
+  ['no assistance, 3 reps', { reps: 3, weight: 0 }],
+  ['5 reps plus ten', { reps: 5, addedWeight: 10 }],
+  ['5 reps with 25 pounds added', { reps: 5, addedWeight: 25, unit: 'lb' }],
+  ['drop set, 8 reps at 40', { reps: 8, weight: 40, isDropSet: true }],
+  ['log a drop set of 6', { reps: 6, isDropSet: true }],
+  ['I ran 5k in 28 minutes', { seconds: 1680, meters: 5000 }],
+  ['rowed 2,000 metres, effort 7', { rpe: 7, meters: 2000 }],
+  ['log two and a half kilometres', { meters: 2500 }],
+  ['walked a mile', { meters: 1609.344 }],
+])('reads the kind of set from "%s"', (transcript, expected) => {
+  expect(parseVoiceCommand(transcript)).toStrictEqual({ type: 'logSet', ...expected });
+});
+
 describe('text with numbers is unknown', () => {
   test.each([
     'log set 60',
@@ -164,16 +197,12 @@ describe('text with numbers is unknown', () => {
     expect(parseVoiceCommand(transcript)).toEqual({ type: 'unknown' });
   });
 
-  test.each([
-    '860 reps',
-    '8.5 reps',
-    '8 reps 600 kg',
-    '8 reps -60',
-    '8 reps 60 rpe 11',
-    '8 reps 60 rpe 7.5',
-  ])('when "%s" is out of range', (transcript) => {
-    expect(parseVoiceCommand(transcript)).toEqual({ type: 'unknown' });
-  });
+  test.each(['860 reps', '8.5 reps', '8 reps 600 kg', '8 reps 60 rpe 11', '8 reps 60 rpe 7.5'])(
+    'when "%s" is out of range',
+    (transcript) => {
+      expect(parseVoiceCommand(transcript)).toEqual({ type: 'unknown' });
+    },
+  );
 
   test.each([
     'don’t log 8 reps',
@@ -193,8 +222,8 @@ describe('text with numbers is unknown', () => {
     'put 20 kilos on the bar',
     'set the weight 60',
     'set a timer for 2 minutes',
-    'actually that was 9 reps',
-    'make that 9 reps',
+    'wait 30 seconds',
+    'how far is 5 km',
     'I weigh 80 kilos',
     'I ate 20',
     'it’s 8:30',

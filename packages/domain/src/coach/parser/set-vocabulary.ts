@@ -11,7 +11,7 @@ export const SET_VOCABULARY_PATTERN = buildPattern(
   'lifted|squatted|benched|pressed|deadlifted|pulled',
   'that is|was|set is|(last )?set|first|second|third|fourth|final|another',
   '(this|that) time|again|same as (before|last time)|(in )?(each|per) hand|each',
-  `${EXERCISE_NOUNS}(e?s)?|back|front|goblet|overhead|romanian|barbell|dumbbells?|kettlebell`,
+  `${EXERCISE_NOUNS}(e?s)?|weighted|back|front|goblet|overhead|romanian|barbell|dumbbells?|kettlebell`,
   'felt|pretty|really|very|easy|hard|heavy|light|good|great|tough|solid',
   'on the bar|i|we|me|my|it|that|this|an?|the|of|on|as|and|(at|for)(?= [a-z])',
 );
@@ -40,7 +40,7 @@ const WEIGHT_RULES: RewriteRule[] = [
   // Elsewhere, "10 k" is a distance.
   [/((?:reps|at) [\d.]+) k\b/, '$1 kg'],
   [buildPattern('body ?weight|no (added |extra )?weights?|unweighted'), '0 weight'],
-  [/\b(?:weight|load) (?:of |was |is )?([\d.]+)/, '$1 weight'],
+  [/(?<!\b0 )\b(?:weight|load) (?:of |was |is )?([\d.]+)/, '$1 weight'],
   [/\bweight (kg|lb)\b/, '$1'],
 ];
 
