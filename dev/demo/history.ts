@@ -4,6 +4,7 @@ import { buildAssessmentHistory, buildCheckUpHistory } from './assessments.ts';
 import { buildBodyScanHistory } from './body-scans.ts';
 import type { DemoMember } from './member.ts';
 import { buildNutritionHistory } from './nutrition.ts';
+import { buildOwnTraining } from './own-training.ts';
 import { buildTrainingHistory } from './training.ts';
 
 export function buildDemoHistory(member: DemoMember): Change[] {
@@ -12,6 +13,7 @@ export function buildDemoHistory(member: DemoMember): Change[] {
     ...buildCheckUpHistory(member),
     ...buildBodyScanHistory(member),
     ...buildTrainingHistory(member),
+    ...buildOwnTraining(member),
     ...buildActivityHistory(member),
     ...buildNutritionHistory(member),
   ];

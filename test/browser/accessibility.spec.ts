@@ -13,6 +13,10 @@ const PATHS_BY_ROLE = {
     '/',
     '/plan',
     '/plan-settings',
+    '/planned/upper-body-a',
+    '/routines/new',
+    '/routines/:routine',
+    '/routines/from/:session',
     '/weights',
     '/recovery',
     '/calibration',
@@ -84,6 +88,7 @@ test.beforeAll(async ({ server }) => {
   }
   idsByParameter = {
     ':session': findRecordId('trainingSessions'),
+    ':routine': findRecordId('routines'),
     ':report': findRecordId('checkUps'),
     ':result': findRecordId('assessmentResults'),
     ':group': (await toSocialUser(demoUsers.trainer).social.listGroups())[0]!.id,

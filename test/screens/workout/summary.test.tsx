@@ -68,9 +68,9 @@ test('rating unrated sets raises the next load', async () => {
 });
 
 test('the next load is for the rep target of the current goal', async () => {
-  await openSummary(buildPerformance({ targetReps: 5, targetKg: 95 }));
+  await openSummary(buildPerformance({ targetReps: 6, targetKg: 95 }));
 
-  expect(await screen.findByText('95 → 90 kg')).toBeOnTheScreen();
+  expect(await screen.findByText('95 → 92.5 kg')).toBeOnTheScreen();
 });
 
 test('the second tap of a double tap on Finish does not close the summary', async () => {

@@ -1,11 +1,13 @@
 import { MAX_EXERCISE_QUERY_LENGTH, searchExercises } from '@fettle/domain/exercise-search';
 import type { Exercise } from '@fettle/domain/exercises';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
+import { useCreatedExercise } from '../../hooks/routines/useCreatedExercise.ts';
 import { spacing } from '../../theme.ts';
-import { Column, Divider, EmptyState, TextInput } from '../ui/index.ts';
+import { Button, Column, Divider, EmptyState, IconButton, Row, TextInput } from '../ui/index.ts';
 import { ExerciseRow } from './ExerciseRow.tsx';
 import { MachineOffer } from './MachineOffer.tsx';
+import { OwnExerciseSheet } from './OwnExerciseSheet.tsx';
 
 interface ExerciseListProps {
   exercises: readonly Exercise[];
@@ -17,8 +19,11 @@ interface ExerciseListProps {
 /** A searchable list that fills a screen or a sheet with `isScrollable={false}`. */
 export function ExerciseList({ exercises, onSelect, filters }: ExerciseListProps): ReactNode {
   const [query, setQuery] = useState('');
+  const [isCreating, setIsCreating] = useState(false);
+  const selectCreatedExercise = useCreatedExercise(onSelect);
   const listRef = useRef<FlatList<Exercise>>(null);
   const results = searchExercises(exercises, query);
+  const name = query.trim();
   const resultCodes = results.map((exercise) => exercise.code).join();
 
   // The best match is first, so new results must not keep the previous scroll offset.
@@ -28,21 +33,30 @@ export function ExerciseList({ exercises, onSelect, filters }: ExerciseListProps
 
   return (
     <Column flex={1} gap={spacing.sm}>
-      <View style={styles.search}>
-        <TextInput
-          label="Search exercises"
-          isLabelHidden
-          icon="search"
-          placeholder="Name, muscle or equipment"
-          value={query}
-          onChangeText={setQuery}
-          maxLength={MAX_EXERCISE_QUERY_LENGTH}
-          autoCapitalize="none"
-          autoCorrect={false}
-          clearButtonMode="while-editing"
-          enterKeyHint="search"
+      <Row style={styles.search}>
+        <Column flex={1}>
+          <TextInput
+            label="Search exercises"
+            isLabelHidden
+            icon="search"
+            placeholder="Name or muscle"
+            value={query}
+            onChangeText={setQuery}
+            maxLength={MAX_EXERCISE_QUERY_LENGTH}
+            autoCapitalize="none"
+            autoCorrect={false}
+            clearButtonMode="while-editing"
+            enterKeyHint="search"
+          />
+        </Column>
+        <IconButton
+          icon="add"
+          label="Create an exercise"
+          shape="square"
+          size={52}
+          onPress={() => setIsCreating(true)}
         />
-      </View>
+      </Row>
       {filters}
       <FlatList
         ref={listRef}
@@ -58,15 +72,35 @@ export function ExerciseList({ exercises, onSelect, filters }: ExerciseListProps
             message={filters ? 'Try another word, or clear a filter.' : 'Try another word.'}
           />
         }
+        ListFooterComponent={
+          name === '' ? undefined : (
+            <Button
+              label={`Create “${name}”`}
+              icon="add"
+              variant="outlined"
+              size="medium"
+              style={styles.create}
+              onPress={() => setIsCreating(true)}
+            />
+          )
+        }
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.rows}
       />
+      {isCreating && (
+        <OwnExerciseSheet
+          initialName={name.charAt(0).toUpperCase() + name.slice(1)}
+          onSaved={selectCreatedExercise}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+  create: { marginTop: spacing.md },
   rows: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
 });

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useMember } from '../../hooks/workout/useMember.ts';
 import { colors } from '../../theme.ts';
 import { Poster } from '../media/Poster.tsx';
-import { Icon, ListRow } from '../ui/index.ts';
+import { Icon, ListRow, Pill } from '../ui/index.ts';
 
 interface ExerciseRowProps {
   exercise: Exercise;
@@ -24,7 +24,7 @@ export function ExerciseRow({ exercise, trailing, onSelect }: ExerciseRowProps):
       title={exercise.name}
       description={restriction ?? formatExerciseSubtitle(exercise)}
       leading={<Poster clipCode={exercise.code} size={60} />}
-      trailing={trailing ?? warningIcon}
+      trailing={trailing ?? (exercise.isArchived ? <Pill label="Archived" /> : warningIcon)}
       onPress={() => onSelect(exercise)}
     />
   );

@@ -4,7 +4,10 @@ import type { ReactNode } from 'react';
 import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { ExerciseProgress } from '../history/ExerciseProgress.tsx';
 import { DemoVideo } from '../media/DemoVideo.tsx';
+import { ExerciseNote } from '../notes/ExerciseNote.tsx';
 import { DetailScreen, EmptyState, PageTitle } from '../ui/index.ts';
+import { DislikeSwitch } from './DislikeSwitch.tsx';
+import { OwnExerciseActions } from './OwnExerciseActions.tsx';
 import { SuitabilityNotice } from './SuitabilityNotice.tsx';
 import { TechniqueCard } from './TechniqueCard.tsx';
 import { Variations } from './Variations.tsx';
@@ -28,10 +31,16 @@ export function ExerciseScreen({ exerciseCode }: { exerciseCode: string }): Reac
     <DetailScreen title="Exercise">
       <PageTitle title={exercise.name} description={formatExerciseSubtitle(exercise)} />
       <SuitabilityNotice exercise={exercise} />
-      <DemoVideo clipCode={exercise.code} label={exercise.name} />
+      {!exercise.isOwn && <DemoVideo clipCode={exercise.code} label={exercise.name} />}
+      <ExerciseNote exercise={exercise} />
       <TechniqueCard exercise={exercise} />
       <ExerciseProgress exerciseCode={exercise.code} />
       <Variations exercise={exercise} />
+      {exercise.isOwn ? (
+        <OwnExerciseActions code={exercise.code} />
+      ) : (
+        <DislikeSwitch code={exercise.code} />
+      )}
     </DetailScreen>
   );
 }

@@ -3,6 +3,9 @@ import type { ReactNode } from 'react';
 import { usePlanUpdates } from '../../hooks/planning/usePlanUpdates.ts';
 import { useWeekPlan, type WeekPlan } from '../../hooks/planning/useWeekPlan.ts';
 import { PlanAdviceBanner } from '../planning/PlanAdviceBanner.tsx';
+import { DislikedSection } from '../routines/DislikedSection.tsx';
+import { EmptyWorkoutButton } from '../routines/EmptyWorkoutButton.tsx';
+import { RoutinesSection } from '../routines/RoutinesSection.tsx';
 import { DetailScreen, IconButton, LoadingState } from '../ui/index.ts';
 import { BlockCard } from './BlockCard.tsx';
 import { CardioSection } from './CardioSection.tsx';
@@ -17,7 +20,9 @@ function PlanContent({ week }: { week: WeekPlan }): ReactNode {
       <BlockCard week={week} onChangeBlock={changeBlock} />
       <PlanChanges changes={week.plan.changes ?? []} />
       <PlanWorkouts week={week} />
+      <RoutinesSection week={week} />
       <CardioSection week={week} />
+      <DislikedSection />
     </>
   );
 }
@@ -27,6 +32,7 @@ export function PlanScreen(): ReactNode {
   return (
     <DetailScreen
       title="Your plan"
+      footer={week && <EmptyWorkoutButton week={week} />}
       headerAction={
         <IconButton
           icon="options-outline"

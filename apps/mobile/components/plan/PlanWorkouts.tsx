@@ -2,9 +2,12 @@ import { formatCount, formatDate } from '@fettle/domain/common';
 import {
   capIntensity,
   estimateMinutes,
+  getCurrentWorkout,
+  getWorkoutKey,
   listWeekWorkouts,
   type WeekWorkout,
 } from '@fettle/domain/planning';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { WeekPlan } from '../../hooks/planning/useWeekPlan.ts';
@@ -13,7 +16,16 @@ import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { colors, spacing } from '../../theme.ts';
 import { Poster } from '../media/Poster.tsx';
 import { PrescriptionList } from '../planning/PrescriptionList.tsx';
-import { Column, Icon, ListCard, ListRow, Pill, SectionHeader, Touchable } from '../ui/index.ts';
+import {
+  Button,
+  Column,
+  Icon,
+  ListCard,
+  ListRow,
+  Pill,
+  SectionHeader,
+  Touchable,
+} from '../ui/index.ts';
 
 const STATUS_PILLS = {
   done: { label: 'Done', color: colors.green },
@@ -24,7 +36,9 @@ function WorkoutRow({ week, item }: { week: WeekPlan; item: WeekWorkout }): Reac
   const catalog = useCatalog();
   const [isExpanded, setIsExpanded] = useState(false);
   const { member, plan } = week;
-  const { workout, date, status } = item;
+  const { date, status } = item;
+  const workout = getCurrentWorkout(item.workout, week);
+  const { routineId, editId } = workout;
   const intensity = capIntensity('high', member, plan);
   const exercises = useWorkoutTargets(workout, { member, intensity, checkIns: [] });
   const minutes = estimateMinutes({ ...workout, exercises }, catalog);
@@ -39,7 +53,10 @@ function WorkoutRow({ week, item }: { week: WeekPlan; item: WeekWorkout }): Reac
           description={status === 'planned' ? summary : formatDate(date, 'EEEE')}
           trailing={
             <>
-              {status !== 'planned' && <Pill {...STATUS_PILLS[status]} />}
+              <Column align="flex-end" gap={spacing.xs}>
+                {status !== 'planned' && <Pill {...STATUS_PILLS[status]} />}
+                {editId ? <Pill label="Edited" /> : null}
+              </Column>
               <Icon
                 name={isExpanded ? 'chevron-up' : 'chevron-down'}
                 size={18}
@@ -50,8 +67,20 @@ function WorkoutRow({ week, item }: { week: WeekPlan; item: WeekWorkout }): Reac
         />
       </Touchable>
       {isExpanded && (
-        <Column style={styles.exercises}>
+        <Column gap={spacing.sm} style={styles.exercises}>
           <PrescriptionList exercises={exercises} />
+          <Button
+            label="Edit workout"
+            aria-label={`Edit ${workout.name}`}
+            icon="pencil"
+            variant="outlined"
+            size="small"
+            onPress={() =>
+              router.navigate(
+                routineId ? `/routines/${routineId}` : `/planned/${getWorkoutKey(workout)}`,
+              )
+            }
+          />
         </Column>
       )}
     </>

@@ -35,7 +35,7 @@ export function PlanSummary({
         <ListRow
           leading={<IconTile name="play-circle" />}
           title="Exercise library"
-          description={`${catalog.exercises.length} exercises with videos`}
+          description={`${catalog.exercises.filter(({ isOwn }) => !isOwn).length} exercises with videos`}
           onPress={() => router.navigate('/exercises')}
         />
       </ListCard>

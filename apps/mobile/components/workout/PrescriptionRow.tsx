@@ -8,6 +8,7 @@ import { colors, spacing } from '../../theme.ts';
 import { Poster } from '../media/Poster.tsx';
 import { Button, Column, Row, Text, Touchable } from '../ui/index.ts';
 import { ChangePill } from './ChangePill.tsx';
+import { SupersetLabel } from './SupersetLabel.tsx';
 
 /** An exercise with its targets. A tap shows the reason for them. */
 export function PrescriptionRow({ prescription }: { prescription: SessionExercise }): ReactNode {
@@ -21,6 +22,7 @@ export function PrescriptionRow({ prescription }: { prescription: SessionExercis
         <Row gap={spacing.md} style={styles.summary}>
           <Poster clipCode={code} size={52} />
           <Column flex={1} gap={1}>
+            <SupersetLabel entry={prescription} />
             <Text variant="label">{name}</Text>
             <Text variant="caption">{formatPrescription(exercise, prescription, units)}</Text>
           </Column>

@@ -1,4 +1,4 @@
-import { formatList, listKeys } from '@fettle/domain/common';
+import { formatList } from '@fettle/domain/common';
 import type { Profile } from '@fettle/domain/profile';
 import type { AnyFormApi } from '@tanstack/react-form';
 import { useToasts } from '../../providers/toast-context.ts';
@@ -14,13 +14,15 @@ const FIELD_LABELS = {
   dueDate: 'due date',
 } satisfies Partial<Record<keyof Profile, string>>;
 
-/** Returns an `onSubmitInvalid` handler that names the invalid fields of a profile form. */
-export function useInvalidFieldsToast(): (submission: { formApi: AnyFormApi }) => void {
+/** Returns an `onSubmitInvalid` handler that names the invalid fields, by default of a profile form. */
+export function useInvalidFieldsToast(
+  fieldLabels: Record<string, string> = FIELD_LABELS,
+): (submission: { formApi: AnyFormApi }) => void {
   const { showToast } = useToasts();
   return ({ formApi }) => {
-    const labels = listKeys(FIELD_LABELS)
-      .filter((fieldName) => formApi.getFieldMeta(fieldName)?.isValid === false)
-      .map((fieldName) => FIELD_LABELS[fieldName]);
+    const labels = Object.entries(fieldLabels)
+      .filter(([fieldName]) => formApi.getFieldMeta(fieldName)?.isValid === false)
+      .map(([, label]) => label);
     if (labels.length === 0) return;
     showToast({ message: `Please check: ${formatList(labels)}.`, isError: true });
   };

@@ -7,8 +7,10 @@ import {
 import {
   addSessionExercise,
   applySessionCheckIns,
+  type ExerciseTargets,
   findSessionBeforeCheckIn,
   setExerciseSkipped,
+  setSessionTargets,
   swapSessionExercise,
 } from '@fettle/domain/workout';
 import { type Toast, useToasts } from '../../providers/toast-context.ts';
@@ -30,6 +32,7 @@ const FIXED_CHECK_IN_TOAST: Toast = {
 interface SessionEdits {
   addExercise: (exercise: Exercise) => Promise<void>;
   swapExercise: (replacedCode: string, exercise: Exercise) => Promise<void>;
+  setTargets: (code: string, targets: ExerciseTargets) => Promise<void>;
   skipExercise: (code: string) => Promise<void>;
   restoreExercise: (code: string) => Promise<void>;
   /** Makes `code` the current exercise, and restores it if it was skipped. */
@@ -74,6 +77,10 @@ export function useSessionEdits({
         exercise.code,
       );
     },
+    setTargets: (code, targets) =>
+      editSession('changeExercises', (stored, setLogs) =>
+        setSessionTargets(stored, code, targets, { ...context, setLogs }),
+      ),
     skipExercise: (code) =>
       editSession('skipExercise', (stored) => setExerciseSkipped(stored, code, true), null),
     async openExercise(code) {

@@ -8,6 +8,7 @@ export {
   setDayCheckIns,
   applyCheckInsToEquipment,
 } from './check-ins.ts';
+export * from './current-workout.ts';
 export * from './descriptions.ts';
 export { estimateWorkoutSeconds, fitToSessionLength } from './duration.ts';
 export * from './eligibility.ts';

@@ -65,7 +65,11 @@ function replanLift(
   return lift && { ...entry, code: lift.code, targetReps: getTargetReps(lift, member) };
 }
 
-function applyEdit(workout: PlannedWorkout, edit: WorkoutEdit, member: Member): PlannedWorkout {
+export function applyEdit(
+  workout: PlannedWorkout,
+  edit: WorkoutEdit,
+  member: Member,
+): PlannedWorkout {
   const supportWork = workout.exercises.filter(isSupportWork);
   const keptCodes = edit.exercises.filter(isSupportWork).map(({ code }) => code);
   const matches = matchSupportWork([...keptCodes, ...edit.removedCodes], supportWork);

@@ -1,6 +1,8 @@
-import type { ExerciseCatalog } from '../exercises/index.ts';
+import type { Exercise, ExerciseCatalog } from '../exercises/index.ts';
+import type { LoadContext } from '../loads/index.ts';
 import { isMainLift, isSupportWork } from '../planning/index.ts';
 import type { PlannedExercise } from '../training-records/index.ts';
+import { planReplacement } from '../workout/index.ts';
 import { normalizeSupersets } from './supersets.ts';
 
 /** Applies `fields` to the entry of `code`, which makes it the member's choice. */
@@ -11,6 +13,17 @@ export function updateEntry(
 ): PlannedExercise[] {
   return entries.map((entry) =>
     entry.code === code ? { ...entry, ...fields, isChosen: true } : entry,
+  );
+}
+
+export function swapEntry(
+  entries: readonly PlannedExercise[],
+  code: string,
+  exercise: Exercise,
+  context: LoadContext,
+): PlannedExercise[] {
+  return entries.map((entry) =>
+    entry.code === code ? planReplacement(exercise, entry, context) : entry,
   );
 }
 

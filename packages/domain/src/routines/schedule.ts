@@ -1,4 +1,4 @@
-import type { LocalDate } from '../common/index.ts';
+import { foldText, type LocalDate, sortByKey } from '../common/index.ts';
 import {
   buildRoutineWorkout,
   listPendingWorkouts,
@@ -23,6 +23,14 @@ export function listDisplacedRoutines(
 /** Returns the weekdays that have a routine, Monday first. */
 export function listRoutineWeekdays(routines: readonly Routine[]): Weekday[] {
   return WEEKDAYS.filter((weekday) => routines.some(({ weekdays }) => weekdays.includes(weekday)));
+}
+
+/** Sorts by first weekday. The routines without one follow, by name. */
+export function sortRoutines(routines: readonly Routine[]): Routine[] {
+  return sortByKey(
+    sortByKey(routines, ({ name }) => foldText(name)),
+    ({ weekdays: [weekday] }) => (weekday ? WEEKDAYS.indexOf(weekday) : WEEKDAYS.length),
+  );
 }
 
 interface Week {

@@ -1,5 +1,6 @@
 export * from './exercise-settings.ts';
 export * from './format.ts';
+export * from './notes.ts';
 export * from './one-rep-max.ts';
 export * from './ordering.ts';
 export * from './own-workouts.ts';

@@ -1,3 +1,5 @@
+import { sortByKey } from '../common/index.ts';
+import { getExerciseHistory, type TrainingHistory } from '../exercise-history/index.ts';
 import type { Exercise, ExerciseCatalog } from '../exercises/index.ts';
 import {
   applyCheckInsToEquipment,
@@ -26,6 +28,27 @@ export function listAddableExercises(
     );
 }
 
+export function sortAlternativesFirst(
+  exercises: readonly Exercise[],
+  replaced: Exercise,
+  member: Member,
+  catalog: ExerciseCatalog,
+): Exercise[] {
+  const alternatives = listAlternatives(replaced, member, catalog);
+  return [...new Set([...alternatives.filter((item) => exercises.includes(item)), ...exercises])];
+}
+
+/** Sorts by the number of workouts with each exercise. Creating one counts as a workout. */
+export function sortFamiliarFirst(
+  exercises: readonly Exercise[],
+  history: TrainingHistory,
+): Exercise[] {
+  return sortByKey(
+    exercises,
+    ({ code, isOwn }) => -(getExerciseHistory(history, code).entryCount + (isOwn ? 1 : 0)),
+  );
+}
+
 /** Returns the addable exercises, with the alternatives to `replaced` first. */
 export function listSwapOptions(
   session: TrainingSession,
@@ -34,12 +57,6 @@ export function listSwapOptions(
   catalog: ExerciseCatalog,
 ): Exercise[] {
   const addable = listAddableExercises(session, member, catalog);
-  const alternatives = listAlternatives(
-    replaced,
-    applyCheckInsToEquipment(member, session.adjustments),
-    catalog,
-  );
-  return [
-    ...new Set([...alternatives.filter((exercise) => addable.includes(exercise)), ...addable]),
-  ];
+  const equippedMember = applyCheckInsToEquipment(member, session.adjustments);
+  return sortAlternativesFirst(addable, replaced, equippedMember, catalog);
 }

@@ -12,21 +12,38 @@ interface AllDoneViewProps {
   onEditSet: (set: SetLog) => void;
 }
 
+const MESSAGES = {
+  empty: {
+    icon: 'barbell',
+    color: colors.orange,
+    title: 'What’s first?',
+    text: 'Add exercises as you go.',
+  },
+  done: {
+    icon: 'checkmark',
+    color: colors.green,
+    title: 'No sets left',
+    text: 'Finish to see what changes next time.',
+  },
+} as const;
+
 export function AllDoneView({ workout, onEditSet }: AllDoneViewProps): ReactNode {
+  const isEmpty = workout.exerciseLogs.length === 0;
+  const { icon, color, title, text } = MESSAGES[isEmpty ? 'empty' : 'done'];
   return (
     <>
       <Column align="center" justify="center" gap={spacing.sm} style={styles.message}>
-        <HexagonBadge icon="checkmark" color={colors.green} size={72} />
+        <HexagonBadge icon={icon} color={color} size={72} />
         <Text variant="title" role="heading">
-          No sets left
+          {title}
         </Text>
         <Text color={colors.mutedText} align="center">
-          Finish to see what changes next time.
+          {text}
         </Text>
       </Column>
       <LastSetCard workout={workout} onEditSet={onEditSet} />
       <LastSetActions workout={workout} />
-      <AddExerciseButton workout={workout} />
+      {!isEmpty && <AddExerciseButton workout={workout} />}
     </>
   );
 }

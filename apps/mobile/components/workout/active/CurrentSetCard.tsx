@@ -61,6 +61,7 @@ function SetHint({
   const hasPendingWarmUps =
     sets.length === 0 && warmUps.length < suggestWarmUps(prescription, limits).length;
   if (isShortScreen && hasPendingWarmUps) return 'Warm-ups are below';
+  if (prescription.supersetNo) return 'Rest after the round';
   return prescription.restSeconds > 0 && `Then rest ${formatTimer(prescription.restSeconds)}`;
 }
 

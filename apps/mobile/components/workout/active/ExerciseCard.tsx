@@ -74,11 +74,13 @@ export function ExerciseCard({ prescription }: { prescription: SessionExercise }
   return (
     <Card gap={0} style={styles.card}>
       {isShortScreen ? <CompactDetails {...details} /> : <Details {...details} />}
-      <DemoVideo
-        clipCode={exercise.code}
-        label={exercise.name}
-        style={[styles.video, isShortScreen && styles.smallVideo]}
-      />
+      {!exercise.isOwn && (
+        <DemoVideo
+          clipCode={exercise.code}
+          label={exercise.name}
+          style={[styles.video, isShortScreen && styles.smallVideo]}
+        />
+      )}
     </Card>
   );
 }

@@ -1,12 +1,15 @@
+import { formatList } from '@fettle/domain/common';
 import { isProgressive } from '@fettle/domain/loads';
 import type { SetLog } from '@fettle/domain/training-records';
-import { type CurrentSet, listSetsWithDrops } from '@fettle/domain/workout';
+import { type CurrentSet, listSetsWithDrops, listSupersetLogs } from '@fettle/domain/workout';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ActiveWorkout } from '../../../hooks/workout/useActiveWorkout.ts';
+import { useExerciseSetting } from '../../../hooks/workout/useExerciseSetting.ts';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../../theme.ts';
 import { TechniqueCard } from '../../exercises/TechniqueCard.tsx';
-import { Button, Column, Row, Text } from '../../ui/index.ts';
+import { ExerciseNote } from '../../notes/ExerciseNote.tsx';
+import { Button, Column, IconCaption, Row, Text } from '../../ui/index.ts';
 import { ChangePill } from '../ChangePill.tsx';
 import { SetList } from '../sets/SetList.tsx';
 import { ExerciseActions } from './ExerciseActions.tsx';
@@ -54,9 +57,17 @@ export function ExerciseView({
 }: ExerciseViewProps): ReactNode {
   const { log } = currentSet;
   const { exercise, prescription } = log;
+  const { setting } = useExerciseSetting(exercise);
+  const supersetNames = listSupersetLogs(workout.exerciseLogs, log)
+    .filter((other) => other !== log && !other.prescription.isSkipped)
+    .map((other) => other.exercise.pluralName);
   return (
     <>
       <ExerciseCard prescription={prescription} />
+      {supersetNames.length > 0 && (
+        <IconCaption icon="repeat" text={`Superset with ${formatList(supersetNames)}`} />
+      )}
+      {setting.note ? <ExerciseNote exercise={exercise} /> : null}
       {children}
       <SetsPanel log={log} onLog={workout.logSet} onEdit={onEditSet} />
       {currentSet.kind === 'extra' ? (
@@ -67,8 +78,9 @@ export function ExerciseView({
           onPress={() => workout.selectExercise(null)}
         />
       ) : (
-        <ExerciseActions workout={workout} exercise={exercise} />
+        <ExerciseActions workout={workout} log={log} />
       )}
+      {!setting.note && <ExerciseNote exercise={exercise} />}
       {!exercise.isPlaceholder && <TechniqueCard exercise={exercise} />}
     </>
   );

@@ -5,6 +5,7 @@ import type { ActiveWorkout } from '../../../hooks/workout/useActiveWorkout.ts';
 import { useSessionEdits } from '../../../hooks/workout/useSessionEdits.ts';
 import { colors } from '../../../theme.ts';
 import { Poster } from '../../media/Poster.tsx';
+import { SessionNote } from '../../notes/SessionNote.tsx';
 import {
   Button,
   ListCard,
@@ -62,8 +63,10 @@ export function OverviewSheet({ workout, onClose }: OverviewSheetProps): ReactNo
             onPress={() => openExercise(log.exercise.code)}
           />
         ))}
+        {exerciseLogs.length === 0 && <ListRow title="No exercises yet" />}
       </ListCard>
       <AddExerciseButton workout={workout} />
+      <SessionNote session={session} />
       <SessionCheckIns workout={workout} />
       <UndoButton workout={workout} />
       <SectionHeader title="Need to stop?" />

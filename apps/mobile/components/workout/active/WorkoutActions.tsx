@@ -7,6 +7,7 @@ import { withForm } from '../../form/index.ts';
 import { Button, Row } from '../../ui/index.ts';
 import { FinishButton } from '../FinishButton.tsx';
 import { EMPTY_SET_FORM } from '../sets/set-form.ts';
+import { AddExerciseButton } from './AddExerciseButton.tsx';
 
 const REST_ADJUSTMENT_SECONDS = 15;
 
@@ -72,6 +73,8 @@ export const WorkoutActions = withForm({
       state.isFieldsValid ? state.values.reps : null,
     );
 
+    if (exerciseLogs.length === 0)
+      return <AddExerciseButton workout={workout} variant="primary" size="large" />;
     if (!currentSet) {
       return (
         <FinishButton

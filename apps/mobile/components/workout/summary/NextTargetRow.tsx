@@ -70,7 +70,7 @@ function VariantButton({ last, next, context }: NextTargetRowProps): ReactNode {
     );
   }
   const easier = findEasierOffer(exercise, context);
-  if (!easier) return null;
+  if (!easier || last.isChosen) return null;
   return (
     <Button
       label={`Try ${easier.pluralName} instead`}

@@ -3,6 +3,8 @@ import { listExerciseLogs, type LoggedWorkout } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
 import { useCatalog } from '../../../hooks/workout/useCatalog.ts';
 import { colors } from '../../../theme.ts';
+import { SessionNote } from '../../notes/SessionNote.tsx';
+import { SaveRoutineButton } from '../../routines/SaveRoutineButton.tsx';
 import { ConnectivityNotice } from '../../shell/ConnectivityNotice.tsx';
 import {
   Button,
@@ -47,6 +49,8 @@ export function SummaryScreen(workout: LoggedWorkout): ReactNode {
         hint={session.intensity === 'low' ? 'Light sets change nothing' : undefined}
       />
       <ExerciseResults exerciseLogs={exerciseLogs} />
+      <SessionNote session={session} />
+      <SaveRoutineButton session={session} />
     </Screen>
   );
 }
