@@ -2,6 +2,7 @@ import { toLocalDate } from '@fettle/domain/common';
 import { type Backend, registerUser, type SignedInUser } from '../backend.ts';
 import { DEMO_MEMBER_EMAIL, DEMO_TRAINER_EMAIL } from '../settings.ts';
 import { buildDemoHistory } from './history.ts';
+import { buildImportHistory } from './imported-workouts.ts';
 import { buildDemoMember } from './member.ts';
 import { seedSocialDemo } from './social.ts';
 
@@ -14,7 +15,7 @@ export async function seedDemoAccounts(
     email: DEMO_MEMBER_EMAIL,
     birthDate,
     profile,
-    changes: buildDemoHistory(demoMember),
+    changes: [...buildDemoHistory(demoMember), ...buildImportHistory(demoMember)],
   });
   const trainer = await registerUser(backend, {
     email: DEMO_TRAINER_EMAIL,

@@ -8,6 +8,7 @@ import type { KeyValueStore } from '@fettle/mobile/storage/key-value-store.ts';
 import { FakePoseCamera } from './camera/pose-camera.ts';
 import { FakeClock } from './clock.ts';
 import { FakeDatePicker } from './FakeDatePicker.tsx';
+import { FakeFilePicker } from './file-picker.ts';
 import { FakeHealthStore } from './health-store.ts';
 import { FakeNotifications } from './notifications.ts';
 import { FakePasskeys } from './passkeys.ts';
@@ -21,6 +22,7 @@ export interface FakeServices extends AppServices {
   connectivity: ConnectivityState;
   notifications: FakeNotifications;
   sharing: FakeSharing;
+  filePicker: FakeFilePicker;
   healthStore: FakeHealthStore;
   speechRecognizer: FakeSpeechRecognizer;
   speechSynthesizer: FakeSpeechSynthesizer;
@@ -65,6 +67,7 @@ export function createFakeServices({
     keyValueStore,
     notifications: new FakeNotifications(),
     sharing: new FakeSharing(),
+    filePicker: new FakeFilePicker(),
     playedCues,
     playCue: (cue) => playedCues.push(cue),
     wakeLocks,

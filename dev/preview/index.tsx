@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 import { createFakeServices, type FakeServices } from '../fakes/services.ts';
+import { browserFilePicker } from './browser-file-picker.ts';
 import { browserPasskeys } from './browser-passkeys.ts';
 import { PreviewPage } from './PreviewPage.tsx';
 
@@ -21,7 +22,11 @@ window.fakeServices = createFakeServices({
   keyValueStore: AsyncStorage,
 });
 
-const services = { ...window.fakeServices, passkeys: browserPasskeys };
+const services = {
+  ...window.fakeServices,
+  passkeys: browserPasskeys,
+  filePicker: browserFilePicker,
+};
 
 /** A wide window shows the controls beside an iframe, in which this entry renders the app. */
 function Root(): ReactNode {

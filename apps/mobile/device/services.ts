@@ -6,6 +6,7 @@ import { createClock } from './clock.ts';
 import { createConnectivity } from './connectivity.ts';
 import { createCuePlayer } from './cues.ts';
 import { DatePicker } from './DatePicker.tsx';
+import { filePicker } from './file-picker.ts';
 import { createHealthStore } from './health/health-store.ts';
 import { keepScreenAwake } from './keep-awake.ts';
 import { createNotifications } from './notifications.ts';
@@ -27,6 +28,7 @@ export function createDeviceServices(): AppServices {
     keyValueStore: AsyncStorage,
     notifications: createNotifications(),
     sharing: createSharing(),
+    filePicker,
     playCue: createCuePlayer(),
     keepScreenAwake,
     DatePicker,

@@ -3,6 +3,7 @@ import { createDeletion } from '@fettle/domain/sync';
 import {
   buildImportedWorkout,
   deriveUndeletedId,
+  describeSkippedRow,
   type ExportedWorkout,
   type ExportFile,
   type GetIdentity,
@@ -51,7 +52,11 @@ export async function openExport(
   );
   const first = file.workouts[0];
   const last = file.workouts.at(-1);
-  if (!first || !last) throw new WorkoutExportError('This file has no sets that Fettle can read.');
+  if (!first || !last) {
+    const [skippedRow] = file.skippedRows;
+    const cause = skippedRow ? ` ${describeSkippedRow(skippedRow)}.` : '';
+    throw new WorkoutExportError(`This file has no sets that Fettle can read.${cause}`);
+  }
 
   const from = getWorkoutDate(first);
   const to = getWorkoutDate(last);
@@ -100,6 +105,8 @@ export async function importWorkouts(
   reportProgress: ReportProgress,
 ): Promise<void> {
   const newWorkouts = workouts.filter((workout) => !getIdentity(workout).stored);
+  if (newWorkouts.length === 0) return;
+
   const resumedWorkouts = workouts.filter(
     (workout) => getIdentity(workout).stored?.importId === importFields.id,
   );
@@ -115,16 +122,17 @@ export async function importWorkouts(
 
   function listWorkoutSaves(workout: ExportedWorkout): Mutation[] {
     const { session, setLogs } = buildImportedWorkout(workout, getIdentity(workout).id, options);
-    return [
+    const saves = [
       createSave('trainingSessions', session),
       ...setLogs.map((set) => createSave('setLogs', set)),
     ];
+    if (workout !== newWorkouts.at(-1)) return saves;
+    return [...saves, createSave('workoutImports', { ...record, isComplete: true })];
   }
 
   await store.saveRecord('workoutImports', { ...record, isComplete: false });
   await commitItems(store, newExercises, (exercise) => [createSave('ownExercises', exercise)]);
   await commitItems(store, newWorkouts, listWorkoutSaves, reportProgress);
-  await store.saveRecord('workoutImports', { ...record, isComplete: true });
 }
 
 /** Deletes the workouts of `record`, and archives the own exercises that only they used. */

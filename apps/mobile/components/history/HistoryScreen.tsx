@@ -1,47 +1,25 @@
-import type { ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import { useToday } from '../../hooks/useClock.ts';
-import { useFinishedSessions } from '../../hooks/workout/useFinishedSessions.ts';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme.ts';
-import { DetailScreen, EmptyState, LoadingState } from '../ui/index.ts';
-import { SessionCard } from './SessionCard.tsx';
-import { WeeklyVolumeCard } from './WeeklyVolumeCard.tsx';
+import { buildOptions, DetailScreen, SegmentedControl } from '../ui/index.ts';
+import { AddToHistoryButton } from './AddToHistoryButton.tsx';
+import { ProgressView } from './progress/ProgressView.tsx';
+import { WorkoutList } from './WorkoutList.tsx';
 
-const FIRST_SCREEN_CARD_COUNT = 4;
+const VIEW_OPTIONS = buildOptions({ workouts: 'Workouts', progress: 'Progress' });
 
 export function HistoryScreen(): ReactNode {
-  const today = useToday();
-  const { sessions, isLoading, loadNextPage } = useFinishedSessions();
-
-  if (sessions.length === 0 && !isLoading) {
-    return (
-      <DetailScreen title="History">
-        <EmptyState
-          icon="time"
-          title="No workouts yet"
-          message="Finish a workout and it will appear here, with your weekly volume and records."
-        />
-      </DetailScreen>
-    );
-  }
+  const [view, setView] = useState<'workouts' | 'progress'>('workouts');
   return (
-    <DetailScreen title="History" isScrollable={false}>
-      <FlatList
-        data={sessions}
-        keyExtractor={(session) => session.id}
-        renderItem={({ item }) => <SessionCard session={item} today={today} />}
-        ListHeaderComponent={<WeeklyVolumeCard today={today} />}
-        ListFooterComponent={isLoading ? <LoadingState /> : undefined}
-        initialNumToRender={FIRST_SCREEN_CARD_COUNT}
-        windowSize={7}
-        onEndReached={loadNextPage}
-        onEndReachedThreshold={1}
-        contentContainerStyle={styles.content}
-      />
+    <DetailScreen title="History" headerAction={<AddToHistoryButton />} isScrollable={false}>
+      <View style={styles.control}>
+        <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+      </View>
+      {view === 'workouts' ? <WorkoutList /> : <ProgressView />}
     </DetailScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+  control: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
 });

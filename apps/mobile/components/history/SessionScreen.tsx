@@ -1,84 +1,68 @@
-import { formatPrescription, type SetLog } from '@fettle/domain/training-records';
+import { MAX_SESSION_EXERCISE_COUNT, type SetLog } from '@fettle/domain/training-records';
 import {
+  countSets,
   draftNextSet,
-  type ExerciseLog,
   formatSessionDate,
   listExerciseLogs,
-  listSetsWithDrops,
   type LoggedWorkout,
 } from '@fettle/domain/workout';
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useToday } from '../../hooks/useClock.ts';
-import { useProfile } from '../../hooks/useProfile.ts';
 import { useCatalog } from '../../hooks/workout/useCatalog.ts';
+import { useFinishedSessionEdits } from '../../hooks/workout/useFinishedSessionEdits.ts';
 import { useServices } from '../../providers/services-context.ts';
-import { Poster } from '../media/Poster.tsx';
-import { Button, DetailScreen, ListCard, ListRow, PageTitle } from '../ui/index.ts';
+import { DetailScreen, Notice, PageTitle } from '../ui/index.ts';
+import { ExercisePickerButton } from '../workout/ExercisePickerButton.tsx';
 import { SetEditor } from '../workout/sets/SetEditor.tsx';
-import { SetList } from '../workout/sets/SetList.tsx';
 import { RecordsCard } from '../workout/summary/RecordsCard.tsx';
 import { ShareWorkoutButton } from '../workout/summary/ShareWorkoutButton.tsx';
 import { WorkoutTotals } from '../workout/WorkoutTotals.tsx';
 import { DeleteSessionButton } from './DeleteSessionButton.tsx';
-
-interface ExerciseLogCardProps {
-  log: ExerciseLog;
-  onEditSet: (set: SetLog) => void;
-  onAddSet: () => void;
-}
-
-function ExerciseLogCard({ log, onEditSet, onAddSet }: ExerciseLogCardProps): ReactNode {
-  const { exercise, prescription } = log;
-  const target = formatPrescription(exercise, prescription, useProfile().units);
-  const sets = [...log.warmUps, ...listSetsWithDrops(log)];
-  return (
-    <ListCard>
-      <ListRow
-        title={exercise.name}
-        description={log.sets.length > 0 ? `Target ${target}` : 'Skipped'}
-        leading={<Poster clipCode={exercise.code} size={44} />}
-        onPress={() => router.navigate(`/exercises/${exercise.code}`)}
-      />
-      {sets.length > 0 && <SetList exercise={exercise} sets={sets} onEdit={onEditSet} />}
-      {log.sets.length > 0 && (
-        <Button
-          label="Add a set"
-          aria-label={`Add a set of ${exercise.pluralName}`}
-          icon="add"
-          variant="text"
-          size="small"
-          onPress={onAddSet}
-        />
-      )}
-    </ListCard>
-  );
-}
+import { ExerciseLogCard } from './ExerciseLogCard.tsx';
 
 export function SessionScreen(workout: LoggedWorkout): ReactNode {
   const { session, setLogs } = workout;
   const { generateId } = useServices();
   const today = useToday();
+  const catalog = useCatalog();
+  const edits = useFinishedSessionEdits(session);
   const [editedSet, setEditedSet] = useState<SetLog | null>(null);
-  const exerciseLogs = listExerciseLogs(session, setLogs, useCatalog());
+  const exerciseLogs = listExerciseLogs(session, setLogs, catalog);
+  const hasSets = countSets(exerciseLogs).doneCount > 0;
+  const usedCodes = new Set(session.exercises.map(({ code }) => code));
   return (
     <DetailScreen title="Workout" headerAction={<DeleteSessionButton {...workout} />}>
       <PageTitle
         overline={formatSessionDate(session.date, today)}
         title={session.name}
-        description={`A ${session.intensity}-intensity session`}
-        trailing={<ShareWorkoutButton workout={workout} shape="circle" />}
+        description={session.importId ? 'Imported' : `A ${session.intensity}-intensity session`}
+        trailing={hasSets && <ShareWorkoutButton workout={workout} shape="circle" />}
       />
-      <WorkoutTotals {...workout} />
+      {hasSets ? (
+        <WorkoutTotals {...workout} />
+      ) : (
+        <Notice
+          title="Log what you did"
+          message="This workout joins your history with its first set."
+        />
+      )}
       <RecordsCard session={session} exerciseLogs={exerciseLogs} />
       {exerciseLogs.map((log) => (
         <ExerciseLogCard
           key={log.exercise.code}
           log={log}
+          edits={edits}
           onEditSet={setEditedSet}
           onAddSet={() => setEditedSet(draftNextSet(session, log, generateId()))}
         />
       ))}
+      {usedCodes.size < MAX_SESSION_EXERCISE_COUNT && (
+        <ExercisePickerButton
+          label="Add an exercise"
+          exercises={catalog.exercises.filter(({ code }) => !usedCodes.has(code))}
+          onSelect={edits.addExercise}
+        />
+      )}
       {editedSet && (
         <SetEditor
           workout={workout}

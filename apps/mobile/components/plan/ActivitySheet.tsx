@@ -1,4 +1,4 @@
-import { createUnit, formatDate, getWeekStart, listWeekDates } from '@fettle/domain/common';
+import { createUnit } from '@fettle/domain/common';
 import {
   type Activity,
   ACTIVITY_LABELS,
@@ -11,6 +11,7 @@ import { useUserSession } from '../../providers/auth-context.ts';
 import { useServices } from '../../providers/services-context.ts';
 import { useToasts } from '../../providers/toast-context.ts';
 import { spacing } from '../../theme.ts';
+import { DayField } from '../form/DayField.tsx';
 import { buildNumberValidators, DiscardDialog, useAppForm } from '../form/index.ts';
 import { Button, Chip, ChipGrid, Column, FieldFrame, Sheet } from '../ui/index.ts';
 
@@ -45,9 +46,6 @@ export function ActivitySheet({ activity, onClose }: ActivitySheetProps): ReactN
       onClose();
     },
   });
-  const dayOptions = listWeekDates(getWeekStart(today))
-    .filter((date) => date <= today)
-    .map((date) => ({ value: date, label: formatDate(date, 'EEE') }));
 
   async function deleteActivity(deleted: Activity): Promise<void> {
     await store.deleteRecord('activities', deleted);
@@ -98,11 +96,7 @@ export function ActivitySheet({ activity, onClose }: ActivitySheetProps): ReactN
             </FieldFrame>
           )}
         </form.AppField>
-        {!activity && dayOptions.length > 1 && (
-          <form.AppField name="date">
-            {(field) => <field.SegmentedField label="Day" options={dayOptions} />}
-          </form.AppField>
-        )}
+        {!activity && <form.AppField name="date">{() => <DayField />}</form.AppField>}
         {activity && (
           <Button
             label="Delete activity"

@@ -19,6 +19,13 @@ export function AccountSettings(): ReactNode {
         />
         <SettingsLink path="/settings/passkeys" icon="key" color={colors.violet} title="Passkeys" />
         <SettingsLink
+          path="/import"
+          icon="document-text"
+          color={colors.orange}
+          title="Import workouts"
+          description="From Strong or Hevy"
+        />
+        <SettingsLink
           path="/settings/export"
           icon="download"
           color={colors.blue}

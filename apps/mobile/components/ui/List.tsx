@@ -28,7 +28,7 @@ export function ListCard({ children }: { children: ReactNode }): ReactNode {
 
 interface ListRowProps {
   title: string;
-  description?: string;
+  description?: ReactNode;
   leading?: ReactNode;
   /** Must not contain a control if the row has `onPress`. */
   trailing?: ReactNode;

@@ -3,6 +3,7 @@ import type { ComponentRef, ComponentType } from 'react';
 import type { View } from 'react-native';
 import type { Fetch } from '../../api/client.ts';
 import type { KeyValueStore } from '../../storage/key-value-store.ts';
+import type { FilePicker } from './file-picker.ts';
 import type { HealthStore } from './health-store.ts';
 import type { Passkeys } from './passkeys.ts';
 import type { PoseCamera } from './pose-camera.ts';
@@ -78,6 +79,7 @@ export interface AppServices {
   keyValueStore: KeyValueStore;
   notifications: Notifications;
   sharing: Sharing;
+  filePicker: FilePicker;
   /** Plays a short tone and a vibration without interrupting other audio. */
   playCue: (cue: SoundCue) => void;
   /** Prevents the screen from locking until the returned function is called. */

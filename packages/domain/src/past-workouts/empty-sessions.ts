@@ -1,8 +1,9 @@
+import { isFullSet } from '../exercise-history/index.ts';
 import type { SetLog, TrainingSession } from '../training-records/index.ts';
 
-/** Returns the ids of the sessions that have a set other than a warm-up. */
+/** Returns the ids of the sessions that have a set other than a warm-up or a drop set. */
 export function collectPerformedIds(setLogs: readonly SetLog[]): Set<string> {
-  return new Set(setLogs.filter(({ kind }) => kind !== 'warmUp').map((set) => set.sessionId));
+  return new Set(setLogs.filter(isFullSet).map((set) => set.sessionId));
 }
 
 /** A finished session is empty until a past workout's first set, or after its sets are deleted. */

@@ -15,7 +15,7 @@ const SYNONYMS = new Map([
 function buildNameKey(name: string): string {
   const words = foldText(name)
     .replace(COMPOUND_PATTERN, '$1 $2')
-    .split(/[\s()'’,-]+/)
+    .split(/[\s()'’,–—-]+/)
     .map((word) => word.replace(/s$/, ''))
     .map((word) => SYNONYMS.get(word) ?? word);
   return [...new Set(words)].sort().join(' ').trim();

@@ -1,3 +1,4 @@
+export * from './descriptions.ts';
 export { validateExportSize, WorkoutExportError } from './file/errors.ts';
 export { type ExportFile, readExportFile } from './file/export-file.ts';
 export type { SkippedRow } from './file/rows.ts';

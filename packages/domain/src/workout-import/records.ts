@@ -59,7 +59,7 @@ function buildPrescription(exercise: Exercise, setLogs: readonly SetLog[]): Sess
   const medianSets = workingSets.filter((set) => set.kg === kg);
   const repsRange = { min: 1, max: hasLoad(exercise) ? MAX_LOADED_REPS : Infinity };
   const reps = clampToRange(getLowerMedian(medianSets.map((set) => set.reps)), repsRange);
-  const { state, reason } = createTarget({ kg, reps }, 'From the history you imported');
+  const { state, reason } = createTarget({ kg, reps }, 'Imported');
   return {
     code,
     role: isLift(exercise) ? 'accessory' : 'conditioning',

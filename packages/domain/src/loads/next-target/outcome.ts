@@ -17,6 +17,7 @@ export type SetValues = SetResult & Pick<SetLog, 'rpe'>;
 export type ProgressionReason =
   | 'lowIntensity'
   | 'noSets'
+  | 'imported'
   | 'missedTarget'
   | 'belowTargetLoad'
   | 'fewerSets'
@@ -37,6 +38,8 @@ export interface Performance {
   minReps?: number;
   /** True when only a missing rating kept the previous workout from earning the increase. */
   followsUnrated?: boolean;
+  /** Sets from another app had no target, so they neither earn an increase nor miss. */
+  isImported?: boolean | null;
 }
 
 export interface Outcome {
@@ -78,6 +81,7 @@ function classifySets(
   performance: Performance,
 ): ProgressionReason {
   const { targetSets, targetReps, targetKg, minReps = targetReps, followsUnrated } = performance;
+  if (performance.isImported) return 'imported';
   if (getMinReps(sets) < minReps) return 'missedTarget';
   if (isLighter(baseKg, targetKg)) return 'belowTargetLoad';
   if (sets.length < targetSets) return 'fewerSets';

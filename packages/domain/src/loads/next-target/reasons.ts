@@ -29,6 +29,8 @@ export function describeProgression(
       return 'A light session changes nothing';
     case 'noSets':
       return 'No sets were logged';
+    case 'imported':
+      return 'From the history you imported';
     case 'missedTarget':
       return describeMiss(outcome, exercise, minReps);
     case 'belowTargetLoad':

@@ -70,6 +70,7 @@ function buildNextLoadInput(
     minReps: target.repRange?.minReps,
     sets: hasLoad(exercise) ? sets : sets.map((set) => ({ ...set, kg: 0 })),
     intensity: entry.session.intensity,
+    isImported: entry.prescription.isImported,
     // The upper-body increment in each hand adds up to the lower-body increment.
     isLowerBody: exercise.isLowerBody && countWeights(exercise) === 1,
     followsUnrated: target.state.followsUnrated && !isEffortLimited(exercise, target),

@@ -1,6 +1,7 @@
 import { isExists } from 'date-fns/isExists';
 import { foldText } from '../../common/index.ts';
 import { EXPORT_AGAIN_ADVICE, WorkoutExportError } from './errors.ts';
+import { parseCellNumber } from './rows.ts';
 
 /** `YYYY-MM-DDTHH:mm` without a time zone. It has no seconds, because spreadsheets drop them. */
 export type LocalTime = string;
@@ -66,7 +67,7 @@ function padNumber(value: number): string {
   return String(value).padStart(2, '0');
 }
 
-/** Returns `undefined` unless `text` has a date and a time of day. Hermes's `Date` parses neither. */
+/** Returns `undefined` unless `text` has a date and a time of day. Hermes cannot parse these. */
 export function parseLocalTime(text: string, order: DateOrder): LocalTime | undefined {
   const [, dateText, hourText, minuteText, dayPeriod] = TIME_PATTERN.exec(foldText(text)) ?? [];
   if (dateText === undefined) return undefined;
@@ -82,7 +83,8 @@ export function parseLocalTime(text: string, order: DateOrder): LocalTime | unde
 
 /** Parses seconds (`3840`), `1:04:00`, `45s`, `38min`, `2h 18m` or `1小时13分钟`. Otherwise 0. */
 export function parseDurationMin(text: string): number {
-  if (/^\d+$/.test(text)) return Math.round(Number(text) / 60);
+  const seconds = parseCellNumber(text, Infinity);
+  if (seconds >= 0) return Math.round(seconds / 60);
   const hours = /^(\d+)\s*(h|std|小时|:)/i.exec(text)?.[1] ?? 0;
   const minutes = (/(\d+)\s*(m|分)/i.exec(text) ?? /:(\d+)/.exec(text))?.[1] ?? 0;
   return 60 * Number(hours) + Number(minutes);

@@ -1,10 +1,5 @@
 import { createUnit, parseNumberInput, POUND } from '../../common/index.ts';
-import {
-  DISTANCE_M_RANGE,
-  LOAD_KG_RANGE,
-  REPS_RANGE,
-  SECONDS_RANGE,
-} from '../../training-records/index.ts';
+import { LOAD_KG_RANGE, REPS_RANGE, SECONDS_RANGE } from '../../training-records/index.ts';
 import type { CsvRow } from './csv.ts';
 import { type Column, getCell, type Layout } from './layout.ts';
 
@@ -12,6 +7,8 @@ export const KILOMETER_M = 1000;
 export const MILE_M = 1609.344;
 
 const MAX_QUOTED_LENGTH = 30;
+/** In metres, `5.000` has a thousands separator and `100.584` a decimal point. */
+const MAX_GROUPED_DISTANCE_M = 50_000;
 
 /** Each pattern matches the end of a header or a unit cell, and gives the factor to kg or metres. */
 const UNIT_FACTORS: [RegExp, number][] = [
@@ -63,8 +60,8 @@ export function quoteCell(text: string): string {
 }
 
 /** An empty cell is 0. A separator groups thousands only if the result is at most `max`. */
-function parseCellNumber(text: string, max: number): number {
-  if (/^\d*(\.\d\d?)?$/.test(text)) return Number(text);
+export function parseCellNumber(text: string, max: number): number {
+  if (/^\d*(\.\d\d?|[.\d]*e[+-]?\d+)?$/i.test(text)) return Number(text);
   return parseNumberInput(text, { min: 0, max }, createUnit('')) ?? 0;
 }
 
@@ -89,7 +86,7 @@ export function parseRow({ rowNumber, cells }: CsvRow, layout: Layout): SetRow |
     Number(getText('distance')) === 0
       ? undefined
       : findUnitFactor(getText('distanceUnit') || getCell(layout.headers, layout, 'distance'));
-  const maxDistance = DISTANCE_M_RANGE.max / (distanceFactor ?? KILOMETER_M);
+  const maxDistance = MAX_GROUPED_DISTANCE_M / (distanceFactor ?? KILOMETER_M);
   // A half point rounds up, so that 8.5 does not count as effort 8 or below.
   const rpe = Math.round(parseCellNumber(getText('rpe'), 10));
   const row: SetRow = {
