@@ -34,7 +34,7 @@ const SPLIT: { name: string; weekday: string; date: string; lifts: Lift[] }[] = 
     name: 'Light upper',
     weekday: 'Thu',
     date: '2027-01-07',
-    lifts: [{ name: 'Lat pulldown', reps: 12, kg: 60 }],
+    lifts: [{ name: 'Bench press', reps: 12, kg: 60 }],
   },
   {
     name: 'Light lower',

@@ -1,5 +1,6 @@
 import { formatCount } from '@fettle/domain/common';
 import { GOAL_PATH_LABELS } from '@fettle/domain/profile';
+import { listRoutineWeekdays } from '@fettle/domain/routines';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { PlanUpdates } from '../../hooks/planning/usePlanUpdates.ts';
@@ -21,14 +22,15 @@ export function PlanSummary({
   updates: PlanUpdates;
 }): ReactNode {
   const catalog = useCatalog();
-  const { goalPath, trainingWeekdays, sessionMin } = week.member;
+  const { goalPath, trainingWeekdays, sessionMin, routines = [] } = week.member;
+  const dayCount = new Set([...trainingWeekdays, ...listRoutineWeekdays(routines)]).size;
   return (
     <>
       <SectionHeader title="Your plan" />
       <ListCard>
         <ListRow
           title={GOAL_PATH_LABELS[goalPath]}
-          description={`${formatCount(trainingWeekdays.length, 'day')} a week · ${sessionMin} min`}
+          description={`${formatCount(dayCount, 'day')} a week · ${sessionMin} min`}
           trailing={<Pill {...SOURCE_PILLS[week.plan.source]} />}
           onPress={() => router.navigate('/plan')}
         />

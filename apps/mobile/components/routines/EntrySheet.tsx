@@ -1,5 +1,6 @@
 import { prescribeChosenExercise } from '@fettle/domain/loads';
 import {
+  buildChosenLoad,
   listEntryOptions,
   removeEntry,
   setSupersetLink,
@@ -8,9 +9,10 @@ import {
 } from '@fettle/domain/routines';
 import { findExerciseRestriction, isExerciseExcluded } from '@fettle/domain/screening';
 import { isSameSuperset, type PlannedExercise } from '@fettle/domain/training-records';
-import { sortAlternativesFirst } from '@fettle/domain/workout';
+import { type ExerciseTargets, sortAlternativesFirst } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
 import { useLoadContext } from '../../hooks/workout/useLoadContext.ts';
+import { useServices } from '../../providers/services-context.ts';
 import { DislikeSwitch } from '../exercises/DislikeSwitch.tsx';
 import { Button, ListCard, Row, SwitchRow } from '../ui/index.ts';
 import { ExercisePickerButton } from '../workout/ExercisePickerButton.tsx';
@@ -24,6 +26,7 @@ interface EntrySheetProps {
 }
 
 export function EntrySheet({ entries, entry, onChange, onClose }: EntrySheetProps): ReactNode {
+  const { clock } = useServices();
   const context = useLoadContext();
   const { catalog, member } = context;
   const { code } = entry;
@@ -31,6 +34,15 @@ export function EntrySheet({ entries, entry, onChange, onClose }: EntrySheetProp
   const index = entries.indexOf(entry);
   const nextEntry = entries[index + 1];
   const restriction = findExerciseRestriction(member.limits, exercise);
+
+  function changeTargets(targets: ExerciseTargets, kg?: number): void {
+    const at = clock.getCurrentTime().toISOString();
+    const chosenLoad =
+      kg === undefined
+        ? entry.chosenLoad
+        : buildChosenLoad(exercise, { kg, reps: targets.targetReps }, at, context);
+    onChange(updateEntry(entries, code, { ...targets, chosenLoad }));
+  }
 
   function closeWithEntries(changed: PlannedExercise[]): void {
     onChange(changed);
@@ -41,7 +53,7 @@ export function EntrySheet({ entries, entry, onChange, onClose }: EntrySheetProp
     <TargetsSheet
       prescription={prescribeChosenExercise(entry, 'high', context)}
       isLoadEditable
-      onChange={(targets) => onChange(updateEntry(entries, code, targets))}
+      onChange={changeTargets}
       onClose={onClose}
     >
       <Row>

@@ -20,14 +20,11 @@ import { Card, Column, Row } from '../ui/index.ts';
 import { FormSheet } from './FormSheet.tsx';
 import { StepperField } from './sets/StepperField.tsx';
 
-const TARGET_NAMES = ['targetSets', 'targetReps', 'restSeconds'] as const;
-
 interface TargetsSheetProps {
   prescription: SessionExercise;
-  /** A changed load is saved as the exercise's next target, in every workout. */
   isLoadEditable?: boolean;
-  /** Called only if the sets, the reps or the rest changed. */
-  onChange: (targets: ExerciseTargets) => unknown;
+  /** Called only if a value changed. `changedKg` is present only if the load did. */
+  onChange: (targets: ExerciseTargets, changedKg?: number) => unknown;
   onClose: () => void;
   children?: ReactNode;
 }
@@ -42,17 +39,16 @@ export function TargetsSheet({
 }: TargetsSheetProps): ReactNode {
   const { units } = useProfile();
   const exercise = useCatalog().getExercise(prescription.code);
-  const { limits, overrideTarget } = useExerciseSetting(exercise);
+  const { limits } = useExerciseSetting(exercise);
   const [defaultValues] = useState({
     ...getEditableTargets(exercise, prescription),
     kg: prescription.targetKg,
   });
   const form = useAppForm({
     defaultValues,
-    async onSubmit({ value: { kg, ...targets } }) {
-      if (kg !== defaultValues.kg) await overrideTarget({ kg, reps: targets.targetReps });
-      if (TARGET_NAMES.some((name) => targets[name] !== defaultValues[name]))
-        await onChange(targets);
+    async onSubmit({ value: { kg, ...targets }, formApi }) {
+      const changedKg = kg === defaultValues.kg ? undefined : kg;
+      if (!formApi.state.isDefaultValue) await onChange(targets, changedKg);
       onClose();
     },
   });

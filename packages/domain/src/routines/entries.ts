@@ -1,7 +1,9 @@
+import type { Instant } from '../common/index.ts';
 import type { Exercise, ExerciseCatalog } from '../exercises/index.ts';
 import type { LoadContext } from '../loads/index.ts';
 import { isMainLift, isSupportWork } from '../planning/index.ts';
-import type { PlannedExercise } from '../training-records/index.ts';
+import { hasEffortCeiling } from '../screening/index.ts';
+import type { PlannedExercise, SetTarget } from '../training-records/index.ts';
 import { planReplacement } from '../workout/index.ts';
 import { normalizeSupersets } from './supersets.ts';
 
@@ -14,6 +16,16 @@ export function updateEntry(
   return entries.map((entry) =>
     entry.code === code ? { ...entry, ...fields, isChosen: true } : entry,
   );
+}
+
+/** Returns the `chosenLoad` of an entry of `exercise`. */
+export function buildChosenLoad(
+  exercise: Exercise,
+  target: SetTarget,
+  at: Instant,
+  { member }: LoadContext,
+): PlannedExercise['chosenLoad'] {
+  return { ...target, at, hasEffortCeiling: hasEffortCeiling(member.limits, exercise) };
 }
 
 export function swapEntry(

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import {
+  buildExerciseSetting,
   buildLoadContext,
   buildPerformance,
   type ContextOptions,
@@ -80,6 +81,32 @@ test.each([
   const prescriptions = trainEntries([...days, ...days, ...days], rpe);
 
   expect(prescriptions.map(({ targetKg }) => targetKg)).toEqual(expectedKgs);
+});
+
+test.each([
+  ['after the last workout', '2027-01-07T08:00:00.000Z'],
+  ['by a clock that was ahead', '2030-01-01T08:00:00.000Z'],
+])('each day progresses from the load that was chosen for it %s', (_, at) => {
+  const days = [
+    buildChosenLift('benchPress', { chosenLoad: { kg: 110, reps: 5, at } }),
+    buildChosenLift('benchPress', { targetReps: 10, chosenLoad: { kg: 70, reps: 10, at } }),
+  ];
+
+  const prescriptions = trainEntries([...days, ...days], 8);
+
+  expect(prescriptions.map(({ targetKg }) => targetKg)).toEqual([110, 70, 112.5, 72.5]);
+});
+
+test('a load changed after the heavy day leaves the light day unchanged', () => {
+  const lightDay = buildChosenLift('backSquat', { targetReps: 10 });
+  const workouts = [
+    buildPerformance({ ...lightDay, targetKg: 70 }, { date: '2027-01-02' }),
+    buildPerformance({ ...buildChosenLift('backSquat'), targetKg: 120 }),
+  ];
+  const override = { type: 'target', kg: 130, reps: 5, at: '2027-01-05T09:00:00.000Z' } as const;
+  const settings = [buildExerciseSetting({ override })];
+
+  expect(prescribeRoutine([lightDay], { workouts, settings })).toMatchObject([{ targetKg: 75 }]);
 });
 
 test('a bodyweight exercise progresses from newly chosen reps', () => {

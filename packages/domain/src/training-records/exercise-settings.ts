@@ -7,13 +7,7 @@ import {
   type NumberRange,
   recordFields,
 } from '../common/index.ts';
-import {
-  assistanceKgSchema,
-  LOAD_KG_RANGE,
-  loadKgSchema,
-  MAX_NOTE_LENGTH,
-  repsSchema,
-} from './sessions.ts';
+import { chosenTargetSchema, LOAD_KG_RANGE, loadKgSchema, MAX_NOTE_LENGTH } from './sessions.ts';
 
 export const CALIBRATION_KG_RANGE: NumberRange = { min: 1, max: LOAD_KG_RANGE.max };
 export const CALIBRATION_REPS_RANGE: NumberRange = { min: 1, max: 10, isInteger: true };
@@ -31,15 +25,7 @@ export const calibrationSchema = calibrationInputSchema.extend({
 export type Calibration = z.infer<typeof calibrationSchema>;
 
 const targetOverrideSchema = z.discriminatedUnion('type', [
-  z.object({
-    type: z.literal('target'),
-    kg: loadKgSchema,
-    assistanceKg: assistanceKgSchema,
-    reps: repsSchema,
-    at: instantSchema,
-    /** True when it was chosen under the effort ceiling, which then does not lower it. */
-    hasEffortCeiling: z.boolean().nullish(),
-  }),
+  chosenTargetSchema.extend({ type: z.literal('target') }),
   z.object({ type: z.literal('easierVariant'), at: instantSchema }),
 ]);
 export type TargetOverride = z.infer<typeof targetOverrideSchema>;

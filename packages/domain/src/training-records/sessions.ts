@@ -38,6 +38,16 @@ export const assistanceKgSchema = loadKgSchema.nullish();
 /** Repetitions, or seconds for an exercise whose `measure` is `seconds`. */
 export const repsSchema = buildNumberSchema(SECONDS_RANGE);
 
+/** A target that the member chose at the time `at`. */
+export const chosenTargetSchema = z.object({
+  kg: loadKgSchema,
+  assistanceKg: assistanceKgSchema,
+  reps: repsSchema,
+  at: instantSchema,
+  /** True when it was chosen under the effort ceiling, which then does not lower it. */
+  hasEffortCeiling: z.boolean().nullish(),
+});
+
 /** An exercise as a plan prescribes it, before loads and intensity are applied. */
 export const plannedExerciseSchema = z.object({
   code: codeSchema,
@@ -47,6 +57,8 @@ export const plannedExerciseSchema = z.object({
   restSeconds: buildNumberSchema(REST_SECONDS_RANGE),
   /** True when the member chose the exercise, its sets and its reps, which rules then keep. */
   isChosen: z.boolean().nullish(),
+  /** The load that the member set in the workout editor. Progression continues from it. */
+  chosenLoad: chosenTargetSchema.nullish(),
   /** Exercises with the same number alternate their sets. */
   supersetNo: z.int().min(1).max(MAX_SESSION_EXERCISE_COUNT).nullish(),
   /** The screening restriction that the member saw when they chose the exercise. */

@@ -1,4 +1,4 @@
-import type { Exercise } from '../exercises/index.ts';
+import { type Exercise, hasLoad } from '../exercises/index.ts';
 import {
   applyIntensity,
   getExerciseLimits,
@@ -91,7 +91,9 @@ export function setSessionTargets(
     if (prescription.code !== code) return prescription;
     const chosen = { ...prescription, ...targets, isChosen: true };
     const prescribed = prescribeChosenExercise(chosen, getLoadIntensity(session), context);
-    return { ...prescribed, targetSets: targets.targetSets };
+    // A light session lowers only the load of what the member has just typed.
+    const { targetReps } = hasLoad(context.catalog.getExercise(code)) ? prescribed : targets;
+    return { ...prescribed, targetSets: targets.targetSets, targetReps };
   });
   return { ...session, exercises };
 }

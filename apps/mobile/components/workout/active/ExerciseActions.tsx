@@ -35,7 +35,7 @@ export function ExerciseActions({ workout, log }: ExerciseActionsProps): ReactNo
     await edits.skipExercise(exercise.code);
     showToast({
       message: `${exercise.name} skipped.`,
-      action: { label: 'Undo', onPress: () => edits.openExercise(exercise.code) },
+      action: { label: 'Undo', onPress: () => edits.restoreExercise(exercise.code) },
     });
   }
 

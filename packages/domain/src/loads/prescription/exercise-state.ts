@@ -1,4 +1,4 @@
-import type { Instant } from '../../common/index.ts';
+import { type Instant, sortByKey } from '../../common/index.ts';
 import { type ExerciseEntry, getExerciseHistory, isCounted } from '../../exercise-history/index.ts';
 import type { Exercise } from '../../exercises/index.ts';
 import {
@@ -14,9 +14,10 @@ import {
 import { findLatestCalibration } from '../available/calibration.ts';
 import { findSetting } from '../available/limits.ts';
 import { hasOptionalLoad } from '../available/net-load.ts';
+import { findPendingLoad, isForOtherRepTarget, type RepTarget } from './chosen-targets.ts';
 import { type EquippedExercise, getExerciseLimits, isAtHome, type LoadContext } from './context.ts';
 import type { Progression } from './progression.ts';
-import { replayEntries, type RepTarget } from './replay.ts';
+import { replayEntries } from './replay.ts';
 
 /** What the earlier stages know about one exercise. A prescription computes it once. */
 export interface ExerciseState extends EquippedExercise {
@@ -108,12 +109,18 @@ export function buildExerciseState(
     return !!record && validTimes.includes(record.at) && record.at > (progression?.at ?? '');
   }
   const activeCalibration = isActive(calibration) ? calibration : undefined;
-  const isOverridden = isActive(override) && (override?.at ?? '') >= (activeCalibration?.at ?? '');
+  const isOverridden =
+    override &&
+    isActive(override) &&
+    !isForOtherRepTarget(override, progression?.at ?? '', replayed);
+  const overrides = [isOverridden ? override : undefined, findPendingLoad(repTarget, validEntries)]
+    .filter((item) => item !== undefined)
+    .filter(({ at }) => at >= (activeCalibration?.at ?? ''));
   return {
     ...equipped,
     progression,
     calibration: activeCalibration,
-    override: isOverridden ? override : undefined,
+    override: sortByKey(overrides, ({ at }) => at).at(-1),
     futureTimes: futureTimes.slice(-MAX_FUTURE_TIME_COUNT),
   };
 }

@@ -1,31 +1,12 @@
 import { type ExerciseEntry, getExerciseHistory } from '../../exercise-history/index.ts';
-import { getSetTarget, isSameLoad, type PlannedExercise } from '../../training-records/index.ts';
+import { getSetTarget, isSameLoad } from '../../training-records/index.ts';
+import { findPreviousWorkout, type RepTarget } from './chosen-targets.ts';
 import { type EquippedExercise, isAtHome, type LoadContext } from './context.ts';
 import { getFirstSource } from './first-load.ts';
 import { computeNextTarget } from './optional-load.ts';
 import { hashPerformance, type PerformedTarget, type Progression } from './progression.ts';
 import { createTarget, type Target, type TargetSource } from './target.ts';
 import { adaptTarget } from './targets.ts';
-
-/** The number of recent workouts that are searched for one with the same rep target. */
-const REP_TARGET_LOOKBACK_COUNT = 3;
-
-export type RepTarget = Pick<PlannedExercise, 'targetReps' | 'isChosen'>;
-
-/**
- * Returns the workout from which one with `repTarget` follows. A member's heavy and light day of
- * one lift progress separately, because each conversion between them would round the load down.
- */
-function findPrevious(
-  performed: readonly PerformedTarget[],
-  repTarget: RepTarget | undefined,
-): PerformedTarget | undefined {
-  const last = performed.at(-1);
-  if (!last || !repTarget || last.target.hasEffortCeiling) return last;
-  if (!repTarget.isChosen && !last.entry.prescription.isChosen) return last;
-  const recent = performed.slice(-REP_TARGET_LOOKBACK_COUNT);
-  return recent.findLast(({ target }) => target.state.plannedReps === repTarget.targetReps) ?? last;
-}
 
 /** Returns the target that `entry` stores. Without a derivation, `previous` supplies its state. */
 function readStoredTarget(
@@ -84,7 +65,7 @@ export function replayEntries(
   const performed: PerformedTarget[] = [];
   for (const entry of entries) {
     const { planned, isChosen } = entry.prescription;
-    const previous = findPrevious(performed, { targetReps: planned.targetReps, isChosen });
+    const previous = findPreviousWorkout(performed, { targetReps: planned.targetReps, isChosen });
     const stored = readStoredTarget(equipped, entry, previous);
     const source = findChangedSource(equipped, entry, previous, context);
     const conditions = {
@@ -95,6 +76,6 @@ export function replayEntries(
     const target = source ? adaptTarget(equipped, source, conditions, context) : stored;
     performed.push({ entry, target });
   }
-  const previous = findPrevious(performed, nextRepTarget);
+  const previous = findPreviousWorkout(performed, nextRepTarget);
   return previous && computeNextTarget(equipped.exercise, previous, equipped.limits);
 }
