@@ -69,6 +69,11 @@ function summarizeFocus(focus: Focus, workouts: readonly PlannedWorkout[]): Focu
   return first && { domain: focus.domain, code: first.code, weeklyCount: entries.length };
 }
 
+/** Disliked exercises can leave a workout with nothing. */
+function hasExercises({ exercises }: PlannedWorkout): boolean {
+  return exercises.length > 0;
+}
+
 /** Builds a lifting workout for each of `selections`, and conditioning for the other training days. */
 export function buildWorkoutCycle(
   selections: readonly LiftSelection[],
@@ -84,8 +89,8 @@ export function buildWorkoutCycle(
   const generatedWorkouts = outlines.map((outline) => buildWorkout(outline, outlines, member));
   const workouts = applyWorkoutEdits(generatedWorkouts, member);
   return {
-    liftingWorkouts: workouts.slice(0, selections.length),
-    conditioningWorkouts: workouts.slice(selections.length),
+    liftingWorkouts: workouts.slice(0, selections.length).filter(hasExercises),
+    conditioningWorkouts: workouts.slice(selections.length).filter(hasExercises),
     focusWork: focuses.flatMap((focus) => summarizeFocus(focus, workouts) ?? []),
   };
 }
