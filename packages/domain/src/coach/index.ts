@@ -1,5 +1,5 @@
 export type { CoachAction } from './action.ts';
-export * from './command.ts';
+export * from './parser/command.ts';
 export * from './context.ts';
 export * from './machine.ts';
 export { parseVoiceCommand } from './parser/parse-command.ts';

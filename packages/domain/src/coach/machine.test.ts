@@ -256,3 +256,28 @@ describe('finishing with sets left', () => {
     expect(coach.state.activity.type).toBe('speaking');
   });
 });
+
+describe('"undo" after a command that changed nothing', () => {
+  function createCoachAfterUndo() {
+    const coach = createCoach(AFTER_FIRST_SET);
+    coach.sendUtterance('Hey coach I’m freezing');
+    coach.dispatch({ type: 'commandResolved', command: { type: 'unknown' } });
+    coach.dispatch({ type: 'speechEnded' });
+    coach.sendUtterance('Hey coach undo');
+    return coach;
+  }
+
+  test('does not remove the last set', () => {
+    expect(createCoachAfterUndo().state.activity).toEqual({
+      type: 'speaking',
+      text: 'That changed nothing. Say undo again to go further back',
+    });
+  });
+
+  test('applies when it is repeated', () => {
+    const coach = createCoachAfterUndo();
+    coach.dispatch({ type: 'speechEnded' });
+    coach.sendUtterance('Hey coach undo');
+    expect(coach.state.activity).toMatchObject({ action: { type: 'undo' } });
+  });
+});

@@ -1,4 +1,4 @@
-import type { VoiceCommand } from './command.ts';
+import type { VoiceCommand } from './parser/command.ts';
 import type { CoachContext } from './context.ts';
 import { MAX_VOICE_COMMAND_LENGTH, parseVoiceCommand } from './parser/parse-command.ts';
 import { describeNextStep } from './phrases.ts';
@@ -19,6 +19,15 @@ import {
 } from './utterance.ts';
 
 const IDLE: CoachActivity = { type: 'idle' };
+
+/** The member may assume that these commands changed something. */
+const REJECTABLE_COMMANDS = new Set<VoiceCommand['type']>([
+  'unknown',
+  'checkIn',
+  'logSet',
+  'correctSet',
+]);
+const UNDO_PROMPT = 'That changed nothing. Say undo again to go further back';
 
 function isSetRunning({ session }: CoachContext): boolean {
   return session.status === 'inProgress' && session.timerStatus === 'running';
@@ -52,10 +61,14 @@ function handleCommand(
   command: VoiceCommand,
   context: CoachContext,
 ): CoachState {
+  if (command.type === 'undo' && state.caption?.isRejection) {
+    return giveReply(state, { text: UNDO_PROMPT }, context);
+  }
   const isFinishPrompted = state.caption?.isFinishPrompt ?? false;
   const { reply, action, isFinishPrompt } = respondToCommand(command, context, isFinishPrompted);
-  if (!action) return giveReply(state, { text: reply, isFinishPrompt }, context);
-  return { ...state, activity: { type: 'acting', action, reply } };
+  if (action) return { ...state, activity: { type: 'acting', action, reply } };
+  const isRejection = REJECTABLE_COMMANDS.has(command.type);
+  return giveReply(state, { text: reply, isFinishPrompt, isRejection }, context);
 }
 
 function handleResult(state: CoachState, result: RecognitionResult): CoachState {

@@ -7,7 +7,7 @@ import {
   WORKOUT_ACTION_LABELS,
 } from '../workout/index.ts';
 import type { CoachResponse } from './action.ts';
-import type { VoiceCommand } from './command.ts';
+import type { VoiceCommand } from './parser/command.ts';
 import type { CoachContext, CoachedSet, CoachedWorkoutState } from './context.ts';
 import { describeCheckIns, describeNextStep } from './phrases.ts';
 import { respondToCorrection, respondToLogSet } from './set-responses.ts';

@@ -3,7 +3,7 @@ import { type Exercise, hasLoad } from '../exercises/index.ts';
 import type { SetValues } from '../loads/index.ts';
 import { type DraftValues, isValidDraft, toDraftValues, toSetValues } from '../workout/index.ts';
 import type { CoachResponse, SetAction } from './action.ts';
-import type { LogSetCommand, SpokenSet } from './command.ts';
+import type { LogSetCommand, SpokenSet } from './parser/command.ts';
 import type { CoachedSet, CoachedWorkoutState } from './context.ts';
 import { describeNextStep, describeSet } from './phrases.ts';
 
@@ -16,7 +16,7 @@ const SPOKEN_UNITS = { kg: KILOGRAM, lb: POUND };
 const REPLY_PREFIXES = {
   logSet: { success: 'Logged', failure: 'Not logged' },
   logDropSet: { success: 'Logged a drop set of', failure: 'Not logged' },
-  correctSet: { success: 'Changed the last set to', failure: 'Not changed' },
+  correctSet: { success: 'Corrected to', failure: 'Not changed' },
 };
 
 type ExerciseDraft = Pick<CoachedSet, 'exercise' | 'draft'>;

@@ -1,5 +1,5 @@
 import type { CoachAction } from './action.ts';
-import type { VoiceCommand } from './command.ts';
+import type { VoiceCommand } from './parser/command.ts';
 import { getUtteranceText, type RecognitionResult, type Utterance } from './utterance.ts';
 
 /** The time to begin a command after the wake phrase or a tap. */
@@ -22,6 +22,8 @@ export type CoachActivity =
 export interface CoachCaption {
   text: string;
   canUndo?: boolean;
+  /** While this caption is displayed, "undo" asks first, because it would reverse an earlier action. */
+  isRejection?: boolean;
   /** True when a running set kept the coach from saying `text`. A vibration signals it. */
   isUnspoken?: boolean;
   /** While this caption is displayed, "finish" ends a workout that has sets left. */

@@ -57,7 +57,8 @@ export function formatNetLoad(exercise: Exercise, netLoadKg: number, units: Unit
 export function formatSet(exercise: Exercise, set: SetResult, units: UnitSystem): string {
   const netLoadKg = getNetLoadKg(set);
   const distance = set.distanceM ? `${formatDistance(set.distanceM, units)} in ` : '';
-  const load = netLoadKg === 0 ? '' : ` at ${formatNetLoad(exercise, netLoadKg, units)}`;
+  const separator = netLoadKg < 0 ? ', ' : ' at ';
+  const load = netLoadKg === 0 ? '' : separator + formatNetLoad(exercise, netLoadKg, units);
   return distance + formatReps(exercise, set.reps) + load;
 }
 

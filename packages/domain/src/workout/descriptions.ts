@@ -85,7 +85,7 @@ function describeLoadRecord(
 ): string {
   if (score > 0) return `Your heaviest, up from ${formatNetLoad(exercise, previousScore, units)}`;
   if (score === 0) return 'Your first without assistance';
-  return `Your least assistance, down from ${formatLoad(-previousScore, units)}`;
+  return `Assistance down from ${formatLoad(-previousScore, units)}`;
 }
 
 /** Formats `Estimated 1RM 76.0 kg, up 6.3 kg` or `Up from 12 reps`. */

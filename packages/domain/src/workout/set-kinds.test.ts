@@ -64,7 +64,7 @@ test.each([
 });
 
 test.each([
-  ['pullUp', { assistanceKg: 30 }, { assistanceKg: 25 }, 'Your least assistance, down from 30 kg'],
+  ['pullUp', { assistanceKg: 30 }, { assistanceKg: 25 }, 'Assistance down from 30 kg'],
   ['pullUp', { assistanceKg: 30 }, { assistanceKg: 35 }, undefined],
   [
     'pullUp',

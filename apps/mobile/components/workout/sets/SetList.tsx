@@ -25,7 +25,7 @@ export function SetList({ exercise, sets, onEdit }: SetListProps): ReactNode {
             color={set.kind === 'warmUp' ? colors.outline : colors.green}
           />
           <Text color={colors.mutedText} style={styles.name}>
-            {formatSetName(set)}
+            {set.kind === 'drop' ? 'Drop' : formatSetName(set)}
           </Text>
           <Text variant="label" style={styles.values}>
             {formatSet(exercise, set, units)}

@@ -1,4 +1,4 @@
-import type { VoiceCommand } from '../command.ts';
+import type { VoiceCommand } from './command.ts';
 import { applyRules, buildPattern, hasMatch, isCoveredBy, type RewriteRule } from './patterns.ts';
 
 interface KeywordCommand {

@@ -1,4 +1,4 @@
-import type { VoiceCommand } from '../command.ts';
+import type { VoiceCommand } from './command.ts';
 import { parseCheckIns } from './check-ins.ts';
 import { rewriteCorrection } from './corrections.ts';
 import { parseKeywordCommand } from './keyword-commands.ts';

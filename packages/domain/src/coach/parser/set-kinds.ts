@@ -1,5 +1,5 @@
 import { KILOMETER, MILE } from '../../training-records/index.ts';
-import type { LogSetCommand } from '../command.ts';
+import type { LogSetCommand } from './command.ts';
 import { applyRules, buildPattern, type RewriteRule } from './patterns.ts';
 import { parseSetReport } from './set-report.ts';
 

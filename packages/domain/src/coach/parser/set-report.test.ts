@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { voiceCommandSchema } from '../command.ts';
+import { voiceCommandSchema } from './command.ts';
 import { parseVoiceCommand } from './parse-command.ts';
 
 describe('a set report', () => {

@@ -1,4 +1,4 @@
-import type { LogSetCommand } from '../command.ts';
+import type { LogSetCommand } from './command.ts';
 import { buildPattern, hasMatch, LOG_VERBS } from './patterns.ts';
 import { parseQuantities, type Quantity } from './quantities.ts';
 

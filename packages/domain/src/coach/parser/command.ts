@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CHECK_INS } from '../training-records/index.ts';
+import { CHECK_INS } from '../../training-records/index.ts';
 
 const spokenSetSchema = z.object({
   reps: z.int().min(0).optional().describe('the number of repetitions, an integer'),
