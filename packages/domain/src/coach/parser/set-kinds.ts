@@ -25,7 +25,7 @@ const ASSISTANCE_RULES: RewriteRule[] = [
 ];
 
 const ADDED_WEIGHT_RULES: RewriteRule[] = [
-  [buildPattern('((at|with) )?(body ?weight )?plus(?= \\d)'), 'at'],
+  [buildPattern('((at|with) )?(body ?weight )?plus(?= \\d)'), 'weight'],
   [buildPattern('(?<=(kg|lb) )(of )?(added|extra)( weight)?'), ''],
 ];
 

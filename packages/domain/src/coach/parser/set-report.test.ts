@@ -181,6 +181,7 @@ describe('text with numbers is unknown', () => {
     '10 reps two twenty kilo dumbbells',
     '8 reps 20 kilos each side',
     '10 reps at 12 no 11',
+    '60 kilos 8 reps plus 2',
     'eight',
   ])('when "%s" has several readings', (transcript) => {
     expect(parseVoiceCommand(transcript)).toEqual({ type: 'unknown' });

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import {
   buildDumbbellInventory,
   buildExerciseSetting,
+  buildHistory,
   buildPerformance,
   type ContextOptions,
   prescribeLift,
@@ -9,6 +10,7 @@ import {
   trainLift,
 } from '../../../../../test/support/load-context.ts';
 import { getExercise } from '../../exercises/index.ts';
+import { listStalledLifts } from '../../planning/stalls.ts';
 import {
   formatPrescription,
   type SessionExercise,
@@ -132,4 +134,10 @@ test('time off removes added weight', () => {
   const { workouts } = trainPullUps([WEIGHTED]);
 
   expect(prescribeLift(PULL_UP, { workouts, today: '2027-02-15' }).targetKg).toBe(5);
+});
+
+test('equal reps with less assistance are no stall', () => {
+  const { workouts } = trainPullUps([ASSISTED, {}, {}, {}, {}]);
+
+  expect(listStalledLifts(buildHistory(workouts), ['pullUp'])).toEqual([]);
 });
