@@ -33,8 +33,7 @@ function classifyWeight(spoken: SpokenSet, { exercise, draft }: ExerciseDraft): 
 function describeMismatch(spoken: SpokenSet, exercise: Exercise): string | undefined {
   const { measure, acceptsAddedLoad } = exercise;
   if (spoken.seconds !== undefined && measure === 'reps') return 'is counted in reps';
-  if (spoken.reps !== undefined && measure === 'seconds')
-    return 'is timed. Say log, then the time';
+  if (spoken.reps !== undefined && measure === 'seconds') return 'is timed. Say log, then the time';
   if (spoken.meters && !exercise.hasDistance) return 'has no distance';
   if (spoken.assistance && !exercise.acceptsAssistance) return 'has no assistance';
   if (hasLoad(exercise)) return spoken.addedWeight ? 'needs the whole load' : undefined;
