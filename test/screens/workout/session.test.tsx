@@ -123,6 +123,15 @@ test('a swapped exercise becomes the current one', async () => {
   expect(screen.getByRole('heading', { name: 'Goblet squat' })).toBeOnTheScreen();
 });
 
+test('Undo restores a skipped exercise', async () => {
+  await openWorkout({ exercises: SQUAT_AND_BENCH });
+  await pressButton('Skip exercise');
+
+  await pressButton('Undo');
+
+  expect(screen.getByRole('heading', { name: 'Back squat' })).toBeOnTheScreen();
+});
+
 test('skipping an exercise moves to the next one', async () => {
   await openWorkout({ exercises: SQUAT_AND_BENCH });
 
