@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
+import { connectDatabase } from '@fettle/db';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createTemporaryDatabase } from '../../dev/server/databases.ts';
 import {
@@ -96,4 +97,17 @@ test.each([
 
 test('the migration command succeeds on a migrated database', () => {
   expect(runEntryPoint('migrate.ts').stdout).toBe('The database is up to date.\n');
+});
+
+test('the migration command collects the statistics of the query planner', async () => {
+  const { $client: pool } = connectDatabase(databaseUrl, () => {});
+  onTestFinished(() => pool.end());
+
+  runEntryPoint('migrate.ts');
+
+  // `reltuples` is -1 until a table is analysed.
+  const { rows } = await pool.query(
+    `select reltuples from pg_class where relname = 'result_shares'`,
+  );
+  expect(rows).toEqual([{ reltuples: 0 }]);
 });

@@ -1,3 +1,4 @@
+import type { UnitSystem } from '@fettle/domain/common';
 import type {
   ChallengeEntry,
   ChallengeEntryKey,
@@ -120,8 +121,13 @@ export class SocialClient {
     return this.api.sendRequest('DELETE', encodePath`/challenges/${challengeId}`);
   }
 
-  getRankings(challengeId: string, board: RankingBoard, offset = 0): Promise<RankingsPage> {
-    const path = encodePath`/challenges/${challengeId}/rankings?board=${board}&offset=${offset}`;
+  getRankings(
+    challengeId: string,
+    board: RankingBoard,
+    offset = 0,
+    units: UnitSystem = 'metric',
+  ): Promise<RankingsPage> {
+    const path = encodePath`/challenges/${challengeId}/rankings?board=${board}&units=${units}&offset=${offset}`;
     return this.api.sendRequest('GET', path);
   }
 

@@ -201,6 +201,22 @@ describe.each(await setUpBothBackends())('$name', ({ backend }) => {
     expect(items.map(({ rank }) => rank)).toEqual([1, 1, 1]);
   });
 
+  test.each([
+    ['metric', [1, 2]],
+    ['imperial', [1, 1]],
+  ] as const)(
+    'in %s units, ranks 30.6 cm and 30.4 cm, both 12 in, as %j',
+    async (units, expectedRanks) => {
+      const { id } = await createChallenge({ testCode: 'functionalReach', variant: null });
+      await gym.owner.social.submitEntry(id, buildEntryRequest({ value: 30.6 }));
+      await gym.member.social.submitEntry(id, buildEntryRequest({ value: 30.4 }));
+
+      const { items } = await gym.owner.social.getRankings(id, 'all', 0, units);
+
+      expect(items.map(({ rank }) => rank)).toEqual(expectedRanks);
+    },
+  );
+
   test('lets a member delete a private entry', async () => {
     await gym.member.social.deleteEntry(await submitEntry({ shared: false }));
 

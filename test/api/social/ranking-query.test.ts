@@ -1,5 +1,6 @@
 import { selectRanking } from '@fettle/api/social/postgres/rankings';
 import { challengeEntries } from '@fettle/db';
+import { INCH, KILOGRAM, POUND } from '@fettle/domain/common';
 import { rankChallengeEntries } from '@fettle/domain/social';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -25,6 +26,7 @@ test('the ranking query returns the rows that rankChallengeEntries defines', asy
     viewerId: fc.constantFrom(...userIds),
     board: fc.constantFrom('all', 'verified'),
     higherIsBetter: fc.boolean(),
+    unit: fc.constantFrom(KILOGRAM, POUND, INCH),
     offset: fc.nat(4),
     limit: fc.integer({ min: 1, max: 8 }),
   });

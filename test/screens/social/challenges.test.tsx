@@ -208,6 +208,19 @@ test('reconnecting removes a deleted member from a cached board that is not disp
   expect(screen.queryByText('kettle88')).toBeNull();
 });
 
+test('a count is kept in the history if its challenge is deleted before Submit', async () => {
+  const phone = await createMemberPhone();
+  await phone.openChallenge();
+  await typeCount('22');
+  await phone.owner.social.deleteChallenge(phone.challenge.id);
+  await phone.setOnline(false);
+  await phone.setOnline(true);
+
+  await pressButton('Submit privately');
+
+  expect(await screen.findByText(/22 push-ups.*saved it with your results/)).toBeOnTheScreen();
+});
+
 test('a link to enter a challenge that screening excludes gives the reason instead', async () => {
   const phone = await createMemberPhone({ screeningFlags: ['medicalCondition'] });
 

@@ -3,12 +3,9 @@ import { SIGN_IN_CODE_LIFETIME_MIN } from '@fettle/domain/auth';
 import type { Context } from 'hono';
 import type { AppDependencies, Mail } from '../dependencies.ts';
 import { createInvalidCodeError, RequestError } from '../http/errors.ts';
-import { waitWithTimeout } from '../timeout.ts';
+import { deliverMail, waitForDelivery } from '../mail-delivery.ts';
 import { createCodeLimits } from './code-limits.ts';
 import { type CodePurpose, type CodeRequest, createCodeStore } from './code-store.ts';
-
-/** Shorter than the app's 15 s request timeout. A slower delivery continues after the response. */
-const MAX_DELIVERY_WAIT_MS = 12_000;
 
 const MAIL_SUBJECTS: Record<CodePurpose, string> = {
   signIn: 'Your Fettle sign-in code',
@@ -40,18 +37,17 @@ export function createMailedCodes(
   dependencies: AppDependencies,
   purpose: CodePurpose,
 ): MailedCodes {
-  const { mailer, logger, getClientAddress } = dependencies;
+  const { getClientAddress } = dependencies;
   const limits = createCodeLimits(dependencies);
   const store = createCodeStore(dependencies, purpose);
 
   async function deliverCode(request: CodeRequest): Promise<void> {
     const code = String(randomInt(1_000_000)).padStart(6, '0');
     try {
-      await mailer.sendMail(buildCodeMail(purpose, request.email, code));
+      await deliverMail(dependencies, buildCodeMail(purpose, request.email, code));
     } catch (error) {
-      logger.error({ error }, 'mail delivery failed');
       await limits.refundRequest(request);
-      throw new RequestError(502, 'mail_failed', 'We couldn’t send the email. Try again.');
+      throw error;
     }
     // Saved last, so that a refunded request never yields a code that can be guessed.
     await store.saveCode(request, code);
@@ -61,7 +57,7 @@ export function createMailedCodes(
     async sendCode(context, email) {
       const request = { email, clientAddress: getClientAddress(context) };
       await limits.countRequest(request);
-      await waitWithTimeout(deliverCode(request), MAX_DELIVERY_WAIT_MS);
+      await waitForDelivery(deliverCode(request));
     },
 
     async checkCode(context, email, code) {

@@ -2,6 +2,7 @@ import type { Hono } from 'hono';
 import type { AccountGuard } from '../auth/guard.ts';
 import type { AppDependencies } from '../dependencies.ts';
 import { createRateLimiter, type RateLimit } from '../http/rate-limit.ts';
+import { deliverMail, waitForDelivery } from '../mail-delivery.ts';
 import { createPostgresSocialStore } from './postgres/index.ts';
 import type { SocialEnv } from './routes/context.ts';
 import { createSocialRoutes } from './routes/index.ts';
@@ -47,6 +48,6 @@ export function createSocialRouter(
       await next();
     },
     mailOperator: (mail) =>
-      dependencies.mailer.sendMail({ ...mail, to: dependencies.operator.email }),
+      waitForDelivery(deliverMail(dependencies, { ...mail, to: dependencies.operator.email })),
   });
 }

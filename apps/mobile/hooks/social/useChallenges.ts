@@ -6,6 +6,7 @@ import {
   type RankingsPage,
   sortChallengesByPhase,
 } from '@fettle/domain/social';
+import { useProfile } from '../useProfile.ts';
 import { useCurrentInstant } from './useCurrentInstant.ts';
 import { useOwnEntries } from './useOwnEntries.ts';
 import {
@@ -39,9 +40,10 @@ export function useChallenge(challengeId: string): SocialQuery<ChallengeView> {
 }
 
 export function useRankings(challengeId: string, board: RankingBoard): PagedQuery<RankingsPage> {
+  const { units } = useProfile();
   return usePagedQuery({
-    key: ['rankings', challengeId, board],
-    fetchPage: (client, offset) => client.getRankings(challengeId, board, offset),
+    key: ['rankings', challengeId, board, units],
+    fetchPage: (client, offset) => client.getRankings(challengeId, board, offset, units),
     getItemId: (row) => row.userId,
   });
 }

@@ -8,11 +8,8 @@ import {
   TEST_CODES,
   TEST_VARIANTS,
 } from '../assessment/index.ts';
-import { instantSchema, roundToDecimals } from '../common/index.ts';
+import { instantSchema } from '../common/index.ts';
 import { findCompetitionRestriction } from '../screening/index.ts';
-
-/** The precision at which values are compared, which is that of the metric display. */
-export const COMPARISON_DECIMAL_COUNT = 1;
 
 const competitionTestSchema = z.object({
   testCode: z.enum(TEST_CODES, 'Choose a test'),
@@ -64,11 +61,4 @@ export function findCompetitionExclusion(
 ): string | null {
   const { protocols, exclusion } = selectTestProtocols(getFitnessTest(testCode), member, variant);
   return protocols[0] ? findCompetitionRestriction(member, protocols[0]) : exclusion;
-}
-
-/** Positive if `left` is better than `right`, negative if it is worse, and zero if equal. */
-export function compareTestValues(left: number, right: number, higherIsBetter: boolean): number {
-  const roundedLeft = roundToDecimals(left, COMPARISON_DECIMAL_COUNT);
-  const roundedRight = roundToDecimals(right, COMPARISON_DECIMAL_COUNT);
-  return higherIsBetter ? roundedLeft - roundedRight : roundedRight - roundedLeft;
 }

@@ -3,7 +3,6 @@ import { getFitnessTest } from '../assessment/index.ts';
 import { idSchema, type Instant, sortByKey } from '../common/index.ts';
 import {
   buildCompetitionTestSchema,
-  compareTestValues,
   type CompetitionResult,
   type CompetitionTest,
   isCameraTest,
@@ -145,8 +144,7 @@ export function findMostUrgentDuel(duels: readonly DuelView[]): DuelView | undef
 /** Returns `null` until both members have submitted. */
 export function getDuelOutcome({ testCode, ownResult, rivalResult }: DuelView): DuelOutcome | null {
   if (ownResult === null || rivalResult === null) return null;
-  const { higherIsBetter } = getFitnessTest(testCode);
-  const margin = compareTestValues(ownResult.value, rivalResult.value, higherIsBetter);
-  if (margin === 0) return 'draw';
-  return margin > 0 ? 'won' : 'lost';
+  if (ownResult.value === rivalResult.value) return 'draw';
+  const isHigher = ownResult.value > rivalResult.value;
+  return isHigher === getFitnessTest(testCode).higherIsBetter ? 'won' : 'lost';
 }

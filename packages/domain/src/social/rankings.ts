@@ -1,8 +1,15 @@
 import { z } from 'zod';
 import { getFitnessTest, type TestCode } from '../assessment/index.ts';
-import { listKeys, sortByKey } from '../common/index.ts';
+import {
+  createUnit,
+  type DisplayUnit,
+  listKeys,
+  sortByKey,
+  toDisplayValue,
+  UNIT_SYSTEMS,
+} from '../common/index.ts';
 import type { ChallengeEntry } from './challenges.ts';
-import { compareTestValues, type CompetitionResult, isCameraTest } from './competition-tests.ts';
+import { type CompetitionResult, isCameraTest } from './competition-tests.ts';
 import { type ListPage, pageQuerySchema } from './pagination.ts';
 import type { Person } from './people.ts';
 
@@ -11,11 +18,15 @@ export type RankingBoard = keyof typeof RANKING_BOARD_LABELS;
 
 export const rankingsQuerySchema = pageQuerySchema.extend({
   board: z.enum(listKeys(RANKING_BOARD_LABELS)).default('all'),
+  units: z.enum(UNIT_SYSTEMS).default('metric'),
 });
+export type RankingsQuery = z.infer<typeof rankingsQuerySchema>;
 
 export interface RankingCriteria {
   board: RankingBoard;
   higherIsBetter: boolean;
+  /** Values are compared as they are displayed in this unit. The default has one metric decimal. */
+  unit?: DisplayUnit;
 }
 
 export interface RankingRow extends Person, CompetitionResult {
@@ -46,8 +57,14 @@ export function getDefaultBoard(
  */
 export function rankChallengeEntries(
   entries: readonly ChallengeEntry[],
-  { board, higherIsBetter }: RankingCriteria,
+  { board, higherIsBetter, unit = createUnit('', 1) }: RankingCriteria,
 ): Omit<RankingRow, 'displayName'>[] {
+  /** Negative if `left` is better. */
+  function compareValues(left: number, right: number): number {
+    const difference = toDisplayValue(left, unit) - toDisplayValue(right, unit);
+    return higherIsBetter ? -difference : difference;
+  }
+
   const eligibleEntries = entries.filter(
     (entry) => entry.shared && (board === 'all' || entry.cameraVerified),
   );
@@ -56,7 +73,7 @@ export function rankChallengeEntries(
     (entry) => entry.submittedAt + entry.userId + entry.id,
   ).sort(
     (left, right) =>
-      compareTestValues(right.value, left.value, higherIsBetter) ||
+      compareValues(left.value, right.value) ||
       Number(right.cameraVerified) - Number(left.cameraVerified),
   );
 
@@ -66,7 +83,7 @@ export function rankChallengeEntries(
     if (rankedUserIds.has(userId)) continue;
     rankedUserIds.add(userId);
     const previousRow = rows.at(-1);
-    const isTie = previousRow && compareTestValues(previousRow.value, value, higherIsBetter) === 0;
+    const isTie = previousRow && compareValues(previousRow.value, value) === 0;
     const rank = isTie ? previousRow.rank : rows.length + 1;
     rows.push({ userId, value, cameraVerified, rank, entryId: id });
   }

@@ -12,8 +12,8 @@ import {
   getPageRange,
   isCameraTest,
   MAX_OPEN_CHALLENGE_COUNT,
-  type RankingBoard,
   type RankingsPage,
+  type RankingsQuery,
   redactBlockedName,
 } from '@fettle/domain/social';
 import { requireOwnership } from './access.ts';
@@ -142,14 +142,16 @@ export function deleteEntry(request: RequestScope, key: ChallengeEntryKey): Prom
 export async function getRankingsPage(
   scope: RequestScope,
   challengeId: string,
-  { board, offset }: { board: RankingBoard; offset: number },
+  { board, units, offset }: RankingsQuery,
 ): Promise<RankingsPage> {
   const { testCode } = await requireChallenge(scope, challengeId);
+  const { higherIsBetter, displayUnits } = getFitnessTest(testCode);
   const { rows, rowCount, ownRow } = await scope.store.getRanking({
     challengeId,
     viewerId: scope.userId,
     board,
-    higherIsBetter: getFitnessTest(testCode).higherIsBetter,
+    higherIsBetter,
+    unit: displayUnits[units],
     ...getPageRange(offset),
   });
   const blockedPeople = await scope.store.listBlockedPeople(scope.userId);

@@ -53,7 +53,7 @@ export interface NoticeStore {
   deleteNotice: (userId: string, noticeId: string) => Promise<void>;
 }
 
-export interface RankingQuery extends RankingCriteria, RowRange {
+export interface RankingQuery extends Required<RankingCriteria>, RowRange {
   challengeId: string;
   viewerId: string;
 }

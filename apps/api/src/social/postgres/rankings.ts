@@ -1,4 +1,3 @@
-import { COMPARISON_DECIMAL_COUNT } from '@fettle/domain/social';
 import { type SQL, sql } from 'drizzle-orm';
 import type { Ranking, RankingQuery } from '../operations/store.ts';
 import type { Executor } from './fragments.ts';
@@ -8,11 +7,11 @@ import type { Executor } from './fragments.ts';
  * profiles only to the requested range and the viewer's row.
  */
 export function buildRankingSql(query: RankingQuery): SQL {
-  const { challengeId, viewerId, board, higherIsBetter, offset, limit } = query;
+  const { challengeId, viewerId, board, higherIsBetter, unit, offset, limit } = query;
   const valueOrder = higherIsBetter ? sql`scaled_value desc` : sql`scaled_value asc`;
   const entryOrder = sql`${valueOrder}, camera_verified desc, submitted_at`;
   // This equals `Math.round`. PostgreSQL's `round` takes a half to the even neighbour.
-  const scaledValue = sql`floor(value * ${10 ** COMPARISON_DECIMAL_COUNT} + 0.5)`;
+  const scaledValue = sql`floor(value / ${unit.metricFactor} * ${10 ** unit.decimalCount} + 0.5)`;
   const boardFilter = board === 'verified' ? sql`camera_verified` : sql`true`;
   return sql`
     with best_entries as (

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ApiError } from '../../../api/client.ts';
 import type { SocialQuery } from '../../../hooks/social/useSocialQuery.ts';
 import { DetailScreen, EmptyState } from '../../ui/index.ts';
 import { returnToSocialTab } from './navigation.ts';
 import { QueryFallback } from './QueryStates.tsx';
+import { QueuedResultNotices } from './QueuedResultNotices.tsx';
 
 /** Returns the message for an id that is malformed, deleted or not accessible. */
 function findUnavailableMessage(error: Error | null): string | null {
@@ -25,6 +26,7 @@ export function QueryScreen<Data>({ title, query, children }: QueryScreenProps<D
   if (unavailableMessage === null && query.data !== undefined) return children(query.data);
   return (
     <DetailScreen title={title}>
+      {unavailableMessage !== null && <QueuedResultNotices />}
       {unavailableMessage === null ? (
         <QueryFallback query={query} />
       ) : (
@@ -37,4 +39,12 @@ export function QueryScreen<Data>({ title, query, children }: QueryScreenProps<D
       )}
     </DetailScreen>
   );
+}
+
+/** Keeps the first data of `query`, so that a refetch cannot interrupt a test in progress. */
+export function SnapshotQueryScreen<Data>(props: QueryScreenProps<Data>): ReactNode {
+  const { data } = props.query;
+  const [snapshot, setSnapshot] = useState(data);
+  if (snapshot === undefined && data !== undefined) setSnapshot(data);
+  return snapshot === undefined ? <QueryScreen {...props} /> : props.children(snapshot);
 }

@@ -1,7 +1,7 @@
 import { formatTestValue, type TestOutcome } from '@fettle/domain/assessment';
 import { type DuelView, getDuelStep, getRivalName } from '@fettle/domain/social';
 import { Redirect, router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useResultBuilder, useTestExclusion } from '../../../hooks/social/useCompetitionTest.ts';
 import { useResultQueue } from '../../../hooks/social/useResultQueue.ts';
 import { useProfile } from '../../../hooks/useProfile.ts';
@@ -12,8 +12,6 @@ export function RecordDuelScreen({ duel }: { duel: DuelView }): ReactNode {
   const { enqueueResult } = useResultQueue();
   const buildResult = useResultBuilder(duel);
   const exclusion = useTestExclusion(duel);
-  // Read once, so that a refetch does not interrupt a test in progress.
-  const [initialStep] = useState(getDuelStep(duel));
   const { id, testCode, variant } = duel;
 
   async function submitResult(outcome: TestOutcome): Promise<void> {
@@ -29,7 +27,8 @@ export function RecordDuelScreen({ duel }: { duel: DuelView }): ReactNode {
     router.dismissTo(`/duels/${id}`);
   }
 
-  if (initialStep !== 'record' || exclusion !== null) return <Redirect href={`/duels/${id}`} />;
+  if (getDuelStep(duel) !== 'record' || exclusion !== null)
+    return <Redirect href={`/duels/${id}`} />;
   return (
     <TestRunner testCode={testCode} variant={variant} isCameraOnly onComplete={submitResult} />
   );

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { QueryScreen } from '../../../../components/social/common/QueryScreen.tsx';
+import { SnapshotQueryScreen } from '../../../../components/social/common/QueryScreen.tsx';
 import { EnterChallengeScreen } from '../../../../components/social/challenges/EnterChallengeScreen.tsx';
 import { useChallenge } from '../../../../hooks/social/useChallenges.ts';
 
@@ -8,8 +8,8 @@ export default function EnterChallengeRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useChallenge(id);
   return (
-    <QueryScreen title="Challenge" query={query}>
+    <SnapshotQueryScreen title="Challenge" query={query}>
       {(challenge) => <EnterChallengeScreen challenge={challenge} />}
-    </QueryScreen>
+    </SnapshotQueryScreen>
   );
 }

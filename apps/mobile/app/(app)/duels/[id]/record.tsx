@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { QueryScreen } from '../../../../components/social/common/QueryScreen.tsx';
+import { SnapshotQueryScreen } from '../../../../components/social/common/QueryScreen.tsx';
 import { RecordDuelScreen } from '../../../../components/social/duels/RecordDuelScreen.tsx';
 import { useDuel } from '../../../../hooks/social/useDuels.ts';
 
@@ -8,8 +8,8 @@ export default function RecordDuelRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useDuel(id);
   return (
-    <QueryScreen title="Duel" query={query}>
+    <SnapshotQueryScreen title="Duel" query={query}>
       {(duel) => <RecordDuelScreen duel={duel} />}
-    </QueryScreen>
+    </SnapshotQueryScreen>
   );
 }
