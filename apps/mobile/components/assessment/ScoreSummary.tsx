@@ -6,6 +6,7 @@ import {
   isRoughEstimate,
   type ScoredResult,
 } from '@fettle/domain/assessment';
+import { preventUnitBreaks } from '@fettle/domain/common';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../hooks/useProfile.ts';
@@ -30,7 +31,9 @@ export function ScoreSummary({ result, isOnShareCard }: ScoreSummaryProps): Reac
       <ScoreRing result={result} />
       <Column flex={1} gap={2}>
         <Text variant="headline">{formatResultValue(result, units)}</Text>
-        {measurements !== null && <Text variant="smallLabel">{measurements}</Text>}
+        {measurements !== null && (
+          <Text variant="smallLabel">{preventUnitBreaks(measurements)}</Text>
+        )}
         <Text color={colors.mutedText} style={styles.sentence}>
           {comparison} <Text variant="label">{percentage}</Text> of {group}
         </Text>

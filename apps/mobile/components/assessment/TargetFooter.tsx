@@ -1,4 +1,5 @@
 import { describeScoreTarget, type ScoredResult } from '@fettle/domain/assessment';
+import { preventUnitBreaks } from '@fettle/domain/common';
 import type { ReactNode } from 'react';
 import { useAssessmentOverview } from '../../hooks/assessment/useAssessmentOverview.ts';
 import { useProfile } from '../../hooks/useProfile.ts';
@@ -14,7 +15,7 @@ export function TargetFooter({ result }: { result: ScoredResult }): ReactNode {
   return (
     <CardFooter>
       <Icon name="flag" size={18} color={domainStyles[result.domain].color} />
-      <Text variant="label">{describeScoreTarget(result, units)}</Text>
+      <Text variant="label">{preventUnitBreaks(describeScoreTarget(result, units))}</Text>
     </CardFooter>
   );
 }

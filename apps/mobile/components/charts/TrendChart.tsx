@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useId } from 'react';
 import { LineChart } from 'react-native-gifted-charts';
+import { LinearGradient, Stop } from 'react-native-svg';
 import { colors } from '../../theme.ts';
 import { computeTrendAxis } from './axis.ts';
 import { ChartFrame, type ChartPoint } from './ChartFrame.tsx';
@@ -17,12 +18,23 @@ interface TrendChartProps {
   minSpan?: number;
 }
 
+function renderGradient(id: string, color: string): ReactNode {
+  return (
+    <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
+      <Stop offset="0" stopColor={color} stopOpacity={0.2} />
+      <Stop offset="1" stopColor={color} stopOpacity={0.06} />
+    </LinearGradient>
+  );
+}
+
 export function TrendChart({
   label,
   points,
   color = colors.action,
   minSpan,
 }: TrendChartProps): ReactNode {
+  // The library gives every chart's gradient the same id.
+  const gradientId = useId();
   const values = points.map((point) => point.value);
   const axis = computeTrendAxis(values, minSpan);
   const lastIndex = points.length - 1;
@@ -56,10 +68,8 @@ export function TrendChart({
           thickness={2.5}
           dataPointsColor={color}
           areaChart
-          startFillColor={color}
-          endFillColor={color}
-          startOpacity={0.2}
-          endOpacity={0.06}
+          areaGradientId={gradientId}
+          areaGradientComponent={() => renderGradient(gradientId, color)}
         />
       )}
     />

@@ -36,7 +36,7 @@ export function ProfileSettings(): ReactNode {
         />
         <SettingsLink
           path="/plan-settings"
-          icon="barbell"
+          icon="flag"
           color={colors.orange}
           title="Goal and training"
           description={`${GOAL_PATH_LABELS[profile.goalPath]} · ${formatCount(profile.trainingWeekdays.length, 'day')} a week`}

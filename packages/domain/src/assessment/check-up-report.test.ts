@@ -81,6 +81,15 @@ describe('changes', () => {
     ]);
   });
 
+  test('a baseline that is over a year old is named with its year', () => {
+    const report = buildReport([MORE_PUSH_UPS]);
+    const baseline = { ...report.baseline!, date: '2025-11-12' };
+
+    expect(describeWellnessProgress({ ...report, baseline })?.detail).toBe(
+      'than on 12 November 2025',
+    );
+  });
+
   test('a retest between two check-ups is not the baseline', () => {
     const retest = buildAssessmentResult({ rawValue: 21, takenOn: '2026-12-20' });
 

@@ -1,4 +1,11 @@
-import { formatDate, type LocalDate, sortByKey, sumValues } from '../common/index.ts';
+import {
+  countDaysBetween,
+  formatDate,
+  type LocalDate,
+  MAX_DAYS_WITHOUT_YEAR,
+  sortByKey,
+  sumValues,
+} from '../common/index.ts';
 import { isCheckUpExpired } from './check-up.ts';
 import {
   findLatestResult,
@@ -132,7 +139,8 @@ export function describeWellnessProgress(report: CheckUpReport): WellnessProgres
   if (!baseline || !isComparable) {
     return describeWellnessComparison(wellnessAge, lastResult.age, `age ${lastResult.age}`);
   }
-  const date = formatDate(baseline.date, 'd MMMM');
+  const needsYear = countDaysBetween(baseline.date, lastResult.takenOn) > MAX_DAYS_WITHOUT_YEAR;
+  const date = formatDate(baseline.date, needsYear ? 'd MMMM yyyy' : 'd MMMM');
   const realYears = convertPointsToYears(pointCount, domainScores.length);
   const realDifference = describeWellnessDifference(wellnessAge, wellnessAge + realYears);
   if (realDifference.direction === 'same') {

@@ -8,7 +8,7 @@ import { findExercise } from '../exercises/index.ts';
 import { NORM_TABLES } from './norms.ts';
 import { listTrainingPriorities } from './priorities.ts';
 import type { AssessmentResult } from './schema.ts';
-import { findAdvisedExercise, getTrainingAdvice } from './training-advice.ts';
+import { findAdvisedExercise, findTrainingTip, getTrainingAdvice } from './training-advice.ts';
 
 const FEW_PUSH_UPS = buildScoredResult({ rawValue: 2 });
 const SHORT_REACH = buildScoredResult({ testCode: 'sitAndReach', rawValue: -20 });
@@ -96,4 +96,16 @@ test.each([
   const workouts = ['kneePushUp', 'plank', 'kneePushUp'].map((code) => ({ exercises: [{ code }] }));
 
   expect(findAdvisedExercise(codes, workouts)).toEqual(expected);
+});
+
+test('a member under an effort ceiling gets no tip that asks for harder effort', () => {
+  const member = buildTestMember({ ceilingFlag: 'medicalCondition' });
+
+  expect(findTrainingTip(TYPICAL_PULSE, member)).toBeNull();
+});
+
+test('a member under an effort ceiling gets the tip for starting gently', () => {
+  const member = buildTestMember({ ceilingFlag: 'medicalCondition' });
+
+  expect(findTrainingTip(FEW_PUSH_UPS, member)).toMatch(/^Start light/);
 });

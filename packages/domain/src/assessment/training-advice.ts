@@ -1,3 +1,4 @@
+import type { MemberLimits } from '../screening/index.ts';
 import type { FitnessDomain, TestCode } from './fitness-test.ts';
 import { findResultPrompt } from './risk-prompts.ts';
 import type { ScoredResult } from './schema.ts';
@@ -56,6 +57,8 @@ const TIPS: Record<FitnessDomain, Record<AdviceLevel, string>> = {
     maintain: 'Everyday moves come easily. Add load or work one leg at a time to go further.',
   },
 };
+
+const EFFORT_DOMAINS: FitnessDomain[] = ['strength', 'cardio', 'functional'];
 
 const CARDIO_CODES = {
   easier: ['briskWalk', 'stationaryBike', 'marchInPlace', 'gentleWalk'],
@@ -132,4 +135,14 @@ export function findAdvisedExercise(
 export function formatWeeklyCount(count: number): string {
   if (count === 1) return 'once a week';
   return count === 2 ? 'twice a week' : `${count} times a week`;
+}
+
+/** Returns `null` under an effort ceiling if the tip asks for harder effort. */
+export function findTrainingTip(
+  result: ScoredResult,
+  { ceilingFlag }: MemberLimits,
+): string | null {
+  const asksForEffort =
+    EFFORT_DOMAINS.includes(result.domain) && getAdviceLevel(result) !== 'start';
+  return ceilingFlag !== null && asksForEffort ? null : getTrainingAdvice(result).tip;
 }

@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { formatNumber, formatQuantity, formatRelativeDate, formatTimer } from './format.ts';
+import {
+  formatNumber,
+  formatQuantity,
+  formatRelativeDate,
+  formatTimer,
+  preventUnitBreaks,
+} from './format.ts';
 import { KILOGRAM, POUND, toMetricValue } from './units.ts';
 
 test.each([
@@ -33,4 +39,8 @@ test.each([
   ['2026-01-07', '7 Jan 2026'],
 ])('on 7 January 2027 the date %s is formatted as %s', (date, expected) => {
   expect(formatRelativeDate(date, '2027-01-07')).toBe(expected);
+});
+
+test('preventUnitBreaks joins a number to its unit symbol, and not to a word', () => {
+  expect(preventUnitBreaks('5 sets, weighing 80 kg')).toBe('5 sets, weighing 80\u00A0kg');
 });

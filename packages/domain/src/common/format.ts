@@ -3,6 +3,9 @@ import { parseISO } from 'date-fns/parseISO';
 import { addCalendarDays, type Instant, type LocalDate, toLocalDate } from './calendar.ts';
 import { type DisplayUnit, roundToDecimals, toDisplayValue } from './units.ts';
 
+/** An older date is formatted with its year. */
+export const MAX_DAYS_WITHOUT_YEAR = 300;
+
 /** Formats `value` with thousands separators and no trailing zeros: `3,290`, `62.5`. */
 export function formatNumber(value: number, maxDecimalCount = 0): string {
   const [integerPart = '', fractionPart] = String(roundToDecimals(value, maxDecimalCount)).split(
@@ -23,6 +26,11 @@ export function formatSignedNumber(value: number, decimalCount = 0): string {
 /** Formats a stored metric value in `unit`: `62.5 kg`, `135 lb`. */
 export function formatQuantity(metricValue: number, unit: DisplayUnit): string {
   return `${formatNumber(toDisplayValue(metricValue, unit), unit.decimalCount)} ${unit.symbol}`;
+}
+
+/** Joins each number in `text` to its unit symbol with a no-break space. */
+export function preventUnitBreaks(text: string): string {
+  return text.replace(/(\d) (?=(?:kg|lb|st|cm|in|m|mi|s|min|bpm|kcal|g)\b)/g, '$1\u00A0');
 }
 
 /** Formats `1 set`, `3 sets`. */
@@ -50,11 +58,12 @@ export function formatDate(date: LocalDate, pattern: string): string {
   return format(parseISO(date), pattern);
 }
 
-/** Formats `Today`, `Yesterday`, `3 Jan`, or `3 Jan 2025` when `date` is over 300 days old. */
+/** Formats `Today`, `Yesterday`, `3 Jan` or `3 Jan 2025`. */
 export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
   if (date === today) return 'Today';
   if (date === addCalendarDays(today, -1)) return 'Yesterday';
-  return formatDate(date, date < addCalendarDays(today, -300) ? 'd MMM yyyy' : 'd MMM');
+  const needsYear = date < addCalendarDays(today, -MAX_DAYS_WITHOUT_YEAR);
+  return formatDate(date, needsYear ? 'd MMM yyyy' : 'd MMM');
 }
 
 /** Formats `09:12` when `instant` is on `today`, otherwise `3 Jan, 09:12`. */

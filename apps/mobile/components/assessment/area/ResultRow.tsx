@@ -4,7 +4,7 @@ import {
   formatResultValue,
   formatTestName,
 } from '@fettle/domain/assessment';
-import { formatRelativeDate, type LocalDate } from '@fettle/domain/common';
+import { formatRelativeDate, type LocalDate, preventUnitBreaks } from '@fettle/domain/common';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useProfile } from '../../../hooks/useProfile.ts';
@@ -48,7 +48,9 @@ export function ResultRow({
   return (
     <ListRow
       title={formatResultValue(result, units)}
-      description={measurements === null ? heading : `${heading}\n${measurements}`}
+      description={
+        measurements === null ? heading : `${heading}\n${preventUnitBreaks(measurements)}`
+      }
       trailing={
         <>
           <SourceMark result={result} />

@@ -1,4 +1,9 @@
-import { getTrainingAdvice, isPregnant, type ScoredResult } from '@fettle/domain/assessment';
+import {
+  findTrainingTip,
+  getTrainingAdvice,
+  isPregnant,
+  type ScoredResult,
+} from '@fettle/domain/assessment';
 import type { ReactNode } from 'react';
 import { useAdvisedExercise } from '../../../hooks/assessment/useAdvisedExercise.ts';
 import { useAssessedMember } from '../../../hooks/assessment/useAssessedMember.ts';
@@ -15,6 +20,7 @@ export function AdviceCard({ result }: { result: ScoredResult }): ReactNode {
   if (!exercise || isPregnant(member) || member.isGentleOnly) return null;
 
   const { code, description, isPlanned } = exercise;
+  const tip = findTrainingTip(result, member);
   return (
     <ListCard>
       <ListRow
@@ -23,11 +29,13 @@ export function AdviceCard({ result }: { result: ScoredResult }): ReactNode {
         description={description}
         onPress={isPlanned ? openPlan : () => openExercise(code)}
       />
-      <ListRow
-        leading={<IconTile name="bulb" size={44} color={domainStyles[result.domain].color} />}
-        title="What helps"
-        description={advice.tip}
-      />
+      {tip !== null && (
+        <ListRow
+          leading={<IconTile name="bulb" size={44} color={domainStyles[result.domain].color} />}
+          title="What helps"
+          description={tip}
+        />
+      )}
     </ListCard>
   );
 }

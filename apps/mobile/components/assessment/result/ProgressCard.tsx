@@ -9,7 +9,7 @@ import {
   RESULT_COMPARISON_LABELS,
   type TestProgress,
 } from '@fettle/domain/assessment';
-import { formatRelativeDate } from '@fettle/domain/common';
+import { formatRelativeDate, preventUnitBreaks } from '@fettle/domain/common';
 import { type ReactNode, useMemo } from 'react';
 import { useToday } from '../../../hooks/useClock.ts';
 import { useProfile } from '../../../hooks/useProfile.ts';
@@ -77,7 +77,7 @@ export function ProgressCard({ result }: { result: AssessmentResult }): ReactNod
         decimalCount={decimalCount}
         color={domainStyles[result.domain].color}
       />
-      <Text variant="caption">{describeTestProgress(progress, units)}</Text>
+      <Text variant="caption">{preventUnitBreaks(describeTestProgress(progress, units))}</Text>
       {previous && !hasSameComparisonGroup(result, previous) && (
         <IconCaption
           icon="people-outline"
