@@ -1,9 +1,13 @@
 import { eraseDeletedAccounts } from '@fettle/api/account/deletion';
+import { RECORD_TABLES } from '@fettle/db';
 import { millisecondsInDay } from 'date-fns/constants';
+import { getTableName } from 'drizzle-orm';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { seedDemoAccounts } from '../../dev/demo/seed.ts';
 import { setUpBothBackends } from '../support/backends.ts';
 import { createRealBackend, type RealBackend } from '../support/real-backend.ts';
+import { SAMPLE_UPSERTS } from '../support/records/samples.ts';
+import { createGym, createSocialUser } from '../support/social.ts';
 import { pullPage } from '../support/sync-requests.ts';
 import { createUser } from '../support/users.ts';
 
@@ -68,6 +72,26 @@ test.each(['member', 'trainer'] as const)(
     expect(await listTablesContaining(backend, [user.account.id, user.account.email])).toEqual([]);
   },
 );
+
+test('the erasure empties the table of every collection, and blocks and removals', async () => {
+  const backend = await createRealBackend();
+  onTestFinished(backend.dropDatabase);
+  const user = await createSocialUser(backend, 'rower42', { changes: SAMPLE_UPSERTS });
+  const { owner, member, group } = await createGym(backend, user);
+  await user.social.setBlocking(owner.id, true);
+  await member.social.setBlocking(user.id, true);
+  await owner.social.removeMember(group.id, user.id);
+  const tableNames = Object.values(RECORD_TABLES).map((table) => `public.${getTableName(table)}`);
+  expect(await listTablesContaining(backend, [user.id])).toEqual(
+    expect.arrayContaining(tableNames),
+  );
+
+  await user.api.sendRequest('DELETE', '/account');
+  backend.clock.advanceTime(7 * millisecondsInDay);
+  await eraseDeletedAccounts(backend.dependencies);
+
+  expect(await listTablesContaining(backend, [user.id])).toEqual([]);
+});
 
 test('the records of a deleted account are not erased after 6 days', async () => {
   const { backend, user } = await runErasure('member', 6);

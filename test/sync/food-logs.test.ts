@@ -1,10 +1,7 @@
-import { createEatenEntry, resolveMealPlan } from '@fettle/domain/nutrition';
+import { buildFoodLogId, createEatenEntry, resolveMealPlan } from '@fettle/domain/nutrition';
 import { createUpsert } from '@fettle/domain/sync';
-import {
-  listNewLogSaves,
-  listPlanSaves,
-  listSwapSaves,
-} from '@fettle/mobile/hooks/nutrition/nutrition-store.ts';
+import { listPlanSaves, listSwapSaves } from '@fettle/mobile/hooks/nutrition/nutrition-store.ts';
+import { resolveRecordConflicts } from '@fettle/mobile/storage/record-conflicts.ts';
 import { expect, test } from 'vitest';
 import { TEST_DATE } from '../support/records/common.ts';
 import {
@@ -17,11 +14,15 @@ import { createClientPair, type TestClient } from './support/client.ts';
 const LUNCH_ENTRY = createEatenEntry(buildNutritionPlan().meals[1]!, TEST_DATE);
 
 async function syncBoth(first: TestClient, second: TestClient) {
-  for (const client of [first, second, first]) await client.syncClient.runSync();
+  for (const client of [first, second, first, second]) {
+    await client.syncClient.runSync();
+    await resolveRecordConflicts(client.store);
+  }
 }
 
-async function tickLunch({ store }: TestClient) {
-  await store.commitMutations(await listNewLogSaves(store, LUNCH_ENTRY, () => crypto.randomUUID()));
+async function tickLunch({ store, clock }: TestClient, name = LUNCH_ENTRY.name) {
+  const id = buildFoodLogId(clock.getCurrentTime(), crypto.randomUUID());
+  await store.saveRecord('foodLogs', { ...LUNCH_ENTRY, name, id });
 }
 
 async function untickLunch({ store }: TestClient) {
@@ -98,6 +99,41 @@ test('a meal unticked on one phone can be ticked again on both, and has one log'
   expect(await second.store.loadRecords('foodLogs')).toHaveLength(1);
 });
 
+test('a meal ticked and unticked on one phone keeps the later tick of a stale phone', async () => {
+  const [first, second] = await createClientPair();
+  await tickLunch(first);
+  await untickLunch(first);
+
+  second.clock.advanceTime(60_000);
+  await tickLunch(second);
+  await syncBoth(first, second);
+
+  expect(await first.store.loadRecords('foodLogs')).toHaveLength(1);
+});
+
+test('an untick that syncs late keeps the later tick of another phone', async () => {
+  const [first, second] = await createClientPair();
+  await tickLunch(first);
+  await first.syncClient.runSync();
+  await untickLunch(first);
+
+  second.clock.advanceTime(60_000);
+  await tickLunch(second);
+  await syncBoth(second, first);
+
+  expect(await second.store.loadRecords('foodLogs')).toHaveLength(1);
+});
+
+test('two different dishes ticked as one meal on two phones are both kept', async () => {
+  const [first, second] = await createClientPair();
+
+  await tickLunch(first);
+  await tickLunch(second, 'Lentil dal');
+  await syncBoth(first, second);
+
+  expect(await first.store.loadRecords('foodLogs')).toHaveLength(2);
+});
+
 test('a dinner swapped on one phone survives a later weight change on a stale phone', async () => {
   const [first, second] = await createClientPair({
     changes: [createUpsert('nutritionPlans', buildNutritionPlan())],
@@ -122,4 +158,14 @@ test('different meals of one day can be swapped on two phones', async () => {
   expect(await listTodayRecipes(first)).toEqual(
     expect.arrayContaining(['lentilKofta', 'chiaPudding']),
   );
+});
+
+test('dislikes reach a second phone', async () => {
+  const [first, second] = await createClientPair();
+
+  await first.store.updateProfile({ dislikedFoods: ['mushrooms'] });
+  await first.syncClient.runSync();
+  await second.syncClient.runSync();
+
+  expect(second.store.getProfile()?.dislikedFoods).toEqual(['mushrooms']);
 });

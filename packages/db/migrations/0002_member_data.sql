@@ -49,17 +49,6 @@ CREATE TABLE "meal_swaps" (
 	CONSTRAINT "meal_swaps_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
-CREATE TABLE "meal_ticks" (
-	"user_id" uuid NOT NULL,
-	"version" bigint NOT NULL,
-	"id" text NOT NULL,
-	"updated_at" timestamp(3) with time zone NOT NULL,
-	"date" date NOT NULL,
-	"meal_code" text NOT NULL,
-	"tick_count" integer NOT NULL,
-	CONSTRAINT "meal_ticks_user_id_id_pk" PRIMARY KEY("user_id","id")
-);
---> statement-breakpoint
 CREATE TABLE "saved_foods" (
 	"user_id" uuid NOT NULL,
 	"version" bigint NOT NULL,
@@ -228,7 +217,6 @@ ALTER TABLE "check_ups" ADD CONSTRAINT "check_ups_user_id_users_id_fk" FOREIGN K
 ALTER TABLE "body_weights" ADD CONSTRAINT "body_weights_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diary_days" ADD CONSTRAINT "diary_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meal_swaps" ADD CONSTRAINT "meal_swaps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "meal_ticks" ADD CONSTRAINT "meal_ticks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_foods" ADD CONSTRAINT "saved_foods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shopping_ticks" ADD CONSTRAINT "shopping_ticks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "target_check_ins" ADD CONSTRAINT "target_check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -250,7 +238,6 @@ CREATE INDEX "mailed_codes_recipient_index" ON "mailed_codes" USING btree ("reci
 CREATE INDEX "body_weights_version_index" ON "body_weights" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "diary_days_version_index" ON "diary_days" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "meal_swaps_version_index" ON "meal_swaps" USING btree ("user_id","version");--> statement-breakpoint
-CREATE INDEX "meal_ticks_version_index" ON "meal_ticks" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "saved_foods_version_index" ON "saved_foods" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "shopping_ticks_version_index" ON "shopping_ticks" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "target_check_ins_version_index" ON "target_check_ins" USING btree ("user_id","version");--> statement-breakpoint

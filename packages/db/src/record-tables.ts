@@ -20,7 +20,6 @@ export const RECORD_TABLES = {
   foodLogs: schema.foodLogs,
   weekMenus: schema.weekMenus,
   mealSwaps: schema.mealSwaps,
-  mealTicks: schema.mealTicks,
   diaryDays: schema.diaryDays,
   savedFoods: schema.savedFoods,
   shoppingTicks: schema.shoppingTicks,

@@ -37,12 +37,21 @@ test('a weight saved in Settings is in the log', async () => {
 });
 
 test('a deleted weight leaves the list', async () => {
-  await renderApp('/weight', { changes: buildChanges({ dayCount: 1 }) });
+  await renderApp('/weight', { changes: buildChanges({ dayCount: 2 }) });
 
   await pressButton(/^Yesterday/);
   await pressButton('Delete');
 
   expect(screen.queryByRole('button', { name: /^Yesterday/ })).toBeNull();
+});
+
+test('the only weight can be corrected but not deleted', async () => {
+  await renderApp('/weight', { changes: buildChanges({ dayCount: 1 }).slice(0, 1) });
+
+  await pressButton(/^(Today|Yesterday)/);
+
+  expect(await screen.findByRole('button', { name: 'Save' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
 });
 
 test.each([

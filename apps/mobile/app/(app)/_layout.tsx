@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ConflictResolution } from '../../components/shell/ConflictResolution.tsx';
 import { NavigationSync } from '../../components/shell/NavigationSync.tsx';
 import { SocialBackgroundTasks } from '../../components/social/SocialBackgroundTasks.tsx';
 import { ServerStateProvider } from '../../providers/ServerStateProvider.tsx';
@@ -12,6 +13,7 @@ export default function SignedInLayout(): ReactNode {
     <UserSessionProvider>
       <ServerStateProvider>
         <NavigationSync />
+        <ConflictResolution />
         <SocialBackgroundTasks />
         <Stack screenOptions={{ headerShown: false }} />
       </ServerStateProvider>

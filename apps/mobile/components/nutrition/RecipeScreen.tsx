@@ -5,6 +5,7 @@ import {
   findRecipe,
   getRecipeDiet,
   isLeftoverMeal,
+  listCookablePlans,
   isOnGlp1Therapy,
   MEAL_SLOT_LABELS,
 } from '@fettle/domain/nutrition';
@@ -89,7 +90,7 @@ function PlannedRecipeScreen({ date, mealCode }: { date: LocalDate; mealCode: st
         )}
       </Row>
       <NutrientsCard label="Your portion" nutrients={meal} />
-      {isLeftoverMeal(weekPlans, date, meal.code) && (
+      {isLeftoverMeal(listCookablePlans(weekPlans, context), date, meal.code) && (
         <Notice
           icon="repeat"
           title="Leftovers from dinner"

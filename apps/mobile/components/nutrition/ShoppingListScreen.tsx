@@ -2,7 +2,7 @@ import { addCalendarDays, formatDate, type LocalDate } from '@fettle/domain/comm
 import { buildDatedId } from '@fettle/domain/nutrition';
 import { buildShoppingList, formatShoppingList, type ShoppingItem } from '@fettle/domain/shopping';
 import { Fragment, type ReactNode, useState } from 'react';
-import { useWeekMealPlans } from '../../hooks/nutrition/useMealPlan.ts';
+import { useCookablePlans } from '../../hooks/nutrition/useMealPlan.ts';
 import { useToday } from '../../hooks/useClock.ts';
 import { useProfile } from '../../hooks/useProfile.ts';
 import { useDatedRecords } from '../../hooks/useRecords.ts';
@@ -51,7 +51,7 @@ export function ShoppingListScreen({ initialWeek }: { initialWeek: PlanWeek }): 
   const today = useToday();
   const [week, setWeek] = useState(initialWeek);
   const weekStart = getPlanWeekStart(week, today);
-  const weekPlans = useWeekMealPlans(weekStart);
+  const weekPlans = useCookablePlans(weekStart);
   const ticks = useDatedRecords('shoppingTicks', { from: weekStart, to: weekStart });
 
   const firstDate = week === 'current' ? today : weekStart;

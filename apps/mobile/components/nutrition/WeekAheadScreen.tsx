@@ -2,7 +2,7 @@ import { formatNumber } from '@fettle/domain/common';
 import { isLeftoverMeal, type MealPlan, sumNutrients } from '@fettle/domain/nutrition';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useWeekMealPlans } from '../../hooks/nutrition/useMealPlan.ts';
+import { useCookablePlans } from '../../hooks/nutrition/useMealPlan.ts';
 import { useToday } from '../../hooks/useClock.ts';
 import { Button, DetailScreen, ListCard, LoadingState, SectionHeader } from '../ui/index.ts';
 import { formatDiaryDate, formatKcal } from './display.ts';
@@ -38,7 +38,7 @@ function PlannedDay({ plan, weekPlans }: { plan: MealPlan; weekPlans: MealPlan[]
 export function WeekAheadScreen(): ReactNode {
   const today = useToday();
   const [week, setWeek] = useState<PlanWeek>('current');
-  const weekPlans = useWeekMealPlans(getPlanWeekStart(week, today));
+  const weekPlans = useCookablePlans(getPlanWeekStart(week, today));
   const footer = (
     <Button
       label="Shopping list"

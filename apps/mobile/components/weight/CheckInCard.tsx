@@ -5,7 +5,12 @@ import {
   type ExpenditureEstimate,
   type TargetOffer,
 } from '@fettle/domain/body-weight';
-import { addCalendarDays, formatDate, formatNumber } from '@fettle/domain/common';
+import {
+  addCalendarDays,
+  formatDate,
+  formatNumber,
+  preventUnitBreaks,
+} from '@fettle/domain/common';
 import { computeTargetsOnDate, findLatestCheckIn } from '@fettle/domain/nutrition';
 import type { ReactNode } from 'react';
 import { useTargetContext } from '../../hooks/nutrition/useMealPlan.ts';
@@ -69,7 +74,8 @@ function DueCheckIn({
   offer: TargetOffer;
   onChoose: WeeklyCheckIn['chooseTarget'];
 }): ReactNode {
-  const { currentKcal, offeredKcal, reason } = offer;
+  const { currentKcal, offeredKcal } = offer;
+  const reason = preventUnitBreaks(offer.reason);
   if (offeredKcal === currentKcal) {
     return (
       <Card>
@@ -115,7 +121,7 @@ function AnsweredCheckIn({ estimate }: { estimate: ExpenditureEstimate }): React
   return (
     <Card>
       <CheckInSummary headline={`${formatKcal(targets.kcal)} this week`}>
-        {describeExpenditure(estimate)} Your next check-in is on{' '}
+        {preventUnitBreaks(describeExpenditure(estimate))} Your next check-in is on{' '}
         {formatDate(nextDate, 'EEEE d MMMM')}.
       </CheckInSummary>
     </Card>

@@ -14,10 +14,12 @@ import { BodyWeightField } from './BodyWeightField.tsx';
 
 interface WeighInSheetProps {
   editedWeighIn?: WeighIn;
+  /** False for the only weight, which would stay the current one after its removal. */
+  canRemove: boolean;
   onClose: () => void;
 }
 
-export function WeighInSheet({ editedWeighIn, onClose }: WeighInSheetProps): ReactNode {
+export function WeighInSheet({ editedWeighIn, canRemove, onClose }: WeighInSheetProps): ReactNode {
   const { store } = useUserSession();
   const { showToast, hideToast } = useToasts();
   const profile = useProfile();
@@ -45,7 +47,7 @@ export function WeighInSheet({ editedWeighIn, onClose }: WeighInSheetProps): Rea
 
   const footer = (
     <Row>
-      {editedWeighIn && (
+      {editedWeighIn && canRemove && (
         <Button
           label="Delete"
           variant="destructive"

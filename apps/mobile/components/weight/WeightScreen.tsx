@@ -95,7 +95,9 @@ export function WeightScreen(): ReactNode {
           onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
         />
       )}
-      {sheet && <WeighInSheet {...sheet} onClose={() => setSheet(null)} />}
+      {sheet && (
+        <WeighInSheet {...sheet} canRemove={points.length > 1} onClose={() => setSheet(null)} />
+      )}
     </DetailScreen>
   );
 }

@@ -2,10 +2,8 @@ import { getWeekStart, type LocalDate } from '@fettle/domain/common';
 import {
   areWeekMenusEqual,
   buildDatedId,
-  buildMealLogId,
   findStoredMealPlan,
   findStoredWeekMenu,
-  type FoodEntry,
   listSwapRecords,
   type MealPlanContext,
   type MealSwap,
@@ -13,7 +11,7 @@ import {
   resolveWeekMealPlans,
   resolveWeekMenu,
 } from '@fettle/domain/nutrition';
-import { createSave, type Mutation, type RecordStore } from '../../storage/record-store.ts';
+import { createSave, type Mutation } from '../../storage/record-store.ts';
 
 /** Returns the write that fixes the recipes of the week of `date`, unless they are stored. */
 export function listMenuSaves(date: LocalDate, context: MealPlanContext): Mutation[] {
@@ -43,21 +41,4 @@ export function listSwapSaves(
   return listSwapRecords(date, swap, weekPlans).map((record) =>
     createSave('mealSwaps', { ...record, id: buildDatedId(record.date, record.mealCode) }),
   );
-}
-
-/** Returns the writes that store `entry` as a new log. */
-export async function listNewLogSaves(
-  store: RecordStore,
-  entry: FoodEntry,
-  generateId: () => string,
-): Promise<Mutation[]> {
-  const { date, mealCode } = entry;
-  if (mealCode === null) return [createSave('foodLogs', { ...entry, id: generateId() })];
-
-  const ticks = await store.loadRecords('mealTicks', { from: date, to: date });
-  const tickCount = (ticks.find((tick) => tick.mealCode === mealCode)?.tickCount ?? 0) + 1;
-  return [
-    createSave('mealTicks', { id: buildDatedId(date, mealCode), date, mealCode, tickCount }),
-    createSave('foodLogs', { ...entry, id: buildMealLogId(date, mealCode, tickCount) }),
-  ];
 }

@@ -1,11 +1,11 @@
 import type { LocalDate } from '@fettle/domain/common';
-import type { FoodEntry, FoodLog } from '@fettle/domain/nutrition';
+import { buildFoodLogId, type FoodEntry, type FoodLog } from '@fettle/domain/nutrition';
 import { createDeletion } from '@fettle/domain/sync';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { useServices } from '../../providers/services-context.ts';
 import { useToasts } from '../../providers/toast-context.ts';
 import { createSave, type Mutation } from '../../storage/record-store.ts';
-import { listNewLogSaves, listPlanSaves } from './nutrition-store.ts';
+import { listPlanSaves } from './nutrition-store.ts';
 import { useMealPlanContext } from './useMealPlan.ts';
 
 interface FoodLogActions {
@@ -18,9 +18,14 @@ interface FoodLogActions {
 /** Returns the actions for entries on `date`. */
 export function useFoodLogActions(date: LocalDate): FoodLogActions {
   const { store } = useUserSession();
-  const { generateId } = useServices();
+  const { clock, generateId } = useServices();
   const { showToast, hideToast } = useToasts();
   const context = useMealPlanContext(date);
+
+  function createNewLogSave(entry: FoodEntry): Mutation {
+    const id = buildFoodLogId(clock.getCurrentTime(), generateId());
+    return createSave('foodLogs', { ...entry, id });
+  }
 
   async function commitWithPlan(mutations: Mutation[]): Promise<void> {
     await store.commitMutations([...mutations, ...(context ? listPlanSaves(date, context) : [])]);
@@ -29,8 +34,7 @@ export function useFoodLogActions(date: LocalDate): FoodLogActions {
   }
 
   async function addEntries(entries: FoodEntry[]): Promise<void> {
-    const saves = entries.map((entry) => listNewLogSaves(store, entry, generateId));
-    await commitWithPlan((await Promise.all(saves)).flat());
+    await commitWithPlan(entries.map(createNewLogSave));
   }
 
   async function replaceLog(log: FoodLog, entry: FoodEntry): Promise<void> {
@@ -39,8 +43,7 @@ export function useFoodLogActions(date: LocalDate): FoodLogActions {
       return;
     }
     // A record's date is immutable, so a move to another day is a deletion and a new record.
-    const saves = await listNewLogSaves(store, entry, generateId);
-    await commitWithPlan([...saves, createDeletion('foodLogs', log)]);
+    await commitWithPlan([createNewLogSave(entry), createDeletion('foodLogs', log)]);
   }
 
   async function deleteLog(log: FoodLog): Promise<void> {

@@ -1,5 +1,6 @@
 import { addCalendarDays, getWeekStart, type LocalDate, toLocalDate } from '@fettle/domain/common';
 import {
+  listCookablePlans,
   type MealPlan,
   type MealPlanContext,
   resolveWeekMealPlans,
@@ -59,6 +60,13 @@ export function useWeekMealPlans(date: LocalDate): MealPlan[] | undefined {
   }, [weekStart, context, store, showError]);
 
   return useMemo(() => context && resolveWeekMealPlans(weekStart, context), [weekStart, context]);
+}
+
+/** Like `useWeekMealPlans`, without the past days that the member cannot have cooked. */
+export function useCookablePlans(weekStart: LocalDate): MealPlan[] | undefined {
+  const context = useMealPlanContext(weekStart);
+  const weekPlans = useWeekMealPlans(weekStart);
+  return weekPlans && context && listCookablePlans(weekPlans, context);
 }
 
 /** Stores today's plan whenever it changes, so that the day keeps it once it is past. */

@@ -17,13 +17,6 @@ const macroColumns = {
 
 const dayColumns = { ...recordColumns, id: date().notNull(), date: date().notNull() };
 
-const mealColumns = {
-  ...recordColumns,
-  id: text().notNull(),
-  date: date().notNull(),
-  mealCode: text().$type<MealCode>().notNull(),
-};
-
 export const nutritionPlans = pgTable(
   'nutrition_plans',
   {
@@ -68,14 +61,14 @@ export const weekMenus = pgTable(
 
 export const mealSwaps = pgTable(
   'meal_swaps',
-  { ...mealColumns, recipeCode: text().notNull() },
+  {
+    ...recordColumns,
+    id: text().notNull(),
+    date: date().notNull(),
+    mealCode: text().$type<MealCode>().notNull(),
+    recipeCode: text().notNull(),
+  },
   (table) => buildRecordIndexes('meal_swaps', table),
-);
-
-export const mealTicks = pgTable(
-  'meal_ticks',
-  { ...mealColumns, tickCount: integer().notNull() },
-  (table) => buildRecordIndexes('meal_ticks', table),
 );
 
 export const diaryDays = pgTable(

@@ -2,7 +2,7 @@ import { groupByKey, listKeys, sumValues, type UnitSystem } from '../common/inde
 import { type IngredientCode, INGREDIENTS } from './ingredients/index.ts';
 import nutrientTable from './ingredients/nutrients.table.json' with { type: 'json' };
 import { formatMeasure, roundToMeasure } from './measures.ts';
-import { KCAL_PER_GRAM, type Nutrients, scaleNutrients, sumNutrients } from './nutrients.ts';
+import { KCAL_PER_GRAM, type Nutrients } from './nutrients.ts';
 import type { IngredientGrams, Recipe } from './recipes/recipe.ts';
 import type { PlannedMeal } from './schema.ts';
 
@@ -32,9 +32,16 @@ function getNutrientsPer100Grams(code: IngredientCode): Nutrients {
 }
 
 export function computeAmountNutrients(amounts: readonly IngredientAmount[]): Nutrients {
-  return sumNutrients(
-    amounts.map(({ code, grams }) => scaleNutrients(getNutrientsPer100Grams(code), grams / 100)),
-  );
+  const total = { kcal: 0, proteinG: 0, carbsG: 0, fatG: 0 };
+  for (const { code, grams } of amounts) {
+    const { kcal, proteinG, carbsG, fatG } = getNutrientsPer100Grams(code);
+    const factor = grams / 100;
+    total.kcal += kcal * factor;
+    total.proteinG += proteinG * factor;
+    total.carbsG += carbsG * factor;
+    total.fatG += fatG * factor;
+  }
+  return total;
 }
 
 /** Returns the amounts of `part` at `scale`, rounded to what a cook can measure. */

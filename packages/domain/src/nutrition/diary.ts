@@ -7,7 +7,6 @@ import {
   type FoodLog,
   MEAL_CODES,
   MEAL_SLOT_LABELS,
-  type MealCode,
   type MealPlan,
   type MealSlot,
   type PlannedMeal,
@@ -52,16 +51,6 @@ export function listDiaryRows(plan: MealPlan, logs: readonly FoodLog[]): DiaryRo
 export function createEatenEntry(meal: PlannedMeal, date: LocalDate): FoodEntry {
   const { code, slot, name, kcal, proteinG, carbsG, fatG } = meal;
   return { date, slot, name, kcal, proteinG, carbsG, fatG, offPlan: false, mealCode: code };
-}
-
-/**
- * Returns the id of the log for a planned meal's tick, as a version 8 UUID. Two phones derive the
- * same id, and so store one log. `tickCount` gives a new id after a deletion, which is final.
- */
-export function buildMealLogId(date: LocalDate, mealCode: MealCode, tickCount: number): string {
-  const mealIndex = MEAL_CODES.indexOf(mealCode);
-  const countDigits = String(tickCount).padStart(12, '0');
-  return `${date.replaceAll('-', '')}-000${mealIndex}-8000-8000-${countDigits}`;
 }
 
 /** The entry is off-plan unless it edits a planned meal's log and keeps its day. */

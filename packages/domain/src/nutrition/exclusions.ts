@@ -21,8 +21,19 @@ const ORIGINS_BY_DIET: Record<Diet, readonly IngredientOrigin[]> = {
 /** Cold-smoked fish can carry listeria. */
 const EXCLUDED_IN_PREGNANCY: readonly IngredientCode[] = ['smokedSalmon'];
 
-export function listIngredientCodes(recipe: Recipe): IngredientCode[] {
-  return [...listKeys(recipe.protein), ...listKeys(recipe.energy), ...listKeys(recipe.fixed)];
+const codesByRecipe = new Map<Recipe, IngredientCode[]>();
+
+export function listIngredientCodes(recipe: Recipe): readonly IngredientCode[] {
+  const cachedCodes = codesByRecipe.get(recipe);
+  if (cachedCodes) return cachedCodes;
+
+  const codes = [
+    ...listKeys(recipe.protein),
+    ...listKeys(recipe.energy),
+    ...listKeys(recipe.fixed),
+  ];
+  codesByRecipe.set(recipe, codes);
+  return codes;
 }
 
 function isIngredientSafe(code: IngredientCode, preferences: FoodPreferences): boolean {

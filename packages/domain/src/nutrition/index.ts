@@ -1,6 +1,7 @@
 export { describeIngredients } from './amounts.ts';
 export * from './diary.ts';
 export { DISLIKE_OPTIONS } from './dislikes.ts';
+export * from './duplicate-logs.ts';
 export { getRecipeDiet, listRecipeAllergens } from './exclusions.ts';
 export { filterByFoodName } from './food-terms.ts';
 export * from './leftovers.ts';

@@ -1,4 +1,5 @@
-import { addCalendarDays, type LocalDate } from '../common/index.ts';
+import { addCalendarDays, getWeekStart, type LocalDate } from '../common/index.ts';
+import type { MealPlanContext } from './plan-context.ts';
 import type { MealCode, MealPlan, PlannedMeal } from './schema.ts';
 
 export function findPlannedMeal(
@@ -29,4 +30,19 @@ export function isLeftoverMeal(
 ): boolean {
   if (mealCode !== 'lunch') return false;
   return findLeftoverLunch(plans, addCalendarDays(date, -1), 'dinner') !== undefined;
+}
+
+/**
+ * Omits the past days before the member could first see their week, whose dinners have no
+ * leftovers. A plan is stored on each day of use, and a week is visible from the previous Monday.
+ */
+export function listCookablePlans(
+  weekPlans: readonly MealPlan[],
+  { today, storedPlans }: Pick<MealPlanContext, 'today' | 'storedPlans'>,
+): MealPlan[] {
+  return weekPlans.filter(({ date }) => {
+    if (date >= today) return true;
+    const firstVisibleDate = addCalendarDays(getWeekStart(date), -7);
+    return storedPlans.some((stored) => stored.date >= firstVisibleDate && stored.date <= date);
+  });
 }

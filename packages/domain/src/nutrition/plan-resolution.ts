@@ -1,4 +1,10 @@
-import { addCalendarDays, getWeekStart, listWeekDates, type LocalDate } from '../common/index.ts';
+import {
+  addCalendarDays,
+  countDaysBetween,
+  getWeekStart,
+  listWeekDates,
+  type LocalDate,
+} from '../common/index.ts';
 import type { Profile } from '../profile/index.ts';
 import { findAllowedRecipe, findSafeRecipe } from './exclusions.ts';
 import { listMealShares, type MealPattern, REGULAR_MEALS, SMALL_MEALS } from './meal-shares.ts';
@@ -55,11 +61,12 @@ function listEatenMeals(date: LocalDate, context: MealPlanContext): PlannedMeal[
 
 export function resolveDayChoices(
   date: LocalDate,
+  menu: WeekMenu,
   context: MealPlanContext,
   newSwap?: MealSwap,
 ): DayChoices {
   const { profile } = context;
-  const menu = resolveWeekMenu(getWeekStart(date), context);
+  const dayIndex = countDaysBetween(menu.weekStart, date);
   const swaps = [newSwap, ...listDaySwaps(date, context)];
   const eatenMeals = listEatenMeals(date, context);
 
@@ -69,7 +76,7 @@ export function resolveDayChoices(
     const swap = swaps.find((candidate) => candidate?.code === share.code);
     const swappedRecipe = findAllowedRecipe(swap?.recipeCode, profile);
     const recipe =
-      swappedRecipe ?? findAllowedRecipe(findMenuRecipeCode(menu, date, share), profile);
+      swappedRecipe ?? findAllowedRecipe(findMenuRecipeCode(menu, dayIndex, share), profile);
     if (recipe) choices.push({ ...share, recipe, isSwapped: swappedRecipe !== undefined });
   }
   return { targets: resolveTargets(date, context), eatenMeals, choices };
@@ -84,6 +91,24 @@ function isPlanCurrent(plan: MealPlan, { targets, eatenMeals, choices }: DayChoi
   );
 }
 
+function resolveDayPlan(
+  date: LocalDate,
+  menu: WeekMenu,
+  context: MealPlanContext,
+  newSwap?: MealSwap,
+): MealPlan {
+  const stored = findStoredMealPlan(date, context);
+  if (stored && date < context.today) {
+    const meals = stored.meals.filter((meal) => findSafeRecipe(meal.recipeCode, context.profile));
+    return { ...stored, meals };
+  }
+  const day = resolveDayChoices(date, menu, context, newSwap);
+  if (stored && isPlanCurrent(stored, day)) return stored;
+
+  const { kcal, proteinG, carbsG, fatG } = day.targets;
+  return { date, kcalTarget: kcal, proteinG, carbsG, fatG, meals: planDayMeals(day) };
+}
+
 /**
  * Returns the plan to display for `date`. A stored past day is kept, less the meals that a diet or
  * an allergy now excludes. Any other day follows the week's menu, its swaps and `newSwap`. The
@@ -94,20 +119,11 @@ export function resolveMealPlan(
   context: MealPlanContext,
   newSwap?: MealSwap,
 ): MealPlan {
-  const stored = findStoredMealPlan(date, context);
-  if (stored && date < context.today) {
-    const meals = stored.meals.filter((meal) => findSafeRecipe(meal.recipeCode, context.profile));
-    return { ...stored, meals };
-  }
-  const day = resolveDayChoices(date, context, newSwap);
-  if (stored && isPlanCurrent(stored, day)) return stored;
-
-  const { kcal, proteinG, carbsG, fatG } = day.targets;
-  return { date, kcalTarget: kcal, proteinG, carbsG, fatG, meals: planDayMeals(day) };
+  return resolveDayPlan(date, resolveWeekMenu(getWeekStart(date), context), context, newSwap);
 }
 
 /** Returns the plans from Monday to Sunday. */
 export function resolveWeekMealPlans(weekStart: LocalDate, context: MealPlanContext): MealPlan[] {
-  const weekContext = { ...context, storedMenus: [resolveWeekMenu(weekStart, context)] };
-  return listWeekDates(weekStart).map((date) => resolveMealPlan(date, weekContext));
+  const menu = resolveWeekMenu(weekStart, context);
+  return listWeekDates(weekStart).map((date) => resolveDayPlan(date, menu, context));
 }

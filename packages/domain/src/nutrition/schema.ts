@@ -108,29 +108,20 @@ export const weekMenuSchema = z
 export type StoredWeekMenu = z.infer<typeof weekMenuSchema>;
 export type WeekMenu = Omit<StoredWeekMenu, 'id' | 'updatedAt' | 'isAutomatic'>;
 
-const mealRecordFields = {
-  id: datedIdSchema,
-  updatedAt: instantSchema,
-  date: localDateSchema,
-  mealCode: z.enum(MEAL_CODES),
-};
-const MEAL_ID_MESSAGE = 'id must equal <date>:<mealCode>';
-
-function hasMealId(record: { id: string; date: LocalDate; mealCode: MealCode }): boolean {
-  return record.id === buildDatedId(record.date, record.mealCode);
-}
-
 /** A swap is a record of its own, so that a plan resized on another phone cannot undo it. */
 export const mealSwapSchema = z
-  .object({ ...mealRecordFields, recipeCode: codeSchema })
-  .refine(hasMealId, MEAL_ID_MESSAGE);
+  .object({
+    id: datedIdSchema,
+    updatedAt: instantSchema,
+    date: localDateSchema,
+    mealCode: z.enum(MEAL_CODES),
+    recipeCode: codeSchema,
+  })
+  .refine(
+    (swap) => swap.id === buildDatedId(swap.date, swap.mealCode),
+    'id must equal <date>:<mealCode>',
+  );
 export type StoredMealSwap = z.infer<typeof mealSwapSchema>;
-
-/** Counts the times that a planned meal was ticked. The id of its next log derives from this. */
-export const mealTickSchema = z
-  .object({ ...mealRecordFields, tickCount: z.int().min(1).max(1_000_000) })
-  .refine(hasMealId, MEAL_ID_MESSAGE);
-export type MealTick = z.infer<typeof mealTickSchema>;
 
 /** What was typed, such as 150 grams or 2 slices. `grams` is the weight of one `label`. */
 const foodAmountSchema = z.object({

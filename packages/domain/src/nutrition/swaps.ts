@@ -2,7 +2,12 @@ import { addCalendarDays, getWeekStart, groupByKey, type LocalDate } from '../co
 import { isRecipeAllowed } from './exclusions.ts';
 import { findLeftoverLunch } from './leftovers.ts';
 import type { DatedMealSwap, MealPlanContext } from './plan-context.ts';
-import { type MealSwap, resolveDayChoices, resolveWeekMealPlans } from './plan-resolution.ts';
+import {
+  type MealSwap,
+  resolveDayChoices,
+  resolveWeekMealPlans,
+  resolveWeekMenu,
+} from './plan-resolution.ts';
 import { sizeSwappedMeals } from './planner.ts';
 import type { Portion } from './portions.ts';
 import { listSlotRecipes } from './recipes/index.ts';
@@ -29,11 +34,12 @@ export function listMealAlternatives(
   mealCode: MealCode,
   context: MealPlanContext,
 ): { recipe: Recipe; portion: Portion }[] {
-  const day = resolveDayChoices(date, context);
+  const weekStart = getWeekStart(date);
+  const day = resolveDayChoices(date, resolveWeekMenu(weekStart, context), context);
   const choice = day.choices.find(({ code }) => code === mealCode);
   if (!choice) return [];
 
-  const weekPlans = resolveWeekMealPlans(getWeekStart(date), context);
+  const weekPlans = resolveWeekMealPlans(weekStart, context);
   const dayMeals = weekPlans.find((plan) => plan.date === date)?.meals ?? [];
   const mainMeals = weekPlans
     .flatMap((plan) => plan.meals)

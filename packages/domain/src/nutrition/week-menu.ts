@@ -1,4 +1,4 @@
-import { clampToRange, countDaysBetween, type LocalDate } from '../common/index.ts';
+import { clampToRange } from '../common/index.ts';
 import { findAllowedRecipe } from './exclusions.ts';
 import { countDailySnacks } from './meal-shares.ts';
 import { completeMenu, type MenuRecipes, type SelectionRequest } from './menu-selection.ts';
@@ -19,13 +19,12 @@ const RECIPE_INDEXES: Record<MealCode, (number | 'leftover')[]> = {
 
 type MenuRequest = Omit<SelectionRequest, 'dailySnackCount'>;
 
-/** Returns `undefined` if the member's exclusions leave no recipe for the meal. */
+/** `dayIndex` is 0 for Monday. Returns `undefined` if the member's exclusions leave no recipe. */
 export function findMenuRecipeCode(
   menu: WeekMenu,
-  date: LocalDate,
+  dayIndex: number,
   { code, slot }: { code: MealCode; slot: MealSlot },
 ): string | undefined {
-  const dayIndex = countDaysBetween(menu.weekStart, date);
   const isLeftover = RECIPE_INDEXES[code][dayIndex] === 'leftover';
   const index = isLeftover ? RECIPE_INDEXES.dinner[dayIndex - 1] : RECIPE_INDEXES[code][dayIndex];
   return menu.recipeCodes[isLeftover ? 'dinner' : slot][Number(index)];

@@ -6,7 +6,6 @@ import {
   diaryDaySchema,
   foodLogSchema,
   mealSwapSchema,
-  mealTickSchema,
   nutritionPlanSchema,
   savedFoodSchema,
   targetCheckInSchema,
@@ -147,12 +146,6 @@ export const COLLECTIONS = {
     label: 'Meal swap',
     dateField: 'date',
     isDeletable: false,
-  }),
-  mealTicks: defineCollection(mealTickSchema, {
-    label: 'Eaten meal',
-    dateField: 'date',
-    isDeletable: false,
-    getPrecedence: (tick) => tick.tickCount,
   }),
   diaryDays: defineCollection(diaryDaySchema, {
     label: 'Fully logged day',
