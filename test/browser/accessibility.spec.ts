@@ -22,6 +22,7 @@ const PATHS_BY_ROLE = {
     '/calibration',
     '/history',
     '/history/:session',
+    '/import',
     '/summary/:session',
     '/exercises',
     '/exercises/backSquat',

@@ -11,6 +11,8 @@ import { useToday } from '../../hooks/useClock.ts';
 import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { useFinishedSessionEdits } from '../../hooks/workout/useFinishedSessionEdits.ts';
 import { useServices } from '../../providers/services-context.ts';
+import { SessionNote } from '../notes/SessionNote.tsx';
+import { SaveRoutineButton } from '../routines/SaveRoutineButton.tsx';
 import { DetailScreen, Notice, PageTitle } from '../ui/index.ts';
 import { ExercisePickerButton } from '../workout/ExercisePickerButton.tsx';
 import { SetEditor } from '../workout/sets/SetEditor.tsx';
@@ -46,6 +48,7 @@ export function SessionScreen(workout: LoggedWorkout): ReactNode {
           message="This workout joins your history with its first set."
         />
       )}
+      {hasSets && <SessionNote session={session} />}
       <RecordsCard session={session} exerciseLogs={exerciseLogs} />
       {exerciseLogs.map((log) => (
         <ExerciseLogCard
@@ -63,6 +66,7 @@ export function SessionScreen(workout: LoggedWorkout): ReactNode {
           onSelect={edits.addExercise}
         />
       )}
+      {hasSets && <SaveRoutineButton session={session} />}
       {editedSet && (
         <SetEditor
           workout={workout}

@@ -66,7 +66,7 @@ export function ImportQuestions({
       )}
       {dumbbellExample && (
         <QuestionField
-          label={`Your heaviest ${dumbbellExample.name} is ${formatWeight(dumbbellExample.weight, unitQuestion.answer ?? units)}`}
+          label={`Your heaviest ${dumbbellExample.name} is ${formatWeight(dumbbellExample.weight, unitQuestion.answer ?? units).replace(' ', '\u00a0')}`}
           options={DUMBBELL_OPTIONS}
           question={dumbbellQuestion}
           isSubmitted={isSubmitted}

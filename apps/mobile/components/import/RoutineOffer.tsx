@@ -23,9 +23,7 @@ export function RoutineOffer({ sessionId, date }: RoutineOfferProps): ReactNode 
   const setLogs = useDatedRecords('setLogs', range);
   if (!session || !setLogs) return null;
 
-  // An import stores unmarked warm-ups as extra sets.
-  const workingSets = setLogs.filter(({ kind }) => kind === 'working');
-  const routine = buildSessionRoutine({ session, setLogs: workingSets }, catalog);
+  const routine = buildSessionRoutine({ session, setLogs }, catalog);
   if (routine.exercises.length === 0) return null;
   return (
     <ListRow

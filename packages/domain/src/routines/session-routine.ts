@@ -11,7 +11,10 @@ import { type ExerciseLog, listExerciseLogs, type LoggedWorkout } from '../worko
 import { assignLiftRoles } from './entries.ts';
 import { normalizeSupersets } from './supersets.ts';
 
-function planPerformedExercise({ prescription, sets }: ExerciseLog): PlannedExercise {
+function planPerformedExercise(log: ExerciseLog): PlannedExercise {
+  const { prescription } = log;
+  // An import stores unmarked warm-ups as extra sets.
+  const sets = log.sets.filter(({ kind }) => !prescription.isImported || kind === 'working');
   const { code, role, restSeconds, supersetNo, acceptedRestriction } = prescription;
   return {
     code,

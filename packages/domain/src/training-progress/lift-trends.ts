@@ -25,24 +25,27 @@ function buildTrend(exercise: Exercise, entries: readonly ExerciseEntry[]): Lift
   return { exercise, metric, valuesKg };
 }
 
-/** Returns the most frequent loaded main or multi-joint lifts, without light sessions. */
+/** Returns the loaded main lifts, then the most frequent multi-joint ones, without light sessions. */
 export function listLiftTrends(
   history: TrainingHistory,
   catalog: ExerciseCatalog,
   today: LocalDate,
 ): LiftTrend[] {
   const from = getProgressStart(today);
-  const trends: LiftTrend[] = [];
+  const mainTrends: LiftTrend[] = [];
+  const otherTrends: LiftTrend[] = [];
   for (const [code, { recentEntries }] of history) {
     const exercise = catalog.getExercise(code);
     const entries = recentEntries.filter(
       (entry) => entry.session.date >= from && entry.session.date <= today && isCounted(entry),
     );
-    const isMain =
-      getMovementGroup(exercise) !== undefined || entries[0]?.prescription.role === 'main';
-    if (isMain && hasLoad(exercise)) trends.push(buildTrend(exercise, entries));
+    const trend = buildTrend(exercise, entries);
+    if (!hasLoad(exercise) || trend.valuesKg.length < 2) continue;
+    if (entries.some(({ prescription }) => prescription.role === 'main')) mainTrends.push(trend);
+    else if (getMovementGroup(exercise)) otherTrends.push(trend);
   }
-  const repeatedTrends = trends.filter(({ valuesKg }) => valuesKg.length > 1);
-  const heaviestFirst = sortByKey(repeatedTrends, ({ valuesKg }) => -Math.max(...valuesKg));
-  return sortByKey(heaviestFirst, ({ valuesKg }) => -valuesKg.length).slice(0, MAX_TREND_COUNT);
+  return [
+    ...sortByKey(mainTrends, ({ valuesKg }) => -Math.max(...valuesKg)),
+    ...sortByKey(otherTrends, ({ valuesKg }) => -valuesKg.length),
+  ].slice(0, MAX_TREND_COUNT);
 }

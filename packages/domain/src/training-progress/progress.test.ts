@@ -85,6 +85,14 @@ describe('listLiftTrends', () => {
     ]);
   });
 
+  test('lists a main lift before a more frequent accessory', () => {
+    const accessories = [1, 2, 3].map(() => buildPerformance({ code: 'legPress', role: 'accessory' }));
+
+    const trends = listTrends(buildPerformance({}), ...accessories);
+
+    expect(trends.map(({ exercise }) => exercise.code)).toEqual(['backSquat', 'legPress']);
+  });
+
   test('ignores a light session', () => {
     expect(listTrends(buildPerformance({}, { intensity: 'low' }))).toEqual([]);
   });

@@ -131,7 +131,7 @@ export function matchExercises(
     const chosenCode = chosenCodes.get(fileExercise.key);
     if (chosenCode === null) return matchOwnExercise(fileExercise, catalog);
     const exercise = chosenCode
-      ? catalog.getExercise(chosenCode)
+      ? filterCompatibleExercises([catalog.getExercise(chosenCode)], fileExercise)[0]
       : findBuiltInMatch(fileExercise, catalog);
     return exercise
       ? { ...fileExercise, exercise, newExercise: null }

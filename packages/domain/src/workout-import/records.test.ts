@@ -6,6 +6,7 @@ import {
   type StrongRow,
 } from '../../../../test/support/workout-exports.ts';
 import { BUILT_IN_CATALOG } from '../exercises/index.ts';
+import { buildSessionRoutine } from '../routines/index.ts';
 import { getDurationMin } from '../workout/index.ts';
 import { matchExercises } from './matches.ts';
 import { buildImportedWorkout } from './records.ts';
@@ -93,6 +94,12 @@ test('the last repetition of a workout is offered as a routine', () => {
   expect(listRepeatedWorkouts(parseRows(repeatWorkout(3)))).toMatchObject([
     { startTime: '2027-01-05T18:05' },
   ]);
+});
+
+test('a routine from an imported workout omits its unmarked warm-ups', () => {
+  const [workout] = importRows([{ weight: 20 }, { weight: 60 }, {}, {}]);
+
+  expect(buildSessionRoutine(workout!, BUILT_IN_CATALOG).exercises[0]?.targetSets).toBe(2);
 });
 
 test('workouts that share only their name are not offered as a routine', () => {
