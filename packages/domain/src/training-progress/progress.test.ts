@@ -86,7 +86,9 @@ describe('listLiftTrends', () => {
   });
 
   test('lists a main lift before a more frequent accessory', () => {
-    const accessories = [1, 2, 3].map(() => buildPerformance({ code: 'legPress', role: 'accessory' }));
+    const accessories = [1, 2, 3].map(() =>
+      buildPerformance({ code: 'legPress', role: 'accessory' }),
+    );
 
     const trends = listTrends(buildPerformance({}), ...accessories);
 
