@@ -1,4 +1,4 @@
-import { formatNumber } from '@fettle/domain/common';
+import { formatNumber, preventUnitBreaks } from '@fettle/domain/common';
 import { formatLoad, formatLoadValue } from '@fettle/domain/training-records';
 import type { ReactNode } from 'react';
 import type { ImportPreview, Question } from '../../hooks/import/useImportPreview.ts';
@@ -66,7 +66,7 @@ export function ImportQuestions({
       )}
       {dumbbellExample && (
         <QuestionField
-          label={`Your heaviest ${dumbbellExample.name} is ${formatWeight(dumbbellExample.weight, unitQuestion.answer ?? units).replace(' ', '\u00a0')}`}
+          label={`Your heaviest ${dumbbellExample.name} is ${preventUnitBreaks(formatWeight(dumbbellExample.weight, unitQuestion.answer ?? units))}`}
           options={DUMBBELL_OPTIONS}
           question={dumbbellQuestion}
           isSubmitted={isSubmitted}
