@@ -1,5 +1,5 @@
 import { createUpsert } from '@fettle/domain/sync';
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { buildStoredEdit } from '../../support/records/own-training.ts';
 import { pressButton, renderApp } from '../support/app.tsx';
@@ -66,4 +66,17 @@ test('an exercise that is allowed again returns to the plan', async () => {
   await pressButton(/^Full body A/);
 
   expect(screen.getByRole('button', { name: /^Back squat/ })).toBeOnTheScreen();
+});
+
+test('a swap that is kept during a planned workout is in next week’s workout', async () => {
+  const phone = await renderApp('/', { currentTime });
+  await pressButton('Start workout');
+  await pressButton('Swap exercise');
+  await pickExercise('Front squat');
+
+  await pressButton('Keep for good');
+  jest.setSystemTime(new Date('2027-01-11T09:00'));
+  await phone.launchApp(EDITOR_PATH);
+
+  expect(await screen.findByRole('button', { name: /^Front squat/ })).toBeOnTheScreen();
 });
