@@ -1,5 +1,5 @@
 import { COLLECTION_NAMES } from '@fettle/domain/sync';
-import { buildJsonExport } from '@fettle/mobile/storage/data-export.ts';
+import { buildJsonExport } from '@fettle/mobile/components/settings/export-files.ts';
 import { expect, test } from 'vitest';
 import { setUpRealBackend } from '../support/backends.ts';
 import { TEST_INSTANT } from '../support/records/common.ts';

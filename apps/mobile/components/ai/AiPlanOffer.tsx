@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { AI_PLAN_MESSAGES, requestAiPlan } from '../../hooks/ai/request-ai-plan.ts';
+import { AI_PLAN_MESSAGES, requestAiPlan } from '../../hooks/planning/request-ai-plan.ts';
 import { useWeekPlan, type WeekPlan } from '../../hooks/planning/useWeekPlan.ts';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { useToasts } from '../../providers/toast-context.ts';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ApiClient } from '../../api/client.ts';
-import { authenticateWithPasskey } from '../../api/passkeys.ts';
+import { authenticateWithPasskey } from '../../hooks/auth/passkey-ceremonies.ts';
 import { useAuthController } from '../../providers/auth-context.ts';
 import { useServices } from '../../providers/services-context.ts';
 import { describeError } from '../../providers/toast-context.ts';

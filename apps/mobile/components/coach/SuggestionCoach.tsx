@@ -5,6 +5,7 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCoach } from '../../hooks/coach/useCoach.ts';
 import { colors, spacing } from '../../theme.ts';
+import { AiHelpDialog } from '../ai/AiHelpDialog.tsx';
 import { Column, IconButton, Row } from '../ui/index.ts';
 import { CaptionCard } from './CaptionCard.tsx';
 import { CoachStatusLine } from './CoachStatusLine.tsx';
@@ -31,7 +32,7 @@ export function SuggestionCoach({
 }: SuggestionCoachProps): ReactNode {
   const [isListening, setIsListening] = useState(false);
   const [spokenCheckIns, setSpokenCheckIns] = useState<CheckIn[]>([]);
-  const { status, caption, dispatch, aiHelpNotice } = useCoach({
+  const { status, caption, dispatch, aiDialog } = useCoach({
     session: { status: 'suggested', summary: sessionSummary, appliedCheckIns, intensity },
     isListening,
     performAction,
@@ -74,7 +75,7 @@ export function SuggestionCoach({
           style={isListening && styles.activeButton}
         />
       </Row>
-      {aiHelpNotice}
+      <AiHelpDialog dialog={aiDialog} />
     </Column>
   );
 }

@@ -5,6 +5,7 @@ import { useCoach } from '../../hooks/coach/useCoach.ts';
 import { useCoachPreferences } from '../../hooks/coach/useCoachPreferences.ts';
 import { useServices } from '../../providers/services-context.ts';
 import { colors, spacing } from '../../theme.ts';
+import { AiHelpDialog } from '../ai/AiHelpDialog.tsx';
 import { IconButton } from '../ui/index.ts';
 import { CaptionCard } from './CaptionCard.tsx';
 import { CoachStatusLine } from './CoachStatusLine.tsx';
@@ -19,7 +20,7 @@ interface WorkoutCoachProps {
 export function WorkoutCoach({ workout, onAction }: WorkoutCoachProps): ReactNode {
   const { playCue } = useServices();
   const { isListening, isMuted, setListening, setMuted } = useCoachPreferences();
-  const { status, caption, dispatch, aiHelpNotice } = useCoach({
+  const { status, caption, dispatch, aiDialog } = useCoach({
     session: { ...workout, status: 'inProgress' },
     isListening,
     async performAction(action) {
@@ -56,7 +57,7 @@ export function WorkoutCoach({ workout, onAction }: WorkoutCoachProps): ReactNod
           />
         }
       />
-      {aiHelpNotice}
+      <AiHelpDialog dialog={aiDialog} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { registerPasskey } from '../../api/passkeys.ts';
+import { registerPasskey } from '../../hooks/auth/passkey-ceremonies.ts';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { useServices } from '../../providers/services-context.ts';
 import { colors, spacing } from '../../theme.ts';

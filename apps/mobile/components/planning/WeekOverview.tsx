@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { usePlanUpdates } from '../../hooks/planning/usePlanUpdates.ts';
 import { useWeekPlan, type WeekPlan } from '../../hooks/planning/useWeekPlan.ts';
 import { useSessionInProgress } from '../../hooks/workout/useSessionInProgress.ts';
+import { AiHelpDialog } from '../ai/AiHelpDialog.tsx';
 import { Button, LoadingState, Row } from '../ui/index.ts';
 import { ResumeCard } from '../workout/ResumeCard.tsx';
 import { BlockLink } from './BlockLink.tsx';
@@ -61,7 +62,7 @@ function WeekContent({ week }: { week: WeekPlan }): ReactNode {
       <CalibrationPrompt week={week} />
       {isToday && !sessionInProgress && <CheckInPicker week={week} />}
       <PlanSummary week={week} updates={planUpdates} />
-      {planUpdates.aiHelpNotice}
+      <AiHelpDialog dialog={planUpdates.aiDialog} />
     </>
   );
 }

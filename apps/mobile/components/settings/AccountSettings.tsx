@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useSyncSummary } from '../../hooks/sync/useSyncSummary.ts';
 import { colors } from '../../theme.ts';
 import { ListCard, SectionHeader } from '../ui/index.ts';
 import { SettingsLink } from './SettingsLink.tsx';
+import { useSyncSummary } from './useSyncSummary.ts';
 
 export function AccountSettings(): ReactNode {
   const { title, icon, color } = useSyncSummary();

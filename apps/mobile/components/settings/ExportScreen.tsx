@@ -2,14 +2,9 @@ import type { ReactNode } from 'react';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { useServices } from '../../providers/services-context.ts';
 import { useToasts } from '../../providers/toast-context.ts';
-import {
-  buildFoodExport,
-  buildJsonExport,
-  buildResultsExport,
-  buildSetsExport,
-} from '../../storage/data-export.ts';
 import { colors } from '../../theme.ts';
 import { DetailScreen, IconTile, ListCard, ListRow, SectionHeader, Text } from '../ui/index.ts';
+import { buildFoodExport, buildJsonExport, buildResultsExport, buildSetsExport } from './export-files.ts';
 
 const CSV_EXPORTS = [
   { title: 'Logged sets', icon: 'barbell', color: colors.orange, buildFile: buildSetsExport },

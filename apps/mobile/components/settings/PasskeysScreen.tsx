@@ -2,24 +2,12 @@ import type { PasskeySummary } from '@fettle/domain/auth';
 import { formatDate, toLocalDate } from '@fettle/domain/common';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
-import { registerPasskey } from '../../api/passkeys.ts';
+import { registerPasskey } from '../../hooks/auth/passkey-ceremonies.ts';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { useServices } from '../../providers/services-context.ts';
 import { describeError } from '../../providers/toast-context.ts';
 import { colors } from '../../theme.ts';
-import {
-  Button,
-  ConfirmDialog,
-  DetailScreen,
-  EmptyState,
-  ErrorState,
-  IconButton,
-  IconTile,
-  ListCard,
-  ListRow,
-  LoadingState,
-  Notice,
-} from '../ui/index.ts';
+import { Button, ConfirmDialog, DetailScreen, EmptyState, ErrorState, IconButton, IconTile, ListCard, ListRow, LoadingState, Notice } from '../ui/index.ts';
 
 function PasskeyRow({
   passkey,

@@ -1,12 +1,12 @@
 import { formatTimestamp, type LocalDate } from '@fettle/domain/common';
 import type { ReactNode } from 'react';
 import { type SyncStatus, useSyncStatus } from '../../hooks/sync/useSyncStatus.ts';
-import { useSyncSummary } from '../../hooks/sync/useSyncSummary.ts';
 import { useToday } from '../../hooks/useClock.ts';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { colors } from '../../theme.ts';
 import { DetailScreen, EmptyState, Notice, SectionHeader, Text } from '../ui/index.ts';
 import { RejectedChangeCard } from './RejectedChangeCard.tsx';
+import { useSyncSummary } from './useSyncSummary.ts';
 
 const UNREACHABLE_MESSAGE =
   'We can’t reach Fettle right now. What you log is saved on this phone, and we keep trying.';

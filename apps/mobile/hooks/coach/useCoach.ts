@@ -1,15 +1,7 @@
-import {
-  type CoachAction,
-  type CoachCaption,
-  type CoachContext,
-  type CoachEvent,
-  type CoachState,
-  INITIAL_COACH_STATE,
-  isRecognizingActivity,
-  reduceCoach,
-} from '@fettle/domain/coach';
-import { type ReactNode, useEffect, useReducer } from 'react';
-import { useAiCommand } from '../ai/useAiCommand.tsx';
+import { type CoachAction, type CoachCaption, type CoachContext, type CoachEvent, type CoachState, INITIAL_COACH_STATE, isRecognizingActivity, reduceCoach } from '@fettle/domain/coach';
+import { useEffect, useReducer } from 'react';
+import { useAiCommand } from '../ai/useAiCommand.ts';
+import type { AiDialog } from '../ai/useAiConsent.ts';
 import { useIsScreenVisible } from '../useIsScreenVisible.ts';
 import { useProfile } from '../useProfile.ts';
 import { useCoachActivity } from './useCoachActivity.ts';
@@ -30,14 +22,14 @@ interface Coach {
   status: CoachStatus;
   caption: CoachCaption | null;
   dispatch: (event: CoachEvent) => void;
-  aiHelpNotice: ReactNode;
+  aiDialog: AiDialog | null;
 }
 
 /** Connects the coach's state machine to the recognizer, the synthesizer and AI help. */
 export function useCoach({ session, isListening, performAction }: CoachOptions): Coach {
   const { units } = useProfile();
   const { isMuted } = useCoachPreferences();
-  const { resolveCommand, aiHelpNotice } = useAiCommand();
+  const { resolveCommand, aiDialog } = useAiCommand();
   const isVisible = useIsScreenVisible();
 
   const context: CoachContext = { session, unitSystem: units, isMuted: isMuted || !isVisible };
@@ -62,5 +54,5 @@ export function useCoach({ session, isListening, performAction }: CoachOptions):
   useCoachActivity(activity, { dispatch, performAction, resolveCommand });
 
   const status = isListening ? (problem ?? activity.type) : 'off';
-  return { status, caption, dispatch, aiHelpNotice };
+  return { status, caption, dispatch, aiDialog };
 }

@@ -1,12 +1,12 @@
 import { planWeek, type TrainingBlock } from '@fettle/domain/planning';
 import { useMutation } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { useServices } from '../../providers/services-context.ts';
 import { useToasts } from '../../providers/toast-context.ts';
-import { AI_PLAN_MESSAGES, type AiPlanOutcome, requestAiPlan } from '../ai/request-ai-plan.ts';
-import { useAiConsent } from '../ai/useAiConsent.tsx';
+import { type AiDialog, useAiConsent } from '../ai/useAiConsent.ts';
+import { AI_PLAN_MESSAGES, type AiPlanOutcome, requestAiPlan } from './request-ai-plan.ts';
 import type { WeekPlan } from './useWeekPlan.ts';
 
 export interface PlanUpdates {
@@ -14,7 +14,7 @@ export interface PlanUpdates {
   /** Replans the week for the member's choice of focus, or for a skipped easier week. */
   changeBlock: (block: TrainingBlock) => void;
   isUpdating: boolean;
-  aiHelpNotice: ReactNode;
+  aiDialog: AiDialog | null;
 }
 
 /** Stores each new rules plan at once, and then asks AI help for a replacement. */
@@ -22,7 +22,7 @@ export function usePlanUpdates(week: WeekPlan): PlanUpdates {
   const { clock } = useServices();
   const userSession = useUserSession();
   const { showError, showToast } = useToasts();
-  const { checkConsent, aiHelpNotice } = useAiConsent(rebuildPlan);
+  const { checkConsent, aiDialog } = useAiConsent(rebuildPlan);
   const { mutate: storePlan, isPending } = useMutation({
     async mutationFn(newWeek: WeekPlan): Promise<AiPlanOutcome> {
       await userSession.store.saveRecord('plans', newWeek.plan);
@@ -56,5 +56,5 @@ export function usePlanUpdates(week: WeekPlan): PlanUpdates {
     if ((await checkConsent()) !== 'noticeOpened' && !isPending) rebuildPlan();
   }
 
-  return { regeneratePlan, changeBlock, isUpdating: isPending, aiHelpNotice };
+  return { regeneratePlan, changeBlock, isUpdating: isPending, aiDialog };
 }

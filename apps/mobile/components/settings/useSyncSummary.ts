@@ -1,8 +1,8 @@
 import { formatCount } from '@fettle/domain/common';
-import type { IconName } from '../../components/ui/index.ts';
+import { useSyncStatus } from '../../hooks/sync/useSyncStatus.ts';
+import { useIsOnline } from '../../hooks/useIsOnline.ts';
 import { colors } from '../../theme.ts';
-import { useIsOnline } from '../useIsOnline.ts';
-import { useSyncStatus } from './useSyncStatus.ts';
+import type { IconName } from '../ui/index.ts';
 
 export function useSyncSummary(): { title: string; icon: IconName; color: string } {
   const { hasFailed, isStorageFull, needsReconciliation, pendingChangeCount, rejectedChanges } =

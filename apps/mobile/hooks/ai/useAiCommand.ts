@@ -1,10 +1,9 @@
 import { AI_REQUEST_TIMEOUT_MS, aiCommandRequestSchema, mentionsHealth } from '@fettle/domain/ai';
 import { type VoiceCommand, voiceCommandSchema } from '@fettle/domain/coach';
 import type { Change } from '@fettle/domain/sync';
-import { type ReactNode, useState } from 'react';
-import { AiPlanOffer } from '../../components/ai/AiPlanOffer.tsx';
+import { useState } from 'react';
 import { useUserSession } from '../../providers/auth-context.ts';
-import { useAiConsent } from './useAiConsent.tsx';
+import { type AiDialog, useAiConsent } from './useAiConsent.ts';
 
 const UNKNOWN_COMMAND: VoiceCommand = { type: 'unknown' };
 
@@ -12,7 +11,7 @@ interface AiCommand {
   /** Resolves to `unknown` without consent, for a mention of health, and on any failure. */
   resolveCommand: (transcript: string) => Promise<VoiceCommand>;
   /** The consent notice, and after its acceptance the offer of a new plan. */
-  aiHelpNotice: ReactNode;
+  aiDialog: AiDialog | null;
 }
 
 function isConsentChange(change: Change): boolean {
@@ -22,7 +21,7 @@ function isConsentChange(change: Change): boolean {
 export function useAiCommand(): AiCommand {
   const { api, syncClient, syncStore } = useUserSession();
   const [isOfferOpen, setIsOfferOpen] = useState(false);
-  const { checkConsent, aiHelpNotice } = useAiConsent(() => setIsOfferOpen(true));
+  const { checkConsent, aiDialog } = useAiConsent(() => setIsOfferOpen(true));
 
   async function resolveCommand(transcript: string): Promise<VoiceCommand> {
     if (mentionsHealth(transcript)) return UNKNOWN_COMMAND;
@@ -44,6 +43,6 @@ export function useAiCommand(): AiCommand {
     }
   }
 
-  const planOffer = isOfferOpen && <AiPlanOffer onClose={() => setIsOfferOpen(false)} />;
-  return { resolveCommand, aiHelpNotice: aiHelpNotice || planOffer };
+  const planOffer: AiDialog = { type: 'planOffer', onClose: () => setIsOfferOpen(false) };
+  return { resolveCommand, aiDialog: aiDialog ?? (isOfferOpen ? planOffer : null) };
 }

@@ -1,6 +1,6 @@
 import type { Credentials, PasskeyChallenge } from '@fettle/domain/auth';
-import type { Passkeys } from '../providers/services/passkeys.ts';
-import { type ApiClient, ApiError } from './client.ts';
+import { type ApiClient, ApiError } from '../../api/client.ts';
+import type { Passkeys } from '../../providers/services/passkeys.ts';
 
 /** Runs one WebAuthn ceremony under `path`. Resolves to `null` if the user cancels. */
 async function runCeremony<Result>(

@@ -1,13 +1,16 @@
-import { type ReactNode, useState } from 'react';
-import { AiHelpNotice } from '../../components/ai/AiHelpNotice.tsx';
+import { useState } from 'react';
 import { useUserSession } from '../../providers/auth-context.ts';
 
 type ConsentStatus = 'granted' | 'declined' | 'noticeOpened';
 
+export type AiDialog =
+ | { type: 'consentNotice'; onAccept: () => Promise<void>; onClose: () => void }
+ | { type: 'planOffer'; onClose: () => void };
+
 interface AiConsent {
   /** Opens the notice if it has never been shown, and does not wait for the answer. */
   checkConsent: () => Promise<ConsentStatus>;
-  aiHelpNotice: ReactNode;
+  aiDialog: AiDialog | null;
 }
 
 /** `onConsent` is called after the user has accepted the notice. */
@@ -29,8 +32,6 @@ export function useAiConsent(onConsent?: () => void): AiConsent {
     onConsent?.();
   }
 
-  const aiHelpNotice = isNoticeOpen && (
-    <AiHelpNotice onAccept={acceptNotice} onClose={() => setIsNoticeOpen(false)} />
-  );
-  return { checkConsent, aiHelpNotice };
+  const notice: AiDialog = { type: 'consentNotice', onAccept: acceptNotice, onClose: () => setIsNoticeOpen(false) };
+  return { checkConsent, aiDialog: isNoticeOpen ? notice : null };
 }

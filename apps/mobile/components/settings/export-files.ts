@@ -3,9 +3,9 @@ import { type Instant, sortByKey, toLocalDate } from '@fettle/domain/common';
 import { formatCsv, formatSetsCsv } from '@fettle/domain/data-export';
 import { createMemberCatalog } from '@fettle/domain/own-exercises';
 import { COLLECTION_NAMES, type CollectionName } from '@fettle/domain/sync';
-import type { SharedFile } from '../providers/services/app-services.ts';
-import type { UserSession } from '../providers/user-session.ts';
-import type { RecordStore } from './record-store.ts';
+import type { SharedFile } from '../../providers/services/app-services.ts';
+import type { UserSession } from '../../providers/user-session.ts';
+import type { RecordStore } from '../../storage/record-store.ts';
 
 /**
  * Builds the file with every synced record. Local values, which include the recovery data, are not
@@ -21,7 +21,7 @@ export async function buildJsonExport(
     recordsByCollection[collection] = await store.loadRecords(collection);
   }
   const data = {
-    formatVersion: 1,
+    formatVersion: 2,
     exportedAt,
     account,
     profile: store.getProfile(),

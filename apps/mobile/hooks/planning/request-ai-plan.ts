@@ -1,15 +1,9 @@
-import {
-  AI_REQUEST_TIMEOUT_MS,
-  type AiPlan,
-  buildAiPlanRequest,
-  buildValidAiPlanSchema,
-  planWeekWithAi,
-} from '@fettle/domain/ai';
+import { AI_REQUEST_TIMEOUT_MS, type AiPlan, buildAiPlanRequest, buildValidAiPlanSchema, planWeekWithAi } from '@fettle/domain/ai';
 import { getPlanningHistoryStart } from '@fettle/domain/planning';
 import { ApiError } from '../../api/client.ts';
 import type { UserSession } from '../../providers/user-session.ts';
 import { isKnownEmptySession } from '../../storage/empty-sessions.ts';
-import type { WeekPlan } from '../planning/useWeekPlan.ts';
+import type { WeekPlan } from './useWeekPlan.ts';
 
 /** Resolves to `undefined` offline, and on a timeout, a refusal or an invalid answer. */
 async function fetchAiPlan(
