@@ -1,7 +1,14 @@
 import type { Credentials, PasskeyChallenge, PasskeySummary } from '@fettle/domain/auth';
 import { ApiClient } from '@fettle/mobile/api/client.ts';
-import { authenticateWithPasskey, registerPasskey } from '@fettle/mobile/hooks/auth/passkey-ceremonies.ts';
-import { AuthenticatorEmulator, PasskeysCredentialsMemoryRepository, WebAuthnEmulator } from 'nid-webauthn-emulator';
+import {
+  authenticateWithPasskey,
+  registerPasskey,
+} from '@fettle/mobile/hooks/auth/passkey-ceremonies.ts';
+import {
+  AuthenticatorEmulator,
+  PasskeysCredentialsMemoryRepository,
+  WebAuthnEmulator,
+} from 'nid-webauthn-emulator';
 import { expect, test } from 'vitest';
 import { listPasskeyOrigins } from '../../apps/api/src/auth/app-association.ts';
 import { createBackendFetch, type SignedInUser } from '../../dev/backend.ts';

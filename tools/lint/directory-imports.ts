@@ -6,7 +6,10 @@ const RELATIVE_IMPORT_PATTERN = /(?<=from '|import\(')\.[^']+/g;
 const importedPathsByDirectory = new Map<string, string[]>();
 
 /** Returns the sibling directories that contain the two files, or `null` if there are none. */
-export function findSiblingDirectories(importerPath: string, importedPath: string): { importer: string; imported: string } | null {
+export function findSiblingDirectories(
+  importerPath: string,
+  importedPath: string,
+): { importer: string; imported: string } | null {
   const importerParts = dirname(importerPath).split(sep);
   const importedParts = dirname(importedPath).split(sep);
   const index = importerParts.findIndex((part, partIndex) => part !== importedParts[partIndex]);
@@ -18,7 +21,10 @@ export function findSiblingDirectories(importerPath: string, importedPath: strin
 }
 
 function listImportedPaths(directory: string): string[] {
-  const fileNames = globSync('**/*.{ts,tsx}', { cwd: directory, exclude: ['**/node_modules/**', '**/*.test.*'] });
+  const fileNames = globSync('**/*.{ts,tsx}', {
+    cwd: directory,
+    exclude: ['**/node_modules/**', '**/*.test.*'],
+  });
   return fileNames.flatMap((fileName) => {
     const path = join(directory, fileName);
     const specifiers = readFileSync(path, 'utf8').match(RELATIVE_IMPORT_PATTERN) ?? [];

@@ -25,7 +25,12 @@ function createImportRule(checkImport: ImportCheck): object {
         const message = checkImport(resolve(dirname(context.filename), specifier), context);
         if (message) context.report({ node, message });
       }
-      return { ImportDeclaration: visitImport, ImportExpression: visitImport, ExportAllDeclaration: visitImport, ExportNamedDeclaration: visitImport };
+      return {
+        ImportDeclaration: visitImport,
+        ImportExpression: visitImport,
+        ExportAllDeclaration: visitImport,
+        ExportNamedDeclaration: visitImport,
+      };
     },
   };
 }

@@ -4,7 +4,12 @@ import { useServices } from '../../providers/services-context.ts';
 import { useToasts } from '../../providers/toast-context.ts';
 import { colors } from '../../theme.ts';
 import { DetailScreen, IconTile, ListCard, ListRow, SectionHeader, Text } from '../ui/index.ts';
-import { buildFoodExport, buildJsonExport, buildResultsExport, buildSetsExport } from './export-files.ts';
+import {
+  buildFoodExport,
+  buildJsonExport,
+  buildResultsExport,
+  buildSetsExport,
+} from './export-files.ts';
 
 const CSV_EXPORTS = [
   { title: 'Logged sets', icon: 'barbell', color: colors.orange, buildFile: buildSetsExport },

@@ -7,7 +7,19 @@ import { useUserSession } from '../../providers/auth-context.ts';
 import { useServices } from '../../providers/services-context.ts';
 import { describeError } from '../../providers/toast-context.ts';
 import { colors } from '../../theme.ts';
-import { Button, ConfirmDialog, DetailScreen, EmptyState, ErrorState, IconButton, IconTile, ListCard, ListRow, LoadingState, Notice } from '../ui/index.ts';
+import {
+  Button,
+  ConfirmDialog,
+  DetailScreen,
+  EmptyState,
+  ErrorState,
+  IconButton,
+  IconTile,
+  ListCard,
+  ListRow,
+  LoadingState,
+  Notice,
+} from '../ui/index.ts';
 
 function PasskeyRow({
   passkey,

@@ -4,8 +4,8 @@ import { useUserSession } from '../../providers/auth-context.ts';
 type ConsentStatus = 'granted' | 'declined' | 'noticeOpened';
 
 export type AiDialog =
- | { type: 'consentNotice'; onAccept: () => Promise<void>; onClose: () => void }
- | { type: 'planOffer'; onClose: () => void };
+  | { type: 'consentNotice'; onAccept: () => Promise<void>; onClose: () => void }
+  | { type: 'planOffer'; onClose: () => void };
 
 interface AiConsent {
   /** Opens the notice if it has never been shown, and does not wait for the answer. */
@@ -32,6 +32,10 @@ export function useAiConsent(onConsent?: () => void): AiConsent {
     onConsent?.();
   }
 
-  const notice: AiDialog = { type: 'consentNotice', onAccept: acceptNotice, onClose: () => setIsNoticeOpen(false) };
+  const notice: AiDialog = {
+    type: 'consentNotice',
+    onAccept: acceptNotice,
+    onClose: () => setIsNoticeOpen(false),
+  };
   return { checkConsent, aiDialog: isNoticeOpen ? notice : null };
 }

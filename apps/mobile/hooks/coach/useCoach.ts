@@ -1,4 +1,13 @@
-import { type CoachAction, type CoachCaption, type CoachContext, type CoachEvent, type CoachState, INITIAL_COACH_STATE, isRecognizingActivity, reduceCoach } from '@fettle/domain/coach';
+import {
+  type CoachAction,
+  type CoachCaption,
+  type CoachContext,
+  type CoachEvent,
+  type CoachState,
+  INITIAL_COACH_STATE,
+  isRecognizingActivity,
+  reduceCoach,
+} from '@fettle/domain/coach';
 import { useEffect, useReducer } from 'react';
 import { useAiCommand } from '../ai/useAiCommand.ts';
 import type { AiDialog } from '../ai/useAiConsent.ts';

@@ -1,4 +1,10 @@
-import { AI_REQUEST_TIMEOUT_MS, type AiPlan, buildAiPlanRequest, buildValidAiPlanSchema, planWeekWithAi } from '@fettle/domain/ai';
+import {
+  AI_REQUEST_TIMEOUT_MS,
+  type AiPlan,
+  buildAiPlanRequest,
+  buildValidAiPlanSchema,
+  planWeekWithAi,
+} from '@fettle/domain/ai';
 import { getPlanningHistoryStart } from '@fettle/domain/planning';
 import { ApiError } from '../../api/client.ts';
 import type { UserSession } from '../../providers/user-session.ts';
