@@ -126,7 +126,7 @@ describe('entry', () => {
 
 describe('screening', () => {
   test('a flag shows the advice notice before a maximal test', async () => {
-    await renderApp('/tests/pushUp', { profile: { screeningFlags: ['injury'] } });
+    await renderApp('/tests/pushUp', { profile: { screeningFlags: ['medicalCondition'] } });
 
     expect(screen.getByText('Check with a health professional')).toBeOnTheScreen();
   });

@@ -32,6 +32,12 @@ test('a pregnancy without a due date has its stored trimester', () => {
   expect(limits.trimester).toBe(2);
 });
 
+test('a pregnancy without a due date has the reduced volume of the third trimester', () => {
+  const { limits } = buildMember({ screeningFlags: ['pregnancy'], pregnancyTrimester: 1 });
+
+  expect(limits.isVolumeReduced).toBe(true);
+});
+
 test.each([
   [null, 'Add your due date, so that your plan keeps pace.'],
   ['2027-01-04', null],
@@ -105,6 +111,14 @@ test('a warning symptom rules out an all-out test', () => {
 
   expect(findTestRestriction(limits, { isAllOut: true })).toBe(
     'Please see a doctor about your symptoms first.',
+  );
+});
+
+test('an injury without its area rules out an all-out test of any area', () => {
+  const { limits } = buildMember({ screeningFlags: ['injury'] });
+
+  expect(findTestRestriction(limits, { isAllOut: true, stressedAreas: ['wrist'] })).toBe(
+    'We leave out all-out tests until you tell us where you’re injured.',
   );
 });
 

@@ -46,7 +46,7 @@ export interface MemberLimits {
   trimester: Trimester | null;
   /** True from a warning symptom until a doctor's clearance: only walking and mobility. */
   isGentleOnly: boolean;
-  /** True with `isGentleOnly`, in the third trimester and for 12 weeks after a birth. */
+  /** True with `isGentleOnly`, in what may be the third trimester, and for 12 weeks after a birth. */
   isVolumeReduced: boolean;
   /** The flag that puts every lift under the effort ceiling. See also `injuredAreas`. */
   ceilingFlag: ScreeningFlag | null;
@@ -77,6 +77,8 @@ export function computeLimits(member: ScreenedMember, date: LocalDate): MemberLi
   if (hasGivenBirthWithin(member, BIRTH_RECOVERY_DAYS, date)) flags.push('recentBirth');
 
   const trimester = getTrimester(member, date);
+  // Without a due date, the stored trimester can be months out of date.
+  const mayBeThirdTrimester = trimester === 3 || (trimester !== null && !member.dueDate);
   const isGentleOnly = flags.includes('warningSymptom') && member.hasMedicalClearance !== true;
   const injuredAreas = flags.includes('injury') ? (member.injuredAreas ?? []) : [];
   const hasUnlocatedInjury = flags.includes('injury') && injuredAreas.length === 0;
@@ -85,7 +87,7 @@ export function computeLimits(member: ScreenedMember, date: LocalDate): MemberLi
     flags,
     trimester,
     isGentleOnly,
-    isVolumeReduced: isGentleOnly || trimester === 3 || flags.includes('recentBirth'),
+    isVolumeReduced: isGentleOnly || mayBeThirdTrimester || flags.includes('recentBirth'),
     ceilingFlag: findFlag(CEILING_FLAGS, flags) ?? (hasUnlocatedInjury ? 'injury' : null),
     injuredAreas,
     impactCause: findFlag(NO_IMPACT_FLAGS, flags) ?? (isHeavyBeginner ? 'bodyWeight' : null),

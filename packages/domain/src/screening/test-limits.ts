@@ -19,18 +19,28 @@ export interface TestDemands {
   stressedAreas?: readonly BodyArea[];
 }
 
+/** An injury without its area can be in any of `stressedAreas`. */
+function findAllOutRestriction(
+  limits: MemberLimits,
+  { stressedAreas = [] }: TestDemands,
+): string | null {
+  const { flags, injuredAreas, isGentleOnly } = limits;
+  if (isGentleOnly) return GENTLE_ONLY_REASON;
+  const flag = flags.find((item) => item === 'pregnancy' || item === 'recentBirth');
+  if (flag) return `We leave out all-out tests, ${describeFlagCause(flag)}.`;
+
+  if (flags.includes('injury') && injuredAreas.length === 0 && stressedAreas.length > 0) {
+    return 'We leave out all-out tests until you tell us where you’re injured.';
+  }
+  const areas = injuredAreas.filter((area) => stressedAreas.includes(area));
+  if (areas.length === 0) return null;
+  return `We leave out all-out tests that load ${describeInjuredAreas(areas)}.`;
+}
+
 /** Returns the sentence that says why a test is left out, or `null` if it may be offered. */
 export function findTestRestriction(limits: MemberLimits, demands: TestDemands): string | null {
-  if (demands.isAllOut) {
-    if (limits.isGentleOnly) return GENTLE_ONLY_REASON;
-    const flag = limits.flags.find((item) => item === 'pregnancy' || item === 'recentBirth');
-    if (flag) return `We leave out all-out tests, ${describeFlagCause(flag)}.`;
-
-    const areas = limits.injuredAreas.filter((area) => demands.stressedAreas?.includes(area));
-    if (areas.length > 0) {
-      return `We leave out all-out tests that load ${describeInjuredAreas(areas)}.`;
-    }
-  }
+  const allOutRestriction = demands.isAllOut ? findAllOutRestriction(limits, demands) : null;
+  if (allOutRestriction !== null) return allOutRestriction;
   if (demands.isFloorReach && limits.trimester !== null) {
     return `We leave out reaching tests on the floor, ${describeFlagCause('pregnancy')}.`;
   }
