@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 import {
+  buildBlock,
+  buildMemberFromRecords,
   buildPlan,
   buildWeekPlanInput,
   listChangeReasons,
@@ -90,7 +92,7 @@ test('skipping the easier week replaces its reason with that of a new block', ()
   );
 
   expect(listChangeReasons(plan)).toEqual([
-    'A new block starts, so sets return to normal, main lifts stay and smaller exercises rotate.',
+    'A new block starts at your usual targets, with the same main lifts and new smaller exercises where you have the choice.',
   ]);
 });
 
@@ -144,4 +146,14 @@ test('new settings add their reason to those of the week', () => {
     'Your first block builds for seven weeks, then eases off for a check-up.',
     'Your workouts were rebuilt for your new plan settings.',
   ]);
+});
+
+test('twelve weeks without training restart the block and the cardio', () => {
+  const workouts = [buildFinishedWorkout({ date: '2026-10-12' })];
+  const block = buildBlock({ weekNumber: 6, cardioWeekCount: 5 });
+  const plan = planWeek(buildWeekPlanInput({}, { block }));
+
+  const next = planNextWeek(plan, buildMemberFromRecords({ workouts }, {}, '2027-01-11'));
+
+  expect(next.block).toMatchObject({ weekNumber: 1, cardioWeekCount: 0 });
 });

@@ -1,9 +1,6 @@
 import { addCalendarDays, type LocalDate } from '../common/index.ts';
-import { findExercise, hasLoad } from '../exercises/index.ts';
-import { hasEffortCeiling } from '../screening/index.ts';
-import type { Member, StalledLift } from './member.ts';
+import type { Member } from './member.ts';
 import { BLOCK_WEEK_COUNT, type PlanDraft, type TrainingBlock } from './schema.ts';
-import { getTargetReps } from './targets.ts';
 
 /** From this week until the easier week, main lifts have one more set. */
 const FIRST_PEAK_WEEK_NUMBER = 4;
@@ -13,7 +10,6 @@ export const FIRST_BLOCK: TrainingBlock = {
   weekNumber: 1,
   cardioWeekCount: 0,
   chosenDomains: null,
-  alternateRepCodes: [],
 };
 
 /** A plan that was stored without a block is in the first week of the first one. */
@@ -39,24 +35,6 @@ export function startNextBlock(block: TrainingBlock): TrainingBlock {
   return { ...block, number: block.number + 1, weekNumber: 1, chosenDomains: null };
 }
 
-/** An effort ceiling holds a load by design, and a lift without a load has no other rep target. */
-function needsNewRepTarget({ code, targetReps }: StalledLift, member: Member): boolean {
-  const exercise = findExercise(code);
-  if (!exercise || !hasLoad(exercise) || hasEffortCeiling(member.limits, exercise)) return false;
-  return getTargetReps(exercise, member) === targetReps;
-}
-
-/** Switches each stalled lift between the goal's rep target and the alternate one. */
-function switchRepTargets(block: TrainingBlock, member: Member): string[] {
-  const codes = new Set(block.alternateRepCodes);
-  for (const lift of member.stalledLifts ?? []) {
-    if (!needsNewRepTarget(lift, { ...member, block })) continue;
-    if (codes.has(lift.code)) codes.delete(lift.code);
-    else codes.add(lift.code);
-  }
-  return [...codes];
-}
-
 /** Returns the block of the week after one of `block` in which `member` trained. */
 export function advanceBlock(block: TrainingBlock, member: Member): TrainingBlock {
   const nextBlock = isEasierWeek(block)
@@ -66,6 +44,5 @@ export function advanceBlock(block: TrainingBlock, member: Member): TrainingBloc
   return {
     ...nextBlock,
     cardioWeekCount: member.limits.isVolumeReduced ? 0 : cardioWeekCount,
-    alternateRepCodes: switchRepTargets(block, member),
   };
 }

@@ -1,12 +1,11 @@
 import { FITNESS_DOMAIN_LABELS } from '../assessment/index.ts';
 import { formatList } from '../common/index.ts';
-import { getExercise } from '../exercises/index.ts';
+import { BUILT_IN_CATALOG } from '../exercises/index.ts';
 import { describeEffortLimit, type MemberLimits } from '../screening/index.ts';
 import { getBlock, isEasierWeek } from './blocks.ts';
 import { type InputTopic, listChangedTopics } from './input-key.ts';
 import type { Member } from './member.ts';
 import type { PlanChange, PlanDraft } from './schema.ts';
-import { getTargetReps } from './targets.ts';
 import { listWorkoutChanges } from './workout-changes.ts';
 
 const FIRST_BLOCK_CHANGE: PlanChange = {
@@ -22,23 +21,29 @@ function describeBlockChange(previous: PlanDraft, plan: PlanDraft): string | nul
   const previousBlock = getBlock(previous);
   const block = getBlock(plan);
   if (block.number !== previousBlock.number) {
-    return 'A new block starts, so sets return to normal, main lifts stay and smaller exercises rotate.';
+    return 'A new block starts at your usual targets, with the same main lifts and new smaller exercises where you have the choice.';
+  }
+  if (block.weekNumber < previousBlock.weekNumber) {
+    return 'After your time off, this block and your cardio build up from the start again.';
   }
   if (previous.weekStart === plan.weekStart) return null;
   if (block.weekNumber === previousBlock.weekNumber) {
     return `This is week ${block.weekNumber} again, because a block counts only the weeks you train.`;
   }
   return isEasierWeek(block)
-    ? 'This week has lighter loads and fewer sets, so that you’re fresh for your check-up.'
+    ? 'This week is lighter, so that you’re fresh for your check-up.'
     : null;
+}
+
+function describeReducedPeriod({ trimester }: MemberLimits): string {
+  if (trimester === null) return 'for 12 weeks after a birth';
+  return trimester === 3 ? 'in the third trimester' : 'until you add your due date';
 }
 
 function describeHealthChange(limits: MemberLimits): string {
   if (limits.isGentleOnly) return describeEffortLimit(limits);
   if (!limits.isVolumeReduced) return 'Your workouts were adjusted to your current health answers.';
-  const period =
-    limits.trimester === null ? 'for 12 weeks after a birth' : 'in the third trimester';
-  return `Workouts have fewer sets, longer rests and shorter walks ${period}.`;
+  return `Lifts have two sets and unhurried rests, and cardio stays short, ${describeReducedPeriod(limits)}.`;
 }
 
 function describeInputChange(topic: InputTopic, { limits }: Member): string {
@@ -70,15 +75,10 @@ function describeFocusChange(previous: PlanDraft, plan: PlanDraft): string | nul
     : `${subject}, based on your test results and health answers.`;
 }
 
-function listRepTargetChanges(previous: PlanDraft, plan: PlanDraft, member: Member): PlanChange[] {
-  const previousCodes = getBlock(previous).alternateRepCodes;
-  const codes = getBlock(plan).alternateRepCodes;
-  const switchedCodes = [...codes, ...previousCodes].filter(
-    (code) => codes.includes(code) !== previousCodes.includes(code),
-  );
-  return switchedCodes.map(getExercise).map((exercise) => ({
-    topic: `stall:${exercise.code}`,
-    reason: `${exercise.name} hasn’t moved in four workouts, so it changes to sets of ${getTargetReps(exercise, member)}.`,
+function listStallChanges({ stalledLifts = [] }: Member): PlanChange[] {
+  return stalledLifts.map(({ code, targetReps }) => ({
+    topic: `stall:${code}`,
+    reason: `${BUILT_IN_CATALOG.getExercise(code).name} didn’t move in four workouts, so it now has sets of ${targetReps}.`,
   }));
 }
 
@@ -87,7 +87,7 @@ function listNewChanges(previous: PlanDraft, plan: PlanDraft, member: Member): P
   const focusReason = describeFocusChange(previous, plan);
   const topics = listChangedTopics(previous.inputKey, plan.inputKey);
 
-  const changes = listRepTargetChanges(previous, plan, member);
+  const changes = listStallChanges(member);
   if (blockReason !== null) changes.unshift({ topic: 'block', reason: blockReason });
   if (focusReason !== null) changes.push({ topic: 'focus', reason: focusReason });
   for (const topic of topics) {

@@ -11,7 +11,7 @@ function getSetupSeconds(loadType: LoadType): number {
   return loadType === 'none' ? 15 : 45;
 }
 
-export function estimateExerciseSeconds(
+function estimateExerciseSeconds(
   planned: PlannedExercise,
   catalog: ExerciseCatalog = BUILT_IN_CATALOG,
 ): number {

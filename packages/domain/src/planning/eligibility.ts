@@ -29,7 +29,7 @@ export function findChoiceRestriction(
   return isAccepted ? null : restriction;
 }
 
-export function isExerciseDisliked(
+function isExerciseDisliked(
   { code }: Exercise,
   { dislikedExercises }: Pick<Member, 'dislikedExercises'>,
 ): boolean {

@@ -137,7 +137,7 @@ export const GOAL_RULES: Record<GoalPath, GoalRules> = {
     mainSetCount: 4,
     accessorySetCount: 3,
     barbellReps: 5,
-    otherLoadedReps: 6,
+    otherLoadedReps: 8,
     restSecondsOptions: [180, 120, 90],
     hasPowerWork: true,
     afterLifting: {

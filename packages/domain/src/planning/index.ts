@@ -22,7 +22,7 @@ export * from './routine-days.ts';
 export { buildWeekSchedule, listPendingWorkouts } from './schedule.ts';
 export type { DayStatus, OfferedWorkout, ScheduledDay, UnplannedDay } from './schedule.ts';
 export * from './schema.ts';
-export { planConditioningExercise, planExercise, replanExercise } from './targets.ts';
+export { planConditioningExercise, planExercise } from './targets.ts';
 export { buildPlanningMember } from './planning-member.ts';
 export type { FocusArea, Member } from './member.ts';
 export { isPlanCurrent, planWeek, type WeekPlanInput } from './week-plan.ts';

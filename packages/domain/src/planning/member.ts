@@ -47,7 +47,10 @@ export interface Member extends TrainingPreferences {
   calibratedCodes?: readonly string[];
   /** The exercises performed in recent sessions. */
   recentCodes?: readonly string[];
+  /** The lifts to which a stall has given another rep target since the start of last week. */
   stalledLifts?: readonly StalledLift[];
+  /** True when the member has trained before, but not in the last 12 weeks. */
+  isDetrained?: boolean;
   /** The number of walk-runs performed so far. */
   walkRunCount?: number;
   routines?: readonly Routine[];

@@ -6,7 +6,7 @@ import {
   listTrainingPriorities,
   type ScoredResult,
 } from '../assessment/index.ts';
-import type { LocalDate } from '../common/index.ts';
+import { addCalendarDays, getWeekStart, type LocalDate } from '../common/index.ts';
 import {
   getExerciseHistory,
   listPerformedCodes,
@@ -17,6 +17,8 @@ import type { Calibration } from '../training-records/index.ts';
 import { getPlanningHistoryStart } from './history.ts';
 import type { FocusArea, Member } from './member.ts';
 import { listStalledLifts } from './stalls.ts';
+
+const DETRAINING_DAY_COUNT = 12 * 7;
 
 interface MemberRecords {
   member: MemberProfile;
@@ -29,6 +31,11 @@ interface MemberRecords {
 function toFocusArea(result: ScoredResult): FocusArea {
   const { exerciseCodes, weeklyCount } = getTrainingAdvice(result);
   return { domain: result.domain, score: result.score, exerciseCodes, weeklyCount };
+}
+
+function isDetrained(history: TrainingHistory, today: LocalDate): boolean {
+  const from = addCalendarDays(today, -DETRAINING_DAY_COUNT);
+  return history.size > 0 && listPerformedCodes(history, from).length === 0;
 }
 
 export function buildPlanningMember(records: MemberRecords): Member & MemberProfile {
@@ -47,7 +54,8 @@ export function buildPlanningMember(records: MemberRecords): Member & MemberProf
     testedAreas: listDomainScores(results).map(toFocusArea),
     calibratedCodes: calibrations.map((calibration) => calibration.exerciseCode),
     recentCodes,
-    stalledLifts: listStalledLifts(history, recentCodes),
+    stalledLifts: listStalledLifts(history, addCalendarDays(getWeekStart(today), -7)),
+    isDetrained: isDetrained(history, today),
     walkRunCount: getExerciseHistory(history, 'walkRun').entryCount,
   };
 }

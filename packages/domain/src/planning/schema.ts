@@ -17,7 +17,7 @@ import {
 export const BLOCK_WEEK_COUNT = 8;
 export const MAX_FOCUS_COUNT = 2;
 
-export const plannedWorkoutSchema = z.object({
+const plannedWorkoutSchema = z.object({
   /** Read it through `getWorkoutKey`. */
   key: buildTextSchema(60).nullish(),
   name: workoutNameSchema,
@@ -44,8 +44,6 @@ const trainingBlockSchema = z.object({
   cardioWeekCount: z.int32().min(0),
   /** The member's own focus areas. With `null`, they follow the test results. */
   chosenDomains: z.array(z.enum(FITNESS_DOMAINS)).max(MAX_FOCUS_COUNT).nullable(),
-  /** The main lifts that have the alternate rep target since a stall. */
-  alternateRepCodes: z.array(codeSchema).max(200),
 });
 export type TrainingBlock = z.infer<typeof trainingBlockSchema>;
 

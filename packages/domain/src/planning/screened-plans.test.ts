@@ -27,7 +27,7 @@ test('the third trimester has fewer sets than the second', () => {
 
 test('the plan says why the third trimester is easier', () => {
   expect(listChangeReasons(thirdTrimester!)).toEqual([
-    'Workouts have fewer sets, longer rests and shorter walks in the third trimester.',
+    'Lifts have two sets and unhurried rests, and cardio stays short, in the third trimester.',
   ]);
 });
 

@@ -22,6 +22,12 @@ function reduceToMinimumSets(planned: PlannedExercise): PlannedExercise {
   return { ...planned, targetSets: MIN_SET_COUNT };
 }
 
+/** A multi-joint accessory gets two sets if its full number does not fit. */
+function listSetOptions(accessory: PlannedExercise): PlannedExercise[] {
+  const isMultiJoint = getMovementGroup(getExercise(accessory.code)) !== undefined;
+  return isMultiJoint ? [reduceToMinimumSets(accessory), accessory] : [accessory];
+}
+
 /** Returns the time of two sets of each main lift of `lifts`, at the shortest rest. */
 export function estimateMinLiftingSeconds(lifts: readonly Exercise[], member: Member): number {
   const mainLifts = planFullLifts(lifts, 0, member).filter(isMain);
@@ -79,7 +85,11 @@ export function allocateSets(
   const fullLifts = planFullLifts(lifts, limits.availableSeconds, member);
   const mainLifts = fullLifts.filter(isMain);
   const accessories = fullLifts.filter((lift) => !isMain(lift));
-  const candidates = [...mainLifts.map(reduceToMinimumSets), ...mainLifts, ...accessories];
+  const candidates = [
+    ...mainLifts.map(reduceToMinimumSets),
+    ...mainLifts,
+    ...accessories.flatMap(listSetOptions),
+  ];
   const baseLifts = addWithinLimits([], candidates, limits);
 
   const hasPeakSets = isPeakWeek(getBlock(member)) && member.limits.flags.length === 0;

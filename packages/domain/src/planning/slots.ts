@@ -64,7 +64,12 @@ export const SLOT_CANDIDATES = {
     'machineChestPress',
     'cableChestPress',
     'inclineBenchPress',
-    ...UNLOADED_PRESSES,
+    'pushUp',
+    'bandChestPress',
+    'dumbbellFloorPress',
+    'kneePushUp',
+    'inclinePushUp',
+    'wallPushUp',
   ],
   overheadPress: [
     'overheadPress',

@@ -1,13 +1,11 @@
 import type { Exercise } from '../exercises/index.ts';
-import type { PlannedExercise, SessionExercise } from '../training-records/index.ts';
+import type { PlannedExercise } from '../training-records/index.ts';
 import { GOAL_RULES } from './goals.ts';
 import type { Member } from './member.ts';
 import { isLift, isSteadyCardio } from './movements.ts';
 
 const ISOLATION_REPS = 15;
-const SCREENED_REPS = { standard: 12, alternate: 15 };
-/** The rep target that a stalled lift changes to, keyed by the goal's rep target. */
-const ALTERNATE_REPS: Partial<Record<number, number>> = { 5: 8, 6: 9, 8: 5, 10: 8, 12: 8 };
+const SCREENED_REPS = 12;
 
 const LIFT_REST_SECONDS = 60;
 const SPRINT_REST_SECONDS = 75;
@@ -22,20 +20,14 @@ function isSingleJoint({ pattern }: Exercise): boolean {
   return pattern === 'isolation' || pattern === 'core';
 }
 
-function getRepTargets(exercise: Exercise, member: Member): typeof SCREENED_REPS {
-  const fixedReps = exercise.targetRange?.min ?? (isSingleJoint(exercise) ? ISOLATION_REPS : null);
-  if (fixedReps !== null) return { standard: fixedReps, alternate: fixedReps };
+/** Independent of the role, because each change of a lift's rep target converts its load. */
+export function getTargetReps(exercise: Exercise, member: Member): number {
+  if (exercise.targetRange) return exercise.targetRange.min;
+  if (isSingleJoint(exercise)) return ISOLATION_REPS;
   if (member.limits.flags.length > 0 || member.limits.impactCause !== null) return SCREENED_REPS;
 
   const rules = GOAL_RULES[member.goalPath];
-  const standard = exercise.loadType === 'barbell' ? rules.barbellReps : rules.otherLoadedReps;
-  return { standard, alternate: ALTERNATE_REPS[standard] ?? standard };
-}
-
-/** Independent of the role, because each change of a lift's rep target converts its load. */
-export function getTargetReps(exercise: Exercise, member: Member): number {
-  const { standard, alternate } = getRepTargets(exercise, member);
-  return member.block?.alternateRepCodes.includes(exercise.code) ? alternate : standard;
+  return exercise.loadType === 'barbell' ? rules.barbellReps : rules.otherLoadedReps;
 }
 
 function getDefaultRestSeconds(exercise: Exercise): number {
@@ -58,17 +50,6 @@ export function planExercise(
     targetReps: getTargetReps(exercise, member),
     restSeconds: getDefaultRestSeconds(exercise),
   };
-}
-
-/** Plans `exercise` again for the current goal and limits. The rep target after a stall is kept. */
-export function replanExercise(
-  exercise: Exercise,
-  last: SessionExercise,
-  member: Member,
-): PlannedExercise {
-  const { standard, alternate } = getRepTargets(exercise, member);
-  const targetReps = last.planned.targetReps === alternate ? alternate : standard;
-  return { ...planExercise(exercise, last, member), targetReps };
 }
 
 function getConditioningSetCount(exercise: Exercise): number {

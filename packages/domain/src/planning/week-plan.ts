@@ -36,6 +36,7 @@ function resolveBlock({
 }: WeekPlanInput): TrainingBlock {
   if (block) return block;
   if (!latestPlan?.block) return FIRST_BLOCK;
+  if (member.isDetrained) return { ...latestPlan.block, weekNumber: 1, cardioWeekCount: 0 };
 
   const weekStart = getWeekStart(today);
   const hasTrained = sessions.some(({ date }) => date >= latestPlan.weekStart && date < weekStart);

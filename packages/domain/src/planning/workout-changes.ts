@@ -84,8 +84,7 @@ export function listWorkoutChanges(previousPlan: PlanDraft, plan: PlanDraft): Pl
 
   const startsPeak = isPeakWeek(getBlock(plan)) && !isPeakWeek(getBlock(previousPlan));
   if (startsPeak && countSets(listMainLifts(current)) > countSets(listMainLifts(previous))) {
-    const reason =
-      'You’ve settled in, so main lifts gain a set until week 7, ahead of smaller exercises.';
+    const reason = 'You’ve settled in, so main lifts gain a set until week 7, where time allows.';
     changes.push({ topic: 'sets', reason });
   }
 

@@ -132,3 +132,21 @@ test('a beginner lifts on three of five days', () => {
 
   expect(listPlanWorkouts(plan).filter(({ name }) => name.startsWith('Full body'))).toHaveLength(3);
 });
+
+test('gives a beginner with dumbbells no push-ups in the first week', () => {
+  const plan = planWeek(
+    buildWeekPlanInput({ equipment: ['dumbbells'], trainingExperience: 'beginner' }),
+  );
+
+  expect(listPlanCodes(plan)).not.toContain('kneePushUp');
+});
+
+test('gives a multi-joint accessory two sets when the weekly limit leaves no room for three', () => {
+  const exercises = planMonday({
+    goalPath: 'sport',
+    sessionMin: 75,
+    trainingWeekdays: suggestTrainingWeekdays(4),
+  });
+
+  expect(exercises.find(({ code }) => code === 'latPulldown')?.targetSets).toBe(2);
+});

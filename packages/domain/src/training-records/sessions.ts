@@ -78,6 +78,18 @@ const repRangeSchema = z.object({
 });
 export type RepRange = z.infer<typeof repRangeSchema>;
 
+/** The best results of an exercise since its last stall, time off or change of rep target. */
+const bestResultSchema = z.object({
+  /** The heaviest net load, and the highest mean reps at it. */
+  kg: z.number(),
+  reps: z.number(),
+  /** The highest mean reps at any load. */
+  maxReps: z.number(),
+  /** The number of workouts since one of these values rose. */
+  laterWorkoutCount: z.int32().min(0),
+});
+export type BestResult = z.infer<typeof bestResultSchema>;
+
 /** What progression carries from one workout of an exercise to the next. */
 const progressionStateSchema = z.object({
   /** The plan's rep target for this variant, without the reps that progression has added. */
@@ -88,6 +100,9 @@ const progressionStateSchema = z.object({
   repsAfterMiss: repsSchema.nullable(),
   /** True when only a missing rating kept the previous workout from earning the increase. */
   followsUnrated: z.boolean(),
+  /** The rep target that has replaced `plannedReps` since a stall. */
+  alternateReps: repsSchema.nullish(),
+  best: bestResultSchema.nullish(),
 });
 export type ProgressionState = z.infer<typeof progressionStateSchema>;
 

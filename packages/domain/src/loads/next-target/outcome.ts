@@ -10,6 +10,7 @@ import {
   type SetResult,
 } from '../../training-records/index.ts';
 
+export const MAX_RPE = 10;
 export const MAX_RPE_FOR_INCREASE = 8;
 
 export type SetValues = SetResult & Pick<SetLog, 'rpe'>;

@@ -3,11 +3,10 @@ import { EFFORT_CEILING } from '../../screening/index.ts';
 import { convertLoadKg, convertReps, type SetTarget } from '../../training-records/index.ts';
 import { findHeavierLoad, roundDownToAvailable } from '../available/rounding.ts';
 import { REP_STEPS } from '../next-target/next-reps.ts';
-import { getMaxRpe, getMinReps, type Outcome } from '../next-target/outcome.ts';
+import { getMaxRpe, getMinReps, MAX_RPE, type Outcome } from '../next-target/outcome.ts';
 import { type Attempt, getRepLimits, progressTarget } from './load-progression.ts';
 import type { Target } from './target.ts';
 
-const MAX_RPE = 10;
 const { maxProgressionRpe, minReductionRpe, repsInReserve } = EFFORT_CEILING;
 
 /** True when sets must end well before failure: under the effort ceiling, and in power work. */
@@ -77,6 +76,5 @@ export function progressLimitedTarget(attempt: Attempt): Target {
     const reason = `Goes up after effort ${maxProgressionRpe} or below`;
     return { ...target, kg: nextLoad.heldKg, reason };
   }
-  const reason = `Every set at effort ${maxProgressionRpe} or below`;
-  return { ...target, ...raiseTarget(attempt, rpe), reason };
+  return { ...target, ...raiseTarget(attempt, rpe) };
 }

@@ -50,6 +50,10 @@ describe('rep ranges', () => {
     });
   });
 
+  test('the expected reps stay after a set at effort 10', () => {
+    expect(trainRows(repeatSet({ reps: 8, rpe: 10 })).repRange?.expectedReps).toBe(8);
+  });
+
   test('the load rises at the top of the range', () => {
     expect(trainRows(repeatSet({ reps: 12 })).targetKg).toBe(15);
   });

@@ -1,12 +1,12 @@
 import { findLastVariantEntry } from '../../exercise-history/index.ts';
 import type { Exercise } from '../../exercises/index.ts';
-import { isExerciseSuitable, replanExercise } from '../../planning/index.ts';
+import { isExerciseSuitable, planExercise } from '../../planning/index.ts';
 import type { SessionExercise } from '../../training-records/index.ts';
 import { isProgressive } from '../next-target/outcome.ts';
 import type { LoadContext } from './context.ts';
 import { buildExerciseState } from './exercise-state.ts';
 import { prescribeExercises } from './prescription.ts';
-import { findVariant } from './variants.ts';
+import { findStepBack } from './variants.ts';
 
 export interface NextTarget {
   last: SessionExercise;
@@ -29,7 +29,7 @@ export function listNextTargets(
   const progressive = performed.filter((last) => hasNextTarget(last, context));
   const plannedExercises = progressive.map((last) => {
     const exercise = context.catalog.getExercise(last.planned.code);
-    const replanned = replanExercise(exercise, last, context.member);
+    const replanned = planExercise(exercise, last, context.member);
     return last.isChosen ? { ...replanned, ...last.planned, isChosen: true } : replanned;
   });
   const prescriptions = prescribeExercises(plannedExercises, 'high', context);
@@ -47,11 +47,12 @@ export function isLatestVariant(performed: SessionExercise, context: LoadContext
 
 /** Returns the variant to offer if the last session missed the lightest target of `exercise`. */
 export function findEasierOffer(exercise: Exercise, context: LoadContext): Exercise | undefined {
-  if (!buildExerciseState(exercise, context).progression?.hasMissedMinimum) return undefined;
+  const { progression } = buildExerciseState(exercise, context);
+  if (!progression?.hasMissedMinimum) return undefined;
   const { catalog, member } = context;
-  return findVariant(
+  return findStepBack(
     exercise,
-    'easierCode',
+    catalog.getExercise(progression.entry.prescription.planned.code),
     (variant) => isExerciseSuitable(variant, member),
     catalog,
   );

@@ -19,6 +19,7 @@ import {
   type PerformedTarget,
   type Progression,
 } from './progression.ts';
+import { trackStall } from './stalls.ts';
 
 /**
  * Expresses `performed` in reps at the net load `baseKg`. If the member chose another load than the
@@ -48,13 +49,11 @@ function getNextNetLoadKg(
 }
 
 /** Like `computeProgression`, but an added load or assistance changes in place of the reps. */
-export function computeNextTarget(
+function computeNetLoadProgression(
   exercise: Exercise,
   performed: PerformedTarget,
   limits: LoadLimits,
 ): Progression {
-  if (!hasOptionalLoad(exercise)) return computeProgression(exercise, performed, limits);
-
   const baseKg = getLowerMedian(listWorkingSets(performed.entry).map(getNetLoadKg));
   const byReps = computeProgression(exercise, toRepsAtLoad(performed, baseKg), limits);
   const previous = { ...splitNetLoad(baseKg), reps: byReps.previous.reps };
@@ -69,4 +68,16 @@ export function computeNextTarget(
   const nextKg = getNextNetLoadKg(exercise, baseKg, byReps, limits);
   if (nextKg !== baseKg) return { ...byLoad, target: { ...heldTarget, ...splitNetLoad(nextKg) } };
   return { ...progression, target: { ...byReps.target, ...splitNetLoad(baseKg) } };
+}
+
+/** Returns the target that follows `performed`, for an exercise of any load type. */
+export function computeNextTarget(
+  exercise: Exercise,
+  performed: PerformedTarget,
+  limits: LoadLimits,
+): Progression {
+  const progression = hasOptionalLoad(exercise)
+    ? computeNetLoadProgression(exercise, performed, limits)
+    : computeProgression(exercise, performed, limits);
+  return trackStall(progression, performed);
 }

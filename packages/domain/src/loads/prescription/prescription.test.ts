@@ -263,10 +263,10 @@ describe('intensity', () => {
     },
   );
 
-  test('keeps the only set of an accessory at moderate intensity', () => {
+  test.each([1, 2])('keeps all %d sets of an accessory at moderate intensity', (targetSets) => {
     expect(
-      prescribeLift({ role: 'accessory', targetSets: 1 }, { intensity: 'moderate' }).targetSets,
-    ).toBe(1);
+      prescribeLift({ role: 'accessory', targetSets }, { intensity: 'moderate' }).targetSets,
+    ).toBe(targetSets);
   });
 
   test('does not go under the empty bar at low intensity', () => {

@@ -96,8 +96,10 @@ function prescribeExercise(
   const lastSource = getTargetSource(selection, plannedReps, context);
   const hasChosenReps = planned.isChosen && !hasLoad(exercise) && !hasEffortCeiling;
   const source = hasChosenReps ? restartAtChosenReps(lastSource, plannedReps) : lastSource;
-  const conditions = { date: today, plannedReps, hasEffortCeiling };
+  const conditions = { ...planned, date: today, plannedReps, hasEffortCeiling };
   const target = adaptTarget(selection, source, conditions, context);
+  // A stall's reason explains a changed target, so it takes precedence.
+  const variantReason = source.isStalled ? undefined : selection.reason;
   return {
     ...unchanged,
     code: exercise.code,
@@ -108,7 +110,7 @@ function prescribeExercise(
     hasEffortCeiling,
     derivation: { state: target.state, sourceHash: source.hash, futureTimes },
     previous: progression?.previous ?? null,
-    reason: joinReasons(selection.reason ?? target.reason, ceilingReason),
+    reason: joinReasons(variantReason ?? target.reason, ceilingReason),
   };
 }
 
@@ -119,7 +121,8 @@ export function applyIntensity(
   context: LoadContext,
 ): SessionExercise {
   if (intensity === 'moderate' && prescription.role === 'accessory' && !prescription.isChosen) {
-    return { ...prescription, targetSets: Math.max(1, prescription.targetSets - 1) };
+    if (prescription.targetSets <= LOW_INTENSITY_SET_COUNT) return prescription;
+    return { ...prescription, targetSets: prescription.targetSets - 1 };
   }
   if (intensity !== 'low') return prescription;
 

@@ -34,22 +34,25 @@ export interface Progression extends TargetSource {
   direction: 'up' | 'hold' | 'down';
   /** The sentence that explains `direction`. */
   outcomeReason: string;
-  /** True after a success with neither load nor reps left to add. */
+  /** True after a success at the rep cap with no load to add. */
   hasReachedCap: boolean;
   /** True after a miss with neither load nor reps left to remove. */
   hasMissedMinimum: boolean;
 }
 
 export function hashPerformance({ entry, target }: PerformedTarget): number {
-  const { missedKgs, repsAfterMiss, followsUnrated } = target.state;
+  const { missedKgs, repsAfterMiss, followsUnrated, alternateReps, best } = target.state;
   return hashValues([
     entry.session.date,
     getNetLoadKg(target),
     target.reps,
     target.repRange?.minReps ?? null,
+    target.repRange?.expectedReps ?? null,
     repsAfterMiss,
     ...missedKgs,
     followsUnrated,
+    alternateReps ?? null,
+    ...(best ? [best.kg, best.reps, best.maxReps, best.laterWorkoutCount] : []),
     ...listWorkingSets(entry).flatMap((set) => [getNetLoadKg(set), set.reps, set.rpe]),
   ]);
 }
@@ -85,11 +88,12 @@ function getDirection({ exercise, target, nextLoad }: Attempt): Progression['dir
   return nextLoad.reason === 'completed' && isEarned ? 'up' : 'hold';
 }
 
-function hasReachedCap(attempt: Attempt): boolean {
-  const { limits, target, nextLoad } = attempt;
+function hasReachedCap(attempt: Attempt, next: Target): boolean {
+  const { exercise, limits, target, nextLoad } = attempt;
+  const reachableKg = isEffortLimited(exercise, target) ? limits.maxLoadKg : next.kg;
   return (
     getDirection(attempt) === 'up' &&
-    !isLighter(nextLoad.baseKg, limits.maxLoadKg) &&
+    !isLighter(nextLoad.baseKg, reachableKg) &&
     target.reps >= getRepLimits(attempt).max
   );
 }
@@ -122,9 +126,10 @@ export function computeProgression(
   const next = isEffortLimited(exercise, target)
     ? progressLimitedTarget(attempt)
     : progressTarget(attempt);
-  const isAtCap = hasReachedCap(attempt);
+  const isAtCap = hasReachedCap(attempt, next);
+  const isAtTop = isAtCap && next.reps === target.reps;
   return {
-    target: isAtCap ? { ...next, reason: 'You’re at the top target for this exercise' } : next,
+    target: isAtTop ? { ...next, reason: 'You’re at the top target for this exercise' } : next,
     at: entry.session.startedAt,
     layoffStartDate: entry.session.date,
     oneRepMaxKg: estimateOneRepMaxKg(nextLoad.baseKg, getMinReps(nextLoad.countedSets)),

@@ -27,9 +27,14 @@ function readStoredTarget(
   if (derivation) return { ...target, state: derivation.state };
   if (!previous || !isSameLoad(previous.target.kg, kg)) return target;
 
-  const progression = computeNextTarget(exercise, { entry: previous.entry, target }, limits);
-  const { followsUnrated } = progression.target.state;
-  return { ...target, state: { ...target.state, followsUnrated } };
+  const state = { ...target.state, best: previous.target.state.best };
+  const progression = computeNextTarget(
+    exercise,
+    { entry: previous.entry, target: { ...target, state } },
+    limits,
+  );
+  const { followsUnrated, best } = progression.target.state;
+  return { ...target, state: { ...target.state, followsUnrated, best } };
 }
 
 /** Returns the source of the target of `entry` if it has changed since that target was stored. */
@@ -64,11 +69,13 @@ export function replayEntries(
 ): Progression | undefined {
   const performed: PerformedTarget[] = [];
   for (const entry of entries) {
-    const { planned, isChosen } = entry.prescription;
+    const { planned, role, isChosen } = entry.prescription;
     const previous = findPreviousWorkout(performed, { targetReps: planned.targetReps, isChosen });
     const stored = readStoredTarget(equipped, entry, previous);
     const source = findChangedSource(equipped, entry, previous, context);
     const conditions = {
+      role,
+      isChosen,
       date: entry.session.date,
       plannedReps: stored.state.plannedReps,
       hasEffortCeiling: stored.hasEffortCeiling,

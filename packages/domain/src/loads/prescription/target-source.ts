@@ -12,10 +12,11 @@ export function findTargetSource(
   if (override?.type === 'target') {
     // An override of the load alone keeps the reps that progression has added.
     const hasSuggestedReps = progression?.target.reps === override.reps;
-    const ownPlannedReps = hasSuggestedReps ? progression.target.state.plannedReps : override.reps;
-    const target = createTarget(override, 'You chose this target', ownPlannedReps);
+    const keptState = hasSuggestedReps ? progression.target.state : undefined;
+    const target = createTarget(override, 'You chose this target', keptState?.plannedReps);
+    const state = { ...target.state, alternateReps: keptState?.alternateReps ?? null };
     return {
-      target: { ...target, hasEffortCeiling: override.hasEffortCeiling ?? false },
+      target: { ...target, state, hasEffortCeiling: override.hasEffortCeiling ?? false },
       at: override.at,
       layoffStartDate: toLocalDate(override.at),
       oneRepMaxKg: Math.min(

@@ -1,7 +1,7 @@
 import type { Instant, LocalDate } from '../../common/index.ts';
 import type { ProgressionState, RepRange, SetTarget } from '../../training-records/index.ts';
 
-/** The most reps to which a loaded lift progresses. */
+/** The reps from which a lift whose load cannot rise is ready for a harder variant. */
 export const MAX_LOADED_REPS = 20;
 
 /** The full-intensity target of one workout. */
@@ -23,6 +23,17 @@ export interface TargetSource {
   previous?: SetTarget;
   /** The hash of the logged sets behind `target`, or `null` if the member chose it. */
   hash: number | null;
+  /** True after four workouts without progress, unless the last one earned a harder target. */
+  isStalled?: boolean;
+}
+
+/** Returns the rep target at which the load rises. */
+export function getBaseReps({ state }: Target): number {
+  return state.alternateReps ?? state.plannedReps;
+}
+
+export function getExpectedReps({ repRange, reps }: Target): number {
+  return repRange?.expectedReps ?? reps;
 }
 
 /** Creates a target that inherits nothing from earlier workouts. */
@@ -31,6 +42,13 @@ export function createTarget(
   reason: string,
   plannedReps = reps,
 ): Target {
-  const state = { plannedReps, missedKgs: [], repsAfterMiss: null, followsUnrated: false };
+  const state = {
+    plannedReps,
+    missedKgs: [],
+    repsAfterMiss: null,
+    followsUnrated: false,
+    alternateReps: null,
+    best: null,
+  };
   return { kg, assistanceKg, reps, repRange: null, hasEffortCeiling: false, state, reason };
 }

@@ -7,18 +7,28 @@ import {
   convertReps,
   getNetLoadKg,
   isLighter,
+  type PlannedExercise,
   type SetTarget,
   splitNetLoad,
 } from '../../training-records/index.ts';
 import type { LoadLimits } from '../available/limits.ts';
 import { hasOptionalLoad, reduceNetLoad } from '../available/net-load.ts';
 import { alignLoad, reduceLoad, roundDownToAvailable } from '../available/rounding.ts';
+import { createRebuildRange } from '../next-target/rep-range.ts';
 import { findRestart, isFreshStart } from '../next-target/time-off.ts';
 import type { EquippedExercise, LoadContext } from './context.ts';
-import { createTarget, MAX_LOADED_REPS, type Target, type TargetSource } from './target.ts';
+import { respondToStall } from './stalls.ts';
+import {
+  createTarget,
+  getBaseReps,
+  getExpectedReps,
+  MAX_LOADED_REPS,
+  type Target,
+  type TargetSource,
+} from './target.ts';
 
 /** What holds on the day of a workout. */
-export interface TargetConditions {
+export interface TargetConditions extends Pick<PlannedExercise, 'role' | 'isChosen'> {
   date: LocalDate;
   plannedReps: number;
   hasEffortCeiling: boolean;
@@ -38,13 +48,19 @@ export function reduceTarget(
   return { ...splitNetLoad(reducedKg), reps: reducedKg === 0 ? Math.round(reps * factor) : reps };
 }
 
-function convertToReps(target: Target, reps: number, limits: LoadLimits): Target {
-  if (target.state.plannedReps === reps) return target;
+/** The rep target that a stall gave stays, unless the plan's changed or the member chose one. */
+function convertToReps(
+  target: Target,
+  { plannedReps: reps, isChosen }: TargetConditions,
+  limits: LoadLimits,
+): Target {
+  const overridesAlternate = isChosen && getBaseReps(target) !== reps;
+  if (target.state.plannedReps === reps && !overridesAlternate) return target;
   const isProgressingByReps = target.reps > reps && !isLighter(target.kg, limits.maxLoadKg);
   if (target.reps === reps || isProgressingByReps) {
-    return { ...target, state: { ...target.state, plannedReps: reps } };
+    return { ...target, state: { ...target.state, plannedReps: reps, alternateReps: null } };
   }
-  const fromReps = target.repRange?.expectedReps ?? target.reps;
+  const fromReps = getExpectedReps(target);
   const kg = roundDownToAvailable(convertLoadKg(target.kg, fromReps, reps), limits);
   const reason = `Converted from sets of ${fromReps} to sets of ${reps}`;
   return { ...createTarget({ kg, reps }, reason), hasEffortCeiling: target.hasEffortCeiling };
@@ -84,7 +100,7 @@ function restartTarget(
   if (!restart) return target;
   const reduced = reduceTarget(exercise, target, restart.factor, limits);
   if (hasLoad(exercise) && !isLighter(reduced.kg, target.kg)) {
-    const minReps = Math.min(target.reps, target.state.plannedReps);
+    const minReps = Math.min(target.reps, getBaseReps(target));
     reduced.reps = Math.max(minReps, Math.round(target.reps * restart.factor));
   }
   const hasLighterLoad = isLighter(getNetLoadKg(reduced), getNetLoadKg(target));
@@ -92,7 +108,14 @@ function restartTarget(
 
   const suggestsCalibration = isFreshStart(restart) && hasLoad(exercise);
   const advice = suggestsCalibration ? '. A strength calibration will fit it better' : '';
-  return { ...target, ...reduced, reason: restart.reason + advice };
+  const state = { ...target.state, repsAfterMiss: null, best: null };
+  const repRange =
+    target.repRange &&
+    createRebuildRange(
+      convertReps(target.repRange.expectedReps, target.kg, reduced.kg),
+      reduced.reps,
+    );
+  return { ...target, ...reduced, repRange, state, reason: restart.reason + advice };
 }
 
 /** Replaces the load that `source` had above the heaviest available one with reps. */
@@ -109,17 +132,18 @@ function limitToHeaviestLoad(target: Target, source: TargetSource, limits: LoadL
   };
 }
 
-/** Adapts the target of `source` to the weights, the rep target, the ceiling and any time off. */
+/** Adapts the target of `source` to the weights, the rep target, the ceiling, time off and a stall. */
 export function adaptTarget(
   equipped: EquippedExercise,
   source: TargetSource,
-  { date, plannedReps, hasEffortCeiling }: TargetConditions,
+  conditions: TargetConditions,
   context: LoadContext,
 ): Target {
   const { exercise, limits } = equipped;
+  const { date, hasEffortCeiling, role, isChosen } = conditions;
   let { target } = source;
   if (hasLoad(exercise)) {
-    target = convertToReps(limitToHeaviestLoad(target, source, limits), plannedReps, limits);
+    target = convertToReps(limitToHeaviestLoad(target, source, limits), conditions, limits);
   }
   if (hasEffortCeiling && !target.hasEffortCeiling) {
     target = startEffortCeiling(equipped, target, source);
@@ -130,6 +154,9 @@ export function adaptTarget(
     const dayCount = countLongestLayoffDays(history, source.layoffStartDate, date);
     target = restartTarget(equipped, target, dayCount);
   }
+  // A conversion or a restart has cleared `best`. The effort ceiling holds a target by design.
+  const isStalled = source.isStalled && target.state.best && !hasEffortCeiling;
+  if (isStalled && role === 'main' && !isChosen) target = respondToStall(equipped, target, context);
   // An added load can be a plate, a vest or a bag, which the inventory does not list.
   const kg = hasOptionalLoad(exercise)
     ? target.kg

@@ -1,4 +1,4 @@
-import { addCalendarDays, toLocalDate } from '../../common/index.ts';
+import { addCalendarDays, type LocalDate, toLocalDate } from '../../common/index.ts';
 import { type ExerciseEntry, findLastVariantEntry } from '../../exercise-history/index.ts';
 import type { Exercise, ExerciseCatalog } from '../../exercises/index.ts';
 import {
@@ -16,6 +16,9 @@ import { getCeilingLoadKg } from './targets.ts';
 
 /** An easier variant that the member chose stays at least this long. */
 const STEP_BACK_DAY_COUNT = 14;
+/** It stays this long if no set of the harder one reached `FAR_MISS_FRACTION` of its target. */
+const FAR_MISS_DAY_COUNT = 56;
+const FAR_MISS_FRACTION = 0.25;
 
 type ExerciseFilter = (exercise: Exercise) => boolean;
 
@@ -37,6 +40,38 @@ export function findVariant(
   if (code === undefined) return undefined;
   const variant = catalog.getExercise(code);
   return isAvailable(variant) ? variant : findVariant(variant, link, isAvailable, catalog);
+}
+
+function isEasierVariant(
+  exercise: Exercise,
+  reference: Exercise,
+  catalog: ExerciseCatalog,
+): boolean {
+  return (
+    findVariant(reference, 'easierCode', (variant) => variant === exercise, catalog) !== undefined
+  );
+}
+
+/** From a variant that is harder than `planned`, a step back goes no further than `planned`. */
+export function findStepBack(
+  exercise: Exercise,
+  planned: Exercise,
+  isAvailable: ExerciseFilter,
+  catalog: ExerciseCatalog,
+): Exercise | undefined {
+  const easier = findVariant(exercise, 'easierCode', isAvailable, catalog);
+  if (!easier || exercise === planned || isEasierVariant(exercise, planned, catalog)) return easier;
+  return isEasierVariant(easier, planned, catalog) && isAvailable(planned) ? planned : easier;
+}
+
+/** True from the member's step back from `state.exercise` until it may be tried again. */
+function isOnHold({ override, progression }: ExerciseState, date: LocalDate): boolean {
+  if (override?.type !== 'easierVariant') return false;
+  const isFarMiss = progression?.entry.sets.every(
+    ({ reps }) => reps < progression.previous.reps * FAR_MISS_FRACTION,
+  );
+  const dayCount = isFarMiss ? FAR_MISS_DAY_COUNT : STEP_BACK_DAY_COUNT;
+  return date < addCalendarDays(toLocalDate(override.at), dayCount);
 }
 
 /** Returns the load with which a calibration or a new effort ceiling restarts the exercise. */
@@ -78,12 +113,13 @@ function hasReachedBar(planned: ExerciseState, { exercise, progression }: Exerci
 /** Follows the member's choice of an easier variant, whichever of the two the plan names. */
 function applyStepBack(
   selection: VariantSelection,
+  planned: Exercise,
   isAvailable: ExerciseFilter,
   context: LoadContext,
 ): VariantSelection {
   const { exercise, override } = selection;
   if (override?.type !== 'easierVariant') return selection;
-  const variant = findVariant(exercise, 'easierCode', isAvailable, context.catalog);
+  const variant = findStepBack(exercise, planned, isAvailable, context.catalog);
   if (!variant) return selection;
 
   const easier = buildExerciseState(variant, context);
@@ -91,10 +127,18 @@ function applyStepBack(
   if (!progression || progression.at < override.at) {
     return { ...easier, reason: 'You chose an easier exercise' };
   }
-  const returnDate = addCalendarDays(toLocalDate(override.at), STEP_BACK_DAY_COUNT);
   const isOutgrown = progression.hasReachedCap || hasReachedBar(selection, easier);
-  if (isOutgrown && progression.entry.session.date >= returnDate) return selection;
-  return applyStepBack(easier, isAvailable, context);
+  if (isOutgrown && !isOnHold(selection, progression.entry.session.date)) return selection;
+  return applyStepBack(easier, planned, isAvailable, context);
+}
+
+/** True while `exercise` or one of its easier variants is on hold. */
+function isOutOfReach(exercise: Exercise, date: LocalDate, context: LoadContext): boolean {
+  if (isOnHold(buildExerciseState(exercise, context), date)) return true;
+  const { easierCode } = exercise;
+  return (
+    easierCode !== undefined && isOutOfReach(context.catalog.getExercise(easierCode), date, context)
+  );
 }
 
 function selectAfterSession(
@@ -110,6 +154,9 @@ function selectAfterSession(
   if (last.override) return unchanged;
   if (hasReachedBar(planned, last)) return { ...planned, reason: 'You’re ready for the barbell' };
   if (!last.progression?.hasReachedCap) return unchanged;
+  // `applyStepBack` decides when the member returns to a planned exercise that they left.
+  const hasSteppedBack = planned.override?.type === 'easierVariant';
+  if (hasSteppedBack && planned.exercise.easierCode === exercise.code) return planned;
 
   // A step that the workout already has is not skipped for a harder one.
   const member = applyCheckInsToEquipment(context.member, context.checkIns);
@@ -120,7 +167,8 @@ function selectAfterSession(
       isExerciseSuitable(variant, member) && hasPrerequisite(variant, member, context.history),
     catalog,
   );
-  if (!harder || !isAvailable(harder)) return unchanged;
+  if (!harder || !isAvailable(harder) || isOutOfReach(harder, entry.session.date, context))
+    return unchanged;
   const reason = `You’ve outgrown ${exercise.pluralName}`;
   return { ...buildExerciseState(harder, context), reason };
 }
@@ -136,5 +184,9 @@ export function selectVariant(
   const selection = followsEntry
     ? selectAfterSession(planned, entry, isAvailable, context)
     : planned;
-  return avoidEmptyBar(applyStepBack(selection, isAvailable, context), isAvailable, context);
+  return avoidEmptyBar(
+    applyStepBack(selection, planned.exercise, isAvailable, context),
+    isAvailable,
+    context,
+  );
 }
