@@ -1,9 +1,7 @@
 import { groupByKey, sumValues } from '@fettle/domain/common';
-import { hasLoad } from '@fettle/domain/exercises';
 import type { PerformedExercise, Run } from './records.ts';
-import { findDumbbellKgs } from './workout.ts';
+import { findDumbbellKgs, getPrefilledReps } from './workout.ts';
 
-const STALL_WORKOUT_COUNT = 4;
 const LAYOFF_WEEK_COUNT = 4;
 
 function getMeanReps({ sets }: PerformedExercise): number {
@@ -14,39 +12,39 @@ function isMatchedBy(lift: PerformedExercise, earlier: PerformedExercise): boole
   return earlier.targetKg >= lift.targetKg && getMeanReps(earlier) >= getMeanReps(lift);
 }
 
-/** Returns the most consecutive workouts of one lift without a best result or a new rep target. */
+function hasHarderTarget(lift: PerformedExercise, last: PerformedExercise): boolean {
+  if (lift.targetKg !== last.targetKg) return lift.targetKg > last.targetKg;
+  return getPrefilledReps(lift) > getPrefilledReps(last);
+}
+
+/** A best result, a stall response or time off restarts the count. A harder target pauses it. */
 function countLongestStall(lifts: readonly PerformedExercise[]): number {
   let longestCount = 0;
   let count = 0;
   let earlierLifts: PerformedExercise[] = [];
   for (const lift of lifts) {
     const last = earlierLifts.at(-1) ?? lift;
-    const hasNewTarget = last.planned.targetReps !== lift.planned.targetReps;
-    if (hasNewTarget || lift.weekNumber - last.weekNumber >= LAYOFF_WEEK_COUNT) earlierLifts = [];
+    const isResponse = lift.reason.startsWith('No progress');
+    if (isResponse || lift.weekNumber - last.weekNumber >= LAYOFF_WEEK_COUNT) earlierLifts = [];
 
-    count = earlierLifts.some((earlier) => isMatchedBy(lift, earlier)) ? count + 1 : 0;
+    if (!earlierLifts.some((earlier) => isMatchedBy(lift, earlier))) count = 0;
+    else if (lift.role === 'main' && !hasHarderTarget(lift, last)) count++;
     longestCount = Math.max(longestCount, count);
     earlierLifts.push(lift);
   }
   return longestCount;
 }
 
-/** Returns the most workouts that a loaded main lift had between stalling and a new rep target. */
-export function countStallDelay(run: Run): number {
+/** Returns the most workouts for which a main lift without an effort ceiling stayed stalled. */
+export function countStalledWorkouts(run: Run): number {
   const lifts = run.workouts
     .flatMap(({ exercises }) => exercises)
-    // At the heaviest dumbbell, a lift progresses by its reps and then by its variant.
-    .filter(
-      ({ exercise, location, targetKg, targetReps, planned }) =>
-        targetKg !== findDumbbellKgs(run, exercise, location)?.at(-1) ||
-        targetReps <= planned.targetReps,
-    )
-    .filter(
-      ({ exercise, isLight, hasEffortCeiling }) =>
-        hasLoad(exercise) && !isLight && !hasEffortCeiling,
-    );
-  const stallLengths = [...groupByKey(lifts, ({ code }) => code).values()]
-    .filter((items) => items.some(({ role }) => role === 'main'))
-    .map(countLongestStall);
-  return Math.max(STALL_WORKOUT_COUNT, ...stallLengths) - STALL_WORKOUT_COUNT;
+    .filter(({ isLight, hasEffortCeiling }) => !isLight && !hasEffortCeiling);
+  // A lift at the hotel's heaviest dumbbell has a target of its own there.
+  const series = groupByKey(lifts, ({ code, exercise, location, targetKg }) => {
+    const isLimited =
+      location === 'hotel' && targetKg === findDumbbellKgs(run, exercise, location)?.at(-1);
+    return isLimited ? `${code}:${location}` : code;
+  });
+  return Math.max(0, ...[...series.values()].map(countLongestStall));
 }

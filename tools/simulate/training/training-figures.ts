@@ -1,24 +1,28 @@
 import { formatNumber, listKeys, sumValues } from '@fettle/domain/common';
-import { hasLoad, type Muscle } from '@fettle/domain/exercises';
+import { hasLoad } from '@fettle/domain/exercises';
 import { estimateWorkoutSeconds } from '@fettle/domain/planning';
 import type { Figure } from '../figure.ts';
 import { type MemberName, MEMBERS } from './members.ts';
 import type { PerformedExercise, Run } from './records.ts';
-import { countStallDelay } from './stalls.ts';
+import { countStalledWorkouts } from './stalls.ts';
 import { simulateTraining, WEEK_COUNT } from './weeks.ts';
 import { findDumbbellKgs, getPrefilledReps } from './workout.ts';
 
 const SEED_COUNT = 10;
-const MAX_STALL_DELAY = 4;
-const GAIN_MUSCLES: Muscle[] = ['quadriceps', 'chest', 'back'];
+const MAX_STALLED_WORKOUT_COUNT = 4;
+const GAIN_MUSCLES = ['quadriceps', 'chest', 'back'] as const;
 
-/** The mean gain of `GAIN_MUSCLES` under the rules of release 1.0, with the same seeds and body. */
-const BASELINE_GAIN_PERCENTS: Partial<Record<MemberName, number>> = {
-  lifter: 11.63,
-  home: 14.32,
-  older: 21.5,
-  footballer: 10.11,
-  traveller: 7.68,
+type GainPercents = Record<(typeof GAIN_MUSCLES)[number], number>;
+
+/** The gains of the members without a ceiling under release 1.0, with the same seeds and body. */
+const BASELINE_GAIN_PERCENTS: Partial<Record<MemberName, GainPercents>> = {
+  lifter: { quadriceps: 8.94, chest: 12.5, back: 13.45 },
+  home: { quadriceps: 11.06, chest: 20.34, back: 11.55 },
+  older: { quadriceps: 21.82, chest: 20.59, back: 22.1 },
+  footballer: { quadriceps: 9.94, chest: 9.47, back: 10.93 },
+  traveller: { quadriceps: 6.53, chest: 7.64, back: 8.87 },
+  weekend: { quadriceps: 36.17, chest: 44.59, back: 29.9 },
+  untrained: { quadriceps: 16.06, chest: 17.8, back: 20.97 },
 };
 
 /** Returns no figure for an empty `lifts`. */
@@ -86,17 +90,17 @@ function countMissingLoads(run: Run): number {
     ).length;
 }
 
-function measureGain(runs: readonly Run[], baselinePercent: number): Figure {
-  const percents = GAIN_MUSCLES.map(
-    (muscle) => (100 * sumValues(runs, ({ body }) => body.gains.get(muscle) ?? 0)) / runs.length,
-  );
-  const meanPercent = sumValues(percents, (percent) => percent) / percents.length;
-  return {
-    label: `strength gain (${GAIN_MUSCLES.join(', ')})`,
-    value: `${meanPercent.toFixed(1)}% (${percents.map((percent) => percent.toFixed(1)).join(', ')})`,
-    target: `at least ${baselinePercent.toFixed(1)}%`,
-    isMet: meanPercent >= baselinePercent,
-  };
+function measureGains(runs: readonly Run[], baseline: GainPercents): Figure[] {
+  return GAIN_MUSCLES.map((muscle) => {
+    const percent =
+      (100 * sumValues(runs, ({ body }) => body.gains.get(muscle) ?? 0)) / runs.length;
+    return {
+      label: `strength gain, ${muscle}`,
+      value: `${percent.toFixed(2)}%`,
+      target: `at least ${baseline[muscle].toFixed(2)}%`,
+      isMet: percent >= baseline[muscle],
+    };
+  });
 }
 
 function measureMember(name: MemberName): Figure[] {
@@ -107,21 +111,21 @@ function measureMember(name: MemberName): Figure[] {
   const workoutMinutes = runs.flatMap(({ workouts }) =>
     workouts.map(({ exercises }) => estimateWorkoutSeconds(exercises) / 60),
   );
-  const baselinePercent = BASELINE_GAIN_PERCENTS[name];
+  const baseline = BASELINE_GAIN_PERCENTS[name];
   const figures = [
     measureCount('loads that the member does not have', sumValues(runs, countMissingLoads), 0),
     ...measureEffort(runs),
     measureCount(
-      'workouts from a stall to a change',
-      Math.max(...runs.map(countStallDelay)),
-      MAX_STALL_DELAY,
+      'stalled workouts of a main lift before a change',
+      Math.max(...runs.map(countStalledWorkouts)),
+      MAX_STALLED_WORKOUT_COUNT,
     ),
     measureCount(
       'minutes of the longest workout',
       Math.max(...workoutMinutes),
       member.profile.sessionMin,
     ),
-    ...(baselinePercent === undefined ? [] : [measureGain(runs, baselinePercent)]),
+    ...(baseline ? measureGains(runs, baseline) : []),
   ];
   return figures.map((figure) => ({ ...figure, label: `${name}, ${figure.label}` }));
 }
