@@ -17,7 +17,7 @@ import { useServices } from '../../providers/services-context.ts';
 import { spacing } from '../../theme.ts';
 import { useAppForm, useFieldContext, useFieldError } from '../form/index.ts';
 import { buildOptions, ChipGroup, Column, FieldFrame } from '../ui/index.ts';
-import { FormSheet } from '../workout/FormSheet.tsx';
+import { SubmitSheet } from '../form/SubmitSheet.tsx';
 import { ChoiceField } from './ChoiceField.tsx';
 
 const FIELD_SCHEMAS = ownExerciseInputSchema.shape;
@@ -92,7 +92,7 @@ export function OwnExerciseSheet({
   }
 
   return (
-    <FormSheet
+    <SubmitSheet
       title={record ? 'Edit exercise' : 'New exercise'}
       submitLabel="Save exercise"
       form={form}
@@ -120,6 +120,6 @@ export function OwnExerciseSheet({
           {() => <MusclesField />}
         </form.AppField>
       </Column>
-    </FormSheet>
+    </SubmitSheet>
   );
 }

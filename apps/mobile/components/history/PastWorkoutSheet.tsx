@@ -17,7 +17,7 @@ import { spacing } from '../../theme.ts';
 import { DayField } from '../form/DayField.tsx';
 import { buildNumberValidators, useAppForm } from '../form/index.ts';
 import { Chip, ChipGrid, Column, FieldFrame } from '../ui/index.ts';
-import { FormSheet } from '../workout/FormSheet.tsx';
+import { SubmitSheet } from '../form/SubmitSheet.tsx';
 
 const MINUTE = createUnit('min');
 
@@ -48,7 +48,7 @@ export function PastWorkoutSheet({ onClose }: { onClose: () => void }): ReactNod
   }
 
   return (
-    <FormSheet title="Log a past workout" submitLabel="Continue" form={form} onClose={onClose}>
+    <SubmitSheet title="Log a past workout" submitLabel="Continue" form={form} onClose={onClose}>
       <Column gap={spacing.lg}>
         <form.AppField name="date">{() => <DayField />}</form.AppField>
         {templates.length > 1 && (
@@ -75,6 +75,6 @@ export function PastWorkoutSheet({ onClose }: { onClose: () => void }): ReactNod
           )}
         </form.AppField>
       </Column>
-    </FormSheet>
+    </SubmitSheet>
   );
 }

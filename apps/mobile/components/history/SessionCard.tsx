@@ -10,7 +10,7 @@ import { useSessionSetLogs } from '../../hooks/workout/useSessionSetLogs.ts';
 import { spacing } from '../../theme.ts';
 import { Card, Column, Divider, LoadingState, Text } from '../ui/index.ts';
 import { DeleteSessionButton } from './DeleteSessionButton.tsx';
-import { SessionLines } from './SessionLines.tsx';
+import { SessionLines } from '../workout/SessionLines.tsx';
 
 interface SessionCardProps {
   session: TrainingSession;

@@ -12,7 +12,7 @@ import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { useFinishedSessionEdits } from '../../hooks/workout/useFinishedSessionEdits.ts';
 import { useServices } from '../../providers/services-context.ts';
 import { SessionNote } from '../notes/SessionNote.tsx';
-import { SaveRoutineButton } from '../routines/SaveRoutineButton.tsx';
+import { SaveRoutineButton } from '../workout/summary/SaveRoutineButton.tsx';
 import { DetailScreen, Notice, PageTitle } from '../ui/index.ts';
 import { ExercisePickerButton } from '../workout/ExercisePickerButton.tsx';
 import { SetEditor } from '../workout/sets/SetEditor.tsx';

@@ -2,7 +2,7 @@ import { listKeys, type NumberRange, type UnitSystem } from '@fettle/domain/comm
 import { getLoadUnit } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
 import { buildNumberValidators, useAppForm } from '../form/index.ts';
-import { FormSheet } from '../workout/FormSheet.tsx';
+import { SubmitSheet } from '../form/SubmitSheet.tsx';
 
 interface LoadField {
   label: string;
@@ -40,12 +40,12 @@ export function LoadsSheet<Name extends string>({
     },
   });
   return (
-    <FormSheet title={title} submitLabel="Done" form={form} onClose={onClose}>
+    <SubmitSheet title={title} submitLabel="Done" form={form} onClose={onClose}>
       {Object.entries<LoadField>(fields).map(([name, { label, hint, range }]) => (
         <form.AppField key={name} name={name} validators={buildNumberValidators(range, unit)}>
           {(field) => <field.NumberField label={label} hint={hint} range={range} unit={unit} />}
         </form.AppField>
       ))}
-    </FormSheet>
+    </SubmitSheet>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../../theme.ts';
 import { useAppForm } from '../form/index.ts';
 import { Icon, Row, Text, Touchable } from '../ui/index.ts';
-import { FormSheet } from '../workout/FormSheet.tsx';
+import { SubmitSheet } from '../form/SubmitSheet.tsx';
 
 interface NoteEditorProps {
   title: string;
@@ -33,7 +33,7 @@ function NoteSheet({
     },
   });
   return (
-    <FormSheet title={title} form={form} onClose={onClose}>
+    <SubmitSheet title={title} form={form} onClose={onClose}>
       <form.AppField name="note" validators={{ onChange: noteInputSchema }}>
         {(field) => (
           <field.TextField
@@ -48,7 +48,7 @@ function NoteSheet({
           />
         )}
       </form.AppField>
-    </FormSheet>
+    </SubmitSheet>
   );
 }
 

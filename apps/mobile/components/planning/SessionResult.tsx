@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { useSessionSetLogs } from '../../hooks/workout/useSessionSetLogs.ts';
 import { colors, spacing } from '../../theme.ts';
-import { SessionLines } from '../history/SessionLines.tsx';
+import { SessionLines } from '../workout/SessionLines.tsx';
 import { Button, Column, IconTile, ListRow } from '../ui/index.ts';
 import { Inset } from './Inset.tsx';
 

@@ -9,7 +9,7 @@ import { useProfile } from '../../hooks/useProfile.ts';
 import { useExerciseSetting } from '../../hooks/workout/useExerciseSetting.ts';
 import { useAppForm } from '../form/index.ts';
 import { IconTile, ListCard, ListRow } from '../ui/index.ts';
-import { FormSheet } from './FormSheet.tsx';
+import { SubmitSheet } from '../form/SubmitSheet.tsx';
 
 function LoadSettingsEditor({
   exercise,
@@ -36,7 +36,7 @@ function LoadSettingsEditor({
   }
 
   return (
-    <FormSheet title="Loads for this exercise" form={form} onClose={onClose}>
+    <SubmitSheet title="Loads for this exercise" form={form} onClose={onClose}>
       <form.AppField
         name="stepKg"
         validators={{ onChange: ({ value }) => validateOptional(value, LOAD_STEP_KG_RANGE) }}
@@ -63,7 +63,7 @@ function LoadSettingsEditor({
           />
         )}
       </form.AppField>
-    </FormSheet>
+    </SubmitSheet>
   );
 }
 

@@ -17,7 +17,7 @@ import { useExerciseSetting } from '../../hooks/workout/useExerciseSetting.ts';
 import { spacing } from '../../theme.ts';
 import { buildNumberValidators, useAppForm } from '../form/index.ts';
 import { Card, Column, Row } from '../ui/index.ts';
-import { FormSheet } from './FormSheet.tsx';
+import { SubmitSheet } from '../form/SubmitSheet.tsx';
 import { StepperField } from './sets/StepperField.tsx';
 
 interface TargetsSheetProps {
@@ -64,7 +64,7 @@ export function TargetsSheet({
   }
 
   return (
-    <FormSheet title={exercise.name} submitLabel="Done" form={form} onClose={onClose}>
+    <SubmitSheet title={exercise.name} submitLabel="Done" form={form} onClose={onClose}>
       <Card gap={spacing.sm} style={styles.steppers}>
         <Row align="flex-start">
           {renderStepper('targetSets', SET_COUNT_RULES)}
@@ -78,7 +78,7 @@ export function TargetsSheet({
         </Row>
       </Card>
       {children}
-    </FormSheet>
+    </SubmitSheet>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ExerciseScreen } from '../../../components/exercises/ExerciseScreen.tsx';
+import { ExerciseScreen } from '../../../components/exercise-details/ExerciseScreen.tsx';
 
 export default function ExerciseRoute(): ReactNode {
   const { code } = useLocalSearchParams<{ code: string }>();

@@ -21,7 +21,7 @@ import { useServices } from '../../../providers/services-context.ts';
 import { useToasts } from '../../../providers/toast-context.ts';
 import { useAppForm } from '../../form/index.ts';
 import { Button, ConfirmDialog, Divider } from '../../ui/index.ts';
-import { FormSheet } from '../FormSheet.tsx';
+import { SubmitSheet } from '../../form/SubmitSheet.tsx';
 import { EffortField } from './EffortField.tsx';
 import { buildSetFormOptions } from './set-form.ts';
 import { SetCard } from './SetCard.tsx';
@@ -78,7 +78,7 @@ function SetSheet({
   }
 
   return (
-    <FormSheet title={exercise.name} form={form} onClose={onClose}>
+    <SubmitSheet title={exercise.name} form={form} onClose={onClose}>
       <SetCard key={set.id} title={formatSetName(set)}>
         <TargetFields form={form} exercise={exercise} purpose="set" />
         <Divider />
@@ -113,7 +113,7 @@ function SetSheet({
           onClose={() => setIsDeletingWorkout(false)}
         />
       )}
-    </FormSheet>
+    </SubmitSheet>
   );
 }
 

@@ -3,7 +3,7 @@ import { formatSessionTotals, type LoggedWorkout } from '@fettle/domain/workout'
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { useProfile } from '../../../hooks/useProfile.ts';
 import { useCatalog } from '../../../hooks/workout/useCatalog.ts';
-import { SessionLines } from '../../history/SessionLines.tsx';
+import { SessionLines } from '../SessionLines.tsx';
 import { ShareCardSheet } from '../../share/ShareCardSheet.tsx';
 import { IconButton, PageTitle } from '../../ui/index.ts';
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useCatalog } from '../../../hooks/workout/useCatalog.ts';
 import { colors } from '../../../theme.ts';
 import { SessionNote } from '../../notes/SessionNote.tsx';
-import { SaveRoutineButton } from '../../routines/SaveRoutineButton.tsx';
+import { SaveRoutineButton } from './SaveRoutineButton.tsx';
 import { ConnectivityNotice } from '../../shell/ConnectivityNotice.tsx';
 import {
   Button,

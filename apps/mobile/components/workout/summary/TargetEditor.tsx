@@ -10,7 +10,7 @@ import { useCatalog } from '../../../hooks/workout/useCatalog.ts';
 import { useExerciseSetting } from '../../../hooks/workout/useExerciseSetting.ts';
 import { useAppForm } from '../../form/index.ts';
 import { Button, Notice } from '../../ui/index.ts';
-import { FormSheet } from '../FormSheet.tsx';
+import { SubmitSheet } from '../../form/SubmitSheet.tsx';
 import { LoadSettings } from '../LoadSettings.tsx';
 import { buildSetFormOptions } from '../sets/set-form.ts';
 import { SetCard } from '../sets/SetCard.tsx';
@@ -44,7 +44,7 @@ export function TargetEditor({
   }
 
   return (
-    <FormSheet title={exercise.name} form={form} onClose={onClose}>
+    <SubmitSheet title={exercise.name} form={form} onClose={onClose}>
       <Notice message={`${reason}.`} />
       <SetCard title="Next time" hint={previous && `Last: ${formatSet(exercise, previous, units)}`}>
         <TargetFields form={form} exercise={exercise} purpose="target" />
@@ -58,6 +58,6 @@ export function TargetEditor({
         />
       )}
       <LoadSettings exercise={exercise} />
-    </FormSheet>
+    </SubmitSheet>
   );
 }

@@ -1,7 +1,7 @@
 import type { TrainingSession } from '@fettle/domain/training-records';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button } from '../ui/index.ts';
+import { Button } from '../../ui/index.ts';
 
 export function SaveRoutineButton({ session }: { session: TrainingSession }): ReactNode {
   return (

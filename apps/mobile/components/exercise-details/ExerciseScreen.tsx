@@ -2,14 +2,14 @@ import { formatExerciseSubtitle } from '@fettle/domain/exercise-search';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCatalog } from '../../hooks/workout/useCatalog.ts';
-import { ExerciseProgress } from '../history/ExerciseProgress.tsx';
+import { ExerciseProgress } from './ExerciseProgress.tsx';
 import { DemoVideo } from '../media/DemoVideo.tsx';
 import { ExerciseNote } from '../notes/ExerciseNote.tsx';
 import { DetailScreen, EmptyState, PageTitle } from '../ui/index.ts';
-import { DislikeSwitch } from './DislikeSwitch.tsx';
+import { DislikeSwitch } from '../exercises/DislikeSwitch.tsx';
 import { OwnExerciseActions } from './OwnExerciseActions.tsx';
 import { SuitabilityNotice } from './SuitabilityNotice.tsx';
-import { TechniqueCard } from './TechniqueCard.tsx';
+import { TechniqueCard } from '../exercises/TechniqueCard.tsx';
 import { Variations } from './Variations.tsx';
 
 export function ExerciseScreen({ exerciseCode }: { exerciseCode: string }): ReactNode {

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useRecords } from '../../hooks/useRecords.ts';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { ListCard, ListRow, SwitchRow } from '../ui/index.ts';
-import { OwnExerciseSheet } from './OwnExerciseSheet.tsx';
+import { OwnExerciseSheet } from '../exercises/OwnExerciseSheet.tsx';
 
 export function OwnExerciseActions({ code }: { code: string }): ReactNode {
   const { store } = useUserSession();

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useCatalog } from '../../hooks/workout/useCatalog.ts';
 import { ListCard, Pill, SectionHeader } from '../ui/index.ts';
-import { ExerciseRow } from './ExerciseRow.tsx';
+import { ExerciseRow } from '../exercises/ExerciseRow.tsx';
 
 function VariationRow({ code, label }: { code: string; label: string }): ReactNode {
   return (
