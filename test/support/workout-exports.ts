@@ -12,6 +12,9 @@ import Papa from 'papaparse';
 const STRONG_HEADER =
   'Date,Workout Name,Duration,Exercise Name,Set Order,Weight,Reps,Distance,Seconds,Notes,Workout Notes,RPE';
 
+export const HEVY_HEADER =
+  'title,start_time,end_time,description,exercise_title,superset_id,exercise_notes,set_index,set_type,weight_lbs,reps,distance_miles,duration_seconds,rpe';
+
 /** In the order of `STRONG_HEADER`. */
 const DEFAULT_ROW = {
   date: '2027-01-05 18:05:00',

@@ -28,6 +28,11 @@ function undoFirstImport({ store }: TestClient) {
   return undoImport(store, store.getRecords('workoutImports')[0]!, ignoreProgress);
 }
 
+async function deleteOneWorkout({ store }: TestClient) {
+  const [session] = await store.loadRecords('trainingSessions');
+  await store.deleteRecord('trainingSessions', session!);
+}
+
 async function interruptImport(client: TestClient) {
   await importText(client.store, TEXT, () => Promise.reject(new Error('Interrupted'))).catch(
     () => {},
@@ -54,6 +59,44 @@ test('a second import keeps an edit of an imported set', async () => {
   await importText(store, text);
 
   expect(await store.loadRecords('setLogs')).toMatchObject([{ reps: 3 }]);
+});
+
+test.each([
+  ['the same export', TEXT],
+  ['a later export', buildStrongCsv(ROWS.slice(0, 150))],
+])('%s does not restore a workout that was deleted on another phone', async (_export, firstText) => {
+  const [first, second] = await createClientPair();
+  await importText(first.store, firstText);
+  await deleteOneWorkout(first);
+  await syncInOrder(first, second);
+
+  await importText(second.store, TEXT);
+
+  expect(await countRecords(second)).toMatchObject({ sessionCount: 99 });
+});
+
+test('an import after an undo restores a deleted workout', async () => {
+  const [client] = await createClientPair();
+  await importText(client.store, TEXT);
+  await deleteOneWorkout(client);
+  await undoFirstImport(client);
+
+  await importText(client.store, TEXT);
+
+  expect(await countRecords(client)).toMatchObject({ sessionCount: 100 });
+});
+
+test('an undone export can be imported again while a later one remains', async () => {
+  const [client] = await createClientPair();
+  const earlierText = buildStrongCsv(ROWS.slice(0, 150));
+  await importText(client.store, earlierText);
+  const [earlierImport] = client.store.getRecords('workoutImports');
+  await importText(client.store, TEXT);
+  await undoImport(client.store, earlierImport!, ignoreProgress);
+
+  await importText(client.store, earlierText);
+
+  expect(await countRecords(client)).toMatchObject({ sessionCount: 100 });
 });
 
 test('two phones that import one file before they sync store it once', async () => {

@@ -9,6 +9,7 @@ import {
   type GetIdentity,
   getWorkoutDate,
   identifyWorkouts,
+  isNewWorkout,
   readExportFile,
   type RecordOptions,
   WorkoutExportError,
@@ -60,11 +61,11 @@ export async function openExport(
 
   const from = getWorkoutDate(first);
   const to = getWorkoutDate(last);
-  const steps = identifyWorkouts(
-    file.workouts,
-    await store.loadRecords('trainingSessions', { from, to }),
-    await store.loadDeletedIds('trainingSessions'),
-  );
+  const steps = identifyWorkouts(file.workouts, {
+    sessions: await store.loadRecords('trainingSessions', { from, to }),
+    deletedSessionIds: await store.loadDeletedIds('trainingSessions'),
+    imports: store.getRecords('workoutImports'),
+  });
   const getIdentity = await runSteps(steps, (fraction) =>
     reportProgress(READ_FRACTION + (1 - READ_FRACTION) * fraction),
   );
@@ -104,7 +105,7 @@ export async function importWorkouts(
   options: RecordOptions,
   reportProgress: ReportProgress,
 ): Promise<void> {
-  const newWorkouts = workouts.filter((workout) => !getIdentity(workout).stored);
+  const newWorkouts = workouts.filter((workout) => isNewWorkout(getIdentity(workout)));
   if (newWorkouts.length === 0) return;
 
   const resumedWorkouts = workouts.filter(
@@ -112,8 +113,12 @@ export async function importWorkouts(
   );
   const newExercises = [...options.matches.values()].flatMap((match) => match.newExercise ?? []);
   const storedImport = store.getRecords('workoutImports').find(({ id }) => id === importFields.id);
+  const storedDates = storedImport ? [storedImport.firstDate, storedImport.lastDate] : [];
+  const dates = [...storedDates, ...newWorkouts.map(getWorkoutDate)].sort();
   const record = {
     ...importFields,
+    firstDate: dates[0] ?? importFields.firstDate,
+    lastDate: dates.at(-1) ?? importFields.lastDate,
     workoutCount: resumedWorkouts.length + newWorkouts.length,
     ownExerciseCodes: [
       ...new Set([...(storedImport?.ownExerciseCodes ?? []), ...newExercises.map(({ id }) => id)]),

@@ -44,9 +44,9 @@ export function ImportPreviewScreen({
 }: ImportPreviewScreenProps): ReactNode {
   const preview = useImportPreview(opened);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { workouts, newWorkouts, matches, unitQuestion, dumbbellQuestion } = preview;
+  const { workouts, newWorkouts, deletedCount, matches, unitQuestion, dumbbellQuestion } = preview;
   const { importFields } = opened;
-  const storedCount = workouts.length - newWorkouts.length;
+  const storedCount = workouts.length - newWorkouts.length - deletedCount;
   const hasNewWorkouts = newWorkouts.length > 0;
 
   async function submitImport(): Promise<void> {
@@ -83,6 +83,11 @@ export function ImportPreviewScreen({
       {storedCount > 0 && (
         <Notice
           message={`Your history already has ${formatCount(storedCount, 'workout')} from this file.`}
+        />
+      )}
+      {deletedCount > 0 && (
+        <Notice
+          message={`We’re leaving out ${formatCount(deletedCount, 'workout')} that you deleted. To start afresh, undo the earlier import first.`}
         />
       )}
       <ImportDetails preview={preview} />

@@ -24,7 +24,8 @@ export function ImportResultScreen({
   onUndo,
 }: ImportResultScreenProps): ReactNode {
   const record = useRecords('workoutImports').find(({ id }) => id === opened.importFields.id);
-  const offers = listRepeatedWorkouts(workouts).map((workout) => ({
+  const keptWorkouts = workouts.filter((workout) => !opened.getIdentity(workout).isDeleted);
+  const offers = listRepeatedWorkouts(keptWorkouts).map((workout) => ({
     sessionId: opened.getIdentity(workout).id,
     date: getWorkoutDate(workout),
   }));
@@ -36,7 +37,7 @@ export function ImportResultScreen({
       <PageTitle
         overline="Imported"
         title="Your history is here"
-        description="Your next loads start from what you last lifted."
+        description="Your next loads follow what you last lifted, and are lighter after a long break."
       />
       {record && (
         <ListCard>

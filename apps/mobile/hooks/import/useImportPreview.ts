@@ -6,6 +6,7 @@ import {
   type ExportedWorkout,
   findDumbbellExample,
   findUnitExample,
+  isNewWorkout,
   matchExercises,
   type WeightExample,
   type WorkoutExport,
@@ -26,6 +27,8 @@ export interface Question<Answer> {
 export interface ImportPreview extends WorkoutExport {
   /** Those of `workouts` that no earlier import has stored. */
   newWorkouts: ExportedWorkout[];
+  /** The number of `workouts` that the member deleted after an earlier import. */
+  deletedCount: number;
   matches: ExerciseMatch[];
   chooseMatch: (match: ExerciseMatch, code: string | null) => void;
   unitQuestion: Question<UnitSystem>;
@@ -43,8 +46,9 @@ export function useImportPreview({ file, getIdentity }: OpenedExport): ImportPre
   const unitExample = useMemo(() => findUnitExample(file), [file]);
   const converted = useMemo(() => {
     const { workouts, skippedRows } = convertExportFile(file, unitSystem);
-    const newWorkouts = workouts.filter((workout) => !getIdentity(workout).stored);
-    return { workouts, skippedRows, newWorkouts };
+    const newWorkouts = workouts.filter((workout) => isNewWorkout(getIdentity(workout)));
+    const deletedCount = workouts.filter((workout) => getIdentity(workout).isDeleted).length;
+    return { workouts, skippedRows, newWorkouts, deletedCount };
   }, [file, unitSystem, getIdentity]);
   const matches = useMemo(
     () => matchExercises(converted.newWorkouts, catalog, chosenCodes),

@@ -9,10 +9,18 @@ export function deriveId(name: string): string {
   return hash.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
 
+function deriveGenerationId(name: string, generation: number): string {
+  return deriveId(`${generation} ${name}`);
+}
+
+export function hasDeletedId(name: string, deletedIds: ReadonlySet<string>): boolean {
+  return deletedIds.has(deriveGenerationId(name, 0));
+}
+
 /** Returns the first id for `name` outside `deletedIds`, because a deletion is final. */
 export function deriveUndeletedId(name: string, deletedIds: ReadonlySet<string>): string {
   for (let generation = 0; ; generation++) {
-    const id = deriveId(`${generation} ${name}`);
+    const id = deriveGenerationId(name, generation);
     if (!deletedIds.has(id)) return id;
   }
 }

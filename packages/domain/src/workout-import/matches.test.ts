@@ -25,6 +25,7 @@ test.each([
   ['Bench Press (Dumbbell)', 'dumbbellBenchPress'],
   ['Bench Press (Smith Machine)', 'smithBenchPress'],
   ['barbell bent-over rows', 'barbellRow'],
+  ['Lat Pulldown (Custom)', 'latPulldown'],
   ['Pullups', 'pullUp'],
   ['Chest Dip (Assisted)', 'dip'],
   ['Squat (Assisted)', null],

@@ -18,7 +18,7 @@ import type { ExportedExercise, ExportedSet, ExportedWorkout } from './workout-e
 const MAX_HOLD_SECONDS = 300;
 
 /** The sets of one name in all workouts. Its timed sets are apart from its sets of reps. */
-interface FileExercise extends ExportedExercise {
+interface FileExercise extends Omit<ExportedExercise, 'supersetId'> {
   key: string;
   isTimed: boolean;
 }

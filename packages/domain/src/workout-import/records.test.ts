@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { prescribeLift, repeatSet, trainLift } from '../../../../test/support/load-context.ts';
 import {
   buildStrongCsv,
+  HEVY_HEADER,
   repeatWorkout,
   type StrongRow,
 } from '../../../../test/support/workout-exports.ts';
@@ -17,8 +18,12 @@ function parseRows(rows: StrongRow[]) {
   return parseWorkoutExport(buildStrongCsv(rows), { unitSystem: 'metric' }).workouts;
 }
 
-function importRows(rows: StrongRow[], { isPairWeight = false } = {}) {
-  const workouts = parseRows(rows);
+function importRows(rows: StrongRow[], options = {}) {
+  return importCsv(buildStrongCsv(rows), options);
+}
+
+function importCsv(text: string, { isPairWeight = false } = {}) {
+  const { workouts } = parseWorkoutExport(text, { unitSystem: 'metric' });
   const matches = new Map(
     matchExercises(workouts, BUILT_IN_CATALOG).map((match) => [match.key, match]),
   );
@@ -106,4 +111,15 @@ test('workouts that share only their name are not offered as a routine', () => {
   const workouts = parseRows([{}, { date: '2027-01-03 18:05:00', exercise: 'Leg Press' }]);
 
   expect(listRepeatedWorkouts(workouts)).toEqual([]);
+});
+
+test('a routine keeps the supersets of a Hevy workout', () => {
+  const rows = ['Squat (Barbell),', 'Leg Extension,0', 'Seated Leg Curl,0'].map(
+    (cells) => `Legs,"5 Jan 2027, 18:05",,,${cells},,0,normal,100,5,,,`,
+  );
+  const [workout] = importCsv([HEVY_HEADER, ...rows].join('\n'));
+
+  const { exercises } = buildSessionRoutine(workout!, BUILT_IN_CATALOG);
+
+  expect(exercises.map(({ supersetNo }) => supersetNo)).toEqual([null, 1, 1]);
 });

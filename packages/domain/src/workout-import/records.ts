@@ -77,6 +77,13 @@ function buildPrescription(exercise: Exercise, setLogs: readonly SetLog[]): Sess
   };
 }
 
+/** Numbers the supersets of `workout` from 1, in order. */
+function getSupersetNo({ exercises }: ExportedWorkout, supersetId: string | null): number | null {
+  if (supersetId === null) return null;
+  const supersetIds = new Set(exercises.flatMap((exercise) => exercise.supersetId ?? []));
+  return [...supersetIds].indexOf(supersetId) + 1;
+}
+
 function getMatchedExercise(key: string, { matches }: RecordOptions): Exercise {
   const match = matches.get(key);
   if (!match) throw new Error(`options.matches lacks the key ${key}`);
@@ -89,9 +96,10 @@ export function buildImportedWorkout(
   sessionId: string,
   options: RecordOptions,
 ): LoggedWorkout {
-  const entries = workout.exercises.flatMap(({ name, sets }) =>
-    sets.map((set) => ({ set, exercise: getMatchedExercise(buildMatchKey(name, set), options) })),
+  const entries = workout.exercises.flatMap(({ name, supersetId, sets }) =>
+    sets.map((set) => ({ set, supersetId, exercise: getMatchedExercise(buildMatchKey(name, set), options) })),
   );
+  const supersetIds = new Map(entries.map(({ exercise, supersetId }) => [exercise, supersetId]));
   const hasDuration = workout.durationMin > 0 && workout.durationMin <= MAX_DURATION_MIN;
   const durationMin = hasDuration ? workout.durationMin : ESTIMATED_SET_MIN * entries.length;
   const startMs = parseISO(workout.startTime).getTime();
@@ -138,7 +146,8 @@ export function buildImportedWorkout(
       status: 'done',
       intensity: 'high',
       adjustments: [],
-      exercises: logs.map(({ exercise, setLogs }) => buildPrescription(exercise, setLogs)),
+      exercises: logs.map(({ exercise, setLogs }) => ({
+...buildPrescription(exercise, setLogs), supersetNo: getSupersetNo(workout, supersetIds.get(exercise) ?? null) })),
       startedAt: getInstant(0),
       finishedAt: getInstant(1),
       idleMin: 0,

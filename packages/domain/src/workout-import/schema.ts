@@ -10,6 +10,7 @@ export const MAX_IMPORTED_EXERCISE_COUNT = 1000;
 export const workoutImportSchema = z.object({
   ...recordFields,
   source: z.enum(listKeys(IMPORT_SOURCE_LABELS)),
+  /** The period of the workouts that this import stored, which can be shorter than the file's. */
   firstDate: localDateSchema,
   lastDate: localDateSchema,
   workoutCount: z.int32().min(0),

@@ -1,13 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import {
   buildStrongCsv,
+  HEVY_HEADER,
   repeatWorkout,
   type StrongRow,
 } from '../../../../test/support/workout-exports.ts';
 import { parseWorkoutExport } from './workout-export.ts';
-
-const HEVY_HEADER =
-  'title,start_time,end_time,description,exercise_title,superset_id,exercise_notes,set_index,set_type,weight_lbs,reps,distance_miles,duration_seconds,rpe';
 
 function parseText(text: string) {
   return parseWorkoutExport(text, { unitSystem: 'metric' });
@@ -175,4 +173,28 @@ test.each([
   ['over 20 MB', ' '.repeat(20_000_001), /over 20 MB/],
 ])('refuses %s', (_problem, text, message) => {
   expect(() => parseText(text)).toThrow(message);
+});
+
+describe('a unit in a number cell', () => {
+  test.each([
+    [{ weight: '80 kg' }, { kg: 80 }],
+    [{ weight: '82,5KG' }, { kg: 82.5 }],
+    [{ weight: '225 lbs.' }, { kg: expect.closeTo(102.06) }],
+    [{ reps: '8 reps' }, { reps: 8 }],
+    [{ seconds: '45s' }, { seconds: 45 }],
+    [{ seconds: '1.5 min' }, { seconds: 90 }],
+    [{ distance: '400 m' }, { distanceM: 400 }],
+  ])('%j is read as %j', (row, expected) => {
+    expect(listSets(parseRows(row))).toMatchObject([expected]);
+  });
+
+  test('does not apply to other rows', () => {
+    expect(listSets(parseRows({ weight: '225 lb' }, { weight: 100 }))[1]).toMatchObject({ kg: 100 });
+  });
+
+  test('is rejected if it measures another quantity', () => {
+    expect(parseRows({}, { weight: '5 km' }).skippedRows).toEqual([
+      { rowNumber: 3, reason: 'has “5 km” as its weight' },
+    ]);
+  });
 });

@@ -10,13 +10,8 @@ import {
 } from '../training-records/index.ts';
 import { findCatalogCode, isAssistedName } from './exercise-names.ts';
 import { type ExportFile, readExportFile, type WorkoutFields } from './file/export-file.ts';
-import {
-  type ExportedSetKind,
-  KILOMETER_M,
-  MILE_M,
-  type SetRow,
-  type SkippedRow,
-} from './file/rows.ts';
+import { KILOMETER_M, MILE_M } from './file/quantities.ts';
+import type { ExportedSetKind, SetRow, SkippedRow } from './file/rows.ts';
 import { OLDEST_LAYOUT_CODES } from './name-table.ts';
 
 /** A workout is stored in one commit, which must fit in one sync request. */
@@ -38,6 +33,8 @@ export interface ExportedExercise {
   name: string;
   /** `null` unless the catalogue has the same lift with the same equipment. */
   code: string | null;
+  /** Shared by the exercises of one superset in a workout. Only Hevy exports it. */
+  supersetId: string | null;
   /** In row order. */
   sets: ExportedSet[];
 }
@@ -117,7 +114,7 @@ export function convertExportFile(file: ExportFile, unitSystem: UnitSystem): Wor
     const exercises: ExportedExercise[] = [];
     let setCount = 0;
     for (const row of rows) {
-      const { rowNumber, exerciseName: name } = row;
+      const { rowNumber, exerciseName: name, supersetId } = row;
       const set = convertRow(row, file, unitSystem);
       const exercise = exercises.findLast((candidate) => candidate.name === name);
       const reason =
@@ -127,7 +124,7 @@ export function convertExportFile(file: ExportFile, unitSystem: UnitSystem): Wor
         continue;
       }
       if (exercise) exercise.sets.push(set);
-      else exercises.push({ name, code: getCode(name), sets: [set] });
+      else exercises.push({ name, code: getCode(name), supersetId, sets: [set] });
       setCount += 1;
     }
     return exercises;

@@ -1,7 +1,7 @@
 import { isExists } from 'date-fns/isExists';
 import { foldText } from '../../common/index.ts';
 import { EXPORT_AGAIN_ADVICE, WorkoutExportError } from './errors.ts';
-import { parseCellNumber } from './rows.ts';
+import { parseCellNumber } from './quantities.ts';
 
 /** `YYYY-MM-DDTHH:mm` without a time zone. It has no seconds, because spreadsheets drop them. */
 export type LocalTime = string;

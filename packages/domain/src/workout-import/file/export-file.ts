@@ -6,7 +6,8 @@ import { type CsvRow, findTable, readChunks } from './csv.ts';
 import { inferDateOrder, type LocalTime, parseDurationMin, parseLocalTime } from './dates.ts';
 import { EXPORT_AGAIN_ADVICE, validateExportSize, WorkoutExportError } from './errors.ts';
 import { getCell, type Layout } from './layout.ts';
-import { findUnitFactor, parseRow, quoteCell, type SetRow, type SkippedRow } from './rows.ts';
+import { findUnitFactor } from './quantities.ts';
+import { parseRow, quoteCell, type SetRow, type SkippedRow } from './rows.ts';
 
 const ENCODING_MESSAGE = `This file isn’t CSV text in UTF-8. ${EXPORT_AGAIN_ADVICE}`;
 const REPLACEMENT_CHARACTER = '\ufffd';
@@ -26,7 +27,7 @@ export interface ExportFile {
   /** Oldest first. */
   workouts: (WorkoutFields & { rows: SetRow[] })[];
   skippedRows: SkippedRow[];
-  /** The kilograms in the first unit of weight that the file names, if it names any. */
+  /** The kilograms in the first unit of weight that the header or the unit column names. */
   weightFactor: number | undefined;
   isOldestLayout: boolean;
 }
@@ -81,9 +82,9 @@ function addRow(state: ReadState, csvRow: CsvRow): void {
     return;
   }
   row.exerciseName = getExerciseName(state, row.exerciseName);
-  state.weightFactor ??= row.weightFactor;
-
   const { cells } = csvRow;
+  state.weightFactor ??= findUnitFactor(getCell(cells, layout, 'weightUnit'), 'weight');
+
   const key = `${getCell(cells, layout, 'date')}\n${getCell(cells, layout, 'title')}`;
   const group: RowGroup = groups.get(key) ?? { firstCells: cells, rows: [], notes: new Set() };
   groups.set(key, group);
@@ -150,7 +151,7 @@ export function* readExportFile(text: string): Generator<number, ExportFile> {
     groups: new Map(),
     exerciseNames: new Map(),
     skippedRows: [],
-    weightFactor: findUnitFactor(getCell(layout.headers, layout, 'weight')),
+    weightFactor: findUnitFactor(getCell(layout.headers, layout, 'weight'), 'weight'),
   };
   for (const { rows, fraction } of readChunks(table)) {
     for (const row of rows) addRow(state, row);

@@ -9,6 +9,7 @@ const HEADER_PATTERNS = {
   title: /^(workout name|title)$/,
   duration: /^(workout )?duration( sec)?$/,
   exercise: /^exercise (name|title)$/,
+  superset: /^superset id$/,
   setType: /^set (order|type)$/,
   weight: /^(weight|(weight )?(kgs?|lbs?))$/,
   weightUnit: /^weight unit$/,

@@ -1,23 +1,11 @@
-import { createUnit, parseNumberInput, POUND } from '../../common/index.ts';
 import { LOAD_KG_RANGE, REPS_RANGE, SECONDS_RANGE } from '../../training-records/index.ts';
 import type { CsvRow } from './csv.ts';
 import { type Column, getCell, type Layout } from './layout.ts';
-
-export const KILOMETER_M = 1000;
-export const MILE_M = 1609.344;
+import { findUnitFactor, parseCellNumber, splitUnit } from './quantities.ts';
 
 const MAX_QUOTED_LENGTH = 30;
 /** In metres, `5.000` has a thousands separator and `100.584` a decimal point. */
 const MAX_GROUPED_DISTANCE_M = 50_000;
-
-/** Each pattern matches the end of a header or a unit cell, and gives the factor to kg or metres. */
-const UNIT_FACTORS: [RegExp, number][] = [
-  [/\bkgs?$/i, 1],
-  [/\blbs?$/i, POUND.metricFactor],
-  [/\bkm$/i, KILOMETER_M],
-  [/\bmi(les|\.)?$/i, MILE_M],
-  [/\bm([eè]t\w+)?$/i, 1],
-];
 
 export type ExportedSetKind = 'warmUp' | 'working' | 'drop';
 
@@ -39,6 +27,7 @@ export interface SetRow {
   rowNumber: number;
   exerciseName: string;
   kind: ExportedSetKind;
+  supersetId: string | null;
   reps: number;
   seconds: number;
   weight: number;
@@ -50,19 +39,8 @@ export interface SetRow {
   rpe: number | null;
 }
 
-export function findUnitFactor(text: string): number | undefined {
-  if (text === '') return undefined;
-  return UNIT_FACTORS.find(([pattern]) => pattern.test(text))?.[1];
-}
-
 export function quoteCell(text: string): string {
   return `“${text.slice(0, MAX_QUOTED_LENGTH)}”`;
-}
-
-/** An empty cell is 0. A separator groups thousands only if the result is at most `max`. */
-export function parseCellNumber(text: string, max: number): number {
-  if (/^\d*(\.\d\d?|[.\d]*e[+-]?\d+)?$/i.test(text)) return Number(text);
-  return parseNumberInput(text, { min: 0, max }, createUnit('')) ?? 0;
 }
 
 /** Strong marks a set with a number or a letter, and a rest timer or a note with a translated word. */
@@ -82,10 +60,15 @@ export function parseRow({ rowNumber, cells }: CsvRow, layout: Layout): SetRow |
     return { rowNumber, reason: 'has more columns than the header' };
   }
 
+  const weight = splitUnit(getText('weight'), 'weight');
+  const reps = splitUnit(getText('reps'), 'reps');
+  const time = splitUnit(getText('seconds'), 'seconds');
+  const distance = splitUnit(getText('distance'), 'distance');
+  const distanceUnit = getText('distanceUnit') || getCell(layout.headers, layout, 'distance');
   const distanceFactor =
-    Number(getText('distance')) === 0
+    Number(distance.numeral) === 0
       ? undefined
-      : findUnitFactor(getText('distanceUnit') || getCell(layout.headers, layout, 'distance'));
+      : (distance.factor ?? findUnitFactor(distanceUnit, 'distance'));
   const maxDistance = MAX_GROUPED_DISTANCE_M / (distanceFactor ?? KILOMETER_M);
   // A half point rounds up, so that 8.5 does not count as effort 8 or below.
   const rpe = Math.round(parseCellNumber(getText('rpe'), 10));
@@ -93,11 +76,12 @@ export function parseRow({ rowNumber, cells }: CsvRow, layout: Layout): SetRow |
     rowNumber,
     exerciseName: getText('exercise'),
     kind: SET_KINDS.get(getText('setType').toLowerCase()) ?? 'working',
-    reps: parseCellNumber(getText('reps'), REPS_RANGE.max),
-    seconds: Math.round(parseCellNumber(getText('seconds'), SECONDS_RANGE.max)),
-    weight: parseCellNumber(getText('weight'), LOAD_KG_RANGE.max),
-    weightFactor: findUnitFactor(getText('weightUnit')),
-    distance: parseCellNumber(getText('distance'), maxDistance),
+    supersetId: getText('superset') || null,
+    reps: parseCellNumber(reps.numeral, REPS_RANGE.max),
+    seconds: Math.round(parseCellNumber(time.numeral, SECONDS_RANGE.max) * (time.factor ?? 1)),
+    weight: parseCellNumber(weight.numeral, LOAD_KG_RANGE.max),
+    weightFactor: weight.factor ?? findUnitFactor(getText('weightUnit'), 'weight'),
+    distance: parseCellNumber(distance.numeral, maxDistance),
     distanceFactor,
     rpe: rpe >= 1 && rpe <= 10 ? rpe : null,
   };
