@@ -37,12 +37,26 @@ test('"My equipment" uses the equipment in the profile', async () => {
   expect(screen.queryByText('Back squat')).toBeNull();
 });
 
-test('a full gym without machines gains them in one tap', async () => {
-  await renderApp('/exercises', {
+function openLibraryWithoutMachines() {
+  return renderApp('/exercises', {
     profile: {
       equipment: ['barbell', 'dumbbells', 'kettlebell', 'bench', 'cable', 'bands', 'pullUpBar'],
     },
   });
+}
+
+test('the dismissed offer of machines stays hidden after a restart', async () => {
+  const { launchApp } = await openLibraryWithoutMachines();
+
+  await pressButton('No machines');
+  await launchApp('/exercises');
+
+  await screen.findByText('Back squat');
+  expect(screen.queryByText('Machines at your gym?')).toBeNull();
+});
+
+test('a full gym without machines gains them in one tap', async () => {
+  await openLibraryWithoutMachines();
   await pressControl('radio', 'My equipment');
   await typeText('Search exercises', 'hack squat');
   expect(screen.queryByText('Hack squat')).toBeNull();
