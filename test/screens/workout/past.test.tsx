@@ -2,9 +2,19 @@ import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { buildPerformance } from '../../support/load-context.ts';
 import { buildFinishedWorkout } from '../../support/records/workout.ts';
+import { addExercise } from '../own-training/support.ts';
 import { buildStoredPlanChange, THURSDAY_PROFILE as profile } from '../planning/support.ts';
 import { pressButton, pressControl, renderApp, typeText } from '../support/app.tsx';
 import { listSyncedRecords } from './support.ts';
+
+async function startPastLegPress() {
+  const phone = await renderApp('/history');
+  await pressButton('Add to history');
+  await pressButton(/Log a past workout/);
+  await pressButton('Continue');
+  await addExercise('Leg press');
+  return phone;
+}
 
 test('a missed workout can be logged for its day', async () => {
   const { launchApp } = await renderApp('/history', {
@@ -24,13 +34,28 @@ test('a missed workout can be logged for its day', async () => {
   expect(screen.getByRole('heading', { name: 'Full body B' })).toBeOnTheScreen();
 });
 
+test('a past workout is not stored before its first set', async () => {
+  const phone = await startPastLegPress();
+
+  expect(await listSyncedRecords(phone, 'trainingSessions')).toEqual([]);
+});
+
+test('the first set stores a past workout', async () => {
+  const phone = await startPastLegPress();
+
+  await pressButton(/Add a set of leg press/);
+  await pressButton('Save');
+
+  expect(await listSyncedRecords(phone, 'trainingSessions')).toMatchObject([
+    { date: '2027-01-06', exercises: [{ code: 'legPress' }] },
+  ]);
+});
+
 test('an exercise can be added to a finished workout', async () => {
   const { session, changes } = buildFinishedWorkout();
   const phone = await renderApp(`/history/${session.id}`, { changes });
 
-  await pressButton('Add an exercise');
-  await typeText('Search exercises', 'leg press');
-  await pressButton(/^Leg press/);
+  await addExercise('Leg press');
   await pressButton(/Add a set of leg press/);
   await typeText('Load', '120');
   await pressButton('Save');

@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 import { useWeekPlan } from '../../hooks/planning/useWeekPlan.ts';
 import { useRecords } from '../../hooks/useRecords.ts';
 import { useLoadContext } from '../../hooks/workout/useLoadContext.ts';
-import { useUserSession } from '../../providers/auth-context.ts';
+import { usePastSessionDraft } from '../../hooks/workout/usePastSessionDraft.ts';
 import { useServices } from '../../providers/services-context.ts';
 import { spacing } from '../../theme.ts';
 import { DayField } from '../form/DayField.tsx';
@@ -23,7 +23,7 @@ const MINUTE = createUnit('min');
 
 export function PastWorkoutSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { clock, generateId } = useServices();
-  const { store } = useUserSession();
+  const [, saveDraft] = usePastSessionDraft();
   const context = useLoadContext();
   const week = useWeekPlan();
   const routines = useRecords('routines');
@@ -42,7 +42,7 @@ export function PastWorkoutSheet({ onClose }: { onClose: () => void }): ReactNod
   async function createSession(): Promise<void> {
     const workout = { template, date, durationMin };
     const session = createPastSession(workout, generateId(), context, clock.getCurrentTime());
-    await store.saveRecord('trainingSessions', session);
+    await saveDraft(session);
     onClose();
     router.navigate(`/history/${session.id}`);
   }

@@ -1,4 +1,4 @@
-import { MAX_SESSION_EXERCISE_COUNT, type SetLog } from '@fettle/domain/training-records';
+import { type Intensity, MAX_SESSION_EXERCISE_COUNT, type SetLog } from '@fettle/domain/training-records';
 import {
   countSets,
   draftNextSet,
@@ -22,6 +22,13 @@ import { WorkoutTotals } from '../workout/WorkoutTotals.tsx';
 import { DeleteSessionButton } from './DeleteSessionButton.tsx';
 import { ExerciseLogCard } from './ExerciseLogCard.tsx';
 
+/** `high` means that nothing was reduced. A walk and a past workout have it too. */
+const INTENSITY_DESCRIPTIONS: Record<Intensity, string | undefined> = {
+  high: undefined,
+  moderate: 'A moderate-intensity session',
+  low: 'A low-intensity session',
+};
+
 export function SessionScreen(workout: LoggedWorkout): ReactNode {
   const { session, setLogs } = workout;
   const { generateId } = useServices();
@@ -33,11 +40,11 @@ export function SessionScreen(workout: LoggedWorkout): ReactNode {
   const hasSets = countSets(exerciseLogs).doneCount > 0;
   const usedCodes = new Set(session.exercises.map(({ code }) => code));
   return (
-    <DetailScreen title="Workout" headerAction={<DeleteSessionButton {...workout} />}>
+    <DetailScreen title="Workout" headerAction={!edits.isDraft && <DeleteSessionButton {...workout} />}>
       <PageTitle
         overline={formatSessionDate(session.date, today)}
         title={session.name}
-        description={session.importId ? 'Imported' : `A ${session.intensity}-intensity session`}
+        description={session.importId ? 'Imported' : INTENSITY_DESCRIPTIONS[session.intensity]}
         trailing={hasSets && <ShareWorkoutButton workout={workout} shape="circle" />}
       />
       {hasSets ? (
@@ -72,6 +79,7 @@ export function SessionScreen(workout: LoggedWorkout): ReactNode {
           workout={workout}
           set={editedSet}
           isNew={!setLogs.some((set) => set.id === editedSet.id)}
+          onCommit={(_action, change) => edits.changeSet(change)}
           onClose={() => setEditedSet(null)}
         />
       )}

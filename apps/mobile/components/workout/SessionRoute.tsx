@@ -3,6 +3,7 @@ import { Redirect, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useLatestRecords } from '../../hooks/useRecords.ts';
 import { SessionCheckInsContext } from '../../hooks/workout/useLoadContext.ts';
+import { usePastSessionDraft } from '../../hooks/workout/usePastSessionDraft.ts';
 import { useSessionSetLogs } from '../../hooks/workout/useSessionSetLogs.ts';
 import { DetailScreen, EmptyState, LoadingState, navigateBack, Screen } from '../ui/index.ts';
 
@@ -19,13 +20,16 @@ function ClosingScreen(): ReactNode {
 export function SessionRoute({ children }: SessionRouteProps): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const [wasFound, setWasFound] = useState(false);
+  const [draft] = usePastSessionDraft();
+  const isDraft = draft?.id === id;
   const { records, isLoading } = useLatestRecords(
     'trainingSessions',
-    (sessions) => wasFound || sessions.some((candidate) => candidate.id === id),
+    (sessions) => isDraft || wasFound || sessions.some((candidate) => candidate.id === id),
   );
-  const session = records.find((candidate) => candidate.id === id);
+  const storedSession = records.find((candidate) => candidate.id === id);
+  const session = storedSession ?? (isDraft ? draft : undefined);
   const setLogs = useSessionSetLogs(session ? [session] : []);
-  if (session && !wasFound) setWasFound(true);
+  if (storedSession && !wasFound) setWasFound(true);
 
   if (session && setLogs) {
     return (

@@ -6,7 +6,7 @@ export function collectPerformedIds(setLogs: readonly SetLog[]): Set<string> {
   return new Set(setLogs.filter(isFullSet).map((set) => set.sessionId));
 }
 
-/** A finished session is empty until a past workout's first set, or after its sets are deleted. */
+/** A finished session is empty if two phones each deleted some of its sets, or only warm-ups remain. */
 export function isEmptySession(
   { id, status }: TrainingSession,
   performedIds: ReadonlySet<string>,
