@@ -64,16 +64,19 @@ test('a second import keeps an edit of an imported set', async () => {
 test.each([
   ['the same export', TEXT],
   ['a later export', buildStrongCsv(ROWS.slice(0, 150))],
-])('%s does not restore a workout that was deleted on another phone', async (_export, firstText) => {
-  const [first, second] = await createClientPair();
-  await importText(first.store, firstText);
-  await deleteOneWorkout(first);
-  await syncInOrder(first, second);
+])(
+  '%s does not restore a workout that was deleted on another phone',
+  async (_export, firstText) => {
+    const [first, second] = await createClientPair();
+    await importText(first.store, firstText);
+    await deleteOneWorkout(first);
+    await syncInOrder(first, second);
 
-  await importText(second.store, TEXT);
+    await importText(second.store, TEXT);
 
-  expect(await countRecords(second)).toMatchObject({ sessionCount: 99 });
-});
+    expect(await countRecords(second)).toMatchObject({ sessionCount: 99 });
+  },
+);
 
 test('an import after an undo restores a deleted workout', async () => {
   const [client] = await createClientPair();

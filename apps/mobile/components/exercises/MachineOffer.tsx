@@ -22,13 +22,21 @@ export function MachineOffer(): ReactNode {
         title="Machines at your gym?"
         description="Leg press, Smith machine, bike and more."
         trailing={
-<Row gap={0}><Button
-            label="Add"
-            aria-label="Add machines"
-            variant="secondary"
-            size="small"
-            onPress={() => store.updateProfile({ equipment: EQUIPMENT })}
-          /><IconButton icon="close" label="No machines" color={colors.mutedText} onPress={() => setIsDismissed(true)} /></Row>
+          <Row gap={0}>
+            <Button
+              label="Add"
+              aria-label="Add machines"
+              variant="secondary"
+              size="small"
+              onPress={() => store.updateProfile({ equipment: EQUIPMENT })}
+            />
+            <IconButton
+              icon="close"
+              label="No machines"
+              color={colors.mutedText}
+              onPress={() => setIsDismissed(true)}
+            />
+          </Row>
         }
       />
     </ListCard>

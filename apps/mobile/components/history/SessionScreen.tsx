@@ -1,4 +1,8 @@
-import { type Intensity, MAX_SESSION_EXERCISE_COUNT, type SetLog } from '@fettle/domain/training-records';
+import {
+  type Intensity,
+  MAX_SESSION_EXERCISE_COUNT,
+  type SetLog,
+} from '@fettle/domain/training-records';
 import {
   countSets,
   draftNextSet,
@@ -40,7 +44,10 @@ export function SessionScreen(workout: LoggedWorkout): ReactNode {
   const hasSets = countSets(exerciseLogs).doneCount > 0;
   const usedCodes = new Set(session.exercises.map(({ code }) => code));
   return (
-    <DetailScreen title="Workout" headerAction={!edits.isDraft && <DeleteSessionButton {...workout} />}>
+    <DetailScreen
+      title="Workout"
+      headerAction={!edits.isDraft && <DeleteSessionButton {...workout} />}
+    >
       <PageTitle
         overline={formatSessionDate(session.date, today)}
         title={session.name}

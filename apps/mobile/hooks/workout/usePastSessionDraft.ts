@@ -4,7 +4,10 @@ import { useLocalValue } from '../useLocalValue.ts';
 
 type SessionDraft = TrainingSession | null;
 
-const PAST_SESSION_DRAFT: LocalValue<SessionDraft> = { key: 'past-session-draft', defaultValue: null };
+const PAST_SESSION_DRAFT: LocalValue<SessionDraft> = {
+  key: 'past-session-draft',
+  defaultValue: null,
+};
 
 /** The past workout that has no set yet. It becomes a synced record with its first set. */
 export function usePastSessionDraft(): [SessionDraft, (draft: SessionDraft) => Promise<void>] {

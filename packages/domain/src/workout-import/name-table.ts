@@ -52,7 +52,11 @@ export const EXPORTED_NAMES: Record<string, string[]> = {
   reverseCurl: ['Reverse Curl (Barbell)'],
   preacherCurl: ['Preacher Curl (Barbell)'],
   skullCrusher: ['Skullcrusher (Barbell)'],
-  latPulldown: ['Lat Pulldown (Cable)', 'Lat Pulldown - Wide Grip (Cable)', 'Lat Pulldown (Custom)'],
+  latPulldown: [
+    'Lat Pulldown (Cable)',
+    'Lat Pulldown - Wide Grip (Cable)',
+    'Lat Pulldown (Custom)',
+  ],
   seatedCableRow: [
     'Cable Row',
     'Seated Cable Row - V Grip (Cable)',

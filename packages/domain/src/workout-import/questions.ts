@@ -17,7 +17,9 @@ function getMaximum(values: readonly number[]): number {
 /** Returns `undefined` if `file` names its unit or has no weight. `weight` has no unit. */
 export function findUnitExample(file: ExportFile): WeightExample | undefined {
   if (file.weightFactor !== undefined) return undefined;
-  const loadedRows = file.workouts.flatMap(({ rows }) => rows.filter(({ weight, weightFactor }) => weight > 0 && weightFactor === undefined));
+  const loadedRows = file.workouts.flatMap(({ rows }) =>
+    rows.filter(({ weight, weightFactor }) => weight > 0 && weightFactor === undefined),
+  );
   const groups = [...groupByKey(loadedRows, (row) => row.exerciseName)];
   const [group] = sortByKey(groups, ([name, rows]) => (isAssistedName(name) ? 0 : -rows.length));
   if (!group) return undefined;

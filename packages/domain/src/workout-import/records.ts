@@ -97,7 +97,11 @@ export function buildImportedWorkout(
   options: RecordOptions,
 ): LoggedWorkout {
   const entries = workout.exercises.flatMap(({ name, supersetId, sets }) =>
-    sets.map((set) => ({ set, supersetId, exercise: getMatchedExercise(buildMatchKey(name, set), options) })),
+    sets.map((set) => ({
+      set,
+      supersetId,
+      exercise: getMatchedExercise(buildMatchKey(name, set), options),
+    })),
   );
   const supersetIds = new Map(entries.map(({ exercise, supersetId }) => [exercise, supersetId]));
   const hasDuration = workout.durationMin > 0 && workout.durationMin <= MAX_DURATION_MIN;
@@ -147,7 +151,9 @@ export function buildImportedWorkout(
       intensity: 'high',
       adjustments: [],
       exercises: logs.map(({ exercise, setLogs }) => ({
-...buildPrescription(exercise, setLogs), supersetNo: getSupersetNo(workout, supersetIds.get(exercise) ?? null) })),
+        ...buildPrescription(exercise, setLogs),
+        supersetNo: getSupersetNo(workout, supersetIds.get(exercise) ?? null),
+      })),
       startedAt: getInstant(0),
       finishedAt: getInstant(1),
       idleMin: 0,

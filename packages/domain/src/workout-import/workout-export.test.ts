@@ -189,7 +189,9 @@ describe('a unit in a number cell', () => {
   });
 
   test('does not apply to other rows', () => {
-    expect(listSets(parseRows({ weight: '225 lb' }, { weight: 100 }))[1]).toMatchObject({ kg: 100 });
+    expect(listSets(parseRows({ weight: '225 lb' }, { weight: 100 }))[1]).toMatchObject({
+      kg: 100,
+    });
   });
 
   test('is rejected if it measures another quantity', () => {

@@ -1,7 +1,7 @@
 import { LOAD_KG_RANGE, REPS_RANGE, SECONDS_RANGE } from '../../training-records/index.ts';
 import type { CsvRow } from './csv.ts';
 import { type Column, getCell, type Layout } from './layout.ts';
-import { findUnitFactor, parseCellNumber, splitUnit } from './quantities.ts';
+import { findUnitFactor, KILOMETER_M, parseCellNumber, splitUnit } from './quantities.ts';
 
 const MAX_QUOTED_LENGTH = 30;
 /** In metres, `5.000` has a thousands separator and `100.584` a decimal point. */
