@@ -56,3 +56,9 @@ test('a typed count does not multiply a fractional portion', () => {
 
   expect(listFoodServings(food, '2 cups of peas').quantity).toBe(1);
 });
+
+test('a millilitre of ice cream weighs 0.56 g', () => {
+  const query = '200 ml ice cream';
+
+  expect(listFoodServings(searchFoods(query)[0]!, query).serving.grams).toBeCloseTo(0.56, 2);
+});
