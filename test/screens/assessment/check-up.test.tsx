@@ -1,7 +1,11 @@
 import { createUpsert } from '@fettle/domain/sync';
 import { describe, expect, test } from '@jest/globals';
 import { screen, within } from '@testing-library/react-native';
-import { buildCheckUp, buildScoredResult } from '../../support/records/assessment.ts';
+import {
+  buildAssessmentResult,
+  buildCheckUp,
+  buildScoredResult,
+} from '../../support/records/assessment.ts';
 import { pressAsSecondTap, pressButton, renderApp, typeText } from '../support/app.tsx';
 import { listStoredResults, saveEntry } from './support.ts';
 
@@ -105,6 +109,22 @@ describe('report', () => {
     });
     await pressButton(/^Your last check-up/);
   }
+
+  test('a report without a score does not say that no score needs work', async () => {
+    const result = buildAssessmentResult({
+      testCode: 'restingHeartRate',
+      rawValue: 110,
+      score: null,
+      unscoredReason: 'highHeartRate',
+    });
+    const checkUp = buildCheckUp('2027-01-07');
+    const changes = [createUpsert('assessmentResults', result), createUpsert('checkUps', checkUp)];
+
+    await renderApp(`/check-ups/${checkUp.id}`, { changes });
+
+    expect(await screen.findByText('Worth mentioning to your doctor')).toBeOnTheScreen();
+    expect(screen.queryByText('Carry on with your plan')).toBeNull();
+  });
 
   test('a report from another phone shows its changes, prompts and priorities', async () => {
     await openSyncedReport();

@@ -39,7 +39,7 @@ export function WellnessCard({
     <>
       <Card gap={0} onPress={onPress} style={styles.card}>
         <Row gap={0}>
-          <Column flex={1} gap={2}>
+          <Column flex={1} gap={2} style={styles.summary}>
             <Text variant="overline">Wellness age</Text>
             {wellnessAge === null ? (
               <Column style={styles.requirement}>
@@ -71,6 +71,7 @@ export function WellnessCard({
 
 const styles = StyleSheet.create({
   card: { paddingTop: 0 },
+  summary: { paddingVertical: spacing.sm },
   requirement: { marginRight: spacing.lg },
   // A hexagon is narrower than its square frame.
   radar: { marginLeft: -spacing.md, marginRight: -spacing.lg, marginVertical: spacing.md },

@@ -139,3 +139,10 @@ test.each<[TestCode, Partial<Profile>, boolean]>([
 ])('%s with %j is offered: %s', (testCode, profile, expected) => {
   expect(resolveOffer(testCode, buildScreenedMember(profile)).variants.length > 0).toBe(expected);
 });
+
+test.each([
+  [59, 'sitToStand1Min'],
+  [60, 'chairStand30s'],
+])('at age %i the preferred movement test is %s', (age, expectedCode) => {
+  expect(listScorableTests('functional', buildTestMember({ age }))[0]?.code).toBe(expectedCode);
+});

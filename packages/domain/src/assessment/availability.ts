@@ -1,4 +1,4 @@
-import { formatList, type LocalDate } from '../common/index.ts';
+import { formatList, type LocalDate, sortByKey } from '../common/index.ts';
 import { describeScreeningFlags, type Profile, type ScreeningFlag } from '../profile/index.ts';
 import { computeLimits, findTestRestriction, type MemberLimits } from '../screening/index.ts';
 import { findFitnessTest, FITNESS_TESTS } from './catalog/index.ts';
@@ -132,9 +132,12 @@ export function findDomainScreeningReason(
 
 /** Returns the offered tests of `domain` that can give a score, in order of preference. */
 export function listScorableTests(domain: FitnessDomain, member: AssessedMember): FitnessTest[] {
-  return listTestOffers(domain, member)
+  const tests = listTestOffers(domain, member)
     .filter(({ test, protocols }) =>
       protocols.some((protocol) => findScreeningReason(test, protocol, member.flags) === null),
     )
     .map((offer) => offer.test);
+  return sortByKey(tests, ({ minPreferredAge = Infinity }) =>
+    member.age >= minPreferredAge ? 0 : 1,
+  );
 }

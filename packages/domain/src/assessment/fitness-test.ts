@@ -170,5 +170,7 @@ export interface FitnessTest {
   camera: { movement: CameraMovement; durationSeconds: number | null } | null;
   /** The test is not offered above `maxAge`, although norms exist. */
   ageLimit?: { maxAge: number; explanation: string };
+  /** From this age, the test is suggested before the others of its domain. */
+  minPreferredAge?: number;
   protocols: [TestProtocol, ...TestProtocol[]];
 }

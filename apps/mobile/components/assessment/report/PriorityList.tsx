@@ -2,6 +2,7 @@ import {
   type AssessmentResult,
   FITNESS_DOMAIN_LABELS,
   isPregnant,
+  isScoredResult,
   listTrainingPriorities,
   type TrainingPriority,
 } from '@fettle/domain/assessment';
@@ -51,7 +52,7 @@ export function PriorityList({
   results: readonly AssessmentResult[];
 }): ReactNode {
   const member = useAssessedMember();
-  if (isPregnant(member)) return null;
+  if (isPregnant(member) || !results.some(isScoredResult)) return null;
   const priorities = listTrainingPriorities(results, member);
   return (
     <>

@@ -38,6 +38,8 @@ export const FUNCTIONAL_TESTS: FitnessTest[] = [
     code: 'chairStand30s',
     name: '30-second chair stand',
     domain: 'functional',
+    // Only this test of the domain has a cut-off for the risk of falls.
+    minPreferredAge: 60,
     unit: 'reps',
     camera: { movement: 'sitToStand', durationSeconds: 30 },
     protocols: [
