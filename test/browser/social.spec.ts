@@ -48,3 +48,13 @@ test('two clients complete a duel and see the same winner', async ({
   await expect(challengerPage.getByRole('heading', { name: 'kettle88 won' })).toBeVisible();
   await opponentPage.close();
 });
+
+test('a sheet’s close button stays in view beside a long name', async ({ page, backend }) => {
+  const member = await createSocialUser(backend, 'rower42');
+  await addFriendship(member, await createSocialUser(backend, 'w'.repeat(30)));
+  await openApp(page, member, '/friends');
+
+  await pressButton(page, /^Options for/);
+
+  await expect(page.getByRole('button', { name: 'Close' })).toBeInViewport({ ratio: 1 });
+});

@@ -166,3 +166,15 @@ test('a flagged profile is not stored until the advice notice is acknowledged', 
 
   expect(await readStoredProfile(phone)).toBeNull();
 });
+
+test('a weight typed in stones is stored in kilograms', async () => {
+  const phone = await startOnboarding();
+  await pressButton('Use stones');
+  await typeText('Weight, stones', '11');
+  await typeText('Weight, pounds', '4');
+  await continueToScreening();
+
+  await pressButton('Finish');
+
+  expect((await readStoredProfile(phone))?.weightKg).toBeCloseTo(71.67, 2);
+});

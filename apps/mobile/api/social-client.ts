@@ -127,7 +127,7 @@ export class SocialClient {
     offset = 0,
     units: UnitSystem = 'metric',
   ): Promise<RankingsPage> {
-    const path = encodePath`/challenges/${challengeId}/rankings?board=${board}&units=${units}&offset=${offset}`;
+    const path = encodePath`/challenges/${challengeId}/rankings?board=${board}&offset=${offset}&units=${units}`;
     return this.api.sendRequest('GET', path);
   }
 

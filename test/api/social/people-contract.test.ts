@@ -25,7 +25,7 @@ describe.each(await setUpBothBackends())('$name', ({ backend }) => {
       expect((await member.social.listFriends()).items).toEqual([]);
     });
 
-    test('rejects a duel from the blocked person like one from a stranger', async () => {
+    test('rejects a duel from the blocked person like one from a non-friend', async () => {
       const { owner, member } = await createBlock();
 
       await expect(member.social.startDuel(buildDuelRequest(owner))).rejects.toMatchObject({

@@ -1,8 +1,9 @@
+import { pino } from 'pino';
 import { afterEach, expect, test, vi } from 'vitest';
 import { setUpRealBackend } from '../../support/backends.ts';
 import { createGym } from '../../support/social.ts';
 
-const backend = await setUpRealBackend();
+const backend = await setUpRealBackend({ logger: pino({ enabled: false }) });
 const { owner, member } = await createGym(backend);
 
 afterEach(() => vi.restoreAllMocks());

@@ -1,9 +1,14 @@
+import { createEatenEntry } from '@fettle/domain/nutrition';
 import { WEEKDAYS } from '@fettle/domain/profile';
 import { createUpsert } from '@fettle/domain/sync';
 import { expect, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { buildEnergyHistory, buildNutritionPlan } from '../../support/records/nutrition.ts';
+import {
+  buildEnergyHistory,
+  buildFoodLog,
+  buildNutritionPlan,
+} from '../../support/records/nutrition.ts';
 import { pressButton, pressControl, renderApp } from '../support/app.tsx';
 
 const DAY_MS = 86_400_000;
@@ -195,4 +200,15 @@ test('the shopping list is shared as text', async () => {
   expect(phone.services.sharing.sharedTexts).toEqual([
     expect.stringContaining('• Olive oil: 1 bottle'),
   ]);
+});
+
+test('a meal that two other phones ticked is logged once after a sync', async () => {
+  const { date, meals } = SALMON_PLAN.record;
+  const entry = createEatenEntry(meals[0]!, date);
+  const ticks = [entry, entry].map((tick) => createUpsert('foodLogs', buildFoodLog(tick)));
+
+  const phone = await renderApp('/nutrition', { changes: [SALMON_PLAN, ...ticks] });
+
+  const { store } = await phone.openStoredSession();
+  expect(await store.loadRecords('foodLogs')).toHaveLength(1);
 });

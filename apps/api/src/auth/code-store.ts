@@ -7,7 +7,7 @@ import { computeHmac } from '../hashes.ts';
 
 /**
  * A code allows this many wrong attempts from the client that requested it, and this many from all
- * other clients together. So a phone can change networks, and a stranger cannot cancel the code.
+ * other clients together. So a phone can change networks, and no other client can cancel it.
  */
 const MAX_FAILURE_COUNT = 5;
 

@@ -2,6 +2,7 @@ import { type DisplayUnit, type NumberRange, validateNumber } from '@fettle/doma
 import { createFormHook } from '@tanstack/react-form';
 import { fieldContext, formContext } from './contexts.ts';
 import { ChecklistField, NumberField, SegmentedField, SwitchField, TextField } from './fields.tsx';
+import { SheetActions } from './SheetActions.tsx';
 import { SubmitButton } from './SubmitButton.tsx';
 
 export { useFieldContext, useFieldError } from './contexts.ts';
@@ -11,7 +12,7 @@ export const { useAppForm, withForm } = createFormHook({
   fieldContext,
   formContext,
   fieldComponents: { ChecklistField, NumberField, SegmentedField, SwitchField, TextField },
-  formComponents: { SubmitButton },
+  formComponents: { SheetActions, SubmitButton },
 });
 
 interface NumberValidators {

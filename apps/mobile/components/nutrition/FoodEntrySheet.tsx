@@ -10,7 +10,6 @@ import { useFoodLogActions } from '../../hooks/nutrition/useFoodLogActions.ts';
 import { useToday } from '../../hooks/useClock.ts';
 import { FormSheet } from '../form/FormSheet.tsx';
 import { useAppForm } from '../form/index.ts';
-import { Button, Row } from '../ui/index.ts';
 import { DayField } from './DateStepper.tsx';
 import { SLOT_OPTIONS } from './display.ts';
 import { type FoodFormValues, prefillFoodForm, readFormItem } from './food-form.ts';
@@ -47,19 +46,12 @@ export function FoodEntrySheet({
   }
 
   const footer = (
-    <Row>
-      {editedLog && (
-        <Button
-          label="Delete"
-          variant="destructive"
-          flex={1}
-          onPress={() => deleteLog(editedLog).then(onClose)}
-        />
-      )}
-      <form.AppForm>
-        <form.SubmitButton label={editedLog ? 'Save' : 'Add to log'} flex={2} />
-      </form.AppForm>
-    </Row>
+    <form.AppForm>
+      <form.SheetActions
+        submitLabel={editedLog ? 'Save' : 'Add to log'}
+        onDelete={editedLog && (() => deleteLog(editedLog).then(onClose))}
+      />
+    </form.AppForm>
   );
   return (
     <FormSheet

@@ -8,7 +8,7 @@ import {
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useTodayPlanSnapshot, useWeekMealPlans } from '../../hooks/nutrition/useMealPlan.ts';
+import { useDayMealPlan, useTodayPlanSnapshot } from '../../hooks/nutrition/useMealPlan.ts';
 import { useSelectedDate } from '../../hooks/nutrition/useSelectedDate.ts';
 import { useToday } from '../../hooks/useClock.ts';
 import { useProfile } from '../../hooks/useProfile.ts';
@@ -31,7 +31,7 @@ export function NutritionScreen(): ReactNode {
   const today = useToday();
   const [date, selectDate] = useSelectedDate(today);
   const [editedLog, setEditedLog] = useState<FoodLog | null>(null);
-  const plan = useWeekMealPlans(date)?.find((dayPlan) => dayPlan.date === date);
+  const plan = useDayMealPlan(date);
   const weekStart = getWeekStart(date);
   const weekLogs = useDatedRecords('foodLogs', {
     from: weekStart,

@@ -9,7 +9,6 @@ import type { ReactNode } from 'react';
 import { useSavedFoodActions } from '../../hooks/nutrition/useSavedFoodActions.ts';
 import { FormSheet } from '../form/FormSheet.tsx';
 import { useAppForm } from '../form/index.ts';
-import { Button, Row } from '../ui/index.ts';
 import {
   EMPTY_FOOD_FORM,
   type FoodFormValues,
@@ -55,19 +54,9 @@ export function OwnFoodSheet({ editedFood, onClose }: OwnFoodSheetProps): ReactN
   }
 
   const footer = (
-    <Row>
-      {editedFood && (
-        <Button
-          label="Delete"
-          variant="destructive"
-          flex={1}
-          onPress={() => deleteFood(editedFood).then(onClose)}
-        />
-      )}
-      <form.AppForm>
-        <form.SubmitButton label="Save" flex={2} />
-      </form.AppForm>
-    </Row>
+    <form.AppForm>
+      <form.SheetActions onDelete={editedFood && (() => deleteFood(editedFood).then(onClose))} />
+    </form.AppForm>
   );
   return (
     <FormSheet

@@ -25,7 +25,7 @@ export function RecentFoods({ query, onSelect }: RecentFoodsProps): ReactNode {
       <EmptyState
         icon="search"
         title="What did you eat?"
-        message="Search thousands of foods, even offline. Try “banana”, “2 eggs” or “150 g rice”."
+        message="Search thousands of foods, even offline. Try “banana”, “2&nbsp;eggs” or “150&nbsp;g rice”."
       />
     );
   }

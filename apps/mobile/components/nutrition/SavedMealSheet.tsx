@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useSavedFoodActions } from '../../hooks/nutrition/useSavedFoodActions.ts';
 import { FormSheet } from '../form/FormSheet.tsx';
 import { useAppForm } from '../form/index.ts';
-import { Button, FieldFrame, Row } from '../ui/index.ts';
+import { FieldFrame } from '../ui/index.ts';
 import { MealItems } from './MealItems.tsx';
 
 interface SavedMealSheetProps {
@@ -22,19 +22,9 @@ export function SavedMealSheet({ items, editedMeal, onClose }: SavedMealSheetPro
   });
 
   const footer = (
-    <Row>
-      {editedMeal && (
-        <Button
-          label="Delete"
-          variant="destructive"
-          flex={1}
-          onPress={() => deleteFood(editedMeal).then(onClose)}
-        />
-      )}
-      <form.AppForm>
-        <form.SubmitButton label="Save" flex={2} />
-      </form.AppForm>
-    </Row>
+    <form.AppForm>
+      <form.SheetActions onDelete={editedMeal && (() => deleteFood(editedMeal).then(onClose))} />
+    </form.AppForm>
   );
   return (
     <FormSheet

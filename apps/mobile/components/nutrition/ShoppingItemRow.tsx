@@ -24,9 +24,7 @@ export function ShoppingItemRow({ item, onPress }: ShoppingItemRowProps): ReactN
           <Text variant="label" color={color} style={isTicked && styles.ticked}>
             {name}
           </Text>
-          {neededAmount !== purchase.label && (
-            <Text variant="caption">You’ll use {neededAmount}</Text>
-          )}
+          {neededAmount !== null && <Text variant="caption">You’ll use {neededAmount}</Text>}
         </Column>
         <Text variant="label" color={color}>
           {purchase.label}

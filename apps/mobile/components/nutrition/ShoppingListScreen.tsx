@@ -54,10 +54,11 @@ export function ShoppingListScreen({ initialWeek }: { initialWeek: PlanWeek }): 
   const weekPlans = useCookablePlans(weekStart);
   const ticks = useDatedRecords('shoppingTicks', { from: weekStart, to: weekStart });
 
+  const logs = useDatedRecords('foodLogs', { from: today, to: today });
   const firstDate = week === 'current' ? today : weekStart;
   const period = formatDateRange(firstDate, addCalendarDays(weekStart, 6));
   const aisles =
-    weekPlans && ticks && buildShoppingList({ weekPlans, firstDate, ticks, unitSystem });
+    weekPlans && ticks && buildShoppingList({ weekPlans, firstDate, logs, ticks, unitSystem });
   const items = aisles?.flatMap((aisle) => aisle.items) ?? [];
 
   function toggleItem({ ingredientCode, isTicked, purchase }: ShoppingItem): Promise<void> {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme.ts';
 import { IconButton } from './IconButton.tsx';
-import { Row } from './Layout.tsx';
+import { Column, Row } from './Layout.tsx';
 import { Overlay } from './Overlay.tsx';
 import { Page, type PageProps } from './Page.tsx';
 import { Text } from './Text.tsx';
@@ -15,10 +15,12 @@ interface SheetProps extends Pick<PageProps, 'footer' | 'isScrollable' | 'childr
 /** A full-page modal, open while it is mounted. A tap outside a field never closes it. */
 export function Sheet({ title, onClose, ...props }: SheetProps): ReactNode {
   const header = (
-    <Row justify="space-between" style={styles.header}>
-      <Text variant="headline" role="heading" numberOfLines={2}>
-        {title}
-      </Text>
+    <Row style={styles.header}>
+      <Column flex={1}>
+        <Text variant="headline" role="heading" numberOfLines={2}>
+          {title}
+        </Text>
+      </Column>
       <IconButton icon="close" label="Close" shape="circle" onPress={onClose} />
     </Row>
   );

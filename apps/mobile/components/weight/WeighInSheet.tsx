@@ -9,7 +9,6 @@ import { useToasts } from '../../providers/toast-context.ts';
 import { FormSheet } from '../form/FormSheet.tsx';
 import { useAppForm } from '../form/index.ts';
 import { DayField } from '../nutrition/DateStepper.tsx';
-import { Button, Row } from '../ui/index.ts';
 import { BodyWeightField } from './BodyWeightField.tsx';
 
 interface WeighInSheetProps {
@@ -46,19 +45,11 @@ export function WeighInSheet({ editedWeighIn, canRemove, onClose }: WeighInSheet
   }
 
   const footer = (
-    <Row>
-      {editedWeighIn && canRemove && (
-        <Button
-          label="Delete"
-          variant="destructive"
-          flex={1}
-          onPress={() => removeWeighIn(editedWeighIn)}
-        />
-      )}
-      <form.AppForm>
-        <form.SubmitButton label="Save" flex={2} />
-      </form.AppForm>
-    </Row>
+    <form.AppForm>
+      <form.SheetActions
+        onDelete={editedWeighIn && canRemove ? () => removeWeighIn(editedWeighIn) : undefined}
+      />
+    </form.AppForm>
   );
   return (
     <FormSheet

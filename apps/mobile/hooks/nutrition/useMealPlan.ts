@@ -3,6 +3,7 @@ import {
   listCookablePlans,
   type MealPlan,
   type MealPlanContext,
+  resolveMealPlan,
   resolveWeekMealPlans,
   type TargetContext,
 } from '@fettle/domain/nutrition';
@@ -43,11 +44,8 @@ export function useMealPlanContext(date: LocalDate): MealPlanContext | undefined
   }, [targetContext, profileUpdatedOn, today, storedPlans, storedMenus, swaps, todayLogs]);
 }
 
-/**
- * Returns the plans of the week of `date`, or `undefined` while storage is read. It stores the
- * week's recipes, so that they stay as the member saw them.
- */
-export function useWeekMealPlans(date: LocalDate): MealPlan[] | undefined {
+/** Like `useMealPlanContext`. It stores the week's recipes, so that they stay as first displayed. */
+function useDisplayedWeekContext(date: LocalDate): MealPlanContext | undefined {
   const { store } = useUserSession();
   const { showError } = useToasts();
   const weekStart = getWeekStart(date);
@@ -59,7 +57,22 @@ export function useWeekMealPlans(date: LocalDate): MealPlan[] | undefined {
     if (saves.length > 0) store.commitMutations(saves).catch(showError);
   }, [weekStart, context, store, showError]);
 
-  return useMemo(() => context && resolveWeekMealPlans(weekStart, context), [weekStart, context]);
+  return context;
+}
+
+/** Returns `undefined` while storage is read. */
+export function useDayMealPlan(date: LocalDate): MealPlan | undefined {
+  const context = useDisplayedWeekContext(date);
+  return useMemo(() => context && resolveMealPlan(date, context), [date, context]);
+}
+
+/** Returns the plans of the week of `date`, or `undefined` while storage is read. */
+export function useWeekMealPlans(date: LocalDate): MealPlan[] | undefined {
+  const context = useDisplayedWeekContext(date);
+  return useMemo(
+    () => context && resolveWeekMealPlans(getWeekStart(date), context),
+    [date, context],
+  );
 }
 
 /** Like `useWeekMealPlans`, without the past days that the member cannot have cooked. */

@@ -84,7 +84,7 @@ export function listRecentFoods(logs: readonly FoodLog[], query: string): FoodLo
   return filterByFoodName(latestLogs, query).slice(0, MAX_RECENT_FOOD_COUNT);
 }
 
-export function toFoodItem({ name, kcal, proteinG, carbsG, fatG, amount }: FoodItem): FoodItem {
+function toFoodItem({ name, kcal, proteinG, carbsG, fatG, amount }: FoodItem): FoodItem {
   return { name, kcal, proteinG, carbsG, fatG, amount };
 }
 

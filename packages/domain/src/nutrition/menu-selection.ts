@@ -13,7 +13,7 @@ const MAX_WEEKLY_INGREDIENT_COUNT = 40;
 /** A Monday, and the earliest date that a record can have. */
 const ROTATION_START_DATE = '1900-01-01';
 
-// The cheapest recipe is selected. Costs are relative to the rotation phase, which is from 0 to 1.
+// The lowest cost is selected. Costs are relative to the rotation phase, which is from 0 to 1.
 const SQUARED_MISFIT_COST = 25;
 const OTHER_SLOT_COST = 0.2;
 const PREVIOUS_WEEK_COST = 0.8;
@@ -110,12 +110,12 @@ function createSelection(menu: MenuRecipes): Selection {
   return selection;
 }
 
-function findCheapestRecipe(
+function findMinCostRecipe(
   candidates: readonly Candidate[],
   selection: Selection,
   newIngredientCost: number,
 ): Recipe | undefined {
-  let cheapestRecipe: Recipe | undefined;
+  let minCostRecipe: Recipe | undefined;
   let minCost = Infinity;
   for (const { recipe, ingredientCodes, baseCost } of candidates) {
     if (baseCost >= minCost) continue;
@@ -127,11 +127,11 @@ function findCheapestRecipe(
       if (!selection.ingredientCodes.has(code)) cost += newIngredientCost;
     }
     if (cost < minCost) {
-      cheapestRecipe = recipe;
+      minCostRecipe = recipe;
       minCost = cost;
     }
   }
-  return cheapestRecipe;
+  return minCostRecipe;
 }
 
 /** Selects the missing recipes of `partialMenu`. They stay missing if none is allowed. */
@@ -148,7 +148,7 @@ export function completeMenu(partialMenu: MenuRecipes, request: SelectionRequest
     for (const slot of listKeys(candidatesBySlot)) {
       menu[slot] = partialMenu[slot].map((keptRecipe) => {
         if (keptRecipe) return keptRecipe;
-        const recipe = findCheapestRecipe(candidatesBySlot[slot], selection, newIngredientCost);
+        const recipe = findMinCostRecipe(candidatesBySlot[slot], selection, newIngredientCost);
         if (recipe) addToSelection(selection, recipe);
         return recipe;
       });

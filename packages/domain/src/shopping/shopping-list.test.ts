@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { buildNutritionPlan } from '../../../../test/support/records/nutrition.ts';
+import { buildFoodLog, buildNutritionPlan } from '../../../../test/support/records/nutrition.ts';
+import type { FoodLog } from '../nutrition/index.ts';
 import { computePurchase } from './packs.ts';
 import { PRODUCTS } from './products.ts';
 import { buildShoppingList, formatShoppingList } from './shopping-list.ts';
@@ -15,10 +16,11 @@ function buildSalmonDay(date: string, code: 'lunch' | 'dinner') {
   };
 }
 
-function buildList({ firstDate = '2027-01-07', boughtGrams = 0 } = {}) {
+function buildList({ firstDate = '2027-01-07', boughtGrams = 0, logs = [] as FoodLog[] } = {}) {
   return buildShoppingList({
     weekPlans: [buildSalmonDay('2027-01-07', 'dinner'), buildSalmonDay('2027-01-08', 'lunch')],
     firstDate,
+    logs,
     ticks: [{ ingredientCode: 'salmon', boughtGrams }],
     unitSystem: 'metric',
   });
@@ -33,6 +35,24 @@ test('an ingredient is added up over the week, under its aisle', () => {
 
 test('leftovers that are already cooked need no shopping', () => {
   expect(buildList({ firstDate: '2027-01-08' })).toEqual([]);
+});
+
+test('an eaten dinner and its leftovers need no shopping', () => {
+  expect(buildList({ logs: [buildFoodLog({ mealCode: 'dinner' })] })).toEqual([]);
+});
+
+test('an item never names a greater need than its purchase', () => {
+  const day = buildSalmonDay('2027-01-07', 'dinner');
+  const weekPlans = [{ ...day, meals: [{ ...day.meals[0]!, proteinScale: 250 / 160 }] }];
+
+  const aisles = buildShoppingList({
+    weekPlans,
+    firstDate: day.date,
+    ticks: [],
+    unitSystem: 'metric',
+  });
+
+  expect(aisles[1]?.items).toMatchObject([{ neededAmount: null, purchase: { label: '240 g' } }]);
 });
 
 test.each([

@@ -11,7 +11,7 @@ import { INGREDIENTS } from '../nutrition/ingredients/index.ts';
 import { isLeftoverMeal } from '../nutrition/leftovers.ts';
 import { formatMeasure } from '../nutrition/measures.ts';
 import { findRecipe } from '../nutrition/recipes/index.ts';
-import type { MealPlan } from '../nutrition/schema.ts';
+import type { FoodEntry, MealPlan } from '../nutrition/schema.ts';
 import { computePurchase, type Purchase } from './packs.ts';
 import { AISLE_LABELS, PRODUCTS } from './products.ts';
 import type { ShoppingTick } from './schema.ts';
@@ -23,8 +23,8 @@ export interface ShoppingItem {
   ingredientCode: string;
   name: string;
   purchase: Purchase;
-  /** What the recipes use: `430 g`, `5 cloves`. */
-  neededAmount: string;
+  /** What the recipes use: `430 g`, `5 cloves`. `null` if that is the whole purchase. */
+  neededAmount: string | null;
   isTicked: boolean;
 }
 
@@ -37,19 +37,28 @@ interface ShoppingListRequest {
   weekPlans: readonly MealPlan[];
   /** Meals that are cooked before this day are omitted. */
   firstDate: LocalDate;
+  /** The meals that these mark as eaten are omitted, with their leftovers. */
+  logs?: readonly Pick<FoodEntry, 'date' | 'mealCode'>[];
   ticks: readonly Pick<ShoppingTick, 'ingredientCode' | 'boughtGrams'>[];
   unitSystem: UnitSystem;
 }
 
-function listNeededAmounts({ weekPlans, firstDate }: ShoppingListRequest): IngredientAmount[] {
+function listNeededAmounts({
+  weekPlans,
+  firstDate,
+  logs = [],
+}: ShoppingListRequest): IngredientAmount[] {
   const amounts: IngredientAmount[] = [];
   for (const { date, meals } of weekPlans) {
     for (const meal of meals) {
       const recipe = findRecipe(meal.recipeCode);
-      const cookedOn = isLeftoverMeal(weekPlans, date, meal.code)
-        ? addCalendarDays(date, -1)
-        : date;
-      if (recipe && cookedOn >= firstDate) amounts.push(...listPortionAmounts(recipe, meal));
+      const isLeftover = isLeftoverMeal(weekPlans, date, meal.code);
+      const cookedOn = isLeftover ? addCalendarDays(date, -1) : date;
+      const cookedFor = isLeftover ? 'dinner' : meal.code;
+      const isCooked =
+        cookedOn < firstDate ||
+        logs.some((log) => log.date === cookedOn && log.mealCode === cookedFor);
+      if (recipe && !isCooked) amounts.push(...listPortionAmounts(recipe, meal));
     }
   }
   return sumAmounts(amounts);
@@ -59,12 +68,15 @@ function createItem({ code, grams }: IngredientAmount, request: ShoppingListRequ
   const { name, measure } = INGREDIENTS[code];
   const [, pack] = PRODUCTS[code];
   const boughtGrams = request.ticks.find((tick) => tick.ingredientCode === code)?.boughtGrams ?? 0;
+  const purchase = computePurchase(grams, pack, request.unitSystem);
+  const neededAmount = formatMeasure(grams, measure, request.unitSystem);
+  const isAllUsed = grams >= purchase.grams || neededAmount === purchase.label;
   return {
     ingredientCode: code,
     // The text after a comma is a preparation: `Rice, dry`.
     name: name.replace(/,.*/, ''),
-    purchase: computePurchase(grams, pack, request.unitSystem),
-    neededAmount: formatMeasure(grams, measure, request.unitSystem),
+    purchase,
+    neededAmount: isAllUsed ? null : neededAmount,
     isTicked: boughtGrams >= grams * MIN_BOUGHT_FRACTION,
   };
 }

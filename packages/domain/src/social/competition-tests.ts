@@ -19,7 +19,7 @@ const competitionTestSchema = z.object({
 /** The test of a challenge or a duel, with the variant that every member performs. */
 export type CompetitionTest = z.infer<typeof competitionTestSchema>;
 
-export const competitionResultSchema = z.object({ value: z.number(), cameraVerified: z.boolean() });
+const competitionResultSchema = z.object({ value: z.number(), cameraVerified: z.boolean() });
 export type CompetitionResult = z.infer<typeof competitionResultSchema>;
 
 export const resultRequestSchema = competitionResultSchema.extend({

@@ -60,7 +60,7 @@ export async function listDuelViews(
   return duels.map((duel) => redactRival(toDuelView(duel, userId, currentTime), blockedPeople));
 }
 
-/** A block by the opponent gives the same error as a stranger, which does not disclose it. */
+/** A block by the opponent gives the same error as a non-friend, which does not disclose it. */
 async function requireFriend({ store, userId }: RequestScope, friendId: string): Promise<void> {
   if (await store.hasBlock(userId, friendId)) throw createSocialError('friend_blocked');
   if ((await store.hasBlock(friendId, userId)) || !(await store.isFriend(userId, friendId))) {

@@ -1,10 +1,10 @@
-import { formatTestName, formatTestValue, getFitnessTest } from '@fettle/domain/assessment';
 import {
-  formatCount,
-  formatRelativeDate,
-  toDisplayValue,
-  toLocalDate,
-} from '@fettle/domain/common';
+  formatTestName,
+  formatTestValue,
+  getFitnessTest,
+  toDisplayedTestValue,
+} from '@fettle/domain/assessment';
+import { formatCount, formatRelativeDate, toLocalDate } from '@fettle/domain/common';
 import { getResultTrend, type SharedResult } from '@fettle/domain/social';
 import type { ReactNode } from 'react';
 import { useToday } from '../../../hooks/useClock.ts';
@@ -26,13 +26,12 @@ export function TestTrendCard({ results }: { results: SharedResult[] }): ReactNo
   if (!latestResult) return null;
 
   const { testCode, variant, rawValue, score, takenAt } = latestResult;
-  const { domain, displayUnits } = getFitnessTest(testCode);
-  const { icon, color } = domainStyles[domain];
+  const { icon, color } = domainStyles[getFitnessTest(testCode).domain];
   const date = formatRelativeDate(toLocalDate(takenAt), today);
   const history = results
     .map((result) => ({
       date: toLocalDate(result.takenAt),
-      value: toDisplayValue(result.rawValue, displayUnits[units]),
+      value: toDisplayedTestValue(testCode, result.rawValue, units),
     }))
     .reverse();
   return (
@@ -58,7 +57,7 @@ export function TestTrendCard({ results }: { results: SharedResult[] }): ReactNo
           title={formatCount(history.length, 'shared result')}
           history={history}
           color={color}
-          minSpan={Math.abs(toDisplayValue(rawValue, displayUnits[units])) * MIN_AXIS_SPAN_RATIO}
+          minSpan={Math.abs(toDisplayedTestValue(testCode, rawValue, units)) * MIN_AXIS_SPAN_RATIO}
         />
       )}
     </Card>
