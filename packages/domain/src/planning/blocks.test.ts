@@ -148,12 +148,17 @@ test('new settings add their reason to those of the week', () => {
   ]);
 });
 
-test('twelve weeks without training restart the block and the cardio', () => {
+function planAfterTimeOff() {
   const workouts = [buildFinishedWorkout({ date: '2026-10-12' })];
   const block = buildBlock({ weekNumber: 6, cardioWeekCount: 5 });
   const plan = planWeek(buildWeekPlanInput({}, { block }));
+  return planNextWeek(plan, buildMemberFromRecords({ workouts }, {}, '2027-01-11'));
+}
 
-  const next = planNextWeek(plan, buildMemberFromRecords({ workouts }, {}, '2027-01-11'));
+test('twelve weeks without training restart the cardio', () => {
+  expect(getBlock(planAfterTimeOff()).cardioWeekCount).toBe(0);
+});
 
-  expect(next.block).toMatchObject({ weekNumber: 1, cardioWeekCount: 0 });
+test('week 6 has no extra sets after twelve weeks without training', () => {
+  expect(listPlanExercises(planAfterTimeOff())[0]?.targetSets).toBe(3);
 });

@@ -12,6 +12,10 @@ const FIRST_BLOCK_CHANGE: PlanChange = {
   topic: 'block',
   reason: 'Your first block builds for seven weeks, then eases off for a check-up.',
 };
+const TIME_OFF_CHANGE: PlanChange = {
+  topic: 'timeOff',
+  reason: 'After your time off, sets and cardio are at their starting amounts.',
+};
 const AI_CHANGE: PlanChange = {
   topic: 'ai',
   reason: 'AI help chose this week’s lifts from your goal, equipment and recent training.',
@@ -22,9 +26,6 @@ function describeBlockChange(previous: PlanDraft, plan: PlanDraft): string | nul
   const block = getBlock(plan);
   if (block.number !== previousBlock.number) {
     return 'A new block starts at your usual targets, with the same main lifts and new smaller exercises where you have the choice.';
-  }
-  if (block.weekNumber < previousBlock.weekNumber) {
-    return 'After your time off, this block and your cardio build up from the start again.';
   }
   if (previous.weekStart === plan.weekStart) return null;
   if (block.weekNumber === previousBlock.weekNumber) {
@@ -90,6 +91,7 @@ function listNewChanges(previous: PlanDraft, plan: PlanDraft, member: Member): P
   const changes = listStallChanges(member);
   if (blockReason !== null) changes.unshift({ topic: 'block', reason: blockReason });
   if (focusReason !== null) changes.push({ topic: 'focus', reason: focusReason });
+  if (member.isDetrained) changes.push(TIME_OFF_CHANGE);
   for (const topic of topics) {
     if (topic === 'results' && focusReason !== null) continue;
     changes.push({ topic, reason: describeInputChange(topic, member) });

@@ -92,7 +92,8 @@ export function allocateSets(
   ];
   const baseLifts = addWithinLimits([], candidates, limits);
 
-  const hasPeakSets = isPeakWeek(getBlock(member)) && member.limits.flags.length === 0;
+  const hasPeakSets =
+    isPeakWeek(getBlock(member)) && member.limits.flags.length === 0 && !member.isDetrained;
   const allocated = hasPeakSets ? addPeakSets(baseLifts, limits) : baseLifts;
   return sortByKey(lifts, getOrderRank).flatMap((lift) =>
     allocated.filter(({ code }) => code === lift.code),

@@ -36,11 +36,11 @@ function resolveBlock({
 }: WeekPlanInput): TrainingBlock {
   if (block) return block;
   if (!latestPlan?.block) return FIRST_BLOCK;
-  if (member.isDetrained) return { ...latestPlan.block, weekNumber: 1, cardioWeekCount: 0 };
 
   const weekStart = getWeekStart(today);
   const hasTrained = sessions.some(({ date }) => date >= latestPlan.weekStart && date < weekStart);
-  return hasTrained ? advanceBlock(latestPlan.block, member) : latestPlan.block;
+  const current = hasTrained ? advanceBlock(latestPlan.block, member) : latestPlan.block;
+  return member.isDetrained ? { ...current, cardioWeekCount: 0 } : current;
 }
 
 /** Gives the workouts of `cycle` their dates. Started days and check-ins are kept. */
