@@ -1,6 +1,7 @@
 import { createUpsert } from '@fettle/domain/sync';
 import { expect, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
+import { buildCalibration, buildPerformance } from '../../support/load-context.ts';
 import { buildScoredResult } from '../../support/records/assessment.ts';
 import { buildFinishedWorkout, buildWorkoutInProgress } from '../../support/records/workout.ts';
 import { advanceTimers, pressButton, pressControl, renderApp } from '../support/app.tsx';
@@ -84,6 +85,27 @@ test('a new member is prompted to calibrate', async () => {
   await renderApp('/', { profile });
 
   expect(await screen.findByText('Find your starting loads')).toBeOnTheScreen();
+});
+
+function openAfterYearOff(calibratedAt: string) {
+  const { changes } = buildPerformance({}, { date: '2025-11-04' });
+  const calibration = createUpsert('calibrations', buildCalibration({ at: calibratedAt }));
+  return renderApp('/', { profile, changes: [...changes, calibration] });
+}
+
+test('a member is prompted to calibrate again after a year off', async () => {
+  await openAfterYearOff('2025-10-01T08:00:00.000Z');
+
+  expect(
+    await screen.findByRole('button', { name: /squats here were over a year ago/ }),
+  ).toBeOnTheScreen();
+});
+
+test('a new calibration ends the prompt after a year off', async () => {
+  await openAfterYearOff('2027-01-06T08:00:00.000Z');
+  await screen.findByText('Your plan');
+
+  expect(screen.queryByText('Find your starting loads')).toBeNull();
 });
 
 test('a member without weights is not prompted to calibrate', async () => {

@@ -1,19 +1,25 @@
+import { findLapsedLift } from '@fettle/domain/loads';
 import { needsCalibration } from '@fettle/domain/planning';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { WeekPlan } from '../../hooks/planning/useWeekPlan.ts';
-import { useCatalog } from '../../hooks/workout/useCatalog.ts';
+import { useLoadContext } from '../../hooks/workout/useLoadContext.ts';
 import { IconTile, ListCard, ListRow } from '../ui/index.ts';
 
 export function CalibrationPrompt({ week }: { week: WeekPlan }): ReactNode {
-  const catalog = useCatalog();
-  if (!needsCalibration(week.plan, week.member, catalog)) return null;
+  const context = useLoadContext();
+  const lapsedLift = findLapsedLift(week.plan, context);
+  if (!lapsedLift && !needsCalibration(week.plan, week.member, context.catalog)) return null;
   return (
     <ListCard>
       <ListRow
         leading={<IconTile name="speedometer" />}
         title="Find your starting loads"
-        description="Lifted before? Tell us a recent set."
+        description={
+          lapsedLift
+            ? `Your last ${lapsedLift.pluralName} here were over a year ago. Tell us a recent set.`
+            : 'Lifted before? Tell us a recent set.'
+        }
         onPress={() => router.navigate('/calibration')}
       />
     </ListCard>

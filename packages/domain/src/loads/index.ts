@@ -13,6 +13,7 @@ export * from './prescription/context.ts';
 export { countFeasibleReps, isEffortLimited } from './prescription/effort-limit.ts';
 export * from './prescription/inventory-offers.ts';
 export * from './prescription/key-lifts.ts';
+export * from './prescription/lapsed-lifts.ts';
 export * from './prescription/next-options.ts';
 export * from './prescription/prescription.ts';
 export * from './prescription/target-change.ts';

@@ -106,7 +106,7 @@ function restartTarget(
   const hasLighterLoad = isLighter(getNetLoadKg(reduced), getNetLoadKg(target));
   if (!hasLighterLoad && reduced.reps === target.reps) return target;
 
-  const suggestsCalibration = isFreshStart(restart) && hasLoad(exercise);
+  const suggestsCalibration = isFreshStart(restart) && hasLoad(exercise) && !exercise.isOwn;
   const advice = suggestsCalibration ? '. A strength calibration will fit it better' : '';
   const state = { ...target.state, repsAfterMiss: null, best: null };
   const repRange =
