@@ -48,11 +48,14 @@ test('the plan gives the reason for the easier week', async () => {
   expect(await screen.findByText(/so that you’re fresh for your check-up/)).toBeOnTheScreen();
 });
 
-test('the suggested session of the easier week has low intensity', async () => {
-  await renderApp('/', { profile, changes: buildTrainedWeek(7) });
+test.each(['Low intensity', 'Easier week: lighter, so you recover'])(
+  'the suggested session of the easier week shows "%s"',
+  async (text) => {
+    await renderApp('/', { profile, changes: buildTrainedWeek(7) });
 
-  expect(await screen.findByText('Low intensity')).toBeOnTheScreen();
-});
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  },
+);
 
 test('skipping the easier week starts the next block', async () => {
   await renderApp('/plan', { profile, changes: buildTrainedWeek(7) });

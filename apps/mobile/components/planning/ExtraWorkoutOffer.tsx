@@ -40,7 +40,7 @@ export function ExtraWorkoutOffer({
         <Text variant="heading">{(session ?? workout).name}</Text>
         <Text variant="caption">{describeWorkoutSize(session ?? workout, catalog)}</Text>
       </Column>
-      {decision?.recovery && <IntensityReason decision={decision} />}
+      {decision && (decision.limit ?? decision.recovery) && <IntensityReason decision={decision} />}
       <PrescriptionList exercises={session?.exercises} collapsedRowCount={0} />
       <StartControls {...buttonProps} week={week} session={session} />
       {notes.length > 0 && <Text variant="caption">{notes.join(' ')}</Text>}

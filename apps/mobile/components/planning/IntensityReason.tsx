@@ -1,4 +1,4 @@
-import { describeLastEffort } from '@fettle/domain/planning';
+import { describeIntensity } from '@fettle/domain/planning';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,13 +7,16 @@ import { colors, getTintStyle, radii, spacing } from '../../theme.ts';
 import { RECOVERY_COLORS } from '../recovery/appearance.ts';
 import { Icon, Text, Touchable } from '../ui/index.ts';
 
+function getReasonColor({ limit, recovery, lastEffort, baseIntensity }: TodayIntensity): string {
+  if (limit) return colors.blue;
+  return recovery || lastEffort ? RECOVERY_COLORS[baseIntensity] : colors.mutedText;
+}
+
 /** States what today's intensity is based on, and opens the Recovery screen. */
 export function IntensityReason({ decision }: { decision: TodayIntensity }): ReactNode {
-  const { recovery, lastEffort, baseIntensity } = decision;
-  const { label, summary } = recovery
-    ? { label: `Recovery ${recovery.score}`, summary: recovery.summary }
-    : describeLastEffort(lastEffort, baseIntensity);
-  const color = recovery || lastEffort ? RECOVERY_COLORS[baseIntensity] : colors.mutedText;
+  const { recovery } = decision;
+  const { label, summary } = describeIntensity(decision);
+  const color = getReasonColor(decision);
   return (
     <Touchable
       accessibilityHint="Opens Recovery"

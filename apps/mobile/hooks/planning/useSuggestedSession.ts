@@ -20,11 +20,6 @@ export function useSuggestedSession(week: WeekPlan, workout: OfferedWorkout): Su
 
   const { decision, buildSession } = builder;
   const session = buildSession(workout);
-  const notes = listSessionNotes(session, {
-    ...week,
-    catalog,
-    isCapped: decision.isCapped,
-    workout,
-  });
+  const notes = listSessionNotes(session, { ...week, catalog, workout });
   return { session, decision, notes };
 }

@@ -4,16 +4,16 @@ import {
   formatDate,
   formatList,
   formatNumber,
+  groupByKey,
   type LocalDate,
   sumValues,
 } from '../common/index.ts';
 import type { ExerciseCatalog } from '../exercises/index.ts';
 import type { CheckIn, Intensity, TrainingSession } from '../training-records/index.ts';
-import { getBlock, isEasierWeek } from './blocks.ts';
 import { describeWalkRun } from './cardio.ts';
 import { estimateWorkoutSeconds } from './duration.ts';
 import { findChoiceRestriction } from './eligibility.ts';
-import type { SessionEffort } from './intensity.ts';
+import type { IntensityDecision, IntensityLimit, SessionEffort } from './intensity.ts';
 import type { Member } from './member.ts';
 import type { PlanDraft, PlannedWorkout } from './schema.ts';
 
@@ -30,6 +30,23 @@ const EFFORT_SUMMARIES: Record<Intensity, string> = {
   high: 'you had more to give',
   moderate: 'keep it steady',
   low: 'time to recover',
+};
+
+interface IntensityExplanation {
+  label: string;
+  summary: string;
+}
+
+interface ExplainedDecision extends IntensityDecision {
+  recovery: { score: number; summary: string } | null;
+  lastEffort: SessionEffort | null;
+}
+
+const LIMIT_EXPLANATIONS: Record<IntensityLimit, IntensityExplanation> = {
+  cold: { label: 'Your check-in', summary: 'you have a cold' },
+  easierWeek: { label: 'Easier week', summary: 'lighter, so you recover' },
+  tired: { label: 'Your check-in', summary: 'you’re tired' },
+  screening: { label: 'Health check', summary: 'moderate at most' },
 };
 
 export function estimateMinutes({ exercises }: PlannedWorkout, catalog: ExerciseCatalog): number {
@@ -71,15 +88,19 @@ export function describeWorkoutAloud(workout: PlannedWorkout, catalog: ExerciseC
   return `${workout.name}: ${formatCount(workout.exercises.length, 'exercise')}, about ${duration}.`;
 }
 
-/** Explains `intensity`, which was decided from `effort` alone. */
-export function describeLastEffort(
-  effort: SessionEffort | null,
-  intensity: Intensity,
-): { label: string; summary: string } {
-  if (!effort) return { label: 'Steady start', summary: 'no recent ratings' };
+/** Explains a decision by the input that determined its intensity. */
+export function describeIntensity({
+  baseIntensity,
+  limit,
+  recovery,
+  lastEffort,
+}: ExplainedDecision): IntensityExplanation {
+  if (limit) return LIMIT_EXPLANATIONS[limit];
+  if (recovery) return { label: `Recovery ${recovery.score}`, summary: recovery.summary };
+  if (!lastEffort) return { label: 'Steady start', summary: 'no recent ratings' };
   return {
-    label: `Last effort ${formatNumber(effort.meanRpe, 1)}`,
-    summary: EFFORT_SUMMARIES[intensity],
+    label: `Last effort ${formatNumber(lastEffort.meanRpe, 1)}`,
+    summary: EFFORT_SUMMARIES[baseIntensity],
   };
 }
 
@@ -88,7 +109,6 @@ interface SessionContext {
   member: Pick<Member, 'walkRunCount' | 'limits'>;
   plan: PlanDraft;
   catalog: ExerciseCatalog;
-  isCapped: boolean;
   /** The workout before it was adapted. */
   workout: PlannedWorkout;
 }
@@ -99,16 +119,31 @@ function describeMove(plannedDate: LocalDate, today: LocalDate): string {
     : 'This is tomorrow’s workout. Do it today, and you rest tomorrow.';
 }
 
+/** Names the chosen exercises of `workout` that are left out, with each reason once. */
+function describeRestrictedChoices(
+  workout: PlannedWorkout,
+  member: Pick<Member, 'limits'>,
+  catalog: ExerciseCatalog,
+): string[] {
+  const entriesByRestriction = groupByKey(
+    workout.exercises.filter(({ isChosen }) => isChosen),
+    (entry) => findChoiceRestriction(catalog.getExercise(entry.code), entry, member),
+  );
+  return [...entriesByRestriction].flatMap(([restriction, entries]) => {
+    if (restriction === null) return [];
+    const names = entries.map(({ code }) => catalog.getExercise(code).name);
+    return `${formatList(names)} ${names.length === 1 ? 'is' : 'are'} left out. ${restriction}`;
+  });
+}
+
 /** Returns one sentence for each way in which `session` was adapted to the member. */
 export function listSessionNotes(
   session: Pick<TrainingSession, 'plannedDate' | 'adjustments' | 'exercises'>,
-  { today, member, plan, catalog, isCapped, workout }: SessionContext,
+  { today, member, plan, catalog, workout }: SessionContext,
 ): string[] {
   const notes: string[] = [];
   const { plannedDate } = session;
   if (plannedDate && plannedDate !== today) notes.push(describeMove(plannedDate, today));
-  if (isEasierWeek(getBlock(plan))) notes.push('Lighter, because this is your easier week.');
-  else if (isCapped) notes.push('Kept below high intensity because of your health check.');
   notes.push(...session.adjustments.map((checkIn) => CHECK_IN_EFFECTS[checkIn]));
 
   const plannedCodes = session.exercises.map(({ planned }) => planned.code);
@@ -120,11 +155,7 @@ export function listSessionNotes(
   const walkRunNote = plannedCodes.includes('walkRun') ? describeWalkRun(member) : null;
   if (walkRunNote !== null) notes.push(walkRunNote);
 
-  for (const planned of workout.exercises.filter(({ isChosen }) => isChosen)) {
-    const exercise = catalog.getExercise(planned.code);
-    const restriction = findChoiceRestriction(exercise, planned, member);
-    if (restriction !== null) notes.push(`${exercise.name} is left out. ${restriction}`);
-  }
+  notes.push(...describeRestrictedChoices(workout, member, catalog));
 
   const unknownCount = workout.exercises.filter(({ code }) => !catalog.hasExercise(code)).length;
   if (unknownCount > 0) {

@@ -62,12 +62,14 @@ export interface IntensityInput {
   checkIns: readonly CheckIn[];
 }
 
+export type IntensityLimit = 'cold' | 'easierWeek' | 'tired' | 'screening';
+
 export interface IntensityDecision {
   intensity: Intensity;
   /** The intensity from recovery or effort alone. */
   baseIntensity: Intensity;
-  /** True when a screening flag or the easier week lowered `baseIntensity`. */
-  isCapped: boolean;
+  /** What decided `intensity` instead of `baseIntensity`, if anything. */
+  limit: IntensityLimit | null;
 }
 
 function getEffortIntensity(effort: SessionEffort | null): Intensity {
@@ -87,6 +89,17 @@ export function capIntensity(
   return intensity === 'high' && limits.flags.length > 0 ? 'moderate' : intensity;
 }
 
+function findIntensityLimit(
+  { checkIns, plan = {} }: IntensityInput,
+  baseIntensity: Intensity,
+  cappedIntensity: Intensity,
+): IntensityLimit | null {
+  if (checkIns.includes('cold')) return 'cold';
+  if (isEasierWeek(getBlock(plan))) return 'easierWeek';
+  if (checkIns.includes('tired') && baseIntensity !== 'low') return 'tired';
+  return cappedIntensity === baseIntensity ? null : 'screening';
+}
+
 /** Applies recovery or effort, then the cap, then the check-ins. */
 export function decideIntensity(input: IntensityInput): IntensityDecision {
   const baseIntensity = input.recoveryIntensity ?? getEffortIntensity(input.lastEffort);
@@ -94,6 +107,6 @@ export function decideIntensity(input: IntensityInput): IntensityDecision {
   return {
     intensity: applyCheckInsToIntensity(cappedIntensity, input.checkIns),
     baseIntensity,
-    isCapped: cappedIntensity !== baseIntensity,
+    limit: findIntensityLimit(input, baseIntensity, cappedIntensity),
   };
 }
