@@ -38,6 +38,12 @@ test('a file without a unit is not imported until the member names one', async (
   expect(await listSyncedRecords(phone, 'setLogs')).toEqual([]);
 });
 
+test('the unit question names the heaviest weight that has no unit', async () => {
+  await chooseFile([{ weight: '225 lb' }, { weight: 100 }]);
+
+  expect(await screen.findByText('Your heaviest set of squats is 100')).toBeOnTheScreen();
+});
+
 test('the answers convert pounds for both dumbbells to kilograms for one', async () => {
   const phone = await chooseFile([{ exercise: 'Bench Press (Dumbbell)' }]);
 
@@ -67,7 +73,7 @@ test('the preview names a row that is left out', async () => {
   expect(await screen.findByText('Row 3 has 3,310 reps')).toBeOnTheScreen();
 });
 
-test('a file over 20 MB is refused', async () => {
+test('a file over 20 MB is rejected', async () => {
   await chooseFile(SQUAT_ROWS, 20_000_001);
 
   expect(await screen.findByText(/over 20 MB/)).toBeOnTheScreen();
@@ -82,6 +88,21 @@ test('a repeated workout can be saved as a routine', async () => {
   expect(await listSyncedRecords(phone, 'routines')).toMatchObject([
     { name: 'Legs', exercises: [{ code: 'backSquat', targetSets: 3, targetReps: 8 }] },
   ]);
+});
+
+test('a second preview names the workout that was deleted', async () => {
+  const phone = await chooseFile(SQUAT_ROWS);
+  await importInKilograms();
+  const [session] = await listSyncedRecords(phone, 'trainingSessions');
+  await phone.launchApp(`/history/${session!.id}`);
+  await pressButton(/^Delete the workout/);
+  await pressButton('Delete workout');
+  await phone.launchApp('/import');
+  phone.services.filePicker.setFile(buildStrongCsv(SQUAT_ROWS));
+
+  await pressButton('Choose a file');
+
+  expect(await screen.findByText(/leaving out 1 workout that you deleted/)).toBeOnTheScreen();
 });
 
 test('an import can be undone after a restart', async () => {

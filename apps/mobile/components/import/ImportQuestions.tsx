@@ -58,7 +58,7 @@ export function ImportQuestions({
     <Card gap={spacing.lg}>
       {unitExample && (
         <QuestionField
-          label={`Your heaviest ${unitExample.name} is ${formatNumber(unitExample.weight, 1)}`}
+          label={`Your heaviest set of ${unitExample.name} is ${formatNumber(unitExample.weight, 1)}`}
           options={UNIT_OPTIONS}
           question={unitQuestion}
           isSubmitted={isSubmitted}
@@ -66,7 +66,7 @@ export function ImportQuestions({
       )}
       {dumbbellExample && (
         <QuestionField
-          label={`Your heaviest ${dumbbellExample.name} is ${preventUnitBreaks(formatWeight(dumbbellExample.weight, unitQuestion.answer ?? units))}`}
+          label={`Your heaviest set of ${dumbbellExample.name} is ${preventUnitBreaks(formatWeight(dumbbellExample.weight, unitQuestion.answer ?? units))}`}
           options={DUMBBELL_OPTIONS}
           question={dumbbellQuestion}
           isSubmitted={isSubmitted}

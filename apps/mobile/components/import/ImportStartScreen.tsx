@@ -24,7 +24,7 @@ const STEPS = [
 ];
 
 interface ImportStartScreenProps {
-  /** Why the last file was refused. */
+  /** Why the last file was rejected. */
   error: string | undefined;
   onChooseFile: () => Promise<void>;
   onUndo: (record: WorkoutImport) => Promise<void>;

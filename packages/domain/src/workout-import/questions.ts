@@ -1,10 +1,12 @@
 import { groupByKey, sortByKey } from '../common/index.ts';
-import { isAssistedName } from './exercise-names.ts';
+import { getExercise } from '../exercises/index.ts';
+import { findCatalogCode, isAssistedName } from './exercise-names.ts';
 import type { ExportFile } from './file/export-file.ts';
 import type { ExerciseMatch } from './matches.ts';
 
 /** The heaviest weight of the most frequent exercise that a question concerns. */
 export interface WeightExample {
+  /** The plural name of a catalogue exercise, or else the name in the file. */
   name: string;
   weight: number;
 }
@@ -24,7 +26,11 @@ export function findUnitExample(file: ExportFile): WeightExample | undefined {
   const [group] = sortByKey(groups, ([name, rows]) => (isAssistedName(name) ? 0 : -rows.length));
   if (!group) return undefined;
   const [name, rows] = group;
-  return { name, weight: getMaximum(rows.map(({ weight }) => weight)) };
+  const code = findCatalogCode(name);
+  return {
+    name: code === null ? name : getExercise(code).pluralName,
+    weight: getMaximum(rows.map(({ weight }) => weight)),
+  };
 }
 
 /** Returns `undefined` if no set has two dumbbells. `weight` is in kg. */
@@ -32,5 +38,7 @@ export function findDumbbellExample(matches: readonly ExerciseMatch[]): WeightEx
   const match = matches.find(
     ({ exercise, sets }) => exercise.loadType === 'twoDumbbells' && sets.some(({ kg }) => kg > 0),
   );
-  return match && { name: match.name, weight: getMaximum(match.sets.map(({ kg }) => kg)) };
+  return (
+    match && { name: match.exercise.pluralName, weight: getMaximum(match.sets.map(({ kg }) => kg)) }
+  );
 }

@@ -171,7 +171,7 @@ test.each([
   ['another encoding', buildStrongCsv([{ title: 'R\ufffdcken' }]), /UTF-8/],
   ['an unclosed quotation mark', `${buildStrongCsv([{}])}\n"2027`, /row 3 is never closed/],
   ['over 20 MB', ' '.repeat(20_000_001), /over 20 MB/],
-])('refuses %s', (_problem, text, message) => {
+])('rejects %s', (_problem, text, message) => {
   expect(() => parseText(text)).toThrow(message);
 });
 

@@ -58,7 +58,7 @@ export function sanitizeText(text: string, maxLength: number): string {
     .trim();
 }
 
-/** A name identifies a workout or an exercise, so one with undecodable bytes refuses the file. */
+/** A name identifies a workout or an exercise, so one with undecodable bytes rejects the file. */
 function parseName(text: string, maxLength: number): string {
   if (text.includes(REPLACEMENT_CHARACTER)) throw new WorkoutExportError(ENCODING_MESSAGE);
   return sanitizeText(text, maxLength);
