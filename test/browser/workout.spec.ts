@@ -4,7 +4,7 @@ import { createUpsert, type PullResponse } from '@fettle/domain/sync';
 import type { Credentials } from '@fettle/domain/auth';
 import type { Browser, Page } from '@playwright/test';
 import type { Backend } from '../../dev/backend.ts';
-import { buildCalibration } from '../support/load-context.ts';
+import { buildCalibration, buildExerciseSetting } from '../support/load-context.ts';
 import { buildSessionExercise, buildWorkoutInProgress } from '../support/records/workout.ts';
 import { createUser } from '../support/users.ts';
 import { expect, openApp, pressButton, setOnline, test } from './support/fixtures.ts';
@@ -114,6 +114,26 @@ test('the focused load and the log button fit above a keyboard on a small phone'
 for (const { viewport } of Object.values(PHONES)) {
   test.describe(`on a ${viewport.width} × ${viewport.height} screen`, () => {
     test.use({ viewport });
+
+    test('the set form fits with a note and a superset', async ({ page, backend }) => {
+      const { session, changes } = buildWorkoutInProgress({
+        date: toLocalDate(backend.clock.getCurrentTime()),
+        exercises: ['closeGripBenchPress', 'pullUp'].map((code) =>
+          buildSessionExercise({ code, supersetNo: 1 }),
+        ),
+      });
+      const setting = buildExerciseSetting({
+        id: 'closeGripBenchPress',
+        note: 'Pins at 7. '.repeat(9).trim(),
+      });
+      const user = await createUser(backend, {
+        changes: [...changes, createUpsert('exerciseSettings', setting)],
+      });
+
+      await openApp(page, user, `/workout/${session.id}`);
+
+      await expect(page.getByRole('radio', { name: 'Effort 10' })).toBeInViewport({ ratio: 1 });
+    });
 
     for (const setCount of [0, 4]) {
       test(`the form of set ${setCount + 1} fits without scrolling`, async ({ page, backend }) => {

@@ -33,6 +33,7 @@ export function buildCoachContext(overrides: Partial<CoachedWorkoutState> = {}):
       lastAction: null,
       timerStatus: 'off',
       isResting: false,
+      isMidRound: false,
       appliedCheckIns: [],
       intensity: 'high',
       ...overrides,

@@ -116,3 +116,24 @@ test('new reps during a workout convert the load', async () => {
 
   expect(await screen.findByText('5 × 5 · 70 kg')).toBeOnTheScreen();
 });
+
+test('exercises that pregnancy excludes share one reason', async () => {
+  const exercises = ['benchPress', 'dumbbellFly', 'barbellRow'].map((code) =>
+    buildChosenLift(code),
+  );
+
+  await renderApp('/', {
+    profile: { sex: 'female', screeningFlags: ['pregnancy'], pregnancyTrimester: 2 },
+    changes: [createUpsert('routines', buildRoutine({ exercises, weekdays: ['thursday'] }))],
+  });
+
+  expect(await screen.findByText(/Bench press and Dumbbell fly are left out/)).toBeOnTheScreen();
+});
+
+test('the weekdays of a routine count towards the calorie target', async () => {
+  const routine = buildRoutine({ weekdays: ['monday', 'tuesday', 'saturday'] });
+
+  await renderApp('/meals/targets', { changes: [createUpsert('routines', routine)] });
+
+  expect(await screen.findByText('Daily life and 5 workouts a week')).toBeOnTheScreen();
+});

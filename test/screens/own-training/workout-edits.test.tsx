@@ -1,7 +1,7 @@
 import { createUpsert } from '@fettle/domain/sync';
 import { expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { buildStoredEdit } from '../../support/records/own-training.ts';
+import { buildChosenLift, buildStoredEdit } from '../../support/records/own-training.ts';
 import { pressButton, renderApp } from '../support/app.tsx';
 import { pickExercise, setSwitch } from './support.ts';
 
@@ -79,4 +79,24 @@ test('a swap that is kept during a planned workout is in next week’s workout',
   await phone.launchApp(EDITOR_PATH);
 
   expect(await screen.findByRole('button', { name: /^Front squat/ })).toBeOnTheScreen();
+});
+
+test('an edit that fits no workout of the split can be saved as a routine', async () => {
+  const edit = buildStoredEdit({
+    id: 'pull-a',
+    name: 'Pull A',
+    exercises: [buildChosenLift('barbellShrug')],
+  });
+  await renderApp('/plan', { currentTime, changes: [createUpsert('workoutEdits', edit)] });
+
+  await pressButton('Save Pull A as a routine');
+
+  expect(await screen.findByRole('button', { name: 'Start Pull A' })).toBeOnTheScreen();
+});
+
+test('an edit in use is not offered as a routine', async () => {
+  await renderApp('/plan', { currentTime, changes });
+  await screen.findByText('Edited');
+
+  expect(screen.queryByRole('button', { name: /as a routine/ })).toBeNull();
 });

@@ -29,7 +29,7 @@ test.each([
   ['80', '11', 'Enter 1 to 10 reps'],
   ['80', '', 'Enter 1 to 10 reps'],
   ['', '5', 'Enter 1 to 500 kg'],
-])('a weight of "%s" with "%s" reps is refused with "%s"', async (weight, reps, expected) => {
+])('a weight of "%s" with "%s" reps is rejected with "%s"', async (weight, reps, expected) => {
   await renderApp('/calibration');
 
   await enterLift('Back squat', weight, reps);

@@ -160,7 +160,7 @@ test('an added exercise follows the planned ones', async () => {
   expect(screen.getByRole('heading', { name: 'Lateral raise' })).toBeOnTheScreen();
 });
 
-test('a workout with 40 exercises refuses another', async () => {
+test('a workout with 40 exercises rejects another', async () => {
   await openWorkout({
     exercises: EXERCISES.slice(1, 41).map(({ code }) => buildSessionExercise({ code })),
   });
@@ -219,4 +219,12 @@ test('the overview shows the logged sets of a completed exercise', async () => {
   await pressButton('Workout overview');
 
   expect(screen.getByText('8, 8, 6 · 70 kg')).toBeOnTheScreen();
+});
+
+test('the overview shows the logged sets of an unfinished exercise', async () => {
+  await openWorkout({ sets: [{ kg: 80, reps: 6 }] });
+
+  await pressButton('Workout overview');
+
+  expect(screen.getByText('1 × 6 · 80 kg')).toBeOnTheScreen();
 });

@@ -91,7 +91,7 @@ test('the Workout tab reopens the summary of an unrated workout', async () => {
   expect(await screen.findByText('1 to rate')).toBeOnTheScreen();
 });
 
-test('the user can change the next load', async () => {
+test('the member can change the next load', async () => {
   await openSummary();
 
   await changeSquatLoad('62,5');
@@ -99,7 +99,7 @@ test('the user can change the next load', async () => {
   expect(screen.getByText('60 → 62.5 kg')).toBeOnTheScreen();
 });
 
-test('a next load under the empty bar is refused', async () => {
+test('a next load under the empty bar is rejected', async () => {
   await openSummary();
 
   await changeSquatLoad('15');
@@ -107,7 +107,7 @@ test('a next load under the empty bar is refused', async () => {
   expect(screen.getByText('Enter 20 to 500 kg')).toBeOnTheScreen();
 });
 
-test('the user can return to the suggested load', async () => {
+test('the member can return to the suggested load', async () => {
   await openSummary();
   await changeSquatLoad('50');
 
@@ -125,7 +125,7 @@ test('a miss with the empty bar offers an easier exercise', async () => {
   expect(screen.getByText('Goblet squat')).toBeOnTheScreen();
 });
 
-test('the user can decline a harder variant', async () => {
+test('the member can decline a harder variant', async () => {
   await openSummary(buildPerformance({ code: 'kneePushUp', targetReps: 16, targetKg: 0 }));
 
   await pressButton('Stay with knee push-ups');
@@ -158,4 +158,13 @@ test('shows the rep range that follows a large step', async () => {
   await openSummary(buildPerformance({ code: 'dumbbellCurl', targetReps: 15, targetKg: 10 }));
 
   expect(await screen.findByText('9–15 reps')).toBeOnTheScreen();
+});
+
+test('the summary of a walk alone lists the walk and its time', async () => {
+  const walk = { code: 'briskWalk', role: 'conditioning', targetSets: 1, targetKg: 0 } as const;
+
+  await openSummary(buildPerformance(walk, { sets: [{ reps: 1200, rpe: null }] }));
+
+  expect(await screen.findByText('Brisk walk')).toBeOnTheScreen();
+  expect(screen.getByText('20 min')).toBeOnTheScreen();
 });

@@ -49,7 +49,7 @@ test('the summary records the step of a rack after an easy, lighter workout', as
   expect(screen.getByText('12 → 14 kg')).toBeOnTheScreen();
 });
 
-test('a next load between two of the member’s weights is refused', async () => {
+test('a next load between two of the member’s weights is rejected', async () => {
   const { session, changes } = buildPerformance({});
   await renderApp(`/summary/${session.id}`, { changes, profile: { inventory: buildInventory() } });
 

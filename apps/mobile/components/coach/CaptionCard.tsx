@@ -1,3 +1,4 @@
+import { preventUnitBreaks } from '@fettle/domain/common';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, COMPACT_FONT_SCALE, getTintStyle, radii, spacing } from '../../theme.ts';
@@ -17,7 +18,7 @@ export function CaptionCard({ text, onUndo }: CaptionCardProps): ReactNode {
           Coach
         </Text>
         <Text variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {text}
+          {preventUnitBreaks(text)}
         </Text>
       </Column>
       {onUndo && (

@@ -37,7 +37,7 @@ export function SuggestionCoach({
     isListening,
     performAction,
   });
-  // The microphone does not turn itself on again when the user returns to the tab.
+  // The microphone does not turn itself on again when the member returns to the tab.
   useFocusEffect(useCallback(() => () => setIsListening(false), []));
 
   /** Removes the last check-in, with any others of the same sentence. */

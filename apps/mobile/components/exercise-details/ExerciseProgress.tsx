@@ -117,7 +117,7 @@ function RecentSessions({ exercise, history }: HistoryProps): ReactNode {
   );
 }
 
-/** The user's records, chart, next target, recent sessions and load settings for one exercise. */
+/** The member's records, chart, next target, recent sessions and load settings for one exercise. */
 export function ExerciseProgress({ exerciseCode }: { exerciseCode: string }): ReactNode {
   const context = useLoadContext();
   const exercise = context.catalog.getExercise(exerciseCode);

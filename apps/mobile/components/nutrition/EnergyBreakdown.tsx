@@ -6,7 +6,7 @@ import {
   type TargetCalculation,
 } from '@fettle/domain/nutrition';
 import type { ReactNode } from 'react';
-import { useProfile } from '../../hooks/useProfile.ts';
+import { useTargetContext } from '../../hooks/nutrition/useMealPlan.ts';
 import { colors } from '../../theme.ts';
 import { type IconName, IconTile, ListCard, ListRow, SectionHeader, Text } from '../ui/index.ts';
 import { formatKcal } from './display.ts';
@@ -40,7 +40,7 @@ function EnergyRow({ icon, color, value, ...rowProps }: EnergyRowProps): ReactNo
 /** The terms that add up to the calorie target. */
 export function EnergyBreakdown({ calculation }: { calculation: TargetCalculation }): ReactNode {
   const { restingKcal, activityKcal, adjustment, correctionKcal, floorKcal, targets } = calculation;
-  const profile = useProfile();
+  const { profile } = useTargetContext();
   return (
     <>
       <SectionHeader title="Calories" hint="kcal a day" />

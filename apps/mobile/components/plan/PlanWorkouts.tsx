@@ -42,7 +42,7 @@ function WorkoutRow({ week, item }: { week: WeekPlan; item: WeekWorkout }): Reac
   const intensity = capIntensity('high', member, plan);
   const exercises = useWorkoutTargets(workout, { member, intensity, checkIns: [] });
   const minutes = estimateMinutes({ ...workout, exercises }, catalog);
-  const summary = `${formatDate(date, 'EEE')} · ${formatCount(exercises.length, 'exercise')} · ${minutes} min`;
+  const summary = `${formatDate(date, 'EEE')} · ${formatCount(exercises.length, 'exercise')} · ${minutes}\u00a0min`;
   const posterExercise = exercises.find(({ role }) => role === 'main') ?? exercises[0];
   return (
     <>

@@ -1,6 +1,6 @@
 import { formatCount } from '@fettle/domain/common';
 import { GOAL_PATH_LABELS } from '@fettle/domain/profile';
-import { listRoutineWeekdays } from '@fettle/domain/routines';
+import { listWorkoutWeekdays } from '@fettle/domain/routines';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { PlanUpdates } from '../../hooks/planning/usePlanUpdates.ts';
@@ -23,7 +23,7 @@ export function PlanSummary({
 }): ReactNode {
   const catalog = useCatalog();
   const { goalPath, trainingWeekdays, sessionMin, routines = [] } = week.member;
-  const dayCount = new Set([...trainingWeekdays, ...listRoutineWeekdays(routines)]).size;
+  const dayCount = listWorkoutWeekdays(trainingWeekdays, routines).length;
   return (
     <>
       <SectionHeader title="Your plan" />

@@ -21,9 +21,11 @@ export function SuggestedSessionCard({ week, workout }: SuggestedSessionCardProp
   const { height } = useWindowDimensions();
   const { session, decision, notes } = useSuggestedSession(week, workout);
 
-  // A short window or the advice banner would push the button off the screen.
+  // A short window, the advice banner, or the member's own names and supersets would
+  // push the button off the screen.
   const hasAdviceBanner = week.member.limits.flags.length > 0;
-  const isStartFirst = height < TALL_WINDOW_HEIGHT || hasAdviceBanner;
+  const isOwnWorkout = Boolean(workout.routineId ?? workout.editId);
+  const isStartFirst = height < TALL_WINDOW_HEIGHT || hasAdviceBanner || isOwnWorkout;
   const intensityReason = decision && <IntensityReason decision={decision} />;
   const startControls = <StartControls label="Start workout" week={week} session={session} />;
   return (

@@ -3,12 +3,15 @@ import {
   buildChosenLoad,
   listEntryOptions,
   removeEntry,
-  setSupersetLink,
   swapEntry,
   updateEntry,
 } from '@fettle/domain/routines';
 import { findExerciseRestriction, isExerciseExcluded } from '@fettle/domain/screening';
-import { isSameSuperset, type PlannedExercise } from '@fettle/domain/training-records';
+import {
+  isSameSuperset,
+  type PlannedExercise,
+  setSupersetLink,
+} from '@fettle/domain/training-records';
 import { type ExerciseTargets, sortAlternativesFirst } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
 import { useLoadContext } from '../../hooks/workout/useLoadContext.ts';

@@ -17,6 +17,7 @@ import { useUserSession } from '../../providers/auth-context.ts';
 import { useToasts } from '../../providers/toast-context.ts';
 import { Poster } from '../media/Poster.tsx';
 import { Button, ListCard, ListRow, Row, SectionHeader, Text, Touchable } from '../ui/index.ts';
+import { UnusedEdits } from './UnusedEdits.tsx';
 
 /** Formats `Mon, Thu · 5 exercises`, or `5 exercises · last done 14 Dec` without a weekday. */
 function describeRoutine(
@@ -98,6 +99,7 @@ export function RoutinesSection({ week }: { week: WeekPlan }): ReactNode {
         )}
       </ListCard>
       <RoutinesOnlyOffer routines={routines} />
+      <UnusedEdits week={week} />
     </>
   );
 }

@@ -7,6 +7,7 @@ import {
   resolveWeekMealPlans,
   type TargetContext,
 } from '@fettle/domain/nutrition';
+import { listWorkoutWeekdays } from '@fettle/domain/routines';
 import { useEffect, useMemo } from 'react';
 import { useUserSession } from '../../providers/auth-context.ts';
 import { useToasts } from '../../providers/toast-context.ts';
@@ -15,11 +16,16 @@ import { useProfile } from '../useProfile.ts';
 import { useDatedRecords, useLatestRecords, useRecords } from '../useRecords.ts';
 import { listMenuSaves, listPlanSaves } from './nutrition-store.ts';
 
+/** The `trainingWeekdays` of its profile include the weekdays of routines. */
 export function useTargetContext(): TargetContext {
   const profile = useProfile();
   const { birthDate } = useUserSession().account;
   const checkIns = useRecords('targetCheckIns');
-  return useMemo(() => ({ profile, birthDate, checkIns }), [profile, birthDate, checkIns]);
+  const routines = useRecords('routines');
+  return useMemo(() => {
+    const trainingWeekdays = listWorkoutWeekdays(profile.trainingWeekdays, routines);
+    return { profile: { ...profile, trainingWeekdays }, birthDate, checkIns };
+  }, [profile, routines, birthDate, checkIns]);
 }
 
 /** Returns the inputs of the plans in the week of `date`, or `undefined` while storage is read. */

@@ -7,6 +7,7 @@ import {
   type DraftValues,
   getCountdownSeconds,
   getDropLoad,
+  isMidRound,
   type SetTimer,
 } from '@fettle/domain/workout';
 import { useServices } from '../../providers/services-context.ts';
@@ -92,6 +93,7 @@ export function useCoachedWorkout(workout: ActiveWorkout, formValues: DraftValue
     lastAction: undoStep ? { id: undoStep.id, action: undoStep.action } : null,
     timerStatus: getTimerStatus(setTimer, countdownSeconds),
     isResting: workout.isResting,
+    isMidRound: isMidRound(workout.exerciseLogs, lastSet),
     appliedCheckIns: session.adjustments,
     intensity: session.intensity,
   };

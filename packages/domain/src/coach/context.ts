@@ -37,6 +37,8 @@ export interface CoachedWorkoutState extends CheckInState {
   /** `ended` once a countdown has reached 0. */
   timerStatus: 'off' | 'running' | 'ended';
   isResting: boolean;
+  /** True between the exercises of one round of a superset, where there is no rest. */
+  isMidRound: boolean;
 }
 
 interface SuggestedSessionState extends CheckInState {

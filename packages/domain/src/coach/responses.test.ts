@@ -53,7 +53,7 @@ describe('logging a set', () => {
   });
 
   test.each(['forty eight reps', 'eight reps four sixty', 'log 45 seconds'])(
-    'refuses "%s" for a squat with a target of 8 × 60 kg',
+    'rejects "%s" for a squat with a target of 8 × 60 kg',
     (transcript) => {
       expect(respondTo(transcript)).toEqual({ reply: expect.stringMatching(/^Not logged/) });
     },
@@ -65,13 +65,13 @@ describe('logging a set', () => {
     '30 seconds at 60',
     'log 2 km',
     'log 20 kilos assistance',
-  ])('refuses "%s" for a stretch', (transcript) => {
+  ])('rejects "%s" for a stretch', (transcript) => {
     expect(respondTo(transcript, buildCoachContext({ currentSet: STRETCH_SET }))).toEqual({
       reply: expect.stringMatching(/^Not logged/),
     });
   });
 
-  test.each([null, Number.NaN, 201])('refuses a set whose reps field holds %s', (reps) => {
+  test.each([null, Number.NaN, 201])('rejects a set whose reps field holds %s', (reps) => {
     const currentSet = buildCoachedSet('backSquat', SQUAT_SET.target, { reps });
 
     expect(respondTo('log set', buildCoachContext({ currentSet }))).toEqual({
@@ -104,6 +104,23 @@ test.each([
     set,
   });
 });
+
+test.each([
+  ['off', 'correctSet'],
+  ['running', 'logSet'],
+] as const)(
+  '"effort 8" within a superset round, with the timer %s, gives %s',
+  (timerStatus, type) => {
+    const context = buildCoachContext({
+      ...AFTER_FIRST_SET,
+      isResting: false,
+      isMidRound: true,
+      timerStatus,
+    });
+
+    expect(respondTo('effort 8', context).action).toMatchObject({ type });
+  },
+);
 
 test('"I’m done" does not confirm the finish prompt', () => {
   expect(

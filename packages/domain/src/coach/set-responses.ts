@@ -126,15 +126,21 @@ function hasOnlyRpe({
   );
 }
 
+/** True where an effort alone describes the last set, instead of reporting a new one. */
+function isRatingForLastSet(workout: CoachedWorkoutState): boolean {
+  const { currentSet, lastSet, isResting, isMidRound, timerStatus } = workout;
+  if (isResting || !currentSet) return true;
+  return isMidRound && timerStatus === 'off' && lastSet?.values.rpe === null;
+}
+
 export function respondToLogSet(
   command: LogSetCommand,
   workout: CoachedWorkoutState,
   unitSystem: UnitSystem,
 ): CoachResponse {
-  const { currentSet, isResting } = workout;
+  const { currentSet } = workout;
   if (command.isDropSet) return respondToDropSet(command, workout, unitSystem);
-  // Here the screen's effort keys also rate the last set.
-  if (hasOnlyRpe(command) && (isResting || !currentSet)) {
+  if (hasOnlyRpe(command) && isRatingForLastSet(workout)) {
     return respondToCorrection(command, workout, unitSystem);
   }
   if (!currentSet) return { reply: describeNextStep(workout, unitSystem) };

@@ -50,12 +50,12 @@ const CATEGORIES_BY_MUSCLE: Record<Muscle, ExerciseCategory> = {
 };
 
 /** A strength exercise is in the category of its primary muscle. */
-export function getExerciseCategory({ pattern, muscles }: Exercise): ExerciseCategory {
+function getExerciseCategory({ pattern, muscles }: Exercise): ExerciseCategory {
   if (pattern === 'cardio' || pattern === 'balance' || pattern === 'mobility') return pattern;
   return CATEGORIES_BY_MUSCLE[muscles[0]];
 }
 
-export function formatExerciseEquipment({ equipment }: Exercise): string {
+function formatExerciseEquipment({ equipment }: Exercise): string {
   if (equipment.length === 0) return EQUIPMENT_FILTER_LABELS.bodyweight;
   return equipment.map((item) => EQUIPMENT_LABELS[item]).join(' · ');
 }

@@ -49,7 +49,7 @@ function replaceExercises(
       return [{ ...planConditioningExercise(replacement, member), targetReps: planned.targetReps }];
     }
     return isLift(replacement)
-      ? [planExercise(replacement, planned, member)]
+      ? [{ ...planExercise(replacement, planned, member), supersetNo: planned.supersetNo }]
       : [planConditioningExercise(replacement, member)];
   });
 }

@@ -5,14 +5,8 @@ import {
   buildSessionExercise,
 } from '../../../../test/support/records/workout.ts';
 import { BUILT_IN_CATALOG } from '../exercises/index.ts';
-import type { PlannedExercise } from '../training-records/index.ts';
-import {
-  assignLiftRoles,
-  buildSessionRoutine,
-  moveEntry,
-  removeEntry,
-  setSupersetLink,
-} from './index.ts';
+import { type PlannedExercise, setSupersetLink } from '../training-records/index.ts';
+import { assignLiftRoles, buildSessionRoutine, moveEntry, removeEntry } from './index.ts';
 
 const ENTRIES = ['benchPress', 'barbellRow', 'overheadPress', 'dumbbellCurl'].map((code) =>
   buildChosenLift(code),

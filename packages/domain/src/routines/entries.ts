@@ -3,9 +3,12 @@ import type { Exercise, ExerciseCatalog } from '../exercises/index.ts';
 import type { LoadContext } from '../loads/index.ts';
 import { isMainLift, isSupportWork } from '../planning/index.ts';
 import { hasEffortCeiling } from '../screening/index.ts';
-import type { PlannedExercise, SetTarget } from '../training-records/index.ts';
+import {
+  normalizeSupersets,
+  type PlannedExercise,
+  type SetTarget,
+} from '../training-records/index.ts';
 import { planReplacement } from '../workout/index.ts';
-import { normalizeSupersets } from './supersets.ts';
 
 /** Applies `fields` to the entry of `code`, which makes it the member's choice. */
 export function updateEntry(

@@ -2,5 +2,4 @@ export * from './entries.ts';
 export * from './entry-options.ts';
 export * from './schedule.ts';
 export * from './session-routine.ts';
-export * from './supersets.ts';
 export * from './workout-edit.ts';

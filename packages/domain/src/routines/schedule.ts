@@ -25,6 +25,15 @@ export function listRoutineWeekdays(routines: readonly Routine[]): Weekday[] {
   return WEEKDAYS.filter((weekday) => routines.some(({ weekdays }) => weekdays.includes(weekday)));
 }
 
+/** Returns the weekdays that have a planned workout or a routine, Monday first. */
+export function listWorkoutWeekdays(
+  plannedWeekdays: readonly Weekday[],
+  routines: readonly Routine[],
+): Weekday[] {
+  const weekdays = [...plannedWeekdays, ...listRoutineWeekdays(routines)];
+  return WEEKDAYS.filter((weekday) => weekdays.includes(weekday));
+}
+
 /** Sorts by first weekday. The routines without one follow, by name. */
 export function sortRoutines(routines: readonly Routine[]): Routine[] {
   return sortByKey(

@@ -3,13 +3,13 @@ import type { ExerciseCatalog } from '../exercises/index.ts';
 import {
   getLowerMedian,
   MAX_PLANNED_EXERCISE_COUNT,
+  normalizeSupersets,
   type PlannedExercise,
   type RoutineInput,
   TARGET_SETS_RANGE,
 } from '../training-records/index.ts';
 import { type ExerciseLog, listExerciseLogs, type LoggedWorkout } from '../workout/index.ts';
 import { assignLiftRoles } from './entries.ts';
-import { normalizeSupersets } from './supersets.ts';
 
 function planPerformedExercise(log: ExerciseLog): PlannedExercise {
   const { prescription } = log;

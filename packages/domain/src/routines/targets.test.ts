@@ -162,3 +162,22 @@ test('an unconfirmed warning symptom turns a routine into a gentle walk', () => 
     { code: 'gentleWalk' },
   ]);
 });
+
+test('the replacement of a restricted lift stays in its superset', () => {
+  const entries = ['benchPress', 'barbellRow'].map((code) =>
+    buildChosenLift(code, { supersetNo: 1 }),
+  );
+
+  expect(prescribeRoutine(entries, PREGNANCY)).toMatchObject([
+    { code: 'cableChestPress', supersetNo: 1 },
+    { code: 'barbellRow', supersetNo: 1 },
+  ]);
+});
+
+test('a superset ends when only one of its exercises remains', () => {
+  const entries = ['futureLift', 'barbellRow'].map((code) =>
+    buildChosenLift(code, { supersetNo: 1 }),
+  );
+
+  expect(prescribeRoutine(entries)).toMatchObject([{ code: 'barbellRow', supersetNo: null }]);
+});

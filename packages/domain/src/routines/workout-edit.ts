@@ -2,6 +2,7 @@ import { type LoadContext, prescribeExercises } from '../loads/index.ts';
 import {
   getWorkoutKey,
   isSupportWork,
+  type PlanDraft,
   planExercise,
   type PlannedWorkout,
 } from '../planning/index.ts';
@@ -32,6 +33,21 @@ export function buildWorkoutEdit(
   ]);
   for (const { code } of exercises) supportCodes.delete(code);
   return { id, name, exercises, removedCodes: [...supportCodes] };
+}
+
+/** Returns the `edits` that no workout of `plan` has, such as those of an earlier split. */
+export function listUnusedEdits({ days }: PlanDraft, edits: readonly WorkoutEdit[]): WorkoutEdit[] {
+  const usedIds = days.map(({ workout }) => workout && (workout.editId ?? getWorkoutKey(workout)));
+  return edits.filter(({ id, exercises }) => exercises.length > 0 && !usedIds.includes(id));
+}
+
+/** Every exercise of a routine is the member's choice. */
+export function convertEditToRoutine({ name, exercises }: WorkoutEdit): RoutineInput {
+  return {
+    name,
+    exercises: exercises.map((entry) => ({ ...entry, isChosen: true })),
+    weekdays: [],
+  };
 }
 
 export function revertWorkoutEdit(edit: WorkoutEdit): WorkoutEdit {

@@ -7,3 +7,4 @@ export * from './own-workouts.ts';
 export * from './sessions.ts';
 export * from './set-load.ts';
 export * from './steps.ts';
+export * from './supersets.ts';

@@ -125,9 +125,9 @@ const sessionExerciseSchema = plannedExerciseSchema.extend({
   previous: z
     .object({ kg: loadKgSchema, assistanceKg: assistanceKgSchema, reps: repsSchema })
     .nullable(),
-  /** The sentence that explains the targets to the user. */
+  /** The sentence that explains the targets to the member. */
   reason: buildTextSchema(MAX_REASON_LENGTH),
-  /** True when the user dropped the remaining sets. */
+  /** True when the member dropped the remaining sets. */
   isSkipped: z.boolean(),
   /** True when another exercise took over the remaining sets. */
   isReplaced: z.boolean().nullish(),

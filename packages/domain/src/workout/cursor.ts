@@ -7,7 +7,7 @@ import {
 } from '../training-records/index.ts';
 import { getPrefill } from './exercise-prefill.ts';
 import { type ExerciseLog, getNextSetPosition, type SetPosition } from './progress.ts';
-import { findNextInSuperset, getRestSecondsAfter } from './supersets.ts';
+import { findNextInSuperset, findPrecedingSet, getRestSecondsAfter } from './supersets.ts';
 
 export interface SetTimer {
   /** The timer applies only while this is the current exercise. */
@@ -17,7 +17,7 @@ export interface SetTimer {
   durationSeconds: number | null;
 }
 
-/** The user's choices since the last set. The next set log invalidates them without a write. */
+/** The member's choices since the last set. The next set log invalidates them without a write. */
 export interface WorkoutCursor {
   /** The id of the last set log, or of the session if it has none. */
   anchorId: string;
@@ -36,6 +36,8 @@ export interface CurrentSet extends SetPosition {
   /** The values that one tap logs. */
   prefill: SetTarget;
   limits: LoadLimits;
+  /** The planned rest after this set. */
+  restSeconds: number;
 }
 
 export interface Rest {
@@ -82,13 +84,14 @@ export function findCurrentSet(
   if (!log) return null;
   const position = getNextSetPosition(log);
   const limits = getExerciseLimits(log.exercise, context);
-  const acceptedSet = log.exercise.code === lastSet?.exerciseCode ? cursor.acceptedSet : undefined;
+  const acceptedSet = findPrecedingSet(log, lastSet) ? cursor.acceptedSet : undefined;
   return {
     ...position,
     log,
     setCount: Math.max(position.setNo, log.prescription.targetSets),
     prefill: acceptedSet ?? getPrefill(log, intensity, limits, context),
     limits,
+    restSeconds: getRestSecondsAfter(logs, log, log.sets.length + 1),
   };
 }
 

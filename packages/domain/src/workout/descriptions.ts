@@ -20,10 +20,6 @@ import {
 import type { PersonalRecord } from './personal-records.ts';
 import type { ExerciseLog } from './progress.ts';
 
-function isExerciseDone({ remainingSetCount, sets }: ExerciseLog): boolean {
-  return remainingSetCount === 0 && sets.length > 0;
-}
-
 export function formatSetName({ kind, setNo }: SetLog): string {
   if (kind === 'drop') return 'Drop set';
   return kind === 'warmUp' ? 'Warm-up' : `Set ${setNo}`;
@@ -37,9 +33,9 @@ export function formatSessionDate(date: LocalDate, today: LocalDate): string {
   );
 }
 
-/** Formats the logged sets of an exercise that has none left, and otherwise its targets. */
+/** Formats the logged sets of an exercise, or its targets before the first. */
 export function formatSetsOrTargets(log: ExerciseLog, units: UnitSystem): string {
-  return isExerciseDone(log)
+  return log.sets.length > 0
     ? formatSets(log.exercise, log.sets, units)
     : formatPrescription(log.exercise, log.prescription, units);
 }

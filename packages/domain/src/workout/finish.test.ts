@@ -5,7 +5,7 @@ import { finishSession } from './finish.ts';
 
 const FINISH_TIME = new Date('2027-01-07T08:34:00Z');
 
-test('a session lasts until the user finishes it', () => {
+test('a session lasts until the member finishes it', () => {
   const { session, setLogs } = buildWorkoutInProgress({ sets: [{}] });
 
   expect(getDurationMin(finishSession(session, setLogs, FINISH_TIME))).toBe(34);

@@ -23,7 +23,7 @@ export * from './set-edits.ts';
 export * from './set-offers.ts';
 export * from './start.ts';
 export * from './summary.ts';
-export { listSupersetLogs } from './supersets.ts';
+export { isMidRound, listSupersetLogs } from './supersets.ts';
 export * from './target-inputs.ts';
 export * from './timer-alert.ts';
 export * from './undo.ts';

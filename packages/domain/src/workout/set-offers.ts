@@ -18,6 +18,7 @@ import {
 } from '../training-records/index.ts';
 import type { CurrentSet } from './cursor.ts';
 import { type ExerciseLog, getRepRange } from './progress.ts';
+import { findPrecedingSet } from './supersets.ts';
 
 const MAX_EASY_RPE = 5;
 const EASY_REP_SURPLUS = 4;
@@ -50,23 +51,23 @@ function isTooHard({ exercise, prescription }: ExerciseLog, { reps, rpe }: SetLo
   return isEffortLimited(exercise, prescription) && (rpe ?? 0) >= EFFORT_CEILING.minReductionRpe;
 }
 
-/** Returns a heavier `nextSet` after an easy `lastSet`, and a lighter one after a miss. */
+/** Returns a heavier next set after an easy one of the same exercise, and a lighter one after a miss. */
 export function findSetOffer(
   { log, prefill, limits }: CurrentSet,
   lastSet: SetLog,
   intensity: Intensity,
 ): SetOffer | null {
-  if (lastSet.kind === 'drop') return null;
-  if (lastSet.exerciseCode !== log.exercise.code || !hasLoad(log.exercise)) return null;
+  const set = findPrecedingSet(log, lastSet);
+  if (!set || set.kind === 'drop' || !hasLoad(log.exercise)) return null;
   const reps = getRepRange(log.prescription).expectedReps;
 
-  if (isTooHard(log, lastSet)) {
+  if (isTooHard(log, set)) {
     const kg = Math.min(
-      reduceLoad(lastSet.kg, MISSED_TARGET_FACTOR, limits),
-      roundDownToAvailable(convertLoadKg(lastSet.kg, lastSet.reps, reps), limits),
+      reduceLoad(set.kg, MISSED_TARGET_FACTOR, limits),
+      roundDownToAvailable(convertLoadKg(set.kg, set.reps, reps), limits),
     );
-    return isLighter(kg, Math.min(lastSet.kg, prefill.kg)) ? { direction: 'down', kg, reps } : null;
+    return isLighter(kg, Math.min(set.kg, prefill.kg)) ? { direction: 'down', kg, reps } : null;
   }
-  const kg = intensity === 'low' ? undefined : findHeavierOffer(log, lastSet, limits);
+  const kg = intensity === 'low' ? undefined : findHeavierOffer(log, set, limits);
   return kg !== undefined && isLighter(prefill.kg, kg) ? { direction: 'up', kg, reps } : null;
 }

@@ -1,12 +1,7 @@
 import { formatTimer } from '@fettle/domain/common';
 import { isEffortLimited, suggestWarmUps } from '@fettle/domain/loads';
 import { EFFORT_CEILING } from '@fettle/domain/screening';
-import {
-  type CurrentSet,
-  type ExerciseLog,
-  getTimerSeconds,
-  type SetTimer,
-} from '@fettle/domain/workout';
+import { type CurrentSet, getTimerSeconds, type SetTimer } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useExerciseSetting } from '../../../hooks/workout/useExerciseSetting.ts';
@@ -42,11 +37,8 @@ function Countdown({ timer, totalSeconds }: { timer: SetTimer; totalSeconds: num
 }
 
 /** Names the effort limit, the rest or, where the form hides them on a short screen, the warm-ups. */
-function SetHint({
-  log: { exercise, prescription, sets, warmUps },
-}: {
-  log: ExerciseLog;
-}): ReactNode {
+function SetHint({ currentSet: { log, restSeconds } }: { currentSet: CurrentSet }): ReactNode {
+  const { exercise, prescription, sets, warmUps } = log;
   const isShortScreen = useIsShortScreen();
   const { limits } = useExerciseSetting(exercise);
   if (isEffortLimited(exercise, prescription)) {
@@ -61,8 +53,8 @@ function SetHint({
   const hasPendingWarmUps =
     sets.length === 0 && warmUps.length < suggestWarmUps(prescription, limits).length;
   if (isShortScreen && hasPendingWarmUps) return 'Warm-ups are below';
-  if (prescription.supersetNo) return 'Rest after the round';
-  return prescription.restSeconds > 0 && `Then rest ${formatTimer(prescription.restSeconds)}`;
+  if (restSeconds > 0) return `Then rest ${formatTimer(restSeconds)}`;
+  return prescription.supersetNo ? 'Superset: no rest after' : null;
 }
 
 export const CurrentSetCard = withForm({
@@ -82,7 +74,7 @@ export const CurrentSetCard = withForm({
           setTimer?.durationSeconds === null ? (
             <Stopwatch timer={setTimer} />
           ) : (
-            <SetHint log={log} />
+            <SetHint currentSet={currentSet} />
           )
         }
       >

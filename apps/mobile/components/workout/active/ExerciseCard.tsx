@@ -13,6 +13,11 @@ import { colors, spacing } from '../../../theme.ts';
 import { DemoVideo } from '../../media/DemoVideo.tsx';
 import { Card, Column, Text } from '../../ui/index.ts';
 
+interface ExerciseCardProps {
+  prescription: SessionExercise;
+  note: string | null | undefined;
+}
+
 interface DetailsProps {
   name: string;
   target: string;
@@ -42,10 +47,16 @@ function Details({ name, target, lastSets }: DetailsProps): ReactNode {
   );
 }
 
-function CompactDetails({ name, target, lastSets }: DetailsProps): ReactNode {
+/** Includes the note's first line, because a row for it would push the set form off the screen. */
+function CompactDetails({
+  name,
+  target,
+  lastSets,
+  note,
+}: DetailsProps & Pick<ExerciseCardProps, 'note'>): ReactNode {
   return (
     <Column justify="center" style={[styles.details, styles.compactDetails]}>
-      <Text variant="heading" role="heading" numberOfLines={2}>
+      <Text variant="heading" role="heading" numberOfLines={note ? 1 : 2}>
         {name}
       </Text>
       <Text variant="smallLabel">{target}</Text>
@@ -54,11 +65,16 @@ function CompactDetails({ name, target, lastSets }: DetailsProps): ReactNode {
           Last time: {lastSets.toLowerCase()}
         </Text>
       )}
+      {note ? (
+        <Text variant="caption" color={colors.blue} numberOfLines={1}>
+          {note}
+        </Text>
+      ) : null}
     </Column>
   );
 }
 
-export function ExerciseCard({ prescription }: { prescription: SessionExercise }): ReactNode {
+export function ExerciseCard({ prescription, note }: ExerciseCardProps): ReactNode {
   const { catalog, history, member, today } = useLoadContext();
   const isShortScreen = useIsShortScreen();
   const exercise = catalog.getExercise(prescription.code);
@@ -73,7 +89,7 @@ export function ExerciseCard({ prescription }: { prescription: SessionExercise }
   };
   return (
     <Card gap={0} style={styles.card}>
-      {isShortScreen ? <CompactDetails {...details} /> : <Details {...details} />}
+      {isShortScreen ? <CompactDetails {...details} note={note} /> : <Details {...details} />}
       {!exercise.isOwn && (
         <DemoVideo
           clipCode={exercise.code}

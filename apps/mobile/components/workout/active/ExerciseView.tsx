@@ -6,6 +6,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ActiveWorkout } from '../../../hooks/workout/useActiveWorkout.ts';
 import { useExerciseSetting } from '../../../hooks/workout/useExerciseSetting.ts';
+import { useIsShortScreen } from '../../../hooks/workout/useIsShortScreen.ts';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../../theme.ts';
 import { TechniqueCard } from '../../exercises/TechniqueCard.tsx';
 import { ExerciseNote } from '../../notes/ExerciseNote.tsx';
@@ -58,17 +59,19 @@ export function ExerciseView({
   const { log } = currentSet;
   const { exercise, prescription } = log;
   const { setting } = useExerciseSetting(exercise);
+  const isShortScreen = useIsShortScreen();
+  const isNoteFirst = Boolean(setting.note) && !isShortScreen;
   const supersetNames = listSupersetLogs(workout.exerciseLogs, log)
     .filter((other) => other !== log && !other.prescription.isSkipped)
     .map((other) => other.exercise.pluralName);
   return (
     <>
-      <ExerciseCard prescription={prescription} />
+      <ExerciseCard prescription={prescription} note={setting.note} />
+      {isNoteFirst && <ExerciseNote exercise={exercise} />}
+      {children}
       {supersetNames.length > 0 && (
         <IconCaption icon="repeat" text={`Superset with ${formatList(supersetNames)}`} />
       )}
-      {setting.note ? <ExerciseNote exercise={exercise} /> : null}
-      {children}
       <SetsPanel log={log} onLog={workout.logSet} onEdit={onEditSet} />
       {currentSet.kind === 'extra' ? (
         <Button
@@ -80,7 +83,7 @@ export function ExerciseView({
       ) : (
         <ExerciseActions workout={workout} log={log} />
       )}
-      {!setting.note && <ExerciseNote exercise={exercise} />}
+      {!isNoteFirst && <ExerciseNote exercise={exercise} />}
       {!exercise.isPlaceholder && <TechniqueCard exercise={exercise} />}
     </>
   );

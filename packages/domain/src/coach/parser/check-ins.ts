@@ -58,7 +58,7 @@ const NON_STATEMENT_PATTERN = buildPattern(
 const CLAUSE_BOUNDARY_PATTERN =
   / (?=(?:and|but|because|though|although|plus|from|after|since|i|we)\b)|(?<=#\w+|sore) (?=my |not |#)/;
 
-/** A clause about another person or time, or one in which home is not the user's location. */
+/** A clause about another person or time, or one in which home is not the member's location. */
 const UNRELATED_CLAUSE_PATTERN = buildPattern(
   'he|she|they|you|your|his|her|their|wife|husband|partner|friend|kids?|son|daughter|dog|everyone',
   'was|were|will(?!.* today)|yesterday|tomorrow|later|earlier|last week|next week',

@@ -3,7 +3,11 @@ import {
   fitToSessionLength,
   type PlannedWorkout,
 } from '../../planning/index.ts';
-import type { Intensity, SessionExercise } from '../../training-records/index.ts';
+import {
+  type Intensity,
+  normalizeSupersets,
+  type SessionExercise,
+} from '../../training-records/index.ts';
 import type { LoadContext } from './context.ts';
 import { prescribeExercises } from './prescription.ts';
 
@@ -16,7 +20,9 @@ export function prescribeWorkout(
   const { catalog, checkIns, member } = context;
   const knownExercises = workout.exercises.filter(({ code }) => catalog.hasExercise(code));
   const exercises = applyCheckInsToExercises(knownExercises, checkIns, member, [], catalog);
+  if (workout.editId || workout.routineId) {
+    return prescribeExercises(normalizeSupersets(exercises), intensity, context);
+  }
   const prescriptions = prescribeExercises(exercises, intensity, context);
-  if (workout.editId || workout.routineId) return prescriptions;
   return fitToSessionLength(prescriptions, member.sessionMin, catalog);
 }

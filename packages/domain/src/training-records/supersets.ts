@@ -1,4 +1,4 @@
-import { isSameSuperset, type PlannedExercise } from '../training-records/index.ts';
+import { isSameSuperset, type PlannedExercise } from './sessions.ts';
 
 /** Numbers the supersets from 1. `links[index]` joins the entries at `index` and `index + 1`. */
 function numberSupersets(
