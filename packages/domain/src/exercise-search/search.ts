@@ -48,9 +48,10 @@ function indexExercise(exercise: Exercise): void {
   });
 }
 
-/** Returns 0 if `terms` are the whole name, 1 if they are a whole alias, and otherwise 2. */
+/** Returns 0 if `terms` are the whole name, 1 for a whole alias, or else 2. Spaces are ignored. */
 function rankWholeMatch({ code, name }: Exercise, terms: string): number {
-  const equalsTerms = (text: string): boolean => splitWords(text).join(' ') === terms;
+  const joinedTerms = terms.replaceAll(' ', '');
+  const equalsTerms = (text: string): boolean => splitWords(text).join('') === joinedTerms;
   if (equalsTerms(name)) return 0;
   return ALIASES_BY_CODE[code]?.some(equalsTerms) ? 1 : 2;
 }

@@ -7,6 +7,7 @@ export const EXPORTED_NAMES: Record<string, string[]> = {
   barbellLunge: ['Reverse Lunge (Barbell)'],
   hipThrust: ['Hip Thrust (Barbell)'],
   barbellCalfRaise: ['Standing Calf Raise (Barbell)'],
+  powerClean: ['Power Clean (Barbell)'],
   benchPress: ['Bench Press (Barbell)'],
   overheadPress: [
     'Overhead Press (Barbell)',
@@ -38,6 +39,11 @@ export const EXPORTED_NAMES: Record<string, string[]> = {
   dumbbellRow: ['Bent Over Row (Dumbbell)'],
   reverseFly: ['Reverse Fly (Dumbbell)', 'Rear Delt Reverse Fly (Dumbbell)'],
   singleArmDumbbellRow: ['Dumbbell Row', 'Bent Over One Arm Row (Dumbbell)'],
+  chestSupportedRow: [
+    'Chest Supported Incline Row (Dumbbell)',
+    'Chest Supported Row (Dumbbell)',
+    'Incline Row (Dumbbell)',
+  ],
   dumbbellCurl: ['Bicep Curl (Dumbbell)'],
   overheadTricepsExtension: [
     'Triceps Extension (Dumbbell)',
@@ -52,6 +58,7 @@ export const EXPORTED_NAMES: Record<string, string[]> = {
   reverseCurl: ['Reverse Curl (Barbell)'],
   preacherCurl: ['Preacher Curl (Barbell)'],
   skullCrusher: ['Skullcrusher (Barbell)'],
+  reverseWristCurl: ['Seated Wrist Extension (Barbell)', 'Reverse Wrist Curl (Barbell)'],
   latPulldown: [
     'Lat Pulldown (Cable)',
     'Lat Pulldown - Wide Grip (Cable)',
@@ -68,6 +75,7 @@ export const EXPORTED_NAMES: Record<string, string[]> = {
   singleArmPulldown: ['Single Arm Lat Pulldown'],
   straightArmPulldown: ['Straight Arm Lat Pulldown (Cable)', 'Rope Straight Arm Pulldown'],
   cableFly: ['Cable Fly Crossovers', 'Cable Crossover', 'Chest Fly (Cable)'],
+  lowCableFly: ['Low Cable Fly Crossovers'],
   cableLateralRaise: ['Single Arm Lateral Raise (Cable)'],
   cableReverseFly: ['Rear Delt Reverse Fly (Cable)'],
   tricepsPushdown: [
@@ -95,6 +103,8 @@ export const EXPORTED_NAMES: Record<string, string[]> = {
     'Calf Press on Seated Leg Press',
   ],
   backExtension: ['Back Extension (Hyperextension)'],
+  singleLegPress: ['Single Leg Press (Machine)'],
+  singleLegExtension: ['Single Leg Extension (Machine)'],
   machineChestPress: ['Iso-Lateral Chest Press (Machine)'],
   machineInclinePress: ['Incline Chest Press (Machine)'],
   machineShoulderPress: [
@@ -108,6 +118,7 @@ export const EXPORTED_NAMES: Record<string, string[]> = {
   machineRow: ['Seated Row (Machine)', 'Iso-Lateral Row (Machine)'],
   machineReverseFly: ['Rear Delt Reverse Fly (Machine)'],
   smithInclinePress: ['Incline Bench Press (Smith Machine)'],
+  smithOverheadPress: ['Overhead Press (Smith Machine)'],
   kettlebellSquat: ['Goblet Squat (Kettlebell)'],
   kettlebellPress: ['Kettlebell Shoulder Press'],
   bandPulldown: ['Lat Pulldown (Band)'],
@@ -121,6 +132,7 @@ export const EXPORTED_NAMES: Record<string, string[]> = {
   kneePushUp: ['Kneeling Push Up'],
   dip: ['Chest Dip', 'Triceps Dip'],
   dipBarKneeRaise: ['Knee Raise Parallel Bars', 'Knee Raise (Captain’s Chair)'],
+  dipBarLegRaise: ['Leg Raise Parallel Bars'],
   abWheelRollout: ['Ab Wheel', 'Ab Roller'],
   briskWalk: ['Walking'],
   easyRun: ['Running', 'Running (Treadmill)'],
@@ -132,6 +144,7 @@ export const OLDEST_LAYOUT_CODES = new Map([['Shoulder Press', 'overheadPress']]
 
 /** Catalogue names that other apps also use for another lift or for other equipment. */
 export const AMBIGUOUS_NAMES = [
+  'Chest-supported row',
   'Dumbbell deadlift',
   'Dumbbell press',
   'Floor press',
@@ -141,6 +154,7 @@ export const AMBIGUOUS_NAMES = [
   'Preacher curl',
   'Reverse curl',
   'Reverse fly',
+  'Reverse wrist curl',
   'Single-leg deadlift',
   'Triceps extension',
   'Wrist curl',

@@ -5,7 +5,13 @@ import { lerp } from '../motion/curves.ts';
 import { STANDING } from '../motion/postures.ts';
 import type { ArmPose } from '../pose/types.ts';
 import { holdInBothHands } from '../props/attachment.ts';
-import { createCableBar, createCableHandle, createCableTower } from '../props/resistance.ts';
+import {
+  createCableBar,
+  createCableHandle,
+  createCableRope,
+  createCableTower,
+} from '../props/resistance.ts';
+import type { Prop } from '../props/types.ts';
 import { EZ_BAR, STRAIGHT_CURL_BAR } from '../props/weights.ts';
 import type { Clip, ClipsByCode } from './types.ts';
 
@@ -17,6 +23,7 @@ const LEFT_LOW_PULLEY: Vector3Tuple = [0.2, 0.16, 0.65];
 const UNDERHAND = { abduction: 5, supination: 90 };
 const OVERHAND = { abduction: 5, supination: -90 };
 const EZ_GRIP = { abduction: 1, supination: 65 };
+const ROPE_GRIP = { abduction: -4, supination: 0 };
 
 function getElbowFlexion(progress: number): number {
   return lerp(14, 128, progress);
@@ -41,16 +48,22 @@ function createBarCurlClip(bar: Object3D, grip: typeof UNDERHAND): Clip {
   };
 }
 
+function createCableCurlClip(attachment: Prop, grip: typeof UNDERHAND): Clip {
+  return {
+    durationSeconds: 2.8,
+    camera: { azimuth: 66 },
+    props: [attachment, createCableTower(LOW_PULLEY, 0.85)],
+    getPose: (progress) => ({ ...STANDING, arms: getCurlArm(progress, grip) }),
+  };
+}
+
 export const BAR_CURL_CLIPS: ClipsByCode = {
   barbellCurl: createBarCurlClip(STRAIGHT_CURL_BAR, UNDERHAND),
   ezBarCurl: createBarCurlClip(EZ_BAR, EZ_GRIP),
   reverseCurl: createBarCurlClip(STRAIGHT_CURL_BAR, OVERHAND),
-  cableCurl: {
-    durationSeconds: 2.8,
-    camera: { azimuth: 66 },
-    props: [createCableBar(LOW_PULLEY, 0.56), createCableTower(LOW_PULLEY, 0.85)],
-    getPose: (progress) => ({ ...STANDING, arms: getCurlArm(progress, UNDERHAND) }),
-  },
+  cableCurl: createCableCurlClip(createCableBar(LOW_PULLEY, 0.56), UNDERHAND),
+  cableReverseCurl: createCableCurlClip(createCableBar(LOW_PULLEY, 0.56), OVERHAND),
+  cableHammerCurl: createCableCurlClip(createCableRope(LOW_PULLEY), ROPE_GRIP),
   singleArmCableCurl: {
     durationSeconds: 2.8,
     camera: { azimuth: 66 },

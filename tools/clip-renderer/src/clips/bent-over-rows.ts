@@ -9,13 +9,14 @@ import { getHingePosture, KNEELING_LEG, WIDE_STANCE } from '../motion/postures.t
 import type { ArmPose } from '../pose/types.ts';
 import { animateModel, fixModels, holdInHand, placeModel } from '../props/attachment.ts';
 import { BENCH_HEIGHT, createBench } from '../props/furniture.ts';
-import { createHub } from '../props/machine-parts.ts';
+import { createBase, createHub, createPost } from '../props/machine-parts.ts';
 import { FRAME, PAD, STEEL } from '../props/materials.ts';
 import {
   createBox,
   createCylinder,
   createGroup,
   createMirroredPair,
+  createPitchedGroup,
   createTube,
 } from '../props/primitives.ts';
 import { DUMBBELL, HELD_BARBELL, HELD_DUMBBELLS, KETTLEBELL } from '../props/weights.ts';
@@ -38,6 +39,17 @@ const T_BAR = createGroup(
   ),
 );
 const KNEELING_HIPS: Vector3Tuple = [0, 0.875, 0];
+const SUPPORTED_HIPS: Vector3Tuple = [0, 0.74, 0];
+const SUPPORTED_PITCH = 52;
+const CHEST_SUPPORT = fixModels(
+  createPitchedGroup(
+    SUPPORTED_HIPS,
+    SUPPORTED_PITCH,
+    createBox(PAD, [0.26, 0.62, 0.06], [0, 0.15, 0.155]),
+  ),
+  createPost(addPitchedOffset(SUPPORTED_HIPS, [0, 0.2, 0.18], SUPPORTED_PITCH)),
+  createBase(-0.25, 0.45),
+);
 
 function getTBarPitch(progress: number): number {
   return lerp(-14.5, -24.5, progress);
@@ -66,6 +78,18 @@ export const BENT_OVER_ROW_CLIPS: ClipsByCode = {
     getPose: (progress) => ({
       ...BENT_OVER,
       shoulderRetraction: getRowRetraction(progress),
+      arms: getBentOverRowArm(progress),
+    }),
+  },
+  chestSupportedRow: {
+    durationSeconds: 2.8,
+    camera: { azimuth: 70 },
+    props: [HELD_DUMBBELLS, CHEST_SUPPORT],
+    getPose: (progress) => ({
+      hips: SUPPORTED_HIPS,
+      torsoPitch: SUPPORTED_PITCH,
+      shoulderRetraction: getRowRetraction(progress),
+      legs: placeFoot({ x: 0.17, z: -0.6, pitch: 36 }),
       arms: getBentOverRowArm(progress),
     }),
   },

@@ -39,6 +39,18 @@ export const CABLE_CLIPS: ClipsByCode = {
       arms: sweepArm(lerp(84, 58, progress), lerp(-6, 90, progress)),
     }),
   },
+  lowCableFly: {
+    durationSeconds: 3,
+    posterProgress: 0.3,
+    camera: { azimuth: 24 },
+    props: [createCableCrossover([0.9, 0.16, -0.25], -0.45)],
+    getPose: (progress) => ({
+      ...STAGGERED_STANCE,
+      torsoPitch: 4,
+      shoulderRetraction: lerp(8, -8, progress),
+      arms: sweepArm(lerp(38, 84, progress), lerp(-10, 90, progress)),
+    }),
+  },
   cableReverseFly: {
     durationSeconds: 3,
     camera: { azimuth: 168, elevation: 16 },

@@ -5,14 +5,15 @@ import { getFrontalDirection } from '../motion/directions.ts';
 import { placeFoot } from '../motion/legs.ts';
 import { getReclinedPosture, getSeatedPosture, STANDING } from '../motion/postures.ts';
 import type { ArmPose, Pose } from '../pose/types.ts';
-import { fixModels, holdInHand, placeModel } from '../props/attachment.ts';
+import { fixModels, holdInBothHands, holdInHand, placeModel } from '../props/attachment.ts';
 import { BENCH_HEIGHT, CHAIR, CHAIR_HEIGHT, createBench } from '../props/furniture.ts';
 import { createReclinedSeat } from '../props/machine-parts.ts';
 import { BAND_UNDER_FEET } from '../props/resistance.ts';
-import { DUMBBELL, HELD_DUMBBELLS } from '../props/weights.ts';
+import { DUMBBELL, HELD_DUMBBELLS, STRAIGHT_CURL_BAR } from '../props/weights.ts';
 import type { ClipsByCode } from './types.ts';
 
 const INCLINE_PITCH = -34;
+const SHORT_BENCH = placeModel(createBench(0.5), [0, 0, -0.08]);
 const HAND_ON_LAP = placePalm([0.14, 0.615, 0.18], [0.5, 0, -1]);
 
 function getCurlArm(progress: number, supination: number): ArmPose {
@@ -27,6 +28,15 @@ function getCurlArm(progress: number, supination: number): ArmPose {
 
 function getStandingCurlPose(progress: number): Pose {
   return { ...STANDING, arms: getCurlArm(progress, 80) };
+}
+
+function getWristCurlPose(wristFlexion: number, supination: number): Pose {
+  return {
+    ...getSeatedPosture(BENCH_HEIGHT),
+    torsoPitch: 40,
+    neckFlexion: -6,
+    arms: swingArm({ shape: 'grip', angle: -14, elbowFlexion: 100, wristFlexion, supination }),
+  };
 }
 
 export const CURL_CLIPS: ClipsByCode = {
@@ -100,18 +110,13 @@ export const CURL_CLIPS: ClipsByCode = {
   wristCurl: {
     durationSeconds: 2.6,
     camera: { azimuth: 40, elevation: 16, cropHeight: 0.3 },
-    props: [HELD_DUMBBELLS, placeModel(createBench(0.5), [0, 0, -0.08])],
-    getPose: (progress) => ({
-      ...getSeatedPosture(BENCH_HEIGHT),
-      torsoPitch: 40,
-      neckFlexion: -6,
-      arms: swingArm({
-        shape: 'grip',
-        angle: -14,
-        elbowFlexion: 100,
-        wristFlexion: lerp(-45, 50, progress),
-        supination: 88,
-      }),
-    }),
+    props: [HELD_DUMBBELLS, SHORT_BENCH],
+    getPose: (progress) => getWristCurlPose(lerp(-45, 50, progress), 88),
+  },
+  reverseWristCurl: {
+    durationSeconds: 2.6,
+    camera: { azimuth: 32, elevation: 18, cropHeight: 0.3 },
+    props: [holdInBothHands(STRAIGHT_CURL_BAR), SHORT_BENCH],
+    getPose: (progress) => getWristCurlPose(lerp(-45, 45, progress), -90),
   },
 };

@@ -8,7 +8,7 @@ import { fixModels } from '../props/attachment.ts';
 import { createUprights } from '../props/furniture.ts';
 import { STEEL } from '../props/materials.ts';
 import { createMirroredPair, createTube } from '../props/primitives.ts';
-import type { ClipsByCode } from './types.ts';
+import type { Clip, ClipsByCode } from './types.ts';
 
 const GRIP: Vector3Tuple = [0.26, 1.12, 0];
 const DIP_BARS = fixModels(
@@ -29,6 +29,24 @@ function getSupportedHips(depth: number, torsoPitch: number): Vector3Tuple {
   return movePoint(shoulders, getTorsoDirection(torsoPitch), -TORSO_LENGTH);
 }
 
+function createLegRaiseClip(topAngles: { thigh: number; kneeFlexion: number }): Clip {
+  return {
+    durationSeconds: 3,
+    camera: { azimuth: 62 },
+    props: [DIP_BARS],
+    getPose(progress) {
+      const torsoPitch = -6 * progress;
+      const hips = getSupportedHips(0, torsoPitch);
+      const legs = swingLeg(hips, {
+        thigh: lerp(4, topAngles.thigh, progress),
+        kneeFlexion: lerp(10, topAngles.kneeFlexion, progress),
+        plantarFlexion: 25,
+      });
+      return { hips, torsoPitch, legs, arms: SUPPORT_ARM };
+    },
+  };
+}
+
 export const DIP_CLIPS: ClipsByCode = {
   dip: {
     durationSeconds: 3,
@@ -41,19 +59,6 @@ export const DIP_CLIPS: ClipsByCode = {
       return { hips, torsoPitch, neckFlexion: -12 * progress, legs, arms: SUPPORT_ARM };
     },
   },
-  dipBarKneeRaise: {
-    durationSeconds: 3,
-    camera: { azimuth: 62 },
-    props: [DIP_BARS],
-    getPose(progress) {
-      const torsoPitch = -6 * progress;
-      const hips = getSupportedHips(0, torsoPitch);
-      const legs = swingLeg(hips, {
-        thigh: lerp(4, 112, progress),
-        kneeFlexion: lerp(10, 108, progress),
-        plantarFlexion: 25,
-      });
-      return { hips, torsoPitch, legs, arms: SUPPORT_ARM };
-    },
-  },
+  dipBarKneeRaise: createLegRaiseClip({ thigh: 112, kneeFlexion: 108 }),
+  dipBarLegRaise: createLegRaiseClip({ thigh: 96, kneeFlexion: 8 }),
 };

@@ -24,9 +24,11 @@ import { MARCH_CLIPS } from './marches.ts';
 import { MEASUREMENT_CLIPS } from './measurements.ts';
 import { OVERHEAD_PRESS_CLIPS } from './overhead-presses.ts';
 import { PLANK_CLIPS } from './planks.ts';
+import { POWER_CLEAN_CLIPS } from './power-clean.ts';
 import { PULLDOWN_CLIPS } from './pulldowns.ts';
 import { QUADRUPED_CLIPS } from './quadruped.ts';
 import { ROW_CLIPS } from './rows.ts';
+import { SHOULDER_LEVER_CLIPS } from './shoulder-levers.ts';
 import { SHOULDER_CLIPS } from './shoulders.ts';
 import { SLED_CLIPS } from './sleds.ts';
 import { SMITH_MACHINE_CLIPS } from './smith-machine.ts';
@@ -62,10 +64,12 @@ const CLIPS: ClipsByCode = {
   ...MEASUREMENT_CLIPS,
   ...OVERHEAD_PRESS_CLIPS,
   ...PLANK_CLIPS,
+  ...POWER_CLEAN_CLIPS,
   ...PULLDOWN_CLIPS,
   ...QUADRUPED_CLIPS,
   ...ROW_CLIPS,
   ...SHOULDER_CLIPS,
+  ...SHOULDER_LEVER_CLIPS,
   ...SLED_CLIPS,
   ...SMITH_MACHINE_CLIPS,
   ...SQUAT_CLIPS,

@@ -155,6 +155,20 @@ export const LEG_MACHINE_CLIPS: ClipsByCode = {
       arms: SEAT_GRIP,
     }),
   },
+  singleLegExtension: {
+    durationSeconds: 3,
+    hasHairBun: true,
+    camera: { azimuth: 56 },
+    props: [SEAT, createKneeLever(EXTENSION, SHIN_ROLLER_Z)],
+    getPose: (progress) => ({
+      ...SEATED,
+      legs: {
+        left: getKneeMachineLeg(EXTENSION, progress),
+        right: getKneeMachineLeg(EXTENSION, 0),
+      },
+      arms: SEAT_GRIP,
+    }),
+  },
   seatedLegCurl: {
     durationSeconds: 3,
     posterProgress: 0.5,

@@ -5,6 +5,7 @@ import { addPitchedOffset, getTorsoDirection, INWARD, movePoint } from '../motio
 import { gripHandle, YOKE_GRIP } from '../motion/grips.ts';
 import { getToeJoint, placeFoot } from '../motion/legs.ts';
 import { getSeatedPosture } from '../motion/postures.ts';
+import type { LegPose } from '../pose/types.ts';
 import { animateModel, attachToChest, fixModels } from '../props/attachment.ts';
 import {
   createBackPad,
@@ -126,9 +127,19 @@ interface PressMotion {
   reaches: [number, number];
   /** The angle of the soles to the plate, at progress 0 and 1. */
   heelLifts: [number, number];
+  /** The right leg, if only the left one presses. */
+  restingLeg?: LegPose;
 }
 
-function createPressClip({ platePitch, plateOffset, reaches, heelLifts }: PressMotion): Clip {
+const LEG_PRESS: PressMotion = {
+  platePitch: LEG_PRESS_PLATE_PITCH,
+  plateOffset: -0.05,
+  reaches: [STRAIGHT_LEG_REACH, 0.53],
+  heelLifts: [0, 0],
+};
+
+function createPressClip(motion: PressMotion): Clip {
+  const { platePitch, plateOffset, reaches, heelLifts, restingLeg } = motion;
   const sled = animateModel(createPressSled(platePitch, plateOffset), (progress) => {
     const ankle = getPressAnkle(0, lerp(...reaches, progress));
     return { position: getToeJoint(ankle, platePitch + lerp(...heelLifts, progress)) };
@@ -140,15 +151,16 @@ function createPressClip({ platePitch, plateOffset, reaches, heelLifts }: PressM
     props: [PRESS_FRAME, sled],
     getPose(progress) {
       const heelLift = lerp(...heelLifts, progress);
+      const pressingLeg: LegPose = {
+        ankle: getPressAnkle(0.15, lerp(...reaches, progress)),
+        knee: [0.2, 1, -0.5],
+        footPitch: platePitch + heelLift,
+        toeExtension: Math.max(0, heelLift),
+      };
       return {
         hips: PRESS_HIPS,
         torsoPitch: PRESS_RECLINE,
-        legs: {
-          ankle: getPressAnkle(0.15, lerp(...reaches, progress)),
-          knee: [0.2, 1, -0.5],
-          footPitch: platePitch + heelLift,
-          toeExtension: Math.max(0, heelLift),
-        },
+        legs: { left: pressingLeg, right: restingLeg ?? pressingLeg },
         arms: gripHandle([0.27, 0.41, 0.07], [0.6, -1, -0.3], INWARD),
       };
     },
@@ -156,11 +168,10 @@ function createPressClip({ platePitch, plateOffset, reaches, heelLifts }: PressM
 }
 
 export const SLED_CLIPS: ClipsByCode = {
-  legPress: createPressClip({
-    platePitch: LEG_PRESS_PLATE_PITCH,
-    plateOffset: -0.05,
-    reaches: [STRAIGHT_LEG_REACH, 0.53],
-    heelLifts: [0, 0],
+  legPress: createPressClip(LEG_PRESS),
+  singleLegPress: createPressClip({
+    ...LEG_PRESS,
+    restingLeg: { ...placeFoot({ x: 0.17, z: 0.56 }), knee: [0.1, 1, 0.5] },
   }),
   calfPress: createPressClip({
     platePitch: CALF_PRESS_PLATE_PITCH,

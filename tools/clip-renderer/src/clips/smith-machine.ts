@@ -4,9 +4,10 @@ import { addHangingArms } from '../motion/arms.ts';
 import { lerp } from '../motion/curves.ts';
 import { addPitchedOffset } from '../motion/directions.ts';
 import { BACK_RACK, pressBar } from '../motion/grips.ts';
-import { getShrugPosture, WIDE_STANCE } from '../motion/postures.ts';
+import { getReclinedPosture, getShrugPosture, WIDE_STANCE } from '../motion/postures.ts';
 import { combineProps, fixModels, getHandMidpoint } from '../props/attachment.ts';
-import { createUprights } from '../props/furniture.ts';
+import { BENCH_HEIGHT, createUprights } from '../props/furniture.ts';
+import { createReclinedSeat } from '../props/machine-parts.ts';
 import { FRAME, IRON, STEEL } from '../props/materials.ts';
 import { createBox, createCylinder, createMirroredPair } from '../props/primitives.ts';
 import type { Prop } from '../props/types.ts';
@@ -20,6 +21,8 @@ const SQUAT_BAR_Z = -0.17;
 const BENCH_BAR_Z = -0.34;
 const INCLINE_BAR_Z = -0.29;
 const SHRUG_BAR_Z = 0.16;
+const OVERHEAD_BAR_Z = 0.06;
+const OVERHEAD_RECLINE = -12;
 
 /** Creates the rails at `z`, and the carriages that follow the bar. */
 function createSmithFrame(z: number): Prop {
@@ -78,5 +81,16 @@ export const SMITH_MACHINE_CLIPS: ClipsByCode = {
     camera: { azimuth: 20 },
     props: [HELD_BARBELL, createSmithFrame(SHRUG_BAR_Z)],
     getPose: (progress) => addHangingArms(getShrugPosture(progress), { x: 0.25, z: SHRUG_BAR_Z }),
+  },
+  smithOverheadPress: {
+    durationSeconds: 3,
+    hasHairBun: true,
+    camera: { azimuth: 26 },
+    props: [HELD_BARBELL, fixModels(createReclinedSeat(BENCH_HEIGHT, OVERHEAD_RECLINE))],
+    scenery: [createSmithFrame(OVERHEAD_BAR_Z)],
+    getPose: (progress) => ({
+      ...getReclinedPosture(BENCH_HEIGHT, OVERHEAD_RECLINE),
+      arms: pressBar([0.29, lerp(1.06, 1.495, progress), OVERHEAD_BAR_Z], [0.7, -1, 0.5]),
+    }),
   },
 };

@@ -10,7 +10,7 @@ import {
   createCableRope,
   createCableTower,
 } from '../props/resistance.ts';
-import { DUMBBELL, EZ_BAR } from '../props/weights.ts';
+import { DUMBBELL, EZ_BAR, HELD_DUMBBELLS } from '../props/weights.ts';
 import { BENCH_POSTURE, FLAT_BENCH } from './benches.ts';
 import type { ClipsByCode } from './types.ts';
 
@@ -101,5 +101,22 @@ export const TRICEPS_CLIPS: ClipsByCode = {
         supination: -65,
       }),
     }),
+  },
+  dumbbellSkullCrusher: {
+    durationSeconds: 3,
+    posterProgress: 0.7,
+    hasHairBun: true,
+    camera: { azimuth: 66, elevation: 18 },
+    props: [FLAT_BENCH, HELD_DUMBBELLS],
+    getPose(progress) {
+      const elbowFlexion = lerp(5, 108, progress);
+      const arms = swingArm({
+        shape: 'grip',
+        angle: SKULL_CRUSHER_ARM_ANGLE,
+        elbowFlexion,
+        abduction: 3,
+      });
+      return { ...BENCH_POSTURE, arms };
+    },
   },
 };

@@ -74,14 +74,25 @@ export function swingArm(angles: ArmAngles): ArmPose {
   });
 }
 
-/** Adds straight arms whose overhand grip hangs at the world coordinates `x` and `z`. */
-export function addHangingArms(posture: Posture, { x, z }: { x: number; z: number }): Pose {
+/** The horizontal world coordinates of the left grip. */
+interface GripPosition {
+  x: number;
+  z: number;
+}
+
+/** Returns the offset from the shoulder to the grip of a straight arm. */
+export function getHangingGrip(posture: Posture, { x, z }: GripPosition): Vector3Tuple {
   const torsoDirection = getTorsoDirection(posture.torsoPitch ?? 0);
   const [, , shoulderZ] = movePoint(posture.hips, torsoDirection, TORSO_LENGTH);
   const offsetX = x - SHOULDER_HALF_WIDTH;
   const offsetZ = z - shoulderZ;
   const offsetY = -Math.sqrt(GRIP_REACH ** 2 - offsetX ** 2 - offsetZ ** 2);
-  const hand: Vector3Tuple = [offsetX, offsetY, offsetZ];
+  return [offsetX, offsetY, offsetZ];
+}
+
+/** Adds straight arms whose overhand grip hangs at `position`. */
+export function addHangingArms(posture: Posture, position: GripPosition): Pose {
+  const hand = getHangingGrip(posture, position);
   return {
     ...posture,
     arms: { space: 'shoulder', shape: 'grip', hand, elbow: [1, 0, -0.6], palm: BACKWARD },

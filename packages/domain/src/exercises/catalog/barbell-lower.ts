@@ -106,4 +106,19 @@ export const BARBELL_LOWER_EXERCISES = defineExercises(SHARED_OPTIONS, [
     ],
     easierCode: 'dumbbellCalfRaise',
   },
+  {
+    code: 'powerClean',
+    name: 'Power clean',
+    pluralName: 'power cleans',
+    pattern: 'power',
+    muscles: ['glutes', 'hamstrings', 'quadriceps', 'traps'],
+    stressedAreas: ['lowerBack', 'hip', 'knee', 'ankle', 'shoulder', 'elbow', 'wrist', 'neck'],
+    hasFallRisk: true,
+    cues: [
+      'Learn it with a coach and a light bar. Start as for a deadlift.',
+      'Once the bar passes your knees, drive up fast and keep it close.',
+      'Catch it on your shoulders, elbows forward and knees bent, then stand.',
+    ],
+    easierCode: 'dumbbellRomanianDeadlift',
+  },
 ]);

@@ -140,4 +140,22 @@ export const BODYWEIGHT_CORE_EXERCISES = defineExercises({}, [
     ],
     easierCode: 'plank',
   },
+  {
+    code: 'dipBarLegRaise',
+    name: 'Dip-bar leg raise',
+    pluralName: 'dip-bar leg raises',
+    pattern: 'core',
+    muscles: ['core'],
+    stressedAreas: ['shoulder', 'hip', 'wrist', 'lowerBack'],
+    equipment: ['dipBars'],
+    targetRange: { min: 6, max: 15 },
+    hasFallRisk: true,
+    acceptsAddedLoad: true,
+    cues: [
+      'Hold yourself up on the bars, shoulders down.',
+      'Raise your straight legs to hip height.',
+      'Lower slowly, without swinging.',
+    ],
+    easierCode: 'dipBarKneeRaise',
+  },
 ]);

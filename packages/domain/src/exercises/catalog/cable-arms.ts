@@ -73,4 +73,32 @@ export const CABLE_ARM_EXERCISES = defineExercises(SHARED_OPTIONS, [
     ],
     easierCode: 'bandCurl',
   },
+  {
+    code: 'cableHammerCurl',
+    name: 'Cable hammer curl',
+    pluralName: 'cable hammer curls',
+    pattern: 'isolation',
+    muscles: ['biceps', 'forearms'],
+    stressedAreas: ['elbow'],
+    cues: [
+      'Hold a rope on the low pulley, palms facing each other.',
+      'Curl it towards your shoulders, elbows at your sides.',
+      'Lower slowly.',
+    ],
+    easierCode: 'hammerCurl',
+  },
+  {
+    code: 'cableReverseCurl',
+    name: 'Cable reverse curl',
+    pluralName: 'cable reverse curls',
+    pattern: 'isolation',
+    muscles: ['forearms', 'biceps'],
+    stressedAreas: ['elbow', 'wrist'],
+    cues: [
+      'Hold a bar on the low pulley, palms facing down.',
+      'Curl it up with straight wrists, elbows at your sides.',
+      'Lower slowly.',
+    ],
+    easierCode: 'cableHammerCurl',
+  },
 ]);

@@ -176,4 +176,17 @@ export const CABLE_TORSO_EXERCISES = defineExercises(SHARED_OPTIONS, [
     ],
     easierCode: 'crunch',
   },
+  {
+    code: 'lowCableFly',
+    name: 'Low cable fly',
+    pluralName: 'low cable flies',
+    pattern: 'isolation',
+    muscles: ['chest', 'shoulders'],
+    stressedAreas: ['shoulder'],
+    cues: [
+      'Take a handle from each low pulley and step forward.',
+      'Sweep your hands up and together to chest height, elbows soft.',
+      'Lower slowly along the same arc.',
+    ],
+  },
 ]);

@@ -76,4 +76,17 @@ export const CURL_BAR_EXERCISES = defineExercises(SHARED_OPTIONS, [
     ],
     easierCode: 'overheadTricepsExtension',
   },
+  {
+    code: 'reverseWristCurl',
+    name: 'Reverse wrist curl',
+    pluralName: 'reverse wrist curls',
+    pattern: 'isolation',
+    muscles: ['forearms'],
+    stressedAreas: ['wrist', 'elbow'],
+    cues: [
+      'Sit with your forearms on your thighs, holding a light bar palms down.',
+      'Lift your knuckles as high as you can.',
+      'Lower slowly, forearms still.',
+    ],
+  },
 ]);

@@ -106,4 +106,20 @@ export const DUMBBELL_ARM_EXERCISES = defineExercises(SHARED_OPTIONS, [
       'Curl the dumbbells up, forearms still.',
     ],
   },
+  {
+    code: 'dumbbellSkullCrusher',
+    name: 'Dumbbell skull crusher',
+    pluralName: 'dumbbell skull crushers',
+    pattern: 'isolation',
+    muscles: ['triceps'],
+    stressedAreas: ['elbow'],
+    equipment: ['dumbbells', 'bench'],
+    isSupine: true,
+    cues: [
+      'Lie on a bench with the dumbbells above your shoulders, palms facing.',
+      'Bend your elbows to lower them beside your head.',
+      'Straighten your arms, keeping your upper arms still.',
+    ],
+    easierCode: 'overheadTricepsExtension',
+  },
 ]);

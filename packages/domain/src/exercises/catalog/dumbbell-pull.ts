@@ -79,4 +79,20 @@ export const DUMBBELL_PULL_EXERCISES = defineExercises(SHARED_OPTIONS, [
       'Pause, then lower slowly, arms straight.',
     ],
   },
+  {
+    code: 'chestSupportedRow',
+    name: 'Chest-supported row',
+    pluralName: 'chest-supported rows',
+    pattern: 'horizontalPull',
+    muscles: ['back', 'biceps'],
+    stressedAreas: ['elbow'],
+    equipment: ['dumbbells', 'bench'],
+    isProne: true,
+    cues: [
+      'Lie face down on an incline bench, with your arms hanging.',
+      'Pull your elbows back past your ribs.',
+      'Lower slowly, chest on the bench.',
+    ],
+    easierCode: 'doorwayRow',
+  },
 ]);

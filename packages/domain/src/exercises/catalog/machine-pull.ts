@@ -88,4 +88,17 @@ export const MACHINE_PULL_EXERCISES = defineExercises(SHARED_OPTIONS, [
     ],
     easierCode: 'crunch',
   },
+  {
+    code: 'machinePullover',
+    name: 'Machine pullover',
+    pluralName: 'machine pullovers',
+    pattern: 'isolation',
+    muscles: ['back', 'chest'],
+    stressedAreas: ['shoulder'],
+    cues: [
+      'Sit with your shoulders in line with the pivot, arms on the pads.',
+      'Drive your elbows down in an arc until the bar reaches your waist.',
+      'Return slowly, only as far as your shoulders allow.',
+    ],
+  },
 ]);

@@ -85,4 +85,18 @@ export const MACHINE_PUSH_EXERCISES = defineExercises(SHARED_OPTIONS, [
       'Return slowly, elbows on the pad.',
     ],
   },
+  {
+    code: 'machineLateralRaise',
+    name: 'Machine lateral raise',
+    pluralName: 'machine lateral raises',
+    pattern: 'isolation',
+    muscles: ['shoulders'],
+    stressedAreas: ['shoulder', 'neck'],
+    cues: [
+      'Sit with your shoulders in line with the pivots, arms against the pads.',
+      'Lift your elbows out to shoulder height, without shrugging.',
+      'Lower slowly.',
+    ],
+    easierCode: 'lateralRaise',
+  },
 ]);

@@ -62,4 +62,19 @@ export const SMITH_MACHINE_EXERCISES = defineExercises(SHARED_OPTIONS, [
     ],
     easierCode: 'dumbbellShrug',
   },
+  {
+    code: 'smithOverheadPress',
+    name: 'Smith machine shoulder press',
+    pluralName: 'Smith machine shoulder presses',
+    pattern: 'verticalPush',
+    muscles: ['shoulders', 'triceps'],
+    stressedAreas: ['shoulder', 'neck', 'elbow', 'wrist'],
+    equipment: ['smithMachine', 'bench'],
+    cues: [
+      'Set the safety stops, and sit with the bar just in front of your face.',
+      'Unhook it and press overhead, with your back on the pad.',
+      'Lower slowly to chin height.',
+    ],
+    easierCode: 'seatedDumbbellPress',
+  },
 ]);
