@@ -55,9 +55,20 @@ test('an increase that the fourth workout earned is kept', () => {
 
 test('an older adult gets more reps with a lighter load', () => {
   expect(trainSquats(listHardWorkouts(), { member: { age: 70 } }).next).toMatchObject({
-    targetKg: 92.5,
-    targetReps: 11,
+    targetKg: 90,
+    targetReps: 12,
   });
+});
+
+test.each([
+  [5, 8],
+  [10, 6],
+  [12, 8],
+])('a stall at sets of %i changes to sets of %i', (targetReps, expected) => {
+  const planned = { code: 'latPulldown', targetReps };
+  const workouts = [buildPerformance({ ...planned, targetKg: 60, planned })];
+
+  expect(trainLift(planned, listHardWorkouts(), { workouts }).next.targetReps).toBe(expected);
 });
 
 test.each([

@@ -20,10 +20,10 @@ import { createTarget, getBaseReps, getExpectedReps, type Target } from './targe
 
 const STALL_WORKOUT_COUNT = 4;
 const STALL_REASON = 'No progress in four workouts';
-/** A lower rep target than this changes to more reps, never to fewer. */
-const MIN_REPS_FOR_HEAVIER_SETS = 8;
-const HEAVIER_SETS_REP_FRACTION = 2 / 3;
-const LIGHTER_SETS_ADDED_REPS = 3;
+/** The rep targets to which a stalled lift can change. */
+const STANDARD_REP_TARGETS = [5, 6, 8, 10, 12, 15, 20];
+const HEAVIER_SETS_MAX_REP_FRACTION = 2 / 3;
+const LIGHTER_SETS_MIN_ADDED_REPS = 3;
 const REBUILD_REP_FRACTION = 0.9;
 
 function isHarder(candidate: SetTarget, reference: SetTarget): boolean {
@@ -75,9 +75,14 @@ export function trackStall(
 function listRepTargets({ state }: Target, { member }: LoadContext): number[] {
   const { plannedReps, alternateReps } = state;
   if (alternateReps) return [plannedReps];
-  const moreReps = plannedReps + LIGHTER_SETS_ADDED_REPS;
-  if (plannedReps < MIN_REPS_FOR_HEAVIER_SETS || !member.limits.isImpactPlanned) return [moreReps];
-  return [Math.round(plannedReps * HEAVIER_SETS_REP_FRACTION), moreReps];
+  const fewerReps = STANDARD_REP_TARGETS.findLast(
+    (reps) => reps <= plannedReps * HEAVIER_SETS_MAX_REP_FRACTION,
+  );
+  const moreReps = STANDARD_REP_TARGETS.find(
+    (reps) => reps >= plannedReps + LIGHTER_SETS_MIN_ADDED_REPS,
+  );
+  const candidates = member.limits.isImpactPlanned ? [fewerReps, moreReps] : [moreReps];
+  return candidates.filter((reps) => reps !== undefined);
 }
 
 /** Returns `undefined` if no other rep target has another available load. */
