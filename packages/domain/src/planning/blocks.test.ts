@@ -96,12 +96,16 @@ test('skipping the easier week replaces its reason with that of a new block', ()
   ]);
 });
 
-test('a main lift has one more set in weeks 4 to 7', () => {
-  const setCounts = plans.map(
-    (plan) => listPlanExercises(plan).find(({ code }) => code === 'backSquat')?.targetSets,
-  );
+function countSquatSets(plan: PlanDraft) {
+  return listPlanExercises(plan).find(({ code }) => code === 'backSquat')?.targetSets;
+}
 
-  expect(setCounts).toEqual([4, 4, 4, 5, 5, 5, 5, 4, 4]);
+test('a main lift has one more set in weeks 4 to 7 of the first block', () => {
+  expect(plans.slice(0, 8).map(countSquatSets)).toEqual([4, 4, 4, 5, 5, 5, 5, 4]);
+});
+
+test('a main lift has one more set in weeks 2 to 7 of a later block', () => {
+  expect(planWeeks(16, lifter).slice(8).map(countSquatSets)).toEqual([4, 5, 5, 5, 5, 5, 5, 4]);
 });
 
 test('the added set removes no accessory', () => {

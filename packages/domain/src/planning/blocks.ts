@@ -3,7 +3,7 @@ import type { Member } from './member.ts';
 import { BLOCK_WEEK_COUNT, type PlanDraft, type TrainingBlock } from './schema.ts';
 
 /** From this week until the easier week, main lifts have one more set. */
-const FIRST_PEAK_WEEK_NUMBER = 4;
+const FIRST_PEAK_WEEK_NUMBERS = { firstBlock: 4, laterBlock: 2 };
 
 export const FIRST_BLOCK: TrainingBlock = {
   number: 1,
@@ -21,8 +21,11 @@ export function isEasierWeek({ weekNumber }: TrainingBlock): boolean {
   return weekNumber === BLOCK_WEEK_COUNT;
 }
 
+/** Main lifts are new only in the first block, so later blocks add their set sooner. */
 export function isPeakWeek(block: TrainingBlock): boolean {
-  return block.weekNumber >= FIRST_PEAK_WEEK_NUMBER && !isEasierWeek(block);
+  const { firstBlock, laterBlock } = FIRST_PEAK_WEEK_NUMBERS;
+  const firstPeakWeekNumber = block.number === 1 ? firstBlock : laterBlock;
+  return block.weekNumber >= firstPeakWeekNumber && !isEasierWeek(block);
 }
 
 /** Returns the Monday of the easier week, provided that the member trains in each week until then. */

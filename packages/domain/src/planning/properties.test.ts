@@ -21,6 +21,7 @@ import {
 } from './index.ts';
 
 const RUN_OPTIONS = { numRuns: 200 };
+const LIFTING_WORKOUT_NAME_PATTERN = /^Full body$| [A-C]$/;
 const MAJOR_MUSCLES = [
   'quadriceps',
   'hamstrings',
@@ -74,7 +75,7 @@ test('every workout fits the session length', () =>
 test('every lifting workout has a main lift', () =>
   checkMembers((member, block) => {
     const workouts = listPlanWorkouts(planBlockWeek(member, block)).filter(({ name }) =>
-      / [A-C]$/.test(name),
+      LIFTING_WORKOUT_NAME_PATTERN.test(name),
     );
 
     expect(
@@ -113,7 +114,7 @@ test('no muscle exceeds the weekly sets of the goal in a first week without a fo
   checkMembers((member, block) => {
     const plan = planBlockWeek(member, { ...block, weekNumber: 1, chosenDomains: [] });
     const lifts = listPlanWorkouts(plan)
-      .filter(({ name }) => / [A-C]$/.test(name))
+      .filter(({ name }) => LIFTING_WORKOUT_NAME_PATTERN.test(name))
       .flatMap(({ exercises }) => exercises)
       .filter(
         ({ role, code }) =>

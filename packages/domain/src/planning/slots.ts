@@ -46,6 +46,7 @@ export const SLOT_CANDIDATES = {
     'hipHinge',
   ],
   glutes: ['hipThrust', 'dumbbellHipThrust', 'hipAbduction', 'gluteBridge', 'gluteKickback'],
+  outerHips: ['hipAbduction'],
   legCurl: ['seatedLegCurl', 'slidingLegCurl'],
   sprinterHamstrings: ['nordicCurl', 'slidingLegCurl', 'gluteBridge', 'hipHinge'],
   calves: ['machineCalfRaise', 'dumbbellCalfRaise', 'barbellCalfRaise', 'calfRaise'],

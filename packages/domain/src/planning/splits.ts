@@ -4,7 +4,8 @@ import type { Slot } from './slots.ts';
 
 /**
  * The slots of each lifting workout, in order of priority. A short session omits the fourth lift, so
- * each full-body workout has another movement group there.
+ * each of Full body A, B and C has another movement group there. The last slots of a leg day replace
+ * the lifts that an injury excludes.
  */
 export const WORKOUT_SLOTS = {
   'Full body A': [
@@ -40,6 +41,17 @@ export const WORKOUT_SLOTS = {
     'sideCore',
     'rearShoulders',
   ],
+  // The third consecutive day follows an upper-body day, so it has no upper-body accessory.
+  'Full body': [
+    'squat',
+    'secondChestPress',
+    'secondRow',
+    'secondHinge',
+    'lunge',
+    'deepCore',
+    'legCurl',
+    'calves',
+  ],
   'Upper body A': [
     'chestPress',
     'row',
@@ -50,7 +62,17 @@ export const WORKOUT_SLOTS = {
     'triceps',
     'rearShoulders',
   ],
-  'Lower body A': ['squat', 'hinge', 'lunge', 'glutes', 'calves', 'frontCore', 'legCurl'],
+  'Lower body A': [
+    'squat',
+    'hinge',
+    'lunge',
+    'glutes',
+    'calves',
+    'frontCore',
+    'legCurl',
+    'outerHips',
+    'sideCore',
+  ],
   'Upper body B': [
     'pulldownOrRow',
     'chestPress',
@@ -70,26 +92,36 @@ export const WORKOUT_SLOTS = {
     'secondSquat',
     'glutes',
     'sideCore',
+    'outerHips',
   ],
   'Push A': ['chestPress', 'overheadPress', 'secondChestPress', 'triceps', 'sideShoulders'],
   'Pull A': ['row', 'pulldown', 'biceps', 'rearShoulders', 'sideCore'],
-  'Legs A': ['deadlift', 'lunge', 'legCurl', 'calves', 'deepCore', 'secondSquat'],
+  'Legs A': [
+    'deadlift',
+    'lunge',
+    'legCurl',
+    'calves',
+    'deepCore',
+    'secondSquat',
+    'glutes',
+    'outerHips',
+  ],
   'Push B': ['secondChestPress', 'overheadPress', 'chestPress', 'triceps', 'sideShoulders'],
   'Pull B': ['pulldownOrRow', 'secondRow', 'biceps', 'rearShoulders', 'sideCore'],
-  'Legs B': ['squat', 'hinge', 'glutes', 'calves', 'frontCore', 'lunge', 'legCurl'],
+  'Legs B': ['squat', 'hinge', 'glutes', 'calves', 'frontCore', 'lunge', 'legCurl', 'outerHips'],
 } satisfies Record<string, Slot[]>;
 
 type WorkoutName = keyof typeof WORKOUT_SLOTS;
 
 const FULL_BODY: WorkoutName[] = ['Full body A', 'Full body B', 'Full body C'];
+const CONSECUTIVE_DAYS: WorkoutName[] = ['Lower body A', 'Upper body A', 'Full body'];
 const UPPER_LOWER_A: WorkoutName[] = ['Upper body A', 'Lower body A'];
 const PUSH_PULL_LEGS_A: WorkoutName[] = ['Push A', 'Pull A', 'Legs A'];
 
 /** Returns the name of the workout for each lifting day of `member`. */
 export function listSplitWorkouts(member: Member): WorkoutName[] {
   const dayCount = countLiftingDays(member);
-  if (hasThreeConsecutiveLiftingDays(member))
-    return ['Lower body A', 'Upper body A', 'Full body B'];
+  if (hasThreeConsecutiveLiftingDays(member)) return CONSECUTIVE_DAYS;
   if (dayCount <= 3) return FULL_BODY.slice(0, dayCount);
   if (dayCount === 4) return [...UPPER_LOWER_A, 'Upper body B', 'Lower body B'];
   if (dayCount === 5) return [...PUSH_PULL_LEGS_A, ...UPPER_LOWER_A];

@@ -94,10 +94,47 @@ test.each([[['monday', 'tuesday', 'wednesday']], [['monday', 'saturday', 'sunday
     expect(listPlanWorkouts(plan).map(({ name }) => name)).toEqual([
       'Lower body A',
       'Upper body A',
-      'Full body B',
+      'Full body',
     ]);
   },
 );
+
+describe('muscle gain on three consecutive days', () => {
+  const member = {
+    goalPath: 'muscleGain',
+    sessionMin: 60,
+    trainingWeekdays: ['friday', 'saturday', 'sunday'],
+  } as const;
+  const workouts = listPlanWorkouts(planWeek(buildWeekPlanInput(member)));
+
+  test('has a squat on the first and the third day', () => {
+    const hasSquat = workouts.map(({ exercises }) =>
+      exercises.some(({ code }) => code === 'backSquat'),
+    );
+
+    expect(hasSquat).toEqual([true, false, true]);
+  });
+
+  test('has only leg and core accessories on the day after the upper body', () => {
+    const accessories = workouts[2]!.exercises.filter(({ role }) => role === 'accessory');
+
+    expect(accessories.map(({ code }) => code)).toEqual(['dumbbellReverseLunge', 'deadBug']);
+  });
+});
+
+test.each(['Lower body A', 'Legs A'])('%s has hip abduction with an injured knee', (name) => {
+  const plan = planWeek(
+    buildWeekPlanInput({
+      goalPath: 'muscleGain',
+      trainingWeekdays: suggestTrainingWeekdays(5),
+      screeningFlags: ['injury'],
+      injuredAreas: ['knee'],
+    }),
+  );
+
+  const workout = listPlanWorkouts(plan).find((item) => item.name === name);
+  expect(workout?.exercises.map(({ code }) => code)).toContain('hipAbduction');
+});
 
 describe.each([3, 4, 5, 6])('muscle gain in a gym on %i days of an hour', (dayCount) => {
   const member = {
