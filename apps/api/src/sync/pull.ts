@@ -9,30 +9,34 @@ import { selectProfile, type UserTransaction } from './queries.ts';
 /** Far above the size of any one record, so every page makes progress. */
 const MAX_PAGE_BYTES = 4_000_000;
 
-interface PageRows extends Record<string, unknown> {
-  /** The changes, separated by commas. `null` if there are none. */
+/** One row for a whole page would cause full garbage collections, which triple the CPU time. */
+const CHUNK_BYTES = 32_000;
+
+interface PageChunk extends Record<string, unknown> {
+  /** The changes, separated by commas. `null` if none fits in the page. */
   json: string | null;
   /** The lowest version that did not fit in the page, if any. */
   omittedVersion: string | null;
 }
 
-async function selectPageRows(
+async function selectPageChunks(
   { transaction, userId }: UserTransaction,
   cursor: number,
   lastVersion: number,
-): Promise<PageRows> {
-  const { rows } = await transaction.execute<PageRows>(sql`
+): Promise<PageChunk[]> {
+  const { rows } = await transaction.execute<PageChunk>(sql`
     select
-      string_agg(json, ',') filter (where page_bytes <= ${MAX_PAGE_BYTES}) as json,
+      string_agg(json, ',' order by version) filter (where page_bytes <= ${MAX_PAGE_BYTES}) as json,
       min(version) filter (where page_bytes > ${MAX_PAGE_BYTES}) as "omittedVersion"
     from (
       select version, json,
         sum(octet_length(json) + 1) over (order by version rows unbounded preceding) as page_bytes
       from ${CHANGE_ROWS}
       where user_id = ${userId} and version > ${cursor} and version <= ${lastVersion}
-    ) as sized_changes`);
-  if (!rows[0]) throw new Error('The aggregate of a page returned no row');
-  return rows[0];
+    ) as sized_changes
+    group by page_bytes / ${CHUNK_BYTES}
+    order by min(version)`);
+  return rows;
 }
 
 /** Returns the `PullResponse` for `cursor`. */
@@ -46,15 +50,16 @@ export async function readPage(
   }
 
   const lastVersion = Math.min(counter.version, cursor + PULL_PAGE_VERSION_COUNT);
-  const { json, omittedVersion } = await selectPageRows(scope, cursor, lastVersion);
-  const endCursor = omittedVersion === null ? lastVersion : Number(omittedVersion) - 1;
+  const chunks = await selectPageChunks(scope, cursor, lastVersion);
+  const [omittedVersion] = chunks.flatMap((chunk) => chunk.omittedVersion ?? []);
+  const endCursor = omittedVersion === undefined ? lastVersion : Number(omittedVersion) - 1;
   const profile = await selectProfile(scope, between(profiles.version, cursor + 1, endCursor));
+  const changeLists = chunks.flatMap((chunk) => chunk.json ?? []);
+  if (profile) changeLists.unshift(JSON.stringify(toProfileChange(profile)));
   const hasMore = endCursor < counter.version;
   return [
     `{"cursor":${endCursor},"hasMore":${hasMore},"commitId":"${counter.commitId}","changes":[`,
-    profile ? JSON.stringify(toProfileChange(profile)) : '',
-    profile && json ? ',' : '',
-    json ?? '',
+    ...changeLists.map((json, index) => (index === 0 ? json : `,${json}`)),
     ']}',
   ];
 }
