@@ -55,4 +55,9 @@ const projects = [
 ];
 
 // A run with an empty transform cache compiles React Native inside the first test.
-export default { projects, testTimeout: 300_000, workerIdleMemoryLimit: '1500MB' };
+export default {
+  projects,
+  maxWorkers: '100%',
+  testTimeout: 300_000,
+  workerIdleMemoryLimit: '1500MB',
+};

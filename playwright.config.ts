@@ -8,6 +8,7 @@ export default defineConfig({
   testDir: 'test/browser',
   testMatch: '**/*.spec.ts',
   globalSetup: './test/browser/support/build-preview.ts',
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
