@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
-import { FIXTURE_ENTRIES } from '../stored-data/phone-storage.ts';
+import { FORMAT_1 } from '../stored-data/phone-storage.ts';
 import { createPhone } from './support/app.tsx';
 
 test.each([
@@ -11,7 +11,7 @@ test.each([
   ['/social', 'January push-ups'],
 ])('with storage format 1 and no connection, %s shows "%s"', async (path, expectedText) => {
   const phone = createPhone();
-  for (const [key, text] of FIXTURE_ENTRIES) phone.keyValueStore.values.set(key, text);
+  for (const [key, text] of FORMAT_1.entries) phone.keyValueStore.values.set(key, text);
   await phone.services.tokenStore.writeToken('token');
   phone.services.connectivity.setOnline(false);
 

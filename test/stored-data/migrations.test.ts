@@ -2,17 +2,17 @@ import { migrateStorage } from '@fettle/mobile/storage/migrations.ts';
 import { UserStorage } from '@fettle/mobile/storage/user-storage.ts';
 import { expect, test } from 'vitest';
 import { FakeKeyValueStore } from '../../dev/fakes/key-value-store.ts';
-import { FIXTURE_ACCOUNT, FIXTURE_ENTRIES } from './phone-storage.ts';
+import { FORMAT_1 } from './phone-storage.ts';
 
-const KEY_PREFIX = `fettle:v1:${FIXTURE_ACCOUNT.id}:`;
+const KEY_PREFIX = `fettle:v1:${FORMAT_1.account.id}:`;
 
 /** Migrates the format 1 fixture, ends the process after `writeLimit` writes, and migrates again. */
 async function migrateFixture(writeLimit = Infinity) {
   const keyValueStore = new FakeKeyValueStore();
-  for (const [key, text] of FIXTURE_ENTRIES) keyValueStore.values.set(key, text);
+  for (const [key, text] of FORMAT_1.entries) keyValueStore.values.set(key, text);
   keyValueStore.values.set(`${KEY_PREFIX}local:coach-listening`, 'false');
   keyValueStore.values.set(`${KEY_PREFIX}records:savedFoods:2027-01`, '[]');
-  const storage = new UserStorage(keyValueStore, FIXTURE_ACCOUNT.id);
+  const storage = new UserStorage(keyValueStore, FORMAT_1.account.id);
   keyValueStore.writeLimit = writeLimit;
   await migrateStorage(storage).catch(() => {});
   keyValueStore.writeLimit = Infinity;
