@@ -35,8 +35,8 @@ function MusclesField(): ReactNode {
   const [primaryMuscle] = muscles;
 
   function selectMuscles(selected: Muscle[]): void {
-    const kept = muscles.filter((muscle) => selected.includes(muscle));
-    field.handleChange([...new Set([...kept, ...selected])]);
+    const retainedMuscles = muscles.filter((muscle) => selected.includes(muscle));
+    field.handleChange([...new Set([...retainedMuscles, ...selected])]);
   }
 
   return (

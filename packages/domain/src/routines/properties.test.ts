@@ -27,11 +27,11 @@ const anyChosenEntries = fc
 /** An edit that was made under other preferences and health answers. */
 const anyEdit = fc.tuple(anyMember, anyChosenEntries).map(([member, added]) => {
   const workout = listPlanWorkouts(planWeek(buildWeekPlanInput(member)))[0]!;
-  const kept = workout.exercises
+  const retainedExercises = workout.exercises
     .slice(0, -1)
     .filter((entry) => !added.some(({ code }) => code === entry.code));
   return buildStoredEdit(
-    buildWorkoutEdit(workout, { ...workout, exercises: [...kept, ...added] }, []),
+    buildWorkoutEdit(workout, { ...workout, exercises: [...retainedExercises, ...added] }, []),
   );
 });
 
