@@ -19,11 +19,12 @@ jest.mock('expo-file-system', () => ({
   },
 }));
 jest.mock('@tensorflow/tfjs-core', () => {
-  mockOnTensorFlowImport();
+  mockOnTensorFlowImport('core');
   return { setBackend: mockSetBackend };
 });
+jest.mock('@tensorflow/tfjs-backend-webgl', () => mockOnTensorFlowImport('backend-webgl'));
 jest.mock('@tensorflow/tfjs-react-native', () => {
-  mockOnTensorFlowImport();
+  mockOnTensorFlowImport('react-native');
   return { decodeJpeg: () => ({ dispose: jest.fn() }) };
 });
 jest.mock('../../assets/models/known-pose-jpeg.bin', () => 1);
@@ -72,4 +73,14 @@ test('loads again after the backend has failed to initialize', async () => {
   await expect(loadCameraViews()).rejects.toThrow('rn-webgl failed to initialize');
 
   expect(await loadCameraViews()).toHaveProperty('PoseView');
+});
+
+test('loads the WebGL kernels before the React Native platform copies them', () => {
+  require('./models.ts');
+
+  expect(mockOnTensorFlowImport.mock.calls.flat()).toEqual([
+    'backend-webgl',
+    'react-native',
+    'core',
+  ]);
 });

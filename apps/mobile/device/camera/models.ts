@@ -1,3 +1,5 @@
+// Registers the kernels that the next module copies. Metro defers that module's own import of it.
+import '@tensorflow/tfjs-backend-webgl';
 // Registers the React Native platform and the `rn-webgl` backend.
 import '@tensorflow/tfjs-react-native';
 import { setBackend } from '@tensorflow/tfjs-core';
