@@ -78,8 +78,11 @@ const PATHS_BY_ROLE = {
 let demoUsers: Awaited<ReturnType<typeof seedDemoAccounts>>;
 let idsByParameter: Record<string, string>;
 
+test.describe.configure({ mode: 'parallel' });
+
 test.beforeAll(async ({ server }) => {
-  demoUsers = await seedDemoAccounts(server.backend);
+  // A worker can run this hook several times against its one server.
+  demoUsers ??= await seedDemoAccounts(server.backend);
   const { social } = toSocialUser(demoUsers.member);
   const upserts = (await pullRecordChanges(demoUsers.member)).filter(
     (change) => change.type === 'upsert',
@@ -106,6 +109,7 @@ async function listSeriousViolations(page: Page) {
   ).toHaveCount(0);
   // A phone's scroll view needs no tab stop.
   const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
     .disableRules('scrollable-region-focusable')
     .analyze();
   return violations
