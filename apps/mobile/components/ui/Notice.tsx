@@ -20,6 +20,25 @@ interface NoticeProps {
   message: string;
 }
 
+interface NoticeTextProps extends Pick<NoticeProps, 'title' | 'message'> {
+  color: string;
+}
+
+export function NoticeText({ title, message, color }: NoticeTextProps): ReactNode {
+  return (
+    <>
+      {title !== undefined && (
+        <Text variant="smallLabel" color={color}>
+          {title}
+        </Text>
+      )}
+      <Text variant="caption" color={colors.text}>
+        {message}
+      </Text>
+    </>
+  );
+}
+
 export function Notice({ tone = 'info', icon, title, message }: NoticeProps): ReactNode {
   const { color, icon: defaultIcon } = NOTICE_TONES[tone];
   const isError = tone === 'error';
@@ -34,14 +53,7 @@ export function Notice({ tone = 'info', icon, title, message }: NoticeProps): Re
     >
       <Icon name={icon ?? defaultIcon} size={18} color={color} />
       <Column flex={1} gap={2}>
-        {title !== undefined && (
-          <Text variant="smallLabel" color={color}>
-            {title}
-          </Text>
-        )}
-        <Text variant="caption" color={colors.text}>
-          {message}
-        </Text>
+        <NoticeText title={title} message={message} color={color} />
       </Column>
     </Row>
   );

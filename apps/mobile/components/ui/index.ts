@@ -11,7 +11,7 @@ export { Column, Divider, Row } from './Layout.tsx';
 export { ListCard, ListRow, SwitchRow } from './List.tsx';
 export { Logo } from './Logo.tsx';
 export { MetricTile } from './MetricTile.tsx';
-export { Notice } from './Notice.tsx';
+export { Notice, NoticeText } from './Notice.tsx';
 export { NumberedSteps } from './NumberedSteps.tsx';
 export { NumberInput } from './NumberInput.tsx';
 export { OptionCard } from './OptionCard.tsx';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, getTintStyle, radii, spacing } from '../../../theme.ts';
-import { Column, IconButton, Row, Text } from '../../ui/index.ts';
+import { Column, IconButton, NoticeText, Row } from '../../ui/index.ts';
 
 interface DismissibleNoticeProps {
   title: string;
@@ -17,12 +17,7 @@ export function DismissibleNotice({
   return (
     <Row gap={0} align="flex-start" style={styles.notice}>
       <Column accessible role="alert" flex={1} gap={2} style={styles.text}>
-        <Text variant="smallLabel" color={colors.amber}>
-          {title}
-        </Text>
-        <Text variant="caption" color={colors.text}>
-          {message}
-        </Text>
+        <NoticeText title={title} message={message} color={colors.amber} />
       </Column>
       <IconButton icon="close" label="Dismiss" color={colors.mutedText} onPress={onDismiss} />
     </Row>
