@@ -9,12 +9,11 @@ import {
 } from '@fettle/domain/common';
 import { indexSessions, type TrainingHistory } from '@fettle/domain/exercise-history';
 import { BUILT_IN_CATALOG } from '@fettle/domain/exercises';
-import { prescribeExercises } from '@fettle/domain/loads';
+import { prescribeWorkout } from '@fettle/domain/loads';
 import {
   buildPlanningMember,
-  capIntensity,
+  decideIntensity,
   estimateWorkoutSeconds,
-  fitToSessionLength,
   type Member,
   type Plan,
   type PlanDraft,
@@ -96,8 +95,13 @@ function startSession(
     settings: [],
   };
   const isTired = (workouts.length + 1) % LOW_INTENSITY_INTERVAL === 0;
-  const intensity = capIntensity(isTired ? 'low' : 'high', member, plan);
-  const prescriptions = prescribeExercises(workout.exercises, intensity, context);
+  const { intensity, prescribedIntensity } = decideIntensity({
+    recoveryIntensity: isTired ? 'low' : 'high',
+    lastEffort: null,
+    screening: member,
+    plan,
+    checkIns: [],
+  });
   const startedAt = toInstant(date, '18:00');
   return {
     id: crypto.randomUUID(),
@@ -109,7 +113,7 @@ function startSession(
     status: 'inProgress',
     intensity,
     adjustments: isTired ? ['tired'] : [],
-    exercises: fitToSessionLength(prescriptions, member.sessionMin),
+    exercises: prescribeWorkout(workout, prescribedIntensity, context),
     startedAt,
     finishedAt: null,
     idleMin: 0,

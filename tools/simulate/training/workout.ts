@@ -68,7 +68,7 @@ function chooseLoadKg(run: Run, prescription: SessionExercise, location: Locatio
   return dumbbellKgs.findLast((dumbbellKg) => dumbbellKg <= kg) ?? Math.min(...dumbbellKgs);
 }
 
-/** Does what `useTodayIntensity`, `useWorkoutTargets` and `useStartWorkout` do. */
+/** Does what `useTodayIntensity`, `useSessionBuilder` and `useStartWorkout` do. */
 function startWorkout(
   run: Run,
   { plan, workout, date }: TrainingDay,
@@ -82,14 +82,14 @@ function startWorkout(
     recentWorkouts.flatMap(({ setLogs }) => setLogs),
     startTime.getTime(),
   );
-  const { intensity } = decideIntensity({
+  const { intensity, prescribedIntensity } = decideIntensity({
     recoveryIntensity: null,
     lastEffort,
     screening: member,
     plan,
     checkIns,
   });
-  const exercises = prescribeWorkout(workout, intensity, context);
+  const exercises = prescribeWorkout(workout, prescribedIntensity, context);
   const { name, plannedDate } = workout;
   return startSession(
     { name, plannedDate, planId: plan.id, intensity, adjustments: [...checkIns], exercises },

@@ -1,5 +1,5 @@
 import type { CoachAction } from '@fettle/domain/coach';
-import type { CheckIn, Intensity } from '@fettle/domain/training-records';
+import type { CheckIn, PrescribedIntensity } from '@fettle/domain/training-records';
 import { useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,7 +14,7 @@ interface SuggestionCoachProps {
   /** The reply to "next": `Full body A: 3 exercises, about 35 minutes.` */
   sessionSummary: string;
   appliedCheckIns: readonly CheckIn[];
-  intensity: Intensity | undefined;
+  intensity: PrescribedIntensity | undefined;
   onStart: () => unknown;
   onChangeCheckIns: (checkIns: CheckIn[]) => unknown;
   /** The start button, with `flex={1}`. */

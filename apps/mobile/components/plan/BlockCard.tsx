@@ -116,7 +116,7 @@ export function BlockCard({ week, onChangeBlock }: BlockCardProps): ReactNode {
       {openModal === 'skip' && (
         <ConfirmDialog
           title="Skip the easier week?"
-          message="Your next block starts now, at your normal loads."
+          message="Your next block starts now, at your usual targets."
           confirmLabel="Start next block"
           onConfirm={() => changeBlock(startNextBlock(block))}
           onClose={() => setOpenModal(null)}

@@ -1,6 +1,5 @@
 import { formatCount, formatDate } from '@fettle/domain/common';
 import {
-  capIntensity,
   estimateMinutes,
   getCurrentWorkout,
   getWorkoutKey,
@@ -35,12 +34,10 @@ const STATUS_PILLS = {
 function WorkoutRow({ week, item }: { week: WeekPlan; item: WeekWorkout }): ReactNode {
   const catalog = useCatalog();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { member, plan } = week;
   const { date, status } = item;
   const workout = getCurrentWorkout(item.workout, week);
   const { routineId, editId } = workout;
-  const intensity = capIntensity('high', member, plan);
-  const exercises = useWorkoutTargets(workout, { member, intensity, checkIns: [] });
+  const exercises = useWorkoutTargets(workout, week);
   const minutes = estimateMinutes({ ...workout, exercises }, catalog);
   const summary = `${formatDate(date, 'EEE')} · ${formatCount(exercises.length, 'exercise')} · ${minutes}\u00a0min`;
   const posterExercise = exercises.find(({ role }) => role === 'main') ?? exercises[0];

@@ -11,7 +11,7 @@ import { CheckInChips } from '../workout/CheckInChips.tsx';
 export function CheckInPicker({ week }: { week: WeekPlan }): ReactNode {
   const { showToast } = useToasts();
   const [checkIns, setCheckIns] = useTodayCheckIns(week);
-  const intensity = useTodayIntensity(week)?.intensity;
+  const intensity = useTodayIntensity(week)?.prescribedIntensity;
 
   async function toggleCheckIn(checkIn: CheckIn): Promise<void> {
     if (checkIns.includes(checkIn)) {

@@ -1,5 +1,5 @@
 import { formatDate } from '@fettle/domain/common';
-import { capIntensity, type PlannedWorkout, type ScheduledDay } from '@fettle/domain/planning';
+import { type PlannedWorkout, type ScheduledDay } from '@fettle/domain/planning';
 import type { ReactNode } from 'react';
 import type { WeekPlan } from '../../hooks/planning/useWeekPlan.ts';
 import { useWorkoutTargets } from '../../hooks/planning/useWorkoutTargets.ts';
@@ -15,9 +15,7 @@ interface UpcomingWorkoutCardProps {
 }
 
 function UpcomingWorkoutCard({ overline, workout, week }: UpcomingWorkoutCardProps): ReactNode {
-  const { plan, member } = week;
-  const intensity = capIntensity('high', member, plan);
-  const exercises = useWorkoutTargets(workout, { member, intensity, checkIns: [] });
+  const exercises = useWorkoutTargets(workout, week);
   return (
     <Card>
       <WorkoutHeading

@@ -1,5 +1,6 @@
 import type { NewWorkout } from '@fettle/domain/workout';
 import { describeWorkoutAloud } from '@fettle/domain/planning';
+import { getPrescribedIntensity } from '@fettle/domain/training-records';
 import type { ReactNode } from 'react';
 import { useTodayCheckIns } from '../../hooks/planning/useTodayCheckIns.ts';
 import type { WeekPlan } from '../../hooks/planning/useWeekPlan.ts';
@@ -30,7 +31,7 @@ export function StartControls({ week, session, ...buttonProps }: StartControlsPr
         session ? describeWorkoutAloud(session, catalog) : 'Your workout is still loading.'
       }
       appliedCheckIns={checkIns}
-      intensity={session?.intensity}
+      intensity={session && getPrescribedIntensity(session)}
       onStart={startSession}
       onChangeCheckIns={setCheckIns}
     >

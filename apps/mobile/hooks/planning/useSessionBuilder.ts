@@ -28,7 +28,7 @@ export function useSessionBuilder(week: WeekPlan): SessionBuilder | undefined {
       routineId: workout.routineId,
       intensity: decision.intensity,
       adjustments: checkIns,
-      exercises: prescribeWorkout(workout, decision.intensity, { ...context, member }),
+      exercises: prescribeWorkout(workout, decision.prescribedIntensity, { ...context, member }),
     }),
   };
 }

@@ -1,21 +1,16 @@
 import { prescribeWorkout } from '@fettle/domain/loads';
-import type { Member, PlannedWorkout } from '@fettle/domain/planning';
-import type { CheckIn, Intensity, SessionExercise } from '@fettle/domain/training-records';
+import { getPlannedIntensity, type PlannedWorkout } from '@fettle/domain/planning';
+import type { SessionExercise } from '@fettle/domain/training-records';
 import { useLoadContext } from '../workout/useLoadContext.ts';
+import type { WeekPlan } from './useWeekPlan.ts';
 
-interface WorkoutConditions {
-  member: Member;
-  intensity: Intensity;
-  checkIns: readonly CheckIn[];
-}
-
-/** Returns the exercises of `workout` with their loads. */
+/** Returns the exercises of `workout` with their targets for a day of full recovery. */
 export function useWorkoutTargets(
   workout: PlannedWorkout,
-  { member, intensity, checkIns }: WorkoutConditions,
+  { member, plan }: WeekPlan,
 ): SessionExercise[] {
-  const context = useLoadContext(checkIns);
-  return prescribeWorkout(workout, intensity, {
+  const context = useLoadContext([]);
+  return prescribeWorkout(workout, getPlannedIntensity(member, plan), {
     ...context,
     member: { ...context.member, ...member },
   });

@@ -1,6 +1,6 @@
 import type { CoachAction, CoachedLastSet, CoachedWorkoutState } from '@fettle/domain/coach';
 import { getExerciseLimits, type LoadContext, type SetValues } from '@fettle/domain/loads';
-import type { SetLog } from '@fettle/domain/training-records';
+import { getPrescribedIntensity, type SetLog } from '@fettle/domain/training-records';
 import {
   canAddDropSet,
   draftDropSet,
@@ -95,7 +95,7 @@ export function useCoachedWorkout(workout: ActiveWorkout, formValues: DraftValue
     isResting: workout.isResting,
     isMidRound: isMidRound(workout.exerciseLogs, lastSet),
     appliedCheckIns: session.adjustments,
-    intensity: session.intensity,
+    intensity: getPrescribedIntensity(session),
   };
   return { state, performAction };
 }

@@ -1,7 +1,12 @@
 import type { UnitSystem } from '../common/index.ts';
 import type { Exercise } from '../exercises/index.ts';
 import type { SetValues } from '../loads/index.ts';
-import type { CheckIn, Intensity, SetLoad, SetTarget } from '../training-records/index.ts';
+import type {
+  CheckIn,
+  PrescribedIntensity,
+  SetLoad,
+  SetTarget,
+} from '../training-records/index.ts';
 import type { DraftValues, UndoStep } from '../workout/index.ts';
 
 export interface CoachedSet {
@@ -24,7 +29,7 @@ export interface CoachedLastSet {
 interface CheckInState {
   appliedCheckIns: readonly CheckIn[];
   /** `undefined` while the suggested session loads. */
-  intensity: Intensity | undefined;
+  intensity: PrescribedIntensity | undefined;
 }
 
 /** What the coach knows about the workout in progress. */

@@ -11,6 +11,7 @@ export { REP_STEPS } from './next-target/next-reps.ts';
 export * from './next-target/outcome.ts';
 export * from './prescription/context.ts';
 export { countFeasibleReps, isEffortLimited } from './prescription/effort-limit.ts';
+export * from './prescription/intensity.ts';
 export * from './prescription/inventory-offers.ts';
 export * from './prescription/key-lifts.ts';
 export * from './prescription/lapsed-lifts.ts';

@@ -32,7 +32,7 @@ function describeBlockChange(previous: PlanDraft, plan: PlanDraft): string | nul
     return `This is week ${block.weekNumber} again, because a block counts only the weeks you train.`;
   }
   return isEasierWeek(block)
-    ? 'This week is lighter, so that you’re fresh for your check-up.'
+    ? 'This week has less work at your usual weights, so that you’re fresh for your check-up.'
     : null;
 }
 

@@ -1,6 +1,11 @@
 import type { LocalDate } from '../common/index.ts';
 import { BUILT_IN_CATALOG, type Exercise, type ExerciseCatalog } from '../exercises/index.ts';
-import type { CheckIn, Intensity, PlannedExercise } from '../training-records/index.ts';
+import type {
+  CheckIn,
+  Intensity,
+  PlannedExercise,
+  PrescribedIntensity,
+} from '../training-records/index.ts';
 import { findChoiceRestriction, hasEquipmentFor, isExerciseAllowed } from './eligibility.ts';
 import type { Member } from './member.ts';
 import { isLift, isSameMovement, isSteadyCardio } from './movements.ts';
@@ -133,10 +138,10 @@ export function applyCheckInsToExercises(
 }
 
 /** `intensity` must not already include the effect of `checkIns`. */
-export function applyCheckInsToIntensity(
-  intensity: Intensity,
+export function applyCheckInsToIntensity<Input extends PrescribedIntensity>(
+  intensity: Input,
   checkIns: readonly CheckIn[],
-): Intensity {
+): Input | Intensity {
   if (checkIns.includes('cold')) return 'low';
   if (!checkIns.includes('tired')) return intensity;
   return intensity === 'high' ? 'moderate' : 'low';

@@ -15,7 +15,13 @@ export * from './eligibility.ts';
 export * from './extra-workout.ts';
 export { describeFocusWork, findFocusWork } from './focus.ts';
 export * from './history.ts';
-export { capIntensity, decideIntensity, EFFORT_WINDOW_DAYS, findLastEffort } from './intensity.ts';
+export {
+  capIntensity,
+  decideIntensity,
+  EFFORT_WINDOW_DAYS,
+  findLastEffort,
+  getPlannedIntensity,
+} from './intensity.ts';
 export type { IntensityDecision, SessionEffort } from './intensity.ts';
 export { isLift, isMainLift, isSteadyCardio } from './movements.ts';
 export * from './routine-days.ts';

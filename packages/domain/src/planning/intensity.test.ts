@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { buildMember } from '../../../../test/support/records/planning.ts';
+import { buildBlock, buildMember } from '../../../../test/support/records/planning.ts';
 import {
   buildFinishedWorkout,
   type WorkoutOptions,
@@ -8,14 +8,18 @@ import { decideIntensity, findLastEffort, type IntensityInput } from './intensit
 
 const injuredMember = buildMember({ screeningFlags: ['injury'] });
 
-function getIntensity(overrides: Partial<IntensityInput>) {
+function buildDecision(overrides: Partial<IntensityInput>) {
   const defaults = {
     recoveryIntensity: null,
     lastEffort: null,
     screening: buildMember(),
     checkIns: [],
   };
-  return decideIntensity({ ...defaults, ...overrides }).intensity;
+  return decideIntensity({ ...defaults, ...overrides });
+}
+
+function getIntensity(overrides: Partial<IntensityInput>) {
+  return buildDecision(overrides).intensity;
 }
 
 function findEffort(options: WorkoutOptions) {
@@ -59,6 +63,17 @@ test.each([
   ['soreLegs', 'high'],
 ] as const)('a %s check-in turns high into %s', (checkIn, expected) => {
   expect(getIntensity({ recoveryIntensity: 'high', checkIns: [checkIn] })).toBe(expected);
+});
+
+test.each<[string, Partial<IntensityInput>, string]>([
+  ['moderate recovery', { recoveryIntensity: 'moderate' }, 'taper'],
+  ['low recovery', { recoveryIntensity: 'low' }, 'low'],
+  ['a tired check-in', { checkIns: ['tired'] }, 'low'],
+  ['an at-home check-in', { checkIns: ['atHome'] }, 'taper'],
+])('the easier week prescribes by %s', (_case, input, expected) => {
+  const plan = { block: buildBlock({ weekNumber: 8 }) };
+
+  expect(buildDecision({ ...input, plan }).prescribedIntensity).toBe(expected);
 });
 
 test('averages only rated sets that are not warm-ups', () => {

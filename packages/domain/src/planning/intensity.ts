@@ -5,6 +5,7 @@ import {
   getClockHorizon,
   type Intensity,
   listFinishedSessions,
+  type PrescribedIntensity,
   type SetLog,
   type TrainingSession,
 } from '../training-records/index.ts';
@@ -65,7 +66,10 @@ export interface IntensityInput {
 export type IntensityLimit = 'cold' | 'easierWeek' | 'tired' | 'screening';
 
 export interface IntensityDecision {
+  /** The intensity that a session shows and stores. */
   intensity: Intensity;
+  /** The intensity from which its targets follow. */
+  prescribedIntensity: PrescribedIntensity;
   /** The intensity from recovery or effort alone. */
   baseIntensity: Intensity;
   /** What decided `intensity` instead of `baseIntensity`, if anything. */
@@ -95,8 +99,9 @@ function findIntensityLimit(
   cappedIntensity: Intensity,
 ): IntensityLimit | null {
   if (checkIns.includes('cold')) return 'cold';
+  if (baseIntensity === 'low') return null;
+  if (checkIns.includes('tired')) return 'tired';
   if (isEasierWeek(getBlock(plan))) return 'easierWeek';
-  if (checkIns.includes('tired') && baseIntensity !== 'low') return 'tired';
   return cappedIntensity === baseIntensity ? null : 'screening';
 }
 
@@ -104,9 +109,17 @@ function findIntensityLimit(
 export function decideIntensity(input: IntensityInput): IntensityDecision {
   const baseIntensity = input.recoveryIntensity ?? getEffortIntensity(input.lastEffort);
   const cappedIntensity = capIntensity(baseIntensity, input.screening, input.plan);
-  return {
-    intensity: applyCheckInsToIntensity(cappedIntensity, input.checkIns),
-    baseIntensity,
-    limit: findIntensityLimit(input, baseIntensity, cappedIntensity),
-  };
+  const intensity = applyCheckInsToIntensity(cappedIntensity, input.checkIns);
+  const limit = findIntensityLimit(input, baseIntensity, cappedIntensity);
+  const prescribedIntensity = limit === 'easierWeek' ? 'taper' : intensity;
+  return { intensity, prescribedIntensity, baseIntensity, limit };
+}
+
+/** Returns the intensity of the workouts of `plan` on a day of full recovery. */
+export function getPlannedIntensity(
+  screening: IntensityInput['screening'],
+  plan: IntensityInput['plan'],
+): PrescribedIntensity {
+  const recoveredDay = { recoveryIntensity: 'high', lastEffort: null, checkIns: [] } as const;
+  return decideIntensity({ ...recoveredDay, screening, plan }).prescribedIntensity;
 }

@@ -13,6 +13,9 @@ import {
 export const INTENSITIES = ['low', 'moderate', 'high'] as const;
 export type Intensity = (typeof INTENSITIES)[number];
 
+/** A taper is the low intensity of the easier week. Unlike `low`, it keeps the loads. */
+export type PrescribedIntensity = Intensity | 'taper';
+
 export const CHECK_INS = ['tired', 'soreLegs', 'cold', 'atHome'] as const;
 export type CheckIn = (typeof CHECK_INS)[number];
 
@@ -133,6 +136,8 @@ const sessionExerciseSchema = plannedExerciseSchema.extend({
   isReplaced: z.boolean().nullish(),
   /** True for sets from another app, which set the next target and earn no increase. */
   isImported: z.boolean().nullish(),
+  /** True when the targets are those of a taper. The session's `intensity` is then `low`. */
+  isTapered: z.boolean().nullish(),
   repRange: repRangeSchema.nullish(),
   hasEffortCeiling: z.boolean().nullish(),
   derivation: derivationSchema.nullish(),
@@ -172,6 +177,13 @@ export const trainingSessionSchema = z.object({
   note: buildTextSchema(MAX_NOTE_LENGTH).nullish(),
 });
 export type TrainingSession = z.infer<typeof trainingSessionSchema>;
+
+export function getPrescribedIntensity({
+  intensity,
+  exercises,
+}: Pick<TrainingSession, 'intensity' | 'exercises'>): PrescribedIntensity {
+  return exercises.some(({ isTapered }) => isTapered) ? 'taper' : intensity;
+}
 
 export const setLogSchema = z.object({
   ...recordFields,

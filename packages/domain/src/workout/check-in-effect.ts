@@ -1,10 +1,13 @@
 import type { LocalDate } from '../common/index.ts';
 import { getDayCheckIns, type PlanDraft, setDayCheckIns } from '../planning/index.ts';
-import type { CheckIn, Intensity } from '../training-records/index.ts';
+import type { CheckIn, PrescribedIntensity } from '../training-records/index.ts';
 
 export const ALREADY_LIGHTEST_MESSAGE = 'Today’s session is already at its lightest';
 
-export function hasCheckInEffect(checkIn: CheckIn, intensity: Intensity | undefined): boolean {
+export function hasCheckInEffect(
+  checkIn: CheckIn,
+  intensity: PrescribedIntensity | undefined,
+): boolean {
   return checkIn !== 'tired' || intensity !== 'low';
 }
 

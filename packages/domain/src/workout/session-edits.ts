@@ -8,12 +8,14 @@ import {
   prescribeExercises,
 } from '../loads/index.ts';
 import { applyCheckInsToExercises, applyCheckInsToIntensity } from '../planning/index.ts';
-import type {
-  Intensity,
-  PlannedExercise,
-  SessionExercise,
-  SetLog,
-  TrainingSession,
+import {
+  type CheckIn,
+  getPrescribedIntensity,
+  type PlannedExercise,
+  type PrescribedIntensity,
+  type SessionExercise,
+  type SetLog,
+  type TrainingSession,
 } from '../training-records/index.ts';
 import { planChosenExercise, planReplacement } from './chosen-exercise.ts';
 import { type ExerciseLog, listExerciseLogs } from './progress.ts';
@@ -24,8 +26,8 @@ export interface SessionContext extends LoadContext {
 }
 
 /** A moderate session differs from a high one only in set counts, which edits choose themselves. */
-function getLoadIntensity(session: TrainingSession): Intensity {
-  return session.intensity === 'low' ? 'low' : 'high';
+function getLoadIntensity(session: TrainingSession): PrescribedIntensity {
+  return session.intensity === 'moderate' ? 'high' : getPrescribedIntensity(session);
 }
 
 /** Returns what stays of a replaced exercise: nothing, unless it has set logs. */
@@ -92,7 +94,9 @@ export function setSessionTargets(
     const chosen = { ...prescription, ...targets, isChosen: true };
     const prescribed = prescribeChosenExercise(chosen, getLoadIntensity(session), context);
     // A light session lowers only the load of what the member has just typed.
-    const { targetReps } = hasLoad(context.catalog.getExercise(code)) ? prescribed : targets;
+    const { targetReps } = hasLoad(context.catalog.getExercise(code))
+      ? prescribeChosenExercise(chosen, 'high', context)
+      : targets;
     return { ...prescribed, targetSets: targets.targetSets, targetReps };
   });
   return { ...session, exercises };
@@ -111,12 +115,18 @@ function preserveLoggedSets({ prescription, sets }: ExerciseLog): SessionExercis
 
 function lowerIntensity(
   session: TrainingSession,
-  intensity: Intensity,
+  checkIns: readonly CheckIn[],
   context: SessionContext,
 ): TrainingSession {
-  if (intensity === session.intensity) return session;
+  const previous = getPrescribedIntensity(session);
+  if (applyCheckInsToIntensity(previous, checkIns) === previous) return session;
+
+  const intensity = applyCheckInsToIntensity(session.intensity, checkIns);
+  const endsCountedSets = intensity === 'low' && session.intensity !== 'low';
   const exercises = listExerciseLogs(session, context.setLogs, context.catalog).map((log) => {
-    const prescription = intensity === 'low' ? preserveLoggedSets(log) : log.prescription;
+    const prescription = endsCountedSets
+      ? preserveLoggedSets(log)
+      : { ...log.prescription, isTapered: undefined };
     return log.remainingSetCount > 0
       ? applyIntensity(prescription, intensity, context)
       : prescription;
@@ -127,7 +137,7 @@ function lowerIntensity(
 /** Prescribes an exercise without sets again if the member has moved to where its load is not. */
 function adaptToWeights(
   { exercise, prescription, sets }: ExerciseLog,
-  intensity: Intensity,
+  intensity: PrescribedIntensity,
   context: SessionContext,
 ): SessionExercise {
   const limits = getExerciseLimits(exercise, context);
@@ -177,7 +187,6 @@ export function applySessionCheckIns(
   const newCheckIns = adjustments.slice(session.adjustments.length);
   if (newCheckIns.length === 0) return session;
 
-  const intensity = applyCheckInsToIntensity(session.intensity, newCheckIns);
-  const lowered = lowerIntensity({ ...session, adjustments }, intensity, context);
+  const lowered = lowerIntensity({ ...session, adjustments }, newCheckIns, context);
   return replaceUnsuitedExercises(lowered, { ...context, checkIns: adjustments });
 }

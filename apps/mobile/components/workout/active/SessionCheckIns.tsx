@@ -1,5 +1,5 @@
 import { CHECK_IN_EFFECTS } from '@fettle/domain/planning';
-import type { CheckIn } from '@fettle/domain/training-records';
+import { type CheckIn, getPrescribedIntensity } from '@fettle/domain/training-records';
 import { ALREADY_LIGHTEST_MESSAGE, hasCheckInEffect } from '@fettle/domain/workout';
 import type { ReactNode } from 'react';
 import type { ActiveWorkout } from '../../../hooks/workout/useActiveWorkout.ts';
@@ -8,7 +8,8 @@ import { useToasts } from '../../../providers/toast-context.ts';
 import { CheckInChips } from '../CheckInChips.tsx';
 
 export function SessionCheckIns({ workout }: { workout: ActiveWorkout }): ReactNode {
-  const { adjustments, intensity } = workout.session;
+  const { adjustments } = workout.session;
+  const intensity = getPrescribedIntensity(workout.session);
   const { applyCheckIns, removeCheckIn } = useSessionEdits(workout);
   const { showToast } = useToasts();
 

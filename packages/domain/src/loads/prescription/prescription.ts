@@ -7,25 +7,22 @@ import {
 import { EFFORT_CEILING, findCeilingReason } from '../../screening/index.ts';
 import {
   getClockHorizon,
-  getSetTarget,
-  type Intensity,
   MAX_REASON_LENGTH,
   type PlannedExercise,
+  type PrescribedIntensity,
   type SessionExercise,
 } from '../../training-records/index.ts';
 import { countWeights } from '../available/limits.ts';
 import { roundDownToAvailable } from '../available/rounding.ts';
 import { isProgressive } from '../next-target/outcome.ts';
-import { getExerciseLimits, type LoadContext } from './context.ts';
+import type { LoadContext } from './context.ts';
 import { buildExerciseState } from './exercise-state.ts';
 import { getFirstSource } from './first-load.ts';
+import { applyIntensity } from './intensity.ts';
 import { findTargetSource } from './target-source.ts';
 import type { TargetSource } from './target.ts';
-import { adaptTarget, reduceTarget } from './targets.ts';
+import { adaptTarget } from './targets.ts';
 import { selectVariant, type VariantSelection } from './variants.ts';
-
-const LOW_INTENSITY_SET_COUNT = 2;
-const LOW_INTENSITY_FACTOR = 0.8;
 
 /** Returns the plan's rep target for `exercise`, which is the planned exercise or replaces it. */
 function getPlannedReps(
@@ -114,42 +111,6 @@ function prescribeExercise(
   };
 }
 
-/** Lowers the sets or the load of `prescription`, which must be of a higher intensity. */
-export function applyIntensity(
-  prescription: SessionExercise,
-  intensity: Intensity,
-  context: LoadContext,
-): SessionExercise {
-  if (intensity === 'moderate' && prescription.role === 'accessory' && !prescription.isChosen) {
-    if (prescription.targetSets <= LOW_INTENSITY_SET_COUNT) return prescription;
-    return { ...prescription, targetSets: prescription.targetSets - 1 };
-  }
-  if (intensity !== 'low') return prescription;
-
-  const targetSets = Math.min(LOW_INTENSITY_SET_COUNT, prescription.targetSets);
-  const exercise = context.catalog.getExercise(prescription.code);
-  const isTargetFixed =
-    !isProgressive(exercise, prescription.role) || !context.catalog.hasExercise(exercise.code);
-  if (isTargetFixed) return { ...prescription, targetSets };
-
-  const limits = getExerciseLimits(exercise, context);
-  const fullTarget = getSetTarget(prescription);
-  const { kg, assistanceKg, reps } = reduceTarget(
-    exercise,
-    fullTarget,
-    LOW_INTENSITY_FACTOR,
-    limits,
-  );
-  return {
-    ...prescription,
-    targetSets,
-    targetKg: kg,
-    targetAssistanceKg: assistanceKg,
-    targetReps: reps,
-    reason: 'A light day, which leaves your usual target unchanged',
-  };
-}
-
 /** A chosen exercise stays, except under the effort ceiling, whose load can be under the empty bar. */
 function acceptsVariant(
   exercise: Exercise,
@@ -163,7 +124,7 @@ function acceptsVariant(
 /** Returns a variant and its targets for each planned exercise. None is one of `reservedCodes`. */
 export function prescribeExercises(
   plannedExercises: readonly PlannedExercise[],
-  intensity: Intensity,
+  intensity: PrescribedIntensity,
   context: LoadContext,
   reservedCodes: readonly string[] = [],
 ): SessionExercise[] {
@@ -190,7 +151,7 @@ export function prescribeExercises(
 /** Prescribes an exercise that the user picked, which no variant replaces. */
 export function prescribeChosenExercise(
   chosen: PlannedExercise,
-  intensity: Intensity,
+  intensity: PrescribedIntensity,
   context: LoadContext,
 ): SessionExercise {
   const state = buildExerciseState(context.catalog.getExercise(chosen.code), context, chosen);

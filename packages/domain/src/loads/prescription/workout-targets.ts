@@ -4,8 +4,8 @@ import {
   type PlannedWorkout,
 } from '../../planning/index.ts';
 import {
-  type Intensity,
   normalizeSupersets,
+  type PrescribedIntensity,
   type SessionExercise,
 } from '../../training-records/index.ts';
 import type { LoadContext } from './context.ts';
@@ -14,7 +14,7 @@ import { prescribeExercises } from './prescription.ts';
 /** Adapts `workout` to the check-ins, gives it targets, and fits a generated one to the session length. */
 export function prescribeWorkout(
   workout: PlannedWorkout,
-  intensity: Intensity,
+  intensity: PrescribedIntensity,
   context: LoadContext,
 ): SessionExercise[] {
   const { catalog, checkIns, member } = context;
