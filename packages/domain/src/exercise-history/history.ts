@@ -1,4 +1,10 @@
-import { countDaysBetween, getMonth, groupByKey, type LocalDate } from '../common/index.ts';
+import {
+  countDaysBetween,
+  getMonth,
+  groupByKey,
+  type Instant,
+  type LocalDate,
+} from '../common/index.ts';
 import type { SetLog, TrainingSession } from '../training-records/index.ts';
 import { appendBestSets, type DatedSet, listDatedSets, listUndominatedSets } from './best-sets.ts';
 import { buildEntries, type ExerciseEntry, isCounted } from './entries.ts';
@@ -50,6 +56,31 @@ function selectRecentEntries(entries: readonly ExerciseEntry[]): ExerciseEntry[]
     ...[...countedByPlannedCode.values()].map(([newest]) => newest),
   ]);
   return entries.filter((entry) => selected.has(entry));
+}
+
+/** Returns the last counted entries that follow each other without a gap, newest first. */
+export function listConsecutiveEntries({
+  entryCount,
+  recentEntries,
+}: ExerciseHistory): ExerciseEntry[] {
+  const counted = recentEntries.filter(isCounted);
+  if (entryCount === recentEntries.length) return counted;
+  const recentCount = recentEntries.slice(0, RECENT_ENTRY_COUNT).filter(isCounted).length;
+  return counted.slice(0, Math.max(recentCount, COUNTED_ENTRY_COUNT));
+}
+
+/** Returns `history` without its entries from `time` on, and without older ones beyond a gap. */
+export function getEarlierHistory(history: ExerciseHistory, time: Instant): ExerciseHistory {
+  const consecutiveEntries = listConsecutiveEntries(history);
+  const earlierEntries = history.recentEntries.filter(({ session }) => session.startedAt < time);
+  const lastCounted = earlierEntries.find(isCounted);
+  return {
+    ...history,
+    entryCount: history.entryCount - (history.recentEntries.length - earlierEntries.length),
+    recentEntries: earlierEntries.filter(
+      (entry) => !isCounted(entry) || entry === lastCounted || consecutiveEntries.includes(entry),
+    ),
+  };
 }
 
 /** `entries` is oldest first. */

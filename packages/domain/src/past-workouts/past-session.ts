@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import { getWeekStart, type LocalDate, type NumberRange } from '../common/index.ts';
-import type { ExerciseHistory } from '../exercise-history/index.ts';
+import { type ExerciseHistory, getEarlierHistory } from '../exercise-history/index.ts';
 import type { Exercise } from '../exercises/index.ts';
 import { type LoadContext, prescribeChosenExercise, prescribeExercises } from '../loads/index.ts';
 import type { PlannedExercise, SetLog, TrainingSession } from '../training-records/index.ts';
@@ -29,11 +29,7 @@ function getEarlierContext(
 ): LoadContext {
   const history = new Map<string, ExerciseHistory>();
   for (const [code, current] of context.history) {
-    const recentEntries = current.recentEntries.filter(
-      ({ session }) => session.startedAt < startedAt,
-    );
-    const laterCount = current.recentEntries.length - recentEntries.length;
-    history.set(code, { ...current, recentEntries, entryCount: current.entryCount - laterCount });
+    history.set(code, getEarlierHistory(current, startedAt));
   }
   return {
     ...context,

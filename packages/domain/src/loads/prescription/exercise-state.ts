@@ -1,5 +1,9 @@
 import { type Instant, sortByKey } from '../../common/index.ts';
-import { type ExerciseEntry, getExerciseHistory, isCounted } from '../../exercise-history/index.ts';
+import {
+  type ExerciseEntry,
+  getExerciseHistory,
+  listConsecutiveEntries,
+} from '../../exercise-history/index.ts';
 import type { Exercise } from '../../exercises/index.ts';
 import {
   type Calibration,
@@ -89,7 +93,7 @@ export function buildExerciseState(
 ): ExerciseState {
   const { code } = exercise;
   const equipped = { exercise, limits: getExerciseLimits(exercise, context) };
-  const entries = getExerciseHistory(context.history, code).recentEntries.filter(isCounted);
+  const entries = listConsecutiveEntries(getExerciseHistory(context.history, code));
   const calibration = findLatestCalibration(context.calibrations, code);
   const override = findSetting(context.settings, code)?.override ?? undefined;
 
