@@ -21,11 +21,13 @@ export function SuggestedSessionCard({ week, workout }: SuggestedSessionCardProp
   const { height } = useWindowDimensions();
   const { session, decision, notes } = useSuggestedSession(week, workout);
 
-  // A short window, the advice banner, or the member's own names and supersets would
+  // A short window, the advice banner, the member's own names or superset labels would
   // push the button off the screen.
   const hasAdviceBanner = week.member.limits.flags.length > 0;
   const isOwnWorkout = Boolean(workout.routineId ?? workout.editId);
-  const isStartFirst = height < TALL_WINDOW_HEIGHT || hasAdviceBanner || isOwnWorkout;
+  const hasSuperset = workout.exercises.some(({ supersetNo }) => supersetNo);
+  const isStartFirst =
+    height < TALL_WINDOW_HEIGHT || hasAdviceBanner || isOwnWorkout || hasSuperset;
   const intensityReason = decision && <IntensityReason decision={decision} />;
   const startControls = <StartControls label="Start workout" week={week} session={session} />;
   return (

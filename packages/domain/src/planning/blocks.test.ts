@@ -12,6 +12,7 @@ import {
   planWeeks,
 } from '../../../../test/support/records/planning.ts';
 import { buildFinishedWorkout } from '../../../../test/support/records/workout.ts';
+import { suggestTrainingWeekdays } from '../profile/index.ts';
 import {
   capIntensity,
   getBlock,
@@ -100,12 +101,30 @@ function countSquatSets(plan: PlanDraft) {
   return listPlanExercises(plan).find(({ code }) => code === 'backSquat')?.targetSets;
 }
 
-test('a main lift has one more set in weeks 4 to 7 of the first block', () => {
+test('a beginner’s main lift has one more set in weeks 4 to 7 of the first block', () => {
   expect(plans.slice(0, 8).map(countSquatSets)).toEqual([4, 4, 4, 5, 5, 5, 5, 4]);
 });
 
 test('a main lift has one more set in weeks 2 to 7 of a later block', () => {
   expect(planWeeks(16, lifter).slice(8).map(countSquatSets)).toEqual([4, 5, 5, 5, 5, 5, 5, 4]);
+});
+
+test('an experienced lifter’s main lift has one more set from week 2 of the first block', () => {
+  const weeks = planWeeks(2, { ...lifter, trainingExperience: 'intermediate' });
+
+  expect(weeks.map(countSquatSets)).toEqual([4, 5]);
+});
+
+test.each([
+  ['latPulldown', 'a main lift’s muscle', 4],
+  ['overheadPress', 'another muscle', 3],
+  ['dumbbellCurl', 'one joint', 3],
+])('in a peak week, the accessory %s for %s has %i sets', (code, _case, expected) => {
+  const member = { ...lifter, trainingWeekdays: suggestTrainingWeekdays(4) };
+
+  const plan = planWeek(buildWeekPlanInput(member, { block: buildBlock({ weekNumber: 4 }) }));
+
+  expect(listPlanExercises(plan).find((lift) => lift.code === code)?.targetSets).toBe(expected);
 });
 
 test('the added set removes no accessory', () => {

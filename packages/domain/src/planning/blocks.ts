@@ -2,9 +2,6 @@ import { addCalendarDays, type LocalDate } from '../common/index.ts';
 import type { Member } from './member.ts';
 import { BLOCK_WEEK_COUNT, type PlanDraft, type TrainingBlock } from './schema.ts';
 
-/** From this week until the easier week, main lifts have one more set. */
-const FIRST_PEAK_WEEK_NUMBERS = { firstBlock: 4, laterBlock: 2 };
-
 export const FIRST_BLOCK: TrainingBlock = {
   number: 1,
   weekNumber: 1,
@@ -19,13 +16,6 @@ export function getBlock({ block }: Pick<PlanDraft, 'block'>): TrainingBlock {
 
 export function isEasierWeek({ weekNumber }: TrainingBlock): boolean {
   return weekNumber === BLOCK_WEEK_COUNT;
-}
-
-/** Main lifts are new only in the first block, so later blocks add their set sooner. */
-export function isPeakWeek(block: TrainingBlock): boolean {
-  const { firstBlock, laterBlock } = FIRST_PEAK_WEEK_NUMBERS;
-  const firstPeakWeekNumber = block.number === 1 ? firstBlock : laterBlock;
-  return block.weekNumber >= firstPeakWeekNumber && !isEasierWeek(block);
 }
 
 /** Returns the Monday of the easier week, provided that the member trains in each week until then. */

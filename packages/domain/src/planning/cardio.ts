@@ -35,7 +35,7 @@ const LEG_AREAS: readonly BodyArea[] = ['hip', 'knee', 'ankle'];
 
 export interface SteadyCardio {
   planned: PlannedExercise;
-  /** The length that it builds up to. Lifting never uses this time. */
+  /** The length that it builds up to. Only the sets of a peak week use the difference. */
   reservedSeconds: number;
 }
 

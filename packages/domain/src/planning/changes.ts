@@ -32,7 +32,7 @@ function describeBlockChange(previous: PlanDraft, plan: PlanDraft): string | nul
     return `This is week ${block.weekNumber} again, because a block counts only the weeks you train.`;
   }
   return isEasierWeek(block)
-    ? 'This week has less work at your usual weights, so that you’re fresh for your check-up.'
+    ? 'This week’s sets are fewer or shorter, so that you’re fresh for your check-up.'
     : null;
 }
 
@@ -98,7 +98,7 @@ function listNewChanges(previous: PlanDraft, plan: PlanDraft, member: Member): P
   }
   // New inputs can change any exercise, so a comparison of workouts could name a wrong cause.
   const hasSameInputs = topics.length === 0 && focusReason === null;
-  return hasSameInputs ? [...changes, ...listWorkoutChanges(previous, plan)] : changes;
+  return hasSameInputs ? [...changes, ...listWorkoutChanges(previous, plan, member)] : changes;
 }
 
 /**

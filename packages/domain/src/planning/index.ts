@@ -10,7 +10,7 @@ export {
 } from './check-ins.ts';
 export * from './current-workout.ts';
 export * from './descriptions.ts';
-export { estimateWorkoutSeconds, fitToSessionLength } from './duration.ts';
+export { estimateWorkoutSeconds } from './duration.ts';
 export * from './eligibility.ts';
 export * from './extra-workout.ts';
 export { describeFocusWork, findFocusWork } from './focus.ts';
@@ -28,6 +28,7 @@ export * from './routine-days.ts';
 export { buildWeekSchedule, listPendingWorkouts } from './schedule.ts';
 export type { DayStatus, OfferedWorkout, ScheduledDay, UnplannedDay } from './schedule.ts';
 export * from './schema.ts';
+export { fitToSessionLength } from './session-length.ts';
 export { planConditioningExercise, planExercise } from './targets.ts';
 export { buildPlanningMember } from './planning-member.ts';
 export type { FocusArea, Member } from './member.ts';

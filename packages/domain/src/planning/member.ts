@@ -47,6 +47,8 @@ export interface Member extends TrainingPreferences {
   calibratedCodes?: readonly string[];
   /** The exercises performed in recent sessions. */
   recentCodes?: readonly string[];
+  /** By planned code: the time that a set of an unloaded exercise has grown to. */
+  reachedSetSeconds?: ReadonlyMap<string, number>;
   /** The lifts to which a stall has given another rep target since the start of last week. */
   stalledLifts?: readonly StalledLift[];
   /** True when the member has trained before, but not in the last 12 weeks. */

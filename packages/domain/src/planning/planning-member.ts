@@ -16,6 +16,7 @@ import type { MemberProfile } from '../screening/index.ts';
 import type { Calibration } from '../training-records/index.ts';
 import { getPlanningHistoryStart } from './history.ts';
 import type { FocusArea, Member } from './member.ts';
+import { indexReachedSetSeconds } from './reached-targets.ts';
 import { listStalledLifts } from './stalls.ts';
 
 const DETRAINING_DAY_COUNT = 12 * 7;
@@ -54,6 +55,7 @@ export function buildPlanningMember(records: MemberRecords): Member & MemberProf
     testedAreas: listDomainScores(results).map(toFocusArea),
     calibratedCodes: calibrations.map((calibration) => calibration.exerciseCode),
     recentCodes,
+    reachedSetSeconds: indexReachedSetSeconds(history, today),
     stalledLifts: listStalledLifts(history, addCalendarDays(getWeekStart(today), -7)),
     isDetrained: isDetrained(history, today),
     walkRunCount: getExerciseHistory(history, 'walkRun').entryCount,

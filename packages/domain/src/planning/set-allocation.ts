@@ -1,7 +1,7 @@
 import { groupByKey, sortByKey, sumValues } from '../common/index.ts';
 import { type Exercise, getExercise, type Muscle } from '../exercises/index.ts';
 import type { PlannedExercise } from '../training-records/index.ts';
-import { getBlock, isPeakWeek } from './blocks.ts';
+import { acceptCandidates } from './candidates.ts';
 import { estimateBudgetSeconds } from './duration.ts';
 import { MIN_SET_COUNT, planFullLifts } from './lift-targets.ts';
 import type { Member } from './member.ts';
@@ -44,32 +44,6 @@ function isWithinLimits(lifts: readonly PlannedExercise[], limits: LiftLimits): 
   );
 }
 
-/** Adds each candidate that stays within `limits`, replacing the entry with the same code. */
-function addWithinLimits(
-  allocated: readonly PlannedExercise[],
-  candidates: readonly PlannedExercise[],
-  limits: LiftLimits,
-): PlannedExercise[] {
-  let accepted = [...allocated];
-  for (const candidate of candidates) {
-    const proposed = [...accepted.filter(({ code }) => code !== candidate.code), candidate];
-    if (isWithinLimits(proposed, limits)) accepted = proposed;
-  }
-  return accepted;
-}
-
-/** Adds a set to each main lift that has time for it. An accessory can lose a set, but stays. */
-function addPeakSets(allocated: readonly PlannedExercise[], limits: LiftLimits): PlannedExercise[] {
-  const mainLifts = allocated.filter(isMain);
-  const accessories = allocated.filter((lift) => !isMain(lift));
-  const peakLifts = mainLifts.map((lift) => ({ ...lift, targetSets: lift.targetSets + 1 }));
-  return addWithinLimits(
-    [...mainLifts, ...accessories.map(reduceToMinimumSets)],
-    [...peakLifts, ...accessories],
-    { ...limits, getMaxSetCount: () => Infinity },
-  );
-}
-
 /** Multi-joint lifts come first and core work last. */
 function getOrderRank(lift: Exercise): number {
   if (getMovementGroup(lift)) return 0;
@@ -90,11 +64,7 @@ export function allocateSets(
     ...mainLifts,
     ...accessories.flatMap(listSetOptions),
   ];
-  const baseLifts = addWithinLimits([], candidates, limits);
-
-  const hasPeakSets =
-    isPeakWeek(getBlock(member)) && member.limits.flags.length === 0 && !member.isDetrained;
-  const allocated = hasPeakSets ? addPeakSets(baseLifts, limits) : baseLifts;
+  const allocated = acceptCandidates(candidates, (proposed) => isWithinLimits(proposed, limits));
   return sortByKey(lifts, getOrderRank).flatMap((lift) =>
     allocated.filter(({ code }) => code === lift.code),
   );

@@ -52,16 +52,8 @@ export const WORKOUT_SLOTS = {
     'legCurl',
     'calves',
   ],
-  'Upper body A': [
-    'chestPress',
-    'row',
-    'overheadPress',
-    'pulldown',
-    'secondChestPress',
-    'biceps',
-    'triceps',
-    'rearShoulders',
-  ],
+  // Its three presses train the triceps.
+  'Upper body A': ['chestPress', 'row', 'overheadPress', 'pulldown', 'secondChestPress', 'biceps'],
   'Lower body A': [
     'squat',
     'hinge',

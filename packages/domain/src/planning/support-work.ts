@@ -33,7 +33,9 @@ export function mergeSets(exercises: readonly PlannedExercise[]): PlannedExercis
   for (const planned of exercises) {
     const first = exercisesByCode.get(planned.code) ?? { ...planned, targetSets: 0 };
     const targetSets = Math.min(MAX_MERGED_SET_COUNT, first.targetSets + planned.targetSets);
-    exercisesByCode.set(planned.code, { ...first, targetSets });
+    // As an accessory, a focus would be the first to lose sets.
+    const role = first.role === 'accessory' ? planned.role : first.role;
+    exercisesByCode.set(planned.code, { ...first, role, targetSets });
   }
   return [...exercisesByCode.values()];
 }

@@ -1,7 +1,9 @@
 import { formatList, sumValues } from '../common/index.ts';
 import { BUILT_IN_CATALOG, type Exercise } from '../exercises/index.ts';
-import { getBlock, isPeakWeek } from './blocks.ts';
+import { getBlock, isEasierWeek } from './blocks.ts';
+import type { Member } from './member.ts';
 import { isSteadyCardio } from './movements.ts';
+import { isPeakWeek } from './peak-sets.ts';
 import type { PlanChange, PlanDraft, PlannedWorkout } from './schema.ts';
 import { getWorkoutKey } from './workout-key.ts';
 
@@ -48,6 +50,53 @@ function countSets(entries: readonly Entry[]): number {
   return sumValues(entries, (entry) => entry.targetSets);
 }
 
+function formatSetCounts(entries: readonly Entry[]): string {
+  return entries
+    .map(({ exercise, targetSets }) => `${exercise.pattern}:${targetSets}`)
+    .sort()
+    .join();
+}
+
+function describeSetChange(
+  previousPlan: PlanDraft,
+  plan: PlanDraft,
+  member: Member,
+): string | null {
+  const previous = listSharedEntries(previousPlan, plan);
+  const current = listSharedEntries(plan, previousPlan);
+  const isPeak = isPeakWeek(getBlock(plan), member);
+  const wasPeak = isPeakWeek(getBlock(previousPlan), member);
+  if (
+    isPeak &&
+    !wasPeak &&
+    countSets(listMainLifts(current)) > countSets(listMainLifts(previous))
+  ) {
+    return 'You’ve settled in, so main lifts gain a set until week 7, where time allows.';
+  }
+
+  // The easier week, a new block and AI help have their own reasons.
+  const isExplained =
+    isEasierWeek(getBlock(plan)) ||
+    getBlock(plan).number !== getBlock(previousPlan).number ||
+    plan.source === 'ai';
+  if (isExplained || formatSetCounts(current) === formatSetCounts(previous)) return null;
+  return `The number of sets has changed, so that your current reps and cardio fit ${member.sessionMin} minutes.`;
+}
+
+function describeSupersetChange(
+  previous: readonly Entry[],
+  current: readonly Entry[],
+  { sessionMin }: Member,
+): string | null {
+  const [previousCount = 0, count = 0] = [previous, current].map(
+    (entries) => entries.filter(({ supersetNo }) => supersetNo).length,
+  );
+  if (count === previousCount) return null;
+  return count > previousCount
+    ? `To fit ${sessionMin} minutes, bodyweight lifts form a superset: one set of each, then a rest.`
+    : 'Where there’s time again, you rest after every set.';
+}
+
 function describeCardioChange(
   previous: readonly Entry[],
   current: readonly Entry[],
@@ -74,7 +123,11 @@ function describeOrderChange(previousPlan: PlanDraft, plan: PlanDraft): string |
 }
 
 /** Returns the reasons for the differences that progression makes between two plans. */
-export function listWorkoutChanges(previousPlan: PlanDraft, plan: PlanDraft): PlanChange[] {
+export function listWorkoutChanges(
+  previousPlan: PlanDraft,
+  plan: PlanDraft,
+  member: Member,
+): PlanChange[] {
   const previous = listSharedEntries(previousPlan, plan);
   const current = listSharedEntries(plan, previousPlan);
   const changes: PlanChange[] = [];
@@ -82,11 +135,11 @@ export function listWorkoutChanges(previousPlan: PlanDraft, plan: PlanDraft): Pl
   const orderReason = describeOrderChange(previousPlan, plan);
   if (orderReason !== null) changes.push({ topic: 'order', reason: orderReason });
 
-  const startsPeak = isPeakWeek(getBlock(plan)) && !isPeakWeek(getBlock(previousPlan));
-  if (startsPeak && countSets(listMainLifts(current)) > countSets(listMainLifts(previous))) {
-    const reason = 'You’ve settled in, so main lifts gain a set until week 7, where time allows.';
-    changes.push({ topic: 'sets', reason });
-  }
+  const setReason = describeSetChange(previousPlan, plan, member);
+  if (setReason !== null) changes.push({ topic: 'sets', reason: setReason });
+
+  const supersetReason = describeSupersetChange(previous, current, member);
+  if (supersetReason !== null) changes.push({ topic: 'superset', reason: supersetReason });
 
   const cardioReason = describeCardioChange(previous, current);
   if (cardioReason !== null) changes.push({ topic: 'cardio', reason: cardioReason });

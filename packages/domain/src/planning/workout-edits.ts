@@ -79,7 +79,10 @@ export function applyEdit(
     const replanned = isSupportWork(entry)
       ? matches.get(entry.code)
       : replanLift(entry, workout, edit, member);
-    return replanned ? { ...replanned, supersetNo: entry.supersetNo } : [];
+    if (!replanned) return [];
+    // An edit stores `null` for an entry that the member arranged outside a superset.
+    const { supersetNo = replanned.supersetNo } = entry;
+    return { ...replanned, supersetNo };
   });
   const matchedWork = new Set(matches.values());
   const exercises = [...entries, ...supportWork.filter((entry) => !matchedWork.has(entry))]

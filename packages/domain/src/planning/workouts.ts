@@ -2,11 +2,13 @@ import { sortByKey, sumValues } from '../common/index.ts';
 import { type Exercise, getExercise, type Muscle } from '../exercises/index.ts';
 import type { PlannedExercise } from '../training-records/index.ts';
 import { planSteadyCardio } from './cardio.ts';
-import { estimateBudgetSeconds, fitToSessionLength } from './duration.ts';
+import { estimateBudgetSeconds } from './duration.ts';
 import { addsCardioMinutes } from './focus.ts';
 import { type ConditioningDay, GOAL_RULES } from './goals.ts';
 import type { Member } from './member.ts';
 import { getMovementGroup, isLift, isSteadyCardio } from './movements.ts';
+import { addPeakSets } from './peak-sets.ts';
+import { fitAtReachedTargets } from './reached-targets.ts';
 import type { PlannedWorkout } from './schema.ts';
 import { fillSlots } from './selection.ts';
 import { allocateSets, estimateMinLiftingSeconds } from './set-allocation.ts';
@@ -116,18 +118,14 @@ export function buildWorkout(
 
   const cardio = planSteadyCardio(conditioning, focuses.find(addsCardioMinutes), member);
   const nonCardioSeconds = member.sessionMin * 60 - (cardio?.reservedSeconds ?? 0);
-  const fullSupportWork = planSupportWork(outline, member);
+  const supportWork = planSupportWork(outline, member);
   const reservedWork = trimSets(
-    fullSupportWork,
+    supportWork,
     nonCardioSeconds - estimateMinLiftingSeconds(lifts, member),
   );
   const availableSeconds = nonCardioSeconds - sumValues(reservedWork, estimateBudgetSeconds);
   const liftWork = allocateSets(lifts, { availableSeconds, maxLiftCount, getMaxSetCount }, member);
-  const supportWork = trimSets(
-    fullSupportWork,
-    nonCardioSeconds - sumValues(liftWork, estimateBudgetSeconds),
-  );
-  const work = mergeSets([...liftWork, ...supportWork]);
+  const work = mergeSets([...addPeakSets(liftWork, member), ...supportWork]);
   const coolDown = planCoolDown(conditioning.coolDownSlots, work, nonCardioSeconds, member);
 
   const order = lifts.length > 0 ? LIFTING_DAY_ORDER : CONDITIONING_DAY_ORDER;
@@ -138,6 +136,6 @@ export function buildWorkout(
   return {
     key: getWorkoutKey({ name }),
     name,
-    exercises: fitToSessionLength(exercises, member.sessionMin),
+    exercises: fitAtReachedTargets(exercises, member),
   };
 }

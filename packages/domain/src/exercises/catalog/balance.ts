@@ -10,7 +10,7 @@ export const BALANCE_EXERCISES = defineExercises(SHARED_OPTIONS, [
     pattern: 'balance',
     muscles: ['calves', 'core'],
     stressedAreas: [],
-    targetRange: { min: 15, max: 40 },
+    targetRange: { min: 15, max: 30 },
     cues: [
       'Stand beside a wall or worktop that you can hold.',
       'Put one foot directly in front of the other.',
@@ -25,7 +25,7 @@ export const BALANCE_EXERCISES = defineExercises(SHARED_OPTIONS, [
     pattern: 'balance',
     muscles: ['calves', 'glutes', 'core'],
     stressedAreas: [],
-    targetRange: { min: 15, max: 45 },
+    targetRange: { min: 15, max: 30 },
     cues: [
       'Stand beside a wall or worktop that you can hold.',
       'Lift one foot and keep your hips level.',
