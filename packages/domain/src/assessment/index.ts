@@ -27,6 +27,7 @@ export {
   type ResultChange,
   type ResultComparison,
 } from './real-change.ts';
+export * from './push-up-variants.ts';
 export * from './result.ts';
 export * from './risk-prompts.ts';
 export * from './schema.ts';

@@ -1,5 +1,6 @@
 import type { MemberLimits } from '../screening/index.ts';
 import type { FitnessDomain, TestCode } from './fitness-test.ts';
+import { listFeasiblePushUpCodes } from './push-up-variants.ts';
 import { findResultPrompt } from './risk-prompts.ts';
 import type { ScoredResult } from './schema.ts';
 import { isInHealthyRange } from './scoring-limits.ts';
@@ -19,8 +20,9 @@ export interface TrainingAdvice {
 }
 
 const WEEKLY_COUNTS: Record<AdviceLevel, number> = { start: 4, build: 3, maintain: 2 };
-/** Strength work needs a rest day between sessions. */
-const MAX_WEEKLY_STRENGTH_COUNT = 3;
+/** Resistance work needs days without it. */
+const MAX_WEEKLY_RESISTANCE_COUNT = 3;
+const RESISTANCE_DOMAINS: FitnessDomain[] = ['strength', 'functional'];
 
 const TIPS: Record<FitnessDomain, Record<AdviceLevel, string>> = {
   strength: {
@@ -73,7 +75,6 @@ const STAND_CODES = {
 };
 
 const EXERCISE_CODES: Partial<Record<TestCode, ExerciseCodes>> = {
-  pushUp: { easier: ['inclinePushUp', 'wallPushUp'], harder: ['pushUp', 'kneePushUp'] },
   armCurl: { easier: ['dumbbellCurl', 'bandCurl', 'doorwayRow'], harder: [] },
   gripStrength: { easier: ['dumbbellRow', 'bandRow', 'doorwayRow'], harder: [] },
   benchPressRatio: { easier: ['benchPress', 'dumbbellBenchPress', 'pushUp'], harder: [] },
@@ -99,17 +100,18 @@ function getAdviceLevel(result: ScoredResult): AdviceLevel {
   return prompt || result.score <= MAX_PRIORITY_SCORE ? 'build' : 'maintain';
 }
 
-function listExerciseCodes({ testCode, variant }: ScoredResult, level: AdviceLevel): string[] {
-  const { easier = [], harder = [] } = EXERCISE_CODES[testCode] ?? {};
-  if (level === 'start') return easier;
-  if (variant === 'knees' && level === 'build') return ['kneePushUp', ...easier];
-  return [...harder, ...easier];
+function listExerciseCodes(result: ScoredResult, level: AdviceLevel): string[] {
+  if (result.testCode === 'pushUp') return listFeasiblePushUpCodes(result);
+  const { easier = [], harder = [] } = EXERCISE_CODES[result.testCode] ?? {};
+  return level === 'start' ? easier : [...harder, ...easier];
 }
 
 /** Returns the training that suits the test and the score of `result`, before any screening limit. */
 export function getTrainingAdvice(result: ScoredResult): TrainingAdvice {
   const level = getAdviceLevel(result);
-  const maxWeeklyCount = result.domain === 'strength' ? MAX_WEEKLY_STRENGTH_COUNT : Infinity;
+  const maxWeeklyCount = RESISTANCE_DOMAINS.includes(result.domain)
+    ? MAX_WEEKLY_RESISTANCE_COUNT
+    : Infinity;
   return {
     exerciseCodes: listExerciseCodes(result, level),
     weeklyCount: Math.min(WEEKLY_COUNTS[level], maxWeeklyCount),

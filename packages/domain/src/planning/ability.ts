@@ -103,6 +103,15 @@ function getLevel(exercise: Exercise, member: Member): number {
   return trainsPatternWithBarbell ? Math.max(level, BARBELL_LIFTER_LEVEL) : level;
 }
 
+/** A test or a record may be older than the condition behind a screening flag, so it then shows nothing. */
+function hasShownAbility({ code, easierCode, loadType }: Exercise, member: Member): boolean {
+  const { feasibleCodes = [], masteredCodes = [], limits } = member;
+  if (limits.flags.length > 0) return false;
+  // Progression itself leads from one unloaded variant to the next.
+  if (loadType === 'none') return feasibleCodes.includes(code);
+  return easierCode !== undefined && masteredCodes.includes(easierCode);
+}
+
 /** True when the experience, test results and history of `member` let them start on `exercise`. */
 export function isWithinAbility(exercise: Exercise, member: Member): boolean {
   const familiarCodes = listFamiliarCodes(member);
@@ -112,7 +121,8 @@ export function isWithinAbility(exercise: Exercise, member: Member): boolean {
   }
 
   const requiredLevel = LEVELS_BY_CODE.get(exercise.code);
-  return requiredLevel === undefined || requiredLevel <= getLevel(exercise, member);
+  if (requiredLevel === undefined || hasShownAbility(exercise, member)) return true;
+  return requiredLevel <= getLevel(exercise, member);
 }
 
 /** True when progression may move `member` on to the harder variant `exercise`. */

@@ -1,4 +1,5 @@
 import { addCalendarDays, type LocalDate } from '../common/index.ts';
+import { GOAL_RULES } from './goals.ts';
 import type { Member } from './member.ts';
 import { BLOCK_WEEK_COUNT, type PlanDraft, type TrainingBlock } from './schema.ts';
 
@@ -16,6 +17,11 @@ export function getBlock({ block }: Pick<PlanDraft, 'block'>): TrainingBlock {
 
 export function isEasierWeek({ weekNumber }: TrainingBlock): boolean {
   return weekNumber === BLOCK_WEEK_COUNT;
+}
+
+/** Returns the sets of a main lift in the easier week: one fewer than in the first, and at least 2. */
+export function countEasierWeekSets({ goalPath }: Pick<Member, 'goalPath'>): number {
+  return Math.max(2, GOAL_RULES[goalPath].mainSetCount - 1);
 }
 
 /** Returns the Monday of the easier week, provided that the member trains in each week until then. */

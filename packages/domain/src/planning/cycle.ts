@@ -1,8 +1,8 @@
-import { type Exercise, getExercise } from '../exercises/index.ts';
+import { type Exercise, getExercise, hasLoad } from '../exercises/index.ts';
 import { type Focus, listFocuses } from './focus.ts';
 import { GENTLE_DAY, GOAL_RULES } from './goals.ts';
 import type { Member } from './member.ts';
-import { isLift, isSteadyCardio } from './movements.ts';
+import { isSteadyCardio } from './movements.ts';
 import type { FocusWork, PlannedWorkout } from './schema.ts';
 import { isDuplicate } from './selection.ts';
 import type { WorkoutOutline } from './support-work.ts';
@@ -30,7 +30,7 @@ function outlineConditioningDays(dayCount: number, member: Member): WorkoutOutli
   );
 }
 
-/** Prefers the days that train the half of the body that `exercise` does. A lift gets no other. */
+/** Prefers the days for the half of the body that `exercise` trains. A loaded lift gets no other. */
 function listFocusDays(
   outlines: readonly WorkoutOutline[],
   { exercise, weeklyCount }: Focus,
@@ -38,7 +38,7 @@ function listFocusDays(
   const matches = outlines.filter(({ lifts }) =>
     lifts.some((lift) => lift.pattern !== 'core' && lift.isLowerBody === exercise.isLowerBody),
   );
-  const others = isLift(exercise) && matches.length > 0 ? [] : outlines;
+  const others = hasLoad(exercise) && matches.length > 0 ? [] : outlines;
   return [...new Set([...matches, ...others])].slice(0, weeklyCount);
 }
 

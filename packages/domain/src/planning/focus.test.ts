@@ -15,6 +15,7 @@ import { sumValues } from '../common/index.ts';
 import { findFocusWork, type PlanDraft, planWeek } from './index.ts';
 
 const STIFF_ANKLE = { testCode: 'kneeToWall', rawValue: 5, score: 5 } as const;
+const WEAK_ARMS = { testCode: 'armCurl', rawValue: 8, sex: 'female', age: 62, score: 5 } as const;
 
 function buildTestedMember(result: Partial<AssessmentResult>, answers: Partial<TestMember> = {}) {
   return buildMemberFromRecords({ results: [buildAssessmentResult(result)] }, answers);
@@ -93,11 +94,55 @@ test.each([
   expect(plan.focusWork).toMatchObject([{ domain }]);
 });
 
-test('a focus lift is added only to the days that train its half of the body', () => {
+const FOUR_DAYS = ['monday', 'tuesday', 'thursday', 'friday'] as const;
+
+test('a loaded focus lift is added only to the days that train its half of the body', () => {
+  const plan = planAfterTest(WEAK_ARMS, { trainingWeekdays: [...FOUR_DAYS] });
+
+  expect(findFocusWork(plan, 'strength')?.weeklyCount).toBe(2);
+});
+
+test('a bodyweight focus lift has its advised three days in a split', () => {
   const plan = planAfterTest(
     { testCode: 'sitToStand1Min', score: 5 },
-    { trainingWeekdays: ['monday', 'tuesday', 'thursday', 'friday'] },
+    { trainingWeekdays: [...FOUR_DAYS] },
   );
 
-  expect(findFocusWork(plan, 'functional')?.weeklyCount).toBe(2);
+  expect(findFocusWork(plan, 'functional')?.weeklyCount).toBe(3);
+});
+
+test.each([
+  [2, 'knees', 'female', 'wallPushUp'],
+  [6, 'knees', 'female', 'inclinePushUp'],
+  [4, 'toes', 'male', 'kneePushUp'],
+  [12, 'toes', 'male', 'pushUp'],
+] as const)(
+  'a low score with %i push-ups from the %s (%s) starts on %s',
+  (rawValue, variant, sex, code) => {
+    const plan = planAfterTest({ testCode: 'pushUp', rawValue, variant, sex, score: 10 });
+
+    expect(findFocusWork(plan, 'strength')?.code).toBe(code);
+  },
+);
+
+test('a push-up test does not raise the starting variant of a flagged member', () => {
+  const plan = planAfterTest(
+    { testCode: 'pushUp', rawValue: 12, variant: 'toes', score: 10 },
+    { screeningFlags: ['fall'] },
+  );
+
+  expect(findFocusWork(plan, 'strength')?.code).toBe('wallPushUp');
+});
+
+test('an accessory that a focus adds sets to has the priority of the focus', () => {
+  const plan = planAfterTest(WEAK_ARMS, {
+    goalPath: 'muscleGain',
+    sessionMin: 75,
+    trainingWeekdays: [...FOUR_DAYS],
+  });
+
+  expect(listPlanExercises(plan).find(({ code }) => code === 'dumbbellCurl')).toMatchObject({
+    role: 'focus',
+    targetSets: 5,
+  });
 });

@@ -1,6 +1,12 @@
 export { hasPrerequisite } from './ability.ts';
 export * from './activity.ts';
-export { getBlock, getEasierWeekStart, isEasierWeek, startNextBlock } from './blocks.ts';
+export {
+  countEasierWeekSets,
+  getBlock,
+  getEasierWeekStart,
+  isEasierWeek,
+  startNextBlock,
+} from './blocks.ts';
 export {
   applyCheckInsToExercises,
   applyCheckInsToIntensity,

@@ -47,6 +47,10 @@ export interface Member extends TrainingPreferences {
   calibratedCodes?: readonly string[];
   /** The exercises performed in recent sessions. */
   recentCodes?: readonly string[];
+  /** The recent exercises in which a set has reached the top of the target range. */
+  masteredCodes?: readonly string[];
+  /** The exercises that the latest tests show to be feasible. */
+  feasibleCodes?: readonly string[];
   /** By planned code: the time that a set of an unloaded exercise has grown to. */
   reachedSetSeconds?: ReadonlyMap<string, number>;
   /** The lifts to which a stall has given another rep target since the start of last week. */

@@ -3,6 +3,7 @@ import {
   buildAssessedMember,
   getTrainingAdvice,
   listDomainScores,
+  listFeasiblePushUpCodes,
   listTrainingPriorities,
   type ScoredResult,
 } from '../assessment/index.ts';
@@ -12,6 +13,7 @@ import {
   listPerformedCodes,
   type TrainingHistory,
 } from '../exercise-history/index.ts';
+import { findExercise } from '../exercises/index.ts';
 import type { MemberProfile } from '../screening/index.ts';
 import type { Calibration } from '../training-records/index.ts';
 import { getPlanningHistoryStart } from './history.ts';
@@ -39,6 +41,11 @@ function isDetrained(history: TrainingHistory, today: LocalDate): boolean {
   return history.size > 0 && listPerformedCodes(history, from).length === 0;
 }
 
+function isMastered(code: string, history: TrainingHistory): boolean {
+  const maxReps = findExercise(code)?.targetRange?.max ?? Infinity;
+  return getExerciseHistory(history, code).recordSets.some(({ reps }) => reps >= maxReps);
+}
+
 export function buildPlanningMember(records: MemberRecords): Member & MemberProfile {
   const { member, today, history, results, calibrations } = records;
   const priorities = listTrainingPriorities(
@@ -49,12 +56,15 @@ export function buildPlanningMember(records: MemberRecords): Member & MemberProf
   const recentCodes = listPerformedCodes(history, getPlanningHistoryStart(today)).filter(
     (code) => getExerciseHistory(history, code).recordSets.length > 0,
   );
+  const domainScores = listDomainScores(results);
   return {
     ...member,
     priorityAreas: priorities.map(({ result }) => toFocusArea(result)),
-    testedAreas: listDomainScores(results).map(toFocusArea),
+    testedAreas: domainScores.map(toFocusArea),
     calibratedCodes: calibrations.map((calibration) => calibration.exerciseCode),
     recentCodes,
+    masteredCodes: recentCodes.filter((code) => isMastered(code, history)),
+    feasibleCodes: domainScores.flatMap(listFeasiblePushUpCodes),
     reachedSetSeconds: indexReachedSetSeconds(history, today),
     stalledLifts: listStalledLifts(history, addCalendarDays(getWeekStart(today), -7)),
     isDetrained: isDetrained(history, today),

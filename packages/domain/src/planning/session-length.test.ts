@@ -55,3 +55,12 @@ test.each([
     expected,
   );
 });
+
+test('removes a set from the main lift that has the most', () => {
+  const presses = { ...squats, code: 'benchPress', targetSets: 3 };
+
+  expect(fitToSessionLength([squats, presses], 16)).toEqual([
+    { ...squats, targetSets: 3 },
+    presses,
+  ]);
+});

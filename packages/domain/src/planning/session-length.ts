@@ -1,3 +1,4 @@
+import { sortByKey } from '../common/index.ts';
 import { BUILT_IN_CATALOG, type ExerciseCatalog } from '../exercises/index.ts';
 import type { PlannedExercise } from '../training-records/index.ts';
 import { acceptCandidates } from './candidates.ts';
@@ -22,12 +23,12 @@ function limitSets<Item extends PlannedExercise>(
   return items.map((item) => ({ ...item, targetSets: Math.min(item.targetSets, maxSetCount) }));
 }
 
-/** Adds a set to each of `items` in turn, so that they lack about equally many if time runs out. */
+/** Each round adds a set to every item, fewest sets first. The last round completes all of them. */
 function listSetRounds<Item extends PlannedExercise>(items: readonly Item[]): Item[] {
   const reducibleItems = items.filter(({ targetSets }) => targetSets > MIN_SET_COUNT);
   if (reducibleItems.length === 0) return [...items];
   const reducedItems = reducibleItems.map((item) => ({ ...item, targetSets: item.targetSets - 1 }));
-  return [...listSetRounds(reducedItems), ...items];
+  return [...listSetRounds(reducedItems), ...sortByKey(items, ({ targetSets }) => targetSets)];
 }
 
 /** Returns `cardio` at each length up to its own, in steps of a minute. */

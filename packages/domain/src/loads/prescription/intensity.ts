@@ -1,4 +1,5 @@
 import { hasLoad } from '../../exercises/index.ts';
+import { countEasierWeekSets } from '../../planning/index.ts';
 import {
   getNetLoadKg,
   getSetTarget,
@@ -64,8 +65,11 @@ export function applyIntensity(
   if (intensity === 'high') return prescription;
   if (intensity === 'moderate') return removeAccessorySet(prescription);
 
-  const targetSets = Math.min(LOW_INTENSITY_SET_COUNT, prescription.targetSets);
-  const shortened = { ...prescription, targetSets };
+  const isTaperedMainLift = intensity === 'taper' && prescription.role === 'main';
+  const maxSetCount = isTaperedMainLift
+    ? countEasierWeekSets(context.member)
+    : LOW_INTENSITY_SET_COUNT;
+  const shortened = { ...prescription, targetSets: Math.min(maxSetCount, prescription.targetSets) };
   const isFixed = hasFixedTarget(prescription, context);
   if (intensity === 'low') return isFixed ? shortened : lightenTarget(shortened, context);
   return { ...(isFixed ? shortened : taperTarget(shortened, context)), isTapered: true };
