@@ -48,7 +48,7 @@ test('the plan gives the reason for the easier week', async () => {
   expect(await screen.findByText(/so that you’re fresh for your check-up/)).toBeOnTheScreen();
 });
 
-test.each(['Low intensity', 'Easier week: lighter, so you recover'])(
+test.each(['Low intensity', 'Easier week: shorter sets'])(
   'the suggested session of the easier week shows "%s"',
   async (text) => {
     await renderApp('/', { profile, changes: buildTrainedWeek(7) });
@@ -56,6 +56,32 @@ test.each(['Low intensity', 'Easier week: lighter, so you recover'])(
     expect(await screen.findByText(text)).toBeOnTheScreen();
   },
 );
+
+test('the easier week suggests the usual load for fewer reps', async () => {
+  await renderApp('/', { profile, changes: buildTrainedWeek(7) });
+
+  expect(await screen.findByText('2 × 6 · 60 kg')).toBeOnTheScreen();
+});
+
+test('a tired check-in lowers the load of the easier week', async () => {
+  await renderApp('/', { profile, changes: buildTrainedWeek(7) });
+
+  await pressControl('checkbox', 'Tired');
+
+  expect(await screen.findByText('2 × 8 · 52.5 kg')).toBeOnTheScreen();
+});
+
+test('a short bodyweight workout of a peak week goes from one lift straight to the next', async () => {
+  await renderApp('/', {
+    profile: { ...profile, equipment: [], sessionMin: 20 },
+    changes: buildTrainedWeek(4),
+  });
+  await pressButton('Start workout');
+
+  await pressButton('Log set');
+
+  expect(await screen.findByRole('heading', { name: 'Knee push-up' })).toBeOnTheScreen();
+});
 
 test('skipping the easier week starts the next block', async () => {
   await renderApp('/plan', { profile, changes: buildTrainedWeek(7) });

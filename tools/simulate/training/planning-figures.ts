@@ -1,4 +1,4 @@
-import { formatNumber, sumValues } from '@fettle/domain/common';
+import { formatNumber, groupByKey, sumValues } from '@fettle/domain/common';
 import { hasLoad, type Muscle } from '@fettle/domain/exercises';
 import type { Figure } from '../figure.ts';
 import { MEMBERS, type SimulatedMember, type TestValue } from './members.ts';
@@ -14,6 +14,8 @@ const MIN_WEEKLY_SETS: Partial<Record<Muscle, number>> = {
   shoulders: 6,
   calves: 1,
 };
+
+const MIN_WEEKLY_BALANCE_SETS = 6;
 
 function listExercises(member: SimulatedMember, weekCount = WEEK_COUNT): PerformedExercise[] {
   return simulateTraining(member, 1, weekCount).workouts.flatMap(({ exercises }) => exercises);
@@ -72,6 +74,23 @@ function measureOlderCardio(): Figure {
   };
 }
 
+function measureOlderBalance(): Figure {
+  const balanceWork = listExercises(MEMBERS.older).filter(
+    ({ exercise, isLight }) => exercise.pattern === 'balance' && !isLight,
+  );
+  const weeks = groupByKey(balanceWork, ({ weekNumber }) => weekNumber);
+  const [firstCount = 0, ...laterCounts] = [...weeks.values()].map((exercises) =>
+    sumValues(exercises, ({ targetSets }) => targetSets),
+  );
+  const minCount = Math.min(...laterCounts);
+  return {
+    label: 'older, balance sets in week 1, and the fewest in a later building week',
+    value: `${firstCount} and ${minCount}`,
+    target: `at least ${MIN_WEEKLY_BALANCE_SETS}`,
+    isMet: Math.min(firstCount, minCount) >= MIN_WEEKLY_BALANCE_SETS,
+  };
+}
+
 function measureAnkleWork(): Figure {
   const [stiffSetCount = 0, averageSetCount = 0, mobileSetCount = 0] = [3, 11, 17].map((rawValue) =>
     countSets(listFirstWeek({ testCode: 'kneeToWall', rawValue }), 'ankleRock'),
@@ -101,6 +120,7 @@ export function measurePlanning(): Figure[] {
     ...measureDirectSets(),
     measureWeakCardio(),
     measureOlderCardio(),
+    measureOlderBalance(),
     measureAnkleWork(),
     measureSpeedDay(),
   ];

@@ -5,7 +5,7 @@ import type { PerformedExercise, Run } from './records.ts';
 import { getWeekStartDate, simulateTraining } from './weeks.ts';
 import { getPrefilledReps } from './workout.ts';
 
-/** Formats `backSquat 3×8@100 (did 8/8/6)`. */
+/** Formats `backSquat 3×8@100 (did 8/8/6)`. A `+` precedes each exercise of a superset. */
 function formatExercise(performed: PerformedExercise): string {
   const { code, exercise, sets } = performed;
   const prefilledReps = getPrefilledReps(performed);
@@ -13,7 +13,8 @@ function formatExercise(performed: PerformedExercise): string {
   const load = sets[0]?.kg ? `@${sets[0].kg}` : '';
   const reps = sets.map((set) => set.reps);
   const shortfall = Math.min(...reps) < prefilledReps ? ` (did ${reps.join('/')})` : '';
-  return `${code} ${sets.length}×${prefilledReps}${unit}${load}${shortfall}`;
+  const prefix = performed.supersetNo ? '+' : '';
+  return `${prefix}${code} ${sets.length}×${prefilledReps}${unit}${load}${shortfall}`;
 }
 
 function printWeek({ plans, workouts }: Run, weekNumber: number): void {

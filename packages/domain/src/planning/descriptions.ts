@@ -44,7 +44,7 @@ interface ExplainedDecision extends IntensityDecision {
 
 const LIMIT_EXPLANATIONS: Record<IntensityLimit, IntensityExplanation> = {
   cold: { label: 'Your check-in', summary: 'you have a cold' },
-  easierWeek: { label: 'Easier week', summary: 'lighter, so you recover' },
+  easierWeek: { label: 'Easier week', summary: 'shorter sets' },
   tired: { label: 'Your check-in', summary: 'you’re tired' },
   screening: { label: 'Health check', summary: 'moderate at most' },
 };
