@@ -1,5 +1,5 @@
 import { formatDate } from '@fettle/domain/common';
-import { type PlannedWorkout, type ScheduledDay } from '@fettle/domain/planning';
+import type { PlannedWorkout, ScheduledDay } from '@fettle/domain/planning';
 import type { ReactNode } from 'react';
 import type { WeekPlan } from '../../hooks/planning/useWeekPlan.ts';
 import { useWorkoutTargets } from '../../hooks/planning/useWorkoutTargets.ts';

@@ -12,18 +12,14 @@ export function indexReachedSetSeconds(
   history: TrainingHistory,
   today: LocalDate,
 ): Map<string, number> {
-  const entries = listEntriesSince(history, getPlanningHistoryStart(today), today).filter(
-    isCounted,
-  );
+  const from = getPlanningHistoryStart(today);
+  const entries = listEntriesSince(history, from, today).filter(isCounted);
   const secondsByCode = new Map<string, number>();
   for (const { prescription } of sortByKey(entries, ({ session }) => session.startedAt)) {
-    const exercise = findExercise(prescription.code);
-    if (!exercise || hasLoad(exercise)) secondsByCode.delete(prescription.planned.code);
-    else
-      secondsByCode.set(
-        prescription.planned.code,
-        estimateSetSeconds(exercise, prescription.targetReps),
-      );
+    const { code, planned, targetReps } = prescription;
+    const exercise = findExercise(code);
+    if (!exercise || hasLoad(exercise)) secondsByCode.delete(planned.code);
+    else secondsByCode.set(planned.code, estimateSetSeconds(exercise, targetReps));
   }
   return secondsByCode;
 }

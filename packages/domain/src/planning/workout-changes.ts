@@ -64,13 +64,9 @@ function describeSetChange(
 ): string | null {
   const previous = listSharedEntries(previousPlan, plan);
   const current = listSharedEntries(plan, previousPlan);
-  const isPeak = isPeakWeek(getBlock(plan), member);
-  const wasPeak = isPeakWeek(getBlock(previousPlan), member);
-  if (
-    isPeak &&
-    !wasPeak &&
-    countSets(listMainLifts(current)) > countSets(listMainLifts(previous))
-  ) {
+  const startsPeak =
+    isPeakWeek(getBlock(plan), member) && !isPeakWeek(getBlock(previousPlan), member);
+  if (startsPeak && countSets(listMainLifts(current)) > countSets(listMainLifts(previous))) {
     return 'You’ve settled in, so main lifts gain a set until week 7, where time allows.';
   }
 

@@ -76,8 +76,9 @@ export function applyEdit(
 
   const entries = edit.exercises.flatMap((entry) => {
     if (entry.isChosen) return entry;
+    // An accessory that had the sets of a focus stays in `workout` after that focus ends.
     const replanned = isSupportWork(entry)
-      ? matches.get(entry.code)
+      ? (matches.get(entry.code) ?? workout.exercises.find(({ code }) => code === entry.code))
       : replanLift(entry, workout, edit, member);
     if (!replanned) return [];
     // An edit stores `null` for an entry that the member arranged outside a superset.

@@ -22,9 +22,12 @@ const AI_WORKOUT = { exerciseCodes: ['backSquat', 'dumbbellBenchPress', 'dumbbel
 const AI_PLAN = { workouts: [AI_WORKOUT, AI_WORKOUT, AI_WORKOUT] };
 const HIP_THRUST = buildChosenLift('hipThrust', { targetSets: 5 });
 
-/** Edits the first workout of the default member's plan. */
-function editWorkout(update: (entries: PlannedExercise[]) => PlannedExercise[]) {
-  const workout = listPlanWorkouts(planWeek(buildWeekPlanInput()))[0]!;
+/** Edits the first workout of the plan of `member`. */
+function editWorkout(
+  update: (entries: PlannedExercise[]) => PlannedExercise[],
+  member: Partial<TestMember> = {},
+) {
+  const workout = listPlanWorkouts(planWeek(buildWeekPlanInput(member)))[0]!;
   const edited = { name: workout.name, exercises: update(workout.exercises) };
   return buildStoredEdit(buildWorkoutEdit(workout, edited, []));
 }
@@ -145,4 +148,26 @@ test('the editor receives the variant that the member has reached', () => {
   expect(resolveVariants(workout, buildLoadContext({ workouts })).exercises[0]?.code).toBe(
     'pushUp',
   );
+});
+
+test('an edited workout keeps an accessory after the focus on it ends', () => {
+  const member = { goalPath: 'muscleGain', sessionMin: 75 } as const;
+  const area = {
+    domain: 'strength',
+    score: 10,
+    exerciseCodes: ['lateralRaise'],
+    weeklyCount: 3,
+  } as const;
+  const edit = editWorkout((entries) => entries, { ...member, priorityAreas: [area] });
+
+  expect(planEditedCodes({ ...member, workoutEdits: [edit] })).toContain('lateralRaise');
+});
+
+test('the untouched lifts of an edited workout follow the superset of a peak week', () => {
+  const member = { equipment: [], sessionMin: 20 };
+  const edit = editWorkout((entries) => entries, member);
+
+  const plan = planWeeks(4, { ...member, workoutEdits: [edit] }).at(-1)!;
+
+  expect(listEditedEntries(plan)[0]?.supersetNo).toBe(1);
 });
