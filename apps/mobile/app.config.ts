@@ -24,7 +24,7 @@ const config: ExpoConfig = {
   name: 'Fettle',
   slug: 'fettle',
   scheme: 'fettle',
-  version: '1.1.0',
+  version: '1.2.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
