@@ -4,7 +4,11 @@ import { pushAllChanges, type SignedInUser } from '../../dev/backend.ts';
 import { setUpBothBackends } from '../support/backends.ts';
 import { TEST_INSTANT } from '../support/records/common.ts';
 import { buildFoodLog } from '../support/records/nutrition.ts';
-import { buildSetLog } from '../support/records/workout.ts';
+import {
+  buildSessionExercise,
+  buildSetLog,
+  buildTrainingSession,
+} from '../support/records/workout.ts';
 import { pullPage, pullRecordChanges, pushChanges } from '../support/sync-requests.ts';
 import { createUser } from '../support/users.ts';
 
@@ -20,6 +24,17 @@ describe.each(await setUpBothBackends())('$name', ({ backend }) => {
     await pushChanges(user, change);
 
     expect(await pullRecordChanges(user)).toMatchObject([change]);
+  });
+
+  test('keeps isTapered on the exercises of a session', async () => {
+    const exercises = [buildSessionExercise({ isTapered: true })];
+    const session = buildTrainingSession({ intensity: 'low', exercises });
+
+    await pushChanges(user, createUpsert('trainingSessions', session));
+
+    expect(await pullRecordChanges(user)).toMatchObject([
+      { record: { exercises: [{ isTapered: true }] } },
+    ]);
   });
 
   test('stores one record when a push is repeated', async () => {
